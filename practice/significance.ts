@@ -1,0 +1,32 @@
+import {centralF, studentt} from 'jstat';
+
+/** Something is said only if chance alone would give it less often than this. */
+export const CHANCE_LEVEL = 0.05;
+
+/**
+ * How often chance alone puts an estimate this far from zero, on either side (Student's t).
+ * It is 1 when there are too few data to tell.
+ */
+export function chanceOfEstimate(
+  estimate: number,
+  standardError: number,
+  degreesOfFreedom: number,
+): number {
+  if (degreesOfFreedom <= 0 || estimate === 0) {
+    return 1;
+  }
+  const t = Math.abs(estimate) / standardError;
+  return t === Infinity ? 0 : 2 * studentt.sf(t, degreesOfFreedom);
+}
+
+/** How often chance alone makes one variance at least this many times another (Fisher's F). */
+export function chanceOfVarianceRatio(
+  ratio: number,
+  degreesOfFreedom: number,
+  otherDegreesOfFreedom: number,
+): number {
+  if (degreesOfFreedom <= 0 || otherDegreesOfFreedom <= 0) {
+    return 1;
+  }
+  return 1 - centralF.cdf(ratio, degreesOfFreedom, otherDegreesOfFreedom);
+}
