@@ -1,0 +1,3 @@
+export * from './limits';
+export type * from './types';
+export {createListener} from './listener';

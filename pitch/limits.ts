@@ -1,0 +1,10 @@
+/** The only rate the engine takes. The browser and the command line resample to it. */
+export const SAMPLE_RATE_HZ = 44100;
+
+/** The engine gives one reading for every this many samples. */
+export const HOP_SAMPLES = 512;
+export const HOP_MS = (1000 * HOP_SAMPLES) / SAMPLE_RATE_HZ;
+
+/** Scored notes run from the open G string (G3) to E7. */
+export const LOWEST_MIDI = 55;
+export const HIGHEST_MIDI = 100;
