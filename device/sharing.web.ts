@@ -1,0 +1,18 @@
+import type {ShareOutcome} from './types';
+
+/** Uses the browser's share sheet, or the clipboard where it has none. */
+export async function shareText(text: string): Promise<ShareOutcome> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  }
+  try {
+    await navigator.share({text});
+    return 'shared';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') {
+      return 'cancelled';
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,2 @@
+/** The page has no splash screen. */
+export function hideSplash(): void {}

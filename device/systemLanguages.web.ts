@@ -1,0 +1,3 @@
+export function systemLanguageTags(): string[] {
+  return [...navigator.languages];
+}

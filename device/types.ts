@@ -1,0 +1,35 @@
+/** Why the microphone stopped by itself. `muted` means that it gives only zeros. */
+export type Interruption = 'call' | 'otherApp' | 'revoked' | 'stalled' | 'muted' | 'failed';
+
+export interface MicrophoneHandlers {
+  /** Mono 44.1 kHz samples, in order, about 12 ms at a time. */
+  onSamples(samples: Int16Array): void;
+  onInterrupted(reason: Interruption): void;
+}
+
+export interface Microphone {
+  close(): void;
+}
+
+export interface AudioStreamHandlers extends MicrophoneHandlers {
+  /** Nothing waits on the player any more, so samples are now due. */
+  onOpened(): void;
+}
+
+/** A platform's raw stream. It reports nothing before it has returned, bar `onOpened`. */
+export type OpenAudioStream = (handlers: AudioStreamHandlers) => Microphone;
+
+/** `undetermined`: a request would show the system's prompt. `denied`: only its settings help. */
+export type MicrophoneAccess = 'granted' | 'undetermined' | 'denied';
+
+export type ShareOutcome = 'shared' | 'copied' | 'cancelled';
+
+export interface DatePickerProps {
+  label: string;
+  value: Date;
+  minimumDate: Date;
+  dark: boolean;
+  locale: string;
+  onPick(date: Date): void;
+  onCancel(): void;
+}
