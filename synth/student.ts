@@ -1,0 +1,99 @@
+import {randomInt, randomNormal} from 'd3-random';
+import type {HeardNote} from '../pitch';
+import {OPEN_STRING_MIDIS} from '../practice/intonation';
+import {dateOfDay, localDayOf} from '../practice/localDay';
+import type {Session} from '../practice/session';
+import {playedSession} from './playedSession';
+import {G_MAJOR_MIDIS, simulateNotes, type NoteInContext} from './player';
+import {createRandom, type Random} from './random';
+
+const D_MAJOR_MIDIS = [57, 59, 61, 62, 64, 66, 67, 69, 71, 73, 74, 76, 78, 79, 81];
+const G_MINOR_MIDIS = [55, 57, 58, 60, 62, 63, 66, 67, 69, 70, 72, 74, 75, 78, 79, 81, 82, 86, 91];
+
+/** Difficulty multiplies the student's scatter. */
+const PIECES = [
+  {label: 'Scales', midis: G_MAJOR_MIDIS, difficulty: 0.85},
+  {label: 'Kreutzer 2', midis: D_MAJOR_MIDIS, difficulty: 1},
+  {label: 'Bruch, 1st movement', midis: G_MINOR_MIDIS, difficulty: 1.25},
+];
+const UNLABELLED_CHANCE = 0.06;
+
+/** F♯5 is sharp and the C♯s are flat, less so with time. B4 is scattered. */
+const LEANS_CENTS: Record<number, number> = {78: 18, 73: -15, 61: -11};
+const SCATTERED_MIDI = 71;
+
+const FIRST_SCATTER_CENTS = 11.5;
+const LAST_SCATTER_CENTS = 7;
+/** Half of the gain is made in the last this many sessions, so that every range shows some. */
+const RECENT_SESSIONS = 70;
+const SESSIONS_A_DAY = [0, 1, 1, 2, 2, 3];
+const NOTES_A_SESSION = {least: 150, most: 700};
+/** Rests, page turns and thought stretch the notes over a longer session. */
+const ACTIVE_MS_A_NOTE = 2500;
+
+/** The start of each session, oldest first and the last of them an hour before `now`. */
+function schedule(random: Random, sessionCount: number, now: Date): Date[] {
+  const pick = randomInt.source(random);
+  const starts = [new Date(now.getTime() - 3_600_000)];
+  for (let day = localDayOf(starts[0]) - 1; starts.length < sessionCount; day--) {
+    for (let slot = SESSIONS_A_DAY[pick(SESSIONS_A_DAY.length)()]; slot > 0; slot--) {
+      const start = dateOfDay(day);
+      start.setHours(15 + slot, pick(30)());
+      starts.push(start);
+    }
+  }
+  return starts.slice(0, sessionCount).reverse();
+}
+
+function habitsAt(skill: number) {
+  return ({midi, errorCents}: NoteInContext): number => {
+    if (OPEN_STRING_MIDIS.includes(midi)) {
+      return 0.3 * errorCents;
+    }
+    const lean = (LEANS_CENTS[midi] ?? 0) * (1.2 - 0.4 * skill);
+    return lean + errorCents * (midi === SCATTERED_MIDI ? 2 : 1);
+  };
+}
+
+interface StudentOptions {
+  sessionCount: number;
+  now: Date;
+  seed?: number;
+  /** The length of the newest session, for trying a very long one. */
+  lastNoteCount?: number;
+  /** Receives each session's notes, which are too many to return all at once. */
+  onNotes?: (session: Session, notes: HeardNote[]) => void;
+}
+
+/** The history of a student who practises three pieces, has a few habits and slowly improves. */
+export function simulateStudent(options: StudentOptions): Session[] {
+  const {sessionCount, now, seed = 1, lastNoteCount, onNotes} = options;
+  const random = createRandom(seed);
+  const anyLength = randomInt.source(random)(NOTES_A_SESSION.least, NOTES_A_SESSION.most);
+  const normal = randomNormal.source(random)();
+
+  return schedule(random, sessionCount, now).map((start, index) => {
+    const stillToCome = sessionCount - 1 - index;
+    const skill = (index / sessionCount + Math.exp(-stillToCome / RECENT_SESSIONS)) / 2;
+    const piece = PIECES[(stillToCome + 1) % PIECES.length];
+    const scatterCents = FIRST_SCATTER_CENTS + skill * (LAST_SCATTER_CENTS - FIRST_SCATTER_CENTS);
+    const usualCount = anyLength();
+    const tuningCents = normal();
+    const habits = habitsAt(skill);
+    const notes = simulateNotes(random, {
+      noteCount: stillToCome === 0 ? (lastNoteCount ?? usualCount) : usualCount,
+      midis: piece.midis,
+      scatterCents: scatterCents * piece.difficulty,
+      habit: note => tuningCents + habits(note),
+    });
+    const playedMs = notes[notes.length - 1].startMs + notes[notes.length - 1].durationMs;
+    const stretch = Math.max(1, (usualCount * ACTIVE_MS_A_NOTE) / playedMs);
+    for (const note of notes) {
+      note.startMs = Math.round(note.startMs * stretch);
+    }
+    const label = stillToCome > 0 && random() < UNLABELLED_CHANCE ? '' : piece.label;
+    const session = playedSession(notes, {start, label});
+    onNotes?.(session, notes);
+    return session;
+  });
+}
