@@ -1,0 +1,48 @@
+/**
+ * A stand-in for async-storage that can fail on demand. Like the real one, a `setMany` lands whole
+ * or not at all, and every call takes effect later than it is made.
+ */
+export function createMemoryStorage(initial: Record<string, string> = {}) {
+  const values = new Map(Object.entries(initial));
+
+  async function write(change: () => void) {
+    await Promise.resolve();
+    storage.writeAttempts += 1;
+    if (storage.failingWrites > 0) {
+      storage.failingWrites -= 1;
+      throw new Error('The disk is full');
+    }
+    change();
+  }
+
+  const storage = {
+    values,
+    /** How many of the coming writes fail. Infinity fails them all. */
+    failingWrites: 0,
+    writeAttempts: 0,
+    unreadableKeys: new Set<string>(),
+    isListable: true,
+
+    getItem: async (key: string) => {
+      if (storage.unreadableKeys.has(key)) {
+        throw new Error('Row too big');
+      }
+      return values.get(key) ?? null;
+    },
+    getAllKeys: async () => {
+      if (!storage.isListable) {
+        throw new Error('The database could not be opened');
+      }
+      return [...values.keys()].sort();
+    },
+    setItem: (key: string, value: string) => write(() => values.set(key, value)),
+    setMany: (entries: Record<string, string>) =>
+      write(() => Object.entries(entries).forEach(([key, value]) => values.set(key, value))),
+    removeMany: (keys: string[]) => write(() => keys.forEach(key => values.delete(key))),
+    clear: () => write(() => values.clear()),
+
+    snapshot: () => Object.fromEntries(values),
+    json: (key: string) => JSON.parse(values.get(key)),
+  };
+  return storage;
+}

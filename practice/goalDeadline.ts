@@ -1,0 +1,9 @@
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
+import {localDayOf, type LocalDay} from './localDay';
+
+export const deadlineOn = (date: Date): string => formatISO(date, {representation: 'date'});
+
+/** The last day on which a session counts. Without a deadline, every day does. */
+export const lastDayOf = (deadline: string | null): LocalDay =>
+  deadline === null ? Infinity : localDayOf(parseISO(deadline));

@@ -1,0 +1,19 @@
+export {createAppStore} from './createAppStore';
+export {
+  addGoal,
+  archiveGoal,
+  deleteGoal,
+  editGoal,
+  selectGoalsMetBy,
+  settleGoals,
+} from './goalActions';
+export {deleteSession, labelSession, loadNotes, selectSession, undoDelete} from './historyActions';
+export {useAppDispatch, useAppSelector} from './hooks';
+export {subscribeToNotices, type Notice} from './notices';
+export {openApp} from './openApp';
+export {subscribeToReadings} from './readings';
+export {allowMicrophone, dismissPermission, startSession} from './session/microphoneAccess';
+export {pauseSession, stopSession} from './session/sessionActions';
+export {changeSettings, deleteAllData} from './settingsActions';
+export type {PauseReason, RecentNote} from './slices/live';
+export type {RootState} from './state';

@@ -1,0 +1,80 @@
+import {range} from 'd3-array';
+import * as v from 'valibot';
+import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../../pitch';
+import {MAX_STORED_NOTES, type Session} from '../../practice/session';
+import {numberedKey, type Shelf} from './shelf';
+
+/** A checkpoint rewrites one piece, so this bounds its cost: about 25 kB. */
+const NOTES_PER_PIECE = 1000;
+
+export type NoteOwner = Pick<Session, 'id' | 'noteCount'>;
+
+export interface LoadedNotes {
+  notes: HeardNote[];
+  /** Some pieces could not be read, and their notes are left out. */
+  damaged: boolean;
+}
+
+const wholeSchema = v.pipe(v.number(), v.integer());
+const within = (least: number, most: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+
+const pieceSchema = v.array(
+  v.pipe(
+    v.strictTuple([
+      wholeSchema,
+      wholeSchema,
+      within(LOWEST_MIDI, HIGHEST_MIDI),
+      within(-500, 500),
+      within(0, 100),
+    ]),
+    v.transform(([startMs, durationMs, midi, tenthsOfCents, confidencePercent]): HeardNote => ({
+      startMs,
+      durationMs,
+      midi,
+      cents: tenthsOfCents / 10,
+      confidence: confidencePercent / 100,
+    })),
+  ),
+);
+
+const packNote = ({startMs, durationMs, midi, cents, confidence}: HeardNote) =>
+  [startMs, durationMs, midi, 10 * cents, 100 * confidence].map(Math.round);
+
+const pieceKey = (id: string, piece: number) => numberedKey(`notes:${id}`, piece);
+const storedCount = (noteCount: number) => Math.min(noteCount, MAX_STORED_NOTES);
+const piecesFor = (noteCount: number) => range(Math.ceil(storedCount(noteCount) / NOTES_PER_PIECE));
+
+/** Each session's notes, packed as integers in pieces. */
+export class NoteStore {
+  constructor(private readonly shelf: Shelf) {}
+
+  /** Writes only the pieces that hold notes from `firstNew` on. */
+  write(id: string, notes: readonly HeardNote[], firstNew = 0): void {
+    if (firstNew >= storedCount(notes.length)) {
+      return;
+    }
+    for (const piece of piecesFor(notes.length).slice(Math.floor(firstNew / NOTES_PER_PIECE))) {
+      const start = piece * NOTES_PER_PIECE;
+      this.shelf.write(
+        pieceKey(id, piece),
+        notes.slice(start, start + NOTES_PER_PIECE).map(packNote),
+      );
+    }
+  }
+
+  async read({id, noteCount}: NoteOwner): Promise<LoadedNotes> {
+    const pieces = await Promise.all(
+      piecesFor(noteCount).map(async piece => {
+        const result = v.safeParse(pieceSchema, await this.shelf.read(pieceKey(id, piece)));
+        return result.success ? result.output : [];
+      }),
+    );
+    const notes = pieces.flat();
+    return {notes, damaged: notes.length !== storedCount(noteCount)};
+  }
+
+  remove({id, noteCount}: NoteOwner): void {
+    piecesFor(noteCount).forEach(piece => this.shelf.remove(pieceKey(id, piece)));
+  }
+}

@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import type {NoteTotals} from '../../practice/noteTotals';
+import {figuresOf, type Session} from '../../practice/session';
+import {a4Schema, toleranceSchema} from '../../practice/settings';
+import type {RecordFormat} from './PagedList';
+
+const NUMBERS_PER_ROW = 6;
+
+const packRow = (row: NoteTotals) => [
+  row.midi,
+  row.count,
+  row.inTuneCount,
+  row.sumCents,
+  row.sumAbsCents,
+  row.sumSquaredCents,
+];
+
+function unpackRows(flat: number[]): NoteTotals[] {
+  const rows: NoteTotals[] = [];
+  for (let at = 0; at < flat.length; at += NUMBERS_PER_ROW) {
+    rows.push({
+      midi: flat[at],
+      count: flat[at + 1],
+      inTuneCount: flat[at + 2],
+      sumCents: flat[at + 3],
+      sumAbsCents: flat[at + 4],
+      sumSquaredCents: flat[at + 5],
+    });
+  }
+  return rows;
+}
+
+const isWholeWithin = (value: number, least: number, most: number) =>
+  Number.isInteger(value) && value >= least && value <= most;
+
+const isPossible = (row: NoteTotals, index: number, rows: NoteTotals[]) =>
+  isWholeWithin(row.midi, index === 0 ? LOWEST_MIDI : rows[index - 1].midi + 1, HIGHEST_MIDI) &&
+  isWholeWithin(row.count, 1, Number.MAX_SAFE_INTEGER) &&
+  isWholeWithin(row.inTuneCount, 0, row.count) &&
+  Math.abs(row.sumCents) <= row.sumAbsCents &&
+  row.sumSquaredCents >= 0;
+
+// A long history holds a million of these numbers: too many to run a schema on each.
+const totalsSchema = v.pipe(
+  v.custom<number[]>(flat => Array.isArray(flat) && flat.length > 0 && flat.every(Number.isFinite)),
+  v.transform(unpackRows),
+  v.everyItem(isPossible),
+);
+
+const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+
+const sessionSchema = v.pipe(
+  v.object({
+    id: v.string(),
+    startedAt: timestampSchema,
+    endedAt: timestampSchema,
+    localDay: v.pipe(v.number(), v.integer()),
+    activeMs: amountSchema,
+    soundingMs: amountSchema,
+    scoredMs: amountSchema,
+    label: v.string(),
+    toleranceCents: toleranceSchema,
+    a4Hz: a4Schema,
+    sharpCount: amountSchema,
+    noteTotals: totalsSchema,
+  }),
+  v.transform((stored): Session => ({
+    ...stored,
+    state: 'completed',
+    ...figuresOf(stored.noteTotals),
+  })),
+);
+
+/** Leaves out the state, which the list implies, and every figure that follows from the totals. */
+export const sessionFormat: RecordFormat<Session> = {
+  schema: sessionSchema,
+  pack: session => ({
+    id: session.id,
+    startedAt: session.startedAt,
+    endedAt: session.endedAt,
+    localDay: session.localDay,
+    activeMs: session.activeMs,
+    soundingMs: session.soundingMs,
+    scoredMs: session.scoredMs,
+    label: session.label,
+    toleranceCents: session.toleranceCents,
+    a4Hz: session.a4Hz,
+    sharpCount: session.sharpCount,
+    noteTotals: session.noteTotals.flatMap(packRow),
+  }),
+};
