@@ -1,0 +1,6 @@
+module.exports = {
+  arrowParens: 'avoid',
+  bracketSpacing: false,
+  printWidth: 100,
+  singleQuote: true,
+};

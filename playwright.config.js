@@ -1,0 +1,11 @@
+module.exports = {
+  testDir: 'e2e',
+  globalSetup: './e2e/support/server.ts',
+  outputDir: `build/e2e/${process.pid}`,
+  fullyParallel: true,
+  // Sound plays in real time, so each browser needs a core or two to itself.
+  workers: '50%',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+};

@@ -1,0 +1,21 @@
+export type Intonation = 'flat' | 'inTune' | 'sharp';
+
+/** From here on a note is almost as near its neighbour, so which was meant is unknown. */
+export const AMBIGUOUS_CENTS = 40;
+
+/** G3, D4, A4 and E5: their pitch is set by the pegs, not by a finger. */
+export const OPEN_STRING_MIDIS: readonly number[] = [55, 62, 69, 76];
+
+export function intonationOf(cents: number, toleranceCents: number): Intonation {
+  if (Math.abs(cents) <= toleranceCents) {
+    return 'inTune';
+  }
+  return cents > 0 ? 'sharp' : 'flat';
+}
+
+/** Whole cents that agree with the verdict: 10.3 is sharp at ±10, so it shows as 11. */
+export function wholeCents(cents: number, toleranceCents: number): number {
+  const size = Math.abs(cents);
+  const least = size > toleranceCents ? toleranceCents + 1 : 0;
+  return Math.sign(cents) * Math.max(Math.round(size), least) || 0;
+}

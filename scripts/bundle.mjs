@@ -1,0 +1,31 @@
+// Makes the Android and iOS release bundles and compiles them as a phone build would.
+// It catches imports that only a browser accepts, and syntax that Hermes refuses.
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, statSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import {dirname, join} from 'node:path';
+
+const require = createRequire(import.meta.url);
+const folderOf = name => dirname(require.resolve(`${name}/package.json`));
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const hermesc = join(folderOf('hermes-compiler'), 'hermesc', HERMESC[process.platform]);
+const run = (file, args) => execFileSync(file, args, {stdio: ['ignore', 'ignore', 'inherit']});
+
+mkdirSync('build', {recursive: true});
+for (const platform of ['android', 'ios']) {
+  const bundle = `build/${platform}.bundle`;
+  const options = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle}`;
+  run(process.execPath, [
+    join(folderOf('react-native'), 'cli.js'),
+    'bundle',
+    ...options.split(' '),
+  ]);
+  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  console.log(
+    `${platform}: ${(statSync(`${bundle}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
+}
