@@ -1,0 +1,48 @@
+import React from 'react';
+import styled from 'styled-components/native';
+import {Outline} from './Button';
+import {Row} from './layout';
+import {Strong} from './Text';
+
+export interface ChoiceProps<Value extends string> {
+  /** Names the control for screen readers. */
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const Option = styled(Outline)<{$chosen: boolean}>`
+  padding: 6px;
+  background-color: ${({theme, $chosen}) => ($chosen ? theme.accent : 'transparent')};
+`;
+
+/** A few options side by side, of which one is filled. */
+export function Choice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={label} $gap={6} $wrap>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Option
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            $chosen={chosen}
+            $grow
+            onPress={() => onChange(option.value)}
+          >
+            <Strong $centred $tone={chosen ? 'onColour' : 'text'}>
+              {option.label}
+            </Strong>
+          </Option>
+        );
+      })}
+    </Row>
+  );
+}

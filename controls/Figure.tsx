@@ -1,0 +1,35 @@
+import React from 'react';
+import styled from 'styled-components/native';
+import {Detail, Large, type Tone} from './Text';
+
+/** Figures side by side. With large text they wrap instead of colliding. */
+export const Figures = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: 8px;
+`;
+
+const Cell = styled.View`
+  flex-grow: 1;
+  min-width: 30%;
+  max-width: 100%;
+`;
+
+interface FigureProps {
+  value: string;
+  caption: string;
+  tone?: Tone;
+  /** Marks the value. */
+  testID?: string;
+}
+
+export function Figure({value, caption, tone, testID}: FigureProps) {
+  return (
+    <Cell accessible>
+      <Large $centred $tone={tone} testID={testID}>
+        {value}
+      </Large>
+      <Detail $centred>{caption}</Detail>
+    </Cell>
+  );
+}

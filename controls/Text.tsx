@@ -1,0 +1,30 @@
+import styled from 'styled-components/native';
+import {FONTS, textDp, type Theme} from '../theme';
+
+export type Tone = keyof Pick<
+  Theme,
+  'text' | 'detail' | 'accent' | 'onColour' | 'danger' | 'inTune' | 'sharp' | 'flat'
+>;
+
+const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => styled.Text<{
+  $tone?: Tone;
+  $centred?: boolean;
+}>`
+  font-family: ${font};
+  font-size: ${textDp(sizeDp)}px;
+  color: ${({theme, $tone = usualTone}) => theme[$tone]};
+  text-align: ${({$centred}) => ($centred ? 'center' : 'left')};
+  flex-shrink: 1;
+`;
+
+export const Title = textOf(FONTS.regular, 30);
+export const Large = textOf(FONTS.regular, 24);
+export const Heading = textOf(FONTS.medium, 20);
+export const Body = textOf(FONTS.light, 20);
+export const Strong = textOf(FONTS.medium, 17);
+export const Detail = textOf(FONTS.regular, 14, 'detail');
+
+/** Running text, with the leading that paragraphs need. */
+export const Prose = styled(textOf(FONTS.light, 17))`
+  line-height: ${textDp(24)}px;
+`;

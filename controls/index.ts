@@ -1,0 +1,14 @@
+export {Button, IconButton} from './Button';
+export {Choice} from './Choice';
+export {ConfirmDialog, Dialog} from './Dialog';
+export {Dropdown} from './Dropdown';
+export {EmptyState, Loading} from './EmptyState';
+export {Figure, Figures} from './Figure';
+export {Icon, type Glyph} from './Icon';
+export * from './layout';
+export {MessageBox} from './MessageBox';
+export {Section} from './Section';
+export * from './Text';
+export {Field, TextField} from './TextField';
+export {Touchable} from './Touchable';
+export {useSize} from './useSize';

@@ -1,0 +1,48 @@
+import React, {type PropsWithChildren} from 'react';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {COLUMN_DP, GUTTER_DP} from '../theme';
+
+export const Fill = styled.View`
+  flex: 1;
+`;
+
+export const Stack = styled.View<{$gap?: number}>`
+  gap: ${({$gap = 8}) => $gap}px;
+`;
+
+export const Row = styled.View<{$gap?: number; $wrap?: boolean; $spread?: boolean}>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({$gap = 8}) => $gap}px;
+  flex-wrap: ${({$wrap}) => ($wrap ? 'wrap' : 'nowrap')};
+  justify-content: ${({$spread}) => ($spread ? 'space-between' : 'flex-start')};
+`;
+
+/** The width that content keeps to: gutters on a phone, centred on a tablet. */
+export const Column = styled(Stack)`
+  width: 100%;
+  max-width: ${COLUMN_DP}px;
+  align-self: center;
+  padding: 0 ${GUTTER_DP}px;
+`;
+
+export const Rule = styled.View`
+  height: 1px;
+  background-color: ${({theme}) => theme.line};
+`;
+
+/** A scrolling column of sections, clear of the home bar and the keyboard. */
+export function ScrollColumn({children}: PropsWithChildren) {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
+    >
+      <Column $gap={20}>{children}</Column>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,42 @@
+import {i18n} from '../locales';
+import type {Language, Settings} from '../practice/settings';
+import {createDates} from './dates';
+import {createNoteNames} from './noteNames';
+import {createNumbers} from './numbers';
+
+const A4_MIDI = 69;
+
+/** All that turns figures into one language's words. It needs no React, so the command line shares it. */
+export function createWords(language: Language, naming: Pick<Settings, 'noteNaming' | 'spelling'>) {
+  const t = i18n.getFixedT(language);
+  const names = createNoteNames(language, naming);
+  const numbers = createNumbers(language, t);
+
+  /** "F sharp 5": screen readers skip or misread ♯ and ♭. */
+  function spokenNote(midi: number): string {
+    const {step, accidental, octave} = names.noteParts(midi);
+    return accidental
+      ? t(accidental === '♯' ? 'format.spokenSharp' : 'format.spokenFlat', {step, octave})
+      : `${step} ${octave}`;
+  }
+
+  /** "440", "441.5" */
+  const hertz = (hz: number): string => numbers.number(hz, Number.isInteger(hz) ? 0 : 1);
+
+  /** "A = 440 · ±10" */
+  const tuning = ({a4Hz, toleranceCents}: Pick<Settings, 'a4Hz' | 'toleranceCents'>): string =>
+    t('format.tuning', {a: names.pitchName(A4_MIDI), hz: hertz(a4Hz), tolerance: toleranceCents});
+
+  return {
+    language,
+    t,
+    ...names,
+    ...numbers,
+    ...createDates(language, t),
+    spokenNote,
+    hertz,
+    tuning,
+  };
+}
+
+export type Words = ReturnType<typeof createWords>;
