@@ -1,0 +1,88 @@
+import {access, constants, stat} from 'node:fs/promises';
+import {getSystemErrorMap} from 'node:util';
+import {
+  AudioSampleSink,
+  FilePathSource,
+  Input,
+  UnsupportedInputFormatError,
+  WAVE,
+  type InputAudioTrack,
+} from 'mediabunny';
+import {SAMPLE_RATE_HZ} from '../pitch';
+import {MAX_ACTIVE_MS} from '../practice/session';
+import {loudestChannel} from './loudestChannel';
+import {Refusal} from './refusal';
+import {resample} from './resample';
+
+const HOUR_MS = 3_600_000;
+
+/** Below this a violin's top notes are missing; above it, the header is wrong. */
+const RATE_HZ = {min: 8000, max: 768_000};
+
+async function checkFile(path: string): Promise<void> {
+  const file = await access(path, constants.R_OK)
+    .then(() => stat(path))
+    .catch(({errno = 0, message}: NodeJS.ErrnoException) => {
+      throw new Refusal(getSystemErrorMap().get(errno)?.[1] ?? message);
+    });
+  if (!file.isFile()) {
+    throw new Refusal(
+      file.isDirectory()
+        ? 'is a folder, not a WAV file'
+        : 'is a pipe or a device; save the sound as a WAV file first',
+    );
+  }
+  if (file.size === 0) {
+    throw new Refusal('is empty');
+  }
+}
+
+/** Reads no more than the header. */
+async function openTrack(input: Input) {
+  const [track] = await input.getAudioTracks().catch((error: Error) => {
+    throw new Refusal(
+      error instanceof UnsupportedInputFormatError
+        ? 'is not a WAV file'
+        : `can't be read as WAV (${error.message})`,
+    );
+  });
+  const rateHz = await track.getSampleRate();
+  if (rateHz < RATE_HZ.min || rateHz > RATE_HZ.max) {
+    throw new Refusal(
+      `has a sample rate of ${rateHz} Hz, outside ${RATE_HZ.min} to ${RATE_HZ.max}`,
+    );
+  }
+  const seconds = await track.getDurationFromMetadata();
+  if (!seconds) {
+    throw new Refusal('holds no sound');
+  }
+  if (seconds * 1000 > MAX_ACTIVE_MS) {
+    throw new Refusal(
+      `is longer than ${MAX_ACTIVE_MS / HOUR_MS} hours, the most that a session lasts`,
+    );
+  }
+  return {track, rateHz, channelCount: await track.getNumberOfChannels()};
+}
+
+async function* decode(track: InputAudioTrack): AsyncGenerator<Int16Array> {
+  for await (const block of new AudioSampleSink(track).samples()) {
+    const interleaved = new Int16Array(block.numberOfFrames * block.numberOfChannels);
+    block.copyTo(interleaved, {planeIndex: 0, format: 's16'});
+    block.close();
+    yield interleaved;
+  }
+}
+
+/** Streams a WAV file as the microphone would deliver it: mono, 16 bits, at the engine's rate. */
+export async function* readWav(path: string): AsyncGenerator<Int16Array> {
+  await checkFile(path);
+  const input = new Input({source: new FilePathSource(path), formats: [WAVE]});
+  try {
+    const {track, rateHz, channelCount} = await openTrack(input);
+    const mono =
+      channelCount === 1 ? decode(track) : loudestChannel(decode(track), channelCount, rateHz);
+    yield* rateHz === SAMPLE_RATE_HZ ? mono : resample(mono, rateHz);
+  } finally {
+    input.dispose();
+  }
+}
