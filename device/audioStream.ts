@@ -22,7 +22,7 @@ export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterru
       zerosInARow = samples.some(sample => sample !== 0) ? 0 : zerosInARow + samples.length;
       if (zerosInARow >= MUTED_AFTER_SAMPLES) {
         onInterrupted('muted');
-      } else {
+      } else if (samples.length > 0) {
         onSamples(samples);
       }
     }),
@@ -43,8 +43,9 @@ export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterru
 
   return {
     close() {
-      subscriptions.forEach(subscription => subscription.remove());
+      // In this order: iOS warns of every chunk that finds no listener.
       LiveAudioStream.stop();
+      subscriptions.forEach(subscription => subscription.remove());
     },
   };
 };
