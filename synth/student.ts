@@ -1,5 +1,4 @@
 import {randomInt, randomNormal} from 'd3-random';
-import type {HeardNote} from '../pitch';
 import {OPEN_STRING_MIDIS} from '../practice/intonation';
 import {dateOfDay, localDayOf} from '../practice/localDay';
 import type {Session} from '../practice/session';
@@ -61,18 +60,18 @@ interface StudentOptions {
   seed?: number;
   /** The length of the newest session, for trying a very long one. */
   lastNoteCount?: number;
-  /** Receives each session's notes, which are too many to return all at once. */
-  onNotes?: (session: Session, notes: HeardNote[]) => void;
 }
 
-/** The history of a student who practises three pieces, has a few habits and slowly improves. */
-export function simulateStudent(options: StudentOptions): Session[] {
-  const {sessionCount, now, seed = 1, lastNoteCount, onNotes} = options;
+/**
+ * The history of a student who practises three pieces, has a few habits and slowly improves.
+ * It comes a session at a time, since the notes of thousands would not fit in memory at once.
+ */
+export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: StudentOptions) {
   const random = createRandom(seed);
   const anyLength = randomInt.source(random)(NOTES_A_SESSION.least, NOTES_A_SESSION.most);
   const normal = randomNormal.source(random)();
 
-  return schedule(random, sessionCount, now).map((start, index) => {
+  for (const [index, start] of schedule(random, sessionCount, now).entries()) {
     const stillToCome = sessionCount - 1 - index;
     const skill = (index / sessionCount + Math.exp(-stillToCome / RECENT_SESSIONS)) / 2;
     const piece = PIECES[(stillToCome + 1) % PIECES.length];
@@ -92,8 +91,9 @@ export function simulateStudent(options: StudentOptions): Session[] {
       note.startMs = Math.round(note.startMs * stretch);
     }
     const label = stillToCome > 0 && random() < UNLABELLED_CHANCE ? '' : piece.label;
-    const session = playedSession(notes, {start, label});
-    onNotes?.(session, notes);
-    return session;
-  });
+    yield {session: playedSession(notes, {start, label}), notes};
+  }
 }
+
+export const simulateStudent = (options: StudentOptions): Session[] =>
+  Array.from(studentPractice(options), ({session}) => session);
