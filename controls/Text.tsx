@@ -10,7 +10,7 @@ const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => style
   $tone?: Tone;
   $centred?: boolean;
 }>`
-  font-family: ${font};
+  font-family: '${font}';
   font-size: ${textDp(sizeDp)}px;
   color: ${({theme, $tone = usualTone}) => theme[$tone]};
   text-align: ${({$centred}) => ($centred ? 'center' : 'left')};

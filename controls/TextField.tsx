@@ -9,7 +9,7 @@ import {Detail, Prose} from './Text';
 const Input = styled.TextInput`
   ${fieldFrame}
   min-width: 0;
-  font-family: ${FONTS.light};
+  font-family: '${FONTS.light}';
   font-size: ${textDp(17)}px;
   color: ${({theme}) => theme.text};
 `;

@@ -1,0 +1,64 @@
+import type {BrowserContextOptions} from '@playwright/test';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join as joinPath} from 'node:path';
+import {WaveFile} from 'wavefile';
+import {SAMPLE_RATE_HZ} from '../../pitch';
+import {join, silence, toPcm, type Sound} from '../../synth/sound';
+import {launchChromium} from './chromium';
+
+/** Chromium starts its file as soon as the microphone opens, a moment before the app listens. */
+export const LEAD_IN_MS = 1500;
+
+export interface AppOptions extends BrowserContextOptions {
+  /** What the microphone hears, from its start, each time it is opened. Silence follows. */
+  sound?: Sound;
+  sampleRateHz?: number;
+  /** 'prompt' leaves access undetermined, and answers the prompt with yes. */
+  microphone?: 'granted' | 'denied' | 'prompt';
+  /** Such as '?demo&history=60'. */
+  query?: string;
+  textScale?: number;
+}
+
+/** Opens the app in a Chromium of its own, since a browser has one microphone file for life. */
+export async function openBrowser(address: string, options: AppOptions = {}) {
+  const {
+    sound = silence(0),
+    sampleRateHz = SAMPLE_RATE_HZ,
+    microphone = 'granted',
+    query = '',
+    textScale = 1,
+    ...contextOptions
+  } = options;
+  const folder = mkdtempSync(joinPath(tmpdir(), 'microphone-'));
+  const file = joinPath(folder, 'sound.wav');
+  const wave = new WaveFile();
+  wave.fromScratch(1, sampleRateHz, '16', toPcm(join(silence(LEAD_IN_MS), sound, silence(500))));
+  writeFileSync(file, wave.toBuffer());
+
+  const browser = await launchChromium([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${file}%noloop`,
+    `--blink-settings=defaultFontSize=${16 * textScale}`,
+    ...(microphone === 'prompt' ? ['--use-fake-ui-for-media-stream'] : []),
+  ]);
+  const context = await browser.newContext({
+    viewport: {width: 360, height: 740},
+    locale: 'en-GB',
+    ...contextOptions,
+  });
+  if (microphone !== 'prompt') {
+    await context.grantPermissions(microphone === 'granted' ? ['microphone'] : []);
+  }
+  const page = await context.newPage();
+  const errors: Error[] = [];
+  page.on('pageerror', error => errors.push(error));
+  await page.goto(address + query);
+
+  async function close() {
+    await browser.close();
+    rmSync(folder, {recursive: true});
+  }
+  return {page, errors, close};
+}

@@ -1,0 +1,56 @@
+import cog from '@iconify-icons/mdi/cog-outline';
+import microphone from '@iconify-icons/mdi/microphone';
+import microphoneOff from '@iconify-icons/mdi/microphone-off';
+import React, {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, MessageBox, Prose, ScrollColumn} from '../../controls';
+import {HAS_SYSTEM_SETTINGS} from '../../device/permission';
+import {allowMicrophone, dismissPermission, useAppDispatch, useAppSelector} from '../../store';
+import {openScreen} from '../shell/routes';
+import {Screen} from '../shell/Screen';
+
+export function PermissionScreen() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const asking = useAppSelector(({live}) => live.asking);
+  const denied = useAppSelector(({live}) => live.access === 'denied');
+  const viaSettings = denied && HAS_SYSTEM_SETTINGS;
+
+  useEffect(() => {
+    if (!asking) {
+      openScreen('Live');
+    }
+  }, [asking]);
+
+  // However the player leaves, by arrow, gesture or back key, the question is dropped.
+  useEffect(
+    () => () => {
+      dispatch(dismissPermission());
+    },
+    [dispatch],
+  );
+
+  return (
+    <Screen title={t('permission.title')} back>
+      <ScrollColumn>
+        <EmptyState
+          icon={denied ? microphoneOff : microphone}
+          title={t('permission.heading')}
+          message={t('permission.reason')}
+        >
+          {denied && (
+            <MessageBox>
+              <Prose>{t(viaSettings ? 'permission.denied' : 'permission.deniedInBrowser')}</Prose>
+            </MessageBox>
+          )}
+          <Button
+            large
+            label={t(viaSettings ? 'permission.openSettings' : 'permission.allow')}
+            icon={viaSettings ? cog : microphone}
+            onPress={() => dispatch(allowMicrophone())}
+          />
+        </EmptyState>
+      </ScrollColumn>
+    </Screen>
+  );
+}

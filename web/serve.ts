@@ -1,0 +1,37 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {parseArgs} from 'node:util';
+
+const DEFAULT_PORT = 5173;
+
+/** Builds the app into a temporary folder and serves it on loopback. Port 0 takes any free one. */
+export async function startServer(port: number) {
+  const {build, preview} = await import('vite');
+  const outDir = mkdtempSync(join(tmpdir(), 'violin-intonation-'));
+  process.once('exit', () => rmSync(outDir, {recursive: true, force: true}));
+  const config = {
+    configFile: join(__dirname, 'vite.config.mts'),
+    logLevel: 'warn',
+    build: {outDir},
+  } as const;
+
+  await build(config);
+  // A browser keeps its data by port, so moving to a free one would hide the player's history.
+  const server = await preview({...config, preview: {host: '127.0.0.1', port, strictPort: true}});
+  return {address: String(server.resolvedUrls?.local[0]), close: () => server.close()};
+}
+
+export async function serve(args: string[]): Promise<void> {
+  const {values} = parseArgs({
+    args,
+    options: {port: {type: 'string', default: String(DEFAULT_PORT)}},
+  });
+  const port = Number(values.port);
+  if (!/^\d+$/.test(values.port) || port > 65535) {
+    throw new Error(`--port must be a whole number up to 65535, not "${values.port}".`);
+  }
+  const {address} = await startServer(port);
+  process.once('SIGINT', () => process.exit());
+  console.log(`Violin Intonation: ${address}\nWithout a violin:  ${address}?demo`);
+}
