@@ -1,4 +1,4 @@
-import {centralF, studentt} from 'jstat';
+import {binomial, centralF, studentt} from 'jstat';
 
 /** Something is said only if chance alone would give it less often than this. */
 export const CHANCE_LEVEL = 0.05;
@@ -28,5 +28,9 @@ export function chanceOfVarianceRatio(
   if (degreesOfFreedom <= 0 || otherDegreesOfFreedom <= 0) {
     return 1;
   }
-  return 1 - centralF.cdf(ratio, degreesOfFreedom, otherDegreesOfFreedom);
+  return ratio === Infinity ? 0 : centralF.sf(ratio, degreesOfFreedom, otherDegreesOfFreedom);
 }
+
+/** How often chance alone gives at least `hits` in `count` tries, each with that probability. */
+export const chanceOfHits = (hits: number, count: number, probability: number): number =>
+  1 - binomial.cdf(hits - 1, count, probability);

@@ -1,0 +1,60 @@
+interface OfNote {
+  midi: number;
+  /** How many notes the finding rests on. */
+  count: number;
+}
+
+interface OffBy {
+  /** Above zero is sharp. */
+  cents: number;
+}
+
+interface Allowing {
+  /** The cents are counted from the player's own tuning, so they differ from the table's. */
+  allowsForTuning: boolean;
+}
+
+export type Observation =
+  /** Everything, or the open strings alone, is off by one amount. The A is one Settings can take. */
+  | ({kind: 'tuningOffset' | 'openStrings'; suggestedA4Hz: number | null} & OffBy)
+  /** The open strings are right, and the fingered notes are all off by one amount. */
+  | ({kind: 'handPosition'} & OffBy)
+  /** Most notes lie about halfway between two semitones. */
+  | {kind: 'tuningUnclear'}
+  | {kind: 'pythagorean'}
+  | ({kind: 'openString' | 'biasedNote'} & OfNote & OffBy & Allowing)
+  | ({kind: 'scatteredNote'; spreadCents: number; usualSpreadCents: number} & OfNote)
+  /** The note often lies about halfway to a neighbour. */
+  | ({kind: 'betweenNotes'} & OfNote)
+  /** `from` is the side from which the note is further off, by `cents`. */
+  | ({kind: 'approach'; from: 'above' | 'below'; otherCents: number} & OfNote & OffBy)
+  /** drift: the end against the start. descending: notes reached from above against the rest. */
+  | ({kind: 'drift' | 'descending'} & OffBy)
+  /** How much further off than steps, than held notes, or than at the start. */
+  | {kind: 'leaps' | 'quickNotes' | 'tiring'; furtherCents: number};
+
+export type Finding = Observation & {
+  /** The squared cents of error that it accounts for, over all its notes. */
+  cost: number;
+};
+
+const MAX_FINDINGS = 3;
+
+/** The other findings are counted from these, and can't be read without them. */
+const REFERENCE_KINDS: readonly Finding['kind'][] = ['tuningOffset', 'handPosition', 'pythagorean'];
+
+const byCost = (a: Finding, b: Finding) => b.cost - a.cost;
+
+/** The three findings to show, costliest first, with no note named twice. */
+export function shortlist(findings: readonly Finding[]): Finding[] {
+  const isReference = ({kind}: Finding) => REFERENCE_KINDS.includes(kind);
+  const faults = findings
+    .filter(finding => !isReference(finding))
+    .sort(byCost)
+    .filter(
+      (finding, index, all) =>
+        !('midi' in finding) ||
+        index === all.findIndex(other => 'midi' in other && other.midi === finding.midi),
+    );
+  return [...findings.filter(isReference), ...faults].slice(0, MAX_FINDINGS).sort(byCost);
+}

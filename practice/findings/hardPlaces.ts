@@ -1,0 +1,59 @@
+import {mean, sum} from 'd3-array';
+import {isOpenString} from '../fingerboard';
+import {contrastOf} from './contrast';
+import type {Finding} from './finding';
+import {LEAST_CENTS} from './thresholds';
+import type {Context, Try} from './tries';
+
+const PLACES = [
+  {kind: 'leaps', context: 'leap'},
+  {kind: 'quickNotes', context: 'quick'},
+  {kind: 'tiring', context: 'lateness'},
+] as const;
+
+export interface HardPlace {
+  context: Context;
+  finding: Finding;
+}
+
+/** Where the fingers land further off: after leaps, on quick notes, or late in the session. */
+export function hardPlacesOf(
+  tries: readonly Try[],
+  distanceCents: (attempt: Try) => number,
+): HardPlace[] {
+  const fingered = tries.filter(({midi}) => !isOpenString(midi));
+  return PLACES.flatMap(({kind, context}) => {
+    // The root of a distance is nearly normal even when a few notes are wild.
+    const test = contrastOf(fingered, context, attempt => Math.sqrt(distanceCents(attempt)));
+    if (!test.beyondChance || test.rise < 0) {
+      return [];
+    }
+    const furtherCents = contrastOf(fingered, context, distanceCents).rise;
+    if (furtherCents < LEAST_CENTS.further) {
+      return [];
+    }
+    const squaredRise = contrastOf(fingered, context, one => distanceCents(one) ** 2).rise;
+    const cost = squaredRise * sum(fingered, attempt => attempt[context]);
+    return [{context, finding: {kind, furtherCents, cost}}];
+  });
+}
+
+/** The variance to expect of a try from its hard places alone, up to a common factor. */
+export function widthAmong(
+  tries: readonly Try[],
+  places: readonly HardPlace[],
+  residualCents: (attempt: Try) => number,
+): (attempt: Try) => number {
+  const sideOf = (attempt: Try, context: Context) => {
+    const value = attempt[context];
+    return value === null ? 2 : Math.round(value);
+  };
+  const widths = places.map(({context}) =>
+    [0, 1, 2].map(
+      side =>
+        mean(tries, one => (sideOf(one, context) === side ? residualCents(one) ** 2 : null)) || 1,
+    ),
+  );
+  return attempt =>
+    places.reduce((width, {context}, place) => width * widths[place][sideOf(attempt, context)], 1);
+}

@@ -1,0 +1,62 @@
+import {sum} from 'd3-array';
+import {isOpenString} from '../fingerboard';
+import {chanceOfVarianceRatio} from '../significance';
+import type {NoteSample} from './noteSamples';
+
+/** A note's sample, set against the scatter of the player's other fingered notes. */
+export interface NoteEstimate extends NoteSample {
+  ownVariance: number;
+  /** The variance that the other notes would have in its places. */
+  usualVariance: number;
+  usualFreedom: number;
+  /** How often chance alone makes a note this much more scattered than the others. */
+  chanceOfScatter: number;
+  /** The variance of one try to judge its mean by, and the degrees of freedom behind it. */
+  variance: number;
+  freedom: number;
+}
+
+/** A note that differs from the rest this clearly is judged by its own scatter alone. */
+const UNLIKE_THE_REST = 0.015;
+/** No pitch is measured more exactly than half a cent. */
+const LEAST_VARIANCE = 0.25;
+
+export const squaredErrorOf = (note: NoteEstimate): number =>
+  (note.variance * note.dependence) / note.tries;
+
+export function estimatesOf(samples: readonly NoteSample[]): NoteEstimate[] {
+  // An open string hardly varies, and would make every finger look scattered.
+  const fingered = samples.filter(({midi}) => !isOpenString(midi));
+  return samples.map(note => {
+    const others = fingered.filter(other => other !== note);
+    const ownFreedom = note.tries - 1;
+    const otherFreedom = sum(others, other => other.tries - 1);
+    const otherSquares = sum(others, other => other.squares / other.width) * note.width;
+    const varianceOf = (squares: number, freedom: number) =>
+      Math.max(LEAST_VARIANCE, squares / Math.max(1, freedom));
+    const ownVariance = varianceOf(note.squares, ownFreedom);
+    const usualVariance = varianceOf(otherSquares, otherFreedom);
+    const ratio = ownVariance / usualVariance;
+
+    // Box and Andersen: heavy tails make a variance less certain, as if from fewer tries.
+    const otherFourths = sum(others, other => other.fourths / other.width ** 2) * note.width ** 2;
+    const kurtosis =
+      (otherFourths * sum(others, other => other.tries)) / Math.max(1, otherSquares ** 2);
+    const discount = Math.max(1, (kurtosis - 1) / 2) * note.dependence;
+
+    const standsAlone =
+      chanceOfVarianceRatio(ratio, ownFreedom, otherFreedom) < UNLIKE_THE_REST ||
+      (isOpenString(note.midi) &&
+        chanceOfVarianceRatio(1 / ratio, otherFreedom, ownFreedom) < UNLIKE_THE_REST);
+    const freedom = standsAlone ? ownFreedom : ownFreedom + otherFreedom;
+    return {
+      ...note,
+      ownVariance,
+      usualVariance,
+      usualFreedom: otherFreedom,
+      chanceOfScatter: chanceOfVarianceRatio(ratio, ownFreedom / discount, otherFreedom / discount),
+      variance: standsAlone ? ownVariance : varianceOf(note.squares + otherSquares, freedom),
+      freedom,
+    };
+  });
+}

@@ -1,0 +1,79 @@
+import {sum} from 'd3-array';
+import {isOpenString} from '../fingerboard';
+import {A4_HZ} from '../settings';
+import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
+import type {Finding} from './finding';
+import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
+import {PURE_STRINGS, sharedLevel, temperamentOf, weightOf, type Temperament} from './temperament';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
+
+/** What the player was aiming at. Faults are counted from here. */
+export interface Reference {
+  placeOf: Temperament;
+  squaredError: number;
+  findings: Finding[];
+}
+
+const LEAST_NAMES = 3;
+/** An offset is shared when this part of the notes shows at least a quarter of it. */
+const SHARED_PART = 0.75;
+
+/** The whole-number A that takes the offset away, if Settings has it. */
+export function suggestedA4Hz(a4Hz: number | null, cents: number): number | null {
+  const hz = Math.round((a4Hz ?? 0) * 2 ** (cents / 1200));
+  return hz >= A4_HZ.min && hz <= A4_HZ.max ? hz : null;
+}
+
+/** True when the open strings sit where they should, clearly apart from the fingers' offset. */
+function stringsAreTrue(notes: readonly NoteEstimate[], offsetCents: number): boolean {
+  const strings = notes.filter(({midi}) => isOpenString(midi));
+  const level = sharedLevel(strings, midi => PURE_STRINGS(midi) / 2);
+  const error = sum(strings, weightOf) ** -0.5;
+  const freedom = sum(strings, note => note.tries - 1);
+  return (
+    Math.abs(level) < Math.min(LEAST_CENTS.tuning, Math.abs(offsetCents) / 2) &&
+    chanceOfEstimate(level - offsetCents, error, freedom) < CHANCE_LEVEL
+  );
+}
+
+/** `dependence` is that of the mean of all tries. `a4Hz` is null if the notes had no one A. */
+export function referenceOf(
+  notes: readonly NoteEstimate[],
+  dependence: number,
+  a4Hz: number | null,
+): Reference {
+  const {isPythagorean, placeOf} = temperamentOf(notes);
+  const findings: Finding[] = isPythagorean ? [{kind: 'pythagorean', cost: 0}] : [];
+  const withoutOffset = {placeOf, squaredError: 0, findings};
+  const fingered = notes.filter(({midi}) => !isOpenString(midi));
+  if (fingered.length < LEAST_NAMES) {
+    return withoutOffset;
+  }
+
+  const cents = sharedLevel(fingered, placeOf);
+  const squaredError =
+    dependence / sum(fingered, note => 1 / (squaredErrorOf(note) / note.dependence));
+  const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), fingered[0].freedom);
+  const withOffset = {placeOf: (midi: number) => placeOf(midi) + cents, squaredError, findings};
+  if (Math.abs(cents) < LEAST_CENTS.tuning) {
+    return chance < CHANCE_LEVEL ? withOffset : withoutOffset;
+  }
+  const sharing = fingered.filter(note => (note.cents - placeOf(note.midi)) / cents >= 1 / 4);
+  if (sum(sharing, weightOf) < SHARED_PART * sum(fingered, weightOf)) {
+    return withoutOffset;
+  }
+  if (chance >= FALSE_ALARM_SHARE.tuningOffset) {
+    return withOffset;
+  }
+
+  const costOver = (some: readonly NoteEstimate[]) => cents ** 2 * sum(some, note => note.tries);
+  if (stringsAreTrue(notes, cents)) {
+    return {
+      placeOf: midi => placeOf(midi) + (isOpenString(midi) ? 0 : cents),
+      squaredError,
+      findings: [...findings, {kind: 'handPosition', cents, cost: costOver(fingered)}],
+    };
+  }
+  const offset = {cents, suggestedA4Hz: suggestedA4Hz(a4Hz, cents), cost: costOver(notes)};
+  return {...withOffset, findings: [...findings, {kind: 'tuningOffset', ...offset}]};
+}

@@ -1,0 +1,33 @@
+/**
+ * The share of sessions in which each test may fire on chance alone. They add up to less than
+ * CHANCE_LEVEL, and a test that runs on every note name splits its share between the names.
+ */
+export const FALSE_ALARM_SHARE = {
+  biasedNote: 0.025,
+  scatteredNote: 0.002,
+  betweenNotes: 0.001,
+  approach: 0.002,
+  tuningOffset: 0.002,
+  /** Each of drift, descending, leaps, quick notes and tiring. */
+  context: 0.002,
+} as const;
+
+/** Enough notes make any trifle significant. Below these sizes a teacher would let it pass. */
+export const LEAST_CENTS = {
+  /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
+  tuning: 5,
+  /** About the smallest step that a trained ear hears in a melody. */
+  note: 6,
+  /** Between the two ways of reaching one note. */
+  approach: 8,
+  /** In the mean distance from the centre. Quick notes are also measured a little less exactly. */
+  further: 3,
+  /** A note with a smaller standard deviation is nearly always in tune. */
+  spread: 8,
+} as const;
+
+/** A scattered note spreads at least this many times as widely as the player's other notes. */
+export const LEAST_SPREAD_RATIO = 1.5;
+
+/** No habit is read from fewer tries than this. */
+export const LEAST_TRIES = 5;

@@ -1,0 +1,144 @@
+import {randomNormal} from 'd3-random';
+import {findingsOf, type Finding} from '../practice/findings';
+import {stringOf} from '../practice/fingerboard';
+import {simulateNotes, type NoteInContext, type Player} from './player';
+import {createRandom, type Random} from './random';
+
+/** A simulated player, and all that should be said to them. */
+export interface Pupil {
+  name: string;
+  play: (random: Random) => Partial<Player>;
+  /** Each as `kind` or `kind midi`, in alphabetical order. */
+  expected: string[];
+}
+
+const F_SHARP_5 = 78;
+const ONE_NOTE = {midi: F_SHARP_5, times: 15};
+const E_FLAT_MAJOR = [
+  55, 56, 58, 60, 62, 63, 65, 67, 68, 70, 72, 74, 75, 77, 79, 80, 82, 84, 86, 87,
+];
+const CHAIN_FROM_C = [0, 7, 2, 9, 4, 11, 6];
+const CHAIN_FROM_A_FLAT = [8, 3, 10, 5, 0, 7, 2];
+
+const leaning =
+  (lean: (note: NoteInContext) => number, more: Partial<Player> = {}) =>
+  () => ({
+    habit: (note: NoteInContext) => note.errorCents + lean(note),
+    ...more,
+  });
+const wider = (
+  factor: number,
+  when: (note: NoteInContext) => boolean,
+  more: Partial<Player> = {},
+) => leaning(note => (when(note) ? (factor - 1) * note.errorCents : 0), more);
+const isFeatured = ({midi}: NoteInContext) => midi === F_SHARP_5;
+const isLeap = ({midi, previousMidi}: NoteInContext) => Math.abs(midi - previousMidi) >= 5;
+const pureFifths = (chain: number[], firstFromA: number) => (note: NoteInContext) =>
+  1.955 * (firstFromA + chain.indexOf(note.midi % 12));
+
+/** Half of the variance comes from a hand that wanders, and remembers about ten notes. */
+function wandering(random: Random): Partial<Player> {
+  const normal = randomNormal.source(random)(0, 8);
+  let hand = normal();
+  return {
+    habit: ({errorCents}) => {
+      hand = 0.9 * hand + Math.sqrt(1 - 0.9 ** 2) * normal();
+      return Math.SQRT1_2 * (errorCents + hand);
+    },
+  };
+}
+
+export const PUPILS_WITHOUT_HABIT: Pupil[] = [
+  {name: 'no habit', play: () => ({})},
+  {name: 'no habit, 30 notes', play: () => ({noteCount: 30})},
+  {name: 'no habit, 3,000 notes', play: () => ({noteCount: 3000})},
+  {name: 'no habit, a scatter of 20 cents', play: () => ({scatterCents: 20})},
+  {
+    name: 'one note in ten is 3 times as wild',
+    play: (random: Random) => wider(3, () => random() < 0.1)(),
+  },
+  {name: 'a wandering hand', play: wandering},
+].map(pupil => ({...pupil, expected: []}));
+
+export const PUPILS_WITH_HABIT: Pupil[] = [
+  {
+    name: 'one note, played 15 times, 12 cents sharp',
+    play: leaning(note => (isFeatured(note) ? 12 : 0), {featured: ONE_NOTE}),
+    expected: ['biasedNote 78'],
+  },
+  {
+    name: 'one note, played 30 times, 2.5 times as scattered',
+    play: wider(2.5, isFeatured, {featured: {...ONE_NOTE, times: 30}}),
+    expected: ['scatteredNote 78'],
+  },
+  {
+    name: 'one note, played 40 times, 18 cents flat from above',
+    play: leaning(note => (isFeatured(note) && note.previousMidi > note.midi ? -18 : 0), {
+      featured: {...ONE_NOTE, times: 40},
+    }),
+    expected: ['approach 78'],
+  },
+  {
+    name: 'leaps twice as scattered, 1,000 notes',
+    play: wider(2, isLeap, {noteCount: 1000}),
+    expected: ['leaps'],
+  },
+  {
+    name: 'quick notes twice as scattered, 1,000 notes',
+    play: wider(2, note => note.durationMs < 200, {noteCount: 1000}),
+    expected: ['quickNotes'],
+  },
+  {
+    name: 'a scatter that doubles through 1,000 notes',
+    play: leaning(note => note.progress * note.errorCents, {noteCount: 1000}),
+    expected: ['tiring'],
+  },
+  {name: 'a drift of 15 cents', play: leaning(note => 15 * note.progress), expected: ['drift']},
+  {
+    name: '10 cents flat coming down',
+    play: leaning(note => (note.previousMidi > note.midi ? -10 : 0)),
+    expected: ['descending'],
+  },
+  {name: 'tuned 8 cents sharp', play: leaning(() => 8), expected: ['tuningOffset']},
+  {
+    name: 'tuned 8 cents sharp, and one note 14 flat of that',
+    play: leaning(note => (isFeatured(note) ? -6 : 8), {featured: ONE_NOTE}),
+    expected: ['biasedNote 78', 'tuningOffset'],
+  },
+  {
+    name: 'true strings, and fingers 12 cents sharp',
+    play: leaning(({midi}) => (stringOf(midi) === midi ? 0 : 12)),
+    expected: ['handPosition'],
+  },
+  {
+    name: 'the D string and its notes 15 cents flat',
+    play: leaning(({midi}) => (stringOf(midi) === 62 ? -15 : 0)),
+    expected: ['openString 62'],
+  },
+  {
+    name: 'pure fifths in G major',
+    play: leaning(pureFifths(CHAIN_FROM_C, -3)),
+    expected: ['pythagorean'],
+  },
+  {
+    name: 'pure fifths in E♭ major',
+    play: leaning(pureFifths(CHAIN_FROM_A_FLAT, -7), {midis: E_FLAT_MAJOR}),
+    expected: ['pythagorean'],
+  },
+];
+
+export const tagOf = (finding: Finding): string =>
+  'midi' in finding ? `${finding.kind} ${finding.midi}` : finding.kind;
+
+/** The shares of sessions in which all that is expected is said, and in which anything else is. */
+export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: number) {
+  const random = createRandom(seed);
+  let named = 0;
+  let extra = 0;
+  for (let session = 0; session < sessionCount; session++) {
+    const tags = findingsOf({a4Hz: 440}, simulateNotes(random, play(random))).map(tagOf);
+    named += Number(expected.every(tag => tags.includes(tag)));
+    extra += Number(tags.some(tag => !expected.includes(tag)));
+  }
+  return {named: named / sessionCount, extra: extra / sessionCount};
+}
