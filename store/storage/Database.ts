@@ -37,9 +37,9 @@ export class Database {
           .get(key)
           .then(text => (text === null ? undefined : JSON.parse(text)))
           .catch(() => undefined),
-      write: (key, value) => {
+      write: (key, valueOf) => {
         this.settings.ensureStored();
-        this.queue.set(key, JSON.stringify(value));
+        this.queue.set(key, () => JSON.stringify(valueOf()));
       },
       remove: key => this.queue.remove(key),
     };

@@ -56,10 +56,8 @@ export class NoteStore {
     }
     for (const piece of piecesFor(notes.length).slice(Math.floor(firstNew / NOTES_PER_PIECE))) {
       const start = piece * NOTES_PER_PIECE;
-      this.shelf.write(
-        pieceKey(id, piece),
-        notes.slice(start, start + NOTES_PER_PIECE).map(packNote),
-      );
+      const inPiece = notes.slice(start, start + NOTES_PER_PIECE);
+      this.shelf.write(pieceKey(id, piece), () => inPiece.map(packNote));
     }
   }
 

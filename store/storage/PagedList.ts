@@ -104,7 +104,10 @@ export class PagedList<T extends {id: string}> {
   }
 
   private write(number: number, {records, damaged}: Page<T>) {
-    const packed = [...records.values()].map(record => this.format.pack?.(record) ?? record);
-    this.shelf.write(numberedKey(this.name, number), [...packed, ...damaged]);
+    const {pack = (record: T) => record} = this.format;
+    this.shelf.write(numberedKey(this.name, number), () => [
+      ...Array.from(records.values(), pack),
+      ...damaged,
+    ]);
   }
 }

@@ -44,7 +44,7 @@ export class SettingsRecord {
   write(settings: Settings): void {
     this.value = settings;
     this.isStored = true;
-    this.shelf.write(this.key, {...settings, schemaVersion: SCHEMA_VERSION});
+    this.shelf.write(this.key, () => ({...settings, schemaVersion: SCHEMA_VERSION}));
   }
 
   /** Called on every write, so that no data is ever stored without its version. */

@@ -5,8 +5,8 @@ export type KeyValueStorage = Pick<
   'getItem' | 'getAllKeys' | 'setMany' | 'removeMany' | 'clear'
 >;
 
-/** A `text` of null removes the key. */
-type Change = {key: string; text: string | null};
+/** The text is made when it is written, so many changes to a key cost one. Null removes the key. */
+type Change = {key: string; textOf: () => string | null};
 
 /**
  * Holds changes until they are on disk. Everything that waits goes out in one transaction, so
@@ -28,17 +28,17 @@ export class WriteQueue {
   async get(key: string): Promise<string | null> {
     const change = this.waiting.get(key);
     if (change) {
-      return change.text;
+      return change.textOf();
     }
     return this.mustClear() ? null : this.storage.getItem(key);
   }
 
-  set(key: string, text: string): void {
-    this.waiting.set(key, {key, text});
+  set(key: string, textOf: () => string): void {
+    this.waiting.set(key, {key, textOf});
   }
 
   remove(key: string): void {
-    this.waiting.set(key, {key, text: null});
+    this.waiting.set(key, {key, textOf: () => null});
   }
 
   clear(): void {
@@ -67,13 +67,14 @@ export class WriteQueue {
     if (this.readOnly) {
       return changes.length === 0;
     }
+    const texts = changes.map(({key, textOf}) => ({key, text: textOf()}));
     try {
       if (this.mustClear()) {
         const asked = this.clearsAsked;
         await this.storage.clear();
         this.clearsDone = asked;
       }
-      await this.write(changes);
+      await this.write(texts);
     } catch {
       return false;
     }
@@ -85,7 +86,7 @@ export class WriteQueue {
   }
 
   /** Removals can't join the transaction. They follow it, so nothing points at a missing key. */
-  private async write(changes: Change[]) {
+  private async write(changes: {key: string; text: string | null}[]) {
     const entries = changes.flatMap(({key, text}) => (text === null ? [] : [[key, text] as const]));
     const removals = changes.filter(({text}) => text === null).map(({key}) => key);
     if (entries.length > 0) {

@@ -7,6 +7,9 @@ import type {RecordFormat} from './PagedList';
 
 const NUMBERS_PER_ROW = 6;
 
+/** The last day of the year 9999, as far as a timestamp goes. */
+const LAST_DAY = 2_932_896;
+
 const packRow = (row: NoteTotals) => [
   row.midi,
   row.count,
@@ -56,7 +59,7 @@ const sessionSchema = v.pipe(
     id: v.string(),
     startedAt: timestampSchema,
     endedAt: timestampSchema,
-    localDay: v.pipe(v.number(), v.integer()),
+    localDay: v.pipe(v.number(), v.integer(), v.minValue(-LAST_DAY), v.maxValue(LAST_DAY)),
     activeMs: amountSchema,
     soundingMs: amountSchema,
     scoredMs: amountSchema,

@@ -2,7 +2,8 @@
 export interface Shelf {
   /** Gives undefined if the value is missing, unreadable or not JSON. */
   read(key: string): Promise<unknown>;
-  write(key: string, value: unknown): void;
+  /** `valueOf` is called later, when the write goes out. */
+  write(key: string, valueOf: () => unknown): void;
   remove(key: string): void;
 }
 

@@ -1,0 +1,94 @@
+import {noteOf, sessionOf} from '../support/storedSessions';
+import {newGoal} from '../../practice/goal';
+import {progressOf, settleGoal} from '../../practice/goalProgress';
+import {localDayOf} from '../../practice/localDay';
+
+// Monday 28 December 2026 begins an ISO week that runs into the new year.
+const at = (dayOfWeek: number, hour = 18, minute = 0) =>
+  new Date(2026, 11, 27 + dayOfWeek, hour, minute);
+const day = (dayOfWeek: number) => localDayOf(at(dayOfWeek));
+
+/** Made on Tuesday at noon. */
+const goalOf = terms =>
+  newGoal('goal', at(2, 12), {
+    metric: 'accuracy',
+    target: 80,
+    noteScope: null,
+    deadline: null,
+    ...terms,
+  });
+const notes = (count: number, cents: number, midi = 69) => Array(count).fill(noteOf(midi, cents));
+const played = (start: Date, heard, minutes = 1) =>
+  sessionOf(start.toISOString(), start, heard, {activeMs: minutes * 60_000});
+const statusAfter = (goal, sessions, today = day(3)) => settleGoal(goal, sessions, today).status;
+
+test.each([
+  ['accuracy', 80, [...notes(8, 0), ...notes(2, 20)], 'met'],
+  ['accuracy', 80.1, [...notes(8, 0), ...notes(2, 20)], 'active'],
+  ['accuracy', 66.7, [...notes(2, 0), ...notes(1, 20)], 'met'],
+  ['meanAbsCents', 7.5, [...notes(1, -7), ...notes(1, 8)], 'met'],
+  ['meanAbsCents', 7.4, [...notes(1, -7), ...notes(1, 8)], 'active'],
+  ['meanAbsCents', 7.5, [...notes(2, 7.5), ...notes(1, 7.6)], 'met'],
+  ['meanAbsCents', 1, notes(1, 0), 'met'],
+])('%s of %d is judged on the figure that the Summary shows', (metric, target, heard, status) => {
+  expect(statusAfter(goalOf({metric, target}), [played(at(3), heard)])).toBe(status);
+});
+
+test('the first good session completed after the goal was made meets it', () => {
+  const sessions = [at(1), at(3), at(4)].map(start => played(start, notes(5, 0)));
+  expect(progressOf(goalOf({}), sessions.slice(0, 1), day(3))).toEqual({kind: 'noSession'});
+  expect(settleGoal(goalOf({}), sessions, day(4))).toMatchObject({
+    status: 'met',
+    metAt: sessions[1].endedAt,
+    metBySessionId: sessions[1].id,
+  });
+});
+
+test('a scope counts only its own notes, ends included, and needs 20 in one session', () => {
+  const goal = goalOf({noteScope: {minMidi: 81, maxMidi: 88}});
+  const outside = [...notes(50, 30, 80), ...notes(50, 30, 89)];
+  const few = [at(3), at(4)].map(start => played(start, [...outside, ...notes(19, 0, 81)]));
+  expect(statusAfter(goal, few)).toBe('active');
+  expect(progressOf(goal, few, day(4))).toEqual({kind: 'tooFewNotes', noteCount: 19});
+  expect(
+    statusAfter(goal, [played(at(3), [...outside, ...notes(19, 0, 81), ...notes(1, 0, 88)])]),
+  ).toBe('met');
+});
+
+test('progress is the best session, in the direction of the metric', () => {
+  const sessions = [played(at(3), [...notes(1, 0), ...notes(1, 40)]), played(at(4), notes(2, 12))];
+  expect(progressOf(goalOf({}), sessions, day(4))).toMatchObject({value: 50, fraction: 0.625});
+  expect(progressOf(goalOf({metric: 'meanAbsCents', target: 6}), sessions, day(4))).toMatchObject({
+    value: 12,
+    fraction: 0.5,
+  });
+});
+
+test('a deadline includes its day, and no later session', () => {
+  const goal = goalOf({deadline: '2026-12-30'});
+  expect(settleGoal(goal, [], day(3))).toBe(goal);
+  expect(statusAfter(goal, [played(at(4, 0), notes(1, 0))], day(4))).toBe('missed');
+  const pastMidnight = played(at(3, 23, 59), notes(1, 0));
+  expect(statusAfter({...goal, status: 'missed'}, [pastMidnight], day(4))).toBe('met');
+});
+
+describe('weekly minutes', () => {
+  const goal = goalOf({metric: 'weeklyMinutes', target: 60});
+  const minutes = (start: Date, count: number) => played(start, notes(1, 0), count);
+
+  test('add up from Monday to Sunday, across the new year and from before the goal', () => {
+    expect(statusAfter(goal, [minutes(at(1, 0), 30), minutes(at(7, 23), 30)])).toBe('met');
+    expect(statusAfter(goal, [minutes(at(1, 0), 30), minutes(at(7, 23), 29.99)])).toBe('active');
+  });
+
+  test('start again each Monday', () => {
+    const sessions = [minutes(at(7, 23), 45), minutes(at(8, 0), 15)];
+    expect(statusAfter(goal, sessions)).toBe('active');
+    expect(progressOf(goal, sessions, day(9))).toMatchObject({value: 15, fraction: 0.25});
+  });
+
+  test('that were reached before the goal was made wait for the next session', () => {
+    expect(statusAfter(goal, [minutes(at(1), 90)])).toBe('active');
+    expect(statusAfter(goal, [minutes(at(1), 90), minutes(at(3), 1)])).toBe('met');
+  });
+});

@@ -1,0 +1,224 @@
+import {scriptSoundingNote} from '../support/scriptedEngine';
+import {historyIds, play, practise} from '../support/scriptedSessions';
+import {
+  hear,
+  interrupt,
+  launch,
+  MINUTE_MS,
+  phone,
+  setAppState,
+  silence,
+} from '../support/storeHarness';
+import {MAX_ACTIVE_MS} from '../../practice/session';
+import {
+  changeSettings,
+  deleteAllData,
+  loadNotes,
+  pauseSession,
+  startSession,
+  stopSession,
+} from '../../store';
+
+async function listening() {
+  const app = await launch();
+  await app.dispatch(startSession());
+  return app;
+}
+
+test('a session with no notes is discarded, and stores nothing', async () => {
+  const app = await listening();
+  await play([], 10_000);
+  await app.dispatch(stopSession());
+  expect(app.notices).toEqual([{kind: 'nothingHeard'}]);
+  expect(app.storage.snapshot()).toEqual({});
+});
+
+test('double taps start, pause and stop once', async () => {
+  const app = await launch();
+  const twice = action => Promise.all([app.dispatch(action()), app.dispatch(action())]);
+  await twice(startSession);
+  expect(phone.microphones).toHaveLength(1);
+  scriptSoundingNote(0);
+  await twice(pauseSession);
+  await twice(startSession);
+  expect(phone.microphones).toHaveLength(1);
+  await twice(stopSession);
+  expect(app.notices).toEqual([{kind: 'completed', sessionId: historyIds(app)[0], cause: 'stop'}]);
+  expect(app.getState().history.sessions).toMatchObject([{noteCount: 1}]);
+});
+
+test('Stop straight after Resume leaves the microphone off', async () => {
+  const app = await listening();
+  await app.dispatch(pauseSession());
+  await Promise.all([app.dispatch(startSession()), app.dispatch(stopSession())]);
+  expect(app.getState().live.session).toBeNull();
+  expect(phone.microphones).toEqual([]);
+});
+
+test.each(['call', 'otherApp', 'stalled', 'muted', 'failed'])(
+  '%s pauses, and says why',
+  async reason => {
+    const app = await listening();
+    await interrupt(reason);
+    expect(app.getState().live).toMatchObject({
+      session: {state: 'paused'},
+      pauseReason: reason,
+      asking: false,
+    });
+    await app.dispatch(startSession());
+    expect(app.getState().live).toMatchObject({session: {state: 'recording'}, pauseReason: null});
+  },
+);
+
+test('the background pauses, and the control centre does not', async () => {
+  const app = await listening();
+  await setAppState('inactive');
+  expect(phone.microphones).toHaveLength(1);
+  await setAppState('background');
+  await setAppState('active');
+  expect(phone.microphones).toEqual([]);
+  expect(app.getState().live.pauseReason).toBe('background');
+});
+
+test('the screen stays awake only while listening with the setting on', async () => {
+  const app = await launch();
+  const steps = [
+    [startSession(), true],
+    [pauseSession(), false],
+    [startSession(), true],
+    [changeSettings({keepAwake: false}), false],
+    [changeSettings({keepAwake: true}), true],
+    [stopSession(), false],
+  ];
+  for (const [action, isAwake] of steps) {
+    await app.dispatch(action);
+    expect(phone.isAwake).toBe(isAwake);
+  }
+});
+
+describe('the 30-minute rule', () => {
+  async function awayFor(ms: number) {
+    const app = await listening();
+    await play([0]);
+    await app.dispatch(pauseSession());
+    // Time paused in the foreground does not count.
+    jest.advanceTimersByTime(45 * MINUTE_MS);
+    const leftAt = new Date().toISOString();
+    await setAppState('background');
+    jest.advanceTimersByTime(ms);
+    return {app, leftAt};
+  }
+  const returns = [
+    ['on return', app => setAppState('active').then(() => app)],
+    ['after a kill', app => launch(app.storage)],
+  ];
+
+  test.each(returns)('%s, 30 minutes leave the session paused', async (_, comeBack) => {
+    const app = await comeBack((await awayFor(30 * MINUTE_MS)).app);
+    expect(app.getState().live.session).toMatchObject({
+      state: 'paused',
+      endedAt: null,
+      noteCount: 1,
+    });
+    expect(historyIds(app)).toEqual([]);
+  });
+
+  test.each(returns)('%s, any longer completes it as of leaving', async (_, comeBack) => {
+    const away = await awayFor(30 * MINUTE_MS + 1);
+    const app = await comeBack(away.app);
+    expect(app.getState().live.session).toBeNull();
+    expect(app.getState().history.sessions).toMatchObject([
+      {state: 'completed', endedAt: away.leftAt},
+    ]);
+    expect(app.notices).toMatchObject([{kind: 'completed', cause: 'leftPaused'}]);
+  });
+});
+
+test('a kill loses under five seconds, and the session plays on', async () => {
+  const first = await listening();
+  for (let second = 0; second < 15; second++) {
+    await play([second], 1000);
+    expect(
+      second +
+        1 -
+        (first.storage.values.has('running')
+          ? first.storage.json('running')[0].activeMs / 1000
+          : 0),
+    ).toBeLessThan(5);
+  }
+  const app = await launch(first.storage);
+  expect(app.getState().live).toMatchObject({
+    pauseReason: 'restored',
+    session: {activeMs: 12_000, noteCount: 12},
+  });
+  expect(phone.microphones).toEqual([]);
+
+  await app.dispatch(startSession());
+  await play([-7]);
+  expect(app.getState().live.recentNotes.map(({ordinal}) => ordinal)).toEqual([
+    2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13,
+  ]);
+  await app.dispatch(stopSession());
+  const {notes} = await app.dispatch(loadNotes(historyIds(app)[0]));
+  expect(notes.slice(-2)).toMatchObject([
+    {cents: 11, startMs: 11_000},
+    {cents: -7, startMs: 12_000},
+  ]);
+});
+
+test('three hours of active time stop the session, to the millisecond', async () => {
+  const app = await listening();
+  await play([0], 700);
+  await app.dispatch(pauseSession());
+  await app.dispatch(startSession());
+  const minute = silence(MINUTE_MS);
+  for (let count = 0; count < 179; count++) {
+    hear(minute);
+  }
+  expect(app.notices).toEqual([]);
+  hear(minute);
+  expect(app.getState().history.sessions).toMatchObject([{activeMs: MAX_ACTIVE_MS}]);
+  expect(app.notices).toMatchObject([{kind: 'completed', cause: 'timeLimit'}]);
+  expect(phone.microphones).toEqual([]);
+});
+
+test('notes past 20,000 count but are not stored, and checkpoints do not grow', async () => {
+  const first = await listening();
+  const setMany = jest.spyOn(first.storage, 'setMany');
+  for (let count = 0; count < 67; count++) {
+    await play(Array(300).fill(20), 4000);
+  }
+  const sizes = setMany.mock.calls.map(([entries]) => Object.values(entries).join('').length);
+  expect(sizes).toHaveLength(67);
+  expect(Math.max(...sizes)).toBeLessThan(35_000);
+
+  const app = await launch(first.storage);
+  await app.dispatch(startSession());
+  await play([0]);
+  await app.dispatch(stopSession());
+  const [session] = app.getState().history.sessions;
+  expect(session).toMatchObject({noteCount: 20_101, inTuneCount: 1, sharpCount: 20_100});
+  const {notes, damaged} = await app.dispatch(loadNotes(session.id));
+  expect([notes.length, damaged]).toEqual([20_000, false]);
+});
+
+test('deleting all data ends the running session and leaves no key', async () => {
+  const app = await launch();
+  await practise(app, [0]);
+  await app.dispatch(changeSettings({theme: 'light'}));
+  await app.dispatch(startSession());
+  await play([0]);
+  scriptSoundingNote(0);
+  app.dispatch(pauseSession());
+  await Promise.resolve();
+  expect(await app.dispatch(deleteAllData())).toBe(true);
+  await setAppState('background');
+
+  expect(app.storage.snapshot()).toEqual({});
+  expect(app.getState()).toMatchObject({
+    live: {session: null},
+    history: {sessions: []},
+    settings: {theme: 'dark'},
+  });
+  expect(phone.microphones).toEqual([]);
+});

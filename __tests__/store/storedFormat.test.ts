@@ -1,0 +1,159 @@
+import fc from 'fast-check';
+import {launch} from '../support/storeHarness';
+import {createMemoryStorage} from '../support/memoryStorage';
+import {noteOf, sessionOf, shortHistory} from '../support/storedSessions';
+import example from '../fixtures/format-1.json';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {MAX_ACTIVE_MS, MAX_STORED_NOTES} from '../../practice/session';
+import {deleteSession, labelSession, loadNotes, undoDelete} from '../../store';
+import {Database} from '../../store/storage/Database';
+import {writeHistory} from '../../store/storage/writeHistory';
+
+const exampleStorage = () =>
+  createMemoryStorage(
+    Object.fromEntries(Object.entries(example).map(([key, value]) => [key, JSON.stringify(value)])),
+  );
+
+async function opened(storage) {
+  const database = new Database(storage);
+  await database.open();
+  await database.sessions.load();
+  return database;
+}
+
+describe('the stored example of format 1', () => {
+  test('opens', async () => {
+    jest.setSystemTime(new Date('2027-03-10T18:10:00Z'));
+    const app = await launch(exampleStorage());
+    expect(app.getState()).toMatchObject({
+      app: {storageProblem: null},
+      settings: {toleranceCents: 12, a4Hz: 442, language: 'de'},
+      goals: [{metric: 'accuracy', status: 'met'}, {noteScope: {minMidi: 81, maxMidi: 88}}],
+      history: {
+        sessions: [
+          {label: 'Kreutzer 2', noteCount: 3, inTuneCount: 2, meanSignedCents: 4, meanAbsCents: 7},
+        ],
+      },
+      live: {session: {state: 'paused', activeMs: 4005}, recentNotes: [{midi: 62, cents: -1.2}]},
+    });
+    const {notes} = await app.dispatch(loadNotes(example.sessions[0].id));
+    expect(notes[1]).toEqual({
+      startMs: 1650,
+      durationMs: 380,
+      midi: 73,
+      cents: 14.5,
+      confidence: 0.96,
+    });
+    expect([...app.storage.values.keys()]).not.toContain(`notes:${example.deleted[0].id}`);
+  });
+
+  test('is what the app writes', async () => {
+    const source = await opened(exampleStorage());
+    const storage = createMemoryStorage();
+    const copy = await opened(storage);
+    copy.settings.write(source.settings.value);
+    for (const list of ['goals', 'sessions', 'checkpoints', 'deleted']) {
+      for (const record of source[list].all()) {
+        copy[list].put(record);
+        if (list !== 'goals') {
+          copy.notes.write(record.id, (await source.notes.read(record)).notes);
+        }
+      }
+    }
+    await copy.flush();
+    expect(
+      Object.fromEntries([...storage.values.keys()].map(key => [key, storage.json(key)])),
+    ).toEqual(example);
+  });
+});
+
+test('any session and its notes come back exactly', async () => {
+  const note = fc.record({
+    startMs: fc.nat(MAX_ACTIVE_MS),
+    durationMs: fc.integer({min: 80, max: 60_000}),
+    midi: fc.integer({min: LOWEST_MIDI, max: HIGHEST_MIDI}),
+    cents: fc.integer({min: -500, max: 500}).map(tenths => tenths / 10),
+    confidence: fc.nat(100).map(percent => percent / 100),
+  });
+  const notesArbitrary = fc.array(note, {minLength: 1, maxLength: 2100, size: 'max'});
+  await fc.assert(
+    fc.asyncProperty(
+      notesArbitrary,
+      fc.string({unit: 'binary', maxLength: 60}),
+      async (notes, label) => {
+        const session = sessionOf('one', new Date(2027, 0, 1), notes, {label});
+        const storage = createMemoryStorage();
+        await writeHistory(storage, [{session, notes}]);
+        const database = await opened(storage);
+        expect(database.sessions.all()).toEqual([session]);
+        expect(await database.notes.read(session)).toEqual({notes, damaged: false});
+      },
+    ),
+    {seed: 1, numRuns: 25},
+  );
+});
+
+test('whatever a key holds, the app opens and leaves it as it is', async () => {
+  const key = fc.constantFrom('settings', 'goals', 'sessions', 'running', 'deleted');
+  await fc.assert(
+    fc.asyncProperty(key, fc.oneof(fc.json(), fc.string()), async (name, text) => {
+      const storage = exampleStorage();
+      storage.values.set(name, text);
+      const app = await launch(storage);
+      expect(app.getState()).toMatchObject({app: {ready: true}, history: {loaded: true}});
+      // An empty list is no damage, and may be added to.
+      expect(text === '[]' || storage.values.get(name) === text).toBe(true);
+    }),
+    {seed: 2, numRuns: 200},
+  );
+});
+
+test('a change rewrites one page, and order survives Undo across pages', async () => {
+  const storage = createMemoryStorage();
+  const history = shortHistory(1150);
+  await writeHistory(storage, history);
+  const app = await launch(storage);
+  const setMany = jest.spyOn(storage, 'setMany');
+  await app.dispatch(labelSession('s1001', '  Bach   Partita '));
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([['sessions:10']]);
+
+  await app.dispatch(deleteSession('s5'));
+  await app.dispatch(undoDelete('s5'));
+  history[1001].session.label = 'Bach Partita';
+  expect((await launch(storage)).getState().history.sessions).toEqual(
+    history.map(({session}) => session),
+  );
+});
+
+test('no value exceeds 1 MB with 10,000 of the largest sessions', async () => {
+  const noteTotals = Array.from({length: HIGHEST_MIDI - LOWEST_MIDI + 1}, (_, index) => ({
+    midi: LOWEST_MIDI + index,
+    count: 135_000,
+    inTuneCount: 135_000,
+    sumCents: -6_749_999.9,
+    sumAbsCents: 6_749_999.9,
+    sumSquaredCents: 337_499_999.99,
+  }));
+  // JSON spells each of these characters with six bytes.
+  const largest = sessionOf('', new Date(), [], {
+    noteTotals,
+    label: '\u0001'.repeat(60),
+    activeMs: MAX_ACTIVE_MS,
+  });
+  const notes = Array(MAX_STORED_NOTES).fill({
+    ...noteOf(100, -49.9, MAX_ACTIVE_MS),
+    durationMs: MAX_ACTIVE_MS,
+  });
+  const storage = createMemoryStorage();
+  await writeHistory(
+    storage,
+    Array.from({length: 10_000}, (_, index) => ({
+      session: {...largest, id: String(index).padStart(36, '0')},
+      notes: index === 0 ? notes : [],
+    })),
+  );
+  expect((await opened(storage)).sessions.all()).toHaveLength(10_000);
+  expect(
+    Math.max(...[...storage.values.values()].map(text => Buffer.byteLength(text))),
+  ).toBeLessThan(1_000_000);
+});

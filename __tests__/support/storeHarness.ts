@@ -1,0 +1,96 @@
+import {AppState} from 'react-native';
+import {SAMPLE_RATE_HZ} from '../../pitch/limits';
+import {createAppStore, openApp, subscribeToNotices} from '../../store';
+import {createMemoryStorage} from './memoryStorage';
+
+/** The phone as the store sees it through device/. */
+const mockPhone = {
+  access: 'granted',
+  /** Resolves the system prompt, while one is showing. */
+  answerPrompt: null,
+  prompts: 0,
+  settingsOpened: 0,
+  isAwake: false,
+  microphones: [],
+  appStateListeners: [],
+};
+export const phone = mockPhone;
+
+jest.mock('../../device/storage', () => ({}));
+jest.mock('../../device/keepAwake', () => ({setKeepAwake: on => (mockPhone.isAwake = on)}));
+jest.mock('../../device/microphone', () => ({
+  openMicrophone: handlers => {
+    mockPhone.microphones.push(handlers);
+    return {
+      close: () =>
+        (mockPhone.microphones = mockPhone.microphones.filter(other => other !== handlers)),
+    };
+  },
+}));
+jest.mock('../../device/permission', () => ({
+  HAS_SYSTEM_SETTINGS: true,
+  checkMicrophoneAccess: async () => mockPhone.access,
+  openSystemSettings: async () => (mockPhone.settingsOpened += 1),
+  requestMicrophoneAccess: () =>
+    new Promise(resolve => {
+      mockPhone.prompts += 1;
+      mockPhone.answerPrompt = answer => resolve((mockPhone.access = answer));
+    }),
+}));
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+let unsubscribe = () => {};
+
+beforeEach(() => {
+  // A Wednesday.
+  jest.useFakeTimers({now: new Date(2027, 2, 10, 18), doNotFake: ['setImmediate', 'nextTick']});
+  Object.assign(phone, {access: 'granted', answerPrompt: null, prompts: 0, settingsOpened: 0});
+  AppState.addEventListener = (_, listener) => phone.appStateListeners.push(listener);
+});
+afterEach(() => jest.clearAllTimers());
+
+/** Lets everything that waits only on promises finish. */
+export const settle = () => new Promise(resolve => setImmediate(resolve));
+
+export async function setAppState(status: string) {
+  phone.appStateListeners.forEach(listener => listener(status));
+  await settle();
+}
+
+export const hear = (samples: Int16Array) =>
+  phone.microphones.forEach(({onSamples}) => onSamples(samples));
+export const silence = (ms: number) => new Int16Array((ms * SAMPLE_RATE_HZ) / 1000);
+
+export async function interrupt(reason: string) {
+  phone.microphones.splice(0).forEach(({onInterrupted}) => onInterrupted(reason));
+  await settle();
+}
+
+/** Kills the running app, if any, and starts another without waiting for it to open. */
+export function startLaunch(storage = createMemoryStorage()) {
+  // Clearing the timers also winds the fake clock back.
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+  unsubscribe();
+  Object.assign(phone, {isAwake: false, microphones: [], appStateListeners: []});
+  const store = createAppStore(storage);
+  const notices = [];
+  unsubscribe = subscribeToNotices(notice => notices.push(notice));
+  return {
+    ...store,
+    storage,
+    notices,
+    stopHearingNotices: unsubscribe,
+    opened: store.dispatch(openApp()),
+  };
+}
+
+export async function launch(storage = createMemoryStorage()) {
+  const app = startLaunch(storage);
+  await app.opened;
+  await settle();
+  return app;
+}
