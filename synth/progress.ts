@@ -1,8 +1,10 @@
 import {randomNormal} from 'd3-random';
 import type {Session} from '../practice/session';
+import {pointsOf} from '../practice/trends/points';
+import {verdictOf, type Verdict} from '../practice/trends/verdict';
 import {playedSession, type Occasion} from './playedSession';
 import {simulateNotes, type Player} from './player';
-import type {Random} from './random';
+import {createRandom, type Random} from './random';
 
 /** What a player does in each of a run of sessions: one a day, unless `day` says otherwise. */
 export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number};
@@ -39,7 +41,7 @@ function forms(random: Random, days: number, carriedOver: number): number[] {
   });
 }
 
-export interface Story {
+interface Story {
   name: string;
   truth: 'improving' | 'slipping' | 'unchanged';
   plans: (random: Random) => Plan[];
@@ -120,3 +122,19 @@ export const STORIES: Story[] = [
     },
   },
 ];
+
+/** The percentage of so many tellings of a story that gets each verdict. */
+export function verdictShares(story: Story, histories: number, seed: number) {
+  const random = createRandom(seed);
+  const verdicts = Array.from({length: histories}, () =>
+    verdictOf(pointsOf(simulateSessions(random, story.plans(random)))),
+  );
+  const shareOf = (kind: Verdict['kind']) =>
+    (100 * verdicts.filter(verdict => verdict.kind === kind).length) / histories;
+  return {
+    improving: shareOf('improving'),
+    steady: shareOf('steady'),
+    slipping: shareOf('slipping'),
+    tooEarly: shareOf('tooEarly'),
+  };
+}

@@ -12,19 +12,22 @@ const LEAST_LOG_RATIO = 0.05;
 /** "Steady" rules out a change of this size, which is about ten points of accuracy. */
 const STEADY_LOG_RATIO = 0.22;
 
-export type Verdict =
+type Outcome =
   | {kind: 'tooEarly'; reason: 'fewDays' | 'unclear'}
   | {
       kind: 'improving' | 'steady' | 'slipping';
       fromCents: number;
       toCents: number;
       sessionCount: number;
-      /**
-       * none: every session has a label. leftOut: the verdict rests on the labelled ones.
-       * mixedIn: it rests on unlabelled ones too, so it cannot tell pieces apart.
-       */
-      unlabelled: 'none' | 'leftOut' | 'mixedIn';
     };
+
+export type Verdict = Outcome & {
+  /**
+   * none: every session has a label. leftOut: the verdict rests on the labelled ones.
+   * mixedIn: it rests on unlabelled ones too, so it cannot tell pieces apart.
+   */
+  unlabelled: 'none' | 'leftOut' | 'mixedIn';
+};
 
 const sessionCountOf = (runs: readonly AttemptRun[]) =>
   runs.reduce((sum, run) => run.attempts.reduce((n, each) => n + each.sessionCount, sum), 0);
@@ -41,34 +44,33 @@ function kindOf({logRatio, standardError, degreesOfFreedom}: Change) {
   return isSteady ? 'steady' : null;
 }
 
+function outcomeOf(runs: readonly AttemptRun[]): Outcome {
+  const days = practiceDaysOf(runs);
+  if (days.length < MIN_PRACTICE_DAYS) {
+    return {kind: 'tooEarly', reason: 'fewDays'};
+  }
+  const change = changeWithinPieces(runs, days);
+  const kind = kindOf(change);
+  const {fromCents, toCents} = change;
+  return kind === null
+    ? {kind: 'tooEarly', reason: 'unclear'}
+    : {kind, fromCents, toCents, sessionCount: sessionCountOf(runs)};
+}
+
 /**
  * Whether practice is working. It rests on mean absolute cents, which no tolerance changes, and
  * compares only sessions with the same label and the same A4.
  */
 export function verdictOf(points: readonly TrendPoint[]): Verdict {
-  const allRuns = attemptRunsOf(points);
-  const labelledRuns = allRuns.filter(run => run.labelled);
-  const labelledDays = practiceDaysOf(labelledRuns);
+  const runs = attemptRunsOf(points);
+  if (points.every(point => point.session.label !== '')) {
+    return {...outcomeOf(runs), unlabelled: 'none'};
+  }
+  const labelled = runs.filter(run => run.labelled);
   const labelledSuffice =
-    labelledDays.length >= MIN_PRACTICE_DAYS &&
-    2 * sessionCountOf(labelledRuns) >= sessionCountOf(allRuns);
-  const runs = labelledSuffice ? labelledRuns : allRuns;
-  const days = labelledSuffice ? labelledDays : practiceDaysOf(allRuns);
-  if (days.length < MIN_PRACTICE_DAYS) {
-    return {kind: 'tooEarly', reason: 'fewDays'};
-  }
-
-  const change = changeWithinPieces(runs, days);
-  const kind = kindOf(change);
-  if (kind === null) {
-    return {kind: 'tooEarly', reason: 'unclear'};
-  }
-  const hasUnlabelled = points.some(point => point.session.label === '');
-  return {
-    kind,
-    fromCents: change.fromCents,
-    toCents: change.toCents,
-    sessionCount: sessionCountOf(runs),
-    unlabelled: !labelledSuffice ? 'mixedIn' : hasUnlabelled ? 'leftOut' : 'none',
-  };
+    2 * sessionCountOf(labelled) >= sessionCountOf(runs) &&
+    practiceDaysOf(labelled).length >= MIN_PRACTICE_DAYS;
+  return labelledSuffice
+    ? {...outcomeOf(labelled), unlabelled: 'leftOut'}
+    : {...outcomeOf(runs), unlabelled: 'mixedIn'};
 }

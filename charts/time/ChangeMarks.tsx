@@ -1,0 +1,65 @@
+import React from 'react';
+import {Path} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {useWords} from '../../format/useWords';
+import type {Words} from '../../format/words';
+import type {SettingChange} from '../../practice/trends/series';
+import {ChartLabel} from '../ChartFrame';
+import {keptInside, labelWidthDp} from './axes';
+import type {Scales} from './scales';
+
+const A4_MIDI = 69;
+const LABEL_GAP_DP = 8;
+
+/** "±20", "A = 442", or both. */
+function nameOf({toleranceCents, a4Hz}: SettingChange, {t, tuning, hertz, pitchName}: Words) {
+  if (a4Hz === undefined) {
+    return t('trends.change.tolerance', {tolerance: toleranceCents});
+  }
+  return toleranceCents === undefined
+    ? t('trends.change.a4', {a: pitchName(A4_MIDI), hz: hertz(a4Hz)})
+    : tuning({a4Hz, toleranceCents});
+}
+
+interface ChangeMarksProps {
+  changes: SettingChange[];
+  scales: Scales;
+  widthDp: number;
+}
+
+/** A dashed line at each change of setting. Where their names would collide, the later is kept. */
+export function ChangeMarks({changes, scales: {x, y}, widthDp}: ChangeMarksProps) {
+  const words = useWords();
+  const theme = useTheme();
+  const [bottom, top] = y.range();
+  const places = new Set(changes.map(change => Math.round(x(change.time))));
+
+  const labels = [];
+  let freeUpTo = Infinity;
+  for (const change of [...changes].reverse()) {
+    if (x(change.time) < freeUpTo) {
+      const name = nameOf(change, words);
+      const sizeDp = labelWidthDp(name);
+      const centre = keptInside(x(change.time), sizeDp, widthDp);
+      if (centre + sizeDp / 2 <= freeUpTo) {
+        labels.push({name, centre});
+        freeUpTo = centre - sizeDp / 2 - LABEL_GAP_DP;
+      }
+    }
+  }
+
+  return (
+    <>
+      <Path
+        d={[...places].map(place => `M${place},${top - 6}V${bottom}`).join('')}
+        stroke={theme.detail}
+        strokeDasharray="6 4"
+      />
+      {labels.map(({name, centre}) => (
+        <ChartLabel key={centre} x={centre} y={top - 11} fill={theme.text}>
+          {name}
+        </ChartLabel>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import React, {type PropsWithChildren} from 'react';
+import {Pressable, View, type LayoutChangeEvent} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+/** A drag that goes this far up or down before it goes as far sideways scrolls the page. */
+const SLOP_DP = 10;
+
+interface ScrubberProps {
+  label: string;
+  /** A finger tapped, or is dragging sideways, this far from the left edge. */
+  onPoint: (acrossDp: number) => void;
+  /** A keyboard or a screen reader pressed the chart, at no place in particular. */
+  onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function Scrubber({
+  label,
+  onPoint,
+  onPress,
+  onLayout,
+  children,
+}: PropsWithChildren<ScrubberProps>) {
+  const point = ({x}: {x: number}) => onPoint(x);
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-SLOP_DP, SLOP_DP],
+    failOffsetY: [-SLOP_DP, SLOP_DP],
+    onActivate: point,
+    onUpdate: point,
+  });
+  const tap = useTapGesture({runOnJS: true, maxDistance: SLOP_DP, onActivate: point});
+  return (
+    <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+      <View onLayout={onLayout}>
+        <Pressable role="button" aria-label={label} onPress={onPress}>
+          {children}
+        </Pressable>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,57 @@
+import chevronLeft from '@iconify-icons/mdi/chevron-left';
+import chevronRight from '@iconify-icons/mdi/chevron-right';
+import React from 'react';
+import styled from 'styled-components/native';
+import {Detail, IconButton, Row, Strong} from '../../controls';
+import {Outline} from '../../controls/Button';
+import {useWords} from '../../format/useWords';
+import type {SeriesPoint} from '../../practice/trends/series';
+
+const Opener = styled(Outline)`
+  flex: 1;
+  flex-direction: column;
+  gap: 0px;
+`;
+
+interface SessionStepperProps {
+  points: SeriesPoint[];
+  index: number;
+  valueText: string;
+  onChoose: (index: number) => void;
+  onOpen: (sessionId: string) => void;
+}
+
+/** The session under the crosshair: a way to its Summary, and to neighbours too close to tap. */
+export function SessionStepper({points, index, valueText, onChoose, onOpen}: SessionStepperProps) {
+  const {t, moment, number} = useWords();
+  const {session, count} = points[index];
+  const facts = {
+    label: session.label || t('common.noLabel'),
+    date: moment(session.startedAt),
+    value: valueText,
+    count,
+    shown: number(count),
+  };
+  return (
+    <Row $gap={0} aria-live="polite">
+      <IconButton
+        label={t('trends.point.earlier')}
+        icon={chevronLeft}
+        disabled={index === 0}
+        onPress={() => onChoose(index - 1)}
+      />
+      <Opener aria-label={t('trends.point.open', facts)} onPress={() => onOpen(session.id)}>
+        <Strong $centred numberOfLines={2}>
+          {t('trends.point.title', facts)}
+        </Strong>
+        <Detail $centred>{t('trends.point.detail', facts)}</Detail>
+      </Opener>
+      <IconButton
+        label={t('trends.point.later')}
+        icon={chevronRight}
+        disabled={index === points.length - 1}
+        onPress={() => onChoose(index + 1)}
+      />
+    </Row>
+  );
+}

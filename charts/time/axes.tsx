@@ -1,0 +1,75 @@
+import {range} from 'd3-array';
+import type {ScaleLinear} from 'd3-scale';
+import React from 'react';
+import {Path} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {useWords} from '../../format/useWords';
+import type {LocalDay} from '../../practice/localDay';
+import {ChartLabel} from '../ChartFrame';
+
+export type Scale = ScaleLinear<number, number>;
+
+/** Room round the plot: for values on the left, marks above and dates below. */
+export const MARGIN_DP = {left: 34, top: 28, right: 6, bottom: 24};
+
+/** SVG text can't be measured before it is drawn. CJK characters are square, others narrower. */
+export const labelWidthDp = (text: string): number =>
+  Array.from(text).reduce((width, character) => width + (character >= '⺀' ? 12 : 7), 0);
+
+/** The centre nearest `x` at which something this wide stays inside the chart. */
+export const keptInside = (x: number, sizeDp: number, widthDp: number): number =>
+  Math.max(sizeDp / 2, Math.min(widthDp - sizeDp / 2, x));
+
+interface ValueAxisProps {
+  x: Scale;
+  y: Scale;
+  ticks: number[];
+  format: (value: number) => string;
+}
+
+export function ValueAxis({x, y, ticks, format}: ValueAxisProps) {
+  const [left, right] = x.range();
+  return (
+    <>
+      <Path
+        d={ticks.map(tick => `M${left},${y(tick)}H${right}`).join('')}
+        stroke={useTheme().line}
+      />
+      {ticks.map(tick => (
+        <ChartLabel key={tick} x={left - 6} y={y(tick) + 4} textAnchor="end">
+          {format(tick)}
+        </ChartLabel>
+      ))}
+    </>
+  );
+}
+
+interface DateAxisProps {
+  /** From days to the page. */
+  x: Scale;
+  y: number;
+  /** The length of what a date stands for: a day, or a week. */
+  stepDays: number;
+  widthDp: number;
+}
+
+const DATE_GAP_DP = 14;
+
+/** Dates at even steps back from the latest, as many as fit. */
+export function DateAxis({x, y, stepDays, widthDp}: DateAxisProps) {
+  const {day} = useWords();
+  const [start, end]: LocalDay[] = x.domain();
+  const roomDp = labelWidthDp(day(start)) + DATE_GAP_DP;
+  const stepDp = x(start + stepDays) - x(start);
+  // The last date may be pushed in from the edge by up to half its width.
+  const every = Math.ceil((roomDp + Math.max(0, roomDp - stepDp) / 2) / stepDp);
+  return range(end - stepDays, start - 1, -every * stepDays).map(date => (
+    <ChartLabel
+      key={date}
+      x={keptInside(x(date + stepDays / 2), labelWidthDp(day(date)), widthDp)}
+      y={y}
+    >
+      {day(date)}
+    </ChartLabel>
+  ));
+}

@@ -1,0 +1,102 @@
+import historyIcon from '@iconify-icons/mdi/history';
+import magnify from '@iconify-icons/mdi/magnify';
+import violin from '@iconify-icons/mdi/violin';
+import React, {useDeferredValue, useMemo, useState} from 'react';
+import styled from 'styled-components/native';
+import {Button, Dropdown, EmptyState, Loading, Row, ScrollColumn, TextField} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {historyItems, SORT_ORDERS, type SortOrder} from '../../practice/historyList';
+import {searchByLabel} from '../../practice/pieces';
+import {sessionsInRange, type Range} from '../../practice/range';
+import {openScreen} from '../shell/routes';
+import {Screen} from '../shell/Screen';
+import {Filters} from './Filters';
+import {SessionList} from './SessionList';
+import {useHistoryInView} from './useHistoryInView';
+
+const Search = styled.View`
+  flex: 1 1 130px;
+`;
+
+const Sort = styled.View`
+  max-width: 100%;
+`;
+
+export function HistoryScreen() {
+  const {t} = useWords();
+  const {loaded, sessions, today} = useHistoryInView();
+  const [range, setRange] = useState<Range>('all');
+  const [order, setOrder] = useState<SortOrder>('newest');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+
+  // The search comes first, so that a label outside the range is not swapped for one like it.
+  const items = useMemo(
+    () => historyItems(sessionsInRange(searchByLabel(sessions, query), range, today), order),
+    [sessions, query, range, today, order],
+  );
+
+  function showAll() {
+    setTyped('');
+    setRange('all');
+  }
+
+  const tools = sessions.length > 0 && (
+    <Filters range={range} onRange={setRange}>
+      <Row $wrap>
+        <Search>
+          <TextField
+            label={t('history.search')}
+            placeholder={t('history.search')}
+            inputMode="search"
+            returnKeyType="search"
+            clearButtonMode="while-editing"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </Search>
+        <Sort>
+          <Dropdown
+            label={t('history.sort.label')}
+            options={SORT_ORDERS.map(value => ({value, label: t(`history.sort.${value}`)}))}
+            value={order}
+            onChange={setOrder}
+          />
+        </Sort>
+      </Row>
+    </Filters>
+  );
+
+  return (
+    <Screen title={t('screens.History')} tools={tools}>
+      {!loaded ? (
+        <Loading />
+      ) : items.length > 0 ? (
+        <SessionList
+          // Another choice of sessions starts again at the top.
+          key={`${range} ${order} ${query}`}
+          items={items}
+          today={today}
+          latestToleranceCents={sessions[sessions.length - 1].toleranceCents}
+        />
+      ) : (
+        <ScrollColumn>
+          {sessions.length === 0 ? (
+            <EmptyState
+              icon={historyIcon}
+              title={t('history.empty.title')}
+              message={t('history.empty.message')}
+            >
+              <Button label={t('common.toLive')} icon={violin} onPress={() => openScreen('Live')} />
+            </EmptyState>
+          ) : (
+            <EmptyState icon={magnify} title={t('history.noMatch')}>
+              <Button label={t('history.showAll')} onPress={showAll} />
+            </EmptyState>
+          )}
+        </ScrollColumn>
+      )}
+    </Screen>
+  );
+}

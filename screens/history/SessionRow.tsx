@@ -1,0 +1,95 @@
+import trashCan from '@iconify-icons/mdi/trash-can-outline';
+import React, {memo, useCallback} from 'react';
+import {View} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
+import {Body, Detail, Icon, Row, Touchable} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {accuracyPercent} from '../../practice/noteTotals';
+import {sessionAccuracy, type Session} from '../../practice/session';
+import {deleteSession, useAppDispatch} from '../../store';
+import {GUTTER_DP} from '../../theme';
+import {openSummary} from '../shell/routes';
+import {SwipeToDelete} from './SwipeToDelete';
+
+const Opener = styled(Touchable)`
+  flex: 1;
+  gap: 2px;
+  padding: 10px 0 12px ${GUTTER_DP}px;
+`;
+
+const Deleter = styled(Touchable)`
+  align-items: center;
+`;
+
+const Accuracy = styled(Body)`
+  flex-shrink: 0;
+`;
+
+const Bar = styled.View`
+  flex-direction: row;
+  height: 5px;
+  margin-top: 5px;
+`;
+
+interface SessionRowProps {
+  session: Session;
+  /** Accuracy at another tolerance than the latest can't be compared, so such a row names its own. */
+  usualToleranceCents: number;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  usualToleranceCents,
+}: SessionRowProps) {
+  const {t, moment, duration, percent} = useWords();
+  const theme = useTheme();
+  const dispatch = useAppDispatch();
+  const {id, noteCount, inTuneCount, sharpCount, toleranceCents} = session;
+  const remove = useCallback(() => {
+    dispatch(deleteSession(id));
+  }, [dispatch, id]);
+
+  const counts = {
+    flat: noteCount - inTuneCount - sharpCount,
+    inTune: inTuneCount,
+    sharp: sharpCount,
+  };
+  const facts = {
+    label: session.label || t('common.noLabel'),
+    date: moment(session.startedAt),
+    duration: duration(session.activeMs),
+    accuracy: percent(sessionAccuracy(session)),
+    flat: percent(accuracyPercent(counts.flat, noteCount), 0),
+    sharp: percent(accuracyPercent(counts.sharp, noteCount), 0),
+    tolerance: toleranceCents,
+  };
+  const usual = toleranceCents === usualToleranceCents;
+
+  return (
+    <SwipeToDelete itemId={id} onDelete={remove}>
+      <Row $gap={0}>
+        <Opener
+          testID="history-row"
+          aria-label={t('history.row.spoken', facts)}
+          accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
+          onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'delete' && remove()}
+          onPress={() => openSummary(id)}
+        >
+          <Row $spread>
+            <Body numberOfLines={2}>{facts.label}</Body>
+            <Accuracy>{facts.accuracy}</Accuracy>
+          </Row>
+          <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
+          <Bar>
+            {(['flat', 'inTune', 'sharp'] as const).map(kind => (
+              <View key={kind} style={{flexGrow: counts[kind], backgroundColor: theme[kind]}} />
+            ))}
+          </Bar>
+        </Opener>
+        <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
+          <Icon glyph={trashCan} sizeDp={20} tone="detail" />
+        </Deleter>
+      </Row>
+    </SwipeToDelete>
+  );
+});

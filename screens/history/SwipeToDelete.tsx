@@ -1,0 +1,74 @@
+import trashCan from '@iconify-icons/mdi/trash-can-outline';
+import React, {useLayoutEffect, type PropsWithChildren} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import styled, {useTheme} from 'styled-components/native';
+import {Icon} from '../../controls';
+import {GUTTER_DP} from '../../theme';
+
+/** A drag is a swipe once it is this far sideways, unless it was this far up or down first. */
+const SLOP_DP = 14;
+/** Far enough that no slip of the thumb deletes, and near enough for one hand. */
+const DELETE_DP = 110;
+const SLIDE = {duration: 160};
+
+// Inset, so that no red edge shows round a row at rest.
+const Underside = styled.View`
+  position: absolute;
+  top: 1px;
+  right: 1px;
+  bottom: 1px;
+  left: 1px;
+  align-items: flex-end;
+  justify-content: center;
+  padding-right: ${2 * GUTTER_DP}px;
+  background-color: ${({theme}) => theme.danger};
+`;
+
+interface SwipeToDeleteProps {
+  /** The list reuses its rows, so a new id puts the row back in place. */
+  itemId: string;
+  onDelete: () => void;
+}
+
+/** Swipes go to the left only: one to the right opens the menu. */
+export function SwipeToDelete({itemId, onDelete, children}: PropsWithChildren<SwipeToDeleteProps>) {
+  const {width} = useWindowDimensions();
+  const offsetDp = useSharedValue(0);
+  useLayoutEffect(() => offsetDp.set(0), [itemId, offsetDp]);
+
+  const swipe = usePanGesture({
+    activeOffsetX: -SLOP_DP,
+    failOffsetX: SLOP_DP,
+    failOffsetY: [-SLOP_DP, SLOP_DP],
+    onUpdate: ({translationX}) => {
+      'worklet';
+      offsetDp.set(Math.min(0, translationX));
+    },
+    onDeactivate: ({translationX, canceled}) => {
+      'worklet';
+      const deletes = !canceled && translationX <= -DELETE_DP;
+      offsetDp.set(
+        withTiming(deletes ? -width : 0, SLIDE, finished => {
+          if (deletes && finished) {
+            scheduleOnRN(onDelete);
+          }
+        }),
+      );
+    },
+  });
+  const slid = useAnimatedStyle(() => ({transform: [{translateX: offsetDp.get()}]}));
+
+  return (
+    <View>
+      <Underside>
+        <Icon glyph={trashCan} sizeDp={28} tone="onColour" />
+      </Underside>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[{backgroundColor: useTheme().page}, slid]}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
