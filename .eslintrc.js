@@ -45,7 +45,11 @@ module.exports = {
       excludedFiles: ['__tests__/**', 'e2e/**'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
-    {files: ['*.mjs'], env: {node: true, es2022: true}, parserOptions: {sourceType: 'module'}},
+    {
+      files: ['*.mjs'],
+      env: {node: true, es2022: true},
+      parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
+    },
     {files: ['web/**', '*.web.*', 'e2e/**', 'bench/**'], env: {browser: true, node: true}},
     {
       files: ['screens/**', 'charts/**', 'controls/**'],

@@ -1,7 +1,8 @@
 import {AppRegistry} from 'react-native';
-import {App} from './App';
+import {createApp} from './App';
 import {name} from './app.json';
 import {startCrashReports} from './device/crashReports';
 
 startCrashReports();
+const App = createApp();
 AppRegistry.registerComponent(name, () => App);

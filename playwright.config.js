@@ -6,6 +6,7 @@ module.exports = {
   // Sound plays in real time, so each browser needs a core or two to itself.
   workers: '50%',
   timeout: 120_000,
+  use: {actionTimeout: 20_000},
   expect: {timeout: 15_000},
   reporter: 'list',
 };

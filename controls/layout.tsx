@@ -33,12 +33,11 @@ export const Rule = styled.View`
   background-color: ${({theme}) => theme.line};
 `;
 
-/** A scrolling column of sections, clear of the home bar and the keyboard. */
+/** A scrolling column of sections, clear of the home bar. */
 export function ScrollColumn({children}: PropsWithChildren) {
   const {bottom} = useSafeAreaInsets();
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
     >

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Violin Intonation</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/logo.svg" />
     <style>
       html,
       body,
@@ -16,6 +16,8 @@
       }
       #root {
         display: flex;
+        color: #fff;
+        font-family: system-ui, sans-serif;
       }
       * {
         scrollbar-width: thin;

@@ -1,11 +1,21 @@
 import {AppRegistry} from 'react-native';
-import {App} from '../App';
+import {createApp} from '../App';
+import {systemLanguageTags} from '../device/systemLanguages';
 import {i18n} from '../locales';
+import {resolveLanguage} from '../locales/languages';
 import {loadFonts} from './fonts';
+import {becomeOnlyTab} from './onlyTab';
 
 // The page's language picks the right forms of Han characters, and a screen reader's voice.
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
+});
+
+const root = document.getElementById('root') as HTMLElement;
+await becomeOnlyTab(() => {
+  root.textContent = i18n.t('notices.otherTab', {
+    lng: resolveLanguage('system', systemLanguageTags()),
+  });
 });
 
 const address = new URLSearchParams(location.search);
@@ -15,5 +25,5 @@ if (address.has('history')) {
 }
 await loadFonts();
 
-AppRegistry.registerComponent('app', () => App);
-AppRegistry.runApplication('app', {rootTag: document.getElementById('root')});
+AppRegistry.registerComponent('app', () => createApp());
+AppRegistry.runApplication('app', {rootTag: root});

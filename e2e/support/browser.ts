@@ -14,7 +14,7 @@ export interface AppOptions extends BrowserContextOptions {
   /** What the microphone hears, from its start, each time it is opened. Silence follows. */
   sound?: Sound;
   sampleRateHz?: number;
-  /** 'prompt' leaves access undetermined, and answers the prompt with yes. */
+  /** 'prompt' leaves access undetermined. */
   microphone?: 'granted' | 'denied' | 'prompt';
   /** Such as '?demo&history=60'. */
   query?: string;
@@ -41,7 +41,6 @@ export async function openBrowser(address: string, options: AppOptions = {}) {
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${file}%noloop`,
     `--blink-settings=defaultFontSize=${16 * textScale}`,
-    ...(microphone === 'prompt' ? ['--use-fake-ui-for-media-stream'] : []),
   ]);
   const context = await browser.newContext({
     viewport: {width: 360, height: 740},
@@ -55,6 +54,7 @@ export async function openBrowser(address: string, options: AppOptions = {}) {
   const errors: Error[] = [];
   page.on('pageerror', error => errors.push(error));
   await page.goto(address + query);
+  await page.getByTestId('live-state').waitFor({timeout: 90_000});
 
   async function close() {
     await browser.close();

@@ -1,7 +1,7 @@
 import check from '@iconify-icons/mdi/check-bold';
+import clef from '@iconify-icons/mdi/music-clef-treble';
 import triangleUp from '@iconify-icons/mdi/triangle';
 import triangleDown from '@iconify-icons/mdi/triangle-down';
-import violin from '@iconify-icons/mdi/violin';
 import React, {memo, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
@@ -152,7 +152,7 @@ export function Readout({feed}: {feed: DisplayFeed}) {
               <Cents feed={feed} sizeDp={centsDp} />
             </>
           ) : (
-            <Icon glyph={violin} sizeDp={Math.min(0.65 * heightDp, 0.6 * widthDp)} tone="accent" />
+            <Icon glyph={clef} sizeDp={Math.min(0.65 * heightDp, 0.6 * widthDp)} tone="accent" />
           )}
           <State feed={feed} sizeDp={stateDp} />
         </View>

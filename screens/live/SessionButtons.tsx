@@ -17,13 +17,14 @@ export function SessionButtons() {
   const dispatch = useAppDispatch();
   const state = useAppSelector(({live}) => live.session?.state);
   const large = useWindowDimensions().height >= ROOMY_HEIGHT_DP;
-  const lastTap = useRef({atMs: 0, xDp: NaN});
+  const lastTap = useRef({atMs: 0, xDp: NaN, state});
 
   // A tap puts another button under the finger, which the second half of a double tap would press.
   const onSingleTap = (action: () => void) => (event?: GestureResponderEvent) => {
     const before = lastTap.current;
-    const tap = {atMs: Date.now(), xDp: event?.nativeEvent.pageX ?? NaN};
+    const tap = {atMs: Date.now(), xDp: event?.nativeEvent.pageX ?? NaN, state};
     if (
+      tap.state !== before.state &&
       Math.abs(tap.atMs - before.atMs) < DOUBLE_TAP.withinMs &&
       Math.abs(tap.xDp - before.xDp) < DOUBLE_TAP.withinDp
     ) {

@@ -1,6 +1,6 @@
 import React, {useLayoutEffect, useMemo, type PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar} from 'react-native';
+import {Appearance as SystemAppearance, StatusBar} from 'react-native';
 import {ThemeProvider} from 'styled-components/native';
 import {systemLanguageTags} from '../../device/systemLanguages';
 import {WordsContext} from '../../format/useWords';
@@ -22,6 +22,9 @@ export function Appearance({children}: PropsWithChildren) {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+
+  // The system's own pickers and dialogs follow the app's theme. A browser has no such switch.
+  useLayoutEffect(() => SystemAppearance.setColorScheme?.(theme), [theme]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -10,7 +10,9 @@ import {ListeningBar} from './ListeningBar';
 import {closeScreen, openMenu} from './routes';
 import {StorageBanner} from './StorageBanner';
 
-const Page = styled(Fill)`
+// Android draws edge to edge, so there too the keyboard covers the page unless it makes room.
+const Page = styled.KeyboardAvoidingView`
+  flex: 1;
   background-color: ${({theme}) => theme.page};
 `;
 
@@ -64,7 +66,7 @@ export function Screen({
   const {top, left, right} = useSafeAreaInsets();
   const sides = {paddingLeft: left, paddingRight: right};
   return (
-    <Page role="main">
+    <Page role="main" behavior="padding">
       <Panel style={[sides, {paddingTop: top}]}>
         <TitleRow>
           <End $grow={Boolean(corner)} $align="flex-start">

@@ -1,0 +1,199 @@
+import type {Page} from '@playwright/test';
+import {hzOf, join, silence} from '../synth/sound';
+import {sineTones} from '../synth/tones';
+import {playViolin} from '../synth/violin';
+import {themes} from '../theme/colours';
+import {button, expect, openScreen, shown, test} from './support/app';
+import {LEAD_IN_MS} from './support/browser';
+
+const rgb = (hex: string) =>
+  `rgb(${hex
+    .match(/\w\w/g)
+    .map(pair => parseInt(pair, 16))
+    .join(', ')})`;
+
+/** Notes what Live shows in every frame from now on, so that no check has to catch a moment. */
+async function film(page: Page) {
+  await page.evaluate(() => {
+    const part = (name: string) => document.querySelector(`[data-testid="live-${name}"]`);
+    window.shots = [];
+    (function shoot() {
+      const dial = part('needle').parentElement.getBoundingClientRect();
+      const needle = part('needle').getBoundingClientRect();
+      if (part('note')) {
+        window.shots.push({
+          note: part('note').textContent,
+          cents: Number(part('cents').textContent.replace('−', '-')),
+          state: part('state').textContent,
+          hint: part('hint').textContent,
+          colour: getComputedStyle(part('cents')).color,
+          needleColour: getComputedStyle(part('needle')).backgroundColor,
+          needleCents:
+            (100 * (needle.x + needle.width / 2 - dial.x - dial.width / 2)) / (dial.width - 28),
+        });
+      }
+      requestAnimationFrame(shoot);
+    })();
+  });
+  return () => page.evaluate(() => window.shots);
+}
+
+async function watch(page: Page, noteCount: number) {
+  const shots = await film(page);
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).toHaveText(String(noteCount), {timeout: 30_000});
+  return (await shots()).filter(shot => shot.note !== '–');
+}
+
+const middleOf = shots => shots[Math.floor(shots.length / 2)];
+
+test('acceptance 2: Centred note', async ({openApp}) => {
+  const shot = middleOf(await watch(await openApp({sound: sineTones([{hz: 880, ms: 1000}])}), 1));
+  expect(shot).toMatchObject({note: 'A5', state: 'in tune', colour: rgb(themes.dark.inTune)});
+  expect(Math.abs(shot.cents)).toBeLessThanOrEqual(1);
+});
+
+test('acceptance 3: Sharp note', async ({openApp}) => {
+  const page = await openApp({sound: sineTones([{hz: 449, ms: 1500}])});
+  const shot = middleOf(await watch(page, 1));
+  expect(shot).toMatchObject({
+    note: 'A4',
+    cents: 35,
+    state: 'sharp',
+    colour: rgb(themes.dark.sharp),
+  });
+  expect(shot.needleCents).toBeCloseTo(35, 0);
+  await expect(page.getByTestId('live-accuracy')).toHaveText(/^0\.0\s%$/);
+});
+
+test('acceptance 4: Short sounds ignored', async ({openApp}) => {
+  const page = await openApp({sound: sineTones([{hz: 880, ms: 50}])});
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-time')).toHaveText(/0:0[3-9]/);
+  await expect(page.getByTestId('live-count')).toHaveText('0');
+});
+
+test('acceptance 6: Empty session', async ({openApp}) => {
+  const page = await openApp();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-time')).not.toHaveText('0:00');
+  await button(page, 'Stop').click();
+  await expect(shown(page, 'Nothing heard – session not saved')).toBeVisible();
+  await openScreen(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+});
+
+test('a microphone at 48 kHz reads the same cents', async ({openApp}) => {
+  // Played at 48 kHz, these samples sound at 449 Hz.
+  const sound = sineTones([{hz: (449 * 44100) / 48000, ms: 1500}]);
+  const shot = middleOf(await watch(await openApp({sound, sampleRateHz: 48000}), 1));
+  expect(shot).toMatchObject({note: 'A4', cents: 35});
+});
+
+test('number, colour and needle agree in every frame of a correction', async ({openApp}) => {
+  const sound = playViolin([
+    {midi: 78, cents: 28, ms: 1600, correction: {atMs: 700, cents: -22}},
+    {midi: 71, cents: 20, ms: 500},
+  ]);
+  const shots = await watch(await openApp({sound}), 2);
+  expect(new Set(shots.map(shot => shot.state))).toEqual(new Set(['sharp', 'in tune', 'flat']));
+  const stateAt = (cents: number) =>
+    Math.abs(cents) < 10.5 ? 'in tune' : cents > 0 ? 'sharp' : 'flat';
+  for (const shot of shots) {
+    expect([stateAt(shot.cents), stateAt(shot.needleCents), shot.needleColour]).toEqual([
+      shot.state,
+      shot.state,
+      shot.colour,
+    ]);
+  }
+});
+
+test('hints name a note between two, one out of range, and a faint sound', async ({openApp}) => {
+  const sound = join(
+    sineTones([
+      {hz: hzOf(77, 45), ms: 1000},
+      {hz: hzOf(103), ms: 1000, restMs: 300},
+    ]),
+    silence(300),
+    sineTones([{hz: 440, ms: 1500}]).map(sample => sample / 70),
+    sineTones([{hz: 440, ms: 300, restMs: 300}]),
+  );
+  const page = await openApp({sound});
+  await expect(page.getByTestId('live-hint')).toContainText('Tune your violin first');
+  const shots = await film(page);
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).toHaveText('2');
+  const hints = new Set((await shots()).map(shot => shot.hint).filter(Boolean));
+  expect([...hints]).toEqual([
+    'between F and F♯',
+    'Only G3 to E7 is scored',
+    'Too faint: move the phone closer',
+  ]);
+});
+
+test('a session goes on through rotation and other screens, with the settings it began with', async ({
+  openApp,
+}) => {
+  const tones = Array.from({length: 10}, () => ({hz: hzOf(69, 15), ms: 400, restMs: 200}));
+  const page = await openApp({sound: sineTones(tones)});
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).not.toHaveText('0');
+  await page.setViewportSize({width: 740, height: 360});
+  await page.getByRole('button', {name: /^A = 440/}).click();
+  await page.getByRole('button', {name: /^Raise .*tolerance/i}).click({clickCount: 6});
+  await button(page, 'Listening').click();
+  await expect(page.getByTestId('live-count')).toHaveText('10');
+  await expect(page.getByTestId('live-accuracy')).toHaveText(/^0\.0\s%$/);
+});
+
+test('double taps are harmless, and the note sounding at Pause counts', async ({openApp}) => {
+  const page = await openApp({sound: sineTones([{hz: 440, ms: 30_000}])});
+  await button(page, 'Start').dblclick({position: {x: 300, y: 20}, delay: 60});
+  await expect(page.getByTestId('live-note')).toHaveText('A4');
+  await page.waitForTimeout(LEAD_IN_MS / 3);
+  await button(page, 'Pause').dblclick({delay: 60});
+  await expect(page.getByTestId('live-state')).toHaveText('paused');
+  await expect(page.getByTestId('live-count')).toHaveText('1');
+  await button(page, 'Stop').dblclick();
+  await expect(page.getByTestId('summary-notes')).toHaveText('1');
+});
+
+test('a session that is killed comes back paused', async ({openApp}) => {
+  const page = await openApp({
+    sound: sineTones([
+      {hz: 440, ms: 400},
+      {hz: 494, ms: 400, restMs: 200},
+    ]),
+  });
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-time')).toHaveText(/0:(0[7-9]|1)/);
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('The app was closed during this session');
+  await expect(button(page, 'Resume')).toBeVisible();
+  await button(page, 'Stop').click();
+  await expect(page.getByTestId('summary-notes')).toHaveText('2');
+});
+
+test('the demo plays through the same interface, and keeps its sessions apart', async ({
+  openApp,
+}) => {
+  const page = await openApp({query: '?demo', microphone: 'denied'});
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).toHaveText(/^([3-9]|\d\d)$/);
+  await button(page, 'Stop').click();
+  await expect(page.getByTestId('summary-accuracy')).toBeVisible();
+  await page.goto(process.env.APP_ADDRESS);
+  await openScreen(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+});
+
+test('a second tab waits for the first to close, so that neither overwrites the other', async ({
+  openApp,
+}) => {
+  const first = await openApp();
+  const second = await first.context().newPage();
+  await second.goto(process.env.APP_ADDRESS);
+  await expect(shown(second, /open in another tab/)).toBeVisible();
+  await first.close();
+  await expect(button(second, 'Start')).toBeVisible();
+});
