@@ -9,8 +9,9 @@ const BAD_FILE_EXIT_CODE = 1;
 
 /** `npm run analyze` moves to the project's root first, and keeps the user's folder in INIT_CWD. */
 function userFolder(): string {
-  const {INIT_CWD, npm_package_json} = process.env;
-  const isOwnScript = npm_package_json === resolve(__dirname, '../package.json');
+  const {INIT_CWD, npm_package_json, npm_lifecycle_event} = process.env;
+  const isOwnScript =
+    npm_lifecycle_event === 'analyze' && npm_package_json === resolve(__dirname, '../package.json');
   return (isOwnScript && INIT_CWD) || process.cwd();
 }
 

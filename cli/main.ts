@@ -7,14 +7,13 @@ const USAGE = `Usage: violin-intonation COMMAND
 
 const USAGE_EXIT_CODE = 2;
 
-/** Each command loads only its own code: the web server's takes a second. */
+/** Each command loads only its own code, so that it starts sooner. */
 async function run([command, ...args]: string[]): Promise<void> {
   switch (command) {
     case 'analyze':
       return (require('./analyze') as typeof import('./analyze')).analyze(args);
     case 'web':
-      await (require('../web/serve') as typeof import('../web/serve')).serve(args);
-      return;
+      return (require('../web/serve') as typeof import('../web/serve')).serve(args);
     case '--help':
     case '-h':
       return console.log(USAGE);

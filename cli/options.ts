@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import * as v from 'valibot';
 import {
   A4_HZ,
@@ -7,7 +6,7 @@ import {
   TOLERANCE_CENTS,
   toleranceSchema,
 } from '../practice/settings';
-import {Refusal} from './refusal';
+import {parseOrRefuse, Refusal} from './refusal';
 
 const A4_RANGE = `${A4_HZ.min} to ${A4_HZ.max}`;
 const TOLERANCE_RANGE = `${TOLERANCE_CENTS.min} to ${TOLERANCE_CENTS.max}`;
@@ -21,24 +20,6 @@ Runs WAV files through the app's pitch engine, and prints the Summary of each.
   --json             one line of JSON a file, with every note and live reading
   -h, --help         this text`;
 
-function parse(args: string[]) {
-  try {
-    return parseArgs({
-      args,
-      allowPositionals: true,
-      options: {
-        a4: {type: 'string', default: String(DEFAULT_SETTINGS.a4Hz)},
-        tolerance: {type: 'string', default: String(DEFAULT_SETTINGS.toleranceCents)},
-        json: {type: 'boolean', default: false},
-        help: {type: 'boolean', short: 'h', default: false},
-      },
-    });
-  } catch (error) {
-    const [firstSentence] = (error as Error).message.split(/\.\s/);
-    throw new Refusal(`${firstSentence}; see analyze --help`);
-  }
-}
-
 function numberFrom(typed: string, schema: v.GenericSchema<number>, rule: string): number {
   if (!v.is(schema, Number(typed))) {
     throw new Refusal(`${rule}, not '${typed}'`);
@@ -47,7 +28,16 @@ function numberFrom(typed: string, schema: v.GenericSchema<number>, rule: string
 }
 
 export function parseAnalyzeOptions(args: string[]) {
-  const {values, positionals: files} = parse(args);
+  const {values, positionals: files} = parseOrRefuse({
+    args,
+    allowPositionals: true,
+    options: {
+      a4: {type: 'string', default: String(DEFAULT_SETTINGS.a4Hz)},
+      tolerance: {type: 'string', default: String(DEFAULT_SETTINGS.toleranceCents)},
+      json: {type: 'boolean', default: false},
+      help: {type: 'boolean', short: 'h', default: false},
+    },
+  });
   if (files.length === 0 && !values.help) {
     throw new Refusal('name at least one WAV file; see analyze --help');
   }

@@ -1,3 +1,4 @@
+import {parseArgs, type ParseArgsConfig} from 'node:util';
 import {printable} from './printable';
 
 /** Input that can't be used. The message is the reason, in the user's terms. */
@@ -9,4 +10,13 @@ export function reportRefusal(subject: string, error: unknown): void {
     throw error;
   }
   console.error(printable(`${subject}: ${error.message}`));
+}
+
+export function parseOrRefuse<Config extends ParseArgsConfig>(config: Config) {
+  try {
+    return parseArgs(config);
+  } catch (error) {
+    const [firstSentence] = (error as Error).message.split(/\.\s/);
+    throw new Refusal(`${firstSentence}; see --help`);
+  }
 }

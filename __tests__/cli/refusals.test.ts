@@ -1,0 +1,76 @@
+import {Buffer} from 'node:buffer';
+import {mkdirSync, truncateSync} from 'node:fs';
+import {join} from 'node:path';
+import {sineTones} from '../../synth/tones';
+import {linesOf, reportsOf, scratchFolder} from '../support/commandLine';
+import {chunk, wavFile} from '../support/wavFiles';
+
+const {folder, write, run} = scratchFolder();
+const tone = sineTones([{hz: 440, ms: 300, restMs: 100}]);
+const good = wavFile([tone]);
+write('good.wav', good);
+
+describe('a file that cannot be analysed', () => {
+  const compressed = Buffer.from(good);
+  compressed.writeUInt16LE(0x55, 20);
+  mkdirSync(join(folder, 'folder.wav'));
+  write('long.wav', wavFile([tone], {rateHz: 8000, bits: 8, claimedSize: 0xffff_ffff}));
+  truncateSync(join(folder, 'long.wav'), 8000 * (3 * 3600 + 1));
+
+  const CASES = [
+    ['missing.wav', 'no such file'],
+    ['folder.wav', 'is a folder'],
+    [write('empty.wav', ''), 'is empty'],
+    [write('text.wav', 'Kreutzer 2, bars 1 to 8\n'), 'is not a WAV file'],
+    [write('film.wav', chunk('RIFF', Buffer.from('AVI LIST'))), 'is not a WAV file'],
+    [write('cut-at-5.wav', good.subarray(0, 5)), 'is not a WAV file'],
+    [write('cut-at-30.wav', good.subarray(0, 30)), 'missing "fmt " chunk'],
+    [write('cut-at-40.wav', good.subarray(0, 40)), 'missing "data" chunk'],
+    [write('header-only.wav', good.subarray(0, 44)), 'holds no sound'],
+    [write('mp3-inside.wav', compressed), 'Unsupported WAVE codec'],
+    [write('slow.wav', wavFile([tone], {rateHz: 10})), 'sample rate of 10 Hz'],
+    ['long.wav', 'is longer than 3 hours'],
+  ];
+  const {status, stdout, stderr} = run([
+    'analyze',
+    '--json',
+    'good.wav',
+    ...CASES.map(([name]) => name),
+    'good.wav',
+  ]);
+
+  test.each(CASES)('%s: %s', (name, reason) => {
+    expect(linesOf(stderr).filter(line => line.startsWith(`${name}: `))).toEqual([
+      expect.stringContaining(reason),
+    ]);
+  });
+
+  test('takes one line, fails the command, and leaves the other files analysed', () => {
+    expect(linesOf(stderr)).toHaveLength(CASES.length);
+    expect(status).toBe(1);
+    expect(reportsOf(stdout).map(report => report.noteCount)).toEqual([1, 1]);
+  });
+
+  test('cannot steer the terminal with its name', () => {
+    expect(run(['analyze', 'a\n\u001b[2J.wav']).stderr).toBe(
+      'a\\x0a\\x1b[2J.wav: no such file or directory\n',
+    );
+  });
+});
+
+test.each([
+  ['analyze', 'at least one WAV file'],
+  ['analyze --a4 415 good.wav', "from 430 to 446, not '415'"],
+  ['analyze --a4 441,5 good.wav', "not '441,5'"],
+  ['analyze --tolerance 7.5 good.wav', "whole cents from 5 to 25, not '7.5'"],
+  ['analyze --tolerance= good.wav', "not ''"],
+  ['analyze good.wav --a4', '--a4'],
+  ['analyze --loud good.wav', "'--loud'"],
+  ['tune', "unknown command 'tune'"],
+  ['web --port 70000', "not '70000'"],
+  ['web --host', "'--host'"],
+])('`%s` is refused in one line', (typed, reason) => {
+  const {status, stdout, stderr} = run(typed.split(' '));
+  expect({status, stdout}).toEqual({status: 2, stdout: ''});
+  expect(linesOf(stderr)).toEqual([expect.stringContaining(reason)]);
+});
