@@ -34,3 +34,6 @@ export function chanceOfVarianceRatio(
 /** How often chance alone gives at least `hits` in `count` tries, each with that probability. */
 export const chanceOfHits = (hits: number, count: number, probability: number): number =>
   1 - binomial.cdf(hits - 1, count, probability);
+
+/** Neighbouring notes err together. Totals can't show how much, so two count as one. */
+export const TOTALS_DEPENDENCE = 2;

@@ -1,6 +1,7 @@
 import {group, mean} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../intonation';
 import {meanAbsCents, meanCents, spreadCents, type NoteTotals} from '../noteTotals';
+import {TOTALS_DEPENDENCE} from '../significance';
 import {dependenceAt, memoryOf, runDependence} from './memory';
 import type {Try} from './tries';
 
@@ -63,8 +64,7 @@ export function samplesOfTries(tries: readonly Try[], widthOf: (attempt: Try) =>
   };
 }
 
-/** Totals keep no order and no tails, so both are assumed to be on the bad side. */
-const ASSUMED_DEPENDENCE = 2;
+/** Totals keep no tails, so they are assumed to be heavy. A normal distribution has 3. */
 const ASSUMED_KURTOSIS = 7;
 
 export function samplesOfTotals(rows: readonly NoteTotals[]): Samples {
@@ -81,8 +81,8 @@ export function samplesOfTotals(rows: readonly NoteTotals[]): Samples {
         squares: variance * (row.count - 1),
         fourths: ASSUMED_KURTOSIS * variance ** 2 * (row.count - 1),
         width: 1,
-        dependence: ASSUMED_DEPENDENCE,
+        dependence: TOTALS_DEPENDENCE,
       };
     });
-  return {notes, dependence: ASSUMED_DEPENDENCE};
+  return {notes, dependence: TOTALS_DEPENDENCE};
 }

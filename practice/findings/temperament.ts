@@ -1,4 +1,5 @@
 import {least, range, sum} from 'd3-array';
+import {A4_MIDI} from '../fingerboard';
 import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
 
 /** Where a tuning system puts each note, in cents from equal temperament. */
@@ -7,7 +8,6 @@ export type Temperament = (midi: number) => number;
 const EQUAL: Temperament = () => 0;
 
 const PURE_FIFTH_EXCESS_CENTS = 1200 * Math.log2(3 / 2) - 700;
-const A4_MIDI = 69;
 
 /** A chain of twelve pure fifths through A, with `flatward` of them below it. The key sets that. */
 const pythagorean =

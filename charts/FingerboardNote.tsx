@@ -1,0 +1,51 @@
+import React from 'react';
+import {Circle, G} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {useWords} from '../format/useWords';
+import type {NoteTotals} from '../practice/noteTotals';
+import {roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
+import {isRare} from '../practice/weakestNotes';
+import {FONTS} from '../theme';
+import {ChartLabel} from './ChartFrame';
+import {toneOfVerdict} from './noteLook';
+
+const DISC_DP = 14.5;
+const RING_DP = 18;
+const RING_LENGTH_DP = 2 * Math.PI * RING_DP;
+export const NAME_ABOVE_DP = 24;
+
+interface FingerboardNoteProps {
+  row: NoteTotals;
+  toleranceCents: number;
+  x: number;
+  y: number;
+}
+
+/** A disc with the note's mean cents, in a ring that closes as the note is more often in tune. */
+export function FingerboardNote({row, toleranceCents, x, y}: FingerboardNoteProps) {
+  const theme = useTheme();
+  const {noteName, signed} = useWords();
+  const colour = theme[toneOfVerdict(verdictOfNote(row, toleranceCents))];
+  const rare = isRare(row);
+  const ring = {r: RING_DP, fill: 'none', strokeWidth: rare ? 1.5 : 3};
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <ChartLabel y={-NAME_ABOVE_DP} fill={rare ? theme.detail : theme.text}>
+        {noteName(row.midi)}
+      </ChartLabel>
+      <Circle {...ring} fill={theme.page} stroke={theme.line} />
+      {row.inTuneCount > 0 && (
+        <Circle
+          {...ring}
+          stroke={theme.inTune}
+          strokeDasharray={[(RING_LENGTH_DP * row.inTuneCount) / row.count, RING_LENGTH_DP]}
+          transform="rotate(-90)"
+        />
+      )}
+      {!rare && <Circle r={DISC_DP} fill={colour} />}
+      <ChartLabel y={4.3} fontFamily={FONTS.medium} fill={rare ? colour : theme.onColour}>
+        {signed(roundedMeanCents(row))}
+      </ChartLabel>
+    </G>
+  );
+}

@@ -1,0 +1,85 @@
+import {greatest, sum} from 'd3-array';
+import {scaleLinear} from 'd3-scale';
+import React, {useMemo} from 'react';
+import {Path, Rect} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {useWords} from '../format/useWords';
+import type {HeardNote} from '../pitch';
+import {BIN_CENTS, histogramOf, type CentsBin} from '../practice/distribution';
+import type {Intonation} from '../practice/intonation';
+import {ChartFrame, ChartLabel} from './ChartFrame';
+
+const AXIS_DP = 20;
+const HEADROOM_DP = 18;
+const SIDE_DP = 13;
+const GAP_DP = 2;
+/** A lone wild note stays visible beside thousands. */
+const LEAST_BAR_DP = 1.5;
+
+const countOf = (bin: CentsBin) => bin.flat + bin.inTune + bin.sharp;
+
+interface HistogramProps {
+  notes: readonly HeardNote[];
+  toleranceCents: number;
+  heightDp: number;
+}
+
+export function Histogram({notes, toleranceCents, heightDp}: HistogramProps) {
+  const theme = useTheme();
+  const {t, number, signed} = useWords();
+  const bins = useMemo(() => histogramOf(notes, toleranceCents), [notes, toleranceCents]);
+  const tallest = greatest(bins, countOf) ?? bins[0];
+  const total = (intonation: Intonation) => number(sum(bins, bin => bin[intonation]));
+  const description = t('charts.histogram.description', {
+    flat: total('flat'),
+    inTune: total('inTune'),
+    sharp: total('sharp'),
+    from: signed(tallest.fromCents),
+    to: signed(tallest.fromCents + BIN_CENTS),
+  });
+  const floorDp = heightDp - AXIS_DP;
+  const height = scaleLinear([0, countOf(tallest)], [0, floorDp - HEADROOM_DP]);
+
+  function draw(widthDp: number) {
+    const x = scaleLinear([-50, 50], [SIDE_DP, widthDp - SIDE_DP]);
+    const barDp = x(BIN_CENTS) - x(0) - GAP_DP;
+    // In a bin that straddles the tolerance, the notes in tune stand at the bottom.
+    const bars = (intonation: Intonation) =>
+      bins
+        .filter(bin => bin[intonation] > 0)
+        .map(bin => {
+          const baseDp = floorDp - (intonation === 'inTune' ? 0 : height(bin.inTune));
+          const tallDp = Math.max(LEAST_BAR_DP, height(bin[intonation]));
+          return `M${x(bin.fromCents) + GAP_DP / 2} ${baseDp}v${-tallDp}h${barDp}v${tallDp}z`;
+        })
+        .join('');
+    return (
+      <>
+        <Rect
+          x={x(-toleranceCents)}
+          width={x(toleranceCents) - x(-toleranceCents)}
+          height={floorDp}
+          fill={theme.band}
+        />
+        <Path d={`M${x(-50)} ${floorDp + 0.5}H${x(50)}`} stroke={theme.line} />
+        {(['flat', 'inTune', 'sharp'] as const).map(intonation => (
+          <Path key={intonation} d={bars(intonation)} fill={theme[intonation]} />
+        ))}
+        <ChartLabel x={x(tallest.fromCents + BIN_CENTS / 2)} y={HEADROOM_DP - 5} fill={theme.text}>
+          {number(countOf(tallest))}
+        </ChartLabel>
+        {[-50, -25, 0, 25, 50].map(cents => (
+          <ChartLabel key={cents} x={x(cents)} y={heightDp - 4}>
+            {signed(cents)}
+          </ChartLabel>
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame testID="histogram" heightDp={heightDp} description={description}>
+      {draw}
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,145 @@
+import {scaleLinear, type ScaleLinear} from 'd3-scale';
+import {line} from 'd3-shape';
+import React, {useMemo} from 'react';
+import {G, Path, Rect} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {useWords} from '../format/useWords';
+import type {HeardNote} from '../pitch';
+import {stretchesOf} from '../practice/distribution';
+import {intonationOf, type Intonation} from '../practice/intonation';
+import {ChartFrame, ChartLabel} from './ChartFrame';
+
+/** More dots than this merge into a smear, so they give way to bars. */
+export const MOST_DOTS = 1200;
+const BARS = 48;
+const SPOKEN_PARTS = 3;
+
+const HEIGHT_DP = 190;
+const AXIS_DP = 24;
+const LEFT_DP = 30;
+const MARGIN_DP = 6;
+const INTONATIONS = ['flat', 'inTune', 'sharp'] as const;
+
+const y = scaleLinear([-50, 50], [HEIGHT_DP - AXIS_DP, MARGIN_DP]);
+
+interface TimelineProps {
+  notes: readonly HeardNote[];
+  toleranceCents: number;
+  endMs: number;
+}
+
+type MarksProps = TimelineProps & {x: ScaleLinear<number, number>};
+
+/** A dot is a line of no length with round ends, so each colour takes one path. */
+function Dots({notes, toleranceCents, x}: MarksProps) {
+  const theme = useTheme();
+  const dotDp = scaleLinear([20, 400], [8, 3.2]).clamp(true)(notes.length);
+  return INTONATIONS.map(intonation => (
+    <Path
+      key={intonation}
+      d={notes
+        .filter(({cents}) => intonationOf(cents, toleranceCents) === intonation)
+        .map(({startMs, cents}) => `M${x(startMs).toFixed(1)} ${y(cents).toFixed(1)}h0.01`)
+        .join('')}
+      stroke={theme[intonation]}
+      strokeWidth={dotDp}
+      strokeLinecap="round"
+    />
+  ));
+}
+
+function Bars({notes, toleranceCents, endMs, x}: MarksProps) {
+  const theme = useTheme();
+  const stretches = useMemo(() => stretchesOf(notes, endMs, BARS), [notes, endMs]);
+  const xOf = (index: number) => x(((index + 0.5) * endMs) / BARS);
+  const zones: Record<Intonation, [number, number]> = {
+    flat: [-50, -toleranceCents],
+    inTune: [-toleranceCents, toleranceCents],
+    sharp: [toleranceCents, 50],
+  };
+  const partsWithin = ([floor, ceiling]: [number, number]) =>
+    stretches
+      .filter(({lowCents, highCents}) => highCents > floor && lowCents < ceiling)
+      .map(
+        ({index, lowCents, highCents}) =>
+          `M${xOf(index)} ${y(Math.max(floor, lowCents))}V${y(Math.min(ceiling, highCents))}`,
+      )
+      .join('');
+  const middles = line()(stretches.map(({index, middleCents}) => [xOf(index), y(middleCents)]));
+  return (
+    <G>
+      {INTONATIONS.map(intonation => (
+        <Path
+          key={intonation}
+          d={partsWithin(zones[intonation])}
+          stroke={theme[intonation]}
+          strokeOpacity={theme.dark ? 0.8 : 0.6}
+          strokeWidth={0.65 * (xOf(1) - xOf(0))}
+        />
+      ))}
+      <Path
+        d={middles ?? ''}
+        fill="none"
+        stroke={theme.text}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+export function Timeline(props: TimelineProps) {
+  const {notes, toleranceCents, endMs} = props;
+  const theme = useTheme();
+  const {t, signed, clock} = useWords();
+  const spoken = useMemo(() => stretchesOf(notes, endMs, SPOKEN_PARTS), [notes, endMs]);
+  const parts = spoken.map(({index, lowCents, middleCents, highCents}) =>
+    t('charts.timeline.part', {
+      time: clock((index * endMs) / SPOKEN_PARTS),
+      middle: signed(middleCents),
+      low: signed(lowCents),
+      high: signed(highCents),
+    }),
+  );
+  const Marks = notes.length > MOST_DOTS ? Bars : Dots;
+
+  function draw(widthDp: number) {
+    const x = scaleLinear([0, endMs], [LEFT_DP + MARGIN_DP, widthDp - MARGIN_DP]);
+    return (
+      <>
+        <Rect
+          x={LEFT_DP}
+          y={y(toleranceCents)}
+          width={widthDp - LEFT_DP}
+          height={y(-toleranceCents) - y(toleranceCents)}
+          fill={theme.band}
+        />
+        {[-50, -25, 0, 25, 50].map(cents => (
+          <G key={cents}>
+            <Path d={`M${LEFT_DP} ${y(cents)}H${widthDp}`} stroke={theme.line} strokeWidth={0.5} />
+            <ChartLabel x={LEFT_DP - 5} y={y(cents) + 4} textAnchor="end">
+              {signed(cents)}
+            </ChartLabel>
+          </G>
+        ))}
+        <Marks {...props} x={x} />
+        <ChartLabel x={LEFT_DP} y={HEIGHT_DP - 4} textAnchor="start">
+          {clock(0)}
+        </ChartLabel>
+        <ChartLabel x={widthDp} y={HEIGHT_DP - 4} textAnchor="end">
+          {clock(endMs)}
+        </ChartLabel>
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      testID="timeline"
+      heightDp={HEIGHT_DP}
+      description={t('charts.timeline.description', {parts: parts.join(' ')})}
+    >
+      {draw}
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import trash from '@iconify-icons/mdi/delete-outline';
+import history from '@iconify-icons/mdi/history';
+import share from '@iconify-icons/mdi/share-variant';
+import React, {useState} from 'react';
+import styled from 'styled-components/native';
+import {Button, Column, ConfirmDialog, Row} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {deleteSession, useAppDispatch} from '../../store';
+import {GUTTER_DP} from '../../theme';
+import {openScreen} from '../shell/routes';
+
+const Foot = styled(Column)`
+  padding-top: ${GUTTER_DP}px;
+`;
+
+export function Actions({sessionId, onShare}: {sessionId: string; onShare: () => void}) {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const [confirming, setConfirming] = useState(false);
+
+  function remove() {
+    setConfirming(false);
+    openScreen('History');
+    dispatch(deleteSession(sessionId));
+  }
+
+  return (
+    <Foot>
+      <Button label={t('summary.share')} icon={share} onPress={onShare} />
+      <Row $wrap>
+        <Button
+          grow
+          label={t('screens.History')}
+          icon={history}
+          onPress={() => openScreen('History')}
+        />
+        <Button
+          grow
+          danger
+          label={t('common.delete')}
+          icon={trash}
+          onPress={() => setConfirming(true)}
+        />
+      </Row>
+      {confirming && (
+        <ConfirmDialog
+          title={t('summary.deleteTitle')}
+          message={t('summary.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          icon={trash}
+          onConfirm={remove}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Foot>
+  );
+}

@@ -1,0 +1,50 @@
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import React, {useState} from 'react';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
+import {Icon, Large, Touchable} from '../../controls';
+import {useWords} from '../../format/useWords';
+import type {Session} from '../../practice/session';
+import {labelSession, useAppDispatch} from '../../store';
+import {LabelDialog} from './LabelDialog';
+
+const Edit = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+`;
+
+/** The session's label as the screen's title. A tap edits it. */
+export function LabelTitle({session: {id, label}}: {session: Session}) {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const [editing, setEditing] = useState(false);
+
+  function save(typed: string) {
+    setEditing(false);
+    dispatch(labelSession(id, typed));
+  }
+
+  return (
+    <>
+      <View role="heading">
+        <Edit
+          testID="summary-label"
+          aria-label={label ? t('summary.label.edit', {label}) : t('summary.label.add')}
+          onPress={() => setEditing(true)}
+        >
+          <Large
+            $centred
+            $tone={label ? 'text' : 'detail'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {label || t('summary.label.add')}
+          </Large>
+          <Icon glyph={pencil} sizeDp={20} tone="accent" />
+        </Edit>
+      </View>
+      {editing && <LabelDialog label={label} onSave={save} onCancel={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import missing from '@iconify-icons/mdi/music-note-off-outline';
+import shareIcon from '@iconify-icons/mdi/share-variant';
+import type {RouteProp} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import React, {useMemo, useState} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {NoteRow} from '../../charts/NoteTable';
+import {
+  Button,
+  Column,
+  Detail,
+  EmptyState,
+  IconButton,
+  Loading,
+  ScrollColumn,
+} from '../../controls';
+import {useWords} from '../../format/useWords';
+import type {Session} from '../../practice/session';
+import {worstFirst} from '../../practice/weakestNotes';
+import {selectSession, useAppSelector} from '../../store';
+import {GUTTER_DP} from '../../theme';
+import {openScreen, type StackRoutes} from '../shell/routes';
+import {Screen} from '../shell/Screen';
+import {Actions} from './Actions';
+import {LabelTitle} from './LabelTitle';
+import {NoteSpread} from './NoteSpread';
+import {Overview} from './Overview';
+import {useNotes} from './useNotes';
+import {useShare} from './useShare';
+
+function Summary({session}: {session: Session}) {
+  const {t, moment, duration, tuning} = useWords();
+  const {bottom} = useSafeAreaInsets();
+  const {id, noteTotals, toleranceCents} = session;
+  const stored = useNotes(id);
+  const share = useShare(session);
+  const rows = useMemo(() => worstFirst(noteTotals), [noteTotals]);
+  const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
+  const facts = [moment(session.startedAt), duration(session.activeMs), tuning(session)];
+  return (
+    <Screen
+      back
+      title={<LabelTitle session={session} />}
+      corner={<IconButton label={t('summary.shareSummary')} icon={shareIcon} onPress={share} />}
+      tools={
+        <Detail $centred maxFontSizeMultiplier={1.3}>
+          {facts.map(fact => fact.replace(/ /g, '\u00a0')).join(' · ')}
+        </Detail>
+      }
+    >
+      <FlashList
+        data={rows}
+        keyExtractor={row => String(row.midi)}
+        // The findings arrive after the first drawing, and must not scroll the score away.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
+        ListHeaderComponent={<Overview session={session} stored={stored} />}
+        ListFooterComponent={<Actions sessionId={id} onShare={share} />}
+        renderItem={({item: row}) => (
+          <Column>
+            <NoteRow
+              row={row}
+              toleranceCents={toleranceCents}
+              expanded={row.midi === expandedMidi}
+              onPress={() => setExpandedMidi(row.midi === expandedMidi ? null : row.midi)}
+            >
+              <NoteSpread row={row} toleranceCents={toleranceCents} notes={stored?.notes} />
+            </NoteRow>
+          </Column>
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function SummaryScreen({route}: {route: RouteProp<StackRoutes, 'Summary'>}) {
+  const {t} = useWords();
+  const {sessionId} = route.params;
+  const session = useAppSelector(state => selectSession(state, sessionId));
+  const loaded = useAppSelector(({history}) => history.loaded);
+  if (session) {
+    return <Summary key={sessionId} session={session} />;
+  }
+  return (
+    <Screen back title={t('summary.title')}>
+      <ScrollColumn>
+        {loaded ? (
+          <EmptyState icon={missing} title={t('summary.gone')}>
+            <Button label={t('screens.History')} onPress={() => openScreen('History')} />
+          </EmptyState>
+        ) : (
+          <Loading />
+        )}
+      </ScrollColumn>
+    </Screen>
+  );
+}
