@@ -12,8 +12,6 @@ export const selectGoalsMetBy = createSelector(
   (goals, sessionId) => goals.filter(goal => goal.metBySessionId === sessionId),
 );
 
-const findGoal = (state: RootState, id: string) => state.goals.find(goal => goal.id === id);
-
 /** Before the history has loaded nothing can be judged; `loadHistory` then catches up. */
 const settled = ({history}: RootState, goal: Goal) =>
   history.loaded ? settleGoal(goal, history.sessions, localDayOf(new Date())) : goal;
@@ -37,22 +35,21 @@ export const settleGoals = (): Thunk<Promise<void>> => (dispatch, getState) => {
 
 export const addGoal = (terms: GoalTerms) => putGoals([newGoal(uuid.v4(), new Date(), terms)]);
 
-/** The sessions played since the goal was made are judged again by the new terms. */
-export const editGoal =
-  (id: string, terms: GoalTerms): Thunk<Promise<void>> =>
+/** The sessions played since the goal was made are judged again after any change. */
+const changeGoal =
+  (id: string, change: (goal: Goal) => Goal): Thunk<Promise<void>> =>
   (dispatch, getState) => {
-    const goal = findGoal(getState(), id);
-    return dispatch(
-      putGoals(goal && isOpen(goal) ? [settled(getState(), {...goal, ...terms})] : []),
-    );
+    const goal = getState().goals.find(other => other.id === id);
+    return dispatch(putGoals(goal ? [settled(getState(), change(goal))] : []));
   };
 
-export const archiveGoal =
-  (id: string): Thunk<Promise<void>> =>
-  (dispatch, getState) => {
-    const goal = findGoal(getState(), id);
-    return dispatch(putGoals(goal ? [{...goal, status: 'archived'}] : []));
-  };
+export const editGoal = (id: string, terms: GoalTerms) =>
+  changeGoal(id, goal => (isOpen(goal) ? {...goal, ...terms} : goal));
+
+export const archiveGoal = (id: string) => changeGoal(id, goal => ({...goal, status: 'archived'}));
+
+export const unarchiveGoal = (id: string) =>
+  changeGoal(id, goal => ({...goal, status: goal.metAt ? 'met' : 'active'}));
 
 export const deleteGoal =
   (id: string): Thunk<Promise<void>> =>

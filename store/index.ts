@@ -6,6 +6,7 @@ export {
   editGoal,
   selectGoalsMetBy,
   settleGoals,
+  unarchiveGoal,
 } from './goalActions';
 export {deleteSession, labelSession, loadNotes, selectSession, undoDelete} from './historyActions';
 export {useAppDispatch, useAppSelector} from './hooks';

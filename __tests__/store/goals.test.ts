@@ -7,6 +7,7 @@ import {
   deleteSession,
   editGoal,
   selectGoalsMetBy,
+  unarchiveGoal,
 } from '../../store';
 
 const EIGHTY = {metric: 'accuracy', target: 80, noteScope: null, deadline: null};
@@ -53,11 +54,13 @@ test('an edit reopens a missed goal, and judges its sessions again', async () =>
   expect(app.getState().goals).toMatchObject([{status: 'met', target: 75}]);
 });
 
-test('an archived goal is no longer judged, and a deleted one stays gone', async () => {
+test('a goal is not judged while it is archived, and a deleted one stays gone', async () => {
   const {app, id} = await launchWith(EIGHTY);
   await app.dispatch(archiveGoal(id));
   await practise(app, [0]);
   expect(app.getState().goals).toMatchObject([{status: 'archived', metAt: null}]);
+  await app.dispatch(unarchiveGoal(id));
+  expect(app.getState().goals).toMatchObject([{status: 'met'}]);
   await app.dispatch(deleteGoal(id));
   expect((await launch(app.storage)).getState().goals).toEqual([]);
 });

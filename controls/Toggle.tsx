@@ -1,0 +1,44 @@
+import React from 'react';
+import {Platform, Switch} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
+import {Row} from './layout';
+import {Detail, Prose} from './Text';
+import {Touchable} from './Touchable';
+
+const Caption = styled(Touchable)`
+  flex: 1;
+`;
+
+/** Phones size their own switch. */
+const SIZE = Platform.select({web: {height: 26}});
+
+interface ToggleProps {
+  label: string;
+  note?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The platform's switch. Its caption can be tapped too, which makes the target the whole row. */
+export function Toggle({label, note, value, onChange}: ToggleProps) {
+  const theme = useTheme();
+  // react-native-web takes the thumb's colour for "on" from a prop of its own.
+  const thumb = {thumbColor: theme.text, activeThumbColor: theme.text};
+  return (
+    <Row>
+      <Caption role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+        <Prose>{label}</Prose>
+        {note ? <Detail>{note}</Detail> : null}
+      </Caption>
+      <Switch
+        {...thumb}
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{false: theme.line, true: theme.accent}}
+        ios_backgroundColor={theme.line}
+        style={SIZE}
+      />
+    </Row>
+  );
+}

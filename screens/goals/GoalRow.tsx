@@ -1,0 +1,121 @@
+import archive from '@iconify-icons/mdi/archive-arrow-down-outline';
+import unarchive from '@iconify-icons/mdi/archive-arrow-up-outline';
+import bin from '@iconify-icons/mdi/delete-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import React, {useState} from 'react';
+import styled from 'styled-components/native';
+import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {isOpen, type Goal} from '../../practice/goal';
+import {lastDayOf} from '../../practice/goalDeadline';
+import type {GoalProgress} from '../../practice/goalProgress';
+import {archiveGoal, deleteGoal, unarchiveGoal, useAppDispatch} from '../../store';
+import {aimOf, outcomeOf, progressInWords, scopeOf} from './goalWords';
+
+const Track = styled.View`
+  height: 6px;
+  margin-top: 6px;
+  background-color: ${({theme}) => theme.line};
+`;
+
+const Bar = styled.View<{$percent: number}>`
+  width: ${({$percent}) => $percent}%;
+  height: 100%;
+  background-color: ${({theme}) => theme.accent};
+`;
+
+const Standing = styled(Detail)`
+  flex: 1 1 130px;
+`;
+
+// The last target reaches into the gutter, so that its icon lines up with the bar.
+const Actions = styled.View`
+  flex-direction: row;
+  margin: 0 -11px 0 auto;
+`;
+
+interface GoalRowProps {
+  goal: Goal;
+  /** Only an active goal has any. */
+  progress?: GoalProgress;
+  onEdit: () => void;
+}
+
+export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
+  const words = useWords();
+  const {t} = words;
+  const dispatch = useAppDispatch();
+  const [deleting, setDeleting] = useState(false);
+
+  const aim = {goal: aimOf(goal, words)};
+  const limits = [
+    goal.noteScope && scopeOf(goal.noteScope, words),
+    goal.deadline && t('goals.until', {day: words.day(lastDayOf(goal.deadline))}),
+  ].filter(Boolean);
+  const percent = progress?.kind === 'measured' ? Math.floor(100 * progress.fraction) : 0;
+
+  return (
+    <Stack $gap={2} role="listitem">
+      <Body>{aim.goal}</Body>
+      {limits.length > 0 && <Detail>{limits.join(' · ')}</Detail>}
+      {progress && (
+        <Track
+          accessible
+          role="progressbar"
+          aria-label={t('goals.progress.label', aim)}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+        >
+          <Bar $percent={percent} />
+        </Track>
+      )}
+      <Row $wrap>
+        <Standing $tone={goal.status === 'met' ? 'inTune' : 'detail'}>
+          {progress ? progressInWords(goal, progress, words) : outcomeOf(goal, words)}
+        </Standing>
+        <Actions>
+          {isOpen(goal) && (
+            <IconButton
+              label={t('goals.actions.edit', aim)}
+              icon={pencil}
+              tone="accent"
+              onPress={onEdit}
+            />
+          )}
+          {goal.status === 'archived' ? (
+            <IconButton
+              label={t('goals.actions.restore', aim)}
+              icon={unarchive}
+              tone="accent"
+              onPress={() => dispatch(unarchiveGoal(goal.id))}
+            />
+          ) : (
+            <IconButton
+              label={t('goals.actions.archive', aim)}
+              icon={archive}
+              tone="accent"
+              onPress={() => dispatch(archiveGoal(goal.id))}
+            />
+          )}
+          <IconButton
+            label={t('goals.actions.delete', aim)}
+            icon={bin}
+            tone="danger"
+            onPress={() => setDeleting(true)}
+          />
+        </Actions>
+      </Row>
+      {deleting && (
+        <ConfirmDialog
+          title={t('goals.confirmDelete.title')}
+          message={t('goals.confirmDelete.message', aim)}
+          confirmLabel={t('common.delete')}
+          icon={bin}
+          onConfirm={() => dispatch(deleteGoal(goal.id))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import trophy from '@iconify-icons/mdi/trophy-outline';
+import React from 'react';
+import {Icon, MessageBox, Prose, Row, Strong} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {selectGoalsMetBy, useAppSelector} from '../../store';
+import {aimOf, scopeOf} from './goalWords';
+
+/** The goals that one session met, if any. */
+export function GoalsMet({sessionId}: {sessionId: string}) {
+  const words = useWords();
+  const goals = useAppSelector(state => selectGoalsMetBy(state, sessionId));
+  return (
+    goals.length > 0 && (
+      <MessageBox $tone="inTune">
+        <Row>
+          <Icon glyph={trophy} tone="inTune" />
+          <Strong $tone="inTune">{words.t('goals.metBySession', {count: goals.length})}</Strong>
+        </Row>
+        {goals.map(goal => (
+          <Prose key={goal.id}>
+            {aimOf(goal, words)}
+            {goal.noteScope && ` · ${scopeOf(goal.noteScope, words)}`}
+          </Prose>
+        ))}
+      </MessageBox>
+    )
+  );
+}

@@ -1,0 +1,66 @@
+import deleteForever from '@iconify-icons/mdi/delete-forever-outline';
+import React, {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Dialog, Prose, Row, Section} from '../../controls';
+import {i18n} from '../../locales';
+import {deleteAllData, useAppDispatch} from '../../store';
+import {showToast} from '../shell/Toasts';
+
+/** The last button waits this long, so that one double tap can't answer both questions. */
+const LAST_BUTTON_DELAY_MS = 800;
+
+function TwoQuestions({onConfirm, onClose}: {onConfirm: () => void; onClose: () => void}) {
+  const {t} = useTranslation();
+  const [question, setQuestion] = useState<'first' | 'last'>('first');
+  const [armed, setArmed] = useState(false);
+  const isLast = question === 'last';
+
+  useEffect(() => {
+    if (isLast) {
+      const timer = setTimeout(() => setArmed(true), LAST_BUTTON_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isLast]);
+
+  return (
+    <Dialog title={t(`settings.data.${question}.title`)} onClose={onClose}>
+      <Prose aria-live="polite">{t(`settings.data.${question}.message`)}</Prose>
+      <Row $wrap>
+        <Button grow label={t('common.cancel')} onPress={onClose} />
+        <Button
+          grow
+          danger
+          label={t(`settings.data.${question}.confirm`)}
+          disabled={isLast && !armed}
+          onPress={isLast ? onConfirm : () => setQuestion('last')}
+        />
+      </Row>
+    </Dialog>
+  );
+}
+
+export function DeleteAllData() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+
+  async function deleteAll() {
+    setAsking(false);
+    const deleted = await dispatch(deleteAllData());
+    // The language has just been reset, so this render's `t` is out of date.
+    showToast(i18n.t(deleted ? 'settings.data.deleted' : 'settings.data.failed'));
+  }
+
+  return (
+    <Section title={t('settings.data.title')}>
+      <Prose $tone="detail">{t('settings.data.where')}</Prose>
+      <Button
+        danger
+        label={t('settings.data.deleteAll')}
+        icon={deleteForever}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <TwoQuestions onConfirm={deleteAll} onClose={() => setAsking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import React from 'react';
+import {Choice, Field, Rule, ScrollColumn, Section} from '../../controls';
+import {Toggle} from '../../controls/Toggle';
+import {useWords} from '../../format/useWords';
+import {THEMES} from '../../practice/settings';
+import {Screen} from '../shell/Screen';
+import {DeleteAllData} from './DeleteAllData';
+import {Help} from './Help';
+import {ScoringSettings} from './ScoringSettings';
+import {useSetting} from './useSetting';
+import {WordingSettings} from './WordingSettings';
+
+export function SettingsScreen() {
+  const {t} = useWords();
+  const theme = useSetting('theme');
+  const keepAwake = useSetting('keepAwake');
+  return (
+    <Screen title={t('screens.Settings')}>
+      <ScrollColumn>
+        <ScoringSettings />
+        <Rule />
+        <WordingSettings />
+        <Rule />
+        <Section title={t('settings.display')}>
+          <Field label={t('settings.theme.label')}>
+            <Choice
+              {...theme}
+              label={t('settings.theme.label')}
+              options={THEMES.map(value => ({value, label: t(`settings.theme.${value}`)}))}
+            />
+          </Field>
+          <Toggle
+            {...keepAwake}
+            label={t('settings.keepAwake.label')}
+            note={t('settings.keepAwake.note')}
+          />
+        </Section>
+        <Rule />
+        <Help />
+        <Rule />
+        <DeleteAllData />
+      </ScrollColumn>
+    </Screen>
+  );
+}
