@@ -1,11 +1,13 @@
 import {createListener, HOP_MS, SAMPLE_RATE_HZ, type HeardNote, type PitchReading} from '../pitch';
-import {newSession, withNote, type Session} from '../practice/session';
+import {findingsOf, type Finding} from '../practice/findings';
+import {MAX_STORED_NOTES, newSession, withNote, type Session} from '../practice/session';
 import type {Settings} from '../practice/settings';
 import {readWav} from './readWav';
 
 export interface Hearing {
   session: Session;
   notes: HeardNote[];
+  findings: Finding[];
 }
 
 /** Listens to a file as the app listens to the microphone, and makes the same session of it. */
@@ -39,5 +41,7 @@ export async function hearFile(
     activeMs: Math.round((1000 * sampleCount) / SAMPLE_RATE_HZ),
     soundingMs: Math.round(soundingHops * HOP_MS),
   };
-  return {session, notes};
+  // The app keeps no more notes than these, and its findings rest on them.
+  const findings = findingsOf(session, notes.slice(0, MAX_STORED_NOTES));
+  return {session, notes, findings};
 }

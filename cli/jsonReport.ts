@@ -13,7 +13,11 @@ export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
 });
 export type LiveEntry = ReturnType<typeof liveEntryOf>;
 
-export function jsonReport(file: string, {session, notes}: Hearing, live: LiveEntry[]): string {
+export function jsonReport(
+  file: string,
+  {session, notes, findings}: Hearing,
+  live: LiveEntry[],
+): string {
   return JSON.stringify({
     file,
     a4Hz: session.a4Hz,
@@ -29,6 +33,10 @@ export function jsonReport(file: string, {session, notes}: Hearing, live: LiveEn
       count: row.count,
       accuracy: accuracyPercent(row.inTuneCount, row.count),
       meanCents: toHundredths(meanCents(row)),
+    })),
+    findings: findings.map(finding => ({
+      kind: finding.kind,
+      midi: 'midi' in finding ? finding.midi : undefined,
     })),
     notes,
     live,

@@ -1,40 +1,74 @@
+import {findingSentences, notesInWords} from '../format/findings';
 import {createWords} from '../format/words';
-import {accuracyPercent, meanCents} from '../practice/noteTotals';
+import type {Finding} from '../practice/findings';
+import {accuracyPercent} from '../practice/noteTotals';
 import {sessionAccuracy, type Session} from '../practice/session';
+import {
+  fingeredAccuracy,
+  leanOf,
+  roundedMeanCents,
+  unscoredPercent,
+} from '../practice/sessionFigures';
 import {DEFAULT_SETTINGS} from '../practice/settings';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/weakestNotes';
 import type {Hearing} from './hearFile';
 import {printable} from './printable';
 
 const words = createWords('en', DEFAULT_SETTINGS);
+const {t, number, percent, signed} = words;
 
 function figureLines(session: Session): string[] {
+  const fingered = fingeredAccuracy(session);
+  const unscored = unscoredPercent(session);
+  const aside =
+    fingered === null ? '' : ` (${t('summary.fingered', {accuracy: percent(fingered)})})`;
   return [
-    ['Notes', words.number(session.noteCount)],
-    ['Accuracy', words.percent(sessionAccuracy(session))],
-    ['Mean error', `${words.number(session.meanAbsCents, 1)} cents`],
-    ['Tendency', `${words.signed(session.meanSignedCents, 1)} cents`],
-  ].map(([name, value]) => name.padEnd(12) + value);
+    `${percent(sessionAccuracy(session))} ${t('intonation.inTune')}${aside}`,
+    `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
+    `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${leanOf(session.noteTotals)}`)}`,
+    ...(unscored === null ? [] : [t('summary.unscored', {share: percent(unscored, 0)})]),
+  ];
+}
+
+function findingLines(findings: Finding[]): string[] {
+  const sentences = findings.map(finding => findingSentences(finding, words));
+  return [
+    t('summary.findings.title'),
+    ...sentences.flatMap(({observation, advice}) => [`- ${observation}`, `  ${advice}`]),
+  ];
 }
 
 function tableLines({noteTotals}: Session): string[] {
+  const header = (['note', 'count', 'inTune', 'cents'] as const).map(key =>
+    t(`charts.table.${key}`),
+  );
   const rows = worstFirst(noteTotals).map(row => [
     words.noteName(row.midi) + (isRare(row) ? ' *' : ''),
-    words.number(row.count),
-    words.percent(accuracyPercent(row.inTuneCount, row.count)),
-    words.signed(meanCents(row), 1),
+    number(row.count),
+    percent(accuracyPercent(row.inTuneCount, row.count), 0),
+    signed(roundedMeanCents(row)),
   ]);
   return [
-    ...[['Note', 'Count', 'Accuracy', 'Mean cents'], ...rows].map(
-      ([name, ...figures]) => name.padEnd(5) + figures.map(figure => figure.padStart(12)).join(''),
+    t('summary.table.title'),
+    ...[header, ...rows].map(
+      ([name, ...figures]) => name.padEnd(5) + figures.map(figure => figure.padStart(9)).join(''),
     ),
     ...(noteTotals.some(isRare) ? [`* played fewer than ${MIN_RANKED_COUNT} times`] : []),
   ];
 }
 
-export function textReport(file: string, {session}: Hearing): string {
-  const heading = [printable(file), `${words.clock(session.activeMs)} · ${words.tuning(session)}`];
-  const sections =
-    session.noteCount === 0 ? [['Nothing heard']] : [figureLines(session), tableLines(session)];
-  return [heading, ...sections].map(lines => `${lines.join('\n')}\n`).join('\n');
+/** The app's Summary, in its own English words. */
+export function textReport(file: string, {session, findings}: Hearing): string {
+  const facts = [
+    words.clock(session.activeMs),
+    notesInWords(session.noteCount, words),
+    words.tuning(session),
+  ];
+  const sections = [
+    [printable(file), facts.join(' · ')],
+    ...(session.noteCount > 0 ? [figureLines(session)] : []),
+    ...(findings.length > 0 ? [findingLines(findings)] : []),
+    ...(session.noteCount > 0 ? [tableLines(session)] : []),
+  ];
+  return sections.map(lines => `${lines.join('\n')}\n`).join('\n');
 }
