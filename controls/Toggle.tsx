@@ -22,8 +22,9 @@ interface ToggleProps {
 /** The platform's switch. Its caption can be tapped too, which makes the target the whole row. */
 export function Toggle({label, note, value, onChange}: ToggleProps) {
   const theme = useTheme();
+  const thumbColor = theme.dark ? theme.text : theme.page;
   // react-native-web takes the thumb's colour for "on" from a prop of its own.
-  const thumb = {thumbColor: theme.text, activeThumbColor: theme.text};
+  const thumb = {thumbColor, activeThumbColor: thumbColor};
   return (
     <Row>
       <Caption role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
@@ -35,8 +36,8 @@ export function Toggle({label, note, value, onChange}: ToggleProps) {
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        trackColor={{false: theme.line, true: theme.accent}}
-        ios_backgroundColor={theme.line}
+        trackColor={{false: theme.detail, true: theme.accent}}
+        ios_backgroundColor={theme.detail}
         style={SIZE}
       />
     </Row>

@@ -2,6 +2,7 @@ import calendar from '@iconify-icons/mdi/calendar-outline';
 import {addMonths} from 'date-fns/addMonths';
 import {startOfToday} from 'date-fns/startOfToday';
 import React, {useMemo, useState} from 'react';
+import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {Button, Detail, Stack} from '../../controls';
 import {Toggle} from '../../controls/Toggle';
@@ -15,9 +16,11 @@ interface DeadlineFieldProps {
   deadline: string | null;
   error: GoalFormErrors['deadline'];
   onChange: (deadline: string | null) => void;
+  /** The calendar has opened in place, perhaps out of view. */
+  onCalendarShown: () => void;
 }
 
-export function DeadlineField({deadline, error, onChange}: DeadlineFieldProps) {
+export function DeadlineField({deadline, error, onChange, onCalendarShown}: DeadlineFieldProps) {
   const {t, day, language} = useWords();
   const {dark} = useTheme();
   const [picking, setPicking] = useState(false);
@@ -44,15 +47,17 @@ export function DeadlineField({deadline, error, onChange}: DeadlineFieldProps) {
         />
       )}
       {deadline && picking && (
-        <DatePicker
-          label={t('goals.form.lastDay')}
-          value={error ? today : dateOfDay(lastDayOf(deadline))}
-          minimumDate={today}
-          dark={dark}
-          locale={language}
-          onPick={pick}
-          onCancel={() => setPicking(false)}
-        />
+        <View onLayout={onCalendarShown}>
+          <DatePicker
+            label={t('goals.form.lastDay')}
+            value={error ? today : dateOfDay(lastDayOf(deadline))}
+            minimumDate={today}
+            dark={dark}
+            locale={language}
+            onPick={pick}
+            onCancel={() => setPicking(false)}
+          />
+        </View>
       )}
       {error && (
         <Detail role="alert" $tone="danger">

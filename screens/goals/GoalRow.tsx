@@ -25,13 +25,14 @@ const Bar = styled.View<{$percent: number}>`
 `;
 
 const Standing = styled(Detail)`
-  flex: 1 1 130px;
+  padding-top: 4px;
 `;
 
 // The last target reaches into the gutter, so that its icon lines up with the bar.
 const Actions = styled.View`
   flex-direction: row;
-  margin: 0 -11px 0 auto;
+  margin-left: auto;
+  margin-right: -11px;
 `;
 
 interface GoalRowProps {
@@ -70,7 +71,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           <Bar $percent={percent} />
         </Track>
       )}
-      <Row $wrap>
+      <Row $wrap $gap={0}>
         <Standing $tone={goal.status === 'met' ? 'inTune' : 'detail'}>
           {progress ? progressInWords(goal, progress, words) : outcomeOf(goal, words)}
         </Standing>

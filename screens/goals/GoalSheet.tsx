@@ -130,6 +130,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
               deadline={draft.deadline}
               error={errors.deadline}
               onChange={deadline => change({deadline})}
+              onCalendarShown={() => scroller.current?.scrollToEnd()}
             />
           </Fields>
         </ScrollView>

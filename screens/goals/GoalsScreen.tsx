@@ -1,5 +1,5 @@
 import plus from '@iconify-icons/mdi/plus';
-import target from '@iconify-icons/mdi/target';
+import flag from '@iconify-icons/mdi/flag-outline';
 import {useFocusEffect} from '@react-navigation/native';
 import React, {useCallback, useMemo, useState} from 'react';
 import {Button, EmptyState, Loading, ScrollColumn, Section, Stack} from '../../controls';
@@ -44,11 +44,7 @@ export function GoalsScreen() {
         {!loaded ? (
           <Loading />
         ) : goals.length === 0 ? (
-          <EmptyState
-            icon={target}
-            title={t('goals.empty.title')}
-            message={t('goals.empty.message')}
-          >
+          <EmptyState icon={flag} title={t('goals.empty.title')} message={t('goals.empty.message')}>
             {newGoalButton}
           </EmptyState>
         ) : (

@@ -33,7 +33,7 @@ export function TargetFields({draft: {metric, target}, error, onChange}: TargetF
       />
       <Field
         label={label}
-        note={t(`goals.form.metWhen.${metric}`)}
+        note={error ? undefined : t(`goals.form.metWhen.${metric}`)}
         error={
           error &&
           t(`goals.form.errors.${error}`, {

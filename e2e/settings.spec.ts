@@ -1,0 +1,99 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {storedValues} from './support/storedValues';
+
+test('acceptance 11: Tolerance snapshot', async ({openApp}) => {
+  const page = await openApp({sound: tonesOffBy([0, 15, 0, 15])});
+  await playSession(page, 4);
+  await expect(page.getByTestId('summary-accuracy')).toHaveText(/^50\.0\s%$/);
+  await button(page, 'Back').click();
+
+  await openScreen(page, 'Settings');
+  const slider = page.getByRole('slider', {name: 'In-tune tolerance'});
+  const {width, height} = await slider.boundingBox();
+  await slider.click({position: {x: 0.73 * width, y: height / 2}});
+  await expect(shown(page, '±20 cents')).toBeVisible();
+
+  await page.reload();
+  await playSession(page, 4);
+  await expect(page.getByTestId('summary-accuracy')).toHaveText(/^100\.0\s%$/);
+  await button(page, 'Back').click();
+  await openScreen(page, 'History');
+  await page.getByRole('button', {name: /50\.0\s%/}).click();
+  await expect(page.getByTestId('summary-accuracy')).toHaveText(/^50\.0\s%$/);
+});
+
+test('acceptance 12: Language', async ({openApp}) => {
+  const ja = JSON.parse(readFileSync(join(__dirname, '../locales/ja.json'), 'utf8'));
+  const page = await openApp();
+  await openScreen(page, 'Settings');
+  await expect(page.getByLabel('Language', {exact: true})).toHaveValue('system');
+  await page.getByLabel('Language', {exact: true}).selectOption({label: '日本語'});
+
+  const landmarks = {
+    Live: ja.live.start,
+    History: ja.history.empty.title,
+    Trends: ja.screens.Trends,
+    Goals: ja.goals.empty.title,
+    Settings: ja.settings.tolerance.label,
+  };
+  for (const [screen, text] of Object.entries(landmarks)) {
+    await openScreen(page, ja.screens[screen], ja.common.menu);
+    const main = page.getByRole('main');
+    await expect(main).toContainText(text);
+    // No two English words in a row are left, apart from the names of languages in the picker.
+    expect(await main.innerText()).not.toMatch(/\b[A-Za-z][a-z]+ [a-z]{2,}\b/);
+  }
+});
+
+test('every setting takes effect at once, and is kept', async ({openApp}) => {
+  const page = await openApp();
+  await openScreen(page, 'Settings');
+  await button(page, 'Raise the A4 reference').click({clickCount: 2});
+  await button(page, 'Lower the tolerance').click({clickCount: 7});
+  await page.getByLabel('Note names').selectOption('german');
+  await page.getByRole('radio', {name: 'Flats (Ges)'}).click();
+  await page.getByRole('radio', {name: 'Light'}).click();
+  await shown(page, 'Keep screen awake').click();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect
+    .poll(async () => (await storedValues(page)).settings)
+    .toEqual({
+      toleranceCents: 5,
+      a4Hz: 442,
+      spelling: 'flats',
+      keepAwake: false,
+      language: 'system',
+      theme: 'light',
+      noteNaming: 'german',
+      schemaVersion: 1,
+    });
+  await page.reload();
+  await expect(shown(page, 'A = 442 · ±5')).toBeVisible();
+});
+
+test('deleting all data asks twice, ends the running session and leaves no key', async ({
+  openApp,
+}) => {
+  const page = await openApp({sound: tonesOffBy([0, 0])});
+  await playSession(page, 2);
+  await page.reload();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).toHaveText('2');
+  await openScreen(page, 'Settings');
+
+  await button(page, 'Delete all data').click();
+  await button(page, 'Continue').dblclick();
+  await button(page, 'Cancel').click();
+  expect((await storedValues(page)).sessions).toHaveLength(1);
+
+  await button(page, 'Delete all data').click();
+  await button(page, 'Continue').click();
+  await button(page, 'Delete everything').click();
+  await expect(shown(page, 'All data deleted')).toBeVisible();
+  await expect(button(page, 'Listening')).toBeHidden();
+  await openScreen(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  expect(await storedValues(page)).toEqual({});
+});
