@@ -12,9 +12,10 @@ function toneOf(finding: Finding): Tone {
   return finding.cents > 0 ? 'sharp' : 'flat';
 }
 
-function FindingLines({finding}: {finding: Finding}) {
+function FindingLines({finding, before}: {finding: Finding; before?: Finding}) {
   const words = useWords();
   const {observation, advice} = findingSentences(finding, words);
+  const isNewAdvice = !before || findingSentences(before, words).advice !== advice;
   const name = 'midi' in finding ? words.bothSpellings(finding.midi) : '';
   const nameAt = observation.indexOf(name);
   // A browser allows no label on plain text.
@@ -29,7 +30,7 @@ function FindingLines({finding}: {finding: Finding}) {
         <Strong $tone={toneOf(finding)}>{name}</Strong>
         {observation.slice(nameAt + name.length)}
       </Prose>
-      <Detail>{advice}</Detail>
+      {isNewAdvice && <Detail>{advice}</Detail>}
     </Stack>
   );
 }
@@ -40,7 +41,7 @@ export function FindingList({findings}: {findings: readonly Finding[]}) {
     <MessageBox>
       <Stack $gap={12}>
         {findings.map((finding, index) => (
-          <FindingLines key={index} finding={finding} />
+          <FindingLines key={index} finding={finding} before={findings[index - 1]} />
         ))}
       </Stack>
     </MessageBox>

@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import {G, Line, Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {Detail, Row, Stack, Touchable, type Tone} from '../controls';
+import {verdictInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
 import {OPEN_STRING_MIDIS} from '../practice/intonation';
 import type {NoteTotals} from '../practice/noteTotals';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 import {COLUMNS, placeOf, ROW_DP, rowCountFor, STRING_DP} from './fingerboardLayout';
 import {FingerboardNote, NAME_ABOVE_DP} from './FingerboardNote';
-import {describeNote, toneOfVerdict, verdictInWords} from './noteLook';
+import {describeNote, toneOfVerdict} from './noteLook';
 
 const STRINGS = OPEN_STRING_MIDIS.length;
 const STRING_WIDTHS_DP = [3.5, 2.75, 2, 1.25];
@@ -108,7 +109,7 @@ interface FingerboardProps {
   onPressNote?: (midi: number) => void;
 }
 
-export const Fingerboard = memo(function Fingerboard({
+export const Fingerboard = memo(function FingerboardMap({
   rows,
   toleranceCents,
   onPressNote,

@@ -13,6 +13,8 @@ const DISC_DP = 14.5;
 const RING_DP = 18;
 const RING_LENGTH_DP = 2 * Math.PI * RING_DP;
 export const NAME_ABOVE_DP = 24;
+/** A longer name, such as соль♯5, would touch its neighbour on a small phone. */
+const LONG_NAME = 5;
 
 interface FingerboardNoteProps {
   row: NoteTotals;
@@ -27,11 +29,16 @@ export function FingerboardNote({row, toleranceCents, x, y}: FingerboardNoteProp
   const {noteName, signed} = useWords();
   const colour = theme[toneOfVerdict(verdictOfNote(row, toleranceCents))];
   const rare = isRare(row);
+  const name = noteName(row.midi);
   const ring = {r: RING_DP, fill: 'none', strokeWidth: rare ? 1.5 : 3};
   return (
     <G transform={`translate(${x} ${y})`}>
-      <ChartLabel y={-NAME_ABOVE_DP} fill={rare ? theme.detail : theme.text}>
-        {noteName(row.midi)}
+      <ChartLabel
+        y={-NAME_ABOVE_DP}
+        fontSize={name.length > LONG_NAME ? 10.5 : 12}
+        fill={rare ? theme.detail : theme.text}
+      >
+        {name}
       </ChartLabel>
       <Circle {...ring} fill={theme.page} stroke={theme.line} />
       {row.inTuneCount > 0 && (

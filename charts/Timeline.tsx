@@ -5,7 +5,7 @@ import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
 import type {HeardNote} from '../pitch';
-import {stretchesOf} from '../practice/distribution';
+import {stretchesOf, type Stretch} from '../practice/distribution';
 import {intonationOf, type Intonation} from '../practice/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
@@ -13,6 +13,8 @@ import {ChartFrame, ChartLabel} from './ChartFrame';
 export const MOST_DOTS = 1200;
 const BARS = 48;
 const SPOKEN_PARTS = 3;
+/** The scale closes in to this when all that is drawn fits. */
+const CLOSE_CENTS = 30;
 
 const HEIGHT_DP = 190;
 const AXIS_DP = 24;
@@ -20,18 +22,16 @@ const LEFT_DP = 30;
 const MARGIN_DP = 6;
 const INTONATIONS = ['flat', 'inTune', 'sharp'] as const;
 
-const y = scaleLinear([-50, 50], [HEIGHT_DP - AXIS_DP, MARGIN_DP]);
-
 interface TimelineProps {
   notes: readonly HeardNote[];
   toleranceCents: number;
   endMs: number;
 }
 
-type MarksProps = TimelineProps & {x: ScaleLinear<number, number>};
+type MarksProps = TimelineProps & Record<'x' | 'y', ScaleLinear<number, number>>;
 
 /** A dot is a line of no length with round ends, so each colour takes one path. */
-function Dots({notes, toleranceCents, x}: MarksProps) {
+function Dots({notes, toleranceCents, x, y}: MarksProps) {
   const theme = useTheme();
   const dotDp = scaleLinear([20, 400], [8, 3.2]).clamp(true)(notes.length);
   return INTONATIONS.map(intonation => (
@@ -48,9 +48,8 @@ function Dots({notes, toleranceCents, x}: MarksProps) {
   ));
 }
 
-function Bars({notes, toleranceCents, endMs, x}: MarksProps) {
+function Bars({stretches, toleranceCents, endMs, x, y}: MarksProps & {stretches: Stretch[]}) {
   const theme = useTheme();
-  const stretches = useMemo(() => stretchesOf(notes, endMs, BARS), [notes, endMs]);
   const xOf = (index: number) => x(((index + 0.5) * endMs) / BARS);
   const zones: Record<Intonation, [number, number]> = {
     flat: [-50, -toleranceCents],
@@ -101,7 +100,16 @@ export function Timeline(props: TimelineProps) {
       high: signed(highCents),
     }),
   );
-  const Marks = notes.length > MOST_DOTS ? Bars : Dots;
+  const stretches = useMemo(
+    () => (notes.length > MOST_DOTS ? stretchesOf(notes, endMs, BARS) : null),
+    [notes, endMs],
+  );
+  const drawnCents = stretches
+    ? stretches.flatMap(({lowCents, highCents}) => [lowCents, highCents])
+    : notes.map(({cents}) => cents);
+  const isClose = [toleranceCents, ...drawnCents].every(cents => Math.abs(cents) <= CLOSE_CENTS);
+  const reach = isClose ? CLOSE_CENTS : 50;
+  const y = scaleLinear([-reach, reach], [HEIGHT_DP - AXIS_DP, MARGIN_DP]);
 
   function draw(widthDp: number) {
     const x = scaleLinear([0, endMs], [LEFT_DP + MARGIN_DP, widthDp - MARGIN_DP]);
@@ -114,7 +122,7 @@ export function Timeline(props: TimelineProps) {
           height={y(-toleranceCents) - y(toleranceCents)}
           fill={theme.band}
         />
-        {[-50, -25, 0, 25, 50].map(cents => (
+        {[-reach, -reach / 2, 0, reach / 2, reach].map(cents => (
           <G key={cents}>
             <Path d={`M${LEFT_DP} ${y(cents)}H${widthDp}`} stroke={theme.line} strokeWidth={0.5} />
             <ChartLabel x={LEFT_DP - 5} y={y(cents) + 4} textAnchor="end">
@@ -122,7 +130,11 @@ export function Timeline(props: TimelineProps) {
             </ChartLabel>
           </G>
         ))}
-        <Marks {...props} x={x} />
+        {stretches ? (
+          <Bars {...props} stretches={stretches} x={x} y={y} />
+        ) : (
+          <Dots {...props} x={x} y={y} />
+        )}
         <ChartLabel x={LEFT_DP} y={HEIGHT_DP - 4} textAnchor="start">
           {clock(0)}
         </ChartLabel>

@@ -1,14 +1,11 @@
 import type {Tone} from '../controls';
-import {notesInWords} from '../format/findings';
+import {notesInWords, verdictInWords} from '../format/findings';
 import type {Words} from '../format/words';
 import {accuracyPercent, type NoteTotals} from '../practice/noteTotals';
 import {roundedMeanCents, verdictOfNote, type NoteVerdict} from '../practice/sessionFigures';
 
 export const toneOfVerdict = (verdict: NoteVerdict): Tone =>
   verdict === 'unsteady' ? 'detail' : verdict;
-
-export const verdictInWords = (verdict: NoteVerdict, {t}: Words): string =>
-  verdict === 'unsteady' ? t('charts.unsteady') : t(`intonation.${verdict}`);
 
 /** All that the fingerboard and the table show of a note, for screen readers. */
 export const describeNote = (row: NoteTotals, toleranceCents: number, words: Words): string =>

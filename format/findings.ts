@@ -1,6 +1,7 @@
 import {LOWEST_MIDI} from '../pitch';
 import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
+import type {NoteVerdict} from '../practice/sessionFigures';
 import type {Words} from './words';
 
 export interface FindingSentences {
@@ -19,6 +20,9 @@ export function centsInWords(cents: number, {t, number}: Words): string {
 /** "2,310 notes" */
 export const notesInWords = (count: number, {t, number}: Words): string =>
   t('findings.notes', {count, shown: number(count)});
+
+export const verdictInWords = (verdict: NoteVerdict, {t}: Words): string =>
+  verdict === 'unsteady' ? t('charts.unsteady') : t(`intonation.${verdict}`);
 
 /** `nameOf` can be swapped for names that a screen reader can say. */
 export function findingSentences(

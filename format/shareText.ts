@@ -1,22 +1,21 @@
 import {A4_MIDI} from '../practice/fingerboard';
-import {AMBIGUOUS_CENTS, intonationOf} from '../practice/intonation';
+import {AMBIGUOUS_CENTS} from '../practice/intonation';
 import {accuracyPercent, meanAbsCents, type NoteTotals} from '../practice/noteTotals';
 import {sessionAccuracy, type Session} from '../practice/session';
-import {leanOf, roundedMeanCents} from '../practice/sessionFigures';
+import {leanOf, roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
 import {weakestNotes} from '../practice/weakestNotes';
-import {centsInWords, notesInWords} from './findings';
+import {centsInWords, notesInWords, verdictInWords} from './findings';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
 
-function directionOf(row: NoteTotals, toleranceCents: number, {t}: Words): string {
+function directionOf(row: NoteTotals, toleranceCents: number, words: Words): string {
+  const {t} = words;
   if (meanAbsCents(row) >= AMBIGUOUS_CENTS) {
     return t('share.between');
   }
-  const intonation = intonationOf(roundedMeanCents(row), toleranceCents);
-  return intonation === 'inTune'
-    ? t(`summary.lean.${leanOf([row])}`)
-    : t(`intonation.${intonation}`);
+  const verdict = verdictOfNote(row, toleranceCents);
+  return verdict === 'inTune' ? t(`summary.lean.${leanOf([row])}`) : verdictInWords(verdict, words);
 }
 
 /** A session as a teacher can read it. The label is the player's own text, and is left out. */

@@ -79,13 +79,13 @@ export const PUPILS_WITH_HABIT: Pupil[] = [
     expected: ['approach 78'],
   },
   {
-    name: 'leaps twice as scattered, 1,000 notes',
-    play: wider(2, isLeap, {noteCount: 1000}),
+    name: 'leaps twice as scattered',
+    play: wider(2, isLeap),
     expected: ['leaps'],
   },
   {
-    name: 'quick notes twice as scattered, 1,000 notes',
-    play: wider(2, note => note.durationMs < 200, {noteCount: 1000}),
+    name: 'quick notes twice as scattered',
+    play: wider(2, note => note.durationMs < 200),
     expected: ['quickNotes'],
   },
   {

@@ -28,9 +28,10 @@ function biasOf(note: NoteEstimate, standard: Standard, stringCents = 0): Bias[]
   const allowsForTuning = standard.allowsForTuning || stringCents !== 0;
   // Unless the reference is named, the player will check the figure against the table.
   const cents = allowsForTuning ? off : note.heardCents;
-  const sizes = [off, cents, isOpenString(midi) ? cents - PURE_STRINGS(midi) : off];
+  const side = Math.sign(off);
   const isBiased =
-    sizes.every(size => size * Math.sign(off) >= LEAST_CENTS.note) &&
+    Math.min(side * off, side * cents) >= LEAST_CENTS.note &&
+    (!isOpenString(midi) || side * (cents - PURE_STRINGS(midi)) >= LEAST_CENTS.pastPure) &&
     chanceOfEstimate(off, error, note.freedom) < standard.chanceLevel;
   const kind = isOpenString(midi) ? 'openString' : 'biasedNote';
   return isBiased

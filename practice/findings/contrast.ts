@@ -1,25 +1,36 @@
 import {sum} from 'd3-array';
 import {chanceOfEstimate} from '../significance';
 import {memoryOf, runDependence} from './memory';
-import {FALSE_ALARM_SHARE, LEAST_TRIES} from './thresholds';
+import {LEAST_TRIES} from './thresholds';
 import type {Context, Try} from './tries';
 
-/** Neighbouring notes err together, so the evidence is counted in stretches of the session. */
-const STRETCHES = 16;
+const MIDIS = 128;
+
+/**
+ * A contrast must not rest on one cluster of tries. Neighbouring notes err together, so a cluster
+ * is a stretch of the session; for the way a note is reached, it is a note name.
+ */
+const CLUSTER_OF: Record<Context, (attempt: Try, share: number) => number> = {
+  lateness: (_, share) => Math.floor(16 * share),
+  leap: (_, share) => Math.floor(40 * share),
+  quick: (_, share) => Math.floor(40 * share),
+  fromAbove: ({midi}) => midi,
+};
 
 /** Two groups of LEAST_TRIES notes each weigh this much. */
 const LEAST_WEIGHT = LEAST_TRIES / 2;
 
 /** One stratum for each note name, and within it for leap or step and for quick or held. */
-const STRATA = 128 * 9;
+const STRATA = MIDIS * 9;
 
 export interface Contrast {
   /** How much the measure rises from the context's 0 to its 1. */
   rise: number;
-  beyondChance: boolean;
+  /** How often chance alone gives a rise or a fall this large. */
+  chance: number;
 }
 
-const NO_CONTRAST: Contrast = {rise: 0, beyondChance: false};
+const NO_CONTRAST: Contrast = {rise: 0, chance: 1};
 
 const stratumOf = ({midi, leap, quick}: Try, context: Context) =>
   midi * 9 + (context === 'leap' ? 0 : (leap ?? 2)) * 3 + (context === 'quick' ? 0 : (quick ?? 2));
@@ -48,18 +59,19 @@ export function contrastOf(
     freedom -= counts[stratum]++ === 0 ? 1 : 0;
   }
 
-  const xx = new Float64Array(STRETCHES);
-  const xy = new Float64Array(STRETCHES);
+  const xx = new Float64Array(MIDIS);
+  const xy = new Float64Array(MIDIS);
   for (let i = 0; i < used.length; i++) {
     const stratum = strata[i];
     const x = (xs[i] -= xSums[stratum] / counts[stratum]);
     const y = (ys[i] -= ySums[stratum] / counts[stratum]);
-    const stretch = Math.floor((i * STRETCHES) / used.length);
-    xx[stretch] += x * x;
-    xy[stretch] += x * y;
+    const cluster = CLUSTER_OF[context](used[i], i / used.length);
+    xx[cluster] += x * x;
+    xy[cluster] += x * y;
   }
   const weight = sum(xx);
-  if (weight < LEAST_WEIGHT || freedom < LEAST_TRIES) {
+  const clusters = xx.filter(own => own > 0).length;
+  if (weight < LEAST_WEIGHT || clusters < 2 || freedom < LEAST_TRIES) {
     return NO_CONTRAST;
   }
 
@@ -72,14 +84,14 @@ export function contrastOf(
   // A hand that wanders at random can pass for a trend; it cannot pass for a leap.
   const dependence = context === 'lateness' ? runDependence(memoryOf(ys)) : 1;
   const plainError = Math.sqrt((dependence * squares) / freedom / weight);
-  // The jackknife: how far the slope moves when each stretch in turn is left out.
-  const stretchError = Math.sqrt(
-    sum(xx, (own, stretch) => ((xy[stretch] - rise * own) / (weight - own)) ** 2),
+  // The jackknife: how far the slope moves when each cluster in turn is left out.
+  const clusterError = Math.sqrt(
+    sum(xx, (own, cluster) => ((xy[cluster] - rise * own) / (weight - own)) ** 2),
   );
   const chance = chanceOfEstimate(
     rise,
-    Math.max(plainError, stretchError),
-    Math.min(freedom, STRETCHES - 1),
+    Math.max(plainError, clusterError),
+    Math.min(freedom, clusters - 1),
   );
-  return {rise, beyondChance: chance < FALSE_ALARM_SHARE.context};
+  return {rise, chance};
 }

@@ -14,7 +14,7 @@ interface Allowing {
   allowsForTuning: boolean;
 }
 
-export type Observation =
+type Observation =
   /** Everything, or the open strings alone, is off by one amount. The A is one Settings can take. */
   | ({kind: 'tuningOffset' | 'openStrings'; suggestedA4Hz: number | null} & OffBy)
   /** The open strings are right, and the fingered notes are all off by one amount. */
@@ -43,18 +43,19 @@ const MAX_FINDINGS = 3;
 /** The other findings are counted from these, and can't be read without them. */
 const REFERENCE_KINDS: readonly Finding['kind'][] = ['tuningOffset', 'handPosition', 'pythagorean'];
 
-const byCost = (a: Finding, b: Finding) => b.cost - a.cost;
+export const byCost = (a: Finding, b: Finding): number => b.cost - a.cost;
 
-/** The three findings to show, costliest first, with no note named twice. */
+/** Keeps the first finding about each note, and all that are about no one note. */
+export const oneForEachNote = (findings: readonly Finding[]): Finding[] =>
+  findings.filter(
+    finding =>
+      !('midi' in finding) ||
+      finding === findings.find(other => 'midi' in other && other.midi === finding.midi),
+  );
+
+/** The three findings to show, costliest first. */
 export function shortlist(findings: readonly Finding[]): Finding[] {
   const isReference = ({kind}: Finding) => REFERENCE_KINDS.includes(kind);
-  const faults = findings
-    .filter(finding => !isReference(finding))
-    .sort(byCost)
-    .filter(
-      (finding, index, all) =>
-        !('midi' in finding) ||
-        index === all.findIndex(other => 'midi' in other && other.midi === finding.midi),
-    );
+  const faults = findings.filter(finding => !isReference(finding)).sort(byCost);
   return [...findings.filter(isReference), ...faults].slice(0, MAX_FINDINGS).sort(byCost);
 }

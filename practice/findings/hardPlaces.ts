@@ -2,7 +2,7 @@ import {mean, sum} from 'd3-array';
 import {isOpenString} from '../fingerboard';
 import {contrastOf} from './contrast';
 import type {Finding} from './finding';
-import {LEAST_CENTS} from './thresholds';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 import type {Context, Try} from './tries';
 
 const PLACES = [
@@ -25,7 +25,8 @@ export function hardPlacesOf(
   return PLACES.flatMap(({kind, context}) => {
     // The root of a distance is nearly normal even when a few notes are wild.
     const test = contrastOf(fingered, context, attempt => Math.sqrt(distanceCents(attempt)));
-    if (!test.beyondChance || test.rise < 0) {
+    // Only a rise is ever named, and chance gives that half as often.
+    if (test.rise < 0 || test.chance / 2 >= FALSE_ALARM_SHARE.hardPlace) {
       return [];
     }
     const furtherCents = contrastOf(fingered, context, distanceCents).rise;

@@ -5,7 +5,7 @@ import type {Session} from '../session';
 import {approachesOf} from './approach';
 import {biasedNotesOf} from './biasedNotes';
 import {farCentreCents, namedFromCentre} from './farTuning';
-import {shortlist, type Finding} from './finding';
+import {byCost, oneForEachNote, shortlist, type Finding} from './finding';
 import {hardPlacesOf, widthAmong} from './hardPlaces';
 import {takeOutLeans} from './leans';
 import {estimatesOf} from './noteEstimates';
@@ -42,18 +42,18 @@ function findingsOfTries(tries: readonly Try[], a4Hz: number): Finding[] {
 
   const allowsForTuning =
     reference.findings.length > 0 || leans.findings.some(({kind}) => kind === 'drift');
+  // These two explain a note better than its mean or its spread does.
+  const between = betweenNotesOf(tries, notes);
   const approaches = approachesOf(directed, notes, reference.placeOf);
-  const ofNotes = [
+  const rest = [
     ...biasedNotesOf(notes, reference, {allowsForTuning, a4Hz}),
     ...scatteredNotesOf(notes),
-  ].filter(finding => !approaches.some(({midi}) => 'midi' in finding && finding.midi === midi));
+  ];
   return [
     ...reference.findings,
     ...leans.findings,
     ...places.map(place => place.finding),
-    ...approaches,
-    ...ofNotes,
-    ...betweenNotesOf(tries, notes),
+    ...oneForEachNote([...between, ...approaches, ...rest.sort(byCost)]),
   ];
 }
 
@@ -78,9 +78,9 @@ export function noteHabitsOf(rows: readonly NoteTotals[]): Finding[] {
   const notes = estimatesOf(samples.notes);
   const reference = referenceOf(notes, samples.dependence, null);
   const allowsForTuning = reference.findings.length > 0;
-  return shortlist([
-    ...reference.findings,
+  const ofNotes = [
     ...biasedNotesOf(notes, reference, {allowsForTuning, a4Hz: null}),
     ...scatteredNotesOf(notes),
-  ]);
+  ];
+  return shortlist([...reference.findings, ...oneForEachNote(ofNotes.sort(byCost))]);
 }

@@ -1,7 +1,7 @@
 import {mean} from 'd3-array';
 import {contrastOf} from './contrast';
 import type {Finding} from './finding';
-import {LEAST_CENTS} from './thresholds';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 import type {Context, Try} from './tries';
 
 /**
@@ -9,8 +9,8 @@ import type {Context, Try} from './tries';
  * where the playing is nearest to true, so that only an offset that is always there remains.
  */
 function takeOutLean(tries: readonly Try[], context: Context) {
-  const {rise, beyondChance} = contrastOf(tries, context, attempt => attempt.cents);
-  if (!beyondChance) {
+  const {rise, chance} = contrastOf(tries, context, attempt => attempt.cents);
+  if (chance >= FALSE_ALARM_SHARE.lean) {
     return {cents: 0, cost: 0, truest: 0};
   }
   const middle = mean(tries, attempt => attempt[context]) ?? 0;

@@ -1,9 +1,9 @@
-import {sum} from 'd3-array';
+import {sum, variance} from 'd3-array';
 import {isOpenString} from '../fingerboard';
 import {A4_HZ} from '../settings';
 import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
-import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
+import type {NoteEstimate} from './noteEstimates';
 import {PURE_STRINGS, sharedLevel, temperamentOf, weightOf, type Temperament} from './temperament';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 
@@ -36,6 +36,16 @@ function stringsAreTrue(notes: readonly NoteEstimate[], offsetCents: number): bo
   );
 }
 
+/** From the tries of each note, or, when most were played once, from how the notes differ. */
+function errorOfLevel(notes: readonly NoteEstimate[], placeOf: Temperament, dependence: number) {
+  const freedom = sum(notes, note => note.tries - 1);
+  if (freedom >= notes.length) {
+    return {squaredError: dependence / sum(notes, note => note.tries / note.variance), freedom};
+  }
+  const between = variance(notes, note => note.cents - placeOf(note.midi)) ?? 0;
+  return {squaredError: between / notes.length, freedom: notes.length - 1};
+}
+
 /** `dependence` is that of the mean of all tries. `a4Hz` is null if the notes had no one A. */
 export function referenceOf(
   notes: readonly NoteEstimate[],
@@ -51,9 +61,8 @@ export function referenceOf(
   }
 
   const cents = sharedLevel(fingered, placeOf);
-  const squaredError =
-    dependence / sum(fingered, note => 1 / (squaredErrorOf(note) / note.dependence));
-  const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), fingered[0].freedom);
+  const {squaredError, freedom} = errorOfLevel(fingered, placeOf, dependence);
+  const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
   const withOffset = {placeOf: (midi: number) => placeOf(midi) + cents, squaredError, findings};
   if (Math.abs(cents) < LEAST_CENTS.tuning) {
     return chance < CHANCE_LEVEL ? withOffset : withoutOffset;

@@ -58,6 +58,8 @@ export function temperamentOf(notes: readonly NoteEstimate[]) {
     return misfit + MISFIT_A_CENT * Math.abs(level);
   };
   const best = least(PYTHAGOREAN_KEYS, misfitOf) ?? EQUAL;
-  const isPythagorean = misfitOf(EQUAL) - misfitOf(best) > LEAST_GAIN;
+  // Where the notes stray from every system, one of twelve keys will fit better by luck.
+  const straying = Math.max(1, misfitOf(best) / notes.length);
+  const isPythagorean = misfitOf(EQUAL) - misfitOf(best) > LEAST_GAIN * straying;
   return {isPythagorean, placeOf: isPythagorean ? best : EQUAL};
 }

@@ -3,13 +3,15 @@
  * CHANCE_LEVEL, and a test that runs on every note name splits its share between the names.
  */
 export const FALSE_ALARM_SHARE = {
-  biasedNote: 0.025,
-  scatteredNote: 0.002,
+  biasedNote: 0.022,
+  scatteredNote: 0.001,
   betweenNotes: 0.001,
   approach: 0.002,
   tuningOffset: 0.002,
-  /** Each of drift, descending, leaps, quick notes and tiring. */
-  context: 0.002,
+  /** Each of drift and descending. */
+  lean: 0.002,
+  /** Each of leaps, quick notes and tiring. */
+  hardPlace: 0.003,
 } as const;
 
 /** Enough notes make any trifle significant. Below these sizes a teacher would let it pass. */
@@ -18,6 +20,8 @@ export const LEAST_CENTS = {
   tuning: 5,
   /** About the smallest step that a trained ear hears in a melody. */
   note: 6,
+  /** For an open string, from where pure fifths put it. */
+  pastPure: 3,
   /** Between the two ways of reaching one note. */
   approach: 8,
   /** In the mean distance from the centre. Quick notes are also measured a little less exactly. */

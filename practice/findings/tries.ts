@@ -27,9 +27,8 @@ const TUNING_NOTES = 4;
 const TUNING_MS = 4000;
 /** After a longer silence the hand starts afresh. */
 const PHRASE_GAP_MS = 1500;
-/** A fourth or more crosses a string or shifts. Thirds count as neither leap nor step. */
+/** A fourth or more crosses a string or shifts. Seconds and thirds count as steps. */
 const LEAP_SEMITONES = 5;
-const STEP_SEMITONES = 2;
 /** A quick note ends before the ear can correct it; a held one leaves time. */
 const QUICK_MS = 250;
 const HELD_MS = 400;
@@ -101,7 +100,7 @@ export function triesOf(notes: readonly HeardNote[], centreCents: number): Try[]
       strokes: 1,
       hasDirection: Math.abs(note.cents - centreCents) < AMBIGUOUS_CENTS,
       lateness: (note.startMs - firstMs) / spanMs,
-      leap: endOf(size >= LEAP_SEMITONES, size > 0 && size <= STEP_SEMITONES),
+      leap: endOf(size >= LEAP_SEMITONES, size > 0),
       quick: endOf(note.durationMs <= QUICK_MS, note.durationMs >= HELD_MS),
       fromAbove: endOf(move < 0, move > 0),
     });

@@ -1,7 +1,7 @@
 import React, {memo} from 'react';
 import {Fingerboard} from '../../charts/Fingerboard';
 import {Histogram} from '../../charts/Histogram';
-import {NoteTableHead} from '../../charts/NoteTable';
+import {NoteTableHead} from '../../charts/NoteCells';
 import {MOST_DOTS, Timeline} from '../../charts/Timeline';
 import {Column, Detail, Section} from '../../controls';
 import {notesInWords} from '../../format/findings';
@@ -44,7 +44,7 @@ interface OverviewProps {
 }
 
 /** All that stands above the rows of the note table. */
-export const Overview = memo(function Overview({session, stored}: OverviewProps) {
+export const Overview = memo(function SessionOverview({session, stored}: OverviewProps) {
   const {t} = useWords();
   return (
     <Column $gap={20}>

@@ -4,6 +4,7 @@ import type {RouteProp} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import React, {useMemo, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
 import {NoteRow} from '../../charts/NoteTable';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   EmptyState,
   IconButton,
   Loading,
+  Row,
   ScrollColumn,
 } from '../../controls';
 import {useWords} from '../../format/useWords';
@@ -28,25 +30,38 @@ import {Overview} from './Overview';
 import {useNotes} from './useNotes';
 import {useShare} from './useShare';
 
+const FactRow = styled(Row)`
+  justify-content: center;
+  gap: 0 14px;
+`;
+
+function Facts({session}: {session: Session}) {
+  const {moment, duration, tuning} = useWords();
+  return (
+    <FactRow $wrap>
+      {[moment(session.startedAt), duration(session.activeMs), tuning(session)].map(fact => (
+        <Detail key={fact} $centred maxFontSizeMultiplier={1.3}>
+          {fact}
+        </Detail>
+      ))}
+    </FactRow>
+  );
+}
+
 function Summary({session}: {session: Session}) {
-  const {t, moment, duration, tuning} = useWords();
+  const {t} = useWords();
   const {bottom} = useSafeAreaInsets();
   const {id, noteTotals, toleranceCents} = session;
   const stored = useNotes(id);
   const share = useShare(session);
   const rows = useMemo(() => worstFirst(noteTotals), [noteTotals]);
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
-  const facts = [moment(session.startedAt), duration(session.activeMs), tuning(session)];
   return (
     <Screen
       back
       title={<LabelTitle session={session} />}
       corner={<IconButton label={t('summary.shareSummary')} icon={shareIcon} onPress={share} />}
-      tools={
-        <Detail $centred maxFontSizeMultiplier={1.3}>
-          {facts.map(fact => fact.replace(/ /g, '\u00a0')).join(' · ')}
-        </Detail>
-      }
+      tools={<Facts session={session} />}
     >
       <FlashList
         data={rows}

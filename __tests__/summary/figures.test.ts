@@ -1,0 +1,141 @@
+import {sum} from 'd3-array';
+import fc from 'fast-check';
+import {placeOf, rowCountFor} from '../../charts/fingerboardLayout';
+import {histogramOf, stretchesOf} from '../../practice/distribution';
+import {
+  fingeredAccuracy,
+  leanOf,
+  unscoredPercent,
+  verdictOfNote,
+} from '../../practice/sessionFigures';
+import {chanceOfEstimate, chanceOfHits, chanceOfVarianceRatio} from '../../practice/significance';
+import {worstFirst} from '../../practice/weakestNotes';
+import {playedSession} from '../../synth/playedSession';
+import {simulateNotes} from '../../synth/player';
+import {createRandom} from '../../synth/random';
+import {notesAt, times} from '../support/melodies';
+
+const totalsOf = notes => playedSession(notes).noteTotals;
+
+test('tail probabilities agree with the tables', () => {
+  expect(chanceOfEstimate(-2.228, 1, 10)).toBeCloseTo(0.05, 3);
+  expect(chanceOfVarianceRatio(3.326, 5, 10)).toBeCloseTo(0.05, 3);
+  expect(chanceOfHits(9, 10, 0.5)).toBeCloseTo(11 / 1024, 6);
+  expect([chanceOfEstimate(3, 1, 0), chanceOfEstimate(0, 0, 5), chanceOfEstimate(3, 0, 5)]).toEqual(
+    [1, 1, 0],
+  );
+});
+
+test('notes played 5 times come first, by accuracy and then by distance', () => {
+  const rows = totalsOf([
+    ...notesAt([40, 40, 40, 40], 60),
+    ...notesAt([1, 1, 1, 1, 1], 61),
+    ...notesAt([1, 1, 1, 15, 15], 63),
+    ...notesAt([1, 1, 1, -30, 30], 64),
+    ...notesAt([1, 11, 11, 11, 11], 65),
+  ]);
+  expect(worstFirst(rows).map(row => row.midi)).toEqual([65, 64, 63, 61, 60]);
+});
+
+test('the accuracy without open strings shows only when it says something new', () => {
+  const open = [55, 62, 69, 76].flatMap(midi => notesAt([0], midi));
+  const fingered = notesAt([0, 20, 20]);
+  const accuracies = [[...open, ...fingered], open, fingered].map(notes =>
+    fingeredAccuracy(playedSession(notes)),
+  );
+  expect(accuracies).toEqual([33.3, null, null]);
+});
+
+test.each([
+  [100_000, 90_000, null],
+  [100_000, 62_000, 40],
+  [100_000, 100, 95],
+  [2000, 500, null],
+  [0, 300, null],
+])('of %i ms heard and %i scored, %s %% is called unscored', (soundingMs, scoredMs, percent) => {
+  expect(unscoredPercent({soundingMs, scoredMs})).toBe(percent);
+});
+
+describe('the lean', () => {
+  test.each([
+    [times(5, [10, 14]), 'sharp'],
+    [times(5, [-10, -14]), 'flat'],
+    [[30], 'none'],
+    [[30, -10, 12], 'none'],
+    [times(10, [45]), 'none'],
+    [times(5000, [-7, 9]), 'none'],
+  ])('case %#', (cents, lean) => {
+    expect(leanOf(totalsOf(notesAt(cents)))).toBe(lean);
+  });
+
+  test.each([10, 300])('is seldom named by chance in %i notes', noteCount => {
+    const random = createRandom(1);
+    const leans = Array.from({length: 300}, () =>
+      leanOf(totalsOf(simulateNotes(random, {noteCount}))),
+    );
+    expect(leans.filter(lean => lean !== 'none').length).toBeLessThanOrEqual(15);
+  });
+});
+
+test.each([
+  [[-3, 4, 8, 0, 12], 'inTune'],
+  [[25, -25, 25, -25, 0], 'unsteady'],
+  [[12, 14, 16, 9, 11], 'sharp'],
+  [[-12, -12, -12, -4, -2], 'flat'],
+])('a note played at %j is %s', (cents, verdict) => {
+  expect(verdictOfNote(totalsOf(notesAt(cents))[0], 10)).toBe(verdict);
+});
+
+test('each note has a place of its own on the fingerboard, at its lowest position', () => {
+  expect([55, 61, 62, 76, 82, 83, 100].map(midi => Object.values(placeOf(midi)))).toEqual([
+    [0, 0],
+    [0, 6],
+    [1, 0],
+    [3, 0],
+    [3, 6],
+    [4, 1],
+    [6, 6],
+  ]);
+  const places = Array.from({length: 46}, (_, i) => JSON.stringify(placeOf(55 + i)));
+  expect(new Set(places).size).toBe(46);
+  expect([[], [55], [83], [100]].map(rowCountFor)).toEqual([4, 4, 5, 7]);
+});
+
+const anyCents = fc.array(
+  fc.integer({min: -500, max: 499}).map(tenths => tenths / 10),
+  {minLength: 1},
+);
+
+test('the histogram holds every note, in the colour that it was scored in', () => {
+  fc.assert(
+    fc.property(anyCents, fc.integer({min: 5, max: 25}), (cents, toleranceCents) => {
+      const notes = notesAt(cents);
+      const bins = histogramOf(notes, toleranceCents);
+      const {noteCount, inTuneCount, sharpCount} = playedSession(notes, {toleranceCents});
+      expect(['inTune', 'sharp', 'flat'].map(kind => sum(bins, bin => bin[kind]))).toEqual([
+        inTuneCount,
+        sharpCount,
+        noteCount - inTuneCount - sharpCount,
+      ]);
+    }),
+    {seed: 1},
+  );
+});
+
+test('a note on the edge of the tolerance falls in a bin inside the band', () => {
+  const bins = histogramOf(
+    [-50, -10, 10, 10.1, 50].map(cents => ({cents})),
+    10,
+  );
+  expect(
+    bins.filter(bin => bin.flat + bin.inTune + bin.sharp > 0).map(bin => bin.fromCents),
+  ).toEqual([-50, -10, 5, 10, 45]);
+});
+
+test('the timeline leaves a silent stretch empty', () => {
+  const early = Array.from({length: 11}, (_, i) => ({startMs: i, cents: 10 - 2 * i}));
+  expect(stretchesOf([...early, {startMs: 900, cents: 7}], 900, 3)).toEqual([
+    {index: 0, lowCents: -8, middleCents: 0, highCents: 8},
+    {index: 2, lowCents: 7, middleCents: 7, highCents: 7},
+  ]);
+});
