@@ -38,20 +38,22 @@ export function sessionsOfPiece(sessions: readonly Session[], key: string): Sess
 /** About one wrong letter in three. */
 const TYPO_THRESHOLD = 0.34;
 
-/**
- * The sessions whose label holds the text. Typing slips are forgiven only when no label holds it
- * as typed, so that "Kreutzer 2" does not also find "Kreutzer 3".
- */
+/** A slip is forgiven only when no label holds the word as typed. */
+function keysWithWord(keys: string[], word: string): string[] {
+  const search = (threshold: number) =>
+    new Fuse(keys, {threshold, ignoreLocation: true, ignoreDiacritics: true}).search(word);
+  const exact = search(0);
+  return (exact.length > 0 ? exact : search(TYPO_THRESHOLD)).map(hit => hit.item);
+}
+
+/** The sessions whose label holds every word, so that "Kreutzer 2" does not find "Kreutzer 3". */
 export function searchByLabel(sessions: readonly Session[], typed: string): readonly Session[] {
   const query = labelKey(typed);
   if (query === '') {
     return sessions;
   }
+  const keys = piecesOf(sessions).map(piece => piece.key);
+  const found = new Set(query.split(' ').reduce(keysWithWord, keys));
   const keyOf = cachedLabelKey();
-  const keys = [...new Set(sessions.map(session => keyOf(session.label)))];
-  const search = (threshold: number) =>
-    new Fuse(keys, {threshold, ignoreLocation: true, ignoreDiacritics: true}).search(query);
-  const exact = search(0);
-  const found = new Set((exact.length > 0 ? exact : search(TYPO_THRESHOLD)).map(hit => hit.item));
   return sessions.filter(session => found.has(keyOf(session.label)));
 }

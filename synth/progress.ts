@@ -73,8 +73,8 @@ export const STORIES: Story[] = [
     truth: 'slipping',
     plans: () => times(20, index => ({scatterCents: catchingUp(19 - index)})),
   },
-  {name: 'no change in 20 sessions', truth: 'unchanged', plans: () => times(20, () => ({}))},
-  {name: 'no change in 6 sessions', truth: 'unchanged', plans: () => times(6, () => ({}))},
+  {name: 'stays the same for 20 sessions', truth: 'unchanged', plans: () => times(20, () => ({}))},
+  {name: 'stays the same for 6 sessions', truth: 'unchanged', plans: () => times(6, () => ({}))},
   {
     name: 'switches to an easier piece',
     truth: 'unchanged',

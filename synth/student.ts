@@ -20,6 +20,8 @@ const UNLABELLED_CHANCE = 0.06;
 /** F♯5 is sharp and the C♯s are flat, less so with time. B4 is scattered. */
 const LEANS_CENTS: Record<number, number> = {78: 18, 73: -15, 61: -11};
 const SCATTERED_MIDI = 71;
+/** The ear pulls the worst misses back towards the note. */
+const FURTHEST_CENTS = 46;
 
 const FIRST_SCATTER_CENTS = 11.5;
 const LAST_SCATTER_CENTS = 7;
@@ -50,7 +52,8 @@ function habitsAt(skill: number) {
       return 0.3 * errorCents;
     }
     const lean = (LEANS_CENTS[midi] ?? 0) * (1.2 - 0.4 * skill);
-    return lean + errorCents * (midi === SCATTERED_MIDI ? 2 : 1);
+    const cents = lean + errorCents * (midi === SCATTERED_MIDI ? 2 : 1);
+    return FURTHEST_CENTS * Math.tanh(cents / FURTHEST_CENTS);
   };
 }
 

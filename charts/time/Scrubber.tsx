@@ -2,6 +2,7 @@ import React, {type PropsWithChildren} from 'react';
 import {Pressable, View, type LayoutChangeEvent} from 'react-native';
 import {
   GestureDetector,
+  PointerType,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
@@ -26,7 +27,12 @@ export function Scrubber({
   onLayout,
   children,
 }: PropsWithChildren<ScrubberProps>) {
-  const point = ({x}: {x: number}) => onPoint(x);
+  function point({x, pointerType}: {x: number; pointerType: PointerType}) {
+    // In a browser, Enter also arrives as a tap on the middle.
+    if (pointerType !== PointerType.KEY) {
+      onPoint(x);
+    }
+  }
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SLOP_DP, SLOP_DP],

@@ -37,7 +37,7 @@ interface SeriesPlotProps {
 }
 
 /** Axes, sessions and the smoothed line, in a handful of nodes however long the history. */
-export const SeriesPlot = memo(function SeriesPlot({
+export const SeriesPlot = memo(function Plot({
   series,
   scales,
   widthDp,
@@ -54,6 +54,7 @@ export const SeriesPlot = memo(function SeriesPlot({
     sample => y(sample.value),
   );
   const curved = line(straight.x(), straight.y()).curve(curveMonotoneX);
+  const smoothedPath = stretches.map(stretch => curved(stretch.line)).join('');
   const joined = points.length <= MOST_JOINED_POINTS;
   const dotDp = joined ? 6 : points.length <= 10 * MOST_JOINED_POINTS ? 4 : 2;
   const meanCount = points.reduce((sum, point) => sum + point.count, 0) / points.length;
@@ -89,7 +90,7 @@ export const SeriesPlot = memo(function SeriesPlot({
         ticks={ticks}
         format={measure === 'meanSignedCents' ? signed : number}
       />
-      <DateAxis x={x} y={SERIES_HEIGHT_DP - 6} stepDays={1} widthDp={widthDp} />
+      <DateAxis x={x} y={y.range()[0]} stepDays={1} widthDp={widthDp} />
       <ChangeMarks changes={changes} scales={scales} widthDp={widthDp} />
       {joined && (
         <Path
@@ -97,14 +98,14 @@ export const SeriesPlot = memo(function SeriesPlot({
           d={stretches.map(stretch => straight(stretch.points)).join('')}
           fill="none"
           stroke={theme.accent}
-          strokeOpacity={0.6}
+          strokeOpacity={smoothedPath ? 0.45 : 1}
+          strokeWidth={smoothedPath ? 1 : 2}
         />
       )}
       {dots(true)}
       {dots(false)}
       <Path
-        testID="smoothed-line"
-        d={stretches.map(stretch => curved(stretch.line)).join('')}
+        d={smoothedPath}
         fill="none"
         stroke={theme.text}
         strokeWidth={2.5}

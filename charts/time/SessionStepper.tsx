@@ -11,6 +11,12 @@ const Opener = styled(Outline)`
   flex: 1;
   flex-direction: column;
   gap: 0px;
+  padding: 6px 4px;
+`;
+
+// The arrows' touch targets reach into the gutters, which leaves the session more room.
+const Line = styled(Row)`
+  margin: 0 -12px;
 `;
 
 interface SessionStepperProps {
@@ -33,7 +39,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
     shown: number(count),
   };
   return (
-    <Row $gap={0} aria-live="polite">
+    <Line $gap={0} aria-live="polite">
       <IconButton
         label={t('trends.point.earlier')}
         icon={chevronLeft}
@@ -41,10 +47,11 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
         onPress={() => onChoose(index - 1)}
       />
       <Opener aria-label={t('trends.point.open', facts)} onPress={() => onOpen(session.id)}>
-        <Strong $centred numberOfLines={2}>
-          {t('trends.point.title', facts)}
-        </Strong>
-        <Detail $centred>{t('trends.point.detail', facts)}</Detail>
+        <Strong $centred>{t('trends.point.title', facts)}</Strong>
+        <Detail $centred>{facts.date}</Detail>
+        <Detail $centred $tone="accent">
+          {t('trends.point.detail', facts)}
+        </Detail>
       </Opener>
       <IconButton
         label={t('trends.point.later')}
@@ -52,6 +59,6 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
         disabled={index === points.length - 1}
         onPress={() => onChoose(index + 1)}
       />
-    </Row>
+    </Line>
   );
 }

@@ -20,8 +20,10 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
   const {number} = useWords();
   const theme = useTheme();
   const most = Math.max(2, max(weeks, minutesOf) ?? 0);
+  // A first try of a few seconds is not shown as no practice.
+  const figure = (minutes: number) => number(minutes, minutes > 0 && minutes < 1 ? 1 : 0);
   // Each bar carries its figure while there is room. After that an axis takes over.
-  const hasFigures = widthDp / weeks.length > labelWidthDp(number(most)) + 6;
+  const hasFigures = widthDp / weeks.length > labelWidthDp(figure(most)) + 6;
   const x = scaleLinear(
     [weeks[0].monday, weeks[weeks.length - 1].monday + 7],
     hasFigures ? [0, widthDp] : [MARGIN_DP.left, widthDp - MARGIN_DP.right],
@@ -40,7 +42,7 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
             y={y(minutesOf(week)) - 5}
             fill={theme.text}
           >
-            {number(minutesOf(week))}
+            {figure(minutesOf(week))}
           </ChartLabel>
         ))
       ) : (
@@ -51,7 +53,7 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
         stroke={theme.accent}
         strokeWidth={Math.max(1, barDp)}
       />
-      <DateAxis x={x} y={HEIGHT_DP - 6} stepDays={7} widthDp={widthDp} />
+      <DateAxis x={x} y={y(0)} stepDays={7} widthDp={widthDp} />
     </>
   );
 }

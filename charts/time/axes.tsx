@@ -4,7 +4,7 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import type {LocalDay} from '../../practice/localDay';
+import {localDayOf} from '../../practice/localDay';
 import {ChartLabel} from '../ChartFrame';
 
 export type Scale = ScaleLinear<number, number>;
@@ -47,6 +47,7 @@ export function ValueAxis({x, y, ticks, format}: ValueAxisProps) {
 interface DateAxisProps {
   /** From days to the page. */
   x: Scale;
+  /** The foot of the plot. */
   y: number;
   /** The length of what a date stands for: a day, or a week. */
   stepDays: number;
@@ -54,22 +55,31 @@ interface DateAxisProps {
 }
 
 const DATE_GAP_DP = 14;
+/** Within this many days of today, a date is clear without its year. */
+const RECENT_DAYS = 300;
 
 /** Dates at even steps back from the latest, as many as fit. */
 export function DateAxis({x, y, stepDays, widthDp}: DateAxisProps) {
   const {day} = useWords();
-  const [start, end]: LocalDay[] = x.domain();
-  const roomDp = labelWidthDp(day(start)) + DATE_GAP_DP;
+  const [start, end] = x.domain();
+  const withYear = localDayOf(new Date()) - start > RECENT_DAYS;
+  // Later dates may have a digit more than the first.
+  const roomDp = labelWidthDp(`0${day(start, withYear)}`) + DATE_GAP_DP;
   const stepDp = x(start + stepDays) - x(start);
-  // The last date may be pushed in from the edge by up to half its width.
-  const every = Math.ceil((roomDp + Math.max(0, roomDp - stepDp) / 2) / stepDp);
-  return range(end - stepDays, start - 1, -every * stepDays).map(date => (
-    <ChartLabel
-      key={date}
-      x={keptInside(x(date + stepDays / 2), labelWidthDp(day(date)), widthDp)}
-      y={y}
-    >
-      {day(date)}
-    </ChartLabel>
-  ));
+  // The last date may be pushed in from the edge, so it needs more room.
+  const every = Math.ceil((roomDp + Math.max(0, roomDp - stepDp) / 3) / stepDp);
+  const marks = range(end - stepDays, start - 1, -every * stepDays).map(date => ({
+    across: x(date + stepDays / 2),
+    text: day(date, withYear),
+  }));
+  return (
+    <>
+      <Path d={marks.map(({across}) => `M${across},${y}v5`).join('')} stroke={useTheme().detail} />
+      {marks.map(({across, text}) => (
+        <ChartLabel key={across} x={keptInside(across, labelWidthDp(text), widthDp)} y={y + 19}>
+          {text}
+        </ChartLabel>
+      ))}
+    </>
+  );
 }

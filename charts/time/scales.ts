@@ -29,6 +29,8 @@ export function scalesOf(series: Series, widthDp: number, bandCents?: number) {
     SERIES_HEIGHT_DP - MARGIN_DP.bottom,
     MARGIN_DP.top,
   ]).nice(VALUE_TICKS);
+  const {lowest, highest} = AXES[series.measure];
+  y.domain(y.domain().map(value => Math.max(lowest, Math.min(highest, value))));
   return {
     x: scaleLinear(days, [MARGIN_DP.left, widthDp - MARGIN_DP.right]),
     y,

@@ -13,6 +13,11 @@ export interface TrendPoint {
   meanSignedCents: number;
 }
 
+/** A typed array sorts by value. On Hermes it can be built from an array, but not an iterator. */
+export const inOrder = (days: Iterable<LocalDay>): LocalDay[] => [
+  ...new Float64Array([...days]).sort(),
+];
+
 /** A point for each session, in calendar order, without parsing a date. */
 export function pointsOf(sessions: readonly Session[]): TrendPoint[] {
   const byDay = new Map<LocalDay, Session[]>();
@@ -23,7 +28,7 @@ export function pointsOf(sessions: readonly Session[]): TrendPoint[] {
   }
   const points: TrendPoint[] = [];
   // A flight west can put a later session on an earlier day.
-  for (const day of Float64Array.from(byDay.keys()).sort()) {
+  for (const day of inOrder(byDay.keys())) {
     byDay.get(day)?.forEach((session, place, sameDay) =>
       points.push({
         session,

@@ -1,14 +1,18 @@
 import type {LocalDay} from '../localDay';
 import type {AttemptRun} from './attempts';
+import {inOrder} from './points';
 
 /** The relative variance of the size of one normally scattered note's error. */
 const NOTE_VARIANCE = Math.PI / 2 - 1;
 /** No player is taken to vary by less than 3 % from day to day, however alike a few days look. */
 const LEAST_DAY_VARIANCE = 0.03 ** 2;
-/** No ear tells apart means below a cent, and zero has no logarithm. */
-const LEAST_CENTS = 1;
+/** Blended into each mean: no ear tells apart smaller ones, and zero has no logarithm. */
+const LEAST_CENTS = 0.5;
 /** The likeness of neighbouring days is itself mostly chance until there are this many. */
 const DAYS_TO_SEE_SPELLS = 50;
+const MOST_CORRELATION = 0.95;
+/** The noise of the notes hides how long a spell lasts, so it is taken to last a few days. */
+const SPELL_CARRY_OVER = 2 / 3;
 
 /** One attempt: `x` counts days of practice, and `y` is the logarithm of mean absolute cents. */
 interface Observation {
@@ -42,7 +46,7 @@ export interface Change {
 export function practiceDaysOf(runs: readonly AttemptRun[]): LocalDay[] {
   const days = new Set<LocalDay>();
   runs.forEach(run => run.attempts.forEach(attempt => days.add(attempt.day)));
-  return Array.from(Float64Array.from(days).sort());
+  return inOrder(days);
 }
 
 function designOf(runs: readonly AttemptRun[], days: readonly LocalDay[]): Design {
@@ -54,12 +58,14 @@ function designOf(runs: readonly AttemptRun[], days: readonly LocalDay[]): Desig
       const noteVariance = NOTE_VARIANCE / count;
       attemptsOnDay[x] += 1;
       // The logarithm of a mean of few notes runs low by half its variance.
-      const y = Math.log(Math.max(LEAST_CENTS, sumAbsCents / count)) + noteVariance / 2;
+      const y = Math.log(Math.hypot(LEAST_CENTS, sumAbsCents / count)) + noteVariance / 2;
       return {x, y, noteVariance};
     }),
   );
   return {pieces, attemptsOnDay};
 }
+
+const centsOf = (y: number) => Math.sqrt(Math.max(0, Math.exp(2 * y) - LEAST_CENTS ** 2));
 
 /** Weighted least squares, with a level for each piece and one slope for all. */
 function fit({pieces, attemptsOnDay}: Design, dayVariance: number) {
@@ -101,9 +107,12 @@ function addToMean(mean: Day, weight: number, x: number, y: number): void {
 /** Good and bad spells make neighbouring days alike, so that they count for fewer. */
 function spellFactor(residuals: readonly number[], misfit: number): number {
   const lagged = residuals.reduce((sum, r, index) => sum + r * (residuals[index - 1] ?? 0), 0);
-  const trust = Math.min(1, residuals.length / DAYS_TO_SEE_SPELLS);
-  const correlation = misfit > 0 ? trust * Math.max(0, lagged / misfit) : 0;
-  return (1 + correlation) / (1 - correlation);
+  const measured = misfit > 0 ? lagged / misfit : 0;
+  // Residuals about a fitted line understate the correlation by roughly this much.
+  const unbiased = measured + (2 + 5 * measured) / residuals.length;
+  const trust = Math.min(1, residuals.length / DAYS_TO_SEE_SPELLS) ** 2;
+  const correlation = Math.max(0, Math.min(MOST_CORRELATION, trust * unbiased));
+  return 1 + (2 * correlation) / (1 - Math.max(SPELL_CARRY_OVER, correlation));
 }
 
 /**
@@ -129,8 +138,8 @@ export function changeWithinPieces(runs: readonly AttemptRun[], days: readonly L
     addToMean(end, weight, lastX, y + slope * (lastX - x));
   }
   return {
-    fromCents: Math.exp(start.y),
-    toCents: Math.exp(end.y),
+    fromCents: centsOf(start.y),
+    toCents: centsOf(end.y),
     logRatio: slope * (days.length - 1),
     standardError: Math.sqrt(variance) * (days.length - 1),
     degreesOfFreedom,

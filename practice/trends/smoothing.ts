@@ -8,6 +8,8 @@ export interface CountedSample extends Sample {
   count: number;
 }
 
+/** Two points have a line already, and nothing to smooth. */
+const LEAST_SAMPLES = 3;
 /** Samples are first pooled into this many slices of time, so a long history costs no more. */
 const SLICES = 60;
 /** The kernel's standard deviation where sessions are dense, as a share of the time they span. */
@@ -50,20 +52,19 @@ function reachFor(slices: readonly CountedSample[], time: number, noteCount: num
  * to the last. Every note has the same weight, and the line never leaves the range of the values.
  */
 export function smooth(samples: readonly CountedSample[], steps: number): Sample[] {
-  if (samples.length < 2) {
+  if (samples.length < LEAST_SAMPLES) {
     return [];
   }
   const start = samples[0].time;
   const span = samples[samples.length - 1].time - start;
   const slices = pool(samples, start, span);
+  // Narrower than the usual gap between sessions, it would trace each of them.
+  const leastWidth = span * Math.max(LEAST_WIDTH, 1 / samples.length);
   const leastNotes = LEAST_SHARE_OF_NOTES * slices.reduce((sum, slice) => sum + slice.count, 0);
 
   return Array.from({length: steps + 1}, (_, step) => {
     const time = start + (span * step) / steps;
-    const width = Math.max(
-      LEAST_WIDTH * span,
-      reachFor(slices, time, leastNotes) / WIDTHS_OF_REACH,
-    );
+    const width = Math.max(leastWidth, reachFor(slices, time, leastNotes) / WIDTHS_OF_REACH);
     let weights = 0;
     let sum = 0;
     for (const slice of slices) {

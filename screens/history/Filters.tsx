@@ -1,8 +1,9 @@
 import React, {type PropsWithChildren} from 'react';
 import styled from 'styled-components/native';
-import {Choice, Row} from '../../controls';
+import {Choice, Dropdown, Row} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {RANGES, type Range} from '../../practice/range';
+import {useHasLargeText} from './useHasLargeText';
 
 // Side by side on a wide screen, which in landscape leaves the page some height.
 const Half = styled.View`
@@ -18,11 +19,13 @@ interface FiltersProps {
 /** The header tools of History and Trends: the screen's own controls, then the range of days. */
 export function Filters({range, onRange, children}: PropsWithChildren<FiltersProps>) {
   const {t} = useWords();
+  // In large text, four buttons would wrap and leave the page little height.
+  const RangePicker = useHasLargeText() ? Dropdown : Choice;
   return (
     <Row $wrap>
       <Half>{children}</Half>
       <Half>
-        <Choice
+        <RangePicker
           label={t('history.range.label')}
           options={RANGES.map(days => ({
             value: String(days),

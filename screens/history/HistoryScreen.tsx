@@ -8,6 +8,7 @@ import {useWords} from '../../format/useWords';
 import {historyItems, SORT_ORDERS, type SortOrder} from '../../practice/historyList';
 import {searchByLabel} from '../../practice/pieces';
 import {sessionsInRange, type Range} from '../../practice/range';
+import {textDp} from '../../theme';
 import {openScreen} from '../shell/routes';
 import {Screen} from '../shell/Screen';
 import {Filters} from './Filters';
@@ -15,7 +16,7 @@ import {SessionList} from './SessionList';
 import {useHistoryInView} from './useHistoryInView';
 
 const Search = styled.View`
-  flex: 1 1 130px;
+  flex: 1 1 ${textDp(130)}px;
 `;
 
 const Sort = styled.View`

@@ -28,7 +28,7 @@ interface SessionListProps {
   latestToleranceCents: number;
 }
 
-export const SessionList = memo(function SessionList({
+export const SessionList = memo(function List({
   items,
   today,
   latestToleranceCents,

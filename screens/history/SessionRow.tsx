@@ -10,6 +10,7 @@ import {deleteSession, useAppDispatch} from '../../store';
 import {GUTTER_DP} from '../../theme';
 import {openSummary} from '../shell/routes';
 import {SwipeToDelete} from './SwipeToDelete';
+import {useHasLargeText} from './useHasLargeText';
 
 const Opener = styled(Touchable)`
   flex: 1;
@@ -37,12 +38,13 @@ interface SessionRowProps {
   usualToleranceCents: number;
 }
 
-export const SessionRow = memo(function SessionRow({
+export const SessionRow = memo(function HistoryRow({
   session,
   usualToleranceCents,
 }: SessionRowProps) {
   const {t, moment, duration, percent} = useWords();
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
   const {id, noteCount, inTuneCount, sharpCount, toleranceCents} = session;
   const remove = useCallback(() => {
@@ -67,29 +69,33 @@ export const SessionRow = memo(function SessionRow({
 
   return (
     <SwipeToDelete itemId={id} onDelete={remove}>
-      <Row $gap={0}>
-        <Opener
-          testID="history-row"
-          aria-label={t('history.row.spoken', facts)}
-          accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
-          onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'delete' && remove()}
-          onPress={() => openSummary(id)}
-        >
-          <Row $spread>
-            <Body numberOfLines={2}>{facts.label}</Body>
-            <Accuracy>{facts.accuracy}</Accuracy>
-          </Row>
-          <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
-          <Bar>
-            {(['flat', 'inTune', 'sharp'] as const).map(kind => (
-              <View key={kind} style={{flexGrow: counts[kind], backgroundColor: theme[kind]}} />
-            ))}
-          </Bar>
-        </Opener>
-        <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
-          <Icon glyph={trashCan} sizeDp={20} tone="detail" />
-        </Deleter>
-      </Row>
+      {isAtRest => (
+        <Row $gap={0}>
+          <Opener
+            testID="history-row"
+            aria-label={t('history.row.spoken', facts)}
+            accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
+            onAccessibilityAction={({nativeEvent}) =>
+              nativeEvent.actionName === 'delete' && remove()
+            }
+            onPress={() => isAtRest() && openSummary(id)}
+          >
+            <Row $spread $wrap={hasLargeText}>
+              <Body numberOfLines={2}>{facts.label}</Body>
+              <Accuracy>{facts.accuracy}</Accuracy>
+            </Row>
+            <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
+            <Bar>
+              {(['flat', 'inTune', 'sharp'] as const).map(kind => (
+                <View key={kind} style={{flexGrow: counts[kind], backgroundColor: theme[kind]}} />
+              ))}
+            </Bar>
+          </Opener>
+          <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
+            <Icon glyph={trashCan} sizeDp={20} tone="detail" />
+          </Deleter>
+        </Row>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,5 +1,5 @@
 import trashCan from '@iconify-icons/mdi/trash-can-outline';
-import React, {useLayoutEffect, type PropsWithChildren} from 'react';
+import React, {useLayoutEffect, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -31,10 +31,12 @@ interface SwipeToDeleteProps {
   /** The list reuses its rows, so a new id puts the row back in place. */
   itemId: string;
   onDelete: () => void;
+  /** A browser ends a swipe by mouse with a click, which the row ignores unless it is at rest. */
+  children: (isAtRest: () => boolean) => ReactNode;
 }
 
 /** Swipes go to the left only: one to the right opens the menu. */
-export function SwipeToDelete({itemId, onDelete, children}: PropsWithChildren<SwipeToDeleteProps>) {
+export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps) {
   const {width} = useWindowDimensions();
   const offsetDp = useSharedValue(0);
   useLayoutEffect(() => offsetDp.set(0), [itemId, offsetDp]);
@@ -67,7 +69,9 @@ export function SwipeToDelete({itemId, onDelete, children}: PropsWithChildren<Sw
         <Icon glyph={trashCan} sizeDp={28} tone="onColour" />
       </Underside>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[{backgroundColor: useTheme().page}, slid]}>{children}</Animated.View>
+        <Animated.View style={[{backgroundColor: useTheme().page}, slid]}>
+          {children(() => offsetDp.get() === 0)}
+        </Animated.View>
       </GestureDetector>
     </View>
   );

@@ -5,6 +5,7 @@ import {MessageBox, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Trends} from '../../practice/trends';
 import {openSummary} from '../shell/routes';
+import {NoteSections} from './NoteSections';
 import {VerdictText} from './VerdictText';
 
 interface TrendsReportProps {
@@ -13,7 +14,7 @@ interface TrendsReportProps {
   manyPieces: boolean;
 }
 
-export const TrendsReport = memo(function TrendsReport({trends, manyPieces}: TrendsReportProps) {
+export const TrendsReport = memo(function Report({trends, manyPieces}: TrendsReportProps) {
   const {t} = useWords();
   const accuracyTitle = t('trends.accuracy.title');
   const centsTitle = t('trends.centsOff.title');
@@ -34,6 +35,7 @@ export const TrendsReport = memo(function TrendsReport({trends, manyPieces}: Tre
       >
         <SeriesChart title={centsTitle} series={trends.meanAbsCents} onOpenSession={openSummary} />
       </Section>
+      <NoteSections trends={trends} />
       <Section title={t('trends.minutes.title')} help={t('trends.minutes.help')}>
         <WeeklyMinutes weeks={trends.weeks} />
       </Section>

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import {pointsOf} from '../../practice/trends/points';
+import {seriesOf} from '../../practice/trends/series';
+import {smooth} from '../../practice/trends/smoothing';
+import {sessionOn} from '../support/sessionOn';
+
+const values = line => line.map(sample => sample.value);
+
+describe('the smoothed line', () => {
+  const level = Array.from({length: 10}, (_, time) => ({time, value: 80, count: 300}));
+
+  test.each([
+    ['among the others', 4.5],
+    ['at the end', 10],
+    ['alone, months later', 100],
+  ])('a five-note session %s barely moves it, and a thousand-note one does', (_, time) => {
+    const swingBy = count => {
+      const samples = [...level, {time, value: 20, count}].sort((a, b) => a.time - b.time);
+      return 80 - Math.min(...values(smooth(samples, 32)));
+    };
+    expect(swingBy(5)).toBeLessThan(1);
+    expect(swingBy(1000)).toBeGreaterThan(20);
+  });
+
+  test('follows a steady rise', () => {
+    const rising = Array.from({length: 21}, (_, time) => ({time, value: 60 + time, count: 300}));
+    for (const {time, value} of smooth(rising, 20)) {
+      expect(Math.abs(value - 60 - time)).toBeLessThan(2.5);
+    }
+  });
+
+  test('spans the samples and never leaves their range', () => {
+    const sample = fc.record({
+      time: fc.nat(5000),
+      value: fc.nat(100),
+      count: fc.integer({min: 1, max: 20_000}),
+    });
+    fc.assert(
+      fc.property(fc.uniqueArray(sample, {minLength: 3, selector: s => s.time}), samples => {
+        samples.sort((a, b) => a.time - b.time);
+        const line = smooth(samples, 16);
+        expect([line[0].time, line[16].time]).toEqual([samples[0].time, samples.at(-1).time]);
+        expect(Math.min(...values(line))).toBeGreaterThan(Math.min(...values(samples)) - 1e-9);
+        expect(Math.max(...values(line))).toBeLessThan(Math.max(...values(samples)) + 1e-9);
+      }),
+      {seed: 1},
+    );
+  });
+});
+
+describe('a change of setting', () => {
+  /** Six days of the same playing, the last three with other settings. */
+  const pointsWith = later =>
+    pointsOf(
+      [1, 2, 3, 4, 5, 6].map(day =>
+        sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], ...(day > 3 && later)}),
+      ),
+    );
+  const levelsOf = series =>
+    series.stretches.map(({line}) => [...new Set(values(line).map(Math.round))]);
+
+  test('a wider tolerance is marked, and no accuracy line rises across it', () => {
+    const points = pointsWith({toleranceCents: 20});
+    const accuracy = seriesOf(points, 'accuracy');
+    expect(accuracy.changes).toEqual([{time: points[3].session.localDay, toleranceCents: 20}]);
+    expect(levelsOf(accuracy)).toEqual([[50], [100]]);
+    expect(levelsOf(seriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
+  });
+
+  test('a new A4 is marked, and breaks every line', () => {
+    const points = pointsWith({a4Hz: 442});
+    for (const measure of ['accuracy', 'meanAbsCents', 'meanSignedCents']) {
+      const {changes, stretches} = seriesOf(points, measure);
+      expect(changes).toEqual([{time: expect.any(Number), a4Hz: 442}]);
+      expect(stretches).toHaveLength(2);
+    }
+  });
+});

@@ -1,0 +1,107 @@
+import {execFileSync} from 'node:child_process';
+import {localDayOf} from '../../practice/localDay';
+import {meanCents, sumTotals} from '../../practice/noteTotals';
+import {trendOfNote, trendsOf} from '../../practice/trends';
+import {simulateSessions} from '../../synth/progress';
+import {createRandom} from '../../synth/random';
+import {simulateStudent} from '../../synth/student';
+import {sessionOn} from '../support/sessionOn';
+
+const now = new Date('2027-01-06T20:00');
+const today = localDayOf(now);
+const trends = (sessions, filter = {}) =>
+  trendsOf(sessions, {range: 'all', today, pieceKey: null, ...filter});
+
+test('no session gives no points and no weeks, and one gives no line', () => {
+  expect(trends([])).toMatchObject({points: [], weeks: [], noteTotals: []});
+  expect(trends([], {range: 30}).weeks).toEqual([]);
+  expect(trends([sessionOn('2027-01-06T10:00')]).accuracy.stretches[0].line).toEqual([]);
+});
+
+test('sessions of one day share its width, and days lie at their true distance', () => {
+  const times = ['2026-12-27T10:00', '2027-01-06T09:00', '2027-01-06T09:05'];
+  const {points} = trends(times.map(time => sessionOn(time)));
+  expect(points.map(point => point.time - today)).toEqual([-9.5, 0.25, 0.75]);
+});
+
+test('a later session on an earlier day, after a flight west, is drawn on its own day', () => {
+  const east = sessionOn('2027-01-06T01:00');
+  const west = {...sessionOn('2027-01-06T12:00'), localDay: today - 1};
+  expect(trends([east, west]).points.map(point => point.session)).toEqual([west, east]);
+});
+
+test.each([
+  ['Europe/Berlin', '2026-03-28', '2026-03-29', '2026-03-30'],
+  ['America/New_York', '2026-10-31', '2026-11-01', '2026-11-02'],
+  ['America/Santiago', '2026-09-05', '2026-09-06', '2026-09-07'],
+])('the clock change in %s shifts no day or week', (zone, ...days) => {
+  const times = days.flatMap(day => [`${day}T00:30`, `${day}T23:30`]);
+  // A running process can't change its time zone under Jest.
+  const script = `
+    const {sessionOn} = require('./__tests__/support/sessionOn');
+    const sessions = ${JSON.stringify(times)}.map(time => sessionOn(time));
+    const today = sessions[5].localDay;
+    const {points, weeks} = require('./practice/trends').trendsOf(sessions, {range: 7, today, pieceKey: null});
+    console.log(JSON.stringify([points.map(p => p.time - today), weeks.map(w => w.sessions.length)]));`;
+  const output = execFileSync('node', ['-r', 'tsx/cjs', '-e', script], {
+    env: {...process.env, TZ: zone},
+  });
+  expect(JSON.parse(output)).toEqual([
+    [-1.75, -1.25, -0.75, -0.25, 0.25, 0.75],
+    [4, 2],
+  ]);
+});
+
+describe('minutes a week', () => {
+  const minutes = ({weeks}) => weeks.map(week => week.activeMs / 60_000);
+  const history = [
+    sessionOn('2026-11-03T10:00', {activeMs: 300_000}),
+    sessionOn('2026-12-07T10:00', {activeMs: 600_000, label: 'Scales'}),
+    sessionOn('2026-12-29T10:00', {activeMs: 1_200_000}),
+  ];
+
+  test('idle weeks count, up to this one', () => {
+    expect(minutes(trends(history))).toEqual([5, 0, 0, 0, 0, 10, 0, 0, 20, 0]);
+  });
+
+  test('a week that the range cuts is shown whole', () => {
+    expect(minutes(trends(history, {range: 30}))).toEqual([10, 0, 0, 20, 0]);
+  });
+
+  test('weeks before the first session are not idle ones', () => {
+    expect(minutes(trends(history.slice(2), {range: 90}))).toEqual([20, 0]);
+  });
+
+  test('the label filter applies', () => {
+    expect(minutes(trends(history, {pieceKey: 'scales'}))).toEqual([10, 0, 0, 0, 0]);
+  });
+});
+
+test("one note's trend shows that note being corrected while the rest stays", () => {
+  const plans = Array.from({length: 20}, (_, day) => ({
+    label: 'Scales',
+    featured: {midi: 78, times: day === 3 ? 0 : 25},
+    habit: note => note.errorCents + (note.midi === 78 ? 20 - day : 0),
+  }));
+  const {points} = trends(simulateSessions(createRandom(1), plans));
+  const {series, verdict} = trendOfNote(points, 78);
+  const {line} = series.stretches[0];
+  expect(series.points).toHaveLength(19);
+  expect(line[0].value - line.at(-1).value).toBeGreaterThan(12);
+  expect(verdict.kind).toBe('improving');
+  expect(trendOfNote(points, 79).verdict.kind).not.toBe('improving');
+});
+
+test('thousands of sessions add up, and leave the sessions as they were', () => {
+  const sessions = simulateStudent({sessionCount: 2000, now});
+  const before = JSON.stringify(sessions);
+  const {points, noteTotals, weeks, verdict, accuracy} = trends(sessions);
+  const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+  expect(points).toHaveLength(2000);
+  expect(sumTotals(noteTotals).count).toBe(sumOf(sessions, 'noteCount'));
+  expect(sumOf(weeks, 'activeMs')).toBe(sumOf(sessions, 'activeMs'));
+  expect(meanCents(noteTotals.find(row => row.midi === 78))).toBeGreaterThan(15);
+  expect(verdict.kind).toBe('improving');
+  expect(accuracy.stretches[0].line.length).toBeLessThan(40);
+  expect(JSON.stringify(sessions)).toBe(before);
+});

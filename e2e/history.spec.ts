@@ -1,0 +1,142 @@
+import AxeBuilder from '@axe-core/playwright';
+import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {dragBy, PHONE} from './support/touch';
+
+const rows = page => page.getByTestId('history-row');
+const names = page =>
+  rows(page).evaluateAll(all =>
+    // The list reuses its rows, so their order in the page is not the order on the screen.
+    all
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(row => row.ariaLabel),
+  );
+
+async function openHistory(openApp, sessionCount, options = {}) {
+  const page = await openApp({query: `?demo&history=${sessionCount}`, ...options});
+  await openScreen(page, 'History');
+  await expect(rows(page).first()).toBeVisible();
+  return page;
+}
+
+test('acceptance 7: Persistence', async ({openApp}) => {
+  const page = await openApp({sound: tonesOffBy([0, 2, -25, 25])});
+  for (let session = 0; session < 2; session++) {
+    await playSession(page, 4);
+    await page.reload();
+  }
+
+  await openScreen(page, 'History');
+  await expect(rows(page)).toHaveCount(2);
+  await expect(rows(page).first()).toHaveAccessibleName(/50\.0.%.*25.% flat, 25.% sharp/);
+  await openScreen(page, 'Trends');
+  await expect(shown(page, 'Too early to say')).toBeVisible();
+  const lines = page.getByTestId('session-line');
+  await expect(lines).toHaveCount(2);
+  for (const line of await lines.all()) {
+    await expect(line).toHaveAttribute('d', /^M[\d.]+,[\d.]+L[\d.]+,[\d.]+$/);
+  }
+});
+
+test('an empty History leads to Live', async ({openApp}) => {
+  const page = await openApp();
+  await openScreen(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  await button(page, 'Go to Live').click();
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test("a simulated history never enters the player's own", async ({openApp}) => {
+  const page = await openApp({query: '?history=3'});
+  await openScreen(page, 'History');
+  await expect(rows(page)).toHaveCount(3);
+  await page.goto(new URL('/', page.url()).href);
+  await openScreen(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+});
+
+test('a tap opens the Summary of that session', async ({openApp}) => {
+  const page = await openHistory(openApp, 3, PHONE);
+  const [accuracy] = (await rows(page).nth(1).getAttribute('aria-label')).match(/\d+\.\d/);
+  await rows(page).nth(1).tap();
+  await expect(page.getByTestId('summary-accuracy')).toContainText(accuracy);
+});
+
+for (const [pointer, options] of Object.entries({finger: PHONE, mouse: {}})) {
+  test(`a swipe by ${pointer} deletes, a short one does not, and Undo restores`, async ({
+    openApp,
+  }) => {
+    const page = await openHistory(openApp, 3, options);
+    const before = await names(page);
+    const second = page.getByRole('button', {name: before[1], exact: true});
+    const {x} = await second.boundingBox();
+    const slidBy = async () => (await second.boundingBox()).x - x;
+
+    await dragBy(second, pointer, -60, 0);
+    await expect.poll(slidBy).toBe(0);
+    expect(await names(page)).toEqual(before);
+
+    await dragBy(second, pointer, -150, 0);
+    await expect.poll(() => names(page)).toEqual([before[0], before[2]]);
+    await button(page, 'Undo').click();
+    await expect.poll(() => names(page)).toEqual(before);
+    await expect.poll(slidBy).toBe(0);
+  });
+}
+
+test('a finger that scrolls deletes nothing', async ({openApp}) => {
+  const page = await openHistory(openApp, 40, PHONE);
+  await dragBy(rows(page).nth(4), 'finger', -130, -300);
+  await expect
+    .poll(() =>
+      page
+        .getByTestId('history-list')
+        .evaluate(list =>
+          Math.max(...[list, ...list.querySelectorAll('div')].map(view => view.scrollTop)),
+        ),
+    )
+    .toBeGreaterThan(100);
+  await expect(button(page, 'Undo')).toBeHidden();
+});
+
+test('the keyboard can delete, and the deletion lasts', async ({openApp}) => {
+  const page = await openHistory(openApp, 3);
+  const before = await names(page);
+  await rows(page).first().focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.reload();
+  await openScreen(page, 'History');
+  await expect.poll(() => names(page)).toEqual(before.slice(1));
+});
+
+test('search, sort and ranges', async ({openApp}) => {
+  // Tall enough to hold every row at once.
+  const page = await openHistory(openApp, 30, {viewport: {width: 360, height: 3200}});
+  const search = page.getByLabel('Search labels');
+  const sort = page.getByLabel('Sort');
+  await expect(rows(page)).toHaveCount(30);
+  const newestFirst = await names(page);
+
+  await search.fill('kruetzer');
+  await expect.poll(() => names(page)).toEqual(newestFirst.filter(name => /^Kreutzer/.test(name)));
+  await search.fill('paganini');
+  await button(page, 'Show all sessions').click();
+  await expect(search).toHaveValue('');
+
+  await sort.selectOption('Oldest');
+  await expect.poll(() => names(page)).toEqual([...newestFirst].reverse());
+  await sort.selectOption('Least in tune');
+  const accuracies = all => all.map(name => Number(name.match(/\d+\.\d/)[0]));
+  await expect
+    .poll(async () => accuracies(await names(page)))
+    .toEqual(accuracies(newestFirst).sort((a, b) => a - b));
+
+  await sort.selectOption('Newest');
+  await page.getByRole('radio', {name: '7 days'}).click();
+  const daysAgo = days => new Date(new Date().setHours(-24 * days + 12)).getDate();
+  const lastSeven = new RegExp(`\\. \\w{3} (${[0, 1, 2, 3, 4, 5, 6].map(daysAgo).join('|')}) `);
+  await expect.poll(() => names(page)).toEqual(newestFirst.filter(name => lastSeven.test(name)));
+
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+});

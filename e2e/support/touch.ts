@@ -1,0 +1,29 @@
+import type {Locator} from '@playwright/test';
+
+export const PHONE = {hasTouch: true, isMobile: true};
+
+const STEPS = 12;
+
+/** Drags from the middle of something. Playwright has no touch drag, so Chromium is asked itself. */
+export async function dragBy(target: Locator, pointer: string, acrossPx: number, downPx: number) {
+  const page = target.page();
+  const {x, y, width, height} = await target.boundingBox();
+  const at = (step: number) => ({
+    x: x + width / 2 + (acrossPx * step) / STEPS,
+    y: y + height / 2 + (downPx * step) / STEPS,
+  });
+  if (pointer === 'mouse') {
+    await page.mouse.move(at(0).x, at(0).y);
+    await page.mouse.down();
+    await page.mouse.move(at(STEPS).x, at(STEPS).y, {steps: STEPS});
+    await page.mouse.up();
+    return;
+  }
+  const chromium = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEPS; step++) {
+    const type = step === 0 ? 'touchStart' : 'touchMove';
+    await chromium.send('Input.dispatchTouchEvent', {type, touchPoints: [at(step)]});
+  }
+  await chromium.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  await chromium.detach();
+}

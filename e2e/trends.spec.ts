@@ -1,0 +1,128 @@
+import AxeBuilder from '@axe-core/playwright';
+import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {dragBy, PHONE} from './support/touch';
+
+const chart = page => page.getByRole('button', {name: /^In tune, %/});
+const crosshair = page => page.getByTestId('crosshair');
+const opener = page => page.getByRole('button', {name: /^Open summary/});
+const sessionsDrawn = async page =>
+  Number(
+    (await chart(page).getAttribute('aria-label')).match(/([\d,]+) sessions/)[1].replace(',', ''),
+  );
+
+async function openTrends(openApp, sessionCount, options = {}) {
+  const page = await openApp({query: `?demo&history=${sessionCount}`, ...options});
+  await openScreen(page, 'Trends');
+  return page;
+}
+
+test('one session is too few for a trend', async ({openApp}) => {
+  const page = await openTrends(openApp, 1);
+  await expect(shown(page, 'Play at least 2 sessions to see a trend')).toBeVisible();
+  await button(page, 'Go to Live').click();
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('the range and the label choose the sessions', async ({openApp}) => {
+  const page = await openTrends(openApp, 200);
+  const counts = [];
+  for (const name of ['7 days', '30 days', '90 days', 'All']) {
+    await page.getByRole('radio', {name}).click();
+    await expect.poll(() => sessionsDrawn(page)).toBeGreaterThan(counts.at(-1) ?? 0);
+    counts.push(await sessionsDrawn(page));
+  }
+  expect(counts.at(-1)).toBe(200);
+  await expect(page.getByTestId('verdict')).toContainText('Improving');
+
+  await page.getByLabel('Piece', {exact: true}).selectOption('Scales');
+  await expect.poll(() => sessionsDrawn(page)).toBeLessThan(70);
+  await page.getByLabel('Piece', {exact: true}).selectOption('No label');
+  await expect(page.getByTestId('verdict')).toContainText("can't tell pieces apart");
+});
+
+test('the crosshair follows a finger and leads to the Summary', async ({openApp}) => {
+  const page = await openTrends(openApp, 60, PHONE);
+  await chart(page).tap();
+  await expect(crosshair(page)).toHaveText(/^\d+ \w{3}.* · \d+\.\d.%$/);
+  const inTheMiddle = await crosshair(page).textContent();
+
+  await dragBy(chart(page), 'finger', 100, 5);
+  await expect(crosshair(page)).not.toHaveText(inTheMiddle);
+  const [accuracy] = (await crosshair(page).textContent()).match(/\d+\.\d/);
+  await opener(page).click();
+  await expect(page.getByTestId('summary-accuracy')).toContainText(accuracy);
+});
+
+test('a finger that goes up the chart scrolls the page', async ({openApp}) => {
+  const page = await openTrends(openApp, 60, PHONE);
+  const {y} = await chart(page).boundingBox();
+  await dragBy(chart(page), 'finger', 20, -200);
+  await expect.poll(async () => (await chart(page).boundingBox()).y).toBeLessThan(y - 100);
+  await expect(crosshair(page)).toBeHidden();
+});
+
+test('the keyboard steps through the sessions', async ({openApp}) => {
+  const page = await openTrends(openApp, 60);
+  await chart(page).press('Enter');
+  await expect(button(page, 'Later session')).toBeDisabled();
+  await expect(opener(page)).toContainText('Kreutzer 2');
+  const latest = await opener(page).textContent();
+  await button(page, 'Earlier session').press('Enter');
+  await expect(opener(page)).not.toHaveText(latest);
+});
+
+test('a weak note shows its own trend, from the table and from the fingerboard', async ({
+  openApp,
+}) => {
+  const page = await openTrends(openApp, 60);
+  await expect(page.getByTestId('note-row')).toHaveCount(5);
+  await expect(page.getByTestId('finding').first()).toContainText(/F♯5.*sharp/);
+  await page.getByTestId('note-row').first().click();
+  await expect(page.getByTestId('note-trend').getByRole('button')).toHaveAccessibleName(
+    /^F sharp 5: cents/,
+  );
+  await chart(page).click();
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+
+  await page.getByRole('button', {name: /^D 5:/}).last().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /^D 5: cents/})
+    .click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /^Open summary/})
+    .click();
+  await expect(page.getByTestId('summary-accuracy')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a wider tolerance is marked, and no line rises across it', async ({openApp}) => {
+  const page = await openApp({sound: tonesOffBy([0, 2, -15, 15])});
+  await playSession(page, 4);
+  await button(page, 'Back').click();
+  await openScreen(page, 'Trends');
+  await openScreen(page, 'Settings');
+  const slider = page.getByRole('slider', {name: 'In-tune tolerance'});
+  const {width, height} = await slider.boundingBox();
+  await slider.click({position: {x: width - 2, y: height / 2}});
+  await openScreen(page, 'Live');
+  await playSession(page, 4);
+  await button(page, 'Back').click();
+
+  await openScreen(page, 'Trends');
+  const accuracy = page.getByTestId('chart-accuracy');
+  await expect(chart(page)).toHaveAccessibleName(/Lowest 50\.0.%, highest 100\.0.%\.$/);
+  await expect(accuracy).toContainText('±25');
+  await expect(accuracy).toContainText('not from your playing');
+  await expect(accuracy.getByTestId('session-line')).not.toHaveAttribute('d', /L/);
+});
+
+test('a long history draws no more nodes than a short one', async ({openApp}) => {
+  const page = await openTrends(openApp, 1000);
+  await page.getByRole('radio', {name: 'All'}).click();
+  await expect.poll(() => sessionsDrawn(page)).toBe(1000);
+  for (const id of ['chart-accuracy', 'chart-minutes']) {
+    expect(await page.getByTestId(id).locator('svg *').count()).toBeLessThan(30);
+  }
+});
