@@ -3,6 +3,7 @@ const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@iconify-icons',
   '@sayem314',
   '@sentry',
   '@shopify/flash-list',
@@ -14,12 +15,23 @@ const untranspiled = [
   'internmap',
 ];
 
-module.exports = {
+const shared = {
   preset: '@react-native/jest-preset',
   transform: {'\\.mjs$': 'babel-jest'},
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/build'],
+};
+
+/** The platform decides which of React Native's files are loaded, as it does in Metro. */
+const project = (platform, folders) => ({
+  ...shared,
+  displayName: platform,
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  testMatch: [`<rootDir>/__tests__/${folders}/*.test.{ts,tsx}`],
+});
+
+module.exports = {
+  projects: [project('ios', '**'), project('android', '{app,device}')],
   testTimeout: 120_000,
 };

@@ -1,0 +1,110 @@
+import {createFakeAudioStream} from './fakeAudioStream';
+
+export interface PhoneOptions {
+  access?: 'granted' | 'undetermined' | 'denied';
+  /** What the app has stored. Pass another phone's to relaunch after a kill. */
+  disk?: Map<string, string>;
+  languageTags?: string[];
+}
+
+const IOS_STATUS = {granted: 'granted', undetermined: 'denied', denied: 'blocked'};
+
+/**
+ * Starts a fresh JavaScript process on a phone of the Jest project's platform: `require` the app's
+ * modules afterwards. Only the native halves are fakes, so each library's own JavaScript runs.
+ */
+export function bootPhone({
+  access = 'granted',
+  disk = new Map(),
+  languageTags = ['en-GB'],
+}: PhoneOptions = {}) {
+  jest.resetModules();
+  const {AppState, DeviceEventEmitter, Linking, NativeModules, Platform} = require('react-native');
+  const audio = createFakeAudioStream({
+    os: Platform.OS,
+    emit: (event, body) => DeviceEventEmitter.emit(event, body),
+    isAllowed: () => phone.access === 'granted',
+  });
+  const stateListeners = new Set<(state: string) => void>();
+  let refusals = 0;
+
+  const phone = {
+    os: Platform.OS as 'ios' | 'android',
+    access,
+    disk,
+    microphone: audio.microphone,
+    /** Present while the system's microphone prompt is showing. */
+    answerPrompt: null as ((allow: boolean) => void) | null,
+    openedSettings: Linking.openSettings,
+    isKeptAwake: false,
+    showsSplash: true,
+    shareSheet: jest.fn(async _options => ({success: true, message: ''})),
+    /** Android's date dialog. It stays open unless a test answers for it. */
+    dateDialog: jest.fn(_options => new Promise(() => {})),
+    setAppState(state: 'active' | 'inactive' | 'background') {
+      AppState.currentState = state;
+      stateListeners.forEach(listener => listener(state));
+    },
+  };
+
+  /** The prompt takes the app out of `active`, and is answered before the app is back. */
+  function prompt() {
+    if (phone.access !== 'undetermined') {
+      return Promise.resolve();
+    }
+    phone.setAppState(phone.os === 'ios' ? 'inactive' : 'background');
+    return new Promise<void>(resolve => {
+      phone.answerPrompt = allow => {
+        phone.answerPrompt = null;
+        // iOS asks once, and Android twice.
+        if (allow || ++refusals === (phone.os === 'ios' ? 1 : 2)) {
+          phone.access = allow ? 'granted' : 'denied';
+        }
+        resolve();
+        setTimeout(() => phone.setAppState('active'), 50);
+      };
+    });
+  }
+
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((_event, listener) => {
+    stateListeners.add(listener);
+    return {remove: () => stateListeners.delete(listener)};
+  });
+
+  Object.assign(NativeModules, {
+    RNLiveAudioStream: audio.nativeModule,
+    RNPermissions: {
+      check: async () => IOS_STATUS[phone.access],
+      request: () => prompt().then(() => IOS_STATUS[phone.access]),
+    },
+    PermissionsAndroid: {
+      checkPermission: async () => phone.access === 'granted',
+      requestPermission: async () => {
+        await prompt();
+        return {granted: 'granted', undetermined: 'denied', denied: 'never_ask_again'}[
+          phone.access
+        ];
+      },
+    },
+    RNAsyncStorage: {
+      getValues: async (_name, keys) => keys.map(key => ({key, value: disk.get(key) ?? null})),
+      setValues: async (_name, entries) => entries.forEach(({key, value}) => disk.set(key, value)),
+      removeValues: async (_name, keys) => keys.forEach(key => disk.delete(key)),
+      getKeys: async () => [...disk.keys()],
+      clearStorage: async () => disk.clear(),
+    },
+    ReactNativeKCKeepAwake: {
+      activate: () => (phone.isKeptAwake = true),
+      deactivate: () => (phone.isKeptAwake = false),
+    },
+    RNBootSplash: {hide: async () => (phone.showsSplash = false)},
+    RNLocalize: {getLocales: () => languageTags.map(languageTag => ({languageTag}))},
+    RNCDatePicker: {open: phone.dateDialog, dismiss: async () => true},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    RNShare: {getConstants: () => ({}), open: phone.shareSheet},
+  });
+  return phone;
+}
