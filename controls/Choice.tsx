@@ -13,7 +13,7 @@ export interface ChoiceProps<Value extends string> {
 }
 
 const Option = styled(Outline)<{$chosen: boolean}>`
-  padding: 6px;
+  padding: 6px 2px;
   background-color: ${({theme, $chosen}) => ($chosen ? theme.accent : 'transparent')};
 `;
 

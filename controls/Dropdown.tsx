@@ -83,6 +83,12 @@ export function Dropdown<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // Not zero: TalkBack skips what is wholly transparent.
-  unseen: {position: 'absolute', width: '100%', height: '100%', opacity: 0.01, fontSize: 17},
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips what is wholly transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+    fontSize: 17,
+  },
 });

@@ -17,12 +17,23 @@ const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => style
   flex-shrink: 1;
 `;
 
-export const Title = textOf(FONTS.regular, 30);
 export const Large = textOf(FONTS.regular, 24);
 export const Heading = textOf(FONTS.medium, 20);
 export const Body = textOf(FONTS.light, 20);
 export const Strong = textOf(FONTS.medium, 17);
 export const Detail = textOf(FONTS.regular, 14, 'detail');
+
+/** The header has one row to fit in, so its text grows only this far with the user's text size. */
+const HEADER_MOST_SCALE = 1.2;
+
+const inHeader = (Text: typeof Large, sizeDp: number) => styled(Text).attrs({
+  maxFontSizeMultiplier: HEADER_MOST_SCALE,
+})`
+  font-size: ${textDp(sizeDp, HEADER_MOST_SCALE)}px;
+`;
+
+export const Title = inHeader(Large, 30);
+export const HeaderDetail = inHeader(Detail, 14);
 
 /** Running text, with the leading that paragraphs need. */
 export const Prose = styled(textOf(FONTS.light, 17))`

@@ -1,10 +1,9 @@
 import {i18n} from '../locales';
+import {A4_MIDI} from '../practice/fingerboard';
 import type {Language, Settings} from '../practice/settings';
 import {createDates} from './dates';
 import {createNoteNames} from './noteNames';
 import {createNumbers} from './numbers';
-
-const A4_MIDI = 69;
 
 /** All that turns figures into one language's words. It needs no React, so the command line shares it. */
 export function createWords(language: Language, naming: Pick<Settings, 'noteNaming' | 'spelling'>) {

@@ -15,7 +15,8 @@ export const GUTTER_DP = 16;
 export const COLUMN_DP = 720;
 
 /** A font size that follows the user's text size on every platform. */
-export const textDp = (usualDp: number): number => usualDp * TEXT_SCALE;
+export const textDp = (usualDp: number, mostScale = Infinity): number =>
+  usualDp * Math.min(TEXT_SCALE, mostScale);
 
 /** How much larger than usual text is drawn, for layouts that must make room. */
 export const useTextScale = (): number => useWindowDimensions().fontScale * TEXT_SCALE;

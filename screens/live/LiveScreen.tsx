@@ -2,7 +2,7 @@ import React, {useEffect} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import {Detail, Fill, MessageBox, Prose, Touchable} from '../../controls';
+import {HeaderDetail, Fill, MessageBox, Prose, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {useAppSelector} from '../../store';
 import {GUTTER_DP} from '../../theme';
@@ -85,9 +85,7 @@ export function LiveScreen() {
       aria-label={t('live.openSettings', {tuning: tuningText})}
       onPress={() => openScreen('Settings')}
     >
-      <Detail $centred maxFontSizeMultiplier={1.3}>
-        {tuningText}
-      </Detail>
+      <HeaderDetail $centred>{tuningText}</HeaderDetail>
     </Link>
   );
 

@@ -79,7 +79,7 @@ export function Screen({
           </End>
           <Middle $grow={!corner}>
             {typeof title === 'string' ? (
-              <Title role="heading" $centred maxFontSizeMultiplier={1.3}>
+              <Title role="heading" $centred>
                 {title}
               </Title>
             ) : (
