@@ -8,3 +8,7 @@ export const HOP_MS = (1000 * HOP_SAMPLES) / SAMPLE_RATE_HZ;
 /** Scored notes run from the open G string (G3) to E7. */
 export const LOWEST_MIDI = 55;
 export const HIGHEST_MIDI = 100;
+
+/** Live shows pitches from a slack G string up to high harmonics. */
+export const LOWEST_HZ = 180;
+export const HIGHEST_HZ = 3600;

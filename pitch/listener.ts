@@ -1,66 +1,45 @@
-import {HIGHEST_MIDI, HOP_MS, HOP_SAMPLES, LOWEST_MIDI, SAMPLE_RATE_HZ} from './limits';
+import {createDisplay} from './display';
+import {createAnalyser} from './frames/analyser';
+import {createEnvelope} from './frames/envelope';
+import {createWindow} from './frames/window';
+import {createFalseStartFilter} from './notes/falseStarts';
+import {createScorer} from './notes/scorer';
+import {createTracker} from './notes/tracker';
 import type {Listener, ListenerOptions} from './types';
-import {findPeriod, WINDOW_SAMPLES} from './yin';
 
-const FRAMES_TO_CHANGE = 4;
-const SHORTEST_NOTE_MS = 80;
-const QUIETEST_POWER = 32768 ** 2 * 1e-5;
-
-const nameOf = (pitch: number, midi = Math.round(pitch)) => ({
-  midi,
-  cents: Math.round(1000 * (pitch - midi)) / 10 + 0,
-});
-
-/** Turns samples into one reading a hop, and into notes. */
+/** Turns samples into one reading a hop, and into notes. docs/pitch.md explains the method. */
 export function createListener({a4Hz, onReading, onNote}: ListenerOptions): Listener {
-  const window = new Int16Array(WINDOW_SAMPLES);
-  let filled = 0;
-  let hops = 0;
-  let pitches: number[] = [];
-  let firstHop = 0;
-  let lastHop = 0;
-
-  function endNote() {
-    const durationMs = Math.round((lastHop - firstHop + 1) * HOP_MS);
-    const name = nameOf(pitches.sort((a, b) => a - b)[pitches.length >> 1]);
-    if (durationMs >= SHORTEST_NOTE_MS && name.midi >= LOWEST_MIDI && name.midi <= HIGHEST_MIDI) {
-      const startMs = Math.max(0, Math.round((firstHop - 2) * HOP_MS));
-      onNote({startMs, durationMs, ...name, confidence: 0.9});
-    }
-    pitches = [];
+  if (!Number.isFinite(a4Hz) || a4Hz <= 0) {
+    throw new RangeError(`A4 must be a frequency in hertz, not ${a4Hz}.`);
   }
+  const window = createWindow(onHop);
+  const envelope = createEnvelope(window.coarse);
+  const analyse = createAnalyser(window.samples, window.coarse, envelope, a4Hz);
+  const scorer = createScorer();
+  const notes = createFalseStartFilter(onNote);
+  const tracker = createTracker(envelope.levels, (segment, nextStartMs) => {
+    const note = scorer.score(segment, nextStartMs);
+    if (note) {
+      notes.add(note);
+    }
+  });
+  const show = createDisplay();
 
-  function hop() {
-    const atMs = ++hops * HOP_MS;
-    const {period, power} = findPeriod(window);
-    const hz = SAMPLE_RATE_HZ / period;
-    if (pitches.length && hops - lastHop >= FRAMES_TO_CHANGE) endNote();
-    if (power < QUIETEST_POWER) return onReading({kind: period ? 'faint' : 'silent', atMs});
-    if (!period) return onReading({kind: 'unclear', atMs});
-    if (hz < 180 || hz > 3600) return onReading({kind: 'outOfRange', atMs});
-    const pitch = 69 + 12 * Math.log2(hz / a4Hz);
-    onReading({kind: 'pitch', atMs, ...nameOf(pitch)});
-    if (!pitches.length) firstHop = hops;
-    else if (Math.abs(pitch - pitches[0]) > 0.6) return;
-    lastHop = hops;
-    if (pitches.length < 1000) pitches.push(pitch);
+  function onHop() {
+    envelope.update();
+    const frame = analyse();
+    scorer.hear(frame);
+    tracker.add(frame);
+    const reading = show(frame, tracker.segments.current, tracker.segments.next);
+    notes.advance(reading.atMs, tracker.soundingMidi());
+    onReading(reading);
   }
 
   return {
-    push(samples) {
-      for (let at = 0; at < samples.length; ) {
-        const count = Math.min(HOP_SAMPLES - filled, samples.length - at);
-        window.set(samples.subarray(at, at + count), WINDOW_SAMPLES - HOP_SAMPLES + filled);
-        at += count;
-        filled = (filled + count) % HOP_SAMPLES;
-        if (filled === 0) {
-          hop();
-          window.copyWithin(0, HOP_SAMPLES);
-        }
-      }
-    },
+    push: window.push,
     finish() {
-      if (pitches.length) endNote();
+      tracker.finish();
+      notes.finish();
     },
   };
 }

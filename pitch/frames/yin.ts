@@ -1,0 +1,69 @@
+import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
+import {WINDOW_SAMPLES} from './window';
+
+/**
+ * The lag is the whole number of periods nearest to 7 ms. A sample of error is then 6 cents at any
+ * pitch, and the sum reaches back only 19 ms, so that a new note is read early.
+ */
+const AIMED_LAG = 300;
+
+/** The guess may be 30 cents off, which is three moves of two samples. */
+const MOST_PASSES = 4;
+const LONGEST_MOVE = 2;
+
+/** A parabola is trusted a little beyond the midpoint between two lags, to save a pass. */
+const TRUSTED_SHIFT = 0.7;
+
+export interface YinResult {
+  hz: number;
+  /** 1 minus the aperiodic share of the power; 0 when the difference has no dip near the guess. */
+  confidence: number;
+  /** Mean square of the samples compared. */
+  power: number;
+}
+
+/**
+ * Measures a period that is roughly known, on the newest hop and at the full rate, with YIN
+ * (de Cheveigné and Kawahara, 2002).
+ */
+export function measurePeriod(samples: Int16Array, guessHz: number): YinResult {
+  const periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ));
+  const from = WINDOW_SAMPLES - HOP_SAMPLES;
+  let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
+  let power = 0;
+  for (let pass = 0; pass < MOST_PASSES; pass++) {
+    // Step 2, the difference function, at three neighbouring lags in one pass.
+    let shorter = 0;
+    let middle = 0;
+    let longer = 0;
+    let products = 0;
+    let oldest = samples[from - lag - 1];
+    let older = samples[from - lag];
+    for (let i = from, back = lag - 1, end = WINDOW_SAMPLES; i < end; i++) {
+      const sample = samples[i];
+      let difference = sample - oldest;
+      longer += difference * difference;
+      difference = sample - older;
+      middle += difference * difference;
+      products += sample * older;
+      oldest = older;
+      older = samples[i - back];
+      difference = sample - older;
+      shorter += difference * difference;
+    }
+    // Step 3 divides by the mean difference, which is the energy of both stretches.
+    const energy = middle + 2 * products;
+    power = energy / (2 * HOP_SAMPLES);
+    // Step 5, parabolic interpolation.
+    const curvature = shorter - 2 * middle + longer;
+    const downhill = shorter < longer ? -LONGEST_MOVE : LONGEST_MOVE;
+    const shift = curvature > 0 ? (shorter - longer) / (2 * curvature) : downhill;
+    if (Math.abs(shift) <= TRUSTED_SHIFT) {
+      const dip = Math.max(0, middle - (curvature * shift * shift) / 2);
+      const confidence = energy > dip ? 1 - dip / energy : 0;
+      return {hz: (SAMPLE_RATE_HZ * periods) / (lag + shift), confidence, power};
+    }
+    lag += Math.round(Math.max(-LONGEST_MOVE, Math.min(LONGEST_MOVE, shift)));
+  }
+  return {hz: guessHz, confidence: 0, power};
+}

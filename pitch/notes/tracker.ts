@@ -1,0 +1,168 @@
+import type {Frame, NoFrame} from '../frames/frame';
+import {VIBRATO_FRAMES} from './centre';
+import {midiOf} from './naming';
+import {continues, extend, lastOf, segmentOf, splitOff, type Segment} from './segment';
+import {startMsOf} from './span';
+import {hopsSinceBowChange} from './strokes';
+
+/** A note starts, or changes its name, after this many frames. */
+export const FRAMES_TO_CHANGE = 4;
+
+/** A pitch too short to be a note itself does not end the note that it interrupts. */
+const INTERRUPTION_HOPS = 6;
+
+/** A click masks a note for its own length and the window's: about 100 ms. */
+const MASKED_HOPS = 9;
+
+/** A pitch that wavers across the line between two names moves less than this. */
+const LEAST_JUMP_CENTS = 22;
+const LEAST_DRIFT_CENTS = 35;
+
+/** The centre shows a change of pitch about 8 frames late. */
+const CENTRE_DELAY_FRAMES = 8;
+
+/** A note's home is its first settled centre, and then the mean of its last half second. */
+const SETTLED_FRAMES = VIBRATO_FRAMES - 2;
+const HOME_FRAMES = 40;
+
+/** After a change of bow, the note's own harmonics grow again. After a click they do not. */
+const REGROWTH = 1.2;
+
+/** A drone has sounded for half a second, and carries on unchanged under a note 5 dB louder. */
+const DRONE_FRAMES = 40;
+const DRONE_KEPT_SHARE = 0.6;
+const OVER_DRONE = 3;
+
+/** Cuts the frames into segments: at a jump, a drift to another name, a new stroke, or silence. */
+export function createTracker(
+  levels: Float64Array,
+  onSegment: (segment: Segment, nextStartMs: number) => void,
+) {
+  /** `next` holds the frames since a jump, until they replace `current` or come to nothing. */
+  const segments = {current: segmentOf([]), next: segmentOf([])};
+  let homePitch = 0;
+  let awayFrames = 0;
+
+  const isAway = (pitch: number, leastCents: number) =>
+    midiOf(pitch) !== midiOf(homePitch) && Math.abs(pitch - homePitch) > leastCents;
+
+  function dropNext() {
+    if (segments.next.frames.length > 0) {
+      segments.next = segmentOf([]);
+    }
+  }
+
+  function wasDrone({frames, centres}: Segment, over: Frame): boolean {
+    return (
+      frames.length >= DRONE_FRAMES &&
+      Math.abs(over.otherPitch - lastOf(centres).pitch) < LEAST_JUMP_CENTS &&
+      over.otherPower > DRONE_KEPT_SHARE * frames[frames.length - DRONE_FRAMES / 2].power &&
+      over.power > OVER_DRONE * over.otherPower
+    );
+  }
+
+  function changeTo(segment: Segment) {
+    const ended = segments.current;
+    const isFollowed = segment.frames.length > 0;
+    segments.current = segment;
+    homePitch = isFollowed ? lastOf(segment.centres).pitch : 0;
+    awayFrames = 0;
+    if (
+      ended.frames.length >= FRAMES_TO_CHANGE &&
+      !(isFollowed && wasDrone(ended, lastOf(segment.frames)))
+    ) {
+      onSegment(ended, isFollowed ? startMsOf(segment.frames) : Infinity);
+    }
+  }
+
+  function extendCurrent(frame: Frame) {
+    const {current} = segments;
+    extend(current, frame);
+    const count = current.frames.length;
+    const centre = lastOf(current.centres).pitch;
+    if (count <= SETTLED_FRAMES) {
+      homePitch = centre;
+    } else if (!isAway(centre, LEAST_DRIFT_CENTS)) {
+      awayFrames = 0;
+      homePitch +=
+        (centre - homePitch) / Math.min(count - SETTLED_FRAMES + FRAMES_TO_CHANGE, HOME_FRAMES);
+    } else if (++awayFrames === FRAMES_TO_CHANGE) {
+      changeTo(splitOff(current, count - FRAMES_TO_CHANGE - CENTRE_DELAY_FRAMES));
+    }
+  }
+
+  function extendNext(frame: Frame) {
+    if (!continues(segments.next, frame)) {
+      dropNext();
+    }
+    const {current, next} = segments;
+    extend(next, frame);
+    const count = next.frames.length;
+    if (count < FRAMES_TO_CHANGE) {
+      return;
+    }
+    if (!isAway(lastOf(next.centres).pitch, LEAST_JUMP_CENTS)) {
+      dropNext();
+      next.frames.forEach(extendCurrent);
+    } else if (
+      current.frames.length === 0 ||
+      count + next.frames[0].waitedHops >= INTERRUPTION_HOPS
+    ) {
+      dropNext();
+      changeTo(next);
+    }
+  }
+
+  function splitAtBowChange(frame: Frame) {
+    const {frames} = segments.current;
+    const hopsAgo = hopsSinceBowChange(levels, frame.hop - frames[0].hop + 1);
+    // A frame's window is centred two hops back, so the first one after the dip is mostly before it.
+    const index = hopsAgo && frames.findIndex(({hop}) => hop > frame.hop - hopsAgo + 1);
+    if (
+      index >= FRAMES_TO_CHANGE &&
+      frames.slice(index - 1).some(({power}) => frame.power > REGROWTH * power)
+    ) {
+      changeTo(splitOff(segments.current, index));
+    }
+  }
+
+  function belongsToCurrent(frame: Frame): boolean {
+    const {current, next} = segments;
+    const distanceTo = ({centres}: Segment) => Math.abs(frame.pitch - lastOf(centres).pitch);
+    return (
+      continues(current, frame) &&
+      (next.frames.length === 0 || distanceTo(next) >= distanceTo(current) / 2)
+    );
+  }
+
+  const hopsSince = ({frames}: Segment, hop: number) =>
+    frames.length > 0 ? hop - lastOf(frames).hop : 0;
+
+  return {
+    segments: segments as Readonly<typeof segments>,
+
+    /** The name of the current segment, or 0. */
+    soundingMidi: () => midiOf(homePitch),
+
+    add(frame: Frame | NoFrame) {
+      if (frame.kind === 'pitch' && belongsToCurrent(frame)) {
+        dropNext();
+        extendCurrent(frame);
+        splitAtBowChange(frame);
+      } else if (frame.kind === 'pitch') {
+        extendNext(frame);
+      }
+      if (hopsSince(segments.next, frame.hop) >= FRAMES_TO_CHANGE) {
+        dropNext();
+      }
+      if (hopsSince(segments.current, frame.hop) > MASKED_HOPS) {
+        changeTo(segmentOf([]));
+      }
+    },
+
+    finish() {
+      dropNext();
+      changeTo(segmentOf([]));
+    },
+  };
+}
