@@ -45,7 +45,7 @@ function tableLines({noteTotals}: Session): string[] {
   const rows = worstFirst(noteTotals).map(row => [
     words.noteName(row.midi) + (isRare(row) ? ' *' : ''),
     number(row.count),
-    percent(accuracyPercent(row.inTuneCount, row.count), 0),
+    percent(accuracyPercent(row.inTuneCount, row.count)),
     signed(roundedMeanCents(row)),
   ]);
   return [

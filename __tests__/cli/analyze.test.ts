@@ -37,8 +37,8 @@ test('prints the Summary’s figures and its table, worst first', () => {
   ]);
   expect(lines[5]).toMatch(/^\+9\.0 cents on average/);
   expect(lines.slice(-3, -1).map(row => row.split(/\s+/))).toEqual([
-    ['F♯5', '5', '40', '%', '+17'],
-    ['B4', '5', '100', '%', '+1'],
+    ['F♯5', '5', '40.0', '%', '+17'],
+    ['B4', '5', '100.0', '%', '+1'],
   ]);
 });
 
