@@ -133,6 +133,14 @@ test('a trifle is no finding, however many notes show it', () => {
   expect(tags(simulateNotes(createRandom(1), {noteCount: 20_000, habit}))).toEqual([]);
 });
 
+test('a wild note does not hide a biased one', () => {
+  const lean = (midi, index) => ({71: index % 2 ? 30 : -30, 78: 12})[midi] ?? 0;
+  expect(tags(play(lean, times(6, [64, 66, 67, 71, 72, 78, 79])))).toEqual([
+    'scatteredNote 71',
+    'biasedNote 78',
+  ]);
+});
+
 test('the three costliest are named, in that order', () => {
   const leans = {59: 10, 66: -25, 72: 18, 81: -13};
   expect(tags(play(midi => leans[midi] ?? 0))).toEqual([

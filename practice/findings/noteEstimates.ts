@@ -18,17 +18,20 @@ export interface NoteEstimate extends NoteSample {
 
 /** A note that differs from the rest this clearly is judged by its own scatter alone. */
 const UNLIKE_THE_REST = 0.015;
+/** One that is this clearly scattered would hide the habits of the rest, and is no measure for them. */
+const NO_MEASURE = 0.0001;
 /** No pitch is measured more exactly than half a cent. */
 const LEAST_VARIANCE = 0.25;
 
 export const squaredErrorOf = (note: NoteEstimate): number =>
   (note.variance * note.dependence) / note.tries;
 
-export function estimatesOf(samples: readonly NoteSample[]): NoteEstimate[] {
-  // An open string hardly varies, and would make every finger look scattered.
-  const fingered = samples.filter(({midi}) => !isOpenString(midi));
+function estimatesAgainst(
+  samples: readonly NoteSample[],
+  usual: readonly NoteSample[],
+): NoteEstimate[] {
   return samples.map(note => {
-    const others = fingered.filter(other => other !== note);
+    const others = usual.filter(other => other !== note);
     const ownFreedom = note.tries - 1;
     const otherFreedom = sum(others, other => other.tries - 1);
     const otherSquares = sum(others, other => other.squares / other.width) * note.width;
@@ -59,4 +62,12 @@ export function estimatesOf(samples: readonly NoteSample[]): NoteEstimate[] {
       freedom,
     };
   });
+}
+
+export function estimatesOf(samples: readonly NoteSample[]): NoteEstimate[] {
+  // An open string hardly varies, and would make every finger look scattered.
+  const fingered = samples.filter(({midi}) => !isOpenString(midi));
+  const first = estimatesAgainst(fingered, fingered);
+  const usual = fingered.filter((_, index) => first[index].chanceOfScatter >= NO_MEASURE);
+  return estimatesAgainst(samples, usual);
 }

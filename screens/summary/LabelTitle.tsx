@@ -2,11 +2,14 @@ import pencil from '@iconify-icons/mdi/pencil-outline';
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {Icon, Large, Touchable} from '../../controls';
+import {Icon, Large, Strong, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/session';
 import {labelSession, useAppDispatch} from '../../store';
 import {LabelDialog} from './LabelDialog';
+
+/** A longer label is set smaller, so that more of it fits. */
+const LONG_LABEL = 20;
 
 const Edit = styled(Touchable)`
   flex-direction: row;
@@ -19,6 +22,7 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const [editing, setEditing] = useState(false);
+  const Name = label.length > LONG_LABEL ? Strong : Large;
 
   function save(typed: string) {
     setEditing(false);
@@ -33,14 +37,14 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
           aria-label={label ? t('summary.label.edit', {label}) : t('summary.label.add')}
           onPress={() => setEditing(true)}
         >
-          <Large
+          <Name
             $centred
             $tone={label ? 'text' : 'detail'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {label || t('summary.label.add')}
-          </Large>
+          </Name>
           <Icon glyph={pencil} sizeDp={20} tone="accent" />
         </Edit>
       </View>
