@@ -65,10 +65,12 @@ export function textReport(file: string, {session, findings}: Hearing): string {
     words.tuning(session),
   ];
   const sections = [
-    [printable(file), facts.join(' · ')],
+    [facts.join(' · ')],
     ...(session.noteCount > 0 ? [figureLines(session)] : []),
     ...(findings.length > 0 ? [findingLines(findings)] : []),
     ...(session.noteCount > 0 ? [tableLines(session)] : []),
   ];
-  return sections.map(lines => `${lines.join('\n')}\n`).join('\n');
+  const report = sections.map(lines => `${lines.join('\n')}\n`).join('\n');
+  // The app's no-break spaces would only defeat grep here.
+  return `${printable(file)}\n${report.replace(/[\u00a0\u202f]/g, ' ')}`;
 }

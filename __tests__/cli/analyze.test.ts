@@ -32,7 +32,7 @@ test('prints the Summary’s figures and its table, worst first', () => {
     'ten.wav',
     '0:05 · 10 notes · A = 440 · ±10',
     '',
-    expect.stringMatching(/^70\.0\s% in tune$/),
+    '70.0 % in tune',
     '9.8 cents off',
   ]);
   expect(lines[5]).toMatch(/^\+9\.0 cents on average/);
@@ -99,7 +99,9 @@ describe('on the demo passage', () => {
     expect(report.findings).toContainEqual({kind: 'biasedNote', midi: 78});
     const [finding] = findingsOf(DEFAULT_SETTINGS, notes);
     const {observation, advice} = findingSentences(finding, createWords('en', DEFAULT_SETTINGS));
-    expect(run(['analyze', 'demo.wav']).stdout).toContain(`- ${observation}\n  ${advice}\n`);
+    expect(run(['analyze', 'demo.wav']).stdout).toContain(
+      `- ${observation}\n  ${advice}\n`.replace(/\u00a0/g, ' '),
+    );
   });
 
   test('a reader that leaves early causes no crash', async () => {
