@@ -48,7 +48,9 @@ export function NumberSlider({
           onPress={() => change(value - 1)}
         />
         <Slider
-          aria-label={label}
+          // A phone reads these two, and a browser the aria values.
+          accessibilityLabel={label}
+          accessibilityValue={{text: shown}}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={Math.round(value)}

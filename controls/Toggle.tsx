@@ -33,7 +33,7 @@ export function Toggle({label, note, value, onChange}: ToggleProps) {
       </Caption>
       <Switch
         {...thumb}
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{false: theme.detail, true: theme.accent}}

@@ -10,11 +10,9 @@ export {
 } from './goalActions';
 export {deleteSession, labelSession, loadNotes, selectSession, undoDelete} from './historyActions';
 export {useAppDispatch, useAppSelector} from './hooks';
-export {subscribeToNotices, type Notice} from './notices';
+export {subscribeToNotices} from './notices';
 export {openApp} from './openApp';
 export {subscribeToReadings} from './readings';
 export {allowMicrophone, dismissPermission, startSession} from './session/microphoneAccess';
 export {pauseSession, stopSession} from './session/sessionActions';
 export {changeSettings, deleteAllData} from './settingsActions';
-export type {PauseReason, RecentNote} from './slices/live';
-export type {RootState} from './state';

@@ -1,7 +1,7 @@
 export type CompletionCause = 'stop' | 'timeLimit' | 'leftPaused';
 
 /** Something to tell the player once, as opposed to a state to show. */
-export type Notice =
+type Notice =
   | {kind: 'nothingHeard'}
   | {kind: 'saveFailed'}
   | {kind: 'completed'; sessionId: string; cause: CompletionCause}

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {goalSchema, type Goal} from '../../practice/goal';
 import type {Session} from '../../practice/session';
-import {NoteStore, type NoteOwner} from './NoteStore';
+import {isNotesKey, NoteStore, type NoteOwner} from './NoteStore';
 import {PagedList} from './PagedList';
 import {sessionFormat} from './sessionFormat';
 import {SettingsRecord} from './SettingsRecord';
@@ -55,9 +55,11 @@ export class Database {
   async open(): Promise<void> {
     const keys = await this.storage.getAllKeys().catch(() => null);
     this.unavailable = keys === null;
-    this.lists().forEach(list => list.reset(keys ?? []));
+    // Nearly all keys are notes, which the lists need not each search through.
+    const listKeys = keys?.filter(key => !isNotesKey(key)) ?? [];
+    this.lists().forEach(list => list.reset(listKeys));
     await Promise.all([
-      this.settings.load(keys ?? []),
+      this.settings.load(listKeys),
       this.goals.load(),
       this.checkpoints.load(),
       this.deleted.load(),

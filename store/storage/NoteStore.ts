@@ -41,7 +41,11 @@ const pieceSchema = v.array(
 const packNote = ({startMs, durationMs, midi, cents, confidence}: HeardNote) =>
   [startMs, durationMs, midi, 10 * cents, 100 * confidence].map(Math.round);
 
-const pieceKey = (id: string, piece: number) => numberedKey(`notes:${id}`, piece);
+const KEY_PREFIX = 'notes:';
+
+export const isNotesKey = (key: string): boolean => key.startsWith(KEY_PREFIX);
+
+const pieceKey = (id: string, piece: number) => numberedKey(KEY_PREFIX + id, piece);
 const storedCount = (noteCount: number) => Math.min(noteCount, MAX_STORED_NOTES);
 const piecesFor = (noteCount: number) => range(Math.ceil(storedCount(noteCount) / NOTES_PER_PIECE));
 

@@ -39,8 +39,13 @@ export class PagedList<T extends {id: string}> {
   async load(): Promise<void> {
     const {pages} = this;
     const unread = [...pages.keys()].filter(number => !pages.get(number));
-    for (const number of unread) {
-      const stored = await this.shelf.read(numberedKey(this.name, number));
+    const read = (index: number) =>
+      index < unread.length ? this.shelf.read(numberedKey(this.name, unread[index])) : undefined;
+    let reading = read(0);
+    for (const [index, number] of unread.entries()) {
+      const stored = await reading;
+      // The disk fetches the next page while this one is checked.
+      reading = read(index + 1);
       if (pages !== this.pages) {
         return;
       }

@@ -15,7 +15,6 @@ export const numberedKey = (name: string, number: number): string =>
 export function numbersOf(name: string, keys: readonly string[]): number[] {
   const pattern = new RegExp(`^${name}(?::([1-9]\\d{0,8}))?$`);
   return keys
-    .filter(key => key.startsWith(name))
     .flatMap(key => {
       const match = pattern.exec(key);
       return match ? [Number(match[1] ?? 0)] : [];
