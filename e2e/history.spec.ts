@@ -98,6 +98,32 @@ test('a finger that scrolls deletes nothing', async ({openApp}) => {
   await expect(button(page, 'Undo')).toBeHidden();
 });
 
+test('a hidden History draws no rows, and returns to where it was', async ({openApp}) => {
+  const page = await openHistory(openApp, 500);
+  const rowInTheMiddle = () =>
+    page.evaluate(() => {
+      const row = document.elementFromPoint(100, 450).closest('[data-testid="history-row"]');
+      return row && {name: row.ariaLabel, top: Math.round(row.getBoundingClientRect().top / 4)};
+    });
+  const atFirst = await names(page);
+  await page.mouse.move(100, 450);
+  await page.mouse.wheel(0, 3000);
+  await expect.poll(() => names(page)).not.toContain(atFirst[0]);
+  // A week's heading may lie in the middle.
+  await expect(async () => {
+    await page.mouse.wheel(0, 50);
+    await page.waitForTimeout(500);
+    expect(await rowInTheMiddle()).not.toBeNull();
+  }).toPass();
+  const before = await rowInTheMiddle();
+
+  await page.mouse.click(100, 450);
+  await expect(page.getByTestId('summary-accuracy')).toBeVisible();
+  await expect(rows(page)).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect.poll(rowInTheMiddle).toEqual(before);
+});
+
 test('the keyboard can delete, and the deletion lasts', async ({openApp}) => {
   const page = await openHistory(openApp, 3);
   const before = await names(page);

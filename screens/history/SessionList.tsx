@@ -1,5 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import React, {memo, useCallback} from 'react';
+import React, {memo, useCallback, useRef, type RefObject} from 'react';
+import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Column} from '../../controls';
@@ -7,6 +9,7 @@ import type {HistoryItem} from '../../practice/historyList';
 import type {LocalDay} from '../../practice/localDay';
 import {GUTTER_DP} from '../../theme';
 import {SessionRow} from './SessionRow';
+import {useScrollPlace, type ScrollPlace} from './useScrollPlace';
 import {WeekHeading} from './WeekHeading';
 
 // Rows keep their own gutters, so that they slide from edge to edge.
@@ -28,11 +31,13 @@ interface SessionListProps {
   latestToleranceCents: number;
 }
 
-export const SessionList = memo(function List({
+const Rows = memo(function List({
   items,
   today,
   latestToleranceCents,
-}: SessionListProps) {
+  place,
+}: SessionListProps & {place: RefObject<ScrollPlace | null>}) {
+  const scrolling = useScrollPlace<HistoryItem>(place, items.length);
   const {bottom} = useSafeAreaInsets();
   const renderItem: ListRenderItem<HistoryItem> = useCallback(
     ({item}) => (
@@ -48,6 +53,7 @@ export const SessionList = memo(function List({
   );
   return (
     <FlashList
+      {...scrolling}
       testID="history-list"
       data={items}
       renderItem={renderItem}
@@ -60,3 +66,11 @@ export const SessionList = memo(function List({
     />
   );
 });
+
+export function SessionList(props: SessionListProps) {
+  const place = useRef<ScrollPlace>(null);
+  // In a browser, the rows of a hidden screen measure zero, and FlashList would draw thousands
+  // of them to fill its height. So there the list is taken down, and later put back in its place.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return isHidden ? null : <Rows {...props} place={place} />;
+}
