@@ -1,8 +1,5 @@
-import {access, constants, stat} from 'node:fs/promises';
-import {getSystemErrorMap} from 'node:util';
 import {
   AudioSampleSink,
-  FilePathSource,
   Input,
   UnsupportedInputFormatError,
   WAVE,
@@ -13,33 +10,19 @@ import {MAX_ACTIVE_MS} from '../practice/session';
 import {loudestChannel} from './loudestChannel';
 import {Refusal} from './refusal';
 import {resample} from './resample';
+import {openWavSource} from './wavSource';
 
 const HOUR_MS = 3_600_000;
 
 /** Below this a violin's top notes are missing; above it, the header is wrong. */
 const RATE_HZ = {min: 8000, max: 768_000};
 
-async function checkFile(path: string): Promise<void> {
-  const file = await access(path, constants.R_OK)
-    .then(() => stat(path))
-    .catch(({errno = 0, message}: NodeJS.ErrnoException) => {
-      throw new Refusal(getSystemErrorMap().get(errno)?.[1] ?? message);
-    });
-  if (!file.isFile()) {
-    throw new Refusal(
-      file.isDirectory()
-        ? 'is a folder, not a WAV file'
-        : 'is a pipe or a device; save the sound as a WAV file first',
-    );
-  }
-  if (file.size === 0) {
-    throw new Refusal('is empty');
-  }
-}
-
 /** Reads no more than the header. */
 async function openTrack(input: Input) {
   const [track] = await input.getAudioTracks().catch((error: Error) => {
+    if (error instanceof Refusal) {
+      throw error;
+    }
     throw new Refusal(
       error instanceof UnsupportedInputFormatError
         ? 'is not a WAV file'
@@ -75,8 +58,7 @@ async function* decode(track: InputAudioTrack): AsyncGenerator<Int16Array> {
 
 /** Streams a WAV file as the microphone would deliver it: mono, 16 bits, at the engine's rate. */
 export async function* readWav(path: string): AsyncGenerator<Int16Array> {
-  await checkFile(path);
-  const input = new Input({source: new FilePathSource(path), formats: [WAVE]});
+  const input = new Input({source: await openWavSource(path), formats: [WAVE]});
   try {
     const {track, rateHz, channelCount} = await openTrack(input);
     const mono =

@@ -1,5 +1,5 @@
 import {Buffer} from 'node:buffer';
-import {hzOf} from '../../synth/sound';
+import {hzOf, silence} from '../../synth/sound';
 import {reportsOf, scratchFolder} from '../support/commandLine';
 import {chunk, wavFile} from '../support/wavFiles';
 
@@ -49,6 +49,10 @@ const FILES = {
   'streamed with sizes of 0': wavFile([sound], {claimedSize: 0}),
   'streamed with sizes of 2 GB': wavFile([sound], {claimedSize: 0x7fff_f000}),
   'streamed with sizes of 4 GB': wavFile([sound], {claimedSize: 0xffff_ffff}),
+  'a header written before the sound': Buffer.concat([
+    wavFile([silence(0)]),
+    wavFile([sound]).subarray(44),
+  ]),
   'cut off inside a sample': wavFile([sound], {bits: 24}).subarray(0, -1),
   '48000 Hz 24 bits stereo': wavFile([soundAt(48_000), soundAt(48_000)], {
     rateHz: 48_000,

@@ -28,6 +28,7 @@ describe('a file that cannot be analysed', () => {
     [write('cut-at-40.wav', good.subarray(0, 40)), 'missing "data" chunk'],
     [write('header-only.wav', good.subarray(0, 44)), 'holds no sound'],
     [write('mp3-inside.wav', compressed), 'Unsupported WAVE codec'],
+    [write('rifx.wav', Buffer.concat([Buffer.from('RIFX'), good.subarray(4)])), 'is big-endian'],
     [write('slow.wav', wavFile([tone], {rateHz: 10})), 'sample rate of 10 Hz'],
     ['long.wav', 'is longer than 3 hours'],
   ];
