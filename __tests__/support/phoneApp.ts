@@ -44,7 +44,7 @@ export async function launchApp(options?: PhoneOptions) {
   );
   // The drawer library reads this as it loads, and React Native's getter logs a deprecation.
   Object.defineProperty(require('react-native'), 'InteractionManager', {
-    value: require('react-native/Libraries/Interaction/InteractionManager').default,
+    value: jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
   });
   const {createElement} = require('react');
   const {act, fireEvent, render, ...library} = require('@testing-library/react-native/pure');
