@@ -45,6 +45,19 @@ async function watch(page: Page, noteCount: number) {
   return (await shots()).filter(shot => shot.note !== '–');
 }
 
+/** Two taps stamped 150 ms apart, with time between them for the buttons to change. */
+async function doubleTap(page: Page, name: string) {
+  const box = await button(page, name).boundingBox();
+  const input = await page.context().newCDPSession(page);
+  const tap = {x: box.x + box.width - 20, y: box.y + 20, button: 'left', clickCount: 1} as const;
+  const firstSeconds = Date.now() / 1000;
+  for (const timestamp of [firstSeconds, firstSeconds + 0.15]) {
+    await input.send('Input.dispatchMouseEvent', {...tap, type: 'mousePressed', timestamp});
+    await input.send('Input.dispatchMouseEvent', {...tap, type: 'mouseReleased', timestamp});
+    await expect(button(page, name)).toBeHidden();
+  }
+}
+
 const middleOf = shots => shots[Math.floor(shots.length / 2)];
 
 test('acceptance 2: Centred note', async ({openApp}) => {
@@ -92,8 +105,8 @@ test('a microphone at 48 kHz reads the same cents', async ({openApp}) => {
 
 test('number, colour and needle agree in every frame of a correction', async ({openApp}) => {
   const sound = playViolin([
-    {midi: 78, cents: 28, ms: 1600, correction: {atMs: 700, cents: -22}},
-    {midi: 71, cents: 20, ms: 500},
+    {midi: 78, cents: 28, ms: 1600, correction: {atMs: 800, cents: 0}},
+    {midi: 71, cents: -25, ms: 1600, correction: {atMs: 800, cents: 20}},
   ]);
   const shots = await watch(await openApp({sound}), 2);
   expect(new Set(shots.map(shot => shot.state))).toEqual(new Set(['sharp', 'in tune', 'flat']));
@@ -148,13 +161,13 @@ test('a session goes on through rotation and other screens, with the settings it
 
 test('double taps are harmless, and the note sounding at Pause counts', async ({openApp}) => {
   const page = await openApp({sound: sineTones([{hz: 440, ms: 30_000}])});
-  await button(page, 'Start').dblclick({position: {x: 300, y: 20}, delay: 60});
+  await doubleTap(page, 'Start');
   await expect(page.getByTestId('live-note')).toHaveText('A4');
   await page.waitForTimeout(LEAD_IN_MS / 3);
-  await button(page, 'Pause').dblclick({delay: 60});
+  await doubleTap(page, 'Pause');
   await expect(page.getByTestId('live-state')).toHaveText('paused');
   await expect(page.getByTestId('live-count')).toHaveText('1');
-  await button(page, 'Stop').dblclick();
+  await doubleTap(page, 'Stop');
   await expect(page.getByTestId('summary-notes')).toHaveText('1');
 });
 

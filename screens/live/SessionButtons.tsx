@@ -22,10 +22,10 @@ export function SessionButtons() {
   // A tap puts another button under the finger, which the second half of a double tap would press.
   const onSingleTap = (action: () => void) => (event?: GestureResponderEvent) => {
     const before = lastTap.current;
-    const tap = {atMs: Date.now(), xDp: event?.nativeEvent.pageX ?? NaN, state};
+    const tap = {atMs: event?.timeStamp ?? NaN, xDp: event?.nativeEvent.pageX ?? NaN, state};
     if (
       tap.state !== before.state &&
-      Math.abs(tap.atMs - before.atMs) < DOUBLE_TAP.withinMs &&
+      tap.atMs - before.atMs < DOUBLE_TAP.withinMs &&
       Math.abs(tap.xDp - before.xDp) < DOUBLE_TAP.withinDp
     ) {
       return;
