@@ -19,7 +19,7 @@ const SPEAKERS = {
   woman: {hz: 215, formantScale: 1.17},
   child: {hz: 290, formantScale: 1.35},
 };
-export type Speaker = keyof typeof SPEAKERS;
+type Speaker = keyof typeof SPEAKERS;
 
 /** A spoken vowel never holds a pitch: it glides, arches, and jitters from period to period. */
 function vowel(ms: number, speaker: Speaker, random: Random): Sound {

@@ -1,7 +1,7 @@
 // Lays WAV files out byte by byte, since no encoder writes the odd ones that recorders do.
 import {Buffer} from 'node:buffer';
 
-export interface WavLayout {
+interface WavLayout {
   rateHz?: number;
   bits?: number;
   float?: boolean;
