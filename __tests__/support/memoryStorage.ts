@@ -42,7 +42,7 @@ export function createMemoryStorage(initial: Record<string, string> = {}) {
     clear: () => write(() => values.clear()),
 
     snapshot: () => Object.fromEntries(values),
-    json: (key: string) => JSON.parse(values.get(key)),
+    json: (key: string) => JSON.parse(String(values.get(key))),
   };
   return storage;
 }

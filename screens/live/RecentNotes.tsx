@@ -11,7 +11,7 @@ const SLOTS = 12;
 const DOT_DP = 16;
 const DP_PER_CENT = 0.5;
 const MIDDLE_DP = 50 * DP_PER_CENT + DOT_DP / 2;
-const NAME_DP = 12;
+const NAME_DP = 11;
 const NAME_LINE_DP = 14;
 
 interface DotProps {

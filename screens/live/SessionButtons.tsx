@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, type GestureResponderEvent} from 'react-native';
 import {Button, Row} from '../../controls';
 import {pauseSession, startSession, stopSession, useAppDispatch, useAppSelector} from '../../store';
+import {useTextScale} from '../../theme';
 
 const DOUBLE_TAP = {withinMs: 400, withinDp: 40};
 
@@ -16,17 +17,18 @@ export function SessionButtons() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const state = useAppSelector(({live}) => live.session?.state);
-  const large = useWindowDimensions().height >= ROOMY_HEIGHT_DP;
-  const lastTap = useRef({atMs: 0, xDp: NaN, state});
+  const large = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT_DP;
+  const lastTap = useRef({atMs: 0, xDp: NaN, yDp: NaN, state});
 
   // A tap puts another button under the finger, which the second half of a double tap would press.
   const onSingleTap = (action: () => void) => (event?: GestureResponderEvent) => {
     const before = lastTap.current;
-    const tap = {atMs: event?.timeStamp ?? NaN, xDp: event?.nativeEvent.pageX ?? NaN, state};
+    const {pageX: xDp = NaN, pageY: yDp = NaN} = event?.nativeEvent ?? {};
+    const tap = {atMs: event?.timeStamp ?? NaN, xDp, yDp, state};
     if (
       tap.state !== before.state &&
       tap.atMs - before.atMs < DOUBLE_TAP.withinMs &&
-      Math.abs(tap.xDp - before.xDp) < DOUBLE_TAP.withinDp
+      Math.hypot(xDp - before.xDp, yDp - before.yDp) < DOUBLE_TAP.withinDp
     ) {
       return;
     }
