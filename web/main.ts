@@ -3,6 +3,7 @@ import {createApp} from '../App';
 import {systemLanguageTags} from '../device/systemLanguages';
 import {i18n} from '../locales';
 import {resolveLanguage} from '../locales/languages';
+import {createAppStore, openApp} from '../store';
 import {loadFonts} from './fonts';
 import {becomeOnlyTab} from './onlyTab';
 
@@ -23,7 +24,11 @@ if (address.has('history')) {
   const {fillWithSimulatedHistory} = await import('./simulatedHistory');
   await fillWithSimulatedHistory(address);
 }
+
+// Storage opens while the fonts load.
+const store = createAppStore();
+store.dispatch(openApp());
 await loadFonts();
 
-AppRegistry.registerComponent('app', () => createApp());
+AppRegistry.registerComponent('app', () => createApp(store));
 AppRegistry.runApplication('app', {rootTag: root});
