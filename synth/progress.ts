@@ -7,7 +7,7 @@ import {simulateNotes, type Player} from './player';
 import {createRandom, type Random} from './random';
 
 /** What a player does in each of a run of sessions: one a day, unless `day` says otherwise. */
-export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number};
+type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number};
 
 export function simulateSessions(random: Random, plans: readonly Plan[]): Session[] {
   return plans.map((plan, index) => {

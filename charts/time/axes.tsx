@@ -7,7 +7,7 @@ import {useWords} from '../../format/useWords';
 import {localDayOf} from '../../practice/localDay';
 import {ChartLabel} from '../ChartFrame';
 
-export type Scale = ScaleLinear<number, number>;
+type Scale = ScaleLinear<number, number>;
 
 /** Room round the plot: for values on the left, marks above and dates below. */
 export const MARGIN_DP = {left: 34, top: 28, right: 6, bottom: 24};

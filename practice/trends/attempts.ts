@@ -3,7 +3,7 @@ import {cachedLabelKey} from '../pieces';
 import type {TrendPoint} from './points';
 
 /** All the playing of one piece on one day. */
-export interface Attempt {
+interface Attempt {
   day: LocalDay;
   sessionCount: number;
   count: number;

@@ -10,7 +10,7 @@ import {verdictOf, type Verdict} from './verdict';
 
 export const MIN_TREND_SESSIONS = 2;
 
-export interface TrendsFilter {
+interface TrendsFilter {
   range: Range;
   today: LocalDay;
   /** The key of one piece, or null for all. */

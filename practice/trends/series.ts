@@ -17,7 +17,7 @@ export interface SettingChange {
 }
 
 /** Sessions in a row whose values can be compared, and the smoothed line through them. */
-export interface Stretch {
+interface Stretch {
   points: SeriesPoint[];
   line: Sample[];
 }
