@@ -21,6 +21,8 @@ const shared = {
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/build'],
+  // Looking up a global through Jest's sandbox is slow, and the simulations call Math constantly.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 /** The platform decides which of React Native's files are loaded, as it does in Metro. */
