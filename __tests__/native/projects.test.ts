@@ -29,6 +29,13 @@ test('every file that the Xcode project names exists', () => {
   expect(paths.map(([, path]) => path).filter(path => !existsSync(`ios/${path}`))).toEqual([]);
 });
 
+test('iOS has the scene life cycle, without which it does not launch', () => {
+  const [, delegate] = infoPlist.match(/UISceneDelegateClassName<\/key>\s+<string>.+\.(\w+)</);
+  expect(read('ios/ViolinIntonation/AppDelegate.swift')).toContain(
+    `class ${delegate}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 test('the microphone is all that the player is asked for, and Android makes no backup', () => {
   expect(infoPlist.match(/\w+UsageDescription/g)).toEqual(['NSMicrophoneUsageDescription']);
   expect(read('ios/Podfile')).toContain("setup_permissions(['Microphone'])");
