@@ -75,7 +75,8 @@ const Swatch = styled.View<{$tone: Tone; $hollow?: boolean}>`
 
 const Keys = styled(Row)`
   justify-content: center;
-  gap: 2px 14px;
+  row-gap: 2px;
+  column-gap: 14px;
 `;
 
 function Legend() {

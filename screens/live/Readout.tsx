@@ -50,12 +50,14 @@ function useStateColour(feed: DisplayFeed): string {
   return useTheme()[useShown(feed, ({pitch}) => pitch?.intonation ?? 'detail')];
 }
 
-const NoteName = memo(function NoteName({feed, sizeDp}: PartProps) {
+const NoteName = memo(function ShownName({feed, sizeDp}: PartProps) {
   const {noteParts, spokenNote} = useWords();
   const midi = useShown(feed, ({pitch}) => pitch?.midi);
   const color = useStateColour(feed);
   const parts = midi === undefined ? null : noteParts(midi);
-  const large = [styles.figure, {color, fontSize: sizeDp, lineHeight: 1.2 * sizeDp}];
+  // Without a height of its own, a phone cuts the line down to its row's and clips the letters.
+  const lineDp = 1.2 * sizeDp;
+  const large = [styles.figure, {color, fontSize: sizeDp, lineHeight: lineDp, height: lineDp}];
   const small = {color, fontSize: SMALL_SHARE * sizeDp, lineHeight: 1.2 * SMALL_SHARE * sizeDp};
   return (
     <View
@@ -79,7 +81,7 @@ const NoteName = memo(function NoteName({feed, sizeDp}: PartProps) {
 });
 
 /** Right-aligned in a box three digits wide, so that no digit moves as the number changes. */
-const Cents = memo(function Cents({feed, sizeDp}: PartProps) {
+const Cents = memo(function ShownCents({feed, sizeDp}: PartProps) {
   const {signed} = useWords();
   const cents = useShown(feed, ({pitch}) => pitch?.cents);
   const color = useStateColour(feed);
@@ -113,7 +115,7 @@ const Cents = memo(function Cents({feed, sizeDp}: PartProps) {
   );
 });
 
-const State = memo(function State({feed, sizeDp}: PartProps) {
+const State = memo(function ShownState({feed, sizeDp}: PartProps) {
   const {t} = useWords();
   const intonation = useShown(feed, ({pitch}) => pitch?.intonation);
   const sessionState = useAppSelector(({live}) => live.session?.state ?? 'completed');

@@ -70,7 +70,6 @@ export function Screen({
       <Panel style={[sides, {paddingTop: top}]}>
         <TitleRow>
           <End $grow={Boolean(corner)} $align="flex-start">
-            {' '}
             {back ? (
               <IconButton label={t('common.back')} icon={arrowLeft} onPress={closeScreen} />
             ) : (

@@ -32,7 +32,8 @@ import {useShare} from './useShare';
 
 const FactRow = styled(Row)`
   justify-content: center;
-  gap: 0 14px;
+  row-gap: 0px;
+  column-gap: 14px;
 `;
 
 function Facts({session}: {session: Session}) {
