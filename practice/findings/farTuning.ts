@@ -1,4 +1,4 @@
-import type {HeardNote} from '../../pitch';
+import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../../pitch';
 
 const RADIANS_A_CENT = (2 * Math.PI) / 100;
 /** A nearer tuning pushes hardly any note over the line between two names. */
@@ -23,11 +23,20 @@ export function farCentreCents(notes: readonly HeardNote[]): number {
   return gathers && Math.abs(centre) >= FAR_CENTS ? centre : 0;
 }
 
-/** On a violin tuned 35 cents sharp, a B♭ at −48 was an A at +52. */
-export function namedFromCentre(note: HeardNote, centreCents: number): HeardNote {
-  if (Math.abs(note.cents - centreCents) <= 50) {
-    return note;
-  }
+function renamed(note: HeardNote): HeardNote {
   const semitones = Math.sign(note.cents);
   return {...note, midi: note.midi + semitones, cents: note.cents - 100 * semitones};
+}
+
+/** On a violin tuned 35 cents sharp, a B♭ at −48 was an A at +52. */
+export function namedFromCentre(
+  notes: readonly HeardNote[],
+  centreCents: number,
+): readonly HeardNote[] {
+  if (centreCents === 0) {
+    return notes;
+  }
+  return notes
+    .map(note => (Math.abs(note.cents - centreCents) <= 50 ? note : renamed(note)))
+    .filter(({midi}) => midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI);
 }

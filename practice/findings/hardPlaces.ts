@@ -1,4 +1,4 @@
-import {mean, sum} from 'd3-array';
+import {sum} from 'd3-array';
 import {isOpenString} from '../fingerboard';
 import {contrastOf} from './contrast';
 import type {Finding} from './finding';
@@ -22,19 +22,22 @@ export function hardPlacesOf(
   distanceCents: (attempt: Try) => number,
 ): HardPlace[] {
   const fingered = tries.filter(({midi}) => !isOpenString(midi));
+  const distances = fingered.map(distanceCents);
+  // The root of a distance is nearly normal even when a few notes are wild.
+  const roots = distances.map(Math.sqrt);
   return PLACES.flatMap(({kind, context}) => {
-    // The root of a distance is nearly normal even when a few notes are wild.
-    const test = contrastOf(fingered, context, attempt => Math.sqrt(distanceCents(attempt)));
+    const test = contrastOf(fingered, context, roots);
     // Only a rise is ever named, and chance gives that half as often.
     if (test.rise < 0 || test.chance / 2 >= FALSE_ALARM_SHARE.hardPlace) {
       return [];
     }
-    const furtherCents = contrastOf(fingered, context, distanceCents).rise;
+    const furtherCents = contrastOf(fingered, context, distances).rise;
     if (furtherCents < LEAST_CENTS.further) {
       return [];
     }
-    const squaredRise = contrastOf(fingered, context, one => distanceCents(one) ** 2).rise;
-    const cost = squaredRise * sum(fingered, attempt => attempt[context]);
+    const squares = distances.map(cents => cents * cents);
+    const cost =
+      contrastOf(fingered, context, squares).rise * sum(fingered, attempt => attempt[context]);
     return [{context, finding: {kind, furtherCents, cost}}];
   });
 }
@@ -49,12 +52,15 @@ export function widthAmong(
     const value = attempt[context];
     return value === null ? 2 : Math.round(value);
   };
-  const widths = places.map(({context}) =>
-    [0, 1, 2].map(
-      side =>
-        mean(tries, one => (sideOf(one, context) === side ? residualCents(one) ** 2 : null)) || 1,
-    ),
-  );
+  const widths = places.map(({context}) => {
+    const sides = [0, 1, 2].map(() => ({count: 0, squares: 0}));
+    for (const attempt of tries) {
+      const side = sides[sideOf(attempt, context)];
+      side.count += 1;
+      side.squares += residualCents(attempt) ** 2;
+    }
+    return sides.map(({count, squares}) => squares / count || 1);
+  });
   return attempt =>
     places.reduce((width, {context}, place) => width * widths[place][sideOf(attempt, context)], 1);
 }

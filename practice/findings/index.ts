@@ -1,4 +1,4 @@
-import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../../pitch';
+import {HIGHEST_MIDI, type HeardNote} from '../../pitch';
 import {AMBIGUOUS_CENTS} from '../intonation';
 import type {NoteTotals} from '../noteTotals';
 import type {Session} from '../session';
@@ -64,9 +64,7 @@ export function findingsOf({a4Hz}: Pick<Session, 'a4Hz'>, notes: readonly HeardN
   if (Math.abs(centreCents) >= AMBIGUOUS_CENTS) {
     return [{kind: 'tuningUnclear', cost: music.length * centreCents ** 2}];
   }
-  const named = music
-    .map(note => namedFromCentre(note, centreCents))
-    .filter(({midi}) => midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI);
+  const named = namedFromCentre(music, centreCents);
   return named.length < LEAST_TRIES
     ? []
     : shortlist(findingsOfTries(triesOf(named, centreCents), a4Hz));

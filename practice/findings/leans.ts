@@ -9,12 +9,13 @@ import type {Context, Try} from './tries';
  * where the playing is nearest to true, so that only an offset that is always there remains.
  */
 function takeOutLean(tries: readonly Try[], context: Context) {
-  const {rise, chance} = contrastOf(tries, context, attempt => attempt.cents);
+  const cents = tries.map(attempt => attempt.cents);
+  const {rise, chance} = contrastOf(tries, context, cents);
   if (chance >= FALSE_ALARM_SHARE.lean) {
     return {cents: 0, cost: 0, truest: 0};
   }
   const middle = mean(tries, attempt => attempt[context]) ?? 0;
-  const level = mean(tries, attempt => attempt.cents) ?? 0;
+  const level = mean(cents) ?? 0;
   const truest = Math.min(1, Math.max(0, middle - level / rise));
   let cost = 0;
   for (const attempt of tries) {

@@ -10,16 +10,17 @@ const SLOWEST_DECAY = 0.95;
 
 /** Takes deviations in the order played. A correlation within two standard errors of 0 is none. */
 export function memoryOf(residuals: Float64Array): Memory {
+  const {length} = residuals;
   const covarianceAt = (lag: number) => {
     let total = 0;
-    for (let i = lag; i < residuals.length; i++) {
+    for (let i = lag; i < length; i++) {
       total += residuals[i] * residuals[i - lag];
     }
     return total;
   };
   const nearest = covarianceAt(1);
   const first = nearest / covarianceAt(0);
-  if (!(first > 2 / Math.sqrt(residuals.length))) {
+  if (!(first > 2 / Math.sqrt(length))) {
     return {first: 0, decay: 0};
   }
   const decay = (Math.max(0, covarianceAt(FAR_LAG)) / nearest) ** (1 / (FAR_LAG - 1));

@@ -1,4 +1,3 @@
-import {group, mean} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../intonation';
 import {meanAbsCents, meanCents, spreadCents, type NoteTotals} from '../noteTotals';
 import {TOTALS_DEPENDENCE} from '../significance';
@@ -29,15 +28,29 @@ export interface Samples {
   dependence: number;
 }
 
+/** d3's `group` takes several times as long on Hermes. */
+function placesOfEachNote(tries: readonly Try[]): Map<number, number[]> {
+  const placesByMidi = new Map<number, number[]>();
+  tries.forEach(({midi}, place) => {
+    const places = placesByMidi.get(midi);
+    if (places) {
+      places.push(place);
+    } else {
+      placesByMidi.set(midi, [place]);
+    }
+  });
+  return placesByMidi;
+}
+
 export function samplesOfTries(tries: readonly Try[], widthOf: (attempt: Try) => number): Samples {
-  const placesByMidi = group(tries.keys(), place => tries[place].midi);
+  const placesByMidi = placesOfEachNote(tries);
   const residuals = new Float64Array(tries.length);
   const notes = Array.from(placesByMidi, ([midi, places]) => {
-    const own = places.map(place => tries[place]);
-    const cents = mean(own, attempt => attempt.cents) ?? 0;
+    const count = places.length;
+    const cents = places.reduce((total, place) => total + tries[place].cents, 0) / count;
     const note = {
       midi,
-      tries: own.length,
+      tries: count,
       strokes: 0,
       cents,
       heardCents: 0,
@@ -45,14 +58,15 @@ export function samplesOfTries(tries: readonly Try[], widthOf: (attempt: Try) =>
       fourths: 0,
       width: 0,
     };
-    own.forEach((attempt, index) => {
-      const residual = (residuals[places[index]] = attempt.cents - cents);
+    places.forEach(place => {
+      const attempt = tries[place];
+      const residual = (residuals[place] = attempt.cents - cents);
       const square = residual * residual;
       note.strokes += attempt.strokes;
-      note.heardCents += attempt.heardCents / own.length;
+      note.heardCents += attempt.heardCents / count;
       note.squares += square;
       note.fourths += square * square;
-      note.width += widthOf(attempt) / own.length;
+      note.width += widthOf(attempt) / count;
     });
     return {note, places};
   });
