@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../pitch';
+import {deadlineSchema} from './goalDeadline';
+import {timestampSchema} from './timestamp';
 
 export const GOAL_METRICS = ['accuracy', 'meanAbsCents', 'weeklyMinutes'] as const;
 
@@ -24,10 +26,10 @@ export const goalSchema = v.object({
   target: v.pipe(v.number(), v.gtValue(0)),
   noteScope: v.nullable(noteScopeSchema),
   /** The last day that counts, on the player's calendar: 2027-03-31. */
-  deadline: v.nullable(v.pipe(v.string(), v.isoDate())),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  deadline: v.nullable(deadlineSchema),
+  createdAt: timestampSchema,
   status: v.picklist(['active', 'met', 'missed', 'archived']),
-  metAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  metAt: v.nullable(timestampSchema),
   metBySessionId: v.nullable(v.string()),
 });
 

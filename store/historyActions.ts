@@ -29,11 +29,19 @@ export const loadHistory =
   };
 
 /** Adds or replaces a completed session. The caller saves. */
-export const putSession =
+const putSession =
   (session: Session): Thunk =>
   (dispatch, _, {database}) => {
     database.sessions.put(session);
     dispatch(historyChanged({sessions: oldestFirst(database)}));
+  };
+
+/** Saves a session into the history, in one transaction with the goals that it meets. */
+export const addSession =
+  (session: Session): Thunk<Promise<void>> =>
+  async dispatch => {
+    dispatch(putSession(session));
+    await Promise.all([dispatch(settleGoals()), dispatch(saveSession())]);
   };
 
 export const labelSession =
@@ -92,6 +100,5 @@ export const undoDelete =
     clearTimeout(deletion.timer);
     undoable.delete(id);
     database.deleted.remove(id);
-    dispatch(putSession(deletion.session));
-    await dispatch(saveSession());
+    await dispatch(addSession(deletion.session));
   };

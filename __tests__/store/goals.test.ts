@@ -8,6 +8,7 @@ import {
   editGoal,
   selectGoalsMetBy,
   unarchiveGoal,
+  undoDelete,
 } from '../../store';
 
 const EIGHTY = {metric: 'accuracy', target: 80, noteScope: null, deadline: null};
@@ -63,4 +64,13 @@ test('a goal is not judged while it is archived, and a deleted one stays gone', 
   expect(app.getState().goals).toMatchObject([{status: 'met'}]);
   await app.dispatch(deleteGoal(id));
   expect((await launch(app.storage)).getState().goals).toEqual([]);
+});
+
+test('a session that Undo brings back meets the goals that it would have met', async () => {
+  const {app, id} = await launchWith(EIGHTY);
+  const sessionId = await practise(app, THREE_OF_FOUR);
+  await app.dispatch(deleteSession(sessionId));
+  await app.dispatch(editGoal(id, {...EIGHTY, target: 75}));
+  await app.dispatch(undoDelete(sessionId));
+  expect(app.getState().goals).toMatchObject([{status: 'met', metBySessionId: sessionId}]);
 });

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import {launch} from '../support/storeHarness';
+import {play} from '../support/scriptedSessions';
+import {launch, MINUTE_MS} from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {noteOf, sessionOf, shortHistory} from '../support/storedSessions';
 import example from '../fixtures/format-1.json';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import {MAX_ACTIVE_MS, MAX_STORED_NOTES} from '../../practice/session';
-import {deleteSession, labelSession, loadNotes, undoDelete} from '../../store';
+import {deleteSession, labelSession, loadNotes, startSession, undoDelete} from '../../store';
 import {Database} from '../../store/storage/Database';
 import {writeHistory} from '../../store/storage/writeHistory';
 
@@ -123,6 +124,17 @@ test('a change rewrites one page, and order survives Undo across pages', async (
   expect((await launch(storage)).getState().history.sessions).toEqual(
     history.map(({session}) => session),
   );
+});
+
+test('sessions that are left running, and completed at the next launch, share a page', async () => {
+  let app = await launch();
+  for (let day = 0; day < 3; day++) {
+    await app.dispatch(startSession());
+    await play([0], 4000);
+    jest.advanceTimersByTime(31 * MINUTE_MS);
+    app = await launch(app.storage);
+  }
+  expect(app.storage.json('sessions')).toHaveLength(3);
 });
 
 test('no value exceeds 1 MB with 10,000 of the largest sessions', async () => {

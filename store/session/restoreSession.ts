@@ -12,6 +12,7 @@ export const restoreSession = (): Thunk<Promise<void>> => async (dispatch, _, ba
     const loaded = mayResume ? await database.notes.read(session) : null;
     // Playing on would overwrite the damaged notes.
     if (!loaded || loaded.damaged) {
+      await database.sessions.loadLastPage();
       dispatch(fileSession(session, 'leftPaused'));
     } else {
       backstage.running = new RunningSession(

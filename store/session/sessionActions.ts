@@ -1,8 +1,7 @@
 import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
 import {newSession, type Session} from '../../practice/session';
-import {settleGoals} from '../goalActions';
-import {putSession} from '../historyActions';
+import {addSession} from '../historyActions';
 import {announce, type CompletionCause} from '../notices';
 import {save, saveSession} from '../saving';
 import {liveChanged, liveEnded, type PauseReason} from '../slices/live';
@@ -38,13 +37,12 @@ export const checkpoint =
     await (getState().app.unsaved ? dispatch(save()) : dispatch(saveSession()));
   };
 
-/** Moves a session into the history, in one transaction with the goals that it meets. */
+/** Moves a session from its checkpoint into the history. */
 export const fileSession =
   (session: Session, cause: CompletionCause): Thunk<Promise<void>> =>
   async (dispatch, _, {database}) => {
     database.checkpoints.remove(session.id);
-    dispatch(putSession(session));
-    const saving = Promise.all([dispatch(settleGoals()), dispatch(saveSession())]);
+    const saving = dispatch(addSession(session));
     announce({kind: 'completed', sessionId: session.id, cause});
     await saving;
   };

@@ -2,6 +2,7 @@ import {range} from 'd3-array';
 import * as v from 'valibot';
 import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../../pitch';
 import {MAX_STORED_NOTES, type Session} from '../../practice/session';
+import {isWholeWithin} from './isWholeWithin';
 import {numberedKey, type Shelf} from './shelf';
 
 /** A checkpoint rewrites one piece, so this bounds its cost: about 25 kB. */
@@ -15,28 +16,33 @@ export interface LoadedNotes {
   damaged: boolean;
 }
 
-const wholeSchema = v.pipe(v.number(), v.integer());
-const within = (least: number, most: number) =>
-  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+type PackedNote = [
+  startMs: number,
+  durationMs: number,
+  midi: number,
+  tenthsOfCents: number,
+  confidencePercent: number,
+];
 
-const pieceSchema = v.array(
-  v.pipe(
-    v.strictTuple([
-      wholeSchema,
-      wholeSchema,
-      within(LOWEST_MIDI, HIGHEST_MIDI),
-      within(-500, 500),
-      within(0, 100),
-    ]),
-    v.transform(([startMs, durationMs, midi, tenthsOfCents, confidencePercent]): HeardNote => ({
-      startMs,
-      durationMs,
-      midi,
-      cents: tenthsOfCents / 10,
-      confidence: confidencePercent / 100,
-    })),
-  ),
-);
+const isPackedNote = (row: unknown): boolean =>
+  Array.isArray(row) &&
+  row.length === 5 &&
+  isWholeWithin(row[0], 0, Infinity) &&
+  isWholeWithin(row[1], 1, Infinity) &&
+  isWholeWithin(row[2], LOWEST_MIDI, HIGHEST_MIDI) &&
+  isWholeWithin(row[3], -500, 500) &&
+  isWholeWithin(row[4], 0, 100);
+
+// A long session holds 100,000 numbers: too many to run a schema on each.
+const pieceSchema = v.custom<PackedNote[]>(rows => Array.isArray(rows) && rows.every(isPackedNote));
+
+const unpackNote = (row: PackedNote): HeardNote => ({
+  startMs: row[0],
+  durationMs: row[1],
+  midi: row[2],
+  cents: row[3] / 10,
+  confidence: row[4] / 100,
+});
 
 const packNote = ({startMs, durationMs, midi, cents, confidence}: HeardNote) =>
   [startMs, durationMs, midi, 10 * cents, 100 * confidence].map(Math.round);
@@ -69,7 +75,7 @@ export class NoteStore {
     const pieces = await Promise.all(
       piecesFor(noteCount).map(async piece => {
         const result = v.safeParse(pieceSchema, await this.shelf.read(pieceKey(id, piece)));
-        return result.success ? result.output : [];
+        return result.success ? result.output.map(unpackNote) : [];
       }),
     );
     const notes = pieces.flat();

@@ -36,9 +36,9 @@ export class PagedList<T extends {id: string}> {
   }
 
   /** One page at a time, so that sound and touches are handled in between. */
-  async load(): Promise<void> {
+  async load(fromNumber = 0): Promise<void> {
     const {pages} = this;
-    const unread = [...pages.keys()].filter(number => !pages.get(number));
+    const unread = [...pages.keys()].filter(number => number >= fromNumber && !pages.get(number));
     const read = (index: number) =>
       index < unread.length ? this.shelf.read(numberedKey(this.name, unread[index])) : undefined;
     let reading = read(0);
@@ -53,6 +53,11 @@ export class PagedList<T extends {id: string}> {
       pages.set(number, page);
       this.damaged ||= !page || page.damaged.length > 0;
     }
+  }
+
+  /** Lets a record join the last page, where it would otherwise begin a new one. */
+  loadLastPage(): Promise<void> {
+    return this.load(this.lastNumber());
   }
 
   all(): T[] {
@@ -84,8 +89,12 @@ export class PagedList<T extends {id: string}> {
     );
   }
 
+  private lastNumber() {
+    return Math.max(-1, ...this.pages.keys());
+  }
+
   private pageWithRoom(): [number, Page<T>] {
-    const lastNumber = Math.max(-1, ...this.pages.keys());
+    const lastNumber = this.lastNumber();
     const last = this.pages.get(lastNumber);
     if (last && last.damaged.length === 0 && last.records.size < RECORDS_PER_PAGE) {
       return [lastNumber, last];

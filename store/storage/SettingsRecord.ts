@@ -47,9 +47,12 @@ export class SettingsRecord {
     this.shelf.write(this.key, () => ({...settings, schemaVersion: SCHEMA_VERSION}));
   }
 
-  /** Called on every write, so that no data is ever stored without its version. */
+  /**
+   * Called on every write, so that the first one brings the version along. A record that could not
+   * be read may read again, and must not be outdated by defaults that nobody chose.
+   */
   ensureStored(): void {
-    if (!this.isStored) {
+    if (!this.isStored && !this.damaged) {
       this.write(this.value);
     }
   }

@@ -3,6 +3,8 @@ import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import type {NoteTotals} from '../../practice/noteTotals';
 import {figuresOf, type Session} from '../../practice/session';
 import {a4Schema, toleranceSchema} from '../../practice/settings';
+import {timestampSchema} from '../../practice/timestamp';
+import {isWholeWithin} from './isWholeWithin';
 import type {RecordFormat} from './PagedList';
 
 const NUMBERS_PER_ROW = 6;
@@ -34,9 +36,6 @@ function unpackRows(flat: number[]): NoteTotals[] {
   return rows;
 }
 
-const isWholeWithin = (value: number, least: number, most: number) =>
-  Number.isInteger(value) && value >= least && value <= most;
-
 const isPossible = (row: NoteTotals, index: number, rows: NoteTotals[]) =>
   isWholeWithin(row.midi, index === 0 ? LOWEST_MIDI : rows[index - 1].midi + 1, HIGHEST_MIDI) &&
   isWholeWithin(row.count, 1, Number.MAX_SAFE_INTEGER) &&
@@ -51,7 +50,6 @@ const totalsSchema = v.pipe(
   v.everyItem(isPossible),
 );
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
 const sessionSchema = v.pipe(
@@ -66,7 +64,7 @@ const sessionSchema = v.pipe(
     label: v.string(),
     toleranceCents: toleranceSchema,
     a4Hz: a4Schema,
-    sharpCount: amountSchema,
+    sharpCount: v.number(),
     noteTotals: totalsSchema,
   }),
   v.transform((stored): Session => ({
@@ -74,6 +72,9 @@ const sessionSchema = v.pipe(
     state: 'completed',
     ...figuresOf(stored.noteTotals),
   })),
+  v.check(({sharpCount, noteCount, inTuneCount}) =>
+    isWholeWithin(sharpCount, 0, noteCount - inTuneCount),
+  ),
 );
 
 /** Leaves out the state, which the list implies, and every figure that follows from the totals. */
