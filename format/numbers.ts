@@ -13,7 +13,9 @@ export function createNumbers(language: Language, t: TFunction) {
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
-    const size = formats[decimals].format(Math.abs(value));
+    // Rounded here as goals round it, since Intl may send a half the other way.
+    const scale = 10 ** decimals;
+    const size = formats[decimals].format(Math.round(scale * Math.abs(value)) / scale);
     return value < 0 && /[1-9]/.test(size) ? `−${size}` : size;
   }
 

@@ -38,6 +38,10 @@ test('numbers follow the language, and zero has no sign', () => {
   ]);
 });
 
+test('a mean that is exactly halfway rounds up, as a goal judges it', () => {
+  expect([11.1 / 6, -20.7 / 6].map(cents => english.number(cents, 1))).toEqual(['1.9', '−3.5']);
+});
+
 test.each([
   [0, '0:00', '0 s'],
   [59_999, '0:59', '59 s'],
