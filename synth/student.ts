@@ -1,5 +1,5 @@
 import {randomInt, randomNormal} from 'd3-random';
-import {OPEN_STRING_MIDIS} from '../practice/intonation';
+import {isOpenString} from '../practice/fingerboard';
 import {dateOfDay, localDayOf} from '../practice/localDay';
 import type {Session} from '../practice/session';
 import {playedSession} from './playedSession';
@@ -32,11 +32,12 @@ const NOTES_A_SESSION = {least: 150, most: 700};
 /** Rests, page turns and thought stretch the notes over a longer session. */
 const ACTIVE_MS_A_NOTE = 2500;
 
-/** The start of each session, oldest first and the last of them an hour before `now`. */
+/** The start of each session, oldest first. The last is today, an hour ago if the day is that old. */
 function schedule(random: Random, sessionCount: number, now: Date): Date[] {
   const pick = randomInt.source(random);
-  const starts = [new Date(now.getTime() - 3_600_000)];
-  for (let day = localDayOf(starts[0]) - 1; starts.length < sessionCount; day--) {
+  const today = localDayOf(now);
+  const starts = [new Date(Math.max(dateOfDay(today).getTime(), now.getTime() - 3_600_000))];
+  for (let day = today - 1; starts.length < sessionCount; day--) {
     for (let slot = SESSIONS_A_DAY[pick(SESSIONS_A_DAY.length)()]; slot > 0; slot--) {
       const start = dateOfDay(day);
       start.setHours(15 + slot, pick(30)());
@@ -48,7 +49,7 @@ function schedule(random: Random, sessionCount: number, now: Date): Date[] {
 
 function habitsAt(skill: number) {
   return ({midi, errorCents}: NoteInContext): number => {
-    if (OPEN_STRING_MIDIS.includes(midi)) {
+    if (isOpenString(midi)) {
       return 0.3 * errorCents;
     }
     const lean = (LEANS_CENTS[midi] ?? 0) * (1.2 - 0.4 * skill);

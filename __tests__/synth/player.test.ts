@@ -52,3 +52,11 @@ test('a student history is in order, ends before now and may end with a very lon
   expect(sessions[39].noteCount).toBe(20_000);
   expect(sessions[39].activeMs).toBeLessThan(MAX_ACTIVE_MS);
 });
+
+test('a student history falls on the same days at any time of day', () => {
+  const daysAt = (hour: number) =>
+    simulateStudent({sessionCount: 10, now: new Date(2027, 0, 6, hour, 30)}).map(
+      session => session.localDay,
+    );
+  expect(daysAt(0)).toEqual(daysAt(23));
+});
