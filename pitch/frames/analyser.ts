@@ -3,9 +3,11 @@ import type {Envelope} from './envelope';
 import {createFloor} from './floor';
 import type {Frame, NoFrame} from './frame';
 import {createLead} from './lead';
+import {createMachineTest, isMainsHum} from './machines';
 import {createPartials} from './partials';
-import {createVoiceFinder, type Voice} from './voices';
-import {measurePeriod} from './yin';
+import {hasOvertones, hasRisen, isDying, isSameVoice, type Voice} from './voice';
+import {createVoiceFinder} from './voices';
+import {measurePeriod, type YinResult} from './yin';
 
 /** The gates: a window under −50 dBFS, or under this confidence, has no pitch. */
 const GATE_POWER = 1e-5;
@@ -13,6 +15,9 @@ const GATE_CONFIDENCE = 0.85;
 
 /** Under −75 dBFS a pitch is too distant to be the player's. */
 const AUDIBLE_POWER = 3e-8;
+
+/** Steady noise leaves less than this above its own floor. */
+const ABOVE_FLOOR_SHARE = 0.5;
 
 /** With more than 7 % of other sound YIN errs by a cent or more, and the harmonics do better. */
 const ALONE_SHARE = 0.93;
@@ -26,17 +31,11 @@ const ALIAS_SHARE = 0.01;
 /** Bow noise and a mute still leave a string 2 % of its power in its other harmonics. */
 const PURE_TOP_SHARE = 0.98;
 
-/** 13 dB under its peak, and still falling. */
-const FADED_SHARE = 0.05;
-const FALLING = 0.8;
+const NO_PERIOD: YinResult = {hz: 0, confidence: 0, power: 0};
 
-/** A faint or out-of-range pitch that lasts 3 s is a machine, and becomes part of the room. */
-const PATIENCE_HOPS = 260;
-
-/** The grid holds its frequency to well within 0.5 %, and its hum lies under about 300 Hz. */
-const isMainsHum = (hz: number) =>
-  hz < 310 &&
-  [50, 60].some(mainsHz => Math.abs(Math.round(hz / mainsHz) * mainsHz - hz) < hz / 200);
+/** Whether `next` could be the note after `last`, and not a beep or an older sound beside it. */
+const mayReplace = (next: Voice, last: Voice) =>
+  next.hz >= LOWEST_HZ && hasRisen(next) && (hasOvertones(next) || isDying(last));
 
 /** Makes a function that says what the window holds. Call it once a hop. */
 export function createAnalyser(
@@ -50,34 +49,29 @@ export function createAnalyser(
   const findVoices = createVoiceFinder(partials);
   const lead = createLead();
   const {held} = lead;
-  const ungated = {hz: 0, hops: 0};
+  const isMachine = createMachineTest();
   let hop = 0;
 
   const pitchOf = (hz: number) => 6900 + 1200 * Math.log2(hz / a4Hz);
+
+  const measure = ({hz}: Voice) => (hz > 0 ? measurePeriod(samples, hz) : NO_PERIOD);
 
   function noPitch(): NoFrame {
     const standsOut = partials.windowPower >= GATE_POWER && partials.totalPower > floor.power;
     return {kind: standsOut ? 'unclear' : 'silent', hop, pitch: 0};
   }
 
-  function gatedOut(kind: 'faint' | 'outOfRange', hz: number): NoFrame {
-    if (isMainsHum(hz)) {
-      return {kind: 'silent', hop, pitch: 0};
-    }
-    ungated.hops = Math.abs(hz / ungated.hz - 1) < 0.03 ? ungated.hops + 1 : 0;
-    ungated.hz = hz;
-    return {kind, hop, pitch: pitchOf(hz)};
-  }
+  const gatedOut = (kind: 'faint' | 'outOfRange', hz: number): NoFrame =>
+    isMainsHum(hz) ? {kind: 'silent', hop, pitch: 0} : {kind, hop, pitch: pitchOf(hz)};
 
-  function frameOf(voice: Voice, other: Voice): Frame | NoFrame {
+  function frameOf(voice: Voice, other: Voice, yin: YinResult): Frame | NoFrame {
     if (
       voice.hz === 0 ||
-      partials.totalPower < floor.power / 2 ||
+      partials.totalPower < ABOVE_FLOOR_SHARE * floor.power ||
       partials.windowPower < AUDIBLE_POWER
     ) {
       return noPitch();
     }
-    const yin = measurePeriod(samples, voice.hz);
     // With two strings sounding, the confidence is that of the two together.
     const explainedPower = voice.freshPower + (other.hz >= LOWEST_HZ ? other.freshPower : 0);
     const confidence = Math.max(yin.confidence, Math.min(1, explainedPower / partials.totalFresh));
@@ -85,10 +79,7 @@ export function createAnalyser(
       return noPitch();
     }
     const isLoud = partials.windowPower >= GATE_POWER;
-    const isAlias =
-      envelope.hopPower < ALIAS_SHARE * yin.power &&
-      yin.power > 0 &&
-      voice.power > voice.earlierPower / 2;
+    const isAlias = Math.max(envelope.hopPower, partials.windowPower) < ALIAS_SHARE * yin.power;
     if (voice.hz < LOWEST_HZ || voice.hz > HIGHEST_HZ || isAlias) {
       return isLoud || isAlias ? gatedOut('outOfRange', voice.hz) : noPitch();
     }
@@ -98,8 +89,7 @@ export function createAnalyser(
     if (!isLoud) {
       return gatedOut('faint', voice.hz);
     }
-    const isHeld = lead.isHeld(voice);
-    const isNew = !isHeld || held.hops < FILLING_HOPS;
+    const isNew = !isSameVoice(voice.hz, held.hz) || held.hops < FILLING_HOPS;
     const isPrompt =
       yin.confidence >= GATE_CONFIDENCE &&
       (isNew || voice.power > ALONE_SHARE * partials.windowPower);
@@ -111,10 +101,7 @@ export function createAnalyser(
       power: voice.power,
       isPrompt,
       isPure: voice.topPower > PURE_TOP_SHARE * voice.power,
-      isFading:
-        isHeld &&
-        voice.power < FADED_SHARE * held.peakPower &&
-        voice.power < FALLING * voice.earlierPower,
+      isFading: lead.isFading(voice),
       waitedHops: lead.waitedHops(voice),
       otherPitch: other.hz && pitchOf(other.hz),
       otherPower: other.power,
@@ -125,11 +112,20 @@ export function createAnalyser(
     hop++;
     partials.update();
     const {first, second} = findVoices(held.hops > FILLING_HOPS ? held.hz : 0);
-    const voice = lead.choose(first, second);
-    const frame = frameOf(voice, voice === first ? second : first);
+    let voice = lead.choose(first, second);
+    let other = voice === first ? second : first;
+    let yin = measure(voice);
+    // A note that has just ended still fills most of the window, but not its newest part.
+    if (yin.confidence < GATE_CONFIDENCE && mayReplace(other, voice)) {
+      const otherYin = measure(other);
+      if (otherYin.confidence >= GATE_CONFIDENCE) {
+        [voice, other, yin] = [other, voice, otherYin];
+      }
+    }
+    const frame = frameOf(voice, other, yin);
     lead.follow(frame.kind === 'pitch' ? voice : null);
-    const isAwaited = frame.kind !== 'pitch' && frame.pitch > 0 && ungated.hops < PATIENCE_HOPS;
-    floor.learn(partials.spectrum, isAwaited ? voice.hz : held.hz);
+    const isGatedOut = frame.kind === 'faint' || frame.kind === 'outOfRange';
+    floor.learn(partials.spectrum, isGatedOut && !isMachine(voice.hz) ? voice.hz : held.hz);
     return frame;
   };
 }

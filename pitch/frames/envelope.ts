@@ -1,4 +1,4 @@
-import {COARSE_HOP, COARSE_SAMPLES} from './window';
+import {COARSE_HOP, COARSE_SAMPLES, FULL_SCALE} from './window';
 
 /** Two levels a hop, 6 ms apart: a quick change of bow is over within 20 ms. */
 export const LEVELS_PER_HOP = 2;
@@ -17,7 +17,7 @@ export function createEnvelope(coarse: Float64Array) {
   const envelope = {
     /** Oldest first, and never 0. */
     levels: new Float64Array(KEPT_LEVELS).fill(1),
-    /** Mean square of the newest hop's coarse samples. */
+    /** Mean square of the newest hop's coarse samples, as a share of full scale. */
     hopPower: 0,
     update,
   };
@@ -37,7 +37,7 @@ export function createEnvelope(coarse: Float64Array) {
     }
     // Two blocks together span two periods of the lowest note, so its waveform leaves no ripple.
     const level = Math.sqrt((plain + lastPlain) * (slope + lastSlope)) + 1;
-    envelope.hopPower = (plain + lastPlain) / COARSE_HOP;
+    envelope.hopPower = (plain + lastPlain) / COARSE_HOP / FULL_SCALE ** 2;
     lastPlain = plain;
     lastSlope = slope;
     return level;

@@ -1,36 +1,34 @@
-import {overtoneOf, type Voice} from './voices';
+import {hasOvertones, hasRisen, isDying, isSameVoice, overtoneOf, type Voice} from './voice';
 
-/** 70 cents a hop is more than any vibrato moves, and less than the step to the next note. */
-const SAME_VOICE_RATIO = 1.04;
-
-/** A voice is remembered through a gap this long. */
+/** A voice is remembered for the length of a window, as at a change of bow. */
 const MEMORY_HOPS = 4;
 
-/** For its first 50 ms a voice has no claim: the louder string of a double stop may speak second. */
+/** For 50 ms a voice has no claim: the louder string of a double stop may speak second. */
 const SETTLING_HOPS = 5;
 
-/** Longer than a metronome's beep stays in the window. */
+/** How long a metronome's click, and its beep, can pass for a voice. */
+const CLICK_HOPS = 2;
 const BEEP_HOPS = 8;
 
-/** A string has overtones, and a beep has next to none. */
-const BEEP_TOP_SHARE = 0.9;
+/** A second voice has entered if two thirds of its power are new, within 90 ms of its first sign. */
+const ENTERED_SHARE = 0.67;
+const ENTRY_HOPS = 8;
 
-/** Against 60 to 90 ms earlier: a voice that has just begun, and one that is dying away. */
-const RISEN = 2;
-const ENTERED = 3;
-const FALLEN = 0.7;
+/** 3 dB, the least that sounds clearly louder. */
+const LOUDER = 2;
 
 /** A voice 9 dB softer than another is in its background. */
 const BACKGROUND_SHARE = 0.125;
 
-/** 20 dB under its own peak, a voice is its echo. */
-const ECHO_SHARE = 0.01;
+/** 17 dB under its own peak a voice is its echo, unless it still holds its level after 230 ms. */
+const ECHO_HOPS = 20;
+const ECHO_SHARE = 0.02;
 
 /** Peaks are forgotten at 11 dB a second, which is faster than a diminuendo. */
 const FORGETTING = 0.97;
 
-const isSameVoice = (aHz: number, bHz: number) =>
-  aHz < bHz * SAME_VOICE_RATIO && bHz < aHz * SAME_VOICE_RATIO;
+/** 13 dB under its peak and still dying, a voice is no longer being bowed. */
+const FADED_SHARE = 0.05;
 
 /**
  * Follows the voice that is being played. Of two voices it keeps to the one it holds, so that a
@@ -39,14 +37,15 @@ const isSameVoice = (aHz: number, bHz: number) =>
 export function createLead() {
   const held = {hz: 0, hops: 0, missedHops: 0, peakPower: 0};
   const rival = {hz: 0, hops: 0, hasEntered: false};
+  /** The held voice's pitch, also after it has been lost. */
+  let lastHz = 0;
   let recentPeakPower = 0;
 
   function takesOver(challenger: Voice, holder: Voice): boolean {
     const ratio = challenger.power / holder.power;
-    const isString = challenger.topPower < BEEP_TOP_SHARE * challenger.power;
-    const isNoBeep = isString || rival.hops > BEEP_HOPS;
-    const isNewer = challenger.earlierPower < 2 * ratio * holder.earlierPower;
-    if (held.hops < SETTLING_HOPS && ratio > 1 && isNewer) {
+    const isNoBeep = hasOvertones(challenger) || rival.hops > BEEP_HOPS;
+    const isNoOlder = challenger.earlierPower < LOUDER * ratio * holder.earlierPower;
+    if (held.hops < SETTLING_HOPS && ratio > 1 && isNoOlder) {
       return true;
     }
     if (ratio * BACKGROUND_SHARE > 1 && isNoBeep) {
@@ -56,15 +55,18 @@ export function createLead() {
       return false;
     }
     // An open string rings on under the next note, and may at first be the louder of the two.
-    if (holder.power < FALLEN * holder.earlierPower) {
-      return ratio > (isString ? 0.5 : 2);
+    if (isDying(holder)) {
+      return ratio > (hasOvertones(challenger) ? 1 / LOUDER : LOUDER);
     }
-    return ratio > 1 && rival.hops > 2 && isNoBeep;
+    return ratio > 1 && rival.hops > CLICK_HOPS && isNoBeep;
   }
+
+  const hasEntered = (voice: Voice) => rival.hasEntered && isSameVoice(voice.hz, rival.hz);
 
   return {
     held: held as Readonly<typeof held>,
 
+    /** `first` is the stronger voice, and `second` may be none. */
     choose(first: Voice, second: Voice): Voice {
       const holder = isSameVoice(first.hz, held.hz) ? first : second;
       const challenger = holder === first ? second : first;
@@ -79,33 +81,36 @@ export function createLead() {
       rival.hz = challenger.hz;
       rival.hops++;
       rival.hasEntered ||=
-        held.hops > SETTLING_HOPS + 1 && challenger.power > ENTERED * challenger.earlierPower;
+        held.hops > SETTLING_HOPS + 1 &&
+        rival.hops <= ENTRY_HOPS &&
+        challenger.gainedPower > ENTERED_SHARE * challenger.power;
       return takesOver(challenger, holder) ? challenger : holder;
     },
 
     /** For how many hops `voice` had sounded beside the held one before it took over. */
     waitedHops: (voice: Voice) =>
-      rival.hasEntered && rival.hops > 0 && isSameVoice(voice.hz, rival.hz)
-        ? Math.min(rival.hops - 1, BEEP_HOPS)
-        : 0,
+      rival.hops > 0 && hasEntered(voice) ? Math.min(rival.hops - 1, BEEP_HOPS) : 0,
 
-    isHeld: (voice: Voice) => isSameVoice(voice.hz, held.hz),
+    isFading: (voice: Voice) =>
+      isSameVoice(voice.hz, held.hz) &&
+      voice.power < FADED_SHARE * held.peakPower &&
+      isDying(voice),
 
     /** Whether `voice` only comes to light as the playing stops: an echo, a ringing string. */
     isLeftOver(voice: Voice): boolean {
-      const isEcho = voice.power < ECHO_SHARE * held.peakPower;
-      if (overtoneOf(voice.hz, held.hz) && voice.power < 2 * ECHO_SHARE * held.peakPower) {
-        return true;
-      }
-      if (
-        voice.power > RISEN * voice.earlierPower ||
-        (rival.hasEntered && isSameVoice(voice.hz, rival.hz))
-      ) {
+      if (isSameVoice(voice.hz, held.hz)) {
         return false;
       }
-      return isSameVoice(voice.hz, held.hz)
-        ? isEcho
-        : voice.power < BACKGROUND_SHARE * recentPeakPower;
+      const isLastAgain = isSameVoice(voice.hz, lastHz);
+      if (isLastAgain && held.missedHops > ECHO_HOPS && !isDying(voice)) {
+        return false;
+      }
+      const isOfLast = isLastAgain || overtoneOf(voice.hz, lastHz) > 0;
+      if (isOfLast && held.missedHops <= ECHO_HOPS && voice.power < ECHO_SHARE * held.peakPower) {
+        return true;
+      }
+      const isInBackground = voice.power < BACKGROUND_SHARE * recentPeakPower;
+      return isInBackground && !hasRisen(voice) && !hasEntered(voice);
     },
 
     /** Ends the hop, with the voice that was taken for a note, if any. */
@@ -122,7 +127,7 @@ export function createLead() {
         rival.hops = 0;
         rival.hasEntered = false;
       }
-      held.hz = voice.hz;
+      held.hz = lastHz = voice.hz;
       held.hops++;
       held.missedHops = 0;
       held.peakPower = Math.max(held.peakPower, voice.power);

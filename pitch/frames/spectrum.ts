@@ -1,4 +1,4 @@
-import {COARSE_RATE_HZ, COARSE_SAMPLES} from './window';
+import {COARSE_RATE_HZ, COARSE_SAMPLES, FULL_SCALE} from './window';
 
 /** The real signal is packed into a complex one of half the length: 256 = 4⁴ points. */
 export const BINS = COARSE_SAMPLES / 2;
@@ -15,7 +15,7 @@ const COSINES = table(index => Math.cos(turn(index)));
 const SINES = table(index => -Math.sin(turn(index)));
 
 /** Scaled so that the bins add up to the sound's mean square, with full scale as 1. */
-const SCALE = Math.sqrt(4 / 3) / COARSE_SAMPLES / 32768;
+const SCALE = Math.sqrt(4 / 3) / COARSE_SAMPLES / FULL_SCALE;
 const HANN = table(index => (SCALE * (1 - Math.cos(turn(index + 0.5)))) / 2);
 
 /** Where the transform wants each point: at its index with the four base-4 digits reversed. */

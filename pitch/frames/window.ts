@@ -1,6 +1,7 @@
 import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
 
 export const WINDOW_SAMPLES = 2048;
+export const FULL_SCALE = 32768;
 
 /** A quarter of the rate keeps every partial under 5 kHz, which is enough to tell notes apart. */
 const DECIMATION = 4;

@@ -1,5 +1,5 @@
 import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
-import {WINDOW_SAMPLES} from './window';
+import {FULL_SCALE, WINDOW_SAMPLES} from './window';
 
 /**
  * The lag is the whole number of periods nearest to 7 ms. A sample of error is then 6 cents at any
@@ -18,7 +18,7 @@ export interface YinResult {
   hz: number;
   /** 1 minus the aperiodic share of the power; 0 when the difference has no dip near the guess. */
   confidence: number;
-  /** Mean square of the samples compared. */
+  /** Mean square of the samples compared, as a share of full scale. */
   power: number;
 }
 
@@ -53,7 +53,7 @@ export function measurePeriod(samples: Int16Array, guessHz: number): YinResult {
     }
     // Step 3 divides by the mean difference, which is the energy of both stretches.
     const energy = middle + 2 * products;
-    power = energy / (2 * HOP_SAMPLES);
+    power = energy / (2 * HOP_SAMPLES) / FULL_SCALE ** 2;
     // Step 5, parabolic interpolation.
     const curvature = shorter - 2 * middle + longer;
     const downhill = shorter < longer ? -LONGEST_MOVE : LONGEST_MOVE;

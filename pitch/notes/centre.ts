@@ -5,7 +5,6 @@ export interface Centre {
   pitch: number;
   /** How far the pitch has lately gone both up and down, in cents. */
   swing: number;
-  isVibrato: boolean;
 }
 
 /**
@@ -15,8 +14,11 @@ export interface Centre {
 export const VIBRATO_FRAMES = 22;
 const CYCLE_FRAMES = 16;
 
-/** A median of 15 follows a moved finger within 90 ms, yet outvotes a vibrato's first half swing. */
-const MEDIAN_FRAMES = 15;
+/** A median of 11 follows a moved finger within 70 ms, and outvotes a scratch. */
+const MEDIAN_FRAMES = 11;
+
+/** About one cycle. */
+const LEAST_VIBRATO_FRAMES = 15;
 
 /** Less than this, from top to bottom, is a steady finger. */
 const LEAST_VIBRATO_CENTS = 10;
@@ -40,7 +42,7 @@ function vibratoMean(pitches: number[], from: number): number {
 export function centreOf(pitches: number[]): Centre {
   const count = pitches.length;
   if (count <= ATTACK_FRAMES + 1) {
-    return {pitch: pitches[count - 1], swing: 0, isVibrato: false};
+    return {pitch: pitches[count - 1], swing: 0};
   }
   const from = Math.max(ATTACK_FRAMES, count - VIBRATO_FRAMES);
   let low = Infinity;
@@ -57,9 +59,9 @@ export function centreOf(pitches: number[]): Centre {
   // A correction or a slide goes one way. Vibrato comes back.
   const swing = Math.min(rise, fall);
   const isVibrato =
-    count - from >= MEDIAN_FRAMES && swing > LEAST_VIBRATO_CENTS && swing > (high - low) / 2;
+    count - from >= LEAST_VIBRATO_FRAMES && swing > LEAST_VIBRATO_CENTS && swing > (high - low) / 2;
   const pitch = isVibrato
     ? vibratoMean(pitches, from)
     : medianOf(pitches.slice(Math.max(1, count - MEDIAN_FRAMES)));
-  return {pitch, swing, isVibrato};
+  return {pitch, swing};
 }

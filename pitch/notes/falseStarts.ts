@@ -1,7 +1,7 @@
 import type {HeardNote} from '../types';
 
 /** A string that does not speak at once stutters, or whistles an overtone, for up to this long. */
-const LONGEST_FALSE_START_MS = 120;
+const LONGEST_FALSE_START_MS = 150;
 
 /** The note itself, its octave and its twelfth, in semitones. */
 const FALSE_START_INTERVALS = [0, 12, 19];

@@ -1,5 +1,5 @@
 import type {Frame} from '../frames/frame';
-import {centreOf, VIBRATO_FRAMES, type Centre} from './centre';
+import {centreOf, type Centre} from './centre';
 import {startMsOf} from './span';
 import {createTally, type Tally} from './tally';
 
@@ -30,10 +30,12 @@ const YOUNG_STEP_CENTS = 45;
  * A finger comes down within two hops, while vibrato gathers speed gradually. So a move over two
  * hops is a jump when it is this much more than the fastest of the last cycle.
  */
-const JUMP_CENTS = 28;
+const JUMP_CENTS = 32;
 const JUMP_SPEED_FACTOR = 1.2;
-const SURE_JUMP_CENTS = 85;
 const SPEED_FRAMES = 14;
+
+/** Faster than any vibrato, over two hops. */
+const SURE_JUMP_CENTS = 85;
 
 export const lastOf = <Item>(items: Item[]) => items[items.length - 1];
 
@@ -50,7 +52,7 @@ export function extend(segment: Segment, frame: Frame) {
   centres.push(centreOf(pitches));
   if (frames.length === MOST_FRAMES) {
     segment.past ??= {startMs: startMsOf(frames), tally: createTally()};
-    tallyFrames(segment, 0, MOST_FRAMES / 2, segment.past.tally);
+    segment.past.tally.add(frames.slice(0, MOST_FRAMES / 2));
     [frames, pitches, centres].forEach(list => list.splice(0, MOST_FRAMES / 2));
   }
 }
@@ -60,20 +62,6 @@ export function splitOff(segment: Segment, index: number): Segment {
   segment.pitches.length = index;
   segment.centres.length = index;
   return segmentOf(segment.frames.splice(index));
-}
-
-/**
- * Each frame votes for its own pitch and for the centre around it. The centres hold the median
- * in the middle of an even vibrato, and the pitches draw it to where an uneven one dwells.
- */
-export function tallyFrames({frames, centres}: Segment, from: number, to: number, tally: Tally) {
-  for (let i = from; i < to; i++) {
-    const {pitch, confidence} = frames[i];
-    const around =
-      centres[Math.min(to - 1, Math.max(i + VIBRATO_FRAMES / 2, from + VIBRATO_FRAMES - 1))];
-    tally.add(pitch, confidence);
-    tally.add(around.isVibrato ? around.pitch : pitch, confidence);
-  }
 }
 
 /** Whether `frame` carries on from the segment's last, without a jump. */
@@ -95,8 +83,9 @@ export function continues({frames, pitches, centres}: Segment, frame: Frame): bo
     return distance < RETURN_CENTS + RETURN_SWING_SHARE * centre.swing;
   }
   const move = abs(frame.pitch - pitches[count - 2]);
+  // The attack is left out, and so are the last two frames, in which the jump may have begun.
   let fastest = 0;
-  for (let i = Math.max(3, count - SPEED_FRAMES); move >= JUMP_CENTS && i < count - 1; i++) {
+  for (let i = Math.max(3, count - SPEED_FRAMES); move >= JUMP_CENTS && i < count - 2; i++) {
     fastest = Math.max(fastest, abs(pitches[i] - pitches[i - 2]));
   }
   return move < Math.min(SURE_JUMP_CENTS, JUMP_CENTS + JUMP_SPEED_FACTOR * fastest);

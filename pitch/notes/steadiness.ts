@@ -1,10 +1,15 @@
 import type {Frame, NoFrame} from '../frames/frame';
 import {medianOf} from './median';
-import type {Segment} from './segment';
+import {lastOf} from './segment';
+import {withoutVibrato} from './vibrato';
 
 /** Somewhere in a note, the pitch rests within 25 cents for 58 ms. In a shift it never does. */
 const REST_FRAMES = 5;
 const REST_CENTS = 25;
+
+/** A slow glissando may seem to rest, but keeps travelling, and most of the way to the next note. */
+const SLIDE_STEP_CENTS = 2.5;
+const SLIDE_CENTS = 60;
 
 /** People speak below C5, children too. */
 const HIGHEST_SPEECH_PITCH = 7150;
@@ -15,13 +20,16 @@ const HELD_FRAMES = 14;
 const HELD_CENTS = 8;
 
 /** Speech mostly moves faster than this from hop to hop, and a short note seldom does. */
-const SPEECH_STEP_CENTS = 7;
+const SPEECH_STEP_CENTS = 5;
+
+/** Playing is going on for half a second after a note that was beyond doubt. */
+const PLAYING_HOPS = 43;
 
 /** Talk is going on after 170 ms of pitch that made no note, and is forgotten in a few seconds. */
 const TALK_HOPS = 15;
 const FORGETTING = 0.993;
 
-/** Each note played takes most of the suspicion away. */
+/** A note that is beyond doubt takes most of that suspicion away. */
 const LEFT_BY_A_NOTE = 0.3;
 
 /** Whether some `count` neighbouring pitches lie within `cents` of each other. */
@@ -35,8 +43,20 @@ function rests(pitches: number[], count: number, cents: number): boolean {
   return false;
 }
 
-const medianStep = (pitches: number[]) =>
-  medianOf(pitches.slice(1).map((pitch, i) => Math.abs(pitch - pitches[i])));
+const stepsOf = (pitches: number[]) => pitches.slice(1).map((pitch, i) => pitch - pitches[i]);
+
+const medianStep = (pitches: number[]) => medianOf(stepsOf(pitches).map(Math.abs));
+
+const medianGlide = (pitches: number[]) => Math.abs(medianOf(stepsOf(pitches)));
+
+const isSlide = (centres: number[]) =>
+  !rests(centres, Math.min(REST_FRAMES, centres.length), REST_CENTS) ||
+  (Math.abs(lastOf(centres) - centres[0]) > SLIDE_CENTS && medianGlide(centres) > SLIDE_STEP_CENTS);
+
+const isBeyondSpeech = (centres: number[]) =>
+  centres[centres.length >> 1] > HIGHEST_SPEECH_PITCH ||
+  rests(withoutVibrato(centres), HELD_FRAMES, HELD_CENTS) ||
+  medianStep(centres) < STRING_STEP_CENTS;
 
 /**
  * Tells notes from slides and from speech. A finger holds a string at one length, while a voice
@@ -44,40 +64,34 @@ const medianStep = (pitches: number[]) =>
  */
 export function createSteadinessJudge() {
   let unexplainedHops = 0;
-
-  function isPlayed(pitches: number[], centres: number[], ownHops: number): boolean {
-    if (!rests(centres, Math.min(REST_FRAMES, centres.length), REST_CENTS)) {
-      return false;
-    }
-    if (
-      centres[centres.length >> 1] > HIGHEST_SPEECH_PITCH ||
-      rests(centres, HELD_FRAMES, HELD_CENTS)
-    ) {
-      return true;
-    }
-    const isAmidTalk = unexplainedHops - ownHops > TALK_HOPS;
-    return medianStep(pitches) < (isAmidTalk ? STRING_STEP_CENTS : SPEECH_STEP_CENTS);
-  }
+  let lastSureHop = -Infinity;
 
   return {
     /** Call it every hop. */
     hear({kind, pitch}: Frame | NoFrame) {
-      const couldBeSpeech =
-        (kind === 'pitch' || kind === 'outOfRange') && pitch < HIGHEST_SPEECH_PITCH;
-      unexplainedHops = unexplainedHops * FORGETTING + (couldBeSpeech ? 1 : 0);
+      const isVoiced = kind === 'pitch' || kind === 'outOfRange';
+      unexplainedHops *= FORGETTING;
+      unexplainedHops += isVoiced && pitch < HIGHEST_SPEECH_PITCH ? 1 : 0;
     },
 
-    /** Judges the segment's frames from `from` up to `to`. */
-    accepts(segment: Segment, from: number, to: number): boolean {
-      const pitches = segment.pitches.slice(from, to);
-      const centres = segment.centres
-        .slice(from, to)
-        .map((centre, i) => (centre.isVibrato ? centre.pitch : pitches[i]));
-      const ownHops = segment.frames.length;
-      if (!isPlayed(pitches, centres, ownHops)) {
+    /** `centres` is the centre line of the sound that made `frames`. */
+    isNote(frames: Frame[], centres: number[]): boolean {
+      if (isSlide(centres)) {
         return false;
       }
-      unexplainedHops = Math.max(0, unexplainedHops - ownHops) * LEFT_BY_A_NOTE;
+      const othersHops = Math.max(0, unexplainedHops - frames.length);
+      if (isBeyondSpeech(centres)) {
+        unexplainedHops = othersHops * LEFT_BY_A_NOTE;
+        lastSureHop = lastOf(frames).hop;
+        return true;
+      }
+      const isAmidPlaying = frames[0].hop - lastSureHop < PLAYING_HOPS;
+      // Amid playing a note may be rough, as long as it does not travel.
+      const motionCents = isAmidPlaying ? medianGlide(centres) : medianStep(centres);
+      if (othersHops > TALK_HOPS || motionCents > SPEECH_STEP_CENTS) {
+        return false;
+      }
+      unexplainedHops = othersHops;
       return true;
     },
   };

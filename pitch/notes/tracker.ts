@@ -3,7 +3,7 @@ import {VIBRATO_FRAMES} from './centre';
 import {midiOf} from './naming';
 import {continues, extend, lastOf, segmentOf, splitOff, type Segment} from './segment';
 import {startMsOf} from './span';
-import {hopsSinceBowChange} from './strokes';
+import {findNewStroke} from './strokes';
 
 /** A note starts, or changes its name, after this many frames. */
 export const FRAMES_TO_CHANGE = 4;
@@ -15,8 +15,7 @@ const INTERRUPTION_HOPS = 6;
 const MASKED_HOPS = 9;
 
 /** A pitch that wavers across the line between two names moves less than this. */
-const LEAST_JUMP_CENTS = 22;
-const LEAST_DRIFT_CENTS = 35;
+const WAVER_CENTS = 24;
 
 /** The centre shows a change of pitch about 8 frames late. */
 const CENTRE_DELAY_FRAMES = 8;
@@ -25,13 +24,22 @@ const CENTRE_DELAY_FRAMES = 8;
 const SETTLED_FRAMES = VIBRATO_FRAMES - 2;
 const HOME_FRAMES = 40;
 
-/** After a change of bow, the note's own harmonics grow again. After a click they do not. */
-const REGROWTH = 1.2;
-
 /** A drone has sounded for half a second, and carries on unchanged under a note 5 dB louder. */
 const DRONE_FRAMES = 40;
 const DRONE_KEPT_SHARE = 0.6;
 const OVER_DRONE = 3;
+
+function wasDrone({frames, centres}: Segment, over: Frame): boolean {
+  return (
+    frames.length >= DRONE_FRAMES &&
+    Math.abs(over.otherPitch - lastOf(centres).pitch) < WAVER_CENTS &&
+    over.otherPower > DRONE_KEPT_SHARE * frames[frames.length - DRONE_FRAMES / 2].power &&
+    over.power > OVER_DRONE * over.otherPower
+  );
+}
+
+const hopsSince = ({frames}: Segment, hop: number) =>
+  frames.length > 0 ? hop - lastOf(frames).hop : 0;
 
 /** Cuts the frames into segments: at a jump, a drift to another name, a new stroke, or silence. */
 export function createTracker(
@@ -40,25 +48,17 @@ export function createTracker(
 ) {
   /** `next` holds the frames since a jump, until they replace `current` or come to nothing. */
   const segments = {current: segmentOf([]), next: segmentOf([])};
+  /** The pitch that gives `current` its name. */
   let homePitch = 0;
   let awayFrames = 0;
 
-  const isAway = (pitch: number, leastCents: number) =>
-    midiOf(pitch) !== midiOf(homePitch) && Math.abs(pitch - homePitch) > leastCents;
+  const isAway = (pitch: number) =>
+    midiOf(pitch) !== midiOf(homePitch) && Math.abs(pitch - homePitch) > WAVER_CENTS;
 
   function dropNext() {
     if (segments.next.frames.length > 0) {
       segments.next = segmentOf([]);
     }
-  }
-
-  function wasDrone({frames, centres}: Segment, over: Frame): boolean {
-    return (
-      frames.length >= DRONE_FRAMES &&
-      Math.abs(over.otherPitch - lastOf(centres).pitch) < LEAST_JUMP_CENTS &&
-      over.otherPower > DRONE_KEPT_SHARE * frames[frames.length - DRONE_FRAMES / 2].power &&
-      over.power > OVER_DRONE * over.otherPower
-    );
   }
 
   function changeTo(segment: Segment) {
@@ -82,7 +82,7 @@ export function createTracker(
     const centre = lastOf(current.centres).pitch;
     if (count <= SETTLED_FRAMES) {
       homePitch = centre;
-    } else if (!isAway(centre, LEAST_DRIFT_CENTS)) {
+    } else if (!isAway(centre)) {
       awayFrames = 0;
       homePitch +=
         (centre - homePitch) / Math.min(count - SETTLED_FRAMES + FRAMES_TO_CHANGE, HOME_FRAMES);
@@ -101,7 +101,8 @@ export function createTracker(
     if (count < FRAMES_TO_CHANGE) {
       return;
     }
-    if (!isAway(lastOf(next.centres).pitch, LEAST_JUMP_CENTS)) {
+    if (!isAway(lastOf(next.centres).pitch)) {
+      // The jump stayed within the note: a correction of the finger, or a scratch.
       dropNext();
       next.frames.forEach(extendCurrent);
     } else if (
@@ -113,19 +114,14 @@ export function createTracker(
     }
   }
 
-  function splitAtBowChange(frame: Frame) {
-    const {frames} = segments.current;
-    const hopsAgo = hopsSinceBowChange(levels, frame.hop - frames[0].hop + 1);
-    // A frame's window is centred two hops back, so the first one after the dip is mostly before it.
-    const index = hopsAgo && frames.findIndex(({hop}) => hop > frame.hop - hopsAgo + 1);
-    if (
-      index >= FRAMES_TO_CHANGE &&
-      frames.slice(index - 1).some(({power}) => frame.power > REGROWTH * power)
-    ) {
+  function splitAtNewStroke() {
+    const index = findNewStroke(segments.current, levels);
+    if (index >= FRAMES_TO_CHANGE) {
       changeTo(splitOff(segments.current, index));
     }
   }
 
+  /** A frame that could carry on either segment goes to `next` only when it is twice as near. */
   function belongsToCurrent(frame: Frame): boolean {
     const {current, next} = segments;
     const distanceTo = ({centres}: Segment) => Math.abs(frame.pitch - lastOf(centres).pitch);
@@ -134,9 +130,6 @@ export function createTracker(
       (next.frames.length === 0 || distanceTo(next) >= distanceTo(current) / 2)
     );
   }
-
-  const hopsSince = ({frames}: Segment, hop: number) =>
-    frames.length > 0 ? hop - lastOf(frames).hop : 0;
 
   return {
     segments: segments as Readonly<typeof segments>,
@@ -148,7 +141,7 @@ export function createTracker(
       if (frame.kind === 'pitch' && belongsToCurrent(frame)) {
         dropNext();
         extendCurrent(frame);
-        splitAtBowChange(frame);
+        splitAtNewStroke();
       } else if (frame.kind === 'pitch') {
         extendNext(frame);
       }
