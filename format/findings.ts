@@ -4,7 +4,7 @@ import {A4_MIDI} from '../practice/fingerboard';
 import type {NoteVerdict} from '../practice/sessionFigures';
 import type {Words} from './words';
 
-export interface FindingSentences {
+interface FindingSentences {
   /** What was heard. */
   observation: string;
   /** What to do about it. */

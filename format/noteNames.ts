@@ -1,6 +1,6 @@
 import type {Language, NoteNaming, Settings, Spelling} from '../practice/settings';
 
-export interface NoteParts {
+interface NoteParts {
   step: string;
   /** German names carry their accidental in the step: Fis, Es. */
   accidental: '' | '♯' | '♭';

@@ -4,7 +4,7 @@ import {cachedLabelKey} from './pieces';
 import {sessionAccuracy, type Session} from './session';
 import {CHANCE_LEVEL, chanceOfEstimate, TOTALS_DEPENDENCE} from './significance';
 
-export interface SessionChange {
+interface SessionChange {
   previous: Session;
   /** `otherA4`: the two were measured from different pitches, so neither is called better. */
   verdict: 'better' | 'worse' | 'unclear' | 'otherA4';

@@ -30,7 +30,7 @@ export function unscoredPercent({soundingMs, scoredMs}: Session): number | null 
     : Math.min(95, 5 * Math.round((20 * unscoredMs) / soundingMs));
 }
 
-export type Lean = 'sharp' | 'flat' | 'none';
+type Lean = 'sharp' | 'flat' | 'none';
 
 /** Nobody tunes more exactly than this, so no number of notes makes a smaller lean real. */
 const TUNING_ERROR_CENTS = 1;

@@ -27,7 +27,7 @@ function kill() {
 
 // With a cold cache, the first launch waits minutes for Babel to read every library.
 beforeAll(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: new Date(2027, 2, 10, 18)});
   await launchApp();
 }, 600_000);
 afterEach(kill);

@@ -24,7 +24,7 @@ const LEAST_WEIGHT = LEAST_TRIES / 2;
 const STRATA_A_NOTE = 9;
 const NEITHER = 2;
 
-export interface Contrast {
+interface Contrast {
   /** How much the measure rises from the context's 0 to its 1. */
   rise: number;
   /** How often chance alone gives a rise or a fall this large. */

@@ -11,7 +11,7 @@ const PLACES = [
   {kind: 'tiring', context: 'lateness'},
 ] as const;
 
-export interface HardPlace {
+interface HardPlace {
   context: Context;
   finding: Finding;
 }

@@ -1,5 +1,5 @@
 /** Errors k tries apart correlate by `first` × `decay`^(k−1), as when the whole hand wanders. */
-export interface Memory {
+interface Memory {
   first: number;
   decay: number;
 }
