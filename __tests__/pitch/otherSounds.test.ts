@@ -49,6 +49,22 @@ describe('a double stop', () => {
   });
 });
 
+test('long double stops are scored to their ends, whichever string is louder', () => {
+  const lower = phrase([69, 63, 66, 68], {ms: 2000, restMs: 90});
+  const upper = phrase([73, 68, 75, 72], {ms: 2000, restMs: 90});
+  for (const upperDb of [-25, -21, -17]) {
+    const {notes} = hearInRoom(
+      playViolin(lower, {levelDb: -21}),
+      playViolin(upper, {seed: 2, levelDb: upperDb}),
+    );
+    expect(notes).toHaveLength(4);
+    notes.forEach(({midi, durationMs}, i) => {
+      expect([lower[i].midi, upper[i].midi]).toContain(midi);
+      expect(durationMs).toBeGreaterThan(1800);
+    });
+  }
+});
+
 describe('sound that lingers adds no note', () => {
   test('open strings that ring on under the next notes', () => {
     const played = phrase([55, 64, 62, 71, 69, 78, 76, 83], {ms: 400}).map((note, i) =>
@@ -63,6 +79,20 @@ describe('sound that lingers adds no note', () => {
     ${'a hall'}        | ${1400} | ${-10} | ${3}
   `('the echo of $room', ({decayMs, echoDb, allowedCents}) => {
     expectScored(hearInRoom(withEcho(melody, decayMs, echoDb)), MELODY, allowedCents);
+  });
+
+  test.each([74, 81])('an open D that rings on under its overtone, midi %d', midi => {
+    const played = [
+      {midi: 62, ms: 400, restMs: 200, ringMs: 1500},
+      {midi, ms: 600, cents: 4},
+    ];
+    expect(hearInRoom(playViolin(played)).notes.map(note => note.midi)).toEqual([62, midi]);
+  });
+
+  test('a drone that was sounding before the playing began', () => {
+    const played = MELODY.map((note, i) => ({...note, restMs: i === 0 ? 1500 : 0}));
+    const drone = playViolin([{midi: 62, ms: 5600}], {seed: 5, levelDb: -34});
+    expectScored(hearInRoom(playViolin(played), drone), played, 2);
   });
 
   test.each([

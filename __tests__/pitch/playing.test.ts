@@ -15,6 +15,11 @@ const ELEVEN_A_SECOND_MS = 1000 / 11;
 
 const line = (midis: number[], manner: Omit<PlayedNote, 'midi'>) => offTune(phrase(midis, manner));
 
+// Alone, the last stroke of such a run would sound for less than 80 ms, so it is held.
+const BOWED_RUN = [...line(SCALE, {ms: ELEVEN_A_SECOND_MS}), {midi: 93, ms: 300}];
+const TRILL = Array.from({length: 12}, (_, i) => 71 + (i % 2));
+const LOW_VIBRATO = {ms: 280, vibrato: {cents: 25, hz: 6}};
+
 // Each seed is another violin and another player.
 describe.each([1, 2])('on violin %d', seed => {
   test.each`
@@ -22,10 +27,13 @@ describe.each([1, 2])('on violin %d', seed => {
     ${'a slow scale'}                   | ${line(SCALE, {ms: 300})}                                             | ${{}}             | ${1}
     ${'the top of the E string'}        | ${line([93, 95, 96, 98, 99, 100], {ms: 300})}                         | ${{}}             | ${1}
     ${'slurred octaves'}                | ${line(OCTAVES, {ms: 300, slurred: true})}                            | ${{}}             | ${1}
-    ${'a bowed run at 11 a second'}     | ${line(SCALE, {ms: ELEVEN_A_SECOND_MS})}                              | ${{}}             | ${3}
+    ${'a bowed run at 11 a second'}     | ${BOWED_RUN}                                                          | ${{}}             | ${3}
     ${'a slurred run at 11 a second'}   | ${line(SCALE, {ms: ELEVEN_A_SECOND_MS, slurred: true})}               | ${{}}             | ${3}
     ${'a chromatic run at 10 a second'} | ${line(CHROMATIC, {ms: 100, slurred: true})}                          | ${{}}             | ${3}
     ${'an arpeggio at 9 a second'}      | ${line(ARPEGGIO, {ms: 111})}                                          | ${{}}             | ${3}
+    ${'a semitone trill'}               | ${phrase(TRILL, {ms: 100, slurred: true})}                            | ${{}}             | ${3}
+    ${'short, low notes with vibrato'}  | ${line(SCALE.slice(1, 9), LOW_VIBRATO)}                               | ${{}}             | ${4}
+    ${'a slow glissando'}               | ${line([76, 81], {ms: 1600, slurred: true, slideMs: 1000})}           | ${{}}             | ${1}
     ${'spiccato'}                       | ${line(ARPEGGIO, {ms: 100, restMs: 70})}                              | ${{}}             | ${3}
     ${'quick shifts'}                   | ${line([71, 76, 72, 79, 74], {ms: 500, slurred: true, slideMs: 80})}  | ${{}}             | ${1}
     ${'slow, wide shifts'}              | ${line([59, 66, 62, 74, 71], {ms: 700, slurred: true, slideMs: 220})} | ${{}}             | ${1}

@@ -7,9 +7,9 @@ import {centsApart, expectScored, hear, hearChunks, pitchesBetween} from '../sup
 
 const tone = (hz: number, ms = 400, levelDb = -15) => sineTones([{hz, ms, restMs: 200, levelDb}]);
 
-/** The kinds of reading given in the steady part of a `tone`. */
+/** The kinds of reading given late in a `tone`, when a hint has had its 190 ms to come up. */
 const kindsOf = ({readings}) => [
-  ...new Set(readings.filter(({atMs}) => atMs > 300 && atMs < 580).map(({kind}) => kind)),
+  ...new Set(readings.filter(({atMs}) => atMs > 440 && atMs < 580).map(({kind}) => kind)),
 ];
 
 describe('note and cents', () => {
@@ -62,6 +62,10 @@ describe('note and cents', () => {
   });
 });
 
+test.each([0, -440, NaN, Infinity])('an A4 of %d is refused', a4Hz => {
+  expect(() => hearChunks([], a4Hz)).toThrow(RangeError);
+});
+
 describe('the gates', () => {
   test.each([
     [185, 54],
@@ -103,6 +107,10 @@ describe('the gates', () => {
 
   test('a tone no louder than the noise around it is not scored', () => {
     expect(hear(mix(tone(440, 400, -20), noise(700, -20, 3000))).notes).toEqual([]);
+  });
+
+  test.each([8000, 9000, 12000])('a loud tone of %d Hz never passes for its alias', hz => {
+    expect(pitchesBetween(hear(tone(hz, 5000, -6)), 0, Infinity)).toEqual([]);
   });
 
   test('silence reads as silent', () => {
@@ -148,6 +156,24 @@ describe('where notes begin and end', () => {
       {midi: 69, ms: 400, slurred: true},
     ]);
     expect(hear(sound).notes.map(note => note.midi)).toEqual(midis);
+  });
+
+  test('a note held for half a minute keeps its start, its length and its median', () => {
+    const played = {midi: 57, cents: 7, ms: 30_000, restMs: 200};
+    const heard = hear(playViolin([{...played, correction: {atMs: 20_000, cents: 30}}]));
+    expectScored(heard, [played], 1.5);
+    expect(Math.abs(heard.notes[0].startMs - 200)).toBeLessThanOrEqual(20);
+    expect(Math.abs(heard.notes[0].durationMs - 30_000)).toBeLessThanOrEqual(30);
+  });
+
+  test.each([440, 880, 660])('a tone of %d Hz, 34 dB softer than the last, is no echo', hz => {
+    const {notes} = hear(
+      sineTones([
+        {hz: 440, ms: 500, levelDb: -6},
+        {hz, ms: 1000, levelDb: -40, restMs: 300},
+      ]),
+    );
+    expect(notes.map(note => Math.round(note.durationMs / 100))).toEqual([5, 10]);
   });
 
   test('finishing reports the note that still sounds', () => {

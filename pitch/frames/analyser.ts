@@ -22,6 +22,9 @@ const ABOVE_FLOOR_SHARE = 0.5;
 /** With more than 7 % of other sound YIN errs by a cent or more, and the harmonics do better. */
 const ALONE_SHARE = 0.93;
 
+/** A second voice within 5 dB of the first is another string, and not a drone. */
+const DOUBLE_STOP_SHARE = 0.3;
+
 /** Until a note fills the window, only YIN can read it. */
 const FILLING_HOPS = 3;
 
@@ -125,7 +128,10 @@ export function createAnalyser(
     const frame = frameOf(voice, other, yin);
     lead.follow(frame.kind === 'pitch' ? voice : null);
     const isGatedOut = frame.kind === 'faint' || frame.kind === 'outOfRange';
-    floor.learn(partials.spectrum, isGatedOut && !isMachine(voice.hz) ? voice.hz : held.hz);
+    const isDoubleStop =
+      held.hz > 0 && other.hz >= LOWEST_HZ && other.power > DOUBLE_STOP_SHARE * voice.power;
+    const playedHz = isGatedOut && !isMachine(voice.hz) ? voice.hz : held.hz;
+    floor.learn(partials.spectrum, playedHz, isDoubleStop ? other.hz : 0);
     return frame;
   };
 }

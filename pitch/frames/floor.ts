@@ -14,36 +14,41 @@ const FALL_SHARE = 0.25;
 const PARTIAL_BINS = 2.5;
 const PARTIAL_SWAY = 0.02;
 
-export type Floor = ReturnType<typeof createFloor>;
-
-/** What the room sounds like without the note being played: noise, hum, a drone. */
+/** What the room sounds like without the notes being played: noise, hum, a drone. */
 export function createFloor() {
   const floor = {powers: new Float64Array(BINS), power: 0, learn};
+  const spared = new Uint8Array(BINS);
   let hops = 0;
 
-  /** Learns nothing from the harmonics of `sparedHz`, however long that note is held. */
-  function learn(spectrum: Float64Array, sparedHz: number) {
+  function spare(hz: number) {
+    const spacing = hz / BIN_HZ;
+    for (let bin = spacing; spacing > 0 && bin < BINS; bin += spacing) {
+      const reach = PARTIAL_BINS + PARTIAL_SWAY * bin;
+      spared.fill(1, Math.max(0, Math.ceil(bin - reach)), Math.ceil(bin + reach));
+    }
+  }
+
+  /** Learns nothing from the harmonics of the strings being played, however long they are held. */
+  function learn(spectrum: Float64Array, playedHz: number, alsoPlayedHz: number) {
     if (++hops % HOPS_PER_LOOK !== 0) {
       return;
     }
+    spared.fill(0);
+    spare(playedHz);
+    spare(alsoPlayedHz);
     const {powers} = floor;
-    const spacing = sparedHz / BIN_HZ || Infinity;
     let sum = 0;
-    for (let bin = FIRST_BIN, harmonic = spacing, end = BINS; bin < end; harmonic += spacing) {
-      const sparedFrom = harmonic * (1 - PARTIAL_SWAY) - PARTIAL_BINS;
-      const sparedTo = Math.min(end, harmonic * (1 + PARTIAL_SWAY) + PARTIAL_BINS);
-      for (; bin < sparedTo; bin++) {
-        const heard = spectrum[bin];
-        let power = powers[bin];
-        if (heard < power) {
-          power += (heard - power) * FALL_SHARE;
-        } else if (bin < sparedFrom) {
-          power = power > heard * ENTRY_SHARE ? power * CLIMB : heard * ENTRY_SHARE * CLIMB;
-          power = power < heard ? power : heard;
-        }
-        powers[bin] = power;
-        sum += power;
+    for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {
+      const heard = spectrum[bin];
+      let power = powers[bin];
+      if (heard < power) {
+        power += (heard - power) * FALL_SHARE;
+      } else if (spared[bin] === 0) {
+        power = power > heard * ENTRY_SHARE ? power * CLIMB : heard * ENTRY_SHARE * CLIMB;
+        power = power < heard ? power : heard;
       }
+      powers[bin] = power;
+      sum += power;
     }
     floor.power = sum;
   }

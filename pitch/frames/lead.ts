@@ -64,7 +64,7 @@ export function createLead() {
   const hasEntered = (voice: Voice) => rival.hasEntered && isSameVoice(voice.hz, rival.hz);
 
   return {
-    held: held as Readonly<typeof held>,
+    held,
 
     /** `first` is the stronger voice, and `second` may be none. */
     choose(first: Voice, second: Voice): Voice {

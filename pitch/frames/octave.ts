@@ -23,8 +23,8 @@ const GROWING = 1.2;
 const KEPT_SHARE = 0.6;
 const OUTGROWN_SHARE = 0.5;
 
-/** Vibrato shifts power between harmonics too, but turns round within 80 ms. */
-const DYING_HOPS = 7;
+/** Vibrato shifts power between harmonics too, but turns round within 115 ms. */
+const DYING_HOPS = 10;
 
 const stillSounds = ({own, ownEarlier, shared, sharedEarlier}: Split) =>
   own > WEAKEST_OWN_SHARE * shared && own * sharedEarlier > SUDDEN_FALL * ownEarlier * shared;

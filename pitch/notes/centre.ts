@@ -17,8 +17,8 @@ const CYCLE_FRAMES = 16;
 /** A median of 11 follows a moved finger within 70 ms, and outvotes a scratch. */
 const MEDIAN_FRAMES = 11;
 
-/** About one cycle. */
-const LEAST_VIBRATO_FRAMES = 15;
+/** One cycle of a quick vibrato. */
+const LEAST_VIBRATO_FRAMES = 13;
 
 /** Less than this, from top to bottom, is a steady finger. */
 const LEAST_VIBRATO_CENTS = 10;

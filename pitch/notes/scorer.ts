@@ -45,7 +45,7 @@ export function createScorer() {
     score({frames, past}: Segment, nextStartMs: number): HeardNote | null {
       const soundStartMs = Math.max(0, past ? past.startMs : startMsOf(frames));
       const end = endOf(frames);
-      const soundEndMs = slurredEndMs(end.endMs, nextStartMs);
+      const soundEndMs = end.isBeep ? end.endMs : slurredEndMs(end.endMs, nextStartMs);
       const body = frames
         .slice(0, end.frameCount)
         .filter(frame => heardMsOf(frame) > soundStartMs + ATTACK_MS);

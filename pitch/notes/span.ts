@@ -47,7 +47,7 @@ function lastAbove(frames: Frame[], share: number) {
 }
 
 /** When the sound itself ended, and how many frames it had before the room's echo took over. */
-export function endOf(frames: Frame[]): {endMs: number; frameCount: number} {
+export function endOf(frames: Frame[]): {endMs: number; frameCount: number; isBeep: boolean} {
   const loud = lastAbove(frames, CUT_OFF_SHARE);
   const before = frames[Math.max(0, loud.index - 1)];
   const after = frames[loud.index + 1];
@@ -56,5 +56,9 @@ export function endOf(frames: Frame[]): {endMs: number; frameCount: number} {
   const {index, amplitude} = isCutOff ? loud : lastAbove(frames, DIED_AWAY_SHARE);
   // A last frame at full amplitude puts the end anywhere in the following half hop, too.
   const leftMs = Math.max(0, amplitude - 0.5) * PASSAGE_MS + (amplitude > 0.95 ? HOP_MS / 2 : 0);
-  return {endMs: frames[index].hop * HOP_MS - HALF_WINDOW_MS + leftMs, frameCount: index + 1};
+  return {
+    endMs: frames[index].hop * HOP_MS - HALF_WINDOW_MS + leftMs,
+    frameCount: index + 1,
+    isBeep,
+  };
 }

@@ -24,18 +24,39 @@ const CENTRE_DELAY_FRAMES = 8;
 const SETTLED_FRAMES = VIBRATO_FRAMES - 2;
 const HOME_FRAMES = 40;
 
-/** A drone has sounded for half a second, and carries on unchanged under a note 5 dB louder. */
+/** A pitch that has lost less than 2 dB is still being sounded. */
+const KEPT_SHARE = 0.6;
+
+/** Beside a note that is still sounded, a new pitch must outlast a metronome's beep. */
+const BEEP_FRAMES = 8;
+
+/** A drone has sounded for half a second, and carries on under a note 5 dB louder. */
 const DRONE_FRAMES = 40;
-const DRONE_KEPT_SHARE = 0.6;
 const OVER_DRONE = 3;
 
-function wasDrone({frames, centres}: Segment, over: Frame): boolean {
+/** Whether the segment's pitch is the second voice of `over`, as loud as before that began. */
+function soundsOn({frames, centres}: Segment, over: Frame): boolean {
+  const before = frames[Math.max(0, frames.length - FRAMES_TO_CHANGE)];
   return (
-    frames.length >= DRONE_FRAMES &&
     Math.abs(over.otherPitch - lastOf(centres).pitch) < WAVER_CENTS &&
-    over.otherPower > DRONE_KEPT_SHARE * frames[frames.length - DRONE_FRAMES / 2].power &&
-    over.power > OVER_DRONE * over.otherPower
+    over.otherPower > KEPT_SHARE * before.power
   );
+}
+
+const wasDrone = (segment: Segment, over: Frame) =>
+  segment.frames.length >= DRONE_FRAMES &&
+  soundsOn(segment, over) &&
+  over.power > OVER_DRONE * over.otherPower;
+
+/** Whether `next` has lasted long enough to end `current`. */
+function replaces(next: Segment, current: Segment): boolean {
+  const {frames} = next;
+  if (current.frames.length === 0) {
+    return true;
+  }
+  return soundsOn(current, lastOf(frames))
+    ? frames.length >= BEEP_FRAMES
+    : frames.length + frames[0].waitedHops >= INTERRUPTION_HOPS;
 }
 
 const hopsSince = ({frames}: Segment, hop: number) =>
@@ -105,10 +126,7 @@ export function createTracker(
       // The jump stayed within the note: a correction of the finger, or a scratch.
       dropNext();
       next.frames.forEach(extendCurrent);
-    } else if (
-      current.frames.length === 0 ||
-      count + next.frames[0].waitedHops >= INTERRUPTION_HOPS
-    ) {
+    } else if (replaces(next, current)) {
       dropNext();
       changeTo(next);
     }
@@ -132,7 +150,7 @@ export function createTracker(
   }
 
   return {
-    segments: segments as Readonly<typeof segments>,
+    segments,
 
     /** The name of the current segment, or 0. */
     soundingMidi: () => midiOf(homePitch),
