@@ -36,18 +36,26 @@ export function findingSentences(
   const cents = 'cents' in finding ? centsInWords(finding.cents, words) : '';
   const note = 'midi' in finding ? nameOf(finding.midi) : '';
   const notes = 'count' in finding ? notesInWords(finding.count, words) : '';
+  const allowing = 'allowsForTuning' in finding && finding.allowsForTuning ? 'Allowing' : '';
 
   switch (finding.kind) {
     case 'tuningOffset':
-    case 'openStrings':
+    case 'openStrings': {
+      const advice =
+        finding.kind === 'openStrings' || finding.heardStrings ? 'advice' : 'adviceUnsure';
       return {
         observation: t(`findings.${finding.kind}.${side}`, {cents}),
         advice:
           finding.suggestedA4Hz === null
-            ? t('findings.tuningOffset.adviceRetune')
-            : t('findings.tuningOffset.advice', {a, hz: hertz(finding.suggestedA4Hz)}),
+            ? t(`findings.tuningOffset.${advice}Retune`)
+            : t(`findings.tuningOffset.${advice}`, {a, hz: hertz(finding.suggestedA4Hz)}),
       };
+    }
     case 'handPosition':
+      return {
+        observation: t(`findings.handPosition.${side}${allowing}`, {cents}),
+        advice: t('findings.handPosition.advice'),
+      };
     case 'descending':
     case 'drift':
       return {
@@ -56,7 +64,6 @@ export function findingSentences(
       };
     case 'openString':
     case 'biasedNote': {
-      const allowing = finding.allowsForTuning ? 'Allowing' : '';
       // Only the G can't also be stopped on the string below.
       const retune = finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger';
       return {

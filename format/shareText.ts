@@ -1,10 +1,11 @@
+import {isReference, type Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
 import {AMBIGUOUS_CENTS} from '../practice/intonation';
 import {accuracyPercent, meanAbsCents, type NoteTotals} from '../practice/noteTotals';
 import {sessionAccuracy, type Session} from '../practice/session';
 import {leanOf, roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
 import {weakestNotes} from '../practice/weakestNotes';
-import {centsInWords, notesInWords, verdictInWords} from './findings';
+import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
@@ -15,11 +16,13 @@ function directionOf(row: NoteTotals, toleranceCents: number, words: Words): str
     return t('share.between');
   }
   const verdict = verdictOfNote(row, toleranceCents);
-  return verdict === 'inTune' ? t(`summary.lean.${leanOf([row])}`) : verdictInWords(verdict, words);
+  const lean = leanOf([row]);
+  const isWithin = verdict === 'inTune' || (verdict === 'unsteady' && lean !== 'none');
+  return isWithin ? t(`summary.lean.${lean}`) : verdictInWords(verdict, words);
 }
 
 /** A session as a teacher can read it. The label is the player's own text, and is left out. */
-export function shareTextOf(session: Session, words: Words): string {
+export function shareTextOf(session: Session, findings: readonly Finding[], words: Words): string {
   const {t, number, signed, percent} = words;
   const weakNote = (row: NoteTotals) =>
     t('share.note', {
@@ -44,6 +47,8 @@ export function shareTextOf(session: Session, words: Words): string {
       cents: signed(session.meanSignedCents, 1),
       lean: t(`summary.lean.${leanOf(session.noteTotals)}`),
     }),
+    // Without these, a violin that was tuned sharp would read as sharp fingers.
+    ...findings.filter(isReference).map(finding => findingSentences(finding, words).observation),
     '',
     t('share.weakest'),
     ...weakestNotes(session.noteTotals, WEAKEST_COUNT).map(weakNote),

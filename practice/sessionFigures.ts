@@ -53,18 +53,12 @@ export function leanOf(rows: readonly Totals[]): Lean {
 export type NoteVerdict = Intonation | 'unsteady';
 
 const STEADY_SHARE = 0.6;
-/** With this much of its error on one side, a note that is often off is off in that direction. */
-const ONE_SIDED_SHARE = 0.7;
 
 export function verdictOfNote(row: NoteTotals, toleranceCents: number): NoteVerdict {
   const intonation = intonationOf(roundedMeanCents(row), toleranceCents);
-  if (intonation !== 'inTune' || row.inTuneCount >= STEADY_SHARE * row.count) {
-    return intonation;
-  }
-  if (Math.abs(row.sumCents) < ONE_SIDED_SHARE * row.sumAbsCents) {
-    return 'unsteady';
-  }
-  return row.sumCents > 0 ? 'sharp' : 'flat';
+  return intonation === 'inTune' && row.inTuneCount < STEADY_SHARE * row.count
+    ? 'unsteady'
+    : intonation;
 }
 
 /** A note's mean as it is shown, and so also as it is coloured. */

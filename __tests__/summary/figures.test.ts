@@ -81,7 +81,7 @@ test.each([
   [[-3, 4, 8, 0, 12], 'inTune'],
   [[25, -25, 25, -25, 0], 'unsteady'],
   [[12, 14, 16, 9, 11], 'sharp'],
-  [[-12, -12, -12, -4, -2], 'flat'],
+  [[-12, -12, -12, -4, -2], 'unsteady'],
 ])('a note played at %j is %s', (cents, verdict) => {
   expect(verdictOfNote(totalsOf(notesAt(cents))[0], 10)).toBe(verdict);
 });

@@ -62,6 +62,26 @@ describe('tuning', () => {
     ]);
   });
 
+  test('strings that are a little off and fingers that are further off are two findings', () => {
+    expect(said(play(midi => (isOpenString(midi) ? -8 : -28)))).toEqual([
+      expect.stringMatching(/^Against your open strings, fingered notes sit (19|20|21) cents flat/),
+      expect.stringMatching(/^Your open strings are about [78] cents flat.*set A to 438\.$/),
+    ]);
+  });
+
+  test('with no open string heard, the pegs are not blamed for what may be the hand', () => {
+    expect(
+      said(
+        play(
+          () => -20,
+          SCALES.filter(midi => !isOpenString(midi)),
+        ),
+      ),
+    ).toEqual([
+      expect.stringMatching(/^Everything is about 20 cents flat\. Check your open strings.*435\.$/),
+    ]);
+  });
+
   test('open strings in pure fifths are in tune', () => {
     expect(tags(play(midi => ({55: -3.9, 62: -2, 76: 2})[midi] ?? 0))).toEqual([]);
   });

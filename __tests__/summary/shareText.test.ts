@@ -21,7 +21,7 @@ test('tells a teacher all that is needed to read it, and leaves out the label', 
     activeMs: 24 * 60_000,
   });
   expect(
-    shareTextOf(session, words)
+    shareTextOf(session, [], words)
       .replace(/\u00a0/g, ' ')
       .split('\n'),
   ).toEqual([
@@ -40,7 +40,14 @@ test('tells a teacher all that is needed to read it, and leaves out the label', 
 });
 
 test('a note halfway to its neighbour is given no direction', () => {
-  expect(shareTextOf(playedSession(notesAt([45])), words)).toMatch(
-    /\+45 \(between two notes\).*1 note$/,
+  expect(shareTextOf(playedSession(notesAt([45])), [], words)).toMatch(
+    /\+45 \(between two notes\).*1\snote$/,
+  );
+});
+
+test('a tuning offset is passed on, so that the fingers are not blamed for it', () => {
+  const offset = {kind: 'tuningOffset', cents: 13, suggestedA4Hz: 443, heardStrings: true, cost: 1};
+  expect(shareTextOf(playedSession(notesAt([13])), [offset], words)).toContain(
+    'Everything is about 13 cents sharp.',
   );
 });

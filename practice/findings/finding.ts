@@ -9,16 +9,22 @@ interface OffBy {
   cents: number;
 }
 
+interface Mistuning extends OffBy {
+  /** The A that takes the offset away, if Settings has it. */
+  suggestedA4Hz: number | null;
+}
+
 interface Allowing {
   /** The cents are counted from the player's own tuning, so they differ from the table's. */
   allowsForTuning: boolean;
 }
 
 type Observation =
-  /** Everything, or the open strings alone, is off by one amount. The A is one Settings can take. */
-  | ({kind: 'tuningOffset' | 'openStrings'; suggestedA4Hz: number | null} & OffBy)
-  /** The open strings are right, and the fingered notes are all off by one amount. */
-  | ({kind: 'handPosition'} & OffBy)
+  /** Everything is off by one amount. With no open string heard, it may be the hand. */
+  | ({kind: 'tuningOffset'; heardStrings: boolean} & Mistuning)
+  | ({kind: 'openStrings'} & Mistuning)
+  /** The fingered notes are all off by one amount, which the open strings don't share. */
+  | ({kind: 'handPosition'} & OffBy & Allowing)
   /** Most notes lie about halfway between two semitones. */
   | {kind: 'tuningUnclear'}
   | {kind: 'pythagorean'}
@@ -41,7 +47,14 @@ export type Finding = Observation & {
 const MAX_FINDINGS = 3;
 
 /** The other findings are counted from these, and can't be read without them. */
-const REFERENCE_KINDS: readonly Finding['kind'][] = ['tuningOffset', 'handPosition', 'pythagorean'];
+const REFERENCE_KINDS: readonly Finding['kind'][] = [
+  'tuningOffset',
+  'openStrings',
+  'handPosition',
+  'pythagorean',
+];
+
+export const isReference = ({kind}: Finding): boolean => REFERENCE_KINDS.includes(kind);
 
 export const byCost = (a: Finding, b: Finding): number => b.cost - a.cost;
 
@@ -55,7 +68,6 @@ export const oneForEachNote = (findings: readonly Finding[]): Finding[] =>
 
 /** The three findings to show, costliest first. */
 export function shortlist(findings: readonly Finding[]): Finding[] {
-  const isReference = ({kind}: Finding) => REFERENCE_KINDS.includes(kind);
   const faults = findings.filter(finding => !isReference(finding)).sort(byCost);
   return [...findings.filter(isReference), ...faults].slice(0, MAX_FINDINGS).sort(byCost);
 }

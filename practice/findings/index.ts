@@ -15,6 +15,7 @@ import {LEAST_TRIES} from './thresholds';
 import {triesOf, withoutTuning, type Try} from './tries';
 import {betweenNotesOf, scatteredNotesOf} from './unsteadyNotes';
 
+export {isReference} from './finding';
 export type {Finding};
 
 /** A value for each note name, worked out once and not for every try. */

@@ -5,7 +5,7 @@ import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
 import {PURE_STRINGS, sharedLevel, temperamentOf, weightOf, type Temperament} from './temperament';
-import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
+import {FALSE_ALARM_SHARE, LEAST_CENTS, LEAST_TRIES} from './thresholds';
 
 /** What the player was aiming at. Faults are counted from here. */
 export interface Reference {
@@ -24,16 +24,38 @@ export function suggestedA4Hz(a4Hz: number | null, cents: number): number | null
   return hz >= A4_HZ.min && hz <= A4_HZ.max ? hz : null;
 }
 
-/** True when the open strings sit where they should, clearly apart from the fingers' offset. */
-function stringsAreTrue(notes: readonly NoteEstimate[], offsetCents: number): boolean {
-  const strings = notes.filter(({midi}) => isOpenString(midi));
-  const level = sharedLevel(strings, midi => PURE_STRINGS(midi) / 2);
+/** Where the open strings lie, if they are all clearly to one side of the fingers. */
+function levelOfStringsApart(strings: readonly NoteEstimate[], fingerCents: number): number | null {
+  // Players tune anywhere between equal and pure fifths.
+  const placeOf = (midi: number) => PURE_STRINGS(midi) / 2;
+  const level = sharedLevel(strings, placeOf);
   const error = sum(strings, weightOf) ** -0.5;
   const freedom = sum(strings, note => note.tries - 1);
-  return (
-    Math.abs(level) < Math.min(LEAST_CENTS.tuning, Math.abs(offsetCents) / 2) &&
-    chanceOfEstimate(level - offsetCents, error, freedom) < CHANCE_LEVEL
-  );
+  const isApart =
+    chanceOfEstimate(level - fingerCents, error, freedom) < CHANCE_LEVEL &&
+    strings.every(
+      ({midi, cents, tries}) =>
+        tries < LEAST_TRIES || (cents - placeOf(midi) - fingerCents) / (level - fingerCents) > 0,
+    );
+  return isApart ? level : null;
+}
+
+/** Shares an offset of the fingered notes between the pegs and the hand. Null if it is all tuning. */
+function splitOffset(strings: readonly NoteEstimate[], fingerCents: number) {
+  const level = levelOfStringsApart(strings, fingerCents);
+  if (level === null) {
+    return null;
+  }
+  if (Math.abs(level) < Math.min(LEAST_CENTS.tuning, Math.abs(fingerCents) / 2)) {
+    return {stringCents: 0, handCents: fingerCents};
+  }
+  // One string alone may be off by itself, and fingers that make up for the strings are no fault.
+  const handCents = fingerCents - level;
+  const isBoth =
+    strings.length > 1 &&
+    Math.abs(level) >= LEAST_CENTS.tuning &&
+    Math.sign(fingerCents) * handCents >= LEAST_CENTS.note;
+  return isBoth ? {stringCents: level, handCents} : null;
 }
 
 /** From the tries of each note, or, when most were played once, from how the notes differ. */
@@ -75,14 +97,32 @@ export function referenceOf(
     return withOffset;
   }
 
-  const costOver = (some: readonly NoteEstimate[]) => cents ** 2 * sum(some, note => note.tries);
-  if (stringsAreTrue(notes, cents)) {
+  const strings = notes.filter(({midi}) => isOpenString(midi));
+  const costOf = (offCents: number, some: readonly NoteEstimate[]) =>
+    offCents ** 2 * sum(some, note => note.tries);
+  const tuningOf = (offCents: number) => ({
+    cents: offCents,
+    suggestedA4Hz: suggestedA4Hz(a4Hz, offCents),
+    cost: costOf(offCents, notes),
+  });
+
+  const split = splitOffset(strings, cents);
+  if (!split) {
+    const heardStrings = strings.length > 0;
     return {
-      placeOf: midi => placeOf(midi) + (isOpenString(midi) ? 0 : cents),
-      squaredError,
-      findings: [...findings, {kind: 'handPosition', cents, cost: costOver(fingered)}],
+      ...withOffset,
+      findings: [...findings, {kind: 'tuningOffset', heardStrings, ...tuningOf(cents)}],
     };
   }
-  const offset = {cents, suggestedA4Hz: suggestedA4Hz(a4Hz, cents), cost: costOver(notes)};
-  return {...withOffset, findings: [...findings, {kind: 'tuningOffset', ...offset}]};
+  const {stringCents, handCents} = split;
+  const allowsForTuning = stringCents !== 0;
+  return {
+    placeOf: midi => placeOf(midi) + (isOpenString(midi) ? stringCents : cents),
+    squaredError,
+    findings: [
+      ...findings,
+      ...(allowsForTuning ? [{kind: 'openStrings', ...tuningOf(stringCents)} as const] : []),
+      {kind: 'handPosition', cents: handCents, allowsForTuning, cost: costOf(handCents, fingered)},
+    ],
+  };
 }

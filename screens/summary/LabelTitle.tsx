@@ -2,7 +2,7 @@ import pencil from '@iconify-icons/mdi/pencil-outline';
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {Icon, Large, Strong, Touchable} from '../../controls';
+import {HeaderLarge, HeaderStrong, Icon, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/session';
 import {labelSession, useAppDispatch} from '../../store';
@@ -22,7 +22,7 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const [editing, setEditing] = useState(false);
-  const Name = label.length > LONG_LABEL ? Strong : Large;
+  const Name = label.length > LONG_LABEL ? HeaderStrong : HeaderLarge;
 
   function save(typed: string) {
     setEditing(false);
@@ -37,12 +37,7 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
           aria-label={label ? t('summary.label.edit', {label}) : t('summary.label.add')}
           onPress={() => setEditing(true)}
         >
-          <Name
-            $centred
-            $tone={label ? 'text' : 'detail'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Name $centred $tone={label ? 'text' : 'detail'} numberOfLines={2}>
             {label || t('summary.label.add')}
           </Name>
           <Icon glyph={pencil} sizeDp={20} tone="accent" />

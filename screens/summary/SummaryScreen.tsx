@@ -9,7 +9,7 @@ import {NoteRow} from '../../charts/NoteTable';
 import {
   Button,
   Column,
-  Detail,
+  HeaderDetail,
   EmptyState,
   IconButton,
   Loading,
@@ -41,9 +41,9 @@ function Facts({session}: {session: Session}) {
   return (
     <FactRow $wrap>
       {[moment(session.startedAt), duration(session.activeMs), tuning(session)].map(fact => (
-        <Detail key={fact} $centred maxFontSizeMultiplier={1.3}>
+        <HeaderDetail key={fact} $centred>
           {fact}
-        </Detail>
+        </HeaderDetail>
       ))}
     </FactRow>
   );
@@ -53,8 +53,8 @@ function Summary({session}: {session: Session}) {
   const {t} = useWords();
   const {bottom} = useSafeAreaInsets();
   const {id, noteTotals, toleranceCents} = session;
-  const stored = useNotes(id);
-  const share = useShare(session);
+  const stored = useNotes(session);
+  const share = useShare(session, stored?.findings ?? []);
   const rows = useMemo(() => worstFirst(noteTotals), [noteTotals]);
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
   return (
