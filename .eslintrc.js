@@ -40,8 +40,9 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/', 'android/', 'ios/'],
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.mts', '*.tsx'],
       excludedFiles: ['__tests__/**', 'e2e/**'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },

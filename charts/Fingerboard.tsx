@@ -44,7 +44,7 @@ function Neck({rowCount, columnDp, played}: NeckProps) {
           />
           {row >= STRINGS && (
             <ChartLabel x={columnDp / 2} y={yOf(row) + 4}>
-              {`${pitchName(OPEN_STRING_MIDIS[STRINGS - 1])} …`}
+              {`${pitchName(OPEN_STRING_MIDIS[STRINGS - 1])} ↑`}
             </ChartLabel>
           )}
           {row < STRINGS && !played.includes(OPEN_STRING_MIDIS[row]) && (
@@ -64,13 +64,18 @@ function Neck({rowCount, columnDp, played}: NeckProps) {
   );
 }
 
-const Swatch = styled.View<{$tone: Tone; $hollow?: boolean}>`
+const Swatch = styled.View<{$tone: Tone}>`
   width: 12px;
   height: 12px;
   border-radius: 6px;
+  background-color: ${({theme, $tone}) => theme[$tone]};
+`;
+
+const PartRing = styled(Swatch)`
   border-width: 2px;
   border-color: ${({theme, $tone}) => theme[$tone]};
-  background-color: ${({theme, $tone, $hollow}) => theme[$hollow ? 'page' : $tone]};
+  border-left-color: ${({theme}) => theme.line};
+  background-color: transparent;
 `;
 
 const Keys = styled(Row)`
@@ -90,7 +95,7 @@ function Legend() {
         </Row>
       ))}
       <Row $gap={5}>
-        <Swatch $tone="inTune" $hollow />
+        <PartRing $tone="inTune" />
         <Detail>{words.t('charts.fingerboard.ring')}</Detail>
       </Row>
     </Keys>

@@ -103,7 +103,7 @@ export function NoteCells({row, toleranceCents}: {row: NoteTotals; toleranceCent
   const cents = roundedMeanCents(row);
   const accuracy = words.percent(accuracyPercent(row.inTuneCount, row.count));
   const plain = isRare(row) ? 'detail' : 'text';
-  const tone = isRare(row) ? 'detail' : toneOfVerdict(verdictOfNote(row, toleranceCents));
+  const tone = toneOfVerdict(verdictOfNote(row, toleranceCents));
   const name = <Strong $tone={plain}>{words.noteName(row.midi)}</Strong>;
   const mean = <Strong $tone={tone}>{words.signed(cents)}</Strong>;
   if (!hasColumns) {

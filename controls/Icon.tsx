@@ -15,7 +15,7 @@ interface IconProps {
   tone?: Tone;
 }
 
-export const Icon = memo(function Icon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
+export const Icon = memo(function SvgIcon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
   const xml = `<svg viewBox="0 0 24 24">${glyph.body}</svg>`;
   return (
     <View aria-hidden>

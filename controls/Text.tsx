@@ -6,7 +6,9 @@ export type Tone = keyof Pick<
   'text' | 'detail' | 'accent' | 'onColour' | 'danger' | 'inTune' | 'sharp' | 'flat'
 >;
 
-const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => styled.Text<{
+const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => styled.Text.attrs({
+  lineBreakStrategyIOS: 'hangul-word',
+})<{
   $tone?: Tone;
   $centred?: boolean;
 }>`
@@ -15,6 +17,8 @@ const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => style
   color: ${({theme, $tone = usualTone}) => theme[$tone]};
   text-align: ${({$centred}) => ($centred ? 'center' : 'left')};
   flex-shrink: 1;
+  min-width: 0;
+  max-width: 100%;
 `;
 
 export const Large = textOf(FONTS.regular, 24);
@@ -33,6 +37,8 @@ const inHeader = (Text: typeof Large, sizeDp: number) => styled(Text).attrs({
 `;
 
 export const Title = inHeader(Large, 30);
+export const HeaderLarge = inHeader(Large, 24);
+export const HeaderStrong = inHeader(Strong, 17);
 export const HeaderDetail = inHeader(Detail, 14);
 
 /** Running text, with the leading that paragraphs need. */

@@ -45,3 +45,12 @@ export function ScrollColumn({children}: PropsWithChildren) {
     </ScrollView>
   );
 }
+
+const Edge = styled.View<{$bottomDp: number}>`
+  padding: 4px ${GUTTER_DP}px ${({$bottomDp}) => $bottomDp + 8}px;
+`;
+
+/** Keeps a screen's main buttons in view under whatever scrolls, and clear of the home bar. */
+export function Footer({children}: PropsWithChildren) {
+  return <Edge $bottomDp={useSafeAreaInsets().bottom}>{children}</Edge>;
+}

@@ -2,7 +2,7 @@ import {openAudioStream} from './audioStream';
 import {createStallWatch} from './stallWatch';
 import type {Interruption, Microphone, MicrophoneHandlers} from './types';
 
-export type {Interruption, Microphone};
+export type {Interruption};
 
 /**
  * Turns the microphone on, and returns at once: a failure to open arrives as an interruption.

@@ -11,7 +11,7 @@ export interface Microphone {
   close(): void;
 }
 
-export interface AudioStreamHandlers extends MicrophoneHandlers {
+interface AudioStreamHandlers extends MicrophoneHandlers {
   /** Nothing waits on the player any more, so samples are now due. */
   onOpened(): void;
 }

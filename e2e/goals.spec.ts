@@ -1,6 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
-import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {
+  button,
+  expect,
+  openScreen,
+  pauseBetweenTaps,
+  playSession,
+  shown,
+  test,
+  tonesOffBy,
+} from './support/app';
 import {storedValues} from './support/storedValues';
 
 const targetField = (page: Page) => page.getByRole('textbox', {name: /^Target/});
@@ -67,8 +76,10 @@ test('a goal is made, edited, archived, brought back and deleted', async ({openA
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^(49|50)$/);
 
   await page.getByRole('button', {name: /^Archive: /}).click();
+  await pauseBetweenTaps(page);
   await expect(shown(page, /^Archived$/)).toBeVisible();
   await page.getByRole('button', {name: /^Take out of the archive/}).click();
+  await pauseBetweenTaps(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
   expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 

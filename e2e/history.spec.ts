@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
-import {dragBy, PHONE} from './support/touch';
+import {doubleTap, dragBy, PHONE} from './support/touch';
 
 const rows = page => page.getByTestId('history-row');
 const names = page =>
@@ -165,4 +165,25 @@ test('search, sort and ranges', async ({openApp}) => {
   await expect.poll(() => names(page)).toEqual(newestFirst.filter(name => lastSeven.test(name)));
 
   expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+});
+
+test('a double tap deletes one session, and one Undo restores several', async ({openApp}) => {
+  const page = await openApp({query: '?demo&history=4'});
+  await openScreen(page, 'History');
+  const bins = page.getByRole('button', {name: /^Delete /});
+  await doubleTap(bins.first());
+  await expect(bins).toHaveCount(3);
+  await bins.last().click();
+  await expect(shown(page, 'Sessions deleted: 2')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(bins).toHaveCount(4);
+});
+
+test("the browser's Back closes a Summary", async ({openApp}) => {
+  const page = await openApp({query: '?demo&history=2'});
+  await openScreen(page, 'History');
+  await page.getByTestId('history-row').first().click();
+  await expect(page.getByTestId('summary-accuracy')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId('history-row').first()).toBeVisible();
 });

@@ -5,6 +5,7 @@ import {playViolin} from '../synth/violin';
 import {themes} from '../theme/colours';
 import {button, expect, openScreen, shown, test} from './support/app';
 import {LEAD_IN_MS} from './support/browser';
+import {doubleTap} from './support/touch';
 
 const rgb = (hex: string) =>
   `rgb(${hex
@@ -43,19 +44,6 @@ async function watch(page: Page, noteCount: number) {
   await button(page, 'Start').click();
   await expect(page.getByTestId('live-count')).toHaveText(String(noteCount), {timeout: 30_000});
   return (await shots()).filter(shot => shot.note !== '–');
-}
-
-/** Two taps stamped 150 ms apart, with time between them for the buttons to change. */
-async function doubleTap(page: Page, name: string) {
-  const box = await button(page, name).boundingBox();
-  const input = await page.context().newCDPSession(page);
-  const tap = {x: box.x + box.width - 20, y: box.y + 20, button: 'left', clickCount: 1} as const;
-  const firstSeconds = Date.now() / 1000;
-  for (const timestamp of [firstSeconds, firstSeconds + 0.15]) {
-    await input.send('Input.dispatchMouseEvent', {...tap, type: 'mousePressed', timestamp});
-    await input.send('Input.dispatchMouseEvent', {...tap, type: 'mouseReleased', timestamp});
-    await expect(button(page, name)).toBeHidden();
-  }
 }
 
 const middleOf = shots => shots[Math.floor(shots.length / 2)];
@@ -161,13 +149,13 @@ test('a session goes on through rotation and other screens, with the settings it
 
 test('double taps are harmless, and the note sounding at Pause counts', async ({openApp}) => {
   const page = await openApp({sound: sineTones([{hz: 440, ms: 30_000}])});
-  await doubleTap(page, 'Start');
+  await doubleTap(button(page, 'Start'));
   await expect(page.getByTestId('live-note')).toHaveText('A4');
   await page.waitForTimeout(LEAD_IN_MS / 3);
-  await doubleTap(page, 'Pause');
+  await doubleTap(button(page, 'Pause'));
   await expect(page.getByTestId('live-state')).toHaveText('paused');
   await expect(page.getByTestId('live-count')).toHaveText('1');
-  await doubleTap(page, 'Stop');
+  await doubleTap(button(page, 'Stop'));
   await expect(page.getByTestId('summary-notes')).toHaveText('1');
 });
 

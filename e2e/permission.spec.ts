@@ -34,7 +34,7 @@ test('acceptance 10: Permission denied', async ({openApp}) => {
   await expect(shown(page, /microphone is blocked/)).toBeVisible();
 
   await page.context().grantPermissions(['microphone']);
-  await button(page, 'Allow microphone').click();
+  await button(page, 'Try again').click();
   await expect(button(page, 'Pause')).toBeVisible();
 });
 

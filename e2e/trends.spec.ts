@@ -114,7 +114,7 @@ test('a wider tolerance is marked, and no line rises across it', async ({openApp
   const accuracy = page.getByTestId('chart-accuracy');
   await expect(chart(page)).toHaveAccessibleName(/Lowest 50\.0.%, highest 100\.0.%\.$/);
   await expect(accuracy).toContainText('±25');
-  await expect(accuracy).toContainText('not from your playing');
+  await expect(accuracy).toContainText('can come from the setting alone');
   await expect(accuracy.getByTestId('session-line')).not.toHaveAttribute('d', /L/);
 });
 

@@ -32,14 +32,22 @@ export interface GoalFormErrors {
 
 export const takesScope = (metric: GoalMetric): boolean => metric !== 'weeklyMinutes';
 
-/** At most two decimals, so that "1,000" is refused rather than read as one. */
-const TYPED_NUMBER = /^(\d+[.,。、]?|\d*[.,。、]\d{1,2})\s*[%¢]?$/;
+/** At most two decimals, so that "1,000" is never read as one. */
+const TYPED_NUMBER = /^(\d+[.,。、]?|\d*[.,。、]\d{1,2})$/;
+
+/** What may stand around a number and mean nothing new. "2 h" is no such thing, and is refused. */
+const DECORATION: Record<GoalMetric, RegExp> = {
+  accuracy: /\s*%$/,
+  meanAbsCents: /^±\s*|\s*(¢|cents?)$/gi,
+  weeklyMinutes: /[,. ](?=\d{3}\b)|\s*min(utes?)?$/gi,
+};
 
 const targetSchema = (metric: GoalMetric) =>
   v.pipe(
     v.string(),
     v.normalize('NFKC'),
     v.trim(),
+    v.transform(text => text.replace(DECORATION[metric], '')),
     v.regex(TYPED_NUMBER, 'notANumber'),
     v.transform(text => parseFloat(text.replace(/[,。、]/, '.'))),
     v.minValue(TARGET_LIMITS[metric].min, 'outOfRange'),

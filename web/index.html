@@ -19,6 +19,9 @@
         color: #fff;
         font-family: system-ui, sans-serif;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #808080 transparent;

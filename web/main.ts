@@ -4,6 +4,7 @@ import {systemLanguageTags} from '../device/systemLanguages';
 import {i18n} from '../locales';
 import {resolveLanguage} from '../locales/languages';
 import {createAppStore, openApp} from '../store';
+import {followBackButton} from './backButton';
 import {loadFonts} from './fonts';
 import {becomeOnlyTab} from './onlyTab';
 
@@ -30,5 +31,6 @@ const store = createAppStore();
 store.dispatch(openApp());
 await loadFonts();
 
+followBackButton();
 AppRegistry.registerComponent('app', () => createApp(store));
 AppRegistry.runApplication('app', {rootTag: root});

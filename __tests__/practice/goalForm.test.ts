@@ -13,7 +13,6 @@ test.each([
   [' 85 % ', 85],
   ['85\u202f%', 85],
   ['7,5', 7.5],
-  ['7.25¢', 7.25],
   ['85.', 85],
   ['８５％', 85],
   ['７．５', 7.5],
@@ -21,6 +20,17 @@ test.each([
   ['100', 100],
 ])('the target %j is %d', (target, value) => {
   expect(read({target})).toMatchObject({terms: {target: value}, errors: {}});
+});
+
+test.each([
+  ['meanAbsCents', '7.25¢', 7.25],
+  ['meanAbsCents', '± 8 cents', 8],
+  ['weeklyMinutes', '1,000', 1000],
+  ['weeklyMinutes', '1.200 min', 1200],
+  ['weeklyMinutes', '2 h', undefined],
+  ['accuracy', '8 cents', undefined],
+])('for %s, the target %j is %s', (metric, target, value) => {
+  expect(read({metric, target}).terms?.target).toBe(value);
 });
 
 test.each(['', '%', 'eighty', '-5', '1e2', '0x10', '8 5', '1,000', '7,5,1', '2h', 'Infinity'])(

@@ -75,4 +75,11 @@ describe('a change of setting', () => {
       expect(stretches).toHaveLength(2);
     }
   });
+
+  test('switching to and fro gives one line for each setting, the one in force last', () => {
+    const sessions = [1, 2, 3, 4, 5, 6, 7].map(day =>
+      sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], toleranceCents: day % 2 ? 10 : 20}),
+    );
+    expect(levelsOf(seriesOf(pointsOf(sessions), 'accuracy'))).toEqual([[100], [50]]);
+  });
 });

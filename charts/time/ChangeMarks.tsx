@@ -3,12 +3,12 @@ import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import type {SettingChange} from '../../practice/trends/series';
+import {A4_MIDI} from '../../practice/fingerboard';
+import {MOST_BREAKS, type SettingChange} from '../../practice/trends/series';
 import {ChartLabel} from '../ChartFrame';
 import {keptInside, labelWidthDp} from './axes';
 import type {Scales} from './scales';
 
-const A4_MIDI = 69;
 const LABEL_GAP_DP = 8;
 
 /** "±20", "A = 442", or both. */
@@ -27,12 +27,13 @@ interface ChangeMarksProps {
   widthDp: number;
 }
 
-/** A dashed line at each change of setting. Where their names would collide, the later is kept. */
+/** A dashed line at each change of setting, or a tick if they are many. Where their names would collide, the later is kept. */
 export function ChangeMarks({changes, scales: {x, y}, widthDp}: ChangeMarksProps) {
   const words = useWords();
   const theme = useTheme();
   const [bottom, top] = y.range();
   const places = new Set(changes.map(change => Math.round(x(change.time))));
+  const endY = changes.length > MOST_BREAKS ? top : bottom;
 
   const labels = [];
   let freeUpTo = Infinity;
@@ -51,7 +52,7 @@ export function ChangeMarks({changes, scales: {x, y}, widthDp}: ChangeMarksProps
   return (
     <>
       <Path
-        d={[...places].map(place => `M${place},${top - 6}V${bottom}`).join('')}
+        d={[...places].map(place => `M${place},${top - 6}V${endY}`).join('')}
         stroke={theme.detail}
         strokeDasharray="6 4"
       />

@@ -19,7 +19,7 @@ interface CrosshairProps {
 export function Crosshair({point, text, scales: {x, y}, widthDp}: CrosshairProps) {
   const theme = useTheme();
   const across = x(point.time);
-  const flagDp = labelWidthDp(text) + 12;
+  const flagDp = labelWidthDp(text) + 18;
   const centre = keptInside(across, flagDp, widthDp);
   return (
     <>

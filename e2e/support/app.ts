@@ -7,7 +7,6 @@ export {expect};
 
 /** `openApp` gives a page with empty storage. An uncaught error in it fails the test. */
 export const test = base.extend<{openApp: (options?: AppOptions) => Promise<Page>}>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies.
   openApp: async ({}, provide) => {
     const opened = [];
     await provide(async options => {
@@ -39,10 +38,14 @@ export const tonesOffBy = (cents: number[]) =>
     cents.map((offset, i) => ({hz: hzOf([69, 71, 73, 74][i % 4], offset), ms: 250, restMs: 100})),
   );
 
+/** The app takes a tap that comes sooner, in the same place, for the end of a double tap. */
+export const pauseBetweenTaps = (page: Page) => page.waitForTimeout(450);
+
 /** Starts, waits for that many notes, stops, and waits for the Summary. */
 export async function playSession(page: Page, noteCount: number) {
   await button(page, 'Start').click();
   await expect(page.getByTestId('live-count')).toHaveText(String(noteCount), {timeout: 60_000});
   await button(page, 'Stop').click();
   await expect(page.getByTestId('summary-accuracy')).toBeVisible();
+  await pauseBetweenTaps(page);
 }

@@ -27,3 +27,18 @@ export async function dragBy(target: Locator, pointer: string, acrossPx: number,
   await chromium.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   await chromium.detach();
 }
+
+/** Two taps at the right edge, stamped 150 ms apart, with time between them for the screen to change. */
+export async function doubleTap(target: Locator) {
+  const page = target.page();
+  await target.hover();
+  const box = await target.boundingBox();
+  const chromium = await page.context().newCDPSession(page);
+  const tap = {x: box.x + box.width - 20, y: box.y + 20, button: 'left', clickCount: 1} as const;
+  const firstSeconds = Date.now() / 1000;
+  for (const timestamp of [firstSeconds, firstSeconds + 0.15]) {
+    await chromium.send('Input.dispatchMouseEvent', {...tap, type: 'mousePressed', timestamp});
+    await chromium.send('Input.dispatchMouseEvent', {...tap, type: 'mouseReleased', timestamp});
+    await page.waitForTimeout(500);
+  }
+}

@@ -1,3 +1,4 @@
+import {groups} from 'd3-array';
 import {accuracyPercent} from '../noteTotals';
 import type {Session} from '../session';
 import type {TrendPoint} from './points';
@@ -16,7 +17,7 @@ export interface SettingChange {
   a4Hz?: number;
 }
 
-/** Sessions in a row whose values can be compared, and the smoothed line through them. */
+/** Sessions whose values can be compared, and the smoothed line through them. */
 interface Stretch {
   points: SeriesPoint[];
   line: Sample[];
@@ -31,6 +32,18 @@ export interface Series {
 
 /** Steps of the smoothed line across the whole chart. */
 const LINE_STEPS = 32;
+
+/** With more, the player is switching to and fro, as between an orchestra's A and their own. */
+export const MOST_BREAKS = 4;
+
+/** One run for each setting, the one in force last. */
+function runsBySetting(runs: SeriesPoint[][], measure: Measure): SeriesPoint[][] {
+  const settingOf = ([{session}]: SeriesPoint[]) =>
+    `${session.a4Hz} ${measure === 'accuracy' && session.toleranceCents}`;
+  return groups([...runs].reverse(), settingOf)
+    .map(([, same]) => same.reverse().flat())
+    .reverse();
+}
 
 function changeBetween(before: SeriesPoint, after: SeriesPoint): SettingChange | null {
   const {toleranceCents, a4Hz} = after.session;
@@ -47,7 +60,7 @@ function changeBetween(before: SeriesPoint, after: SeriesPoint): SettingChange |
 }
 
 /**
- * What a chart over time draws. No line crosses a change that moves the measure by itself: a new
+ * What a chart over time draws. No line joins settings that move the measure by themselves: a new
  * A4 moves every measure, and a new tolerance moves accuracy.
  */
 export function seriesOf(trendPoints: readonly TrendPoint[], measure: Measure): Series {
@@ -72,7 +85,8 @@ export function seriesOf(trendPoints: readonly TrendPoint[], measure: Measure): 
     runs[runs.length - 1].push(point);
   });
 
-  const stretches = runs.map(run => {
+  const comparable = changes.length > MOST_BREAKS ? runsBySetting(runs, measure) : runs;
+  const stretches = comparable.map(run => {
     const steps = Math.ceil((LINE_STEPS * spanOf(run)) / spanOf(points));
     return {points: run, line: smooth(run, steps)};
   });

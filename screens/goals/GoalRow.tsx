@@ -88,6 +88,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
             <IconButton
               label={t('goals.actions.restore', aim)}
               icon={unarchive}
+              givesWay
               tone="accent"
               onPress={() => dispatch(unarchiveGoal(goal.id))}
             />
@@ -95,6 +96,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
             <IconButton
               label={t('goals.actions.archive', aim)}
               icon={archive}
+              givesWay
               tone="accent"
               onPress={() => dispatch(archiveGoal(goal.id))}
             />

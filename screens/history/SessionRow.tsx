@@ -81,7 +81,9 @@ export const SessionRow = memo(function HistoryRow({
             onPress={() => isAtRest() && openSummary(id)}
           >
             <Row $spread $wrap={hasLargeText}>
-              <Body numberOfLines={2}>{facts.label}</Body>
+              <Body numberOfLines={2} $tone={session.label ? 'text' : 'detail'}>
+                {facts.label}
+              </Body>
               <Accuracy>{facts.accuracy}</Accuracy>
             </Row>
             <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
@@ -91,7 +93,7 @@ export const SessionRow = memo(function HistoryRow({
               ))}
             </Bar>
           </Opener>
-          <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
+          <Deleter givesWay aria-label={t('history.row.delete', facts)} onPress={remove}>
             <Icon glyph={trashCan} sizeDp={20} tone="detail" />
           </Deleter>
         </Row>

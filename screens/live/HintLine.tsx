@@ -28,12 +28,11 @@ export function HintLine({feed}: {feed: DisplayFeed}) {
   const hint = useShown(feed, display => display.hint);
   const started = useAppSelector(({live}) => live.session !== null);
   const textScale = useTextScale();
-  const lines = textScale > 1.1 ? 2 : 1;
   const text = started
     ? hint !== null && sentenceOf(hint, words)
     : words.t('live.hint.beforeStart');
   return (
-    <Line $heightDp={lines * LINE_DP * textScale}>
+    <Line $heightDp={LINE_DP * textScale}>
       <Prose testID="live-hint" $centred $tone="detail">
         {text}
       </Prose>

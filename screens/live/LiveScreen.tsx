@@ -2,7 +2,7 @@ import React, {useEffect} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import {HeaderDetail, Fill, MessageBox, Prose, Touchable} from '../../controls';
+import {Fill, Footer, HeaderDetail, MessageBox, Prose, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {useAppSelector} from '../../store';
 import {GUTTER_DP} from '../../theme';
@@ -18,10 +18,6 @@ import {SessionButtons} from './SessionButtons';
 
 const Halves = styled(Fill)`
   flex-direction: row;
-`;
-
-const Footer = styled.View<{$bottomDp: number}>`
-  padding: 8px ${GUTTER_DP}px ${({$bottomDp}) => $bottomDp + 12}px;
 `;
 
 const Banner = styled(MessageBox)`
@@ -102,7 +98,7 @@ export function LiveScreen() {
             <ScrollView tabIndex={0} contentContainerStyle={[styles.scroller, styles.spread]}>
               {gauges}
             </ScrollView>
-            <Footer $bottomDp={bottom}>
+            <Footer>
               <SessionButtons />
             </Footer>
           </Fill>
@@ -113,7 +109,7 @@ export function LiveScreen() {
             {note}
             {gauges}
           </ScrollView>
-          <Footer $bottomDp={bottom}>
+          <Footer>
             <SessionButtons />
           </Footer>
         </>
@@ -123,7 +119,7 @@ export function LiveScreen() {
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 1, paddingHorizontal: GUTTER_DP, paddingTop: 4},
-  airy: {gap: 6},
+  scroller: {flexGrow: 1, paddingHorizontal: GUTTER_DP},
+  airy: {gap: 6, paddingVertical: 6},
   spread: {justifyContent: 'space-evenly'},
 });

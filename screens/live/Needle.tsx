@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import React, {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +19,7 @@ const INSET_DP = 14;
 const NEEDLE = {widthDp: 8, heightDp: 60};
 const TRACK = {topDp: 7, bottomDp: 53};
 const HEIGHT_DP = 76;
-const TICK_CENTS = [-40, -30, -20, -10, 10, 20, 30, 40];
+const TICK_CENTS = range(-45, 50, 5);
 const LABEL_CENTS = [-50, -25, 0, 25, 50];
 
 /** Long enough to smooth whole-cent steps, short enough to feel immediate. */
@@ -45,7 +46,7 @@ function Dial({widthDp, toleranceCents}: {widthDp: number; toleranceCents: numbe
           key={cents}
           x1={x(cents)}
           x2={x(cents)}
-          y1={TRACK.bottomDp - 10}
+          y1={TRACK.bottomDp - (LABEL_CENTS.includes(cents) ? 14 : 6)}
           y2={TRACK.bottomDp}
           stroke={theme.detail}
         />

@@ -30,6 +30,7 @@ const STATE_WITHOUT_PITCH = {
 /** The accidental and the octave, as a share of the step's size. */
 const SMALL_SHARE = 0.55;
 const DIGIT_EM = 0.65;
+const LEAST_STATE_DP = 22;
 
 /** The width of the longest name, in ems, so that one size fits every note. */
 function widestNameEm({noteParts}: Words): number {
@@ -141,9 +142,9 @@ export function Readout({feed}: {feed: DisplayFeed}) {
   const started = useAppSelector(({live}) => live.session !== null);
   const nameEm = useMemo(() => widestNameEm(words), [words]);
 
-  const nameDp = Math.floor(Math.min(0.6 * heightDp, widthDp / nameEm));
   const centsDp = Math.floor(Math.min(0.2 * heightDp, widthDp / 4));
-  const stateDp = Math.floor(Math.min(0.11 * heightDp, widthDp / 9));
+  const stateDp = Math.floor(Math.min(Math.max(LEAST_STATE_DP, 0.11 * heightDp), widthDp / 9));
+  const nameDp = Math.floor(Math.min(heightDp - 1.2 * centsDp - 1.3 * stateDp, widthDp / nameEm));
   return (
     <View style={styles.space} onLayout={onLayout}>
       {heightDp > 0 && (
@@ -164,7 +165,7 @@ export function Readout({feed}: {feed: DisplayFeed}) {
 }
 
 const styles = StyleSheet.create({
-  space: {flexGrow: 1, minHeight: 150},
+  space: {flexGrow: 1, minHeight: 170},
   // Out of the flow, or text sized to the space would in turn hold the space open.
   centred: {
     position: 'absolute',

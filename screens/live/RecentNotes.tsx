@@ -22,7 +22,7 @@ interface DotProps {
   nameRow: number;
 }
 
-const Dot = memo(function Dot({midi, cents, toleranceCents, slotDp, nameRow}: DotProps) {
+const Dot = memo(function NoteDot({midi, cents, toleranceCents, slotDp, nameRow}: DotProps) {
   const theme = useTheme();
   const {noteName} = useWords();
   const backgroundColor = theme[intonationOf(cents, toleranceCents)];
@@ -89,6 +89,11 @@ export function RecentNotes({toleranceCents}: {toleranceCents: number}) {
           nameRow={ordinal % nameRows}
         />
       ))}
+      {Array.from({length: SLOTS - notes.length}, (_, slot) => (
+        <View key={`empty ${slot}`} style={[styles.slot, {width: slotDp}]}>
+          <View style={[styles.dot, styles.empty, {backgroundColor: theme.line}]} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -98,6 +103,7 @@ const styles = StyleSheet.create({
   band: {position: 'absolute', width: '100%', opacity: 0.7},
   slot: {alignItems: 'center'},
   dot: {position: 'absolute', width: DOT_DP, height: DOT_DP, borderRadius: DOT_DP / 2},
+  empty: {top: MIDDLE_DP - DOT_DP / 2, transform: [{scale: 0.4}]},
   name: {
     position: 'absolute',
     fontFamily: FONTS.regular,

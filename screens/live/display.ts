@@ -7,7 +7,7 @@ import {
 } from '../../practice/intonation';
 
 /** The number, the colour and the needle all come from this one value, so they always agree. */
-export interface ShownPitch {
+interface ShownPitch {
   midi: number;
   cents: number;
   intonation: Intonation;

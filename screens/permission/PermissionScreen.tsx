@@ -3,7 +3,7 @@ import microphone from '@iconify-icons/mdi/microphone';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, MessageBox, Prose, ScrollColumn} from '../../controls';
+import {Button, EmptyState, Footer, MessageBox, Prose, ScrollColumn} from '../../controls';
 import {HAS_SYSTEM_SETTINGS} from '../../device/permission';
 import {allowMicrophone, dismissPermission, useAppDispatch, useAppSelector} from '../../store';
 import {openScreen} from '../shell/routes';
@@ -15,6 +15,7 @@ export function PermissionScreen() {
   const asking = useAppSelector(({live}) => live.asking);
   const denied = useAppSelector(({live}) => live.access === 'denied');
   const viaSettings = denied && HAS_SYSTEM_SETTINGS;
+  const remedy = viaSettings ? 'permission.openSettings' : 'common.tryAgain';
 
   useEffect(() => {
     if (!asking) {
@@ -43,14 +44,16 @@ export function PermissionScreen() {
               <Prose>{t(viaSettings ? 'permission.denied' : 'permission.deniedInBrowser')}</Prose>
             </MessageBox>
           )}
-          <Button
-            large
-            label={t(viaSettings ? 'permission.openSettings' : 'permission.allow')}
-            icon={viaSettings ? cog : microphone}
-            onPress={() => dispatch(allowMicrophone())}
-          />
         </EmptyState>
       </ScrollColumn>
+      <Footer>
+        <Button
+          large
+          label={t(denied ? remedy : 'permission.allow')}
+          icon={viaSettings ? cog : microphone}
+          onPress={() => dispatch(allowMicrophone())}
+        />
+      </Footer>
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import close from '@iconify-icons/mdi/close';
+import refresh from '@iconify-icons/mdi/refresh';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Column, Detail, IconButton, MessageBox} from '../../controls';
-import {useAppSelector} from '../../store';
+import {save, useAppDispatch, useAppSelector} from '../../store';
 
 const Box = styled(MessageBox)`
   flex-direction: row;
@@ -16,6 +17,7 @@ const Box = styled(MessageBox)`
 /** Says what could not be read or saved. */
 export function StorageBanner() {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const problem = useAppSelector(({app}) =>
     app.unsaved && (app.storageProblem ?? 'damaged') === 'damaged' ? 'unsaved' : app.storageProblem,
   );
@@ -27,6 +29,13 @@ export function StorageBanner() {
     <Column>
       <Box role="alert" $tone="danger">
         <Detail $tone="text">{t(`notices.${problem}`)}</Detail>
+        {problem === 'unsaved' && (
+          <IconButton
+            label={t('common.tryAgain')}
+            icon={refresh}
+            onPress={() => dispatch(save())}
+          />
+        )}
         <IconButton
           label={t('notices.dismiss')}
           icon={close}

@@ -11,7 +11,7 @@ interface ToastAction {
 }
 
 const PLAIN_MS = 4000;
-const WITH_ACTION_MS = 8000;
+export const ACTION_TOAST_MS = 8000;
 
 /** Toasts float above Live's buttons, which must stay within reach. */
 const ABOVE_BUTTONS_DP = 80;
@@ -21,7 +21,7 @@ export function showToast(message: string, action?: ToastAction): void {
     type: 'message',
     text1: message,
     props: {action},
-    visibilityTime: action ? WITH_ACTION_MS : PLAIN_MS,
+    visibilityTime: action ? ACTION_TOAST_MS : PLAIN_MS,
   });
 }
 
@@ -45,6 +45,7 @@ function Message({
           <Prose>{text1}</Prose>
           {action && (
             <Button
+              givesWay
               label={action.label}
               onPress={() => {
                 hide();

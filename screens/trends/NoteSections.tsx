@@ -46,6 +46,11 @@ export function NoteSections({trends: {points, noteTotals}}: {trends: Trends}) {
   );
   return (
     <>
+      {habits.length > 0 && (
+        <Section title={t('summary.findings.title')} help={t('summary.findings.help')}>
+          <FindingList findings={habits} />
+        </Section>
+      )}
       <Section title={t('trends.weakest.title')} help={t('trends.weakest.help')}>
         <NoteTable
           rows={weakestNotes(noteTotals, WEAKEST_COUNT)}
@@ -71,7 +76,6 @@ export function NoteSections({trends: {points, noteTotals}}: {trends: Trends}) {
           toleranceCents={toleranceCents}
           onPressNote={setTappedMidi}
         />
-        {habits.length > 0 && <FindingList findings={habits} />}
       </Section>
       {tapped && (
         // Under the map, the trend could open out of sight.

@@ -41,7 +41,7 @@ export function TrendsScreen() {
         label={t('trends.piece.label')}
         options={[
           {value: ALL_PIECES, label: t('trends.piece.all')},
-          ...pieces.map(({key, label}) => ({value: key, label: label || t('trends.piece.none')})),
+          ...pieces.map(({key, label}) => ({value: key, label: label || t('common.noLabel')})),
         ]}
         value={pieceKey ?? ALL_PIECES}
         onChange={setChosenKey}
