@@ -12,9 +12,13 @@ const HOLD_HOPS = 8;
 /** A name is kept until the pitch is 8 cents past the line to the next one. */
 const NAME_REACH_CENTS = 58;
 
-/** A new pitch shows from its first frame when YIN alone is sure of it. */
+/** A new pitch shows from its first frame when YIN is this sure of it, and else from its sixth. */
+const PROMPT_CONFIDENCE = 0.92;
+const DOUBTED_FRAMES = 6;
+
 const isBelievable = ({frames}: Segment) =>
-  frames.length >= FRAMES_TO_CHANGE || frames.some(({isPrompt}) => isPrompt);
+  frames.length >= DOUBTED_FRAMES ||
+  frames.some(({isPrompt, confidence}) => isPrompt && confidence > PROMPT_CONFIDENCE);
 
 /** Makes a function that decides what Live shows. Call it once a hop, after the tracker. */
 export function createDisplay() {
@@ -38,7 +42,7 @@ export function createDisplay() {
   return function read(frame: Frame | NoFrame, current: Segment, next: Segment): Reading {
     const isNextSounding = lastOf(next.frames) === frame && isBelievable(next);
     const segment = isNextSounding ? next : current;
-    const hasPitch = segment.frames.length > 0;
+    const hasPitch = isBelievable(segment);
     if (hasPitch) {
       show(segment);
     }

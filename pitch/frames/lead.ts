@@ -10,7 +10,7 @@ const SETTLING_HOPS = 5;
 const CLICK_HOPS = 2;
 const BEEP_HOPS = 8;
 
-/** A second voice has entered if two thirds of its power are new, within 90 ms of its first sign. */
+/** A second voice has entered if two thirds of its power are new within its first 90 ms. */
 const ENTERED_SHARE = 0.67;
 const ENTRY_HOPS = 8;
 
@@ -94,7 +94,7 @@ export function createLead() {
     isFading: (voice: Voice) =>
       isSameVoice(voice.hz, held.hz) &&
       voice.power < FADED_SHARE * held.peakPower &&
-      isDying(voice),
+      (isDying(voice) || voice.power < ECHO_SHARE * held.peakPower),
 
     /** Whether `voice` only comes to light as the playing stops: an echo, a ringing string. */
     isLeftOver(voice: Voice): boolean {

@@ -19,7 +19,7 @@ const TRUSTED_HARMONICS = 8;
 const PRESENT_SHARE = 0.0025;
 
 /** A longer period must fit this much better than a shorter one, as it always fits as well. */
-const GOOD_ENOUGH_SHARE = 0.93;
+const GOOD_ENOUGH_SHARE = 0.95;
 
 const FIRST = 1 << 1;
 const SECOND_AND_THIRD = (1 << 2) | (1 << 3);

@@ -1,4 +1,4 @@
-/** One harmonic series in the window: a string, a beep, a speaker. Powers are shares of full scale. */
+/** One harmonic series: a string, a beep, a speaker. Powers are shares of full scale. */
 export interface Voice {
   hz: number;
   power: number;

@@ -1,4 +1,5 @@
 import type {Frame, NoFrame} from '../frames/frame';
+import {VIBRATO_FRAMES} from './centre';
 import {medianOf} from './median';
 import {lastOf} from './segment';
 import {withoutVibrato} from './vibrato';
@@ -7,9 +8,9 @@ import {withoutVibrato} from './vibrato';
 const REST_FRAMES = 5;
 const REST_CENTS = 25;
 
-/** A slow glissando may seem to rest, but keeps travelling, and most of the way to the next note. */
+/** A slow glissando may seem to rest, but keeps gliding: its two halves lie this far apart. */
 const SLIDE_STEP_CENTS = 2.5;
-const SLIDE_CENTS = 60;
+const SLIDE_HALVES_CENTS = 30;
 
 /** People speak below C5, children too. */
 const HIGHEST_SPEECH_PITCH = 7150;
@@ -49,9 +50,15 @@ const medianStep = (pitches: number[]) => medianOf(stepsOf(pitches).map(Math.abs
 
 const medianGlide = (pitches: number[]) => Math.abs(medianOf(stepsOf(pitches)));
 
-const isSlide = (centres: number[]) =>
-  !rests(centres, Math.min(REST_FRAMES, centres.length), REST_CENTS) ||
-  (Math.abs(lastOf(centres) - centres[0]) > SLIDE_CENTS && medianGlide(centres) > SLIDE_STEP_CENTS);
+function isSlide(centres: number[]): boolean {
+  const count = centres.length;
+  // A wide, uneven vibrato may never rest, so a longer sound is judged by its travel alone.
+  if (count < VIBRATO_FRAMES && !rests(centres, Math.min(REST_FRAMES, count), REST_CENTS)) {
+    return true;
+  }
+  const travelCents = medianOf(centres.slice(count >> 1)) - medianOf(centres.slice(0, count >> 1));
+  return medianGlide(centres) > SLIDE_STEP_CENTS && Math.abs(travelCents) > SLIDE_HALVES_CENTS;
+}
 
 const isBeyondSpeech = (centres: number[]) =>
   centres[centres.length >> 1] > HIGHEST_SPEECH_PITCH ||

@@ -3,7 +3,7 @@ import {withoutVibrato} from './vibrato';
 
 export type Tally = ReturnType<typeof createTally>;
 
-/** A note's pitches, counted to a tenth of a cent: a median in memory that does not grow with time. */
+/** A note's pitches, counted to a tenth of a cent, so that a long note takes no more memory. */
 export function createTally() {
   const counts = new Map<number, number>();
   let votes = 0;
@@ -24,7 +24,7 @@ export function createTally() {
     add(frames: Frame[]) {
       const pitches = frames.map(frame => frame.pitch);
       pitches.forEach(vote);
-      withoutVibrato(pitches).forEach(vote);
+      withoutVibrato(withoutVibrato(pitches)).forEach(vote);
       frameCount += frames.length;
       confidenceSum += frames.reduce((sum, frame) => sum + frame.confidence, 0);
     },

@@ -21,6 +21,7 @@ function motionOf(pitches: number[], apart: number): number {
 /**
  * A finished note's centre line. Two pitches half a cycle apart lie on either side of the centre,
  * so even one cycle of vibrato is enough. Pitches that have no vibrato come back as they are.
+ * Whole frames leave up to a seventh of the vibrato, which a second pass removes.
  */
 export function withoutVibrato(pitches: number[]): number[] {
   const longest = Math.min(LONGEST_HALF_FRAMES, pitches.length - LEAST_PAIRS);
