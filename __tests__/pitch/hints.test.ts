@@ -1,4 +1,4 @@
-import {hum, noise} from '../../synth/room';
+import {hum, noise, withEcho} from '../../synth/room';
 import {sineTones} from '../../synth/tones';
 import {playViolin} from '../../synth/violin';
 import {speech} from '../../synth/voice';
@@ -34,6 +34,26 @@ test('a scale under the level gate is faint throughout, without flicker', () => 
 
 test('a note that dies away under the gate raises no hint', () => {
   const heard = hearInRoom(playViolin(phrase([62], {ms: 2000, touch: 'plucked'}), {levelDb: -25}));
+  expect(kindsBetween(heard, 0, Infinity).filter(isHint)).toEqual([]);
+});
+
+test.each([
+  [440, -52, 'faint'],
+  [587, -52, 'faint'],
+  [150, -15, 'outOfRange'],
+])('soon after a loud note, %d Hz at %d dBFS is %s', (hz, levelDb, kind) => {
+  const heard = hear(
+    sineTones([
+      {hz: 660, ms: 500, levelDb: -12},
+      {hz, ms: 1500, levelDb, restMs: 300},
+    ]),
+  );
+  expect(new Set(kindsBetween(heard, 1100, 2250))).toEqual(new Set([kind]));
+});
+
+test('the echo of a hall raises no hint', () => {
+  const played = phrase([62, 69, 74, 81], {ms: 500, restMs: 1500});
+  const heard = hearInRoom(withEcho(playViolin(played), 1800, -8));
   expect(kindsBetween(heard, 0, Infinity).filter(isHint)).toEqual([]);
 });
 

@@ -65,7 +65,9 @@ export function createAnalyser(
   }
 
   const gatedOut = (kind: 'faint' | 'outOfRange', hz: number): NoFrame =>
-    isMainsHum(hz) ? {kind: 'silent', hop, pitch: 0} : {kind, hop, pitch: pitchOf(hz)};
+    isMainsHum(hz, partials.windowPower)
+      ? {kind: 'silent', hop, pitch: 0}
+      : {kind, hop, pitch: pitchOf(hz)};
 
   function frameOf(voice: Voice, other: Voice, yin: YinResult): Frame | NoFrame {
     if (
@@ -86,11 +88,11 @@ export function createAnalyser(
     if (voice.hz < LOWEST_HZ || voice.hz > HIGHEST_HZ || isAlias) {
       return isLoud || isAlias ? gatedOut('outOfRange', voice.hz) : noPitch();
     }
+    if (!isLoud) {
+      return isDying(voice) ? noPitch() : gatedOut('faint', voice.hz);
+    }
     if (lead.isLeftOver(voice)) {
       return {kind: 'silent', hop, pitch: 0};
-    }
-    if (!isLoud) {
-      return gatedOut('faint', voice.hz);
     }
     const isNew = !isSameVoice(voice.hz, held.hz) || held.hops < FILLING_HOPS;
     const isPrompt =

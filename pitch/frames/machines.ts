@@ -6,10 +6,14 @@ const MAINS_HZ = [50, 60];
 const MAINS_SLACK = 0.005;
 const HIGHEST_HUM_HZ = 310;
 
+/** −20 dBFS. Nobody practises in a louder hum, so that is a tone being played. */
+const LOUDEST_HUM_POWER = 0.01;
+
 /** 3 s, which is longer than most bows. */
 const PATIENCE_HOPS = 260;
 
-export const isMainsHum = (hz: number) =>
+export const isMainsHum = (hz: number, power: number) =>
+  power < LOUDEST_HUM_POWER &&
   hz < HIGHEST_HUM_HZ &&
   MAINS_HZ.some(mainsHz => Math.abs(Math.round(hz / mainsHz) * mainsHz - hz) < MAINS_SLACK * hz);
 
