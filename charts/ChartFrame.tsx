@@ -1,9 +1,9 @@
 import React, {type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Dimensions, StyleSheet, View} from 'react-native';
 import Svg, {Text, type TextProps} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useSize} from '../controls';
-import {FONTS} from '../theme';
+import {COLUMN_DP, FONTS, GUTTER_DP} from '../theme';
 
 interface ChartFrameProps {
   heightDp: number;
@@ -15,7 +15,10 @@ interface ChartFrameProps {
 
 /** A drawing as wide as its column. */
 export function ChartFrame({heightDp, description, testID, children}: ChartFrameProps) {
-  const {widthDp, onLayout} = useSize();
+  // Most charts fill the column, and need not wait a layout to be drawn.
+  const {widthDp, onLayout} = useSize(
+    Math.min(COLUMN_DP, Dimensions.get('window').width) - 2 * GUTTER_DP,
+  );
   return (
     <View
       accessible
@@ -25,11 +28,11 @@ export function ChartFrame({heightDp, description, testID, children}: ChartFrame
       onLayout={onLayout}
       style={{height: heightDp}}
     >
-      {widthDp > 0 && (
+      <View style={StyleSheet.absoluteFill}>
         <Svg width={widthDp} height={heightDp}>
           {children(widthDp)}
         </Svg>
-      )}
+      </View>
     </View>
   );
 }

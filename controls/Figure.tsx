@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import styled from 'styled-components/native';
 import {Detail, Large, type Tone} from './Text';
 
@@ -23,13 +23,16 @@ interface FigureProps {
   testID?: string;
 }
 
-export function Figure({value, caption, tone, testID}: FigureProps) {
+// Live's counters change ten times a second, and their captions hardly ever.
+const Caption = memo(Detail);
+
+export const Figure = memo(function ValueAndCaption({value, caption, tone, testID}: FigureProps) {
   return (
     <Cell accessible>
       <Large $centred $tone={tone} testID={testID}>
         {value}
       </Large>
-      <Detail $centred>{caption}</Detail>
+      <Caption $centred>{caption}</Caption>
     </Cell>
   );
-}
+});

@@ -94,17 +94,15 @@ export function Needle({feed, toleranceCents}: {feed: DisplayFeed; toleranceCent
     return feed.subscribe(follow);
   }, [feed, theme, widthDp, leftDp, colour]);
 
-  const motion = useAnimatedStyle(() => ({
-    backgroundColor: colour.get(),
-    transform: [{translateX: leftDp.get()}],
-  }));
+  const tint = useAnimatedStyle(() => ({backgroundColor: colour.get()}));
+  const motion = useAnimatedStyle(() => ({transform: [{translateX: leftDp.get()}]}));
 
   return (
     <View onLayout={onLayout}>
       <ChartFrame heightDp={HEIGHT_DP} description={t('live.needle', {tolerance: toleranceCents})}>
         {dialDp => <Dial widthDp={dialDp} toleranceCents={toleranceCents} />}
       </ChartFrame>
-      <Animated.View testID="live-needle" style={[styles.needle, motion]} />
+      <Animated.View testID="live-needle" style={[styles.needle, tint, motion]} />
     </View>
   );
 }

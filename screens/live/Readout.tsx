@@ -3,17 +3,15 @@ import clef from '@iconify-icons/mdi/music-clef-treble';
 import triangleUp from '@iconify-icons/mdi/triangle';
 import triangleDown from '@iconify-icons/mdi/triangle-down';
 import React, {memo, useMemo} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {Icon, useSize} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
+import type {Intonation} from '../../practice/intonation';
 import {useAppSelector} from '../../store';
-import {FONTS} from '../../theme';
 import {useShown, type DisplayFeed} from './displayFeed';
-
-// These views change many times a second, so they use plain styles: a styled component would
-// parse its CSS on each render.
+import {Glyphs, LINE_EM} from './Glyphs';
 
 interface PartProps {
   feed: DisplayFeed;
@@ -54,29 +52,20 @@ function useStateColour(feed: DisplayFeed): string {
 const NoteName = memo(function ShownName({feed, sizeDp}: PartProps) {
   const {noteParts, spokenNote} = useWords();
   const midi = useShown(feed, ({pitch}) => pitch?.midi);
-  const color = useStateColour(feed);
+  const colour = useStateColour(feed);
   const parts = midi === undefined ? null : noteParts(midi);
-  // Without a height of its own, a phone cuts the line down to its row's and clips the letters.
-  const lineDp = 1.2 * sizeDp;
-  const large = [styles.figure, {color, fontSize: sizeDp, lineHeight: lineDp, height: lineDp}];
-  const small = {color, fontSize: SMALL_SHARE * sizeDp, lineHeight: 1.2 * SMALL_SHARE * sizeDp};
+  const small = {colour, sizeDp: SMALL_SHARE * sizeDp};
   return (
     <View
       testID="live-note"
       role="img"
       accessible
       aria-label={midi === undefined ? '–' : spokenNote(midi)}
-      style={[styles.name, {height: sizeDp}]}
+      style={[styles.line, {height: sizeDp}]}
     >
-      <Text allowFontScaling={false} style={[large, !parts && styles.light]}>
-        {parts?.step ?? '–'}
-      </Text>
-      <Text allowFontScaling={false} style={[styles.figure, small, {marginBottom: 0.32 * sizeDp}]}>
-        {parts?.accidental}
-      </Text>
-      <Text allowFontScaling={false} style={[styles.figure, small, {marginTop: 0.32 * sizeDp}]}>
-        {parts?.octave}
-      </Text>
+      <Glyphs text={parts?.step ?? '–'} colour={colour} sizeDp={sizeDp} light={!parts} />
+      <Glyphs text={parts?.accidental ?? ''} {...small} lowerDp={-0.16 * sizeDp} />
+      <Glyphs text={String(parts?.octave ?? '')} {...small} lowerDp={0.16 * sizeDp} />
     </View>
   );
 });
@@ -85,33 +74,42 @@ const NoteName = memo(function ShownName({feed, sizeDp}: PartProps) {
 const Cents = memo(function ShownCents({feed, sizeDp}: PartProps) {
   const {signed} = useWords();
   const cents = useShown(feed, ({pitch}) => pitch?.cents);
-  const color = useStateColour(feed);
-  const heightDp = 1.2 * sizeDp;
+  const colour = useStateColour(feed);
+  const [number, unit] = cents === undefined ? ['', ''] : [signed(cents), '¢'];
+  const digitDp = DIGIT_EM * sizeDp;
   return (
-    <View style={[styles.line, {height: heightDp}]}>
-      <Text
+    <View style={styles.line}>
+      <Glyphs
         testID="live-cents"
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[
-          styles.figure,
-          styles.right,
-          {color, fontSize: sizeDp, lineHeight: heightDp, width: 3.2 * DIGIT_EM * sizeDp},
-        ]}
-      >
-        {cents === undefined ? '' : signed(cents)}
-      </Text>
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        style={[
-          styles.figure,
-          styles.light,
-          {color, fontSize: sizeDp / 2, marginTop: sizeDp / 3, width: 1.5 * DIGIT_EM * sizeDp},
-        ]}
-      >
-        {cents === undefined ? '' : ' ¢'}
-      </Text>
+        text={number}
+        colour={colour}
+        sizeDp={sizeDp}
+        widthDp={3.2 * digitDp}
+      />
+      <Glyphs
+        text={unit}
+        colour={colour}
+        sizeDp={sizeDp / 2}
+        light
+        lowerDp={sizeDp / 6}
+        widthDp={0.7 * digitDp}
+      />
+    </View>
+  );
+});
+
+const Sign = memo(function StateSign({
+  of,
+  shown,
+  sizeDp,
+}: {
+  of: Intonation;
+  shown: boolean;
+  sizeDp: number;
+}) {
+  return (
+    <View style={!shown && styles.hidden}>
+      <Icon glyph={SIGNS[of]} sizeDp={sizeDp} tone={of} />
     </View>
   );
 });
@@ -120,22 +118,20 @@ const State = memo(function ShownState({feed, sizeDp}: PartProps) {
   const {t} = useWords();
   const intonation = useShown(feed, ({pitch}) => pitch?.intonation);
   const sessionState = useAppSelector(({live}) => live.session?.state ?? 'completed');
-  const color = useStateColour(feed);
+  const colour = useStateColour(feed);
+  const word = t(intonation ? `intonation.${intonation}` : STATE_WITHOUT_PITCH[sessionState]);
+  // Drawing an icon anew is slow, so all three stay, and two are hidden.
   return (
-    <View style={[styles.line, {height: 1.3 * sizeDp, gap: sizeDp / 3}]}>
-      {intonation && <Icon glyph={SIGNS[intonation]} sizeDp={0.8 * sizeDp} tone={intonation} />}
-      <Text
-        testID="live-state"
-        allowFontScaling={false}
-        style={[styles.figure, styles.light, {color, fontSize: sizeDp}]}
-      >
-        {t(intonation ? `intonation.${intonation}` : STATE_WITHOUT_PITCH[sessionState])}
-      </Text>
+    <View style={[styles.line, {gap: sizeDp / 3}]}>
+      {(['sharp', 'flat', 'inTune'] as const).map(each => (
+        <Sign key={each} of={each} shown={each === intonation} sizeDp={0.8 * sizeDp} />
+      ))}
+      <Glyphs testID="live-state" text={word} colour={colour} sizeDp={sizeDp} light />
     </View>
   );
 });
 
-/** The note, its cents and its state, as large as the space allows. They outgrow any text-size setting, so they ignore it. */
+/** The note, its cents and its state, as large as the space allows. */
 export function Readout({feed}: {feed: DisplayFeed}) {
   const words = useWords();
   const {widthDp, heightDp, onLayout} = useSize();
@@ -144,11 +140,11 @@ export function Readout({feed}: {feed: DisplayFeed}) {
 
   const centsDp = Math.floor(Math.min(0.2 * heightDp, widthDp / 4));
   const stateDp = Math.floor(Math.min(Math.max(LEAST_STATE_DP, 0.11 * heightDp), widthDp / 9));
-  const nameDp = Math.floor(Math.min(heightDp - 1.2 * centsDp - 1.3 * stateDp, widthDp / nameEm));
+  const nameDp = Math.floor(Math.min(heightDp - LINE_EM * (centsDp + stateDp), widthDp / nameEm));
   return (
     <View style={styles.space} onLayout={onLayout}>
       {heightDp > 0 && (
-        <View style={styles.centred}>
+        <View style={[styles.centred, {width: widthDp, height: heightDp}]}>
           {started ? (
             <>
               <NoteName feed={feed} sizeDp={nameDp} />
@@ -169,14 +165,10 @@ const styles = StyleSheet.create({
   // Out of the flow, or text sized to the space would in turn hold the space open.
   centred: {
     position: 'absolute',
-    width: '100%',
-    height: '100%',
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  name: {flexDirection: 'row', alignItems: 'center'},
   line: {flexDirection: 'row', alignItems: 'center'},
-  figure: {fontFamily: FONTS.regular, includeFontPadding: false},
-  light: {fontFamily: FONTS.light},
-  right: {textAlign: 'right'},
+  hidden: {display: 'none'},
 });
