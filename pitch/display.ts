@@ -16,9 +16,10 @@ const NAME_REACH_CENTS = 58;
 const PROMPT_CONFIDENCE = 0.92;
 const DOUBTED_FRAMES = 6;
 
-const isBelievable = ({frames}: Segment) =>
-  frames.length >= DOUBTED_FRAMES ||
-  frames.some(({isPrompt, confidence}) => isPrompt && confidence > PROMPT_CONFIDENCE);
+const isSure = ({isPrompt, confidence, roughness}: Frame) =>
+  (isPrompt ? confidence : 1 - roughness) > PROMPT_CONFIDENCE;
+
+const isBelievable = ({frames}: Segment) => frames.length >= DOUBTED_FRAMES || frames.some(isSure);
 
 /** Makes a function that decides what Live shows. Call it once a hop, after the tracker. */
 export function createDisplay() {

@@ -1,4 +1,5 @@
 import {HIGHEST_HZ, LOWEST_HZ} from '../limits';
+import {isOpenString} from '../openStrings';
 import type {Envelope} from './envelope';
 import {createFloor} from './floor';
 import type {Frame, NoFrame} from './frame';
@@ -49,7 +50,7 @@ export function createAnalyser(
 ) {
   const floor = createFloor();
   const partials = createPartials(coarse, floor.powers);
-  const findVoices = createVoiceFinder(partials);
+  const findVoices = createVoiceFinder(partials, hz => isOpenString(pitchOf(hz)));
   const lead = createLead();
   const {held} = lead;
   const isMachine = createMachineTest();
@@ -103,6 +104,7 @@ export function createAnalyser(
       hop,
       pitch: pitchOf(isPrompt ? yin.hz : voice.hz),
       confidence,
+      roughness: 1 - yin.confidence,
       power: voice.power,
       isPrompt,
       isPure: voice.topPower > PURE_TOP_SHARE * voice.power,

@@ -8,6 +8,8 @@ export interface Frame {
   /** In cents: 100 times the midi number. */
   pitch: number;
   confidence: number;
+  /** The share of the newest 19 ms that does not repeat at this pitch: noise, or another sound. */
+  roughness: number;
   /** Of this voice alone, as a share of full scale. */
   power: number;
   /** The pitch comes from YIN, on the newest part of the window; otherwise from all of it. */

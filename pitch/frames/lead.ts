@@ -48,7 +48,8 @@ export function createLead() {
     if (held.hops < SETTLING_HOPS && ratio > 1 && isNoOlder) {
       return true;
     }
-    if (ratio * BACKGROUND_SHARE > 1 && isNoBeep) {
+    const wasHidden = challenger.hiddenHops > 0;
+    if (wasHidden || (ratio * BACKGROUND_SHARE > 1 && isNoBeep)) {
       return true;
     }
     if (!rival.hasEntered) {
@@ -89,7 +90,7 @@ export function createLead() {
 
     /** For how many hops `voice` had sounded beside the held one before it took over. */
     waitedHops: (voice: Voice) =>
-      rival.hops > 0 && hasEntered(voice) ? Math.min(rival.hops - 1, BEEP_HOPS) : 0,
+      rival.hops > 0 && hasEntered(voice) ? Math.min(rival.hops - 1, BEEP_HOPS) : voice.hiddenHops,
 
     isFading: (voice: Voice) =>
       isSameVoice(voice.hz, held.hz) &&
@@ -122,7 +123,7 @@ export function createLead() {
         return;
       }
       if (!isSameVoice(voice.hz, held.hz)) {
-        held.hops = 0;
+        held.hops = voice.hiddenHops;
         held.peakPower = 0;
         rival.hops = 0;
         rival.hasEntered = false;

@@ -10,6 +10,8 @@ export interface Voice {
   gainedPower: number;
   /** Of its strongest harmonic. */
   topPower: number;
+  /** For how long it had passed for an overtone of the held note, which was only ringing. */
+  hiddenHops: number;
 }
 
 export const NO_VOICE: Voice = {
@@ -19,6 +21,7 @@ export const NO_VOICE: Voice = {
   earlierPower: 0,
   gainedPower: 0,
   topPower: 0,
+  hiddenHops: 0,
 };
 
 /** 70 cents a hop is more than any vibrato moves, and less than the step to the next note. */

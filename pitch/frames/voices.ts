@@ -1,4 +1,4 @@
-import {createOctaveJudge} from './octave';
+import {createOctaveJudge, type Fundamental} from './octave';
 import type {Partials} from './partials';
 import {createPeriodSearch} from './period';
 import {NO_VOICE, type Voice} from './voice';
@@ -21,7 +21,7 @@ const MOST_FALL = 4;
 const LEAST_SECOND_SHARE = 0.02;
 
 /** Sorts the partials into the two strongest voices. */
-export function createVoiceFinder(partials: Partials) {
+export function createVoiceFinder(partials: Partials, canRing: (hz: number) => boolean) {
   const {hz, power, fresh, earlier, blur} = partials;
   const findFundamentalHz = createPeriodSearch(partials);
   /** Of each partial's fresh power; 0 once a voice has taken it. */
@@ -29,7 +29,7 @@ export function createVoiceFinder(partials: Partials) {
   const taken = new Uint8Array(hz.length);
   /** Each partial's number in the series last tried; 0 outside it. */
   const harmonics = new Uint8Array(hz.length);
-  const inRightOctave = createOctaveJudge(partials, numberHarmonics);
+  const inRightOctave = createOctaveJudge(partials, numberHarmonics, canRing);
 
   function numberHarmonics(fundamentalHz: number): Uint8Array {
     for (let i = 0, {count} = partials; i < count; i++) {
@@ -60,7 +60,7 @@ export function createVoiceFinder(partials: Partials) {
     return sumWeights > 0 ? sumHz / sumWeights : roughHz;
   }
 
-  function take(roughHz: number): Voice {
+  function take({hz: roughHz, hiddenHops}: Fundamental): Voice {
     numberHarmonics(roughHz);
     const voiceHz = tuned(tuned(roughHz, ROUGH_AGREEMENT), FINE_AGREEMENT);
     let sum = 0;
@@ -81,7 +81,7 @@ export function createVoiceFinder(partials: Partials) {
         taken[i] = 1;
       }
     }
-    return {hz: voiceHz, power: sum, freshPower, earlierPower, gainedPower, topPower};
+    return {hz: voiceHz, power: sum, freshPower, earlierPower, gainedPower, topPower, hiddenHops};
   }
 
   function takeStrongest(heldHz: number): Voice {
@@ -97,7 +97,7 @@ export function createVoiceFinder(partials: Partials) {
     if (foundHz === 0) {
       return NO_VOICE;
     }
-    return take(heldHz > 0 ? inRightOctave(foundHz, heldHz) : foundHz);
+    return take(heldHz > 0 ? inRightOctave(foundHz, heldHz) : {hz: foundHz, hiddenHops: 0});
   }
 
   /** `heldHz` is the note being followed, whose octave has the benefit of the doubt; or 0. */

@@ -1,6 +1,7 @@
 import type {Frame, NoFrame} from '../frames/frame';
 import {HIGHEST_MIDI, HOP_MS, LOWEST_MIDI} from '../limits';
 import type {HeardNote} from '../types';
+import {createEchoTest} from './echoes';
 import {centsFrom, midiOf} from './naming';
 import type {Segment} from './segment';
 import {endOf, startMsOf} from './span';
@@ -32,6 +33,7 @@ function slurredEndMs(soundEndMs: number, nextStartMs: number): number {
 /** Decides whether a finished segment is a note, and measures it. */
 export function createScorer() {
   const judge = createSteadinessJudge();
+  const isEcho = createEchoTest();
   let nowMs = 0;
   let lastEndMs = 0;
 
@@ -63,6 +65,9 @@ export function createScorer() {
       const startMs = Math.max(lastEndMs, Math.round(soundStartMs));
       const durationMs = Math.max(SHORTEST_NOTE_MS, Math.round(soundEndMs) - startMs);
       if (midi < LOWEST_MIDI || midi > HIGHEST_MIDI || startMs + durationMs > nowMs) {
+        return null;
+      }
+      if (isEcho(frames.slice(0, end.frameCount), pitch)) {
         return null;
       }
       lastEndMs = startMs + durationMs;

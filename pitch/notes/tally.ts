@@ -3,6 +3,19 @@ import {withoutVibrato} from './vibrato';
 
 export type Tally = ReturnType<typeof createTally>;
 
+/**
+ * YIN's pitch is about a hop newer than the whole window's, so it is put back by one. Otherwise a
+ * vibrato that changes between the two at the same point of each cycle would lean to one side.
+ */
+const inStep = (frames: Frame[]) =>
+  frames.map(({pitch, isPrompt}, i) => {
+    if (!isPrompt || i === 0) {
+      return pitch;
+    }
+    const last = frames[i - 1];
+    return last.isPrompt ? last.pitch : (last.pitch + pitch) / 2;
+  });
+
 /** A note's pitches, counted to a tenth of a cent, so that a long note takes no more memory. */
 export function createTally() {
   const counts = new Map<number, number>();
@@ -22,7 +35,7 @@ export function createTally() {
      * of an even vibrato, and the pitches draw it to where an uneven one dwells.
      */
     add(frames: Frame[]) {
-      const pitches = frames.map(frame => frame.pitch);
+      const pitches = inStep(frames);
       pitches.forEach(vote);
       withoutVibrato(withoutVibrato(pitches)).forEach(vote);
       frameCount += frames.length;

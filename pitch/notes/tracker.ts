@@ -4,6 +4,7 @@ import {midiOf} from './naming';
 import {continues, extend, lastOf, segmentOf, splitOff, type Segment} from './segment';
 import {startMsOf} from './span';
 import {findNewStroke} from './strokes';
+import {findUnison} from './unisons';
 
 /** A note starts, or changes its name, after this many frames. */
 export const FRAMES_TO_CHANGE = 4;
@@ -133,7 +134,7 @@ export function createTracker(
   }
 
   function splitAtNewStroke() {
-    const index = findNewStroke(segments.current, levels);
+    const index = findNewStroke(segments.current, levels) || findUnison(segments.current.frames);
     if (index >= FRAMES_TO_CHANGE) {
       changeTo(splitOff(segments.current, index));
     }
