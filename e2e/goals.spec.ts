@@ -127,6 +127,7 @@ test('what was typed is not lost without a question', async ({openApp}) => {
   await expect(targetField(page)).toHaveValue('85');
   await page.keyboard.press('Escape');
   await button(page, 'Discard').click();
+  await pauseBetweenTaps(page);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'New goal').click();

@@ -1,5 +1,5 @@
 import {sineTones} from '../synth/tones';
-import {button, expect, shown, test} from './support/app';
+import {button, expect, pauseBetweenTaps, shown, test} from './support/app';
 
 test('acceptance 1: First launch and permission', async ({openApp}) => {
   const page = await openApp({microphone: 'prompt'});
@@ -34,6 +34,7 @@ test('acceptance 10: Permission denied', async ({openApp}) => {
   await expect(shown(page, /microphone is blocked/)).toBeVisible();
 
   await page.context().grantPermissions(['microphone']);
+  await pauseBetweenTaps(page);
   await button(page, 'Try again').click();
   await expect(button(page, 'Pause')).toBeVisible();
 });

@@ -106,3 +106,15 @@ test('20,000 notes give findings, light charts and rows that expand', async ({op
   await button(page, 'History').click();
   await expect(page.getByTestId('history-row').first()).toBeVisible();
 });
+
+for (const [cause, cents, tips] of [
+  ['scattered fingers', [25, -25], 1],
+  ['a sharp tuning', [18, 20], 0],
+] as const) {
+  test(`a first low score from ${cause} gets ${tips} tips for beginners`, async ({openApp}) => {
+    const page = await openApp({sound: tonesOffBy(Array(8).fill(cents).flat())});
+    await playSession(page, 16);
+    await expect(page.getByTestId('timeline')).toBeVisible();
+    await expect(shown(page, /New to the violin/)).toHaveCount(tips);
+  });
+}

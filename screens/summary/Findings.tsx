@@ -2,6 +2,8 @@ import React from 'react';
 import {FindingList} from '../../charts/FindingList';
 import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
+import type {Session} from '../../practice/session';
+import {BeginnerTip} from './BeginnerTip';
 import type {StoredNotes} from './useNotes';
 
 /** In a shorter session, finding nothing says little about the playing. */
@@ -22,7 +24,7 @@ function Found({notes, damaged, findings}: StoredNotes) {
   );
 }
 
-export function Findings({stored}: {stored: StoredNotes | null}) {
+export function Findings({session, stored}: {session: Session; stored: StoredNotes | null}) {
   const {t} = useWords();
   const help = (['help', 'helpTuning', 'helpFigures'] as const).map(key =>
     t(`summary.findings.${key}`),
@@ -30,6 +32,7 @@ export function Findings({stored}: {stored: StoredNotes | null}) {
   return (
     <Section title={t('summary.findings.title')} help={help}>
       {stored ? <Found {...stored} /> : <Loading />}
+      {stored && <BeginnerTip session={session} findings={stored.findings} />}
     </Section>
   );
 }

@@ -50,7 +50,7 @@ export const Overview = memo(function SessionOverview({session, stored}: Overvie
     <Column $gap={20}>
       <Score session={session} />
       <GoalsMet sessionId={session.id} />
-      <Findings stored={stored} />
+      <Findings session={session} stored={stored} />
       <Section
         title={t('charts.fingerboard.title')}
         help={[t('charts.fingerboard.help'), t('charts.fingerboard.helpPosition')]}

@@ -14,9 +14,6 @@ const Accuracy = styled(Title)`
   line-height: 64px;
 `;
 
-/** A low score in the first few sessions may only mean that the tolerance is too strict. */
-const BEGINNER = {sessions: 5, underPercent: 40, toleranceCents: 20};
-
 const CHANGE_TONES = {
   better: 'inTune',
   worse: 'text',
@@ -50,7 +47,6 @@ export function Score({session}: {session: Session}) {
   const {t, percent, number, signed} = useWords();
   const fingered = fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
-  const isNewcomer = useAppSelector(({history}) => history.sessions.length <= BEGINNER.sessions);
   const lean = leanOf(session.noteTotals);
   return (
     <Stack $gap={16}>
@@ -68,9 +64,6 @@ export function Score({session}: {session: Session}) {
           <Detail $centred>{t('summary.unscored', {share: percent(unscored, 0)})}</Detail>
         )}
         <Change session={session} />
-        {sessionAccuracy(session) < BEGINNER.underPercent &&
-          session.toleranceCents < BEGINNER.toleranceCents &&
-          isNewcomer && <Detail $centred>{t('summary.beginner')}</Detail>}
       </Stack>
       <Figures>
         <Figure
