@@ -64,3 +64,16 @@ test('a note that is shown but not scored says so, until a scored one is played'
     ]),
   ).toEqual(['outOfRange', null]);
 });
+
+test('a tremble of one cent waits, but a move or a new verdict shows at once', () => {
+  const steps = [
+    [5, 10],
+    [6, 50],
+    [6, 100],
+    [9, 10],
+    [10, 10],
+    [10.2, 10],
+  ];
+  const shown = show(steps.map(([cents, ms]) => [{midi: 69, cents}, ms]));
+  expect(shown.map(({pitch}) => pitch.cents)).toEqual([5, 5, 6, 9, 9, 11]);
+});

@@ -47,7 +47,7 @@ export async function launchApp(options?: PhoneOptions) {
     value: jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
   });
   const {createElement} = require('react');
-  const {act, fireEvent, render, ...library} = require('@testing-library/react-native/pure');
+  const {act, fireEvent, render, ...testing} = require('@testing-library/react-native/pure');
   const App = require('../../App').createApp();
   global.IS_REACT_ACT_ENVIRONMENT = true;
 
@@ -98,7 +98,7 @@ export async function launchApp(options?: PhoneOptions) {
     },
     /** The text in the view with this test id. */
     textOf: (testID: string): string =>
-      library
+      testing
         .within(screen.getByTestId(testID))
         .queryAllByText(/./)
         .map(text => [text.props.children].flat().join(''))
@@ -110,7 +110,7 @@ export async function launchApp(options?: PhoneOptions) {
       const menu = screen
         .getAllByLabelText('Menu', hidden)
         .find(view => view.props.role === 'navigation');
-      await press(library.within(menu).getByText(screenName, hidden));
+      await press(testing.within(menu).getByText(screenName, hidden));
     },
     /** Plays in real time, as the fake clock counts it. */
     play: (sound: Sound) =>

@@ -23,6 +23,9 @@ export interface Display {
 
 export const BLANK_DISPLAY: Display = {pitch: null, hint: null};
 
+/** A number that only trembles by a cent changes no more often than this, so that it can be read. */
+const TREMBLE_EVERY_MS = 120;
+
 /** A hint's cause must last this long, so that passing notes don't make the line flicker. */
 const HINT_AFTER_MS = 200;
 
@@ -56,6 +59,7 @@ function contradicts(reading: Reading, hint: Hint | null): boolean {
 /** Follows the readings of one stretch of listening. Parts that look the same keep their identity, so React skips them. */
 export function createDisplay(toleranceCents: number): (reading: Reading) => Display {
   let {pitch, hint} = BLANK_DISPLAY;
+  let pitchSinceMs = 0;
   let cause: Hint | null = null;
   let causeSinceMs = 0;
   let hintUntilMs = 0;
@@ -63,8 +67,15 @@ export function createDisplay(toleranceCents: number): (reading: Reading) => Dis
   return reading => {
     if (reading.kind === 'pitch') {
       const cents = wholeCents(reading.cents, toleranceCents);
-      if (pitch?.midi !== reading.midi || pitch.cents !== cents) {
-        pitch = {midi: reading.midi, cents, intonation: intonationOf(cents, toleranceCents)};
+      const intonation = intonationOf(cents, toleranceCents);
+      const slackCents = reading.atMs - pitchSinceMs < TREMBLE_EVERY_MS ? 1 : 0;
+      if (
+        pitch?.midi !== reading.midi ||
+        pitch.intonation !== intonation ||
+        Math.abs(pitch.cents - cents) > slackCents
+      ) {
+        pitch = {midi: reading.midi, cents, intonation};
+        pitchSinceMs = reading.atMs;
       }
     } else {
       pitch = null;
