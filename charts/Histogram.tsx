@@ -6,7 +6,7 @@ import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
 import type {HeardNote} from '../pitch';
 import {BIN_CENTS, histogramOf, type CentsBin} from '../practice/distribution';
-import type {Intonation} from '../practice/intonation';
+import {INTONATIONS, type Intonation} from '../practice/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
 const AXIS_DP = 20;
@@ -62,7 +62,7 @@ export function Histogram({notes, toleranceCents, heightDp}: HistogramProps) {
           fill={theme.band}
         />
         <Path d={`M${x(-50)} ${floorDp + 0.5}H${x(50)}`} stroke={theme.line} />
-        {(['flat', 'inTune', 'sharp'] as const).map(intonation => (
+        {INTONATIONS.map(intonation => (
           <Path key={intonation} d={bars(intonation)} fill={theme[intonation]} />
         ))}
         <ChartLabel x={x(tallest.fromCents + BIN_CENTS / 2)} y={HEADROOM_DP - 5} fill={theme.text}>

@@ -6,7 +6,7 @@ import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
 import type {HeardNote} from '../pitch';
 import {stretchesOf, type Stretch} from '../practice/distribution';
-import {intonationOf, type Intonation} from '../practice/intonation';
+import {intonationOf, INTONATIONS, type Intonation} from '../practice/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
 /** More dots than this merge into a smear, so they give way to bars. */
@@ -20,7 +20,6 @@ const HEIGHT_DP = 190;
 const AXIS_DP = 24;
 const LEFT_DP = 30;
 const MARGIN_DP = 6;
-const INTONATIONS = ['flat', 'inTune', 'sharp'] as const;
 
 interface TimelineProps {
   notes: readonly HeardNote[];

@@ -1,4 +1,6 @@
-export type Intonation = 'flat' | 'inTune' | 'sharp';
+/** From low to high. */
+export const INTONATIONS = ['flat', 'inTune', 'sharp'] as const;
+export type Intonation = (typeof INTONATIONS)[number];
 
 /** From here on a note is almost as near its neighbour, so which was meant is unknown. */
 export const AMBIGUOUS_CENTS = 40;

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import {Body, Detail, Icon, Row, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
+import {INTONATIONS} from '../../practice/intonation';
 import {accuracyPercent} from '../../practice/noteTotals';
 import {sessionAccuracy, type Session} from '../../practice/session';
 import {deleteSession, useAppDispatch} from '../../store';
@@ -88,7 +89,7 @@ export const SessionRow = memo(function HistoryRow({
             </Row>
             <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
             <Bar>
-              {(['flat', 'inTune', 'sharp'] as const).map(kind => (
+              {INTONATIONS.map(kind => (
                 <View key={kind} style={{flexGrow: counts[kind], backgroundColor: theme[kind]}} />
               ))}
             </Bar>

@@ -8,7 +8,7 @@ import {useTheme} from 'styled-components/native';
 import {Icon, useSize} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import type {Intonation} from '../../practice/intonation';
+import {INTONATIONS, type Intonation} from '../../practice/intonation';
 import {useAppSelector} from '../../store';
 import {useShown, type DisplayFeed} from './displayFeed';
 import {Glyphs, LINE_EM} from './Glyphs';
@@ -123,7 +123,7 @@ const State = memo(function ShownState({feed, sizeDp}: PartProps) {
   // Drawing an icon anew is slow, so all three stay, and two are hidden.
   return (
     <View style={[styles.line, {gap: sizeDp / 3}]}>
-      {(['sharp', 'flat', 'inTune'] as const).map(each => (
+      {INTONATIONS.map(each => (
         <Sign key={each} of={each} shown={each === intonation} sizeDp={0.8 * sizeDp} />
       ))}
       <Glyphs testID="live-state" text={word} colour={colour} sizeDp={sizeDp} light />
