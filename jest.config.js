@@ -3,7 +3,6 @@ const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@iconify-icons',
   '@sayem314',
   '@sentry',
   '@shopify/flash-list',

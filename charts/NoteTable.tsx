@@ -1,5 +1,3 @@
-import chevronDown from '@iconify-icons/mdi/chevron-down';
-import chevronUp from '@iconify-icons/mdi/chevron-up';
 import React, {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
@@ -39,7 +37,11 @@ export function NoteRow({
       >
         <Row $gap={0}>
           <NoteCells row={row} toleranceCents={toleranceCents} />
-          <Icon glyph={expanded ? chevronUp : chevronDown} sizeDp={CHEVRON_DP} tone="detail" />
+          <Icon
+            glyph={expanded ? 'chevron-up' : 'chevron-down'}
+            sizeDp={CHEVRON_DP}
+            tone="detail"
+          />
         </Row>
       </Touchable>
       {expanded && <Detailed>{children}</Detailed>}

@@ -1,4 +1,3 @@
-import menuDown from '@iconify-icons/mdi/menu-down';
 import {Picker} from '@react-native-picker/picker';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +37,7 @@ export function Dropdown<Value extends string>({
   const face = (
     <Face aria-hidden $focused={open}>
       <Prose numberOfLines={2}>{chosenLabel}</Prose>
-      <Icon glyph={menuDown} />
+      <Icon glyph="menu-down" />
     </Face>
   );
 

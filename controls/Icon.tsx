@@ -1,13 +1,12 @@
-import React, {memo} from 'react';
-import {View} from 'react-native';
-import {SvgXml} from 'react-native-svg';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import React from 'react';
 import {useTheme} from 'styled-components/native';
 import type {Tone} from './Text';
 
-/** One module of @iconify-icons/mdi. Importing icons one by one keeps the rest out of the bundle. */
-export interface Glyph {
-  body: string;
-}
+export type Glyph = MaterialDesignIconsIconName;
 
 interface IconProps {
   glyph: Glyph;
@@ -15,11 +14,6 @@ interface IconProps {
   tone?: Tone;
 }
 
-export const Icon = memo(function SvgIcon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
-  const xml = `<svg viewBox="0 0 24 24">${glyph.body}</svg>`;
-  return (
-    <View aria-hidden>
-      <SvgXml xml={xml} width={sizeDp} height={sizeDp} color={useTheme()[tone]} />
-    </View>
-  );
-});
+export function Icon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
+  return <MaterialDesignIcons aria-hidden name={glyph} size={sizeDp} color={useTheme()[tone]} />;
+}

@@ -1,5 +1,3 @@
-import minus from '@iconify-icons/mdi/minus';
-import plus from '@iconify-icons/mdi/plus';
 import Slider from '@react-native-community/slider';
 import React from 'react';
 import {StyleSheet} from 'react-native';
@@ -43,7 +41,7 @@ export function NumberSlider({
       <Row $gap={0}>
         <IconButton
           label={lowerLabel}
-          icon={minus}
+          icon="minus"
           disabled={value <= min}
           onPress={() => change(value - 1)}
         />
@@ -68,7 +66,7 @@ export function NumberSlider({
         />
         <IconButton
           label={raiseLabel}
-          icon={plus}
+          icon="plus"
           disabled={value >= max}
           onPress={() => change(value + 1)}
         />

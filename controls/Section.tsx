@@ -1,5 +1,3 @@
-import closeCircle from '@iconify-icons/mdi/close-circle-outline';
-import information from '@iconify-icons/mdi/information-outline';
 import React, {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -31,7 +29,7 @@ export function Section({title, help, children}: PropsWithChildren<SectionProps>
         {help && (
           <InfoButton
             label={t('common.about', {title})}
-            icon={explained ? closeCircle : information}
+            icon={explained ? 'close-circle-outline' : 'information-outline'}
             tone="accent"
             aria-expanded={explained}
             onPress={() => setExplained(!explained)}

@@ -1,3 +1,4 @@
+import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import light from '../assets/fonts/IntonationSans-Light.ttf?url';
 import medium from '../assets/fonts/IntonationSans-Medium.ttf?url';
 import regular from '../assets/fonts/IntonationSans-Regular.ttf?url';
@@ -6,6 +7,7 @@ const FILES = {
   'IntonationSans-Light': light,
   'IntonationSans-Regular': regular,
   'IntonationSans-Medium': medium,
+  MaterialDesignIcons: icons,
 };
 
 export async function loadFonts(): Promise<void> {

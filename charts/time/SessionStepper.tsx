@@ -1,5 +1,3 @@
-import chevronLeft from '@iconify-icons/mdi/chevron-left';
-import chevronRight from '@iconify-icons/mdi/chevron-right';
 import React from 'react';
 import styled from 'styled-components/native';
 import {Detail, IconButton, Row, Strong} from '../../controls';
@@ -42,7 +40,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
     <Line $gap={0} aria-live="polite">
       <IconButton
         label={t('trends.point.earlier')}
-        icon={chevronLeft}
+        icon="chevron-left"
         disabled={index === 0}
         onPress={() => onChoose(index - 1)}
       />
@@ -55,7 +53,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
       </Opener>
       <IconButton
         label={t('trends.point.later')}
-        icon={chevronRight}
+        icon="chevron-right"
         disabled={index === points.length - 1}
         onPress={() => onChoose(index + 1)}
       />

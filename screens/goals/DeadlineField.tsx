@@ -1,4 +1,3 @@
-import calendar from '@iconify-icons/mdi/calendar-outline';
 import {addMonths} from 'date-fns/addMonths';
 import {startOfToday} from 'date-fns/startOfToday';
 import React, {useMemo, useState} from 'react';
@@ -41,7 +40,7 @@ export function DeadlineField({deadline, error, onChange, onCalendarShown}: Dead
       {deadline && (
         <Button
           label={t('goals.form.changeLastDay', {day: day(lastDayOf(deadline), true)})}
-          icon={calendar}
+          icon="calendar-outline"
           aria-expanded={picking}
           onPress={() => setPicking(!picking)}
         />

@@ -1,7 +1,3 @@
-import archive from '@iconify-icons/mdi/archive-arrow-down-outline';
-import unarchive from '@iconify-icons/mdi/archive-arrow-up-outline';
-import bin from '@iconify-icons/mdi/delete-outline';
-import pencil from '@iconify-icons/mdi/pencil-outline';
 import React, {useState} from 'react';
 import styled from 'styled-components/native';
 import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
@@ -79,7 +75,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           {isOpen(goal) && (
             <IconButton
               label={t('goals.actions.edit', aim)}
-              icon={pencil}
+              icon="pencil-outline"
               tone="accent"
               onPress={onEdit}
             />
@@ -87,7 +83,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           {goal.status === 'archived' ? (
             <IconButton
               label={t('goals.actions.restore', aim)}
-              icon={unarchive}
+              icon="archive-arrow-up-outline"
               givesWay
               tone="accent"
               onPress={() => dispatch(unarchiveGoal(goal.id))}
@@ -95,7 +91,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           ) : (
             <IconButton
               label={t('goals.actions.archive', aim)}
-              icon={archive}
+              icon="archive-arrow-down-outline"
               givesWay
               tone="accent"
               onPress={() => dispatch(archiveGoal(goal.id))}
@@ -103,7 +99,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           )}
           <IconButton
             label={t('goals.actions.delete', aim)}
-            icon={bin}
+            icon="delete-outline"
             tone="danger"
             onPress={() => setDeleting(true)}
           />
@@ -114,7 +110,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
           title={t('goals.confirmDelete.title')}
           message={t('goals.confirmDelete.message', aim)}
           confirmLabel={t('common.delete')}
-          icon={bin}
+          icon="delete-outline"
           onConfirm={() => dispatch(deleteGoal(goal.id))}
           onClose={() => setDeleting(false)}
         />

@@ -1,4 +1,3 @@
-import check from '@iconify-icons/mdi/check';
 import React, {useEffect, useRef, useState} from 'react';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
@@ -140,7 +139,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
             label={t('common.cancel')}
             onPress={() => mayClose() && sheet.current?.hide()}
           />
-          <Button grow label={t('common.save')} icon={check} onPress={submit} />
+          <Button grow label={t('common.save')} icon="check" onPress={submit} />
         </Footer>
       </View>
       {askingToDiscard && (

@@ -1,4 +1,3 @@
-import trophy from '@iconify-icons/mdi/trophy-outline';
 import React from 'react';
 import {Icon, MessageBox, Prose, Row, Strong} from '../../controls';
 import {useWords} from '../../format/useWords';
@@ -13,7 +12,7 @@ export function GoalsMet({sessionId}: {sessionId: string}) {
     goals.length > 0 && (
       <MessageBox $tone="inTune">
         <Row>
-          <Icon glyph={trophy} tone="inTune" />
+          <Icon glyph="trophy-outline" tone="inTune" />
           <Strong $tone="inTune">{words.t('goals.metBySession', {count: goals.length})}</Strong>
         </Row>
         {goals.map(goal => (

@@ -1,5 +1,3 @@
-import plus from '@iconify-icons/mdi/plus';
-import flag from '@iconify-icons/mdi/flag-outline';
 import {useFocusEffect} from '@react-navigation/native';
 import React, {useCallback, useMemo, useState} from 'react';
 import {Button, EmptyState, Loading, ScrollColumn, Section, Stack} from '../../controls';
@@ -35,7 +33,7 @@ export function GoalsScreen() {
   );
   const finished = goals.filter(({status}) => status !== 'active').reverse();
   const newGoalButton = (
-    <Button label={t('goals.new')} icon={plus} onPress={() => setEditing({})} />
+    <Button label={t('goals.new')} icon="plus" onPress={() => setEditing({})} />
   );
 
   return (
@@ -44,7 +42,11 @@ export function GoalsScreen() {
         {!loaded ? (
           <Loading />
         ) : goals.length === 0 ? (
-          <EmptyState icon={flag} title={t('goals.empty.title')} message={t('goals.empty.message')}>
+          <EmptyState
+            icon="flag-outline"
+            title={t('goals.empty.title')}
+            message={t('goals.empty.message')}
+          >
             {newGoalButton}
           </EmptyState>
         ) : (

@@ -1,6 +1,3 @@
-import historyIcon from '@iconify-icons/mdi/history';
-import magnify from '@iconify-icons/mdi/magnify';
-import violin from '@iconify-icons/mdi/violin';
 import React, {useDeferredValue, useMemo, useState} from 'react';
 import styled from 'styled-components/native';
 import {Button, Dropdown, EmptyState, Loading, Row, ScrollColumn, TextField} from '../../controls';
@@ -85,14 +82,14 @@ export function HistoryScreen() {
         <ScrollColumn>
           {sessions.length === 0 ? (
             <EmptyState
-              icon={historyIcon}
+              icon="history"
               title={t('history.empty.title')}
               message={t('history.empty.message')}
             >
-              <Button label={t('common.toLive')} icon={violin} onPress={() => openScreen('Live')} />
+              <Button label={t('common.toLive')} icon="violin" onPress={() => openScreen('Live')} />
             </EmptyState>
           ) : (
-            <EmptyState icon={magnify} title={t('history.noMatch')}>
+            <EmptyState icon="magnify" title={t('history.noMatch')}>
               <Button label={t('history.showAll')} onPress={showAll} />
             </EmptyState>
           )}

@@ -1,4 +1,3 @@
-import trashCan from '@iconify-icons/mdi/trash-can-outline';
 import React, {memo, useCallback} from 'react';
 import {View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
@@ -95,7 +94,7 @@ export const SessionRow = memo(function HistoryRow({
             </Bar>
           </Opener>
           <Deleter givesWay aria-label={t('history.row.delete', facts)} onPress={remove}>
-            <Icon glyph={trashCan} sizeDp={20} tone="detail" />
+            <Icon glyph="trash-can-outline" sizeDp={20} tone="detail" />
           </Deleter>
         </Row>
       )}

@@ -1,4 +1,3 @@
-import trashCan from '@iconify-icons/mdi/trash-can-outline';
 import React, {useLayoutEffect, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -66,7 +65,7 @@ export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps) 
   return (
     <View>
       <Underside>
-        <Icon glyph={trashCan} sizeDp={28} tone="onColour" />
+        <Icon glyph="trash-can-outline" sizeDp={28} tone="onColour" />
       </Underside>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[{backgroundColor: useTheme().page}, slid]}>

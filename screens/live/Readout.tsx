@@ -1,7 +1,3 @@
-import check from '@iconify-icons/mdi/check-bold';
-import clef from '@iconify-icons/mdi/music-clef-treble';
-import triangleUp from '@iconify-icons/mdi/triangle';
-import triangleDown from '@iconify-icons/mdi/triangle-down';
 import React, {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
@@ -18,7 +14,7 @@ interface PartProps {
   sizeDp: number;
 }
 
-const SIGNS = {sharp: triangleUp, flat: triangleDown, inTune: check};
+const SIGNS = {sharp: 'triangle', flat: 'triangle-down', inTune: 'check-bold'} as const;
 const STATE_WITHOUT_PITCH = {
   recording: 'live.noPitch',
   paused: 'live.paused',
@@ -151,7 +147,11 @@ export function Readout({feed}: {feed: DisplayFeed}) {
               <Cents feed={feed} sizeDp={centsDp} />
             </>
           ) : (
-            <Icon glyph={clef} sizeDp={Math.min(0.65 * heightDp, 0.6 * widthDp)} tone="accent" />
+            <Icon
+              glyph="music-clef-treble"
+              sizeDp={Math.min(0.65 * heightDp, 0.6 * widthDp)}
+              tone="accent"
+            />
           )}
           <State feed={feed} sizeDp={stateDp} />
         </View>

@@ -1,6 +1,3 @@
-import pause from '@iconify-icons/mdi/pause';
-import play from '@iconify-icons/mdi/play';
-import stop from '@iconify-icons/mdi/stop';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
@@ -37,9 +34,9 @@ export function SessionButtons() {
   return (
     <Row $wrap>
       {state === 'recording'
-        ? button('pause', pause, () => dispatch(pauseSession()))
-        : button(state ? 'resume' : 'start', play, () => dispatch(startSession()))}
-      {state && button('stop', stop, () => dispatch(stopSession()))}
+        ? button('pause', 'pause', () => dispatch(pauseSession()))
+        : button(state ? 'resume' : 'start', 'play', () => dispatch(startSession()))}
+      {state && button('stop', 'stop', () => dispatch(stopSession()))}
     </Row>
   );
 }

@@ -1,6 +1,3 @@
-import cog from '@iconify-icons/mdi/cog-outline';
-import microphone from '@iconify-icons/mdi/microphone';
-import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Footer, MessageBox, Prose, ScrollColumn} from '../../controls';
@@ -35,7 +32,7 @@ export function PermissionScreen() {
     <Screen title={t('permission.title')} back>
       <ScrollColumn>
         <EmptyState
-          icon={denied ? microphoneOff : microphone}
+          icon={denied ? 'microphone-off' : 'microphone'}
           title={t('permission.heading')}
           message={t('permission.reason')}
         >
@@ -50,7 +47,7 @@ export function PermissionScreen() {
         <Button
           large
           label={t(denied ? remedy : 'permission.allow')}
-          icon={viaSettings ? cog : microphone}
+          icon={viaSettings ? 'cog-outline' : 'microphone'}
           onPress={() => dispatch(allowMicrophone())}
         />
       </Footer>

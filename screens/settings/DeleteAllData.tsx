@@ -1,4 +1,3 @@
-import deleteForever from '@iconify-icons/mdi/delete-forever-outline';
 import React, {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Dialog, Prose, Row, Section} from '../../controls';
@@ -57,7 +56,7 @@ export function DeleteAllData() {
       <Button
         danger
         label={t('settings.data.deleteAll')}
-        icon={deleteForever}
+        icon="delete-forever-outline"
         onPress={() => setAsking(true)}
       />
       {asking && <TwoQuestions onConfirm={deleteAll} onClose={() => setAsking(false)} />}

@@ -1,5 +1,3 @@
-import microphone from '@iconify-icons/mdi/microphone';
-import pause from '@iconify-icons/mdi/pause';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -24,7 +22,7 @@ export function ListeningBar() {
   const listening = state === 'recording';
   return (
     <Bar accessibilityHint={t('common.toLive')} onPress={() => openScreen('Live')}>
-      <Icon glyph={listening ? microphone : pause} tone="onColour" />
+      <Icon glyph={listening ? 'microphone' : 'pause'} tone="onColour" />
       <Strong $tone="onColour">{t(listening ? 'notices.listening' : 'notices.paused')}</Strong>
     </Bar>
   );

@@ -1,8 +1,3 @@
-import chartLine from '@iconify-icons/mdi/chart-line';
-import cog from '@iconify-icons/mdi/cog-outline';
-import flag from '@iconify-icons/mdi/flag-outline';
-import history from '@iconify-icons/mdi/history';
-import violin from '@iconify-icons/mdi/violin';
 import {
   DrawerContentScrollView,
   useDrawerStatus,
@@ -15,11 +10,11 @@ import {Body, Heading, Icon, Stack, Touchable, type Glyph} from '../../controls'
 import type {MainScreen} from './routes';
 
 const ENTRIES: [MainScreen, Glyph][] = [
-  ['Live', violin],
-  ['History', history],
-  ['Trends', chartLine],
-  ['Goals', flag],
-  ['Settings', cog],
+  ['Live', 'violin'],
+  ['History', 'history'],
+  ['Trends', 'chart-line'],
+  ['Goals', 'flag-outline'],
+  ['Settings', 'cog-outline'],
 ];
 
 const AppName = styled(Heading)`

@@ -1,5 +1,3 @@
-import arrowLeft from '@iconify-icons/mdi/arrow-left';
-import menu from '@iconify-icons/mdi/menu';
 import React, {type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -71,9 +69,9 @@ export function Screen({
         <TitleRow>
           <End $grow={Boolean(corner)} $align="flex-start">
             {back ? (
-              <IconButton label={t('common.back')} icon={arrowLeft} onPress={closeScreen} />
+              <IconButton label={t('common.back')} icon="arrow-left" onPress={closeScreen} />
             ) : (
-              <IconButton label={t('common.menu')} icon={menu} onPress={openMenu} />
+              <IconButton label={t('common.menu')} icon="menu" onPress={openMenu} />
             )}
           </End>
           <Middle $grow={!corner}>

@@ -1,5 +1,3 @@
-import alert from '@iconify-icons/mdi/alert-circle-outline';
-import violin from '@iconify-icons/mdi/violin';
 import React, {type PropsWithChildren} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
@@ -18,11 +16,11 @@ function Crashed({resetErrorBoundary}: FallbackProps) {
     <Screen title="" back={routeName === 'Summary' || routeName === 'Permission'}>
       <ScrollColumn>
         <EmptyState
-          icon={alert}
+          icon="alert-circle-outline"
           title={t('notices.crashTitle')}
           message={t('notices.crashMessage')}
         >
-          <Button label={t('common.toLive')} icon={violin} onPress={() => leave()} />
+          <Button label={t('common.toLive')} icon="violin" onPress={() => leave()} />
         </EmptyState>
       </ScrollColumn>
     </Screen>

@@ -1,5 +1,3 @@
-import close from '@iconify-icons/mdi/close';
-import refresh from '@iconify-icons/mdi/refresh';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -32,13 +30,13 @@ export function StorageBanner() {
         {problem === 'unsaved' && (
           <IconButton
             label={t('common.tryAgain')}
-            icon={refresh}
+            icon="refresh"
             onPress={() => dispatch(save())}
           />
         )}
         <IconButton
           label={t('notices.dismiss')}
-          icon={close}
+          icon="close"
           onPress={() => setDismissed(problem)}
         />
       </Box>

@@ -1,6 +1,3 @@
-import trash from '@iconify-icons/mdi/delete-outline';
-import history from '@iconify-icons/mdi/history';
-import share from '@iconify-icons/mdi/share-variant';
 import React, {useState} from 'react';
 import styled from 'styled-components/native';
 import {Button, Column, ConfirmDialog, Row} from '../../controls';
@@ -26,19 +23,19 @@ export function Actions({sessionId, onShare}: {sessionId: string; onShare: () =>
 
   return (
     <Foot>
-      <Button label={t('summary.share')} icon={share} onPress={onShare} />
+      <Button label={t('summary.share')} icon="share-variant" onPress={onShare} />
       <Row $wrap>
         <Button
           grow
           label={t('screens.History')}
-          icon={history}
+          icon="history"
           onPress={() => openScreen('History')}
         />
         <Button
           grow
           danger
           label={t('common.delete')}
-          icon={trash}
+          icon="delete-outline"
           onPress={() => setConfirming(true)}
         />
       </Row>
@@ -47,7 +44,7 @@ export function Actions({sessionId, onShare}: {sessionId: string; onShare: () =>
           title={t('summary.deleteTitle')}
           message={t('summary.deleteMessage')}
           confirmLabel={t('common.delete')}
-          icon={trash}
+          icon="delete-outline"
           onConfirm={remove}
           onClose={() => setConfirming(false)}
         />

@@ -1,4 +1,3 @@
-import pencil from '@iconify-icons/mdi/pencil-outline';
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
@@ -40,7 +39,7 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
           <Name $centred $tone={label ? 'text' : 'detail'} numberOfLines={2}>
             {label || t('summary.label.add')}
           </Name>
-          <Icon glyph={pencil} sizeDp={20} tone="accent" />
+          <Icon glyph="pencil-outline" sizeDp={20} tone="accent" />
         </Edit>
       </View>
       {editing && <LabelDialog label={label} onSave={save} onCancel={() => setEditing(false)} />}

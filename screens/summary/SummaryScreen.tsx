@@ -1,5 +1,3 @@
-import missing from '@iconify-icons/mdi/music-note-off-outline';
-import shareIcon from '@iconify-icons/mdi/share-variant';
 import type {RouteProp} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import React, {useMemo, useState} from 'react';
@@ -61,7 +59,7 @@ function Summary({session}: {session: Session}) {
     <Screen
       back
       title={<LabelTitle session={session} />}
-      corner={<IconButton label={t('summary.shareSummary')} icon={shareIcon} onPress={share} />}
+      corner={<IconButton label={t('summary.shareSummary')} icon="share-variant" onPress={share} />}
       tools={<Facts session={session} />}
     >
       <FlashList
@@ -102,7 +100,7 @@ export function SummaryScreen({route}: {route: RouteProp<StackRoutes, 'Summary'>
     <Screen back title={t('summary.title')}>
       <ScrollColumn>
         {loaded ? (
-          <EmptyState icon={missing} title={t('summary.gone')}>
+          <EmptyState icon="music-note-off-outline" title={t('summary.gone')}>
             <Button label={t('screens.History')} onPress={() => openScreen('History')} />
           </EmptyState>
         ) : (

@@ -1,5 +1,3 @@
-import chartLine from '@iconify-icons/mdi/chart-line';
-import violin from '@iconify-icons/mdi/violin';
 import React, {useMemo, useState} from 'react';
 import {Button, Dropdown, EmptyState, Loading, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
@@ -58,14 +56,14 @@ export function TrendsScreen() {
           <TrendsReport trends={trends} manyPieces={pieceKey === null && pieces.length > 1} />
         ) : (
           <EmptyState
-            icon={chartLine}
+            icon="chart-line"
             title={t('trends.tooFew.title')}
             message={hasEnough ? t('trends.tooFew.filtered') : undefined}
           >
             {hasEnough ? (
               <Button label={t('history.showAll')} onPress={showAll} />
             ) : (
-              <Button label={t('common.toLive')} icon={violin} onPress={() => openScreen('Live')} />
+              <Button label={t('common.toLive')} icon="violin" onPress={() => openScreen('Live')} />
             )}
           </EmptyState>
         )}
