@@ -1,5 +1,4 @@
-import {readFileSync} from 'node:fs';
-import {join} from 'node:path';
+import ja from '../locales/ja';
 import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
 import {storedValues} from './support/storedValues';
 
@@ -25,7 +24,6 @@ test('acceptance 11: Tolerance snapshot', async ({openApp}) => {
 });
 
 test('acceptance 12: Language', async ({openApp}) => {
-  const ja = JSON.parse(readFileSync(join(__dirname, '../locales/ja.json'), 'utf8'));
   const page = await openApp();
   await openScreen(page, 'Settings');
   await expect(page.getByLabel('Language', {exact: true})).toHaveValue('system');
