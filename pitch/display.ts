@@ -1,5 +1,6 @@
 import type {Frame, NoFrame} from './frames/frame';
-import {createHints} from './hints';
+import {createHints as createReasons} from './hints';
+import {createHints} from './live/hints';
 import {HOP_MS} from './limits';
 import {centsFrom, midiOf} from './notes/naming';
 import {lastOf, type Segment} from './notes/segment';
@@ -23,8 +24,9 @@ const isBelievable = ({frames}: Segment) => frames.length >= DOUBTED_FRAMES || f
 
 /** Makes a function that decides what Live shows. Call it once a hop, after the tracker. */
 export function createDisplay() {
-  const reasonFor = createHints();
-  const shown = {midi: 0, cents: 0, hop: -Infinity};
+  const reasonFor = createReasons();
+  const hintFor = createHints();
+  const shown = {midi: 0, cents: 0, rawCents: 0, hop: -Infinity};
 
   function show({frames, centres}: Segment) {
     const {hop, isFading} = lastOf(frames);
@@ -37,6 +39,7 @@ export function createDisplay() {
       shown.midi = midiOf(pitch);
     }
     shown.cents = centsFrom(shown.midi, pitch);
+    shown.rawCents = lastOf(frames).pitch - 100 * shown.midi;
     shown.hop = hop;
   }
 
@@ -49,8 +52,12 @@ export function createDisplay() {
     }
     const atMs = frame.hop * HOP_MS;
     const reason = reasonFor(frame);
-    return hasPitch && frame.hop - shown.hop < HOLD_HOPS
-      ? {kind: 'pitch', atMs, midi: shown.midi, cents: shown.cents}
-      : {kind: reason, atMs};
+    const {midi, cents, rawCents} = shown;
+    const reading: Reading =
+      hasPitch && frame.hop - shown.hop < HOLD_HOPS
+        ? {kind: 'pitch', atMs, midi, cents, rawCents, second: null, hint: null}
+        : {kind: reason, atMs, hint: null};
+    reading.hint = hintFor(reading);
+    return reading;
   };
 }

@@ -1,3 +1,9 @@
+/**
+ * What to tell the player, already delayed and held so that it never flashes. A number is the
+ * lower of the two notes that the pitch lies between.
+ */
+export type Hint = 'faint' | 'outOfRange' | number;
+
 /** A pitch, ready to show: already smoothed, and held through brief gaps. */
 export interface PitchReading {
   kind: 'pitch';
@@ -5,8 +11,13 @@ export interface PitchReading {
   atMs: number;
   /** May lie just outside the scored range. */
   midi: number;
-  /** −50 to +50, to one decimal. */
+  /** −50 to +50, to one decimal. Steadied, so that neither the number nor its colour flickers. */
   cents: number;
+  /** This hop's own pitch, from `midi`, with its vibrato. It may pass ±50. */
+  rawCents: number;
+  /** The other string of a double stop. */
+  second: {midi: number; cents: number} | null;
+  hint: Hint | null;
 }
 
 export interface NoPitchReading {
@@ -16,6 +27,7 @@ export interface NoPitchReading {
    */
   kind: 'silent' | 'faint' | 'outOfRange' | 'unclear';
   atMs: number;
+  hint?: Hint | null;
 }
 
 export type Reading = PitchReading | NoPitchReading;
@@ -30,10 +42,18 @@ export interface HeardNote {
   cents: number;
   /** 0 to 1, to two decimals. */
   confidence: number;
+  /** Where the finger came down, from `midi`. It may pass ±50. Absent if the note is too short. */
+  landedCents?: number;
+  /** From the start until the pitch had reached `cents`; 0 if it landed there. */
+  settleMs?: number;
+  /** In a double stop, the signed interval to the other note: +386 is a pure major third above. */
+  partnerCents?: number;
 }
 
 export interface ListenerOptions {
   a4Hz: number;
+  /** The edge of the in-tune band, across which readings are steadied. 10 unless given. */
+  toleranceCents?: number;
   onReading: (reading: Reading) => void;
   onNote: (note: HeardNote) => void;
 }

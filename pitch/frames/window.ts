@@ -1,7 +1,7 @@
-import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
+import {FULL_SCALE, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
 
 export const WINDOW_SAMPLES = 2048;
-export const FULL_SCALE = 32768;
+export {FULL_SCALE};
 
 /** A quarter of the rate keeps every partial under 5 kHz, which is enough to tell notes apart. */
 const DECIMATION = 4;
