@@ -2,7 +2,7 @@ import React from 'react';
 import styled from 'styled-components/native';
 import {Outline} from './Button';
 import {Row} from './layout';
-import {Strong} from './Text';
+import {Compact} from './Text';
 
 export interface ChoiceProps<Value extends string> {
   /** Names the control for screen readers. */
@@ -37,9 +37,9 @@ export function Choice<Value extends string>({
             $grow
             onPress={() => onChange(option.value)}
           >
-            <Strong $centred $tone={chosen ? 'onColour' : 'text'}>
+            <Compact $centred $tone={chosen ? 'onColour' : 'text'}>
               {option.label}
-            </Strong>
+            </Compact>
           </Option>
         );
       })}

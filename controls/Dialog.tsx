@@ -77,7 +77,7 @@ export function ConfirmDialog({
       <Prose>{message}</Prose>
       <Row $wrap>
         <Button grow label={t('common.cancel')} onPress={dialog.onClose} />
-        <Button grow danger givesWay label={confirmLabel} icon={icon} onPress={onConfirm} />
+        <Button grow danger label={confirmLabel} icon={icon} onPress={onConfirm} />
       </Row>
     </Dialog>
   );

@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     height: '100%',
     // TalkBack skips what is wholly transparent.
     opacity: Platform.OS === 'android' ? 0.01 : 0,
-    fontSize: 17,
+    fontSize: 20,
   },
 });

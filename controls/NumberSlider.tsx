@@ -42,6 +42,7 @@ export function NumberSlider({
         <IconButton
           label={lowerLabel}
           icon="minus"
+          repeats
           disabled={value <= min}
           onPress={() => change(value - 1)}
         />
@@ -67,6 +68,7 @@ export function NumberSlider({
         <IconButton
           label={raiseLabel}
           icon="plus"
+          repeats
           disabled={value >= max}
           onPress={() => change(value + 1)}
         />

@@ -22,10 +22,12 @@ const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => style
 `;
 
 export const Large = textOf(FONTS.regular, 24);
-export const Heading = textOf(FONTS.medium, 20);
+export const Heading = textOf(FONTS.medium, 24);
 export const Body = textOf(FONTS.light, 20);
-export const Strong = textOf(FONTS.medium, 17);
-export const Detail = textOf(FONTS.regular, 14, 'detail');
+export const Strong = textOf(FONTS.medium, 20);
+/** For several labels that must share a row. */
+export const Compact = textOf(FONTS.medium, 17);
+export const Detail = textOf(FONTS.regular, 16, 'detail');
 
 /** The header has one row to fit in, so its text grows only this far with the user's text size. */
 const HEADER_MOST_SCALE = 1.2;
@@ -42,6 +44,6 @@ export const HeaderStrong = inHeader(Strong, 17);
 export const HeaderDetail = inHeader(Detail, 14);
 
 /** Running text, with the leading that paragraphs need. */
-export const Prose = styled(textOf(FONTS.light, 17))`
-  line-height: ${textDp(24)}px;
+export const Prose = styled(textOf(FONTS.light, 20))`
+  line-height: ${textDp(27)}px;
 `;

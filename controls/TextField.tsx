@@ -10,7 +10,7 @@ const Input = styled.TextInput`
   ${fieldFrame}
   min-width: 0;
   font-family: '${FONTS.light}';
-  font-size: ${textDp(17)}px;
+  font-size: ${textDp(20)}px;
   color: ${({theme}) => theme.text};
 `;
 

@@ -2,27 +2,28 @@ import React from 'react';
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_DP} from '../theme';
-import {isSecondTap} from './doubleTap';
+import {countsAsTap} from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
-  /** Pressing it puts another control under the finger, which a double tap must not press too. */
+  /** It stays in place and is meant to be tapped again and again, as a stepper is. */
+  repeats?: boolean;
+  /** @deprecated Has no effect. */
   givesWay?: boolean;
 }
 
-/** The base of all that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({style, givesWay = false, onPress, ...props}: TouchableProps) {
+/** The base of all that can be tapped: large enough for a thumb, dimmed while pressed, and pressed once by a double tap. */
+export function Touchable({style, repeats, givesWay: _, onPress, ...props}: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={(event: GestureResponderEvent) => isSecondTap(event, givesWay) || onPress?.(event)}
+      onPress={event => countsAsTap(event, repeats) && onPress?.(event)}
       style={({pressed}) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );

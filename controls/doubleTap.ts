@@ -3,22 +3,26 @@ import type {GestureResponderEvent} from 'react-native';
 const WITHIN_MS = 400;
 const WITHIN_DP = 40;
 
-let first: {atMs: number; xDp: number; yDp: number} | null = null;
+let last: {atMs: number; xDp: number; yDp: number} | null = null;
 
 /**
- * Whether this tap ends a double tap that began on a control that gave way. It goes by the times
- * of the touches, which a busy thread can't stretch. A key or a screen reader has no place, and passes.
+ * Makes a double tap count once, whatever its first half has put under the finger. It goes by the
+ * times of the touches, which a busy thread can't lengthen. After a tap on a control that
+ * `repeats`, the next one counts too.
  */
-export function isSecondTap(event: GestureResponderEvent | undefined, givesWay: boolean): boolean {
-  const {pageX: xDp = NaN, pageY: yDp = NaN} = event?.nativeEvent ?? {};
-  const atMs = event?.timeStamp ?? NaN;
-  if (
-    first &&
-    atMs - first.atMs < WITHIN_MS &&
-    Math.hypot(xDp - first.xDp, yDp - first.yDp) < WITHIN_DP
-  ) {
+export function countsAsTap(event: GestureResponderEvent | undefined, repeats = false): boolean {
+  const {pageX: xDp = 0, pageY: yDp = 0} = event?.nativeEvent ?? {};
+  // A key or a screen reader presses without a place.
+  if (!event || (xDp === 0 && yDp === 0)) {
     return true;
   }
-  first = givesWay ? {atMs, xDp, yDp} : null;
-  return false;
+  const atMs = event.timeStamp;
+  const isSecondHalf =
+    last !== null &&
+    atMs - last.atMs < WITHIN_MS &&
+    Math.hypot(xDp - last.xDp, yDp - last.yDp) < WITHIN_DP;
+  if (!isSecondHalf) {
+    last = repeats ? null : {atMs, xDp, yDp};
+  }
+  return !isSecondHalf;
 }

@@ -10,5 +10,7 @@ export {MessageBox} from './MessageBox';
 export {Section} from './Section';
 export * from './Text';
 export {Field, TextField} from './TextField';
+export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
+export {useAnnouncement} from './useAnnouncement';
 export {useSize} from './useSize';

@@ -25,11 +25,14 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({visible: true});
 
 export async function openScreen(page: Page, name: string, menuLabel = 'Menu') {
+  // Back and Menu share a corner.
+  await pauseBetweenTaps(page);
   await button(page, menuLabel).click();
   const entry = page.getByRole('navigation').getByRole('button', {name, exact: true});
   await entry.click();
   await expect(page.getByRole('navigation')).toBeHidden();
   await expect(page.locator('nav')).not.toBeInViewport();
+  await pauseBetweenTaps(page);
 }
 
 /** One tone for each offset, on A4, B4, C♯5 and D5 in turn. */

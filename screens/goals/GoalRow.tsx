@@ -84,7 +84,6 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
             <IconButton
               label={t('goals.actions.restore', aim)}
               icon="archive-arrow-up-outline"
-              givesWay
               tone="accent"
               onPress={() => dispatch(unarchiveGoal(goal.id))}
             />
@@ -92,7 +91,6 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
             <IconButton
               label={t('goals.actions.archive', aim)}
               icon="archive-arrow-down-outline"
-              givesWay
               tone="accent"
               onPress={() => dispatch(archiveGoal(goal.id))}
             />
