@@ -12,5 +12,4 @@ export * from './Text';
 export {Field, TextField} from './TextField';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
-export {useAnnouncement} from './useAnnouncement';
 export {useSize} from './useSize';
