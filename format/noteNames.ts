@@ -1,4 +1,13 @@
-import type {Language, NoteNaming, Settings, Spelling} from '../practice/settings';
+import {alterationOf, spellFrom, stepOf, tonicOf, type Key, type Spelled} from '../practice/key';
+import {
+  SPELLINGS,
+  type Language,
+  type NoteNaming,
+  type Settings,
+  type Spelling,
+} from '../practice/settings';
+
+type HowSpelled = Spelled | Spelling | null;
 
 interface NoteParts {
   step: string;
@@ -26,32 +35,14 @@ const ACCENTED_SOLFEGE: Partial<Record<Language, string>> = {
   fr: 'Do Ré Mi Fa Sol La Si',
   'pt-BR': 'Dó Ré Mi Fá Sol Lá Si',
 };
-const GERMAN = {
-  sharps: 'C Cis D Dis E F Fis G Gis A Ais H',
-  flats: 'C Des D Es E F Ges G As A B H',
-};
-const SEMITONES_OF_STEPS = [0, 2, 4, 5, 7, 9, 11];
+/** Flat, natural and sharp, for each letter. */
+const GERMAN = 'Ces C Cis|Des D Dis|Es E Eis|Fes F Fis|Ges G Gis|As A Ais|B H His'
+  .split('|')
+  .map(names => names.split(' '));
+const ACCIDENTALS = ['♭', '', '♯'] as const;
 
-/** The twelve names from C up. */
-function namesInOctave(
-  naming: NoteNaming,
-  language: Language,
-  spelling: Spelling,
-): Omit<NoteParts, 'octave'>[] {
-  if (naming === 'german') {
-    return GERMAN[spelling].split(' ').map(step => ({step, accidental: ''}));
-  }
-  const steps = ((naming === 'solfege' && ACCENTED_SOLFEGE[language]) || STEPS[naming]).split(' ');
-  const stepAt = (semitone: number) => steps[SEMITONES_OF_STEPS.indexOf(semitone)];
-  return Array.from({length: 12}, (_, semitone) => {
-    if (SEMITONES_OF_STEPS.includes(semitone)) {
-      return {step: stepAt(semitone), accidental: ''};
-    }
-    return spelling === 'sharps'
-      ? {step: stepAt(semitone - 1), accidental: '♯'}
-      : {step: stepAt(semitone + 1), accidental: '♭'};
-  });
-}
+/** Where the twelve plain names begin on the line of fifths: at F, or at G♭. */
+const FLATTEST: Record<Spelling, Spelled> = {sharps: -1, flats: -6};
 
 export function createNoteNames(
   language: Language,
@@ -59,29 +50,43 @@ export function createNoteNames(
 ) {
   const naming =
     noteNaming === 'language' ? (NAMING_OF_LANGUAGE[language] ?? 'letters') : noteNaming;
-  const names = {
-    sharps: namesInOctave(naming, language, 'sharps'),
-    flats: namesInOctave(naming, language, 'flats'),
-  };
+  const steps =
+    naming === 'german'
+      ? null
+      : ((naming === 'solfege' && ACCENTED_SOLFEGE[language]) || STEPS[naming]).split(' ');
 
-  const noteParts = (midi: number, spelled = spelling): NoteParts => ({
-    ...names[spelled][midi % 12],
-    octave: Math.floor(midi / 12) - 1,
-  });
+  /** Without a key's spelling, the one in Settings applies. */
+  function noteParts(midi: number, spelled: HowSpelled = null): NoteParts {
+    const name =
+      typeof spelled === 'number' ? spelled : spellFrom(midi, FLATTEST[spelled ?? spelling]);
+    const alteration = alterationOf(name);
+    // The octave goes with the letter: B♯3 sounds as C4.
+    const octave = Math.floor((midi - alteration) / 12) - 1;
+    return steps
+      ? {step: steps[stepOf(name)], accidental: ACCIDENTALS[alteration + 1], octave}
+      : {step: GERMAN[stepOf(name)][alteration + 1], accidental: '', octave};
+  }
 
   /** "F♯" */
-  function pitchName(midi: number, spelled = spelling): string {
+  function pitchName(midi: number, spelled: HowSpelled = null): string {
     const {step, accidental} = noteParts(midi, spelled);
     return step + accidental;
   }
 
   /** "F♯5" */
-  const noteName = (midi: number, spelled = spelling): string =>
-    pitchName(midi, spelled) + noteParts(midi).octave;
+  const noteName = (midi: number, spelled: HowSpelled = null): string =>
+    pitchName(midi, spelled) + noteParts(midi, spelled).octave;
 
-  /** "A♯4/B♭4", since one piece may need either; a natural has one name. */
-  const bothSpellings = (midi: number): string =>
-    [...new Set([noteName(midi, 'sharps'), noteName(midi, 'flats')])].join('/');
+  /** As the key spells it. With no key "A♯4/B♭4", since the piece may need either. */
+  function bothSpellings(midi: number, spelled: Spelled | null = null): string {
+    return [...new Set(SPELLINGS.map(plain => noteName(midi, spelled ?? plain)))].join('/');
+  }
 
-  return {noteParts, pitchName, noteName, bothSpellings};
+  /** "F♯". German writes the tonic of a minor key in lower case. */
+  function tonicName(key: Key): string {
+    const name = pitchName(0, tonicOf(key));
+    return language === 'de' && key.mode === 'minor' ? name.toLowerCase() : name;
+  }
+
+  return {noteParts, pitchName, noteName, bothSpellings, tonicName};
 }

@@ -1,5 +1,6 @@
 import {i18n} from '../locales';
-import {A4_MIDI} from '../practice/fingerboard';
+import {A4_MIDI, type Finger} from '../practice/fingerboard';
+import type {Key, Spelled} from '../practice/key';
 import type {Language, Settings} from '../practice/settings';
 import {createDates} from './dates';
 import {createNoteNames} from './noteNames';
@@ -12,12 +13,18 @@ export function createWords(language: Language, naming: Pick<Settings, 'noteNami
   const numbers = createNumbers(language, t);
 
   /** "F sharp 5": screen readers skip or misread ♯ and ♭. */
-  function spokenNote(midi: number): string {
-    const {step, accidental, octave} = names.noteParts(midi);
+  function spokenNote(midi: number, spelled: Spelled | null = null): string {
+    const {step, accidental, octave} = names.noteParts(midi, spelled);
     return accidental
       ? t(accidental === '♯' ? 'format.spokenSharp' : 'format.spokenFlat', {step, octave})
       : `${step} ${octave}`;
   }
+
+  /** "G major" */
+  const keyName = (key: Key): string => t(`format.${key.mode}`, {tonic: names.tonicName(key)});
+
+  /** "1st finger" */
+  const fingerName = (finger: Finger): string => t(`format.finger${finger}`);
 
   /** "440", "441.5" */
   const hertz = (hz: number): string => numbers.number(hz, Number.isInteger(hz) ? 0 : 1);
@@ -33,6 +40,8 @@ export function createWords(language: Language, naming: Pick<Settings, 'noteNami
     ...numbers,
     ...createDates(language, t),
     spokenNote,
+    keyName,
+    fingerName,
     hertz,
     tuning,
   };

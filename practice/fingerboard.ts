@@ -1,9 +1,32 @@
 import {OPEN_STRING_MIDIS} from './intonation';
+import {spellFrom, stepOf, type Spelled} from './key';
 
 export const A4_MIDI = 69;
+
+/** B5, under the fourth finger on the E string. */
+export const TOP_OF_FIRST_POSITION_MIDI = 83;
+
+export const FINGERS = [1, 2, 3, 4] as const;
+export type Finger = (typeof FINGERS)[number];
 
 export const isOpenString = (midi: number): boolean => OPEN_STRING_MIDIS.includes(midi);
 
 /** The string is not heard, so a note is placed at its lowest position: on the nearest string below. */
 export const stringOf = (midi: number): number =>
   OPEN_STRING_MIDIS.reduce((below, open) => (open <= midi ? open : below));
+
+/**
+ * The finger that stops the note in first position. Each has a letter, so G♯4 is a high third and
+ * A♭4 a low fourth. Null for an open string, and above first position.
+ */
+export function fingerOf(midi: number, spelled: Spelled | null = null): Finger | null {
+  if (isOpenString(midi) || midi > TOP_OF_FIRST_POSITION_MIDI) {
+    return null;
+  }
+  const open = stringOf(midi);
+  const place =
+    spelled === null
+      ? Math.ceil((midi - open) / 2)
+      : (stepOf(spelled) - stepOf(spellFrom(open, 0)) + 7) % 7;
+  return FINGERS[Math.max(0, place - 1)];
+}

@@ -28,6 +28,15 @@ export function addTotals(into: Totals, more: Readonly<Totals>): void {
   into.sumSquaredCents += more.sumSquaredCents;
 }
 
+export function countNote(into: Totals, cents: number, toleranceCents: number): void {
+  const size = cents < 0 ? -cents : cents;
+  into.count += 1;
+  into.inTuneCount += size <= toleranceCents ? 1 : 0;
+  into.sumCents += cents;
+  into.sumAbsCents += size;
+  into.sumSquaredCents += cents * cents;
+}
+
 export function sumTotals(rows: readonly Totals[]): Totals {
   const sum = {...NO_TOTALS};
   rows.forEach(row => addTotals(sum, row));
@@ -47,3 +56,14 @@ export const meanAbsCents = ({sumAbsCents, count}: Totals): number =>
 /** The sample standard deviation. */
 export const spreadCents = ({sumCents, sumSquaredCents, count}: Totals): number =>
   count < 2 ? 0 : Math.sqrt(Math.max(0, sumSquaredCents - sumCents ** 2 / count) / (count - 1));
+
+/** Cents have one decimal, so two keep every sum exact, through storage too. */
+export const toHundredths = (value: number): number => Math.round(value * 100) / 100 || 0;
+
+/** Takes away what adding in floating point left over. */
+export const roundSums = <Sums extends Totals>(totals: Sums): Sums => ({
+  ...totals,
+  sumCents: toHundredths(totals.sumCents),
+  sumAbsCents: toHundredths(totals.sumAbsCents),
+  sumSquaredCents: toHundredths(totals.sumSquaredCents),
+});

@@ -1,0 +1,159 @@
+import * as v from 'valibot';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {FINGERS, type Finger} from '../fingerboard';
+import {isSpellingOf, keySchema, type Key} from '../key';
+import type {Totals} from '../noteTotals';
+import type {MeantTotals} from './types';
+
+/** Raise it when the reading changes, and stored sessions are read again. */
+export const DIGEST_VERSION = 1;
+
+/** The totals of the notes reached by one leap. */
+export interface LeapTotals extends Totals {
+  fromMidi: number;
+  midi: number;
+}
+
+/** What a finding asked the player to work on. */
+export type Subject =
+  | {kind: 'note'; midi: number}
+  | {kind: 'finger'; finger: Finger}
+  | {kind: 'leap'; fromMidi: number; midi: number}
+  | {kind: 'hand'};
+
+export interface LandingCounts {
+  landed: number;
+  corrected: number;
+  stayedOff: number;
+}
+
+/** What is stored of a reading, so that Trends and comparisons load no notes. */
+export interface Digest {
+  version: number;
+  key: Key | null;
+  /** The violin's tuning, from the session's A. */
+  tuningCents: number;
+  /** The fingered notes against that tuning. */
+  fingered: Totals;
+  /** As the Summary's table shows them. */
+  rows: MeantTotals[];
+  inFirstPosition: boolean;
+  playsPureFifths: boolean;
+  /** The most played ones. */
+  leaps: LeapTotals[];
+  /** Null if no note was measured for it. */
+  landings: LandingCounts | null;
+  named: Subject[];
+}
+
+const packTotals = (totals: Totals) => [
+  totals.count,
+  totals.inTuneCount,
+  totals.sumCents,
+  totals.sumAbsCents,
+  totals.sumSquaredCents,
+];
+
+/** A row is three numbers and its totals, and a leap two. */
+const ROW_LENGTH = 8;
+const LEAP_LENGTH = 7;
+const UNSPELLED = 99;
+
+export const packDigest = (digest: Digest) => ({
+  ...digest,
+  fingered: packTotals(digest.fingered),
+  rows: digest.rows.flatMap(row => [
+    row.midi,
+    row.spelled ?? UNSPELLED,
+    row.unsureCount,
+    ...packTotals(row),
+  ]),
+  leaps: digest.leaps.flatMap(leap => [leap.fromMidi, leap.midi, ...packTotals(leap)]),
+});
+
+const totalsAt = (flat: number[], at: number): Totals => ({
+  count: flat[at],
+  inTuneCount: flat[at + 1],
+  sumCents: flat[at + 2],
+  sumAbsCents: flat[at + 3],
+  sumSquaredCents: flat[at + 4],
+});
+
+// Written out field by field, since a spread is slow and a long history holds 100,000 rows.
+const rowAt = (flat: number[], at: number): MeantTotals => ({
+  midi: flat[at],
+  spelled: flat[at + 1] === UNSPELLED ? null : flat[at + 1],
+  unsureCount: flat[at + 2],
+  count: flat[at + 3],
+  inTuneCount: flat[at + 4],
+  sumCents: flat[at + 5],
+  sumAbsCents: flat[at + 6],
+  sumSquaredCents: flat[at + 7],
+});
+
+const leapAt = (flat: number[], at: number): LeapTotals => ({
+  fromMidi: flat[at],
+  midi: flat[at + 1],
+  ...totalsAt(flat, at + 2),
+});
+
+const numbersSchema = (inGroupsOf: number) =>
+  v.custom<number[]>(
+    flat => Array.isArray(flat) && flat.length % inGroupsOf === 0 && flat.every(Number.isFinite),
+  );
+
+const listSchema = <Item>(
+  length: number,
+  itemAt: (flat: number[], at: number) => Item,
+  isPossible: (item: Item) => boolean,
+) =>
+  v.pipe(
+    numbersSchema(length),
+    v.transform(flat => {
+      const items: Item[] = [];
+      for (let at = 0; at < flat.length; at += length) {
+        items.push(itemAt(flat, at));
+      }
+      return items;
+    }),
+    v.check(items => items.every(isPossible)),
+  );
+
+const isNote = (midi: number) =>
+  Number.isInteger(midi) && midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI;
+const isPossibleRow = ({midi, spelled, count}: MeantTotals) =>
+  isNote(midi) && count > 0 && (spelled === null || isSpellingOf(midi, spelled));
+
+const midiSchema = v.pipe(v.number(), v.check(isNote));
+const countSchema = v.pipe(v.number(), v.minValue(0));
+
+/** Reads what `packDigest` wrote. */
+export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
+  version: v.number(),
+  key: v.nullable(keySchema),
+  tuningCents: v.pipe(v.number(), v.finite()),
+  fingered: v.pipe(
+    numbersSchema(1),
+    v.length(5),
+    v.transform(flat => totalsAt(flat, 0)),
+  ),
+  rows: listSchema(ROW_LENGTH, rowAt, isPossibleRow),
+  inFirstPosition: v.boolean(),
+  playsPureFifths: v.boolean(),
+  leaps: listSchema(
+    LEAP_LENGTH,
+    leapAt,
+    leap => isNote(leap.fromMidi) && isNote(leap.midi) && leap.count > 0,
+  ),
+  landings: v.nullable(
+    v.object({landed: countSchema, corrected: countSchema, stayedOff: countSchema}),
+  ),
+  named: v.array(
+    v.variant('kind', [
+      v.object({kind: v.literal('note'), midi: midiSchema}),
+      v.object({kind: v.literal('finger'), finger: v.picklist(FINGERS)}),
+      v.object({kind: v.literal('leap'), fromMidi: midiSchema, midi: midiSchema}),
+      v.object({kind: v.literal('hand')}),
+    ]),
+  ),
+});

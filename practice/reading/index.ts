@@ -1,0 +1,8 @@
+export {concludeSession} from './conclude';
+export {DIGEST_VERSION, digestSchema, packDigest} from './digest';
+export type {Digest, LandingCounts, LeapTotals, Subject} from './digest';
+export {createFollower} from './follower';
+export type {Follower, Meaning, TuningOffer} from './follower';
+export {readSession} from './readSession';
+export {fingeredRows, mergeRows, totalsByFinger} from './rows';
+export type * from './types';
