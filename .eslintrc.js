@@ -1,38 +1,54 @@
-const folders = [
-  'pitch',
-  'practice',
-  'synth',
-  'store',
-  'device',
-  'screens',
-  'charts',
-  'controls',
-  'theme',
-  'format',
-  'locales',
-  'web',
-  'cli',
-  'bench',
-];
+/** Imports run one way: a folder may use those that it lists, and each of them stands above it. */
+const MAY_IMPORT = {
+  pitch: [],
+  practice: ['pitch'],
+  synth: ['pitch', 'practice'],
+  locales: ['practice'],
+  format: ['pitch', 'practice', 'locales'],
+  device: ['pitch', 'synth'],
+  store: ['pitch', 'practice', 'device'],
+  theme: [],
+  controls: ['theme'],
+  charts: ['pitch', 'practice', 'format', 'theme', 'controls'],
+  screens: [
+    'pitch',
+    'practice',
+    'locales',
+    'format',
+    'device',
+    'store',
+    'theme',
+    'controls',
+    'charts',
+  ],
+  web: ['pitch', 'practice', 'synth', 'locales', 'device', 'store', 'screens'],
+  cli: ['pitch', 'practice', 'format'],
+};
+const TOOLS = ['bench', 'e2e', 'scripts', '__tests__'];
+const FREE_OF_REACT = ['pitch', 'practice', 'synth', 'cli'];
 
-/** Keeps a folder free of React, and of every other folder but the allowed ones. */
-const pure = (folder, allowed) => ({
-  files: [`${folder}/**`],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          'react',
-          'react-*',
-          '@react-*',
-          ...folders
-            .filter(other => other !== folder && !allowed.includes(other))
-            .map(other => `../**/${other}`),
-        ],
-      },
-    ],
-  },
+/** Unlike `no-restricted-imports`, a selector also sees `import()` and `require`. */
+const forbid = (pathPattern, message) => ({
+  selector:
+    ':matches(ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration, ' +
+    `CallExpression[callee.name="require"]) > Literal[value=/${pathPattern.replaceAll('/', '\\x2f')}/]`,
+  message,
+});
+
+const importRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => {
+  const others = [...Object.keys(MAY_IMPORT), ...TOOLS].filter(
+    other => other !== folder && !allowed.includes(other),
+  );
+  const bans = [
+    forbid(
+      `^([.][.]/)+(${others.join('|')})(/|$)`,
+      `${folder}/ may import ${allowed.join(', ') || 'no other folder'}.`,
+    ),
+    ...(FREE_OF_REACT.includes(folder)
+      ? [forbid('^@?react', `${folder}/ runs without React.`)]
+      : []),
+  ];
+  return {files: [`${folder}/**`], rules: {'no-restricted-syntax': ['error', ...bans]}};
 });
 
 module.exports = {
@@ -51,15 +67,16 @@ module.exports = {
       env: {node: true, es2022: true},
       parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
     },
-    {files: ['web/**', '*.web.*', 'e2e/**', 'bench/**'], env: {browser: true, node: true}},
+    {
+      files: ['web/**', 'device/browser/**', '*.web.*', 'e2e/**', 'bench/**'],
+      env: {browser: true, node: true},
+    },
     {
       files: ['screens/**', 'charts/**', 'controls/**'],
       rules: {'react-native/no-color-literals': 'error'},
     },
     // Ring buffers and integer arithmetic are the nature of signal code.
     {files: ['pitch/**', 'synth/**'], rules: {'no-bitwise': 'off'}},
-    pure('pitch', []),
-    pure('practice', ['pitch']),
-    pure('synth', ['pitch', 'practice']),
+    ...importRules,
   ],
 };

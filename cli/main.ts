@@ -13,7 +13,7 @@ async function run([command, ...args]: string[]): Promise<void> {
     case 'analyze':
       return (require('./analyze') as typeof import('./analyze')).analyze(args);
     case 'web':
-      return (require('../web/serve') as typeof import('../web/serve')).serve(args);
+      return (require('./serve') as typeof import('./serve')).serve(args);
     case '--help':
     case '-h':
       return console.log(USAGE);

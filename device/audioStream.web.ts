@@ -1,7 +1,7 @@
 import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../pitch/limits';
-import workletUrl from '../web/chunkWorklet.js?url&no-inline';
-import {IS_DEMO, openDemoSource} from '../web/demoSource';
-import {interruptionFor, openMicrophoneSource} from '../web/microphoneSource';
+import workletUrl from './browser/chunkWorklet.js?url&no-inline';
+import {IS_DEMO, openDemoSource} from './browser/demoSource';
+import {interruptionFor, openMicrophoneSource} from './browser/microphoneSource';
 import type {OpenAudioStream} from './types';
 
 /** A browser's microphone, or the demo passage, cut into chunks on the audio thread. */

@@ -1,5 +1,9 @@
-import {IS_DEMO} from '../web/demoSource';
-import {interruptionFor, microphonePermission, promptForMicrophone} from '../web/microphoneSource';
+import {IS_DEMO} from './browser/demoSource';
+import {
+  interruptionFor,
+  microphonePermission,
+  promptForMicrophone,
+} from './browser/microphoneSource';
 import type {MicrophoneAccess} from './types';
 
 /** A page cannot open the browser's settings. */

@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {IS_DEMO} from '../web/demoSource';
+import {IS_DEMO} from './browser/demoSource';
 
 /** The demo's sessions are kept apart, so that they never enter a player's trends. */
 export const storage = createAsyncStorage(IS_DEMO ? 'violin-intonation-demo' : 'violin-intonation');

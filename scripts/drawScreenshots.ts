@@ -1,7 +1,7 @@
 // Makes the README's picture from the running app, with the demo passage and a simulated history.
 import sharp from 'sharp';
 import {openBrowser} from '../e2e/support/browser';
-import {startServer} from '../web/serve';
+import {startServer} from '../cli/serve';
 
 const VIEWPORT = {width: 360, height: 760};
 const PIXEL_RATIO = 1.5;

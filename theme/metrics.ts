@@ -1,5 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-import {fontFamilyOf, TEXT_SCALE} from '../device/typeface';
+import {fontFamilyOf, TEXT_SCALE} from './typeface';
 
 /** Each weight is a family of its own, so no style sets `font-weight`. */
 export const FONTS = {

@@ -1,4 +1,4 @@
-import {IS_DEMO} from './demoSource';
+import {IS_DEMO} from '../device/browser/demoSource';
 
 /**
  * Resolves once no other tab has the app open. Two tabs would each write the session list from

@@ -1,4 +1,4 @@
-import {startServer} from '../../web/serve';
+import {startServer} from '../../cli/serve';
 
 /** Serves one build of the app to all the tests. */
 export default async function serveApp() {

@@ -1,7 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {parseOrRefuse, Refusal} from '../cli/refusal';
+import {parseOrRefuse, Refusal} from './refusal';
 
 const DEFAULT_PORT = 5173;
 
@@ -18,7 +18,7 @@ export async function startServer(port: number) {
   const outDir = mkdtempSync(join(tmpdir(), 'violin-intonation-'));
   process.once('exit', () => rmSync(outDir, {recursive: true, force: true}));
   const config = {
-    configFile: join(__dirname, 'vite.config.mts'),
+    configFile: join(__dirname, '../web/vite.config.mts'),
     logLevel: 'warn',
     build: {outDir},
   } as const;

@@ -1,4 +1,4 @@
-import type {Interruption} from '../device/types';
+import type {Interruption} from '../types';
 
 /** A browser's speech filters treat a held note as noise, and fade it out. */
 const UNFILTERED: MediaStreamConstraints = {
