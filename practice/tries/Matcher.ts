@@ -1,0 +1,116 @@
+import {alignBackward, extendForward, type Alignment} from './alignment';
+import {Line, type PlayedNote} from './line';
+import {matchOf, NEEDED_BITS, type Match} from './match';
+import {Passages} from './passages';
+import {SEED_STEPS, Sources} from './sources';
+
+/** Playing with no rest is read in lots of this many steps, so that no one note pays for it all. */
+const LOT_STEPS = 128;
+/** A try with more faults than this differs enough from its source to be a source itself. */
+const CLEAN_FAULT_SHARE = 0.08;
+/** Tries at one passage begin within this many steps of each other. */
+const START_STEPS = 3;
+
+/** Cuts a growing line into tries and new music, from left to right. */
+export class Matcher {
+  readonly line = new Line();
+  readonly passages = new Passages();
+  /** The last try, while the player may still be only halting in it. */
+  open: Match | undefined;
+  private readonly sources = new Sources(this.line);
+  private readonly tryEdges = new Set<number>();
+  /** For a step that begins a try, where the try before it at that passage began. */
+  private readonly earlierStarts = new Map<number, number>();
+  private floor = 0;
+  private readTo = 0;
+  private rememberedTo = 0;
+  private openingAt = 0;
+
+  add(note: PlayedNote): void {
+    const {line} = this;
+    const isResting = line.restMsBefore(note) > 0;
+    if (isResting || line.length - this.readTo >= LOT_STEPS) {
+      this.read(isResting);
+    }
+    line.add(note);
+  }
+
+  private readonly isLoopEnd = (origin: number, step: number) =>
+    Math.abs((this.earlierStarts.get(step) ?? Infinity) - origin) <= START_STEPS;
+
+  private readonly isTryEdge = (step: number) => this.tryEdges.has(step);
+
+  private extend(alignment: Alignment, own: number, source: number, isResting: boolean) {
+    const {line, floor, isTryEdge} = this;
+    extendForward(line, alignment, own, source, this.isLoopEnd);
+    return alignment.own.length > 0
+      ? matchOf(alignment, {line, floor, isResting, isTryEdge})
+      : undefined;
+  }
+
+  private bestMatchAt(step: number, isResting: boolean): Match | undefined {
+    let best: Match | undefined;
+    for (const place of this.sources.candidatesFor(step, step - this.openingAt)) {
+      const before = alignBackward(this.line, step, place, this.floor);
+      const match = this.extend(before, step, place, isResting);
+      if (
+        match &&
+        match.own.to > step &&
+        match.evidenceBits >= (best?.evidenceBits ?? NEEDED_BITS)
+      ) {
+        best = match;
+      }
+    }
+    return best;
+  }
+
+  private rememberUpTo(end: number): void {
+    while (this.rememberedTo < end) {
+      this.sources.remember(this.rememberedTo++);
+    }
+  }
+
+  /** Files the open try with its passage. */
+  close(): void {
+    const match = this.open;
+    if (!match) {
+      return;
+    }
+    const {own, alignment} = match;
+    const {passage, isNew} = this.passages.add(match);
+    const before = passage.tries[passage.tries.length - 2];
+    this.earlierStarts.set(own.from, before.from);
+    [before.from, before.to, own.from, own.to].forEach(step => this.tryEdges.add(step));
+    // Clean copies would crowd other music out of the sources, and add nothing.
+    const isCopy =
+      !isNew &&
+      alignment.faults <= CLEAN_FAULT_SHARE * alignment.own.length &&
+      alignment.own.length >= (1 - CLEAN_FAULT_SHARE) * (own.to - own.from) &&
+      this.line.restsMs[own.to] !== 0;
+    this.rememberedTo = isCopy ? own.to : this.rememberedTo;
+    this.floor = this.openingAt = own.to;
+    this.open = undefined;
+  }
+
+  /** Reads the steps that were added since it last did. */
+  read(isResting: boolean): void {
+    const {line} = this;
+    if (this.open) {
+      const {alignment} = this.open;
+      const last = alignment.own.length - 1;
+      const [own, source] = [alignment.own[last] + 1, alignment.source[last] + 1];
+      this.open = this.extend(alignment, own, source, isResting);
+    }
+    // The last few steps had no whole seed when they were read.
+    let step = this.open?.own.to ?? Math.max(this.floor, this.readTo - SEED_STEPS + 1);
+    const lastOpenStep = line.length - (isResting ? 1 : LOT_STEPS / 4);
+    while (step < line.length && !(this.open && step > lastOpenStep)) {
+      this.close();
+      this.rememberUpTo(step);
+      this.openingAt = line.restsMs[step] > 0 ? step : Math.min(step, this.openingAt);
+      this.open = this.bestMatchAt(step, isResting);
+      step = this.open?.own.to ?? step + 1;
+    }
+    this.readTo = line.length;
+  }
+}

@@ -1,0 +1,172 @@
+import {randomInt, randomNormal} from 'd3-random';
+import type {HeardNote} from '../pitch';
+import {between, type Random} from './random';
+import {composePassages} from './repertoire';
+
+/** A note of the music: its passage, and its place in it. */
+export interface Written {
+  passage: number;
+  place: number;
+}
+
+export interface PractisedNote extends HeardNote {
+  /** Null for a note that the listener made up. */
+  written: Written | null;
+  /** Counts each time that the player set out to play something. */
+  playing: number;
+}
+
+export interface NoteToPlay extends Written {
+  midi: number;
+  previousMidi: number;
+  /** How many times the passage was played before. */
+  round: number;
+  /** How far off chance alone puts this note. */
+  errorCents: number;
+}
+
+/** A `Chance` is that of each note, or of each try, as its comment says. */
+export interface Practiser {
+  passageCount: number;
+  exerciseShare: number;
+  mostTries: number;
+  scatterCents: number;
+  habit: (note: NoteToPlay) => number;
+  /** Of each note: a neighbour is played, the listener misses it, or hears its octave after it. */
+  wrongChance: number;
+  missedChance: number;
+  ghostChance: number;
+  /** Of each try: it goes back a few notes or to the start, halts for a moment, or is given up. */
+  restartChance: number;
+  haltChance: number;
+  giveUpChance: number;
+  /** Of each passage: it is looped with no rest, has a few notes drilled, or comes back later. */
+  loopChance: number;
+  drillChance: number;
+  returnChance: number;
+}
+
+const TIDY: Practiser = {
+  passageCount: 6,
+  exerciseShare: 0.3,
+  mostTries: 6,
+  scatterCents: 8,
+  habit: note => note.errorCents,
+  wrongChance: 0,
+  missedChance: 0,
+  ghostChance: 0,
+  restartChance: 0,
+  haltChance: 0,
+  giveUpChance: 0,
+  loopChance: 0,
+  drillChance: 0,
+  returnChance: 0.3,
+};
+
+const GAP_MS = 20;
+const GHOST_MS = 90;
+const LEAST_DRILLED_PASSAGE = 16;
+
+/** A session of passages, each played several times and at a new tempo each time. */
+export function simulatePractice(random: Random, options: Partial<Practiser> = {}) {
+  const player = {...TIDY, ...options};
+  const normal = randomNormal.source(random)();
+  const whole = (least: number, most: number) => randomInt.source(random)(least, most + 1)();
+  const happens = (chance: number) => random() < chance;
+  const passages = composePassages(random, player.passageCount, player.exerciseShare);
+  const rounds = passages.map(() => 0);
+  const notes: PractisedNote[] = [];
+  let nowMs = 0;
+  let playing = 0;
+
+  function sound(pitchCents: number, durationMs: number, written: Written | null) {
+    const midi = Math.round(pitchCents / 100);
+    const cents = Math.round(10 * (pitchCents - 100 * midi)) / 10 || 0;
+    const startMs = Math.round(nowMs);
+    notes.push({startMs, durationMs, midi, cents, confidence: 0.97, written, playing});
+    nowMs += durationMs + GAP_MS;
+  }
+
+  function playNotes(passage: number, from: number, to: number, noteMs: number) {
+    const midis = passages[passage];
+    const haltAt = happens(player.haltChance) ? whole(from + 1, to - 1) : -1;
+    for (let place = from; place < to; place++) {
+      nowMs += place === haltAt ? between(random, 600, 1900) : 0;
+      const midi = midis[place] + (happens(player.wrongChance) ? [-2, -1, 1, 2][whole(0, 3)] : 0);
+      const cents = player.habit({
+        passage,
+        place,
+        midi,
+        previousMidi: midis[Math.max(from, place - 1)],
+        round: rounds[passage],
+        errorCents: player.scatterCents * normal(),
+      });
+      const durationMs = Math.round(noteMs * between(random, 0.8, 1.25));
+      if (happens(player.missedChance)) {
+        nowMs += durationMs;
+      } else {
+        sound(100 * midi + cents, durationMs, {passage, place});
+      }
+      if (happens(player.ghostChance)) {
+        sound(100 * (midi + 12) + cents, GHOST_MS, null);
+      }
+    }
+  }
+
+  function playTry(passage: number, from: number, to: number, isLooped: boolean) {
+    const noteMs = 130 * 2 ** between(random, 0, 2.5);
+    let resumeAt = from;
+    if (happens(player.restartChance)) {
+      const stopAt = whole(from + 2, to - 2);
+      playNotes(passage, from, stopAt, noteMs);
+      nowMs += between(random, 0, 1800);
+      resumeAt = happens(0.3) ? from : Math.max(from, stopAt - whole(1, 6));
+    }
+    const givesUp = !isLooped && resumeAt === from && happens(player.giveUpChance);
+    playNotes(passage, resumeAt, givesUp ? whole(Math.ceil((from + to) / 2), to) : to, noteMs);
+    nowMs += isLooped ? 0 : between(random, 1200, 5000);
+    playing += 1;
+  }
+
+  function practise(passage: number, tries: number) {
+    const {length} = passages[passage];
+    const isLooped = happens(player.loopChance);
+    const drillAfter = length >= LEAST_DRILLED_PASSAGE && happens(player.drillChance) ? 1 : 0;
+    for (let done = 1; done <= tries; done++) {
+      playTry(passage, 0, length, isLooped && done < tries && done !== drillAfter);
+      rounds[passage] += 1;
+      if (done === drillAfter) {
+        const size = whole(6, 10);
+        const from = whole(0, length - size);
+        for (let left = whole(2, 5); left > 0; left--) {
+          playTry(passage, from, from + size, false);
+        }
+      }
+    }
+  }
+
+  passages.forEach((_, passage) => {
+    practise(passage, whole(1, player.mostTries));
+    if (passage > 0 && happens(player.returnChance)) {
+      practise(whole(0, passage - 1), 1);
+    }
+  });
+  return {notes, passages};
+}
+
+const SLIPS = {wrongChance: 0.03, missedChance: 0.02, ghostChance: 0.01};
+const HABITS = {restartChance: 0.2, haltChance: 0.2, giveUpChance: 0.1};
+const ROUTINE = {loopChance: 0.15, drillChance: 0.3};
+
+export const PRACTISERS: Record<string, Partial<Practiser>> = {
+  'changes only the tempo': {},
+  'plays one note in 20 wrong': {wrongChance: 0.05},
+  'is misheard on one note in 15': {missedChance: 0.04, ghostChance: 0.03},
+  'restarts in half of the tries': {restartChance: 0.5},
+  'halts in half of the tries': {haltChance: 0.5},
+  'gives up a third of the tries': {giveUpChance: 0.33},
+  'loops with no rest': {loopChance: 1},
+  'drills a few notes': {drillChance: 1},
+  'is a beginner, 30 cents flat ± 20': {scatterCents: 20, habit: note => note.errorCents - 30},
+  'does all of these now and then': {...SLIPS, ...HABITS, ...ROUTINE, scatterCents: 14},
+};
