@@ -10,6 +10,7 @@ const untranspiled = [
   'react-redux',
   'react-error-boundary',
   'immer',
+  'commons-math-interpolation',
   'd3-[^/]+',
   'internmap',
 ];
