@@ -1,4 +1,3 @@
-import Fuse from 'fuse.js';
 import {labelKey} from './label';
 import type {Session} from './session';
 
@@ -33,27 +32,4 @@ export function piecesOf(sessions: readonly Session[]): Piece[] {
 export function sessionsOfPiece(sessions: readonly Session[], key: string): Session[] {
   const keyOf = cachedLabelKey();
   return sessions.filter(session => keyOf(session.label) === key);
-}
-
-/** About one wrong letter in three. */
-const TYPO_THRESHOLD = 0.34;
-
-/** A slip is forgiven only when no label holds the word as typed. */
-function keysWithWord(keys: string[], word: string): string[] {
-  const search = (threshold: number) =>
-    new Fuse(keys, {threshold, ignoreLocation: true, ignoreDiacritics: true}).search(word);
-  const exact = search(0);
-  return (exact.length > 0 ? exact : search(TYPO_THRESHOLD)).map(hit => hit.item);
-}
-
-/** The sessions whose label holds every word, so that "Kreutzer 2" does not find "Kreutzer 3". */
-export function searchByLabel(sessions: readonly Session[], typed: string): readonly Session[] {
-  const query = labelKey(typed);
-  if (query === '') {
-    return sessions;
-  }
-  const keys = piecesOf(sessions).map(piece => piece.key);
-  const found = new Set(query.split(' ').reduce(keysWithWord, keys));
-  const keyOf = cachedLabelKey();
-  return sessions.filter(session => found.has(keyOf(session.label)));
 }

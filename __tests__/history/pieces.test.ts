@@ -1,4 +1,6 @@
-import {piecesOf, searchByLabel, sessionsOfPiece} from '../../practice/pieces';
+import fc from 'fast-check';
+import {piecesOf, sessionsOfPiece} from '../../practice/pieces';
+import {searchByLabel} from '../../practice/search';
 import {sessionOn} from '../support/sessionOn';
 
 const labelled = labels => labels.map(label => sessionOn('2027-01-04T10:00', {label}));
@@ -12,6 +14,61 @@ test('labels that differ in case or width are one piece, named as it was last sp
   ]);
   expect(sessionsOfPiece(sessions, 'kreutzer 2')).toHaveLength(3);
   expect(sessionsOfPiece(sessions, '')).toEqual([sessions[2]]);
+});
+
+test.each([
+  ['Ševčík op. 8', 'Sevcik op. 8', 1],
+  ['Lutosławski', 'lutoslawski', 1],
+  ['Étude'.normalize('NFD'), 'etude', 1],
+  ['Лёгкий этюд', 'легкий этюд', 1],
+  ['B♭ major', 'Bb major', 1],
+  ['F♯ minor', 'F# minor', 1],
+  ['B♭ major', 'B major', 2],
+  ['バッハ', 'パッハ', 2],
+])('"%s" and "%s" are %i piece(s)', (one, other, count) => {
+  expect(piecesOf(labelled([one, other]))).toHaveLength(count);
+});
+
+describe('letters and numbers in a search match whole', () => {
+  const all = [
+    ...['A major scale', 'G major scale', 'A minor scale', 'B♭ major scale', 'B major scale'],
+    ...['Kreutzer 2', 'Kreutzer no.2', 'Kreutzer 12', 'Kreutzer 23', 'Bach BWV 1001', 'BWV1006'],
+    ...['Sonata II', 'Sonata III', 'Gamme de mi mineur', 'Gamme de la mineur', 'Vivaldi'],
+    ...['A大调音阶', 'G大调音阶', 'Гамма до мажор', 'Донт мажор', 'Tonleiter 03'],
+  ];
+
+  test.each([
+    ['A major scale', ['A major scale']],
+    ['a major', ['A major scale']],
+    ['D major scale', []],
+    ['B major', ['B major scale']],
+    ['Bb major', ['B♭ major scale']],
+    ['Kreutzer 2', ['Kreutzer 2', 'Kreutzer no.2']],
+    ['kruetzer 12', ['Kreutzer 12']],
+    ['Kreutzer 3', []],
+    ['BWV 1004', []],
+    ['BWV 1006', ['BWV1006']],
+    ['bwv1001', ['Bach BWV 1001']],
+    ['sonata ii', ['Sonata II']],
+    ['mi mineur', ['Gamme de mi mineur']],
+    ['до мажор', ['Гамма до мажор']],
+    ['A大调', ['A大调音阶']],
+    ['音', ['A大调音阶', 'G大调音阶']],
+    ['viv', ['Vivaldi']],
+    ['leiter 3', ['Tonleiter 03']],
+    ['G minor', []],
+  ])('"%s"', (typed, expected) => {
+    expect(searchByLabel(labelled(all), typed).map(session => session.label)).toEqual(expected);
+  });
+
+  test('every label finds itself', () =>
+    fc.assert(
+      fc.property(fc.string({unit: 'grapheme', maxLength: 20}), label => {
+        const sessions = labelled([...all, label]);
+        expect(searchByLabel(sessions, label)).toContain(sessions.at(-1));
+      }),
+      {seed: 1},
+    ));
 });
 
 describe('search', () => {

@@ -10,10 +10,12 @@ import {
 
 /** A drag that goes this far up or down before it goes as far sideways scrolls the page. */
 const SLOP_DP = 10;
+/** A finger that rests this long takes the crosshair with it, whichever way it then moves. */
+const HOLD_MS = 250;
 
 interface ScrubberProps {
   label: string;
-  /** A finger tapped, or is dragging sideways, this far from the left edge. */
+  /** A finger tapped, is resting or is dragging sideways, this far from the left edge. */
   onPoint: (acrossDp: number) => void;
   /** A keyboard or a screen reader pressed the chart, at no place in particular. */
   onPress: () => void;
@@ -40,11 +42,22 @@ export function Scrubber({
     onActivate: point,
     onUpdate: point,
   });
+  const hold = usePanGesture({
+    runOnJS: true,
+    activateAfterLongPress: HOLD_MS,
+    onActivate: point,
+    onUpdate: point,
+  });
   const tap = useTapGesture({runOnJS: true, maxDistance: SLOP_DP, onActivate: point});
   return (
-    <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={useCompetingGestures(drag, hold, tap)} touchAction="pan-y">
       <View onLayout={onLayout}>
-        <Pressable role="button" aria-label={label} onPress={onPress}>
+        <Pressable
+          role="button"
+          aria-label={label}
+          // A press that has a place belongs to the gestures.
+          onPress={event => event?.nativeEvent.pageX || onPress()}
+        >
           {children}
         </Pressable>
       </View>

@@ -39,6 +39,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
   return (
     <Line $gap={0} aria-live="polite">
       <IconButton
+        repeats
         label={t('trends.point.earlier')}
         icon="chevron-left"
         disabled={index === 0}
@@ -52,6 +53,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
         </Detail>
       </Opener>
       <IconButton
+        repeats
         label={t('trends.point.later')}
         icon="chevron-right"
         disabled={index === points.length - 1}

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import {Button, Dropdown, EmptyState, Loading, Row, ScrollColumn, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {historyItems, SORT_ORDERS, type SortOrder} from '../../practice/historyList';
-import {searchByLabel} from '../../practice/pieces';
+import {searchByLabel} from '../../practice/search';
 import {sessionsInRange, type Range} from '../../practice/range';
 import {textDp} from '../../theme';
 import {openScreen} from '../shell/routes';

@@ -93,7 +93,7 @@ export const SessionRow = memo(function HistoryRow({
               ))}
             </Bar>
           </Opener>
-          <Deleter givesWay aria-label={t('history.row.delete', facts)} onPress={remove}>
+          <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
             <Icon glyph="trash-can-outline" sizeDp={20} tone="detail" />
           </Deleter>
         </Row>

@@ -45,7 +45,6 @@ function Message({
           <Prose>{text1}</Prose>
           {action && (
             <Button
-              givesWay
               label={action.label}
               onPress={() => {
                 hide();
