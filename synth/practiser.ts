@@ -154,9 +154,17 @@ export function simulatePractice(random: Random, options: Partial<Practiser> = {
   return {notes, passages};
 }
 
-const SLIPS = {wrongChance: 0.03, missedChance: 0.02, ghostChance: 0.01};
-const HABITS = {restartChance: 0.2, haltChance: 0.2, giveUpChance: 0.1};
-const ROUTINE = {loopChance: 0.15, drillChance: 0.3};
+export const MESSY: Partial<Practiser> = {
+  scatterCents: 14,
+  wrongChance: 0.03,
+  missedChance: 0.02,
+  ghostChance: 0.01,
+  restartChance: 0.2,
+  haltChance: 0.2,
+  giveUpChance: 0.1,
+  loopChance: 0.15,
+  drillChance: 0.3,
+};
 
 export const PRACTISERS: Record<string, Partial<Practiser>> = {
   'changes only the tempo': {},
@@ -168,5 +176,5 @@ export const PRACTISERS: Record<string, Partial<Practiser>> = {
   'loops with no rest': {loopChance: 1},
   'drills a few notes': {drillChance: 1},
   'is a beginner, 30 cents flat ± 20': {scatterCents: 20, habit: note => note.errorCents - 30},
-  'does all of these now and then': {...SLIPS, ...HABITS, ...ROUTINE, scatterCents: 14},
+  'does all of these now and then': MESSY,
 };

@@ -1,0 +1,174 @@
+import {mean, mode, range, sum} from 'd3-array';
+import {chisquare, studentt} from 'jstat';
+import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
+import type {ReadNote, SessionReading} from '../reading/types';
+import {triesOfReading} from '../tries/ofReading';
+import {isMove, nameOf, type NamedNote} from './namedNote';
+import {residualsOf, scatterAwayFrom} from './placeScatter';
+
+/** A place in a repeated passage that goes wrong in the same way, try after try. */
+export interface WeakPlace extends NamedNote {
+  kind: 'place';
+  /** The notes that go wrong together, from the named one on. */
+  midis: number[];
+  /** Their mean in the tries that missed. Above zero is sharp. */
+  cents: number;
+  /** When each of those tries reached the place. */
+  atMs: number[];
+  /** How many tries there were. */
+  count: number;
+  lastWasInTune: boolean;
+  cost: number;
+}
+
+const FALSE_ALARM_SHARE = 0.01;
+/** A shift that falls short takes the next few notes with it. */
+const LONGEST_RUN = 6;
+/** Runs of different lengths from one place overlap, and are worth about so many separate tests. */
+const TESTS_A_PLACE = 3;
+/** A slip is wilder than a normal law allows: Student's t with this freedom for each note of a run. */
+const TAIL_FREEDOM = 6;
+const LEAST_MISSES = 2;
+const LEAST_MISSED_SHARE = 0.4;
+const LEAST_CENTS = 14;
+const LEAST_OTHER_NOTES = 8;
+const MOST_TESTED = 4;
+const MOST_FINDINGS = 2;
+
+/** `length` notes from each try's arrival at a place. */
+interface Run {
+  starts: number[];
+  length: number;
+  sign: 1 | -1;
+  /** Only ranks the runs, to choose those worth testing. */
+  weight: number;
+}
+
+/** The run from this place that stands out most, on the side to which its first note errs. */
+function runFrom(starts: number[], notes: readonly ReadNote[], residuals: Float64Array): Run {
+  let total = 0;
+  starts.forEach(start => (total += residuals[start] || 0));
+  const best: Run = {starts, length: 1, sign: total > 0 ? 1 : -1, weight: total ** 2};
+  for (let ahead = 1; ahead < LONGEST_RUN; ahead++) {
+    for (const start of starts) {
+      const note = notes[start + ahead];
+      if (!note || intervalTo(note, notes[start + ahead - 1]) === null) {
+        return {...best, weight: best.weight / starts.length};
+      }
+      total += residuals[start + ahead] || 0;
+    }
+    const weight = total ** 2 / (ahead + 1);
+    if (best.sign * total > 0 && weight > best.weight) {
+      best.length = ahead + 1;
+      best.weight = weight;
+    }
+  }
+  return {...best, weight: best.weight / starts.length};
+}
+
+const indexesOf = ({starts, length}: Run) => starts.map(start => range(start, start + length));
+
+/** How often chance alone puts all the tries this far to one side, by Fisher's combined test. */
+function chanceOf(run: Run, notes: readonly ReadNote[], residuals: Float64Array): number {
+  const tries = indexesOf(run);
+  const scatter = scatterAwayFrom(new Set(tries.flat()), notes, residuals);
+  if (scatter.count < LEAST_OTHER_NOTES) {
+    return 1;
+  }
+  const logChances = tries.map(indexes => {
+    const known = indexes.filter(index => !Number.isNaN(residuals[index]));
+    // A note that is as far off elsewhere is a habit of that note, not of this place.
+    const cents = mean(
+      known,
+      index =>
+        run.sign * residuals[index] - Math.max(0, run.sign * scatter.biasOf(notes[index].midi)),
+    );
+    const interval = intervalTo(notes[indexes[0]], notes[indexes[0] - 1]) ?? 0;
+    const usual = scatter.ofRun(known.length, Math.abs(interval) >= LEAP_SEMITONES);
+    const freedom = Math.min(TAIL_FREEDOM * known.length, scatter.count / 2);
+    return Math.log(cents === undefined ? 0.5 : studentt.sf(cents / usual, freedom));
+  });
+  return chisquare.sf(-2 * sum(logChances), 2 * tries.length);
+}
+
+/** What the player is told of a run, if it missed often and far enough. */
+function placeOf(run: Run, {notes, terms}: SessionReading, residuals: Float64Array) {
+  const {toleranceCents} = terms;
+  const tries = indexesOf(run).map(indexes => {
+    const known = indexes.filter(index => !Number.isNaN(residuals[index])).map(at => notes[at]);
+    const [first, before] = [notes[indexes[0]], notes[indexes[0] - 1]];
+    return {first, before, known, cents: mean(known, note => note.cents) ?? 0};
+  });
+  const isOff = (cents: number) => run.sign * cents > toleranceCents;
+  const missed = tries.filter(
+    ({first, known, cents}) =>
+      known[0] === first && isOff(cents) && isOff(first.cents) && isOff(first.fingerCents),
+  );
+  const cents = mean(missed, attempt => attempt.cents) ?? 0;
+  if (
+    missed.length < Math.max(LEAST_MISSES, LEAST_MISSED_SHARE * tries.length) ||
+    Math.abs(cents) < LEAST_CENTS
+  ) {
+    return undefined;
+  }
+  const {first, before, known} = missed[0];
+  const isOneMove = missed.every(
+    other => isMove(other.first, other.before) && other.before.midi === before.midi,
+  );
+  const last = tries[tries.length - 1];
+  const place: WeakPlace = {
+    kind: 'place',
+    ...nameOf(first, isOneMove ? before : undefined),
+    midis: known.map(note => note.midi),
+    cents,
+    atMs: missed.map(attempt => attempt.first.heard.startMs),
+    count: tries.length,
+    lastWasInTune:
+      last.known[0] === last.first &&
+      last.known.every(note => Math.abs(note.cents) <= toleranceCents),
+    cost: sum(missed, attempt => sum(attempt.known, note => note.fingerCents ** 2)),
+  };
+  return place;
+}
+
+export function weakPlacesOf(reading: SessionReading): WeakPlace[] {
+  const {notes} = reading;
+  const {places} = triesOfReading(reading);
+  if (places.length === 0) {
+    return [];
+  }
+  const residuals = residualsOf(notes);
+  const runs = places
+    .map(played => {
+      // A wrong note is no try at the right one.
+      const {midi} = notes[played[0]];
+      const meant = played.every(index => notes[index].midi === midi)
+        ? midi
+        : mode(played, index => notes[index].midi);
+      return played.filter(index => notes[index].midi === meant);
+    })
+    .filter(starts => starts.length >= LEAST_MISSES && starts.some(at => residuals[at]))
+    .map(starts => runFrom(starts, notes, residuals))
+    .sort((a, b) => b.weight - a.weight);
+
+  // Each run is tested on one side, which the notes chose.
+  const level = FALSE_ALARM_SHARE / (2 * TESTS_A_PLACE * runs.length);
+  const found: WeakPlace[] = [];
+  const taken = new Set<number>();
+  let tested = 0;
+  for (const run of runs) {
+    const indexes = indexesOf(run).flat();
+    const place = indexes.some(index => taken.has(index))
+      ? undefined
+      : placeOf(run, reading, residuals);
+    if (place && chanceOf(run, notes, residuals) < level) {
+      found.push(place);
+      indexes.forEach(index => taken.add(index));
+    }
+    tested += place ? 1 : 0;
+    if (found.length === MOST_FINDINGS || tested === MOST_TESTED) {
+      break;
+    }
+  }
+  return found;
+}

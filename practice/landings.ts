@@ -1,0 +1,33 @@
+import {isOpenString} from './fingerboard';
+import {intonationOf} from './intonation';
+import type {LandingCounts} from './reading/digest';
+import type {ReadNote, SessionReading} from './reading/types';
+
+export const LANDINGS = ['landed', 'corrected', 'stayedOff'] as const;
+export type Landing = (typeof LANDINGS)[number];
+
+/** How a note began. Null for one too short to tell, and for an open string, where no finger lands. */
+export function landingOf(note: ReadNote, toleranceCents: number): Landing | null {
+  if (note.landedCents === null || isOpenString(note.midi)) {
+    return null;
+  }
+  if (intonationOf(note.landedCents, toleranceCents) === 'inTune') {
+    return 'landed';
+  }
+  return intonationOf(note.cents, toleranceCents) === 'inTune' ? 'corrected' : 'stayedOff';
+}
+
+/** Null if no note's landing was measured. */
+export function landingsOf({
+  notes,
+  terms,
+}: Pick<SessionReading, 'notes' | 'terms'>): LandingCounts | null {
+  const counts = {landed: 0, corrected: 0, stayedOff: 0};
+  for (const note of notes) {
+    const landing = landingOf(note, terms.toleranceCents);
+    if (landing) {
+      counts[landing] += 1;
+    }
+  }
+  return LANDINGS.some(landing => counts[landing] > 0) ? counts : null;
+}
