@@ -22,7 +22,7 @@ export function jsonReport(
     file,
     a4Hz: session.a4Hz,
     toleranceCents: session.toleranceCents,
-    durationMs: session.activeMs,
+    durationMs: session.listenedMs,
     noteCount: session.noteCount,
     inTuneCount: session.inTuneCount,
     accuracy: sessionAccuracy(session),

@@ -6,7 +6,7 @@ import {
   type InputAudioTrack,
 } from 'mediabunny';
 import {SAMPLE_RATE_HZ} from '../pitch';
-import {MAX_ACTIVE_MS} from '../practice/session';
+import {MAX_LISTENED_MS} from '../practice/session';
 import {loudestChannel} from './loudestChannel';
 import {Refusal} from './refusal';
 import {resample} from './resample';
@@ -39,9 +39,9 @@ async function openTrack(input: Input) {
   if (!seconds) {
     throw new Refusal('holds no sound');
   }
-  if (seconds * 1000 > MAX_ACTIVE_MS) {
+  if (seconds * 1000 > MAX_LISTENED_MS) {
     throw new Refusal(
-      `is longer than ${MAX_ACTIVE_MS / HOUR_MS} hours, the most that a session lasts`,
+      `is longer than ${MAX_LISTENED_MS / HOUR_MS} hours, the most that a session lasts`,
     );
   }
   return {track, rateHz, channelCount: await track.getNumberOfChannels()};

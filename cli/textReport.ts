@@ -60,7 +60,7 @@ function tableLines({noteTotals}: Session): string[] {
 /** The app's Summary, in its own English words. */
 export function textReport(file: string, {session, findings}: Hearing): string {
   const facts = [
-    words.clock(session.activeMs),
+    words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
     words.tuning(session),
   ];

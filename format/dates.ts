@@ -1,3 +1,4 @@
+import {UTCDateMini} from '@date-fns/utc';
 import {format} from 'date-fns/format';
 import {isThisYear} from 'date-fns/isThisYear';
 import {de} from 'date-fns/locale/de';
@@ -12,7 +13,8 @@ import {ru} from 'date-fns/locale/ru';
 import {zhCN} from 'date-fns/locale/zh-CN';
 import {zhTW} from 'date-fns/locale/zh-TW';
 import type {TFunction} from 'i18next';
-import {dateOfDay, type LocalDay} from '../practice/localDay';
+import {dateOfDay, localDayOf, type LocalDay} from '../practice/localDay';
+import type {Session} from '../practice/session';
 import type {Language} from '../practice/settings';
 
 const DATE_LOCALES = {
@@ -29,16 +31,38 @@ const DATE_LOCALES = {
   ru,
 };
 
+type Start = Pick<Session, 'startedAt' | 'localDay' | 'utcOffsetMinutes'>;
+
+/** The player's clock at the start. With no stored offset, today's zone serves if its day agrees. */
+function clockAt({startedAt, localDay, utcOffsetMinutes}: Start): Date | null {
+  if (utcOffsetMinutes !== null) {
+    return new UTCDateMini(Date.parse(startedAt) + 60_000 * utcOffsetMinutes);
+  }
+  const here = new Date(startedAt);
+  return localDayOf(here) === localDay ? here : null;
+}
+
+const isOfAnotherYear = (day: LocalDay) => !isThisYear(dateOfDay(day));
+
 /** The year is left out while it is this one, unless `withYear` says otherwise. */
 export function createDates(language: Language, t: TFunction) {
   const options = {locale: DATE_LOCALES[language]};
-  return {
-    /** "6 Jan" */
-    day: (day: LocalDay, withYear = !isThisYear(dateOfDay(day))): string =>
-      format(dateOfDay(day), t(withYear ? 'format.dayYearPattern' : 'format.dayPattern'), options),
 
-    /** "Wed 6 Jan, 18:05" */
-    moment: (isoTime: string, withYear = !isThisYear(isoTime)): string =>
-      format(isoTime, t(withYear ? 'format.momentYearPattern' : 'format.momentPattern'), options),
-  };
+  /** "6 Jan" */
+  const day = (localDay: LocalDay, withYear = isOfAnotherYear(localDay)): string =>
+    format(
+      dateOfDay(localDay),
+      t(withYear ? 'format.dayYearPattern' : 'format.dayPattern'),
+      options,
+    );
+
+  /** "Wed 6 Jan, 18:05", where the session was played. Only the day, if that time is not known. */
+  function moment(start: Start, withYear = isOfAnotherYear(start.localDay)): string {
+    const clock = clockAt(start);
+    return clock
+      ? format(clock, t(withYear ? 'format.momentYearPattern' : 'format.momentPattern'), options)
+      : day(start.localDay, withYear);
+  }
+
+  return {day, moment};
 }

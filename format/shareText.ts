@@ -33,7 +33,7 @@ export function shareTextOf(session: Session, findings: readonly Finding[], word
       notes: notesInWords(row.count, words),
     });
   return [
-    t('share.heading', {date: words.moment(session.startedAt, true)}),
+    t('share.heading', {date: words.moment(session, true)}),
     t('share.duration', {duration: words.duration(session.activeMs)}),
     t('share.notes', {notes: number(session.noteCount)}),
     t('share.accuracy', {

@@ -1,35 +1,55 @@
 import type {HeardNote} from '../pitch';
-import {intonationOf} from './intonation';
+import type {Key} from './key';
 import {localDayOf, type LocalDay} from './localDay';
 import {
   accuracyPercent,
+  countNote,
   meanAbsCents,
   meanCents,
   NO_TOTALS,
+  roundSums,
   sumTotals,
   type NoteTotals,
 } from './noteTotals';
+import type {Digest} from './reading/digest';
 import type {Settings} from './settings';
+import type {Temperament} from './temperament';
+import type {Stamp} from './timestamp';
 
 /** Later notes count in the totals, but are not stored one by one. */
 export const MAX_STORED_NOTES = 20_000;
-export const MAX_ACTIVE_MS = 3 * 60 * 60 * 1000;
+export const MAX_LISTENED_MS = 3 * 60 * 60 * 1000;
+
+const MINUTE_MS = 60_000;
 
 export interface Session {
   id: string;
   startedAt: string;
   endedAt: string | null;
+  /** When it was completed, in the order of events. */
+  stamp: Stamp;
   localDay: LocalDay;
-  /** Length of the sound that was listened to. No clock is involved. */
+  /** How far the player's clock was ahead of UTC. Null if that was not stored. */
+  utcOffsetMinutes: number | null;
+  /** Length of the sound that was listened to, on which the notes are timed. No clock is involved. */
+  listenedMs: number;
+  /** The part of it that was practice: all but the waits of over five minutes for a note. */
   activeMs: number;
-  /** The part of it in which something other than the room was heard. */
+  /** The part in which something other than the room was heard. */
   soundingMs: number;
-  /** The part of it that lies within scored notes. */
+  /** The part in which a pitch was too faint to score. Null if that was not measured. */
+  faintMs: number | null;
+  /** The part that lies within scored notes. */
   scoredMs: number;
   label: string;
   state: 'recording' | 'paused' | 'completed';
   toleranceCents: number;
   a4Hz: number;
+  temperament: Temperament;
+  /** The key that the player chose. */
+  key: Key | null;
+  /** Trends and goals pass it over. */
+  leftOut: boolean;
   noteCount: number;
   inTuneCount: number;
   /** Notes that are neither in tune nor sharp are flat. */
@@ -38,27 +58,40 @@ export interface Session {
   meanSignedCents: number;
   /** One row for each note name played, lowest first. */
   noteTotals: NoteTotals[];
+  /** Null until its notes have been read. */
+  digest: Digest | null;
 }
+
+export type ScoringSettings = Pick<Settings, 'toleranceCents' | 'a4Hz'> &
+  Partial<Pick<Settings, 'temperament'>>;
 
 export function newSession(
   id: string,
   now: Date,
-  {toleranceCents, a4Hz}: Pick<Settings, 'toleranceCents' | 'a4Hz'>,
+  {toleranceCents, a4Hz, temperament = 'equal'}: ScoringSettings,
 ): Session {
   return {
     id,
     startedAt: now.toISOString(),
     endedAt: null,
+    stamp: now.getTime(),
     localDay: localDayOf(now),
+    utcOffsetMinutes: 0 - Math.round(now.getTimezoneOffset()),
+    listenedMs: 0,
     activeMs: 0,
     soundingMs: 0,
+    faintMs: 0,
     scoredMs: 0,
     label: '',
     state: 'recording',
     toleranceCents,
     a4Hz,
+    temperament,
+    key: null,
+    leftOut: false,
     sharpCount: 0,
     ...figuresOf([]),
+    digest: null,
   };
 }
 
@@ -74,33 +107,30 @@ export function figuresOf(noteTotals: NoteTotals[]) {
   };
 }
 
-/** Cents have one decimal, so two keep every sum exact, through storage too. */
-const toHundredths = (value: number) => Math.round(value * 100) / 100 || 0;
-
-export function withNote(session: Session, {midi, cents, durationMs}: HeardNote): Session {
-  const intonation = intonationOf(cents, session.toleranceCents);
-  const before = session.noteTotals.find(row => row.midi === midi) ?? NO_TOTALS;
-  const after: NoteTotals = {
-    midi,
-    count: before.count + 1,
-    inTuneCount: before.inTuneCount + (intonation === 'inTune' ? 1 : 0),
-    sumCents: toHundredths(before.sumCents + cents),
-    sumAbsCents: toHundredths(before.sumAbsCents + Math.abs(cents)),
-    sumSquaredCents: toHundredths(before.sumSquaredCents + cents ** 2),
-  };
-  return {
-    ...session,
-    scoredMs: session.scoredMs + durationMs,
-    sharpCount: session.sharpCount + (intonation === 'sharp' ? 1 : 0),
-    ...figuresOf([
-      ...session.noteTotals.filter(row => row.midi < midi),
-      after,
-      ...session.noteTotals.filter(row => row.midi > midi),
-    ]),
-  };
+/** The session with these notes counted too. */
+export function withNotes(session: Session, notes: readonly HeardNote[]): Session {
+  const byMidi: NoteTotals[] = [];
+  session.noteTotals.forEach(row => (byMidi[row.midi] = {...row}));
+  let {scoredMs, sharpCount} = session;
+  for (const {midi, cents, durationMs} of notes) {
+    countNote((byMidi[midi] ??= {midi, ...NO_TOTALS}), cents, session.toleranceCents);
+    scoredMs += durationMs;
+    sharpCount += cents > session.toleranceCents ? 1 : 0;
+  }
+  return {...session, scoredMs, sharpCount, ...figuresOf(byMidi.filter(Boolean).map(roundSums))};
 }
+
+export const withNote = (session: Session, note: HeardNote): Session => withNotes(session, [note]);
+
+/** The session with these notes counted in place of its own. */
+export const recounted = (session: Session, notes: readonly HeardNote[]): Session =>
+  withNotes({...session, noteTotals: [], scoredMs: 0, sharpCount: 0}, notes);
 
 export const sessionAccuracy = ({
   inTuneCount,
   noteCount,
 }: Pick<Session, 'inTuneCount' | 'noteCount'>): number => accuracyPercent(inTuneCount, noteCount);
+
+/** Minutes as every screen shows them, and as goals judge them. Under a minute is none. */
+export const wholeMinutes = (ms: number): number =>
+  ms < MINUTE_MS ? 0 : Math.round(ms / MINUTE_MS);

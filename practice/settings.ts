@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import {TEMPERAMENTS} from './temperament';
+import {timestampSchema} from './timestamp';
 
 export const TOLERANCE_CENTS = {min: 5, max: 25} as const;
 export const A4_HZ = {min: 430, max: 446} as const;
@@ -31,11 +33,14 @@ export const a4Schema = v.pipe(v.number(), v.minValue(A4_HZ.min), v.maxValue(A4_
 export const settingsSchema = v.object({
   toleranceCents: toleranceSchema,
   a4Hz: a4Schema,
+  temperament: v.picklist(TEMPERAMENTS),
   spelling: v.picklist(SPELLINGS),
   keepAwake: v.boolean(),
   language: v.picklist(['system', ...LANGUAGES]),
   theme: v.picklist(THEMES),
   noteNaming: v.picklist(['language', ...NOTE_NAMINGS]),
+  /** When this device last saved a backup. */
+  lastBackupAt: v.nullable(timestampSchema),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -46,9 +51,11 @@ export type NoteNaming = (typeof NOTE_NAMINGS)[number];
 export const DEFAULT_SETTINGS: Settings = {
   toleranceCents: 10,
   a4Hz: 440,
+  temperament: 'equal',
   spelling: 'sharps',
   keepAwake: true,
   language: 'system',
   theme: 'dark',
   noteNaming: 'language',
+  lastBackupAt: null,
 };

@@ -1,26 +1,35 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {setKeepAwake} from '../device/keepAwake';
 import {storage as deviceStorage} from '../device/storage';
-import {forgetUnheardNotices} from './notices';
-import {reducer, type Backstage} from './state';
-import {Database} from './storage/Database';
+import {digestInBackground} from './digests';
+import {forgetUnheardNotices} from './events';
+import {save} from './saving';
+import {isMicrophoneOn} from './slices/live';
+import {reducer, type RootState, type Services} from './state';
+import {Database, type Records} from './storage/Database';
 import type {KeyValueStorage} from './storage/WriteQueue';
 
+const recordsOf = ({settings, goals, history}: RootState): Records => ({
+  settings,
+  goals,
+  sessions: history.sessions,
+  checkpoints: history.checkpoints,
+  deletions: history.deletions,
+});
+
+const shouldStayAwake = ({settings, live}: RootState) =>
+  settings.keepAwake && isMicrophoneOn(live.phase);
+
+/** Redux owns the records. The disk and the screen's sleep follow it, so no action minds them. */
 export function createAppStore(storage: KeyValueStorage = deviceStorage) {
-  const backstage: Backstage = {
-    database: new Database(storage),
-    opening: null,
-    running: null,
-    pendingStart: null,
-    leftAtMs: null,
-    undoable: new Map(),
-  };
+  const services: Services = {database: new Database(storage), opening: null, running: null};
   const store = configureStore({
     reducer,
     // In development both checks would walk the whole history at every note.
     middleware: defaults =>
       defaults({
-        thunk: {extraArgument: backstage},
+        thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
       }),
@@ -28,14 +37,21 @@ export function createAppStore(storage: KeyValueStorage = deviceStorage) {
   });
   forgetUnheardNotices();
 
-  let isAwake = false;
-  store.subscribe(() => {
-    const {live, settings} = store.getState();
-    const shouldBeAwake = settings.keepAwake && live.session?.state === 'recording';
-    if (shouldBeAwake !== isAwake) {
-      isAwake = shouldBeAwake;
-      setKeepAwake(isAwake);
-    }
+  function follow<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void) {
+    let last = select(store.getState());
+    store.subscribe(() => {
+      const value = select(store.getState());
+      if (!shallowEqual(value, last)) {
+        onChange((last = value));
+      }
+    });
+  }
+
+  follow(recordsOf, records => {
+    services.database.follow(records);
+    store.dispatch(save());
   });
+  follow(shouldStayAwake, setKeepAwake);
+  store.subscribe(store.dispatch(digestInBackground()));
   return store;
 }

@@ -1,10 +1,21 @@
 import {createSelector} from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
-import {isOpen, newGoal, type Goal, type GoalTerms} from '../practice/goal';
-import {settleGoal} from '../practice/goalProgress';
+import {
+  archived,
+  begunAt,
+  edited,
+  newGoal,
+  unarchived,
+  type Goal,
+  type GoalTerms,
+} from '../practice/goal';
+import {inWeeksOf, settleEach, withoutSession} from '../practice/goalOutcome';
 import {localDayOf} from '../practice/localDay';
+import type {Session} from '../practice/session';
+import type {Stamp} from '../practice/timestamp';
 import {save} from './saving';
 import {goalsReplaced} from './slices/goals';
+import {nextStamp} from './stamps';
 import type {RootState, Thunk} from './state';
 
 export const selectGoalsMetBy = createSelector(
@@ -12,49 +23,56 @@ export const selectGoalsMetBy = createSelector(
   (goals, sessionId) => goals.filter(goal => goal.metBySessionId === sessionId),
 );
 
-/** Before the history has loaded nothing can be judged; `loadHistory` then catches up. */
-const settled = ({history}: RootState, goal: Goal) =>
-  history.loaded ? settleGoal(goal, history.sessions, localDayOf(new Date())) : goal;
-
-const putGoals =
-  (goals: Goal[]): Thunk<Promise<void>> =>
-  async (dispatch, _, {database}) => {
-    if (goals.length > 0) {
-      goals.forEach(goal => database.goals.put(goal));
-      dispatch(goalsReplaced(database.goals.all()));
-      await dispatch(save());
+/**
+ * Marks the goals that these sessions meet, and those whose deadline has passed. Before the history
+ * has loaded nothing can be judged; loading then catches up.
+ */
+export const settleGoals =
+  (arrived: readonly Session[] = []): Thunk =>
+  (dispatch, getState) => {
+    const {goals, history} = getState();
+    if (history.loaded) {
+      const sessions = inWeeksOf(arrived, history.sessions);
+      dispatch(goalsReplaced(settleEach(goals, sessions, localDayOf(new Date()))));
     }
   };
 
-/** Marks the goals that a session has met, or whose deadline has passed. */
-export const settleGoals = (): Thunk<Promise<void>> => (dispatch, getState) => {
-  const state = getState();
-  const goals = state.goals.map(goal => settled(state, goal));
-  return dispatch(putGoals(goals.filter((goal, index) => goal !== state.goals[index])));
-};
-
-export const addGoal = (terms: GoalTerms) => putGoals([newGoal(uuid.v4(), new Date(), terms)]);
-
-/** The sessions played since the goal was made are judged again after any change. */
-const changeGoal =
-  (id: string, change: (goal: Goal) => Goal): Thunk<Promise<void>> =>
+export const reopenGoalsMetBy =
+  (gone: Session): Thunk =>
   (dispatch, getState) => {
-    const goal = getState().goals.find(other => other.id === id);
-    return dispatch(putGoals(goal ? [settled(getState(), change(goal))] : []));
+    const state = getState();
+    const {goals, history} = state;
+    dispatch(goalsReplaced(withoutSession(goals, gone, history.sessions, nextStamp(state))));
+    dispatch(settleGoals());
   };
 
-export const editGoal = (id: string, terms: GoalTerms) =>
-  changeGoal(id, goal => (isOpen(goal) ? {...goal, ...terms} : goal));
-
-export const archiveGoal = (id: string) => changeGoal(id, goal => ({...goal, status: 'archived'}));
-
-export const unarchiveGoal = (id: string) =>
-  changeGoal(id, goal => ({...goal, status: goal.metAt ? 'met' : 'active'}));
-
-export const deleteGoal =
-  (id: string): Thunk<Promise<void>> =>
-  async (dispatch, _, {database}) => {
-    database.goals.remove(id);
-    dispatch(goalsReplaced(database.goals.all()));
+/** Waits for the history, since the stamp must follow every session in it. */
+const changeGoals =
+  (change: (goals: Goal[], stamp: Stamp) => Goal[]): Thunk<Promise<void>> =>
+  async (dispatch, getState, {opening}) => {
+    if (!getState().history.loaded) {
+      await opening;
+    }
+    dispatch(goalsReplaced(change(getState().goals, nextStamp(getState()))));
+    dispatch(settleGoals());
     await dispatch(save());
   };
+
+const changeGoal = (id: string, change: (goal: Goal, stamp: Stamp) => Goal) =>
+  changeGoals((goals, stamp) => goals.map(goal => (goal.id === id ? change(goal, stamp) : goal)));
+
+export const addGoal = (terms: GoalTerms) =>
+  changeGoals((goals, stamp) => [...goals, newGoal(uuid.v4(), new Date(), terms, stamp)]);
+
+export const editGoal = (id: string, terms: GoalTerms) =>
+  changeGoal(id, (goal, stamp) => edited(goal, terms, stamp));
+
+export const reopenGoal = (id: string) =>
+  changeGoal(id, (goal, stamp) => (goal.metAt ? {...goal, ...begunAt(stamp)} : goal));
+
+export const archiveGoal = (id: string) => changeGoal(id, archived);
+
+export const unarchiveGoal = (id: string) => changeGoal(id, unarchived);
+
+export const deleteGoal = (id: string) =>
+  changeGoals(goals => goals.filter(goal => goal.id !== id));

@@ -1,58 +1,23 @@
-import {ascending} from 'd3-array';
+import {isSameKey, type Key} from '../practice/key';
 import {tidyLabel} from '../practice/label';
 import type {Session} from '../practice/session';
-import {settleGoals} from './goalActions';
-import {announce} from './notices';
-import {save, saveSession} from './saving';
-import {appChanged} from './slices/app';
-import {historyChanged} from './slices/history';
+import {keyOfLabel} from '../practice/sessionKey';
+import {concluded} from './digests';
+import {reopenGoalsMetBy, settleGoals} from './goalActions';
+import {saveSession} from './saving';
+import {sessionsAdded, sessionsChanged} from './slices/history';
 import type {RootState, Thunk} from './state';
-import type {Database} from './storage/Database';
-import type {LoadedNotes, NoteOwner} from './storage/NoteStore';
-
-/** Well past the time for which Undo is offered. */
-const KEEP_DELETED_NOTES_MS = 60_000;
+import type {LoadedNotes} from './storage/NoteStore';
 
 export const selectSession = (state: RootState, id: string): Session | undefined =>
   state.history.sessions.find(session => session.id === id);
 
-const oldestFirst = (database: Database) =>
-  database.sessions.all().sort((a, b) => ascending(a.startedAt, b.startedAt));
-
-export const loadHistory =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, _, {database}) => {
-    await database.sessions.load();
-    dispatch(historyChanged({loaded: true, sessions: oldestFirst(database)}));
-    dispatch(appChanged({storageProblem: database.problem()}));
-    await dispatch(settleGoals());
-  };
-
-/** Adds or replaces a completed session. The caller saves. */
-const putSession =
-  (session: Session): Thunk =>
-  (dispatch, _, {database}) => {
-    database.sessions.put(session);
-    dispatch(historyChanged({sessions: oldestFirst(database)}));
-  };
-
-/** Saves a session into the history, in one transaction with the goals that it meets. */
-export const addSession =
-  (session: Session): Thunk<Promise<void>> =>
-  async dispatch => {
-    dispatch(putSession(session));
-    await Promise.all([dispatch(settleGoals()), dispatch(saveSession())]);
-  };
-
-export const labelSession =
-  (id: string, typed: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const session = selectSession(getState(), id);
-    const label = tidyLabel(typed);
-    if (session && session.label !== label) {
-      dispatch(putSession({...session, label}));
-      await dispatch(saveSession());
-    }
+/** Puts sessions into the history, in one transaction with the goals that they meet. */
+export const addSessions =
+  (sessions: Session[]): Thunk =>
+  dispatch => {
+    dispatch(sessionsAdded(sessions));
+    dispatch(settleGoals(sessions));
   };
 
 export const loadNotes =
@@ -62,43 +27,45 @@ export const loadNotes =
     return session ? database.notes.read(session) : {notes: [], damaged: false};
   };
 
-/** The entry in `deleted` goes last, so that the next launch finishes what a kill cuts short. */
-export const removeDeletedNotes =
-  (owner: NoteOwner): Thunk<Promise<void>> =>
-  async (dispatch, _, {database, undoable}) => {
-    undoable.delete(owner.id);
-    database.notes.remove(owner);
-    if (await dispatch(save())) {
-      database.deleted.remove(owner.id);
-      await dispatch(save());
-    }
-  };
-
-export const deleteSession =
-  (id: string): Thunk<Promise<void>> =>
-  async (dispatch, getState, {database, undoable}) => {
+/** Reads the session again in that key. If its notes can't be read now, that waits for a launch. */
+export const setSessionKey =
+  (id: string, key: Key | null): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const {notes, damaged} = await dispatch(loadNotes(id));
     const session = selectSession(getState(), id);
-    if (!session) {
-      return;
+    if (session && !isSameKey(session.key, key)) {
+      const inKey = {...session, key, digest: null};
+      const changed = damaged ? inKey : concluded(inKey, notes);
+      dispatch(sessionsChanged([changed]));
+      // Pure fifths are counted by the key.
+      if (session.temperament !== 'equal') {
+        dispatch(reopenGoalsMetBy(session));
+        dispatch(settleGoals([changed]));
+      }
+      await dispatch(saveSession());
     }
-    database.sessions.remove(id);
-    database.deleted.put({id, noteCount: session.noteCount});
-    const timer = setTimeout(() => dispatch(removeDeletedNotes(session)), KEEP_DELETED_NOTES_MS);
-    undoable.set(id, {session, timer});
-    dispatch(historyChanged({sessions: oldestFirst(database)}));
-    announce({kind: 'deleted', sessionId: id});
-    await dispatch(saveSession());
   };
 
-export const undoDelete =
-  (id: string): Thunk<Promise<void>> =>
-  async (dispatch, _, {database, undoable}) => {
-    const deletion = undoable.get(id);
-    if (!deletion) {
-      return;
+/** A session with no key takes the one that was last chosen for its new label. */
+export const labelSession =
+  (id: string, typed: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const session = selectSession(getState(), id);
+    const label = tidyLabel(typed);
+    if (session && session.label !== label) {
+      const key = session.key ? null : keyOfLabel(getState().history.sessions, label);
+      dispatch(sessionsChanged([{...session, label}]));
+      await dispatch(key ? setSessionKey(id, key) : saveSession());
     }
-    clearTimeout(deletion.timer);
-    undoable.delete(id);
-    database.deleted.remove(id);
-    await dispatch(addSession(deletion.session));
+  };
+
+export const leaveOut =
+  (id: string, leftOut: boolean): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const session = selectSession(getState(), id);
+    if (session && session.leftOut !== leftOut) {
+      dispatch(sessionsChanged([{...session, leftOut}]));
+      dispatch(leftOut ? reopenGoalsMetBy(session) : settleGoals([session]));
+      await dispatch(saveSession());
+    }
   };

@@ -1,19 +1,24 @@
 export {createAppStore} from './createAppStore';
+export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
+export {selectPendingDigests} from './digests';
+export {subscribeToNotes, subscribeToNotices, subscribeToReadings} from './events';
 export {
   addGoal,
   archiveGoal,
   deleteGoal,
   editGoal,
+  reopenGoal,
   selectGoalsMetBy,
   settleGoals,
   unarchiveGoal,
 } from './goalActions';
-export {deleteSession, labelSession, loadNotes, selectSession, undoDelete} from './historyActions';
+export {labelSession, leaveOut, loadNotes, selectSession, setSessionKey} from './historyActions';
 export {useAppDispatch, useAppSelector} from './hooks';
-export {subscribeToNotices} from './notices';
+export {retryStorage} from './loading';
 export {openApp} from './openApp';
-export {subscribeToReadings} from './readings';
-export {save} from './saving';
 export {allowMicrophone, dismissPermission, startSession} from './session/microphoneAccess';
+export {chooseKey, retuneRunning, runningFollower, runningNotes} from './session/runningTerms';
 export {pauseSession, stopSession} from './session/sessionActions';
-export {changeSettings, deleteAllData} from './settingsActions';
+export {changeSettings} from './settingsActions';
+export {dismissStorageNotice, selectStorageNotice} from './slices/app';
+export {RECENT_NOTE_COUNT, selectIsAsking} from './slices/live';

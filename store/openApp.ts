@@ -1,35 +1,36 @@
 import {AppState} from 'react-native';
-import {loadHistory, removeDeletedNotes} from './historyActions';
+import {localDayOf} from '../practice/localDay';
+import {settleGoals} from './goalActions';
+import {load} from './loading';
 import {enterBackground, enterForeground} from './session/background';
-import {restoreSession} from './session/restoreSession';
 import {appChanged} from './slices/app';
-import {goalsReplaced} from './slices/goals';
-import {settingsReplaced} from './slices/settings';
 import type {Thunk} from './state';
 
-const load =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, _, {database}) => {
-    await database.open();
-    const leftOverNotes = database.deleted.all();
-    dispatch(settingsReplaced(database.settings.value));
-    dispatch(goalsReplaced(database.goals.all()));
-    await dispatch(restoreSession());
+/** A timer set for midnight would miss a change of clock or time zone. */
+const CHECK_DAY_EVERY_MS = 10_000;
 
-    // `inactive` is only a prompt or the control centre over the app, and listening goes on.
-    AppState.addEventListener('change', status => {
-      if (status === 'background') {
-        dispatch(enterBackground());
-      } else if (status === 'active') {
-        dispatch(enterForeground());
-      }
-    });
-    dispatch(appChanged({ready: true, storageProblem: database.problem()}));
+const checkDay = (): Thunk => (dispatch, getState) => {
+  const today = localDayOf(new Date());
+  if (today !== getState().app.today) {
+    dispatch(appChanged({today}));
+    dispatch(settleGoals());
+  }
+};
 
-    await dispatch(loadHistory());
-    await Promise.all(leftOverNotes.map(owner => dispatch(removeDeletedNotes(owner))));
-  };
+const open = (): Thunk<Promise<void>> => dispatch => {
+  // `inactive` is only a prompt or the control centre over the app, and listening goes on.
+  AppState.addEventListener('change', status => {
+    if (status === 'background') {
+      dispatch(enterBackground());
+    } else if (status === 'active') {
+      dispatch(checkDay());
+      dispatch(enterForeground());
+    }
+  });
+  setInterval(() => dispatch(checkDay()), CHECK_DAY_EVERY_MS);
+  return dispatch(load());
+};
 
 /** Sets `app.ready` as soon as Live can be used, and resolves once the history has loaded too. */
-export const openApp = (): Thunk<Promise<void>> => (dispatch, _, backstage) =>
-  (backstage.opening ??= dispatch(load()));
+export const openApp = (): Thunk<Promise<void>> => (dispatch, _, services) =>
+  (services.opening ??= dispatch(open()));

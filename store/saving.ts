@@ -1,19 +1,29 @@
-import {announce} from './notices';
+import {announce} from './events';
 import {appChanged} from './slices/app';
+import {deletionsFinished} from './slices/history';
 import type {Thunk} from './state';
 
-/** Writes every change made so far, and gives whether they are all on disk. */
+/**
+ * Writes every change made so far, and gives whether they are all on disk. The write begins once
+ * the code that is running has ended, so all that it changes goes out in one transaction.
+ */
 export const save =
   (): Thunk<Promise<boolean>> =>
   async (dispatch, getState, {database}) => {
+    const {app, history} = getState();
+    // A page that is still unread may list a deleted session.
+    const final = app.hasUnread ? [] : history.deletions.filter(({session}) => !session);
     const saved = await database.flush();
-    if (getState().app.unsaved === saved) {
+    if (getState().app.ready && getState().app.unsaved === saved) {
       dispatch(appChanged({unsaved: !saved}));
+    }
+    if (saved && final.length > 0) {
+      dispatch(deletionsFinished(final));
     }
     return saved;
   };
 
-/** Saves a change to a session, and tells the player if that failed. */
+/** Waits for a change to a session to be saved, and tells the player if that failed. */
 export const saveSession = (): Thunk<Promise<void>> => async dispatch => {
   if (!(await dispatch(save()))) {
     announce({kind: 'saveFailed'});

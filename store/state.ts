@@ -4,7 +4,6 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type {Session} from '../practice/session';
 import type {RunningSession} from './session/RunningSession';
 import {app} from './slices/app';
 import {goals} from './slices/goals';
@@ -15,19 +14,15 @@ import type {Database} from './storage/Database';
 
 export const reducer = combineReducers({app, settings, history, goals, live});
 
-/** What the thunks share that no screen draws, and so is kept out of Redux. */
-export interface Backstage {
+/** What the thunks work with that is not data, and so is kept out of Redux. */
+export interface Services {
   readonly database: Database;
+  /** Resolves once the history has loaded. */
   opening: Promise<void> | null;
   running: RunningSession | null;
-  /** Stands for the one Start that waits for microphone access. Clearing it cancels that Start. */
-  pendingStart: object | null;
-  /** When the app went to the background, by the clock; null while it is in front. */
-  leftAtMs: number | null;
-  /** Deleted sessions that Undo can still bring back. */
-  readonly undoable: Map<string, {session: Session; timer: ReturnType<typeof setTimeout>}>;
+  undoTimer?: ReturnType<typeof setTimeout>;
 }
 
 export type RootState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<RootState, Backstage, UnknownAction>;
-export type Thunk<Result = void> = ThunkAction<Result, RootState, Backstage, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -1,8 +1,8 @@
 import type {HeardNote} from '../pitch';
-import {intonationOf} from '../practice/intonation';
-import {addTotals, NO_TOTALS, type NoteTotals} from '../practice/noteTotals';
-import {figuresOf, newSession, type Session} from '../practice/session';
+import type {Key} from '../practice/key';
+import {newSession, withNotes, type Session} from '../practice/session';
 import {DEFAULT_SETTINGS} from '../practice/settings';
+import type {Temperament} from '../practice/temperament';
 
 export interface Occasion {
   id?: string;
@@ -10,14 +10,14 @@ export interface Occasion {
   label?: string;
   toleranceCents?: number;
   a4Hz?: number;
+  temperament?: Temperament;
+  key?: Key | null;
+  leftOut?: boolean;
   /** Until the end of the last note, unless given. */
   activeMs?: number;
 }
 
-/**
- * The completed session that holds these notes. It equals what `withNote` builds, but in one
- * pass, since a simulation plays millions of notes.
- */
+/** The completed session that holds these notes, as yet without the digest of `concludeSession`. */
 export function playedSession(notes: readonly HeardNote[], occasion: Occasion = {}): Session {
   const last = notes[notes.length - 1];
   const {
@@ -26,40 +26,24 @@ export function playedSession(notes: readonly HeardNote[], occasion: Occasion = 
     label = '',
     toleranceCents = DEFAULT_SETTINGS.toleranceCents,
     a4Hz = DEFAULT_SETTINGS.a4Hz,
+    temperament,
+    key = null,
+    leftOut = false,
     activeMs = last ? last.startMs + last.durationMs : 0,
   } = occasion;
 
-  const byMidi: NoteTotals[] = [];
-  let scoredMs = 0;
-  let sharpCount = 0;
-  for (const {midi, cents, durationMs} of notes) {
-    const intonation = intonationOf(cents, toleranceCents);
-    scoredMs += durationMs;
-    sharpCount += intonation === 'sharp' ? 1 : 0;
-    addTotals((byMidi[midi] ??= {midi, ...NO_TOTALS}), {
-      count: 1,
-      inTuneCount: intonation === 'inTune' ? 1 : 0,
-      sumCents: cents,
-      sumAbsCents: Math.abs(cents),
-      sumSquaredCents: cents ** 2,
-    });
-  }
-  const noteTotals = byMidi.filter(Boolean);
-  for (const row of noteTotals) {
-    for (const sum of ['sumCents', 'sumAbsCents', 'sumSquaredCents'] as const) {
-      row[sum] = Math.round(100 * row[sum]) / 100 || 0;
-    }
-  }
-
+  const session = withNotes(newSession(id, start, {toleranceCents, a4Hz, temperament}), notes);
+  const end = new Date(start.getTime() + activeMs);
   return {
-    ...newSession(id, start, {toleranceCents, a4Hz}),
-    ...figuresOf(noteTotals),
+    ...session,
     state: 'completed',
-    endedAt: new Date(start.getTime() + activeMs).toISOString(),
+    endedAt: end.toISOString(),
+    stamp: end.getTime(),
     label,
+    key,
+    leftOut,
+    listenedMs: activeMs,
     activeMs,
-    soundingMs: scoredMs,
-    scoredMs,
-    sharpCount,
+    soundingMs: session.scoredMs,
   };
 }

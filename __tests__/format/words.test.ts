@@ -1,6 +1,8 @@
 import {createWords} from '../../format/words';
 import {localDayOf} from '../../practice/localDay';
 import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {newSession} from '../../practice/session';
+import {DEFAULT_SETTINGS} from '../../practice/settings';
 
 const wordsOf = (language, settings = {}) =>
   createWords(language, {...DEFAULT_SETTINGS, ...settings});
@@ -55,10 +57,9 @@ test.each([
 test('dates carry their year unless it is this one', () => {
   jest.useFakeTimers({now: new Date(2027, 0, 6)});
   const [now, before] = [new Date(2027, 0, 6, 18, 5), new Date(2026, 11, 31, 9, 0)];
-  expect([now, before].map(date => english.moment(date.toISOString()))).toEqual([
-    'Wed 6 Jan, 18:05',
-    'Thu 31 Dec 2026, 09:00',
-  ]);
+  expect([now, before].map(date => english.moment(newSession('', date, DEFAULT_SETTINGS)))).toEqual(
+    ['Wed 6 Jan, 18:05', 'Thu 31 Dec 2026, 09:00'],
+  );
   expect([now, before].map(date => english.day(localDayOf(date)))).toEqual([
     '6 Jan',
     '31 Dec 2026',

@@ -9,7 +9,7 @@ import {
   setAppState,
   silence,
 } from '../support/storeHarness';
-import {MAX_ACTIVE_MS} from '../../practice/session';
+import {MAX_LISTENED_MS} from '../../practice/session';
 import {
   changeSettings,
   deleteAllData,
@@ -177,7 +177,7 @@ test('three hours of active time stop the session, to the millisecond', async ()
   }
   expect(app.notices).toEqual([]);
   hear(minute);
-  expect(app.getState().history.sessions).toMatchObject([{activeMs: MAX_ACTIVE_MS}]);
+  expect(app.getState().history.sessions).toMatchObject([{activeMs: MAX_LISTENED_MS}]);
   expect(app.notices).toMatchObject([{kind: 'completed', cause: 'timeLimit'}]);
   expect(phone.microphones).toEqual([]);
 });

@@ -5,7 +5,7 @@ import {createMemoryStorage} from '../support/memoryStorage';
 import {noteOf, sessionOf, shortHistory} from '../support/storedSessions';
 import example from '../fixtures/format-1.json';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
-import {MAX_ACTIVE_MS, MAX_STORED_NOTES} from '../../practice/session';
+import {MAX_LISTENED_MS, MAX_STORED_NOTES} from '../../practice/session';
 import {deleteSession, labelSession, loadNotes, startSession, undoDelete} from '../../store';
 import {Database} from '../../store/storage/Database';
 import {writeHistory} from '../../store/storage/writeHistory';
@@ -70,7 +70,7 @@ describe('the stored example of format 1', () => {
 
 test('any session and its notes come back exactly', async () => {
   const note = fc.record({
-    startMs: fc.nat(MAX_ACTIVE_MS),
+    startMs: fc.nat(MAX_LISTENED_MS),
     durationMs: fc.integer({min: 80, max: 60_000}),
     midi: fc.integer({min: LOWEST_MIDI, max: HIGHEST_MIDI}),
     cents: fc.integer({min: -500, max: 500}).map(tenths => tenths / 10),
@@ -150,11 +150,11 @@ test('no value exceeds 1 MB with 10,000 of the largest sessions', async () => {
   const largest = sessionOf('', new Date(), [], {
     noteTotals,
     label: '\u0001'.repeat(60),
-    activeMs: MAX_ACTIVE_MS,
+    activeMs: MAX_LISTENED_MS,
   });
   const notes = Array(MAX_STORED_NOTES).fill({
-    ...noteOf(100, -49.9, MAX_ACTIVE_MS),
-    durationMs: MAX_ACTIVE_MS,
+    ...noteOf(100, -49.9, MAX_LISTENED_MS),
+    durationMs: MAX_LISTENED_MS,
   });
   const storage = createMemoryStorage();
   await writeHistory(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {spreadCents, sumTotals} from '../../practice/noteTotals';
-import {MAX_ACTIVE_MS, newSession, withNote} from '../../practice/session';
+import {MAX_LISTENED_MS, newSession, withNote} from '../../practice/session';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
@@ -50,7 +50,7 @@ test('a student history is in order, ends before now and may end with a very lon
   expect(starts).toEqual([...starts].sort());
   expect(starts[39] < now.toISOString()).toBe(true);
   expect(sessions[39].noteCount).toBe(20_000);
-  expect(sessions[39].activeMs).toBeLessThan(MAX_ACTIVE_MS);
+  expect(sessions[39].activeMs).toBeLessThan(MAX_LISTENED_MS);
 });
 
 test('a student history falls on the same days at any time of day', () => {

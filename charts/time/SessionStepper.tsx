@@ -31,7 +31,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
   const {session, count} = points[index];
   const facts = {
     label: session.label || t('common.noLabel'),
-    date: moment(session.startedAt),
+    date: moment(session),
     value: valueText,
     count,
     shown: number(count),

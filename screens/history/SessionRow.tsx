@@ -58,7 +58,7 @@ export const SessionRow = memo(function HistoryRow({
   };
   const facts = {
     label: session.label || t('common.noLabel'),
-    date: moment(session.startedAt),
+    date: moment(session),
     duration: duration(session.activeMs),
     accuracy: percent(sessionAccuracy(session)),
     flat: percent(accuracyPercent(counts.flat, noteCount), 0),

@@ -10,7 +10,7 @@ export function Counters() {
   const count = session?.noteCount ?? 0;
   return (
     <Figures>
-      <Figure testID="live-time" value={clock(session?.activeMs ?? 0)} caption={t('live.time')} />
+      <Figure testID="live-time" value={clock(session?.listenedMs ?? 0)} caption={t('live.time')} />
       <Figure testID="live-count" value={number(count)} caption={t('live.notes', {count})} />
       <Figure
         testID="live-accuracy"

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Fill, Footer, HeaderDetail, MessageBox, Prose, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {useAppSelector} from '../../store';
+import {selectIsAsking, useAppSelector} from '../../store';
 import {GUTTER_DP} from '../../theme';
 import {navigation, openScreen} from '../shell/routes';
 import {Screen} from '../shell/Screen';
@@ -54,7 +54,7 @@ export function LiveScreen() {
   const a4Hz = useAppSelector(({live, settings}) => (live.session ?? settings).a4Hz);
   const feed = useDisplayFeed(toleranceCents);
 
-  const asking = useAppSelector(({live}) => live.asking);
+  const asking = useAppSelector(selectIsAsking);
   useEffect(() => {
     if (asking) {
       navigation.navigate('Permission');

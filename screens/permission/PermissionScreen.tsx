@@ -2,14 +2,20 @@ import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Footer, MessageBox, Prose, ScrollColumn} from '../../controls';
 import {HAS_SYSTEM_SETTINGS} from '../../device/permission';
-import {allowMicrophone, dismissPermission, useAppDispatch, useAppSelector} from '../../store';
+import {
+  allowMicrophone,
+  dismissPermission,
+  useAppDispatch,
+  selectIsAsking,
+  useAppSelector,
+} from '../../store';
 import {openScreen} from '../shell/routes';
 import {Screen} from '../shell/Screen';
 
 export function PermissionScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const asking = useAppSelector(({live}) => live.asking);
+  const asking = useAppSelector(selectIsAsking);
   const denied = useAppSelector(({live}) => live.access === 'denied');
   const viaSettings = denied && HAS_SYSTEM_SETTINGS;
   const remedy = viaSettings ? 'permission.openSettings' : 'common.tryAgain';

@@ -1,25 +1,14 @@
-import React, {useEffect, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Dialog, Prose, Row, Section} from '../../controls';
 import {i18n} from '../../locales';
 import {deleteAllData, useAppDispatch} from '../../store';
 import {showToast} from '../shell/Toasts';
 
-/** The last button waits this long, so that one double tap can't answer both questions. */
-const LAST_BUTTON_DELAY_MS = 800;
-
 function TwoQuestions({onConfirm, onClose}: {onConfirm: () => void; onClose: () => void}) {
   const {t} = useTranslation();
   const [question, setQuestion] = useState<'first' | 'last'>('first');
-  const [armed, setArmed] = useState(false);
   const isLast = question === 'last';
-
-  useEffect(() => {
-    if (isLast) {
-      const timer = setTimeout(() => setArmed(true), LAST_BUTTON_DELAY_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isLast]);
 
   return (
     <Dialog title={t(`settings.data.${question}.title`)} onClose={onClose}>
@@ -30,7 +19,6 @@ function TwoQuestions({onConfirm, onClose}: {onConfirm: () => void; onClose: () 
           grow
           danger
           label={t(`settings.data.${question}.confirm`)}
-          disabled={isLast && !armed}
           onPress={isLast ? onConfirm : () => setQuestion('last')}
         />
       </Row>

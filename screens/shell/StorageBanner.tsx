@@ -1,8 +1,15 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Column, Detail, IconButton, MessageBox} from '../../controls';
-import {save, useAppDispatch, useAppSelector} from '../../store';
+import {
+  dismissStorageNotice,
+  retryStorage,
+  selectStorageNotice,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+import {useAnnouncement} from './announce';
 
 const Box = styled(MessageBox)`
   flex-direction: row;
@@ -16,28 +23,27 @@ const Box = styled(MessageBox)`
 export function StorageBanner() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const problem = useAppSelector(({app}) =>
-    app.unsaved && (app.storageProblem ?? 'damaged') === 'damaged' ? 'unsaved' : app.storageProblem,
-  );
-  const [dismissed, setDismissed] = useState<typeof problem>(null);
-  if (!problem || problem === dismissed) {
+  const problem = useAppSelector(selectStorageNotice);
+  const mayPass = useAppSelector(({app}) => problem === 'unsaved' || app.hasUnread);
+  useAnnouncement(problem && t(`notices.${problem}`));
+  if (!problem) {
     return null;
   }
   return (
     <Column>
       <Box role="alert" $tone="danger">
         <Detail $tone="text">{t(`notices.${problem}`)}</Detail>
-        {problem === 'unsaved' && (
+        {mayPass && (
           <IconButton
             label={t('common.tryAgain')}
             icon="refresh"
-            onPress={() => dispatch(save())}
+            onPress={() => dispatch(retryStorage())}
           />
         )}
         <IconButton
           label={t('notices.dismiss')}
           icon="close"
-          onPress={() => setDismissed(problem)}
+          onPress={() => dispatch(dismissStorageNotice(problem))}
         />
       </Box>
     </Column>

@@ -16,10 +16,10 @@ import type {StoredNotes} from './useNotes';
 function NoteCharts({session, notes}: {session: Session; notes: readonly HeardNote[]}) {
   const words = useWords();
   const {t} = words;
-  const {toleranceCents, noteCount, activeMs} = session;
+  const {toleranceCents, noteCount, listenedMs} = session;
   const isCutShort = noteCount > MAX_STORED_NOTES;
   const last = notes[notes.length - 1];
-  const endMs = Math.max(last.startMs + last.durationMs, isCutShort ? 0 : activeMs);
+  const endMs = Math.max(last.startMs + last.durationMs, isCutShort ? 0 : listenedMs);
   const timelineHelp = notes.length > MOST_DOTS ? 'helpBars' : 'helpDots';
   return (
     <>

@@ -38,7 +38,7 @@ function Facts({session}: {session: Session}) {
   const {moment, duration, tuning} = useWords();
   return (
     <FactRow $wrap>
-      {[moment(session.startedAt), duration(session.activeMs), tuning(session)].map(fact => (
+      {[moment(session), duration(session.activeMs), tuning(session)].map(fact => (
         <HeaderDetail key={fact} $centred>
           {fact}
         </HeaderDetail>

@@ -4,7 +4,8 @@ import {
   openSystemSettings,
   requestMicrophoneAccess,
 } from '../../device/permission';
-import {liveChanged} from '../slices/live';
+import {retryStorage} from '../loading';
+import {liveChanged, selectIsAsking, type Phase} from '../slices/live';
 import type {Thunk} from '../state';
 import {beginListening} from './sessionActions';
 
@@ -15,40 +16,54 @@ interface Remedies {
   openSettings?: boolean;
 }
 
-/** Listens if the microphone may be used, and otherwise shows the permission screen. */
+const STARTS_FROM: readonly Phase[] = ['idle', 'paused', 'asking'];
+
+const giveUpStart = (): Thunk => (dispatch, getState) => {
+  dispatch(liveChanged({phase: getState().live.session ? 'paused' : 'idle'}));
+};
+
+/**
+ * Listens if the microphone may be used, and otherwise shows the permission screen. Each wait is
+ * spent in one phase, and whatever ends that phase, such as Stop, cancels the rest.
+ */
 export const listenOnceAllowed =
   ({prompt, openSettings}: Remedies): Thunk<Promise<void>> =>
-  async (dispatch, getState, backstage) => {
-    if (!getState().app.ready || backstage.pendingStart || backstage.running?.isListening) {
+  async (dispatch, getState) => {
+    const {app, live} = getState();
+    if (!app.ready || !STARTS_FROM.includes(live.phase)) {
       return;
     }
-    const thisStart = (backstage.pendingStart = {});
-    const isWanted = () => backstage.pendingStart === thisStart;
+    let phase: Phase = live.phase === 'asking' ? 'asking' : 'checking';
+    const isWanted = () => getState().live.phase === phase;
+    dispatch(liveChanged({phase}));
     try {
-      let access = await checkMicrophoneAccess();
-      if (isWanted() && access !== 'granted') {
-        dispatch(liveChanged({access, asking: true}));
+      // The settings may be among what could not be read, and a session keeps its A for good.
+      if (app.storageProblem && !live.session) {
+        await dispatch(retryStorage());
       }
+      let access = await checkMicrophoneAccess();
       const wasRefused = access === 'denied';
       if (isWanted() && access === 'undetermined' && prompt) {
+        dispatch(liveChanged({phase: (phase = 'prompting'), access}));
         access = await requestMicrophoneAccess();
       }
       if (!isWanted()) {
         return;
       }
-      dispatch(liveChanged({access}));
-      // Android answers a prompt while the app is still in the background. `asking` then stays
-      // set, and the return to the foreground comes here again.
-      if (access === 'granted' && backstage.leftAtMs === null) {
-        dispatch(liveChanged({asking: false}));
+      // Android answers a prompt while the app is still in the background. The return to the
+      // foreground then finds it asking, and comes here again.
+      if (access === 'granted' && getState().app.leftAtMs === null) {
+        dispatch(liveChanged({access}));
         dispatch(beginListening());
-      } else if (wasRefused && openSettings && HAS_SYSTEM_SETTINGS) {
-        backstage.pendingStart = null;
+        return;
+      }
+      dispatch(liveChanged({phase: (phase = 'asking'), access}));
+      if (wasRefused && openSettings && HAS_SYSTEM_SETTINGS) {
         await openSystemSettings();
       }
     } finally {
-      if (isWanted()) {
-        backstage.pendingStart = null;
+      if (isWanted() && phase !== 'asking') {
+        dispatch(giveUpStart());
       }
     }
   };
@@ -60,9 +75,8 @@ export const startSession = () => listenOnceAllowed({prompt: true});
 export const allowMicrophone = () => listenOnceAllowed({prompt: true, openSettings: true});
 
 /** Leaving the permission screen gives up the Start that led there. */
-export const dismissPermission = (): Thunk => (dispatch, getState, backstage) => {
-  if (getState().live.asking) {
-    backstage.pendingStart = null;
-    dispatch(liveChanged({asking: false}));
+export const dismissPermission = (): Thunk => (dispatch, getState) => {
+  if (selectIsAsking(getState())) {
+    dispatch(giveUpStart());
   }
 };

@@ -1,10 +1,13 @@
 import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
-import {newSession, type Session} from '../../practice/session';
-import {addSession} from '../historyActions';
-import {announce, type CompletionCause} from '../notices';
-import {save, saveSession} from '../saving';
-import {liveChanged, liveEnded, type PauseReason} from '../slices/live';
+import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/session';
+import {concluded} from '../digests';
+import {announce, type CompletionCause} from '../events';
+import {addSessions} from '../historyActions';
+import {saveSession} from '../saving';
+import {checkpointDropped, checkpointTaken} from '../slices/history';
+import {isMicrophoneOn, liveChanged, liveEnded, type PauseReason} from '../slices/live';
+import {nextStamp} from '../stamps';
 import type {Thunk} from '../state';
 import {RunningSession} from './RunningSession';
 
@@ -19,39 +22,35 @@ const endedAt = (session: Session, atMs: number): Session => ({
   endedAt: new Date(atMs).toISOString(),
 });
 
-export const showRunning = (
-  {session, recentNotes}: RunningSession,
-  pauseReason: PauseReason | null = null,
-) => liveChanged({session, recentNotes, pauseReason});
-
-/** A session with no notes would be discarded after a kill, so it is never written. */
+/** A session with no notes would be discarded after a kill, so it is not kept. */
 export const checkpoint =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, {database, running}) => {
-    if (!running || running.session.noteCount === 0) {
-      return;
+    const session = running?.writeNotes(database.notes);
+    if (session?.noteCount === 0) {
+      dispatch(checkpointDropped(session.id));
+    } else if (session) {
+      dispatch(checkpointTaken(endedAt(session, Date.now())));
+      // A full disk is announced once, not every few seconds while the player plays.
+      if (!getState().app.unsaved) {
+        await dispatch(saveSession());
+      }
     }
-    running.writeNewNotes(database.notes);
-    database.checkpoints.put(endedAt(running.session, Date.now()));
-    // A full disk is announced once, not every few seconds while the player plays.
-    await (getState().app.unsaved ? dispatch(save()) : dispatch(saveSession()));
   };
 
 /** Moves a session from its checkpoint into the history. */
 export const fileSession =
   (session: Session, cause: CompletionCause): Thunk<Promise<void>> =>
-  async (dispatch, _, {database}) => {
-    database.checkpoints.remove(session.id);
-    const saving = dispatch(addSession(session));
+  async (dispatch, getState) => {
+    dispatch(addSessions([{...session, stamp: nextStamp(getState())}]));
     announce({kind: 'completed', sessionId: session.id, cause});
-    await saving;
+    await dispatch(saveSession());
   };
 
 /** Turns the microphone off and clears Live, and saves nothing. */
-export const discardSession = (): Thunk => (dispatch, _, backstage) => {
-  backstage.running?.pause();
-  backstage.running = null;
-  backstage.pendingStart = null;
+export const discardSession = (): Thunk => (dispatch, _, services) => {
+  services.running?.pause();
+  services.running = null;
   dispatch(liveEnded());
 };
 
@@ -59,38 +58,47 @@ export const completeSession =
   (cause: CompletionCause, atMs = Date.now()): Thunk<Promise<void>> =>
   async (dispatch, _, {database, running}) => {
     dispatch(discardSession());
-    if (running?.session.noteCount === 0) {
+    if (!running) {
+      return;
+    }
+    const session = endedAt(running.writeNotes(database.notes), atMs);
+    if (session.noteCount === 0) {
+      dispatch(checkpointDropped(session.id));
       announce({kind: 'nothingHeard'});
-    } else if (running) {
-      running.writeNewNotes(database.notes);
-      await dispatch(fileSession(endedAt(running.session, atMs), cause));
+    } else {
+      const storedNotes = running.meter.notes.slice(0, MAX_STORED_NOTES);
+      await dispatch(fileSession(concluded(session, storedNotes), cause));
     }
   };
 
 export const pauseFor =
-  (reason: PauseReason): Thunk<Promise<void>> =>
-  async (dispatch, _, {running}) => {
-    if (running?.isListening) {
+  (pauseReason: PauseReason): Thunk<Promise<void>> =>
+  async (dispatch, getState, {running}) => {
+    if (running && isMicrophoneOn(getState().live.phase)) {
       running.pause();
-      dispatch(showRunning(running, reason));
+      dispatch(liveChanged({...running.measured, phase: 'paused', pauseReason}));
       await dispatch(checkpoint());
     }
   };
 
 const askAgain = (): Thunk<Promise<void>> => async dispatch => {
-  dispatch(liveChanged({asking: true, access: 'denied'}));
+  dispatch(liveChanged({phase: 'asking', access: 'denied'}));
   if ((await checkMicrophoneAccess()) === 'undetermined') {
     dispatch(liveChanged({access: 'undetermined'}));
   }
 };
 
 /** Starts a session, or resumes the paused one. Microphone access must have been granted. */
-export const beginListening = (): Thunk => (dispatch, getState, backstage) => {
-  const running = (backstage.running ??= new RunningSession(
-    newSession(uuid.v4(), new Date(), getState().settings),
-  ));
+export const beginListening = (): Thunk => (dispatch, getState, services) => {
+  const {settings, live} = getState();
+  const running = (services.running ??= new RunningSession({
+    ...newSession(uuid.v4(), new Date(), settings),
+    key: live.key,
+    label: live.label,
+  }));
+  dispatch(liveChanged({...running.measured, phase: 'opening', pauseReason: null}));
   running.listen({
-    onProgress: () => dispatch(showRunning(running)),
+    onProgress: () => dispatch(liveChanged({...running.measured, phase: 'listening'})),
     onCheckpointDue: () => dispatch(checkpoint()),
     onTimeLimit: () => dispatch(completeSession('timeLimit')),
     onInterrupted: reason => {
@@ -100,7 +108,6 @@ export const beginListening = (): Thunk => (dispatch, getState, backstage) => {
       }
     },
   });
-  dispatch(showRunning(running));
 };
 
 export const pauseSession = () => pauseFor('user');

@@ -1,17 +1,95 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
+import {ascending} from 'd3-array';
 import type {Session} from '../../practice/session';
+import type {Deletion} from '../storage/DeletedNotes';
+import {allDeleted, recordsLoaded, withNewIds} from './shared';
 
 interface HistoryState {
   /** Until then, `sessions` may be only a part of the history. */
   loaded: boolean;
   /** Completed sessions, oldest first. */
   sessions: Session[];
+  /** Sessions that are not completed, as they stood at their last checkpoint. */
+  checkpoints: Session[];
+  deletions: Deletion[];
+  /** Sessions whose digest could not be made in this launch. */
+  undigestibleIds: string[];
 }
 
-const initialState: HistoryState = {loaded: false, sessions: []};
+const initialState: HistoryState = {
+  loaded: false,
+  sessions: [],
+  checkpoints: [],
+  deletions: [],
+  undigestibleIds: [],
+};
 
-export const historyChanged = createAction<Partial<HistoryState>>('history/historyChanged');
+export const historyLoaded = createAction('history/historyLoaded');
+export const sessionsAdded = createAction<Session[]>('history/sessionsAdded');
+export const sessionsChanged = createAction<Session[]>('history/sessionsChanged');
+export const sessionsDeleted = createAction<Deletion[]>('history/sessionsDeleted');
+export const deletionsFinished = createAction<Deletion[]>('history/deletionsFinished');
+export const checkpointTaken = createAction<Session>('history/checkpointTaken');
+export const checkpointDropped = createAction<string>('history/checkpointDropped');
+export const digestFailed = createAction<string>('history/digestFailed');
+
+/** The same list if none of its ids is among `gone`. */
+function without<T extends {id: string}>(list: T[], gone: readonly {id: string}[]): T[] {
+  const ids = new Set(gone.map(({id}) => id));
+  return list.some(({id}) => ids.has(id)) ? list.filter(({id}) => !ids.has(id)) : list;
+}
+
+function merged(own: Session[], more: readonly Session[]): Session[] {
+  const all = withNewIds(own, more);
+  return all === own ? own : all.sort((a, b) => ascending(a.startedAt, b.startedAt));
+}
 
 /** Not a `createSlice`: Immer would walk and freeze every total of thousands of sessions. */
-export const history = (state = initialState, action: Action): HistoryState =>
-  historyChanged.match(action) ? {...state, ...action.payload} : state;
+export function history(state = initialState, action: Action): HistoryState {
+  const {sessions, checkpoints, deletions} = state;
+  if (recordsLoaded.match(action)) {
+    return {
+      ...state,
+      sessions: merged(sessions, action.payload.sessions),
+      checkpoints: withNewIds(checkpoints, action.payload.checkpoints),
+      deletions: withNewIds(deletions, action.payload.deletions),
+    };
+  }
+  if (historyLoaded.match(action)) {
+    return {...state, loaded: true};
+  }
+  if (sessionsAdded.match(action)) {
+    return {
+      ...state,
+      sessions: merged(sessions, action.payload),
+      checkpoints: without(checkpoints, action.payload),
+      deletions: without(deletions, action.payload),
+    };
+  }
+  if (sessionsChanged.match(action)) {
+    const changed = new Map(action.payload.map(session => [session.id, session]));
+    return {...state, sessions: sessions.map(session => changed.get(session.id) ?? session)};
+  }
+  if (sessionsDeleted.match(action)) {
+    return {
+      ...state,
+      sessions: without(sessions, action.payload),
+      checkpoints: without(checkpoints, action.payload),
+      deletions: [...without(deletions, action.payload), ...action.payload],
+    };
+  }
+  if (deletionsFinished.match(action)) {
+    const finished = new Set(action.payload);
+    return {...state, deletions: deletions.filter(deletion => !finished.has(deletion))};
+  }
+  if (checkpointTaken.match(action)) {
+    return {...state, checkpoints: [...without(checkpoints, [action.payload]), action.payload]};
+  }
+  if (checkpointDropped.match(action)) {
+    return {...state, checkpoints: without(checkpoints, [{id: action.payload}])};
+  }
+  if (digestFailed.match(action)) {
+    return {...state, undigestibleIds: [...state.undigestibleIds, action.payload]};
+  }
+  return allDeleted.match(action) ? {...initialState, loaded: true} : state;
+}

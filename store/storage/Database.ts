@@ -1,98 +1,156 @@
-import * as v from 'valibot';
-import {goalSchema, type Goal} from '../../practice/goal';
+import type {Goal} from '../../practice/goal';
 import type {Session} from '../../practice/session';
-import {isNotesKey, NoteStore, type NoteOwner} from './NoteStore';
+import {DEFAULT_SETTINGS, type Settings} from '../../practice/settings';
+import {DeletedNotes, type Deletion} from './DeletedNotes';
+import {JsonStore} from './JsonStore';
+import {isNotesKey, NoteStore} from './NoteStore';
 import {PagedList} from './PagedList';
+import {deletionFormat, goalFormat} from './recordFormat';
 import {sessionFormat} from './sessionFormat';
 import {SettingsRecord} from './SettingsRecord';
-import type {Shelf} from './shelf';
 import {WriteQueue, type KeyValueStorage} from './WriteQueue';
 
 export type StorageProblem = 'damaged' | 'newerVersion' | 'unavailable';
 
-const noteOwnerSchema = v.object({id: v.string(), noteCount: v.pipe(v.number(), v.integer())});
+/** Everything that is stored, but for the notes. */
+export interface Records {
+  settings: Settings;
+  goals: Goal[];
+  sessions: Session[];
+  /** Sessions as they would stand had they been stopped at their last checkpoint. */
+  checkpoints: Session[];
+  deletions: Deletion[];
+}
+
+export const NO_RECORDS: Records = {
+  settings: DEFAULT_SETTINGS,
+  goals: [],
+  sessions: [],
+  checkpoints: [],
+  deletions: [],
+};
 
 /**
- * Everything that is stored, in format 1 (docs/storage.md). A change takes effect in memory at
- * once; changes made in one go reach the disk together, at the next `flush`.
+ * The disk's side of the app's state (docs/storage.md). It hands over the records that it reads,
+ * and from then on follows what their owner makes of them. It owns only the notes.
  */
 export class Database {
-  readonly settings: SettingsRecord;
-  readonly goals: PagedList<Goal>;
-  readonly sessions: PagedList<Session>;
-  /** The running session, as it would stand had it been stopped at its last checkpoint. */
-  readonly checkpoints: PagedList<Session>;
-  /** Deleted sessions whose notes are kept a while for Undo. */
-  readonly deleted: PagedList<NoteOwner>;
   readonly notes: NoteStore;
 
   private readonly queue: WriteQueue;
-  private unavailable = false;
+  private readonly settings: SettingsRecord;
+  private readonly goals: PagedList<Goal>;
+  private readonly sessions: PagedList<Session>;
+  private readonly checkpoints: PagedList<Session>;
+  private readonly deletions: PagedList<Deletion>;
+  private readonly deletedNotes: DeletedNotes;
+  private records = NO_RECORDS;
+  /** Until the keys are known, any write might overwrite something. */
+  private isListed = false;
+  private hasTriedHistory = false;
 
-  constructor(private readonly storage: KeyValueStorage) {
-    this.queue = new WriteQueue(storage);
-    const shelf: Shelf = {
-      read: key =>
-        this.queue
-          .get(key)
-          .then(text => (text === null ? undefined : JSON.parse(text)))
-          .catch(() => undefined),
-      write: (key, valueOf) => {
-        this.settings.ensureStored();
-        this.queue.set(key, () => JSON.stringify(valueOf()));
-      },
-      remove: key => this.queue.remove(key),
-    };
-    this.settings = new SettingsRecord(shelf);
-    this.goals = new PagedList(shelf, 'goals', {schema: goalSchema});
-    this.sessions = new PagedList(shelf, 'sessions', sessionFormat);
-    this.checkpoints = new PagedList(shelf, 'running', sessionFormat);
-    this.deleted = new PagedList(shelf, 'deleted', {schema: noteOwnerSchema});
-    this.notes = new NoteStore(shelf);
+  constructor(storage: KeyValueStorage) {
+    this.queue = new WriteQueue(storage, () => this.deletedNotes.makeRoom());
+    const store = new JsonStore(this.queue);
+    this.notes = new NoteStore(this.queue);
+    this.settings = new SettingsRecord(store);
+    this.goals = new PagedList(store, 'goals', goalFormat);
+    this.sessions = new PagedList(store, 'sessions', sessionFormat);
+    this.checkpoints = new PagedList(store, 'running', sessionFormat);
+    this.deletions = new PagedList<Deletion>(store, 'deleted', deletionFormat);
+    this.deletedNotes = new DeletedNotes(this.queue, this.notes, this.deletions);
   }
 
-  /** Reads all but the history and the notes. Nothing may be changed until it has. */
-  async open(): Promise<void> {
-    const keys = await this.storage.getAllKeys().catch(() => null);
-    this.unavailable = keys === null;
-    // Nearly all keys are notes, which the lists need not each search through.
-    const listKeys = keys?.filter(key => !isNotesKey(key)) ?? [];
-    this.lists().forEach(list => list.reset(listKeys));
-    await Promise.all([
-      this.settings.load(listKeys),
-      this.goals.load(),
-      this.checkpoints.load(),
-      this.deleted.load(),
-    ]);
-    // Without knowing what is there, any write might overwrite something.
-    this.queue.readOnly = this.unavailable || this.settings.fromNewerVersion;
+  /** Something is stored that has not been read, and loading again may find it. */
+  get hasUnread(): boolean {
+    return !this.isListed || this.parts().some(part => part.hasUnread);
+  }
+
+  /** Reads what Live needs: all but the history and the notes. It skips what it has read before. */
+  async loadFirstPart(): Promise<void> {
+    if (!this.isListed) {
+      const keys = await this.queue.keys().catch(() => null);
+      // Nearly all keys are notes, which the lists need not each search through.
+      if (keys && !this.isListed) {
+        this.reset(keys.filter(key => !isNotesKey(key)));
+        this.follow(this.records);
+      }
+    }
+    const parts = [this.settings, this.goals, this.checkpoints, this.deletions];
+    await Promise.all(parts.map(part => part.load()));
+    this.queue.readOnly = !this.isListed || this.settings.fromNewerVersion;
+  }
+
+  async loadHistory(): Promise<void> {
+    await this.sessions.load();
+    this.hasTriedHistory = true;
+  }
+
+  /** The settings, and the other records that have been read since this was last called. */
+  takeLoaded(): Records {
+    return {
+      settings: this.isListed ? this.settings.takeLoaded() : this.records.settings,
+      goals: this.goals.takeLoaded(),
+      sessions: this.sessions.takeLoaded(),
+      checkpoints: this.checkpoints.takeLoaded(),
+      deletions: this.deletions.takeLoaded(),
+    };
+  }
+
+  /** Queues whatever differs from the records that were followed last. `flush` writes it. */
+  follow(records: Records): void {
+    this.records = records;
+    this.deletedNotes.follow(records.deletions);
+    if (this.isListed) {
+      this.settings.follow(records.settings);
+      this.goals.follow(records.goals);
+      this.sessions.follow(records.sessions);
+      this.checkpoints.follow(records.checkpoints);
+      this.deletions.follow(records.deletions);
+      if (!this.queue.isEmpty) {
+        this.settings.ensureVersionStored();
+      }
+    }
   }
 
   problem(): StorageProblem | null {
-    if (this.unavailable) {
+    if (!this.isListed) {
       return 'unavailable';
     }
     if (this.settings.fromNewerVersion) {
       return 'newerVersion';
     }
-    return this.settings.damaged || this.lists().some(list => list.damaged) ? 'damaged' : null;
+    const isLoading = (part: unknown) => part === this.sessions && !this.hasTriedHistory;
+    return this.parts().some(part => part.damaged || (part.hasUnread && !isLoading(part)))
+      ? 'damaged'
+      : null;
   }
 
   /** Gives false if something is still not on disk. */
-  flush(): Promise<boolean> {
-    return this.queue.flush();
+  async flush(): Promise<boolean> {
+    return (await this.queue.flush()) && this.isListed;
   }
 
-  /** Removes every key, whatever wrote it and whether or not it can be read. */
-  clear(): void {
-    this.queue.clear();
-    this.queue.readOnly = false;
-    this.unavailable = false;
-    this.settings.reset();
-    this.lists().forEach(list => list.reset([]));
+  /**
+   * Removes every key, whatever wrote it and whether or not it can be read. Gives false, having
+   * changed nothing, if the disk refused. In `onCleared` the owner drops its records.
+   */
+  clear(onCleared: () => void): Promise<boolean> {
+    return this.queue.clear(() => {
+      this.records = NO_RECORDS;
+      this.deletedNotes.reset();
+      this.reset([]);
+      this.queue.readOnly = false;
+      onCleared();
+    });
   }
 
-  private lists() {
-    return [this.goals, this.sessions, this.checkpoints, this.deleted];
+  private reset(keys: readonly string[]) {
+    this.parts().forEach(part => part.reset(keys));
+    this.isListed = true;
+  }
+
+  private parts() {
+    return [this.settings, this.goals, this.sessions, this.checkpoints, this.deletions];
   }
 }

@@ -1,88 +1,93 @@
 import {range} from 'd3-array';
-import * as v from 'valibot';
-import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../../pitch';
+import type {HeardNote} from '../../pitch';
 import {MAX_STORED_NOTES, type Session} from '../../practice/session';
-import {isWholeWithin} from './isWholeWithin';
-import {numberedKey, type Shelf} from './shelf';
+import {numberedKey, parseJson} from './JsonStore';
+import {arePackedNotes, packNote, unpackNote} from './noteFormat';
+import type {WriteQueue} from './WriteQueue';
 
-/** A checkpoint rewrites one piece, so this bounds its cost: about 25 kB. */
-const NOTES_PER_PIECE = 1000;
+/** A checkpoint rewrites one block, so this bounds its cost: about 30 kB. */
+const NOTES_PER_BLOCK = 1000;
 
 export type NoteOwner = Pick<Session, 'id' | 'noteCount'>;
 
+/** A session's notes as they are stored: the JSON of each block, or null where one is missing. */
+export type NoteBlocks = (string | null)[];
+
 export interface LoadedNotes {
   notes: HeardNote[];
-  /** Some pieces could not be read, and their notes are left out. */
+  /** Some blocks could not be read, and their notes are left out. */
   damaged: boolean;
 }
-
-type PackedNote = [
-  startMs: number,
-  durationMs: number,
-  midi: number,
-  tenthsOfCents: number,
-  confidencePercent: number,
-];
-
-const isPackedNote = (row: unknown): boolean =>
-  Array.isArray(row) &&
-  row.length === 5 &&
-  isWholeWithin(row[0], 0, Infinity) &&
-  isWholeWithin(row[1], 1, Infinity) &&
-  isWholeWithin(row[2], LOWEST_MIDI, HIGHEST_MIDI) &&
-  isWholeWithin(row[3], -500, 500) &&
-  isWholeWithin(row[4], 0, 100);
-
-// A long session holds 100,000 numbers: too many to run a schema on each.
-const pieceSchema = v.custom<PackedNote[]>(rows => Array.isArray(rows) && rows.every(isPackedNote));
-
-const unpackNote = (row: PackedNote): HeardNote => ({
-  startMs: row[0],
-  durationMs: row[1],
-  midi: row[2],
-  cents: row[3] / 10,
-  confidence: row[4] / 100,
-});
-
-const packNote = ({startMs, durationMs, midi, cents, confidence}: HeardNote) =>
-  [startMs, durationMs, midi, 10 * cents, 100 * confidence].map(Math.round);
 
 const KEY_PREFIX = 'notes:';
 
 export const isNotesKey = (key: string): boolean => key.startsWith(KEY_PREFIX);
 
-const pieceKey = (id: string, piece: number) => numberedKey(KEY_PREFIX + id, piece);
 const storedCount = (noteCount: number) => Math.min(noteCount, MAX_STORED_NOTES);
-const piecesFor = (noteCount: number) => range(Math.ceil(storedCount(noteCount) / NOTES_PER_PIECE));
 
-/** Each session's notes, packed as integers in pieces. */
+export const blockCountOf = (noteCount: number): number =>
+  Math.ceil(storedCount(noteCount) / NOTES_PER_BLOCK);
+
+export const noteKeysOf = ({id, noteCount}: NoteOwner): string[] =>
+  range(blockCountOf(noteCount)).map(block => numberedKey(KEY_PREFIX + id, block));
+
+/** The rows of one of a session's blocks, or null unless they are all there and all possible. */
+export function rowsOfBlock(text: string | null, block: number, {noteCount}: NoteOwner) {
+  const rows = text === null ? null : parseJson(text);
+  const expected = Math.min(NOTES_PER_BLOCK, storedCount(noteCount) - block * NOTES_PER_BLOCK);
+  return arePackedNotes(rows) && rows.length === expected ? rows : null;
+}
+
+/** Each session's notes, packed as integers in blocks. */
 export class NoteStore {
-  constructor(private readonly shelf: Shelf) {}
+  constructor(private readonly queue: WriteQueue) {}
 
-  /** Writes only the pieces that hold notes from `firstNew` on. */
-  write(id: string, notes: readonly HeardNote[], firstNew = 0): void {
-    if (firstNew >= storedCount(notes.length)) {
-      return;
-    }
-    for (const piece of piecesFor(notes.length).slice(Math.floor(firstNew / NOTES_PER_PIECE))) {
-      const start = piece * NOTES_PER_PIECE;
-      const inPiece = notes.slice(start, start + NOTES_PER_PIECE);
-      this.shelf.write(pieceKey(id, piece), () => inPiece.map(packNote));
-    }
+  /** Stores `notes` and then `lastNotes`, writing only the blocks from note `firstNew` on. */
+  write(
+    id: string,
+    notes: readonly HeardNote[],
+    firstNew = 0,
+    lastNotes: readonly HeardNote[] = [],
+  ): void {
+    const noteCount = notes.length + lastNotes.length;
+    const firstBlock = Math.floor(firstNew / NOTES_PER_BLOCK);
+    const rest = [...notes.slice(firstBlock * NOTES_PER_BLOCK), ...lastNotes];
+    noteKeysOf({id, noteCount})
+      .slice(firstBlock)
+      .forEach((key, index) => {
+        const inBlock = rest.slice(index * NOTES_PER_BLOCK, (index + 1) * NOTES_PER_BLOCK);
+        this.queue.set(key, () => JSON.stringify(inBlock.map(packNote)));
+      });
   }
 
-  async read({id, noteCount}: NoteOwner): Promise<LoadedNotes> {
-    const pieces = await Promise.all(
-      piecesFor(noteCount).map(async piece => {
-        const result = v.safeParse(pieceSchema, await this.shelf.read(pieceKey(id, piece)));
-        return result.success ? result.output.map(unpackNote) : [];
-      }),
+  async read(owner: NoteOwner): Promise<LoadedNotes> {
+    const blocks = await Promise.all(
+      noteKeysOf(owner).map(key => this.queue.get(key).catch(() => null)),
     );
-    const notes = pieces.flat();
-    return {notes, damaged: notes.length !== storedCount(noteCount)};
+    const notes = blocks.flatMap(
+      (text, block) => rowsOfBlock(text, block, owner)?.map(unpackNote) ?? [],
+    );
+    return {notes, damaged: notes.length !== storedCount(owner.noteCount)};
   }
 
-  remove({id, noteCount}: NoteOwner): void {
-    piecesFor(noteCount).forEach(piece => this.shelf.remove(pieceKey(id, piece)));
+  /** Rejects if the disk fails. */
+  readBlocks(owner: NoteOwner): Promise<NoteBlocks> {
+    return Promise.all(noteKeysOf(owner).map(key => this.queue.get(key)));
+  }
+
+  writeBlocks(owner: NoteOwner, blocks: NoteBlocks): void {
+    noteKeysOf(owner).forEach((key, block) => {
+      const text = blocks[block];
+      if (text) {
+        this.queue.set(key, () => text);
+      }
+    });
+  }
+
+  /** Removes the blocks that are not needed for the first `keptCount` notes. */
+  remove(owner: NoteOwner, keptCount = 0): void {
+    noteKeysOf(owner)
+      .slice(blockCountOf(keptCount))
+      .forEach(key => this.queue.remove(key));
   }
 }

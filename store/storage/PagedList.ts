@@ -1,16 +1,11 @@
-import * as v from 'valibot';
-import {numberedKey, numbersOf, type Shelf} from './shelf';
+import {numberedKey, numbersOf, UNREAD, type JsonStore} from './JsonStore';
+import type {RecordFormat} from './recordFormat';
 
-/** Keeps a page of the largest sessions near 300 kB, and its reading short enough to listen on. */
+/** Keeps a page of the largest sessions under 1 MB, and its reading short enough to listen on. */
 const RECORDS_PER_PAGE = 100;
 
-export interface RecordFormat<T> {
-  /** Checks a stored record and unpacks it. */
-  schema: v.GenericSchema<unknown, T>;
-  pack?: (record: T) => unknown;
-}
-
 interface Page<T> {
+  number: number;
   records: Map<string, T>;
   /** Entries that failed the schema, written back as they were when a neighbour changes. */
   damaged: unknown[];
@@ -18,109 +13,131 @@ interface Page<T> {
 
 /** A stored list of records, split into pages so that a change rewrites one small value. */
 export class PagedList<T extends {id: string}> {
+  /** Some stored value is not what it should be. */
   damaged = false;
 
-  /** A null page exists, but is unread or unreadable, and so is never written. */
-  private pages = new Map<number, Page<T> | null>();
+  /** Pages that exist and have not been read. They are never written. */
+  private unread = new Set<number>();
+  private lastNumber = -1;
+  private lastPage: Page<T> | null = null;
+  /** More than one only if a record was restored while its own page could not be read. */
+  private pagesOf = new Map<string, Page<T>[]>();
+  private loaded: T[] = [];
+  private followed: readonly T[] = [];
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly store: JsonStore,
     private readonly name: string,
     private readonly format: RecordFormat<T>,
   ) {}
 
-  /** Forgets everything, and notes which pages exist. Records may be added before `load` ends. */
+  get hasUnread(): boolean {
+    return this.unread.size > 0;
+  }
+
+  /** Forgets everything, and notes which pages exist. Records may be added before they are read. */
   reset(keys: readonly string[]): void {
-    this.pages = new Map(numbersOf(this.name, keys).map(number => [number, null]));
+    this.unread = new Set(numbersOf(this.name, keys));
+    this.lastNumber = Math.max(-1, ...this.unread);
+    this.lastPage = null;
+    this.pagesOf = new Map();
+    this.loaded = [];
+    this.followed = [];
     this.damaged = false;
   }
 
-  /** One page at a time, so that sound and touches are handled in between. */
-  async load(fromNumber = 0): Promise<void> {
-    const {pages} = this;
-    const unread = [...pages.keys()].filter(number => number >= fromNumber && !pages.get(number));
+  /** Reads the unread pages one at a time, so that sound and touches are handled in between. */
+  async load(): Promise<void> {
+    const {unread} = this;
+    const numbers = [...unread];
     const read = (index: number) =>
-      index < unread.length ? this.shelf.read(numberedKey(this.name, unread[index])) : undefined;
+      index < numbers.length ? this.store.read(numberedKey(this.name, numbers[index])) : undefined;
     let reading = read(0);
-    for (const [index, number] of unread.entries()) {
+    for (const [index, number] of numbers.entries()) {
       const stored = await reading;
       // The disk fetches the next page while this one is checked.
       reading = read(index + 1);
-      if (pages !== this.pages) {
-        return;
+      if (unread === this.unread && stored !== UNREAD && unread.delete(number)) {
+        this.unpack(number, stored);
       }
-      const page = Array.isArray(stored) ? this.unpack(stored) : null;
-      pages.set(number, page);
-      this.damaged ||= !page || page.damaged.length > 0;
     }
   }
 
-  /** Lets a record join the last page, where it would otherwise begin a new one. */
-  loadLastPage(): Promise<void> {
-    return this.load(this.lastNumber());
+  /** The records that have been read since this was last called. */
+  takeLoaded(): T[] {
+    return this.loaded.splice(0);
   }
 
-  all(): T[] {
-    const byId = new Map<string, T>();
-    this.pages.forEach(page => page?.records.forEach((record, id) => byId.set(id, record)));
-    return [...byId.values()];
-  }
-
-  /** Adds the record, or replaces the one with its id. */
-  put(record: T): void {
-    const holders = this.pagesWith(record.id);
-    for (const [number, page] of holders.length > 0 ? holders : [this.pageWithRoom()]) {
-      page.records.set(record.id, record);
-      this.write(number, page);
+  /**
+   * Writes what differs from the list that was followed last. A record is removed only by leaving
+   * that list, so one that was never loaded is never lost. An emptied page stays as `[]`, because
+   * only writes are part of a transaction.
+   */
+  follow(records: readonly T[]): void {
+    if (records === this.followed) {
+      return;
     }
-  }
-
-  /** An emptied page stays as `[]`, because only writes are part of a transaction. */
-  remove(id: string): void {
-    for (const [number, page] of this.pagesWith(id)) {
-      page.records.delete(id);
-      this.write(number, page);
+    const ids = new Set<string>();
+    for (const record of records) {
+      ids.add(record.id);
+      for (const page of this.pagesOf.get(record.id) ?? this.place(record.id)) {
+        if (page.records.get(record.id) !== record) {
+          page.records.set(record.id, record);
+          this.write(page);
+        }
+      }
     }
-  }
-
-  private pagesWith(id: string) {
-    return [...this.pages].filter(
-      (entry): entry is [number, Page<T>] => !!entry[1]?.records.has(id),
-    );
-  }
-
-  private lastNumber() {
-    return Math.max(-1, ...this.pages.keys());
-  }
-
-  private pageWithRoom(): [number, Page<T>] {
-    const lastNumber = this.lastNumber();
-    const last = this.pages.get(lastNumber);
-    if (last && last.damaged.length === 0 && last.records.size < RECORDS_PER_PAGE) {
-      return [lastNumber, last];
+    for (const {id} of this.followed.filter(record => !ids.has(record.id))) {
+      this.pagesOf.get(id)?.forEach(page => {
+        page.records.delete(id);
+        this.write(page);
+      });
+      this.pagesOf.delete(id);
     }
-    const page: Page<T> = {records: new Map(), damaged: []};
-    this.pages.set(lastNumber + 1, page);
-    return [lastNumber + 1, page];
+    this.followed = records;
   }
 
-  private unpack(stored: unknown[]): Page<T> {
-    const page: Page<T> = {records: new Map(), damaged: []};
+  /** The keys of all its pages. */
+  keys(): string[] {
+    const numbers = new Set([...this.pagesOf.values()].flat().map(({number}) => number));
+    return [...numbers].map(number => numberedKey(this.name, number));
+  }
+
+  private place(id: string): Page<T>[] {
+    if (!this.lastPage || this.lastPage.records.size >= RECORDS_PER_PAGE) {
+      this.lastPage = {number: ++this.lastNumber, records: new Map(), damaged: []};
+    }
+    const pages = [this.lastPage];
+    this.pagesOf.set(id, pages);
+    return pages;
+  }
+
+  private unpack(number: number, stored: unknown) {
+    if (!Array.isArray(stored)) {
+      this.damaged = true;
+      return;
+    }
+    const page: Page<T> = {number, records: new Map(), damaged: []};
     for (const entry of stored) {
-      const result = v.safeParse(this.format.schema, entry);
-      if (result.success) {
-        page.records.set(result.output.id, result.output);
+      const record = this.format.unpack(entry);
+      if (record) {
+        page.records.set(record.id, record);
+        this.pagesOf.set(record.id, [...(this.pagesOf.get(record.id) ?? []), page]);
+        this.loaded.push(record);
       } else {
         page.damaged.push(entry);
       }
     }
-    return page;
+    if (page.damaged.length > 0) {
+      this.damaged = true;
+    } else if (number === this.lastNumber) {
+      this.lastPage = page;
+    }
   }
 
-  private write(number: number, {records, damaged}: Page<T>) {
-    const {pack = (record: T) => record} = this.format;
-    this.shelf.write(numberedKey(this.name, number), () => [
-      ...Array.from(records.values(), pack),
+  private write({number, records, damaged}: Page<T>) {
+    this.store.write(numberedKey(this.name, number), () => [
+      ...Array.from(records.values(), this.format.pack),
       ...damaged,
     ]);
   }

@@ -6,7 +6,9 @@ export type KeyValueStorage = Pick<
 >;
 
 /** The text is made when it is written, so many changes to a key cost one. Null removes the key. */
-type Change = {key: string; textOf: () => string | null};
+type Change = {key: string; textOf: (() => string) | null};
+
+const retried = <Result>(call: () => Promise<Result>) => call().catch(call);
 
 /**
  * Holds changes until they are on disk. Everything that waits goes out in one transaction, so
@@ -14,23 +16,30 @@ type Change = {key: string; textOf: () => string | null};
  */
 export class WriteQueue {
   /** While set, nothing is written, and every change stays in memory. */
-  readOnly = false;
+  readOnly = true;
 
-  private waiting = new Map<string, Change>();
-  private clearsAsked = 0;
-  private clearsDone = 0;
-  private lastFlush = Promise.resolve(true);
+  private readonly waiting = new Map<string, Change>();
+  private lastTurn: Promise<unknown> = Promise.resolve();
   private nextFlush: Promise<boolean> | null = null;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  /** `makeRoom` is called when a write has failed twice, and gives whether it freed anything. */
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly makeRoom: () => Promise<boolean>,
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.waiting.size === 0;
+  }
+
+  keys(): Promise<string[]> {
+    return retried(() => this.storage.getAllKeys());
+  }
 
   /** The value as it will be once everything is written. */
   async get(key: string): Promise<string | null> {
     const change = this.waiting.get(key);
-    if (change) {
-      return change.textOf();
-    }
-    return this.mustClear() ? null : this.storage.getItem(key);
+    return change ? (change.textOf?.() ?? null) : retried(() => this.storage.getItem(key));
   }
 
   set(key: string, textOf: () => string): void {
@@ -38,43 +47,62 @@ export class WriteQueue {
   }
 
   remove(key: string): void {
-    this.waiting.set(key, {key, textOf: () => null});
+    this.waiting.set(key, {key, textOf: null});
   }
 
-  clear(): void {
-    this.waiting.clear();
-    this.clearsAsked += 1;
+  isRemoving(key: string): boolean {
+    return this.waiting.get(key)?.textOf === null;
   }
 
   /** Writes what waits, with one retry. On failure it gives false, and the changes wait on. */
   flush(): Promise<boolean> {
-    if (!this.nextFlush) {
-      this.nextFlush = this.lastFlush.then(async () => {
-        this.nextFlush = null;
-        return (await this.attempt()) || this.attempt();
-      });
-      this.lastFlush = this.nextFlush;
-    }
-    return this.nextFlush;
-  }
-
-  private mustClear() {
-    return this.clearsDone < this.clearsAsked;
-  }
-
-  private async attempt(): Promise<boolean> {
-    const changes = [...this.waiting.values()];
-    if (this.readOnly) {
-      return changes.length === 0;
-    }
-    const texts = changes.map(({key, textOf}) => ({key, text: textOf()}));
-    try {
-      if (this.mustClear()) {
-        const asked = this.clearsAsked;
-        await this.storage.clear();
-        this.clearsDone = asked;
+    return (this.nextFlush ??= this.inTurn(async () => {
+      this.nextFlush = null;
+      if (this.readOnly) {
+        return this.isEmpty;
       }
-      await this.write(texts);
+      return (
+        (await this.write()) || (await this.write()) || ((await this.makeRoom()) && this.write())
+      );
+    }));
+  }
+
+  /** Removes every key, and drops what waits. `onCleared` runs before any other write can. */
+  clear(onCleared: () => void): Promise<boolean> {
+    return this.inTurn(async () => {
+      try {
+        await retried(() => this.storage.clear());
+      } catch {
+        return false;
+      }
+      this.waiting.clear();
+      onCleared();
+      return true;
+    });
+  }
+
+  /** For `makeRoom`: writes the changes to these keys ahead of the rest. */
+  writeAhead(keys: readonly string[]): Promise<boolean> {
+    return this.write(keys.flatMap(key => this.waiting.get(key) ?? []));
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  /** Removals can't join the transaction. They follow it, so nothing points at a missing key. */
+  private async write(changes = [...this.waiting.values()]): Promise<boolean> {
+    const entries = changes.flatMap(({key, textOf}) => (textOf ? [[key, textOf()] as const] : []));
+    const removals = changes.filter(({textOf}) => !textOf).map(({key}) => key);
+    try {
+      if (entries.length > 0) {
+        await this.storage.setMany(Object.fromEntries(entries));
+      }
+      if (removals.length > 0) {
+        await this.storage.removeMany(removals);
+      }
     } catch {
       return false;
     }
@@ -83,17 +111,5 @@ export class WriteQueue {
       .filter(change => this.waiting.get(change.key) === change)
       .forEach(({key}) => this.waiting.delete(key));
     return true;
-  }
-
-  /** Removals can't join the transaction. They follow it, so nothing points at a missing key. */
-  private async write(changes: {key: string; text: string | null}[]) {
-    const entries = changes.flatMap(({key, text}) => (text === null ? [] : [[key, text] as const]));
-    const removals = changes.filter(({text}) => text === null).map(({key}) => key);
-    if (entries.length > 0) {
-      await this.storage.setMany(Object.fromEntries(entries));
-    }
-    if (removals.length > 0) {
-      await this.storage.removeMany(removals);
-    }
   }
 }

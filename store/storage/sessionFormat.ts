@@ -1,16 +1,21 @@
 import * as v from 'valibot';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {keySchema} from '../../practice/key';
 import type {NoteTotals} from '../../practice/noteTotals';
+import {DIGEST_VERSION, digestSchema, packDigest} from '../../practice/reading/digest';
 import {figuresOf, type Session} from '../../practice/session';
 import {a4Schema, toleranceSchema} from '../../practice/settings';
-import {timestampSchema} from '../../practice/timestamp';
+import {TEMPERAMENTS} from '../../practice/temperament';
+import {stampSchema, timestampSchema} from '../../practice/timestamp';
 import {isWholeWithin} from './isWholeWithin';
-import type {RecordFormat} from './PagedList';
+import {recordFormat} from './recordFormat';
 
 const NUMBERS_PER_ROW = 6;
 
 /** The last day of the year 9999, as far as a timestamp goes. */
 const LAST_DAY = 2_932_896;
+
+const DAY_MINUTES = 24 * 60;
 
 const packRow = (row: NoteTotals) => [
   row.midi,
@@ -52,20 +57,41 @@ const totalsSchema = v.pipe(
 
 const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
+/** A digest can be made again, so one that is damaged or out of date costs the session nothing. */
+const currentDigestSchema = v.fallback(
+  v.nullable(
+    v.pipe(
+      digestSchema,
+      v.check(({version}) => version === DIGEST_VERSION),
+    ),
+  ),
+  null,
+);
+
 const sessionSchema = v.pipe(
   v.object({
     id: v.string(),
     startedAt: timestampSchema,
     endedAt: timestampSchema,
     localDay: v.pipe(v.number(), v.integer(), v.minValue(-LAST_DAY), v.maxValue(LAST_DAY)),
+    stamp: stampSchema,
+    utcOffsetMinutes: v.nullable(
+      v.pipe(v.number(), v.minValue(-DAY_MINUTES), v.maxValue(DAY_MINUTES)),
+    ),
+    listenedMs: amountSchema,
     activeMs: amountSchema,
     soundingMs: amountSchema,
+    faintMs: v.nullable(amountSchema),
     scoredMs: amountSchema,
     label: v.string(),
     toleranceCents: toleranceSchema,
     a4Hz: a4Schema,
+    temperament: v.picklist(TEMPERAMENTS),
+    key: v.nullable(keySchema),
+    leftOut: v.boolean(),
     sharpCount: v.number(),
     noteTotals: totalsSchema,
+    digest: currentDigestSchema,
   }),
   v.transform((stored): Session => ({
     ...stored,
@@ -78,20 +104,25 @@ const sessionSchema = v.pipe(
 );
 
 /** Leaves out the state, which the list implies, and every figure that follows from the totals. */
-export const sessionFormat: RecordFormat<Session> = {
-  schema: sessionSchema,
-  pack: session => ({
-    id: session.id,
-    startedAt: session.startedAt,
-    endedAt: session.endedAt,
-    localDay: session.localDay,
-    activeMs: session.activeMs,
-    soundingMs: session.soundingMs,
-    scoredMs: session.scoredMs,
-    label: session.label,
-    toleranceCents: session.toleranceCents,
-    a4Hz: session.a4Hz,
-    sharpCount: session.sharpCount,
-    noteTotals: session.noteTotals.flatMap(packRow),
-  }),
-};
+export const sessionFormat = recordFormat('session', sessionSchema, session => ({
+  id: session.id,
+  startedAt: session.startedAt,
+  endedAt: session.endedAt,
+  localDay: session.localDay,
+  stamp: session.stamp,
+  utcOffsetMinutes: session.utcOffsetMinutes,
+  listenedMs: session.listenedMs,
+  activeMs: session.activeMs,
+  soundingMs: session.soundingMs,
+  faintMs: session.faintMs,
+  scoredMs: session.scoredMs,
+  label: session.label,
+  toleranceCents: session.toleranceCents,
+  a4Hz: session.a4Hz,
+  temperament: session.temperament,
+  key: session.key,
+  leftOut: session.leftOut,
+  sharpCount: session.sharpCount,
+  noteTotals: session.noteTotals.flatMap(packRow),
+  digest: session.digest && packDigest(session.digest),
+}));

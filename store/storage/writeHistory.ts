@@ -5,26 +5,31 @@ import type {KeyValueStorage} from './WriteQueue';
 
 const SESSIONS_PER_TRANSACTION = 100;
 
-/** Adds completed sessions to a storage that no running app has open, as the app would write them. */
+/**
+ * Adds sessions to a storage that no running app has open, as the app would write them: to the
+ * history, or as the checkpoints that a killed app leaves.
+ */
 export async function writeHistory(
   storage: KeyValueStorage,
   history: Iterable<{session: Session; notes: readonly HeardNote[]}>,
+  list: 'sessions' | 'checkpoints' = 'sessions',
 ): Promise<void> {
   const database = new Database(storage);
-  await database.open();
-  await database.sessions.load();
+  await database.loadFirstPart();
+  await database.loadHistory();
+  const records = database.takeLoaded();
+  const sessions = [...records[list]];
   const commit = async () => {
+    database.follow({...records, [list]: [...sessions]});
     if (!(await database.flush())) {
       throw new Error(
         `The history could not be written (${database.problem() ?? 'write failed'}).`,
       );
     }
   };
-  let count = 0;
   for (const {session, notes} of history) {
-    database.sessions.put(session);
     database.notes.write(session.id, notes);
-    if (++count % SESSIONS_PER_TRANSACTION === 0) {
+    if (sessions.push(session) % SESSIONS_PER_TRANSACTION === 0) {
       await commit();
     }
   }

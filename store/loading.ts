@@ -1,0 +1,49 @@
+import {reopenGoalsMetBy, settleGoals} from './goalActions';
+import {save} from './saving';
+import {fileLeftSessions, resumeLeftSession} from './session/leftSessions';
+import {appChanged} from './slices/app';
+import {historyLoaded, sessionsDeleted} from './slices/history';
+import {recordsLoaded} from './slices/shared';
+import type {Thunk} from './state';
+
+const takeLoaded =
+  (): Thunk =>
+  (dispatch, getState, {database}) => {
+    dispatch(recordsLoaded(database.takeLoaded()));
+    // On a full disk a deletion is written ahead of the pages and goals that it changes.
+    const {sessions, checkpoints, deletions} = getState().history;
+    const deletedIds = new Set(deletions.map(({id}) => id));
+    const stale = [...sessions, ...checkpoints].filter(({id}) => deletedIds.has(id));
+    if (stale.length > 0) {
+      dispatch(sessionsDeleted(deletions));
+      stale.forEach(session => dispatch(reopenGoalsMetBy(session)));
+    }
+    dispatch(appChanged({storageProblem: database.problem(), hasUnread: database.hasUnread}));
+  };
+
+/** Reads whatever has not been read. `app.ready` is set as soon as Live can be used. */
+export const load =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, {database}) => {
+    await database.loadFirstPart();
+    dispatch(takeLoaded());
+    if (!getState().app.ready) {
+      await dispatch(resumeLeftSession());
+      dispatch(appChanged({ready: true}));
+    }
+
+    await database.loadHistory();
+    dispatch(takeLoaded());
+    dispatch(historyLoaded());
+    dispatch(settleGoals(getState().history.sessions));
+    await dispatch(fileLeftSessions());
+  };
+
+/** Tries once more whatever could not be read or written. */
+export const retryStorage = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+  const {app, history} = getState();
+  if (history.loaded && app.hasUnread) {
+    await dispatch(load());
+  }
+  return dispatch(save());
+};

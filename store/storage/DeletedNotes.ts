@@ -1,0 +1,62 @@
+import type {Session} from '../../practice/session';
+import {noteKeysOf, type NoteBlocks, type NoteOwner, type NoteStore} from './NoteStore';
+import type {PagedList} from './PagedList';
+import type {WriteQueue} from './WriteQueue';
+
+/** A session that is deleted, whatever its page still says, and whose notes may still be stored. */
+export interface Deletion extends NoteOwner {
+  /** Present while Undo can bring it back. */
+  session?: Session;
+}
+
+/** Keeps a deleted session's notes for Undo: on disk while there is room, and else in memory. */
+export class DeletedNotes {
+  private deletions: readonly Deletion[] = [];
+  private readonly inMemory = new Map<string, NoteBlocks>();
+
+  constructor(
+    private readonly queue: WriteQueue,
+    private readonly notes: NoteStore,
+    private readonly list: PagedList<Deletion>,
+  ) {}
+
+  reset(): void {
+    this.deletions = [];
+    this.inMemory.clear();
+  }
+
+  follow(deletions: readonly Deletion[]): void {
+    const before = new Set(this.deletions);
+    const now = new Map(deletions.map(deletion => [deletion.id, deletion]));
+    this.deletions = deletions;
+    for (const undone of [...before].filter(({id}) => !now.has(id))) {
+      this.notes.writeBlocks(undone, this.inMemory.get(undone.id) ?? []);
+      this.inMemory.delete(undone.id);
+    }
+    for (const final of deletions.filter(deletion => !deletion.session && !before.has(deletion))) {
+      this.notes.remove(final);
+      this.inMemory.delete(final.id);
+    }
+  }
+
+  /** Takes their notes off a disk that refuses writes, and gives whether it did. */
+  async makeRoom(): Promise<boolean> {
+    for (const deletion of this.deletions) {
+      if (deletion.session && !this.inMemory.has(deletion.id)) {
+        const blocks = await this.notes.readBlocks(deletion).catch(() => null);
+        if (blocks && this.deletions.includes(deletion)) {
+          this.inMemory.set(deletion.id, blocks);
+          this.notes.remove(deletion);
+        }
+      }
+    }
+    const keys = this.deletions.flatMap(noteKeysOf);
+    if (keys.length === 0) {
+      return false;
+    }
+    // With the short list of deletions on disk, a kill brings back no session without its notes.
+    // A disk too full even for that has no other way to get room.
+    await this.queue.writeAhead(this.list.keys());
+    return this.queue.writeAhead(keys.filter(key => this.queue.isRemoving(key)));
+  }
+}
