@@ -169,6 +169,7 @@ export const MESSY: Partial<Practiser> = {
 export const PRACTISERS: Record<string, Partial<Practiser>> = {
   'changes only the tempo': {},
   'plays one note in 20 wrong': {wrongChance: 0.05},
+  'restarts and plays wrong notes': {restartChance: 0.3, wrongChance: 0.04},
   'is misheard on one note in 15': {missedChance: 0.04, ghostChance: 0.03},
   'restarts in half of the tries': {restartChance: 0.5},
   'halts in half of the tries': {haltChance: 0.5},

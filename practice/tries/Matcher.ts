@@ -1,11 +1,13 @@
-import {alignBackward, extendForward, type Alignment} from './alignment';
+import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
 import {Line, type PlayedNote} from './line';
 import {matchOf, NEEDED_BITS, type Match} from './match';
 import {Passages} from './passages';
-import {SEED_STEPS, Sources} from './sources';
+import {FRESH_STEPS, SEED_STEPS, Sources} from './sources';
 
 /** Playing with no rest is read in lots of this many steps, so that no one note pays for it all. */
 const LOT_STEPS = 128;
+/** The end of a lot waits for the next, since a match is judged by what follows its start. */
+const UNREAD_STEPS = 64;
 /** A try with more faults than this differs enough from its source to be a source itself. */
 const CLEAN_FAULT_SHARE = 0.08;
 /** Tries at one passage begin within this many steps of each other. */
@@ -25,6 +27,7 @@ export class Matcher {
   private readTo = 0;
   private rememberedTo = 0;
   private openingAt = 0;
+  private foundAt = 0;
 
   add(note: PlayedNote): void {
     const {line} = this;
@@ -35,16 +38,24 @@ export class Matcher {
     line.add(note);
   }
 
-  private readonly isLoopEnd = (origin: number, step: number) =>
-    Math.abs((this.earlierStarts.get(step) ?? Infinity) - origin) <= START_STEPS;
+  /** Whether a try begins here that repeats most of what lies between `origin` and it. */
+  private readonly isLoopEnd = (origin: number, step: number) => {
+    const earlier = this.earlierStarts.get(step);
+    return (
+      earlier !== undefined && earlier >= origin - START_STEPS && earlier - origin < step - earlier
+    );
+  };
 
   private readonly isTryEdge = (step: number) => this.tryEdges.has(step);
 
+  private readonly isFresh = (step: number) =>
+    this.openingAt - this.passages.lastPlayingOf(step) <= FRESH_STEPS;
+
   private extend(alignment: Alignment, own: number, source: number, isResting: boolean) {
-    const {line, floor, isTryEdge} = this;
+    const {line, floor, isTryEdge, isFresh} = this;
     extendForward(line, alignment, own, source, this.isLoopEnd);
     return alignment.own.length > 0
-      ? matchOf(alignment, {line, floor, isResting, isTryEdge})
+      ? matchOf(alignment, {line, floor, isResting, isTryEdge, isFresh})
       : undefined;
   }
 
@@ -92,25 +103,31 @@ export class Matcher {
     this.open = undefined;
   }
 
+  /** The open try, with what was played since. A halt may have hidden its best source. */
+  private resume({alignment, own}: Match, isResting: boolean): Match | undefined {
+    const last = alignment.own.length - 1;
+    const [step, place] = [alignment.own[last] + 1, alignment.source[last] + 1];
+    const resumed = this.extend(alignment, step, place, isResting);
+    const mayChange = own.to - own.from < FRESH_STEPS && this.line.restsMs[own.to] < BREAK_MS;
+    const other = mayChange ? this.bestMatchAt(this.foundAt, isResting) : undefined;
+    return other && resumed && other.own.to > resumed.own.to ? other : resumed;
+  }
+
   /** Reads the steps that were added since it last did. */
   read(isResting: boolean): void {
     const {line} = this;
-    if (this.open) {
-      const {alignment} = this.open;
-      const last = alignment.own.length - 1;
-      const [own, source] = [alignment.own[last] + 1, alignment.source[last] + 1];
-      this.open = this.extend(alignment, own, source, isResting);
-    }
+    const end = line.length - (isResting ? 0 : UNREAD_STEPS);
+    this.open &&= this.resume(this.open, isResting);
     // The last few steps had no whole seed when they were read.
     let step = this.open?.own.to ?? Math.max(this.floor, this.readTo - SEED_STEPS + 1);
-    const lastOpenStep = line.length - (isResting ? 1 : LOT_STEPS / 4);
-    while (step < line.length && !(this.open && step > lastOpenStep)) {
+    while (step < end) {
       this.close();
       this.rememberUpTo(step);
       this.openingAt = line.restsMs[step] > 0 ? step : Math.min(step, this.openingAt);
       this.open = this.bestMatchAt(step, isResting);
+      this.foundAt = step;
       step = this.open?.own.to ?? step + 1;
     }
-    this.readTo = line.length;
+    this.readTo = end;
   }
 }

@@ -1,3 +1,4 @@
+import {cross, range} from 'd3-array';
 import type {Line} from './line';
 
 /**
@@ -20,37 +21,30 @@ interface Move {
   run: number;
 }
 
-const slip = (own: number, source: number, costBits: number, run: number): Move => ({
-  own,
-  source,
-  costBits,
-  run,
-});
-
-/** A wrong note, an extra one, a missing one, and two or three of them together. */
-const SLIPS = [
-  slip(1, 1, 3, 1),
-  slip(1, 0, 2, 1),
-  slip(0, 1, 2, 1),
-  slip(2, 2, 5, 2),
-  slip(2, 1, 4, 2),
-  slip(1, 2, 4, 2),
-  slip(2, 0, 4, 2),
-  slip(0, 2, 4, 2),
-  slip(3, 3, 7, 3),
-];
+/** From a wrong, an extra or a missing note up to four together, which need a longer run after them. */
+const SLIPS = cross(range(5), range(5), (own, source): Move => {
+  const most = Math.max(own, source);
+  return {own, source, costBits: 1 + most + Math.min(own, source), run: most};
+})
+  .slice(1)
+  .sort((a, b) => a.costBits - b.costBits);
+const SINGLE_SLIPS = SLIPS.filter(move => move.run === 1).reverse();
+/** The ways in which a new try may begin: cleanly, or with a slip in its first notes. */
+const OPENINGS = [0, 1, 2].map(skip => ({own: skip, source: skip})).concat(SINGLE_SLIPS);
 const JUMP_BITS = 4;
-const JUMP_RUN = 3;
+const SURE_RUN = 3;
 /** A player who stumbles goes back a bar or two, or else to the start. */
 const LONGEST_JUMP = 12;
 /** Moves are compared by how well this many steps after them agree. */
 const LOOKAHEAD = 8;
+const RUN_STEP_BITS = 1.5;
 /** The search ends once it has lost this much since its best. */
-const GIVE_UP_BITS = 10;
+const GIVE_UP_BITS = 14;
 /** Playing on to a rest makes up for a fault just before it. */
 const REST_BITS = 4;
-/** A rest this long ends a try if the source rests there too, and one twice as long in any case. */
-const BREAK_MS = 2000;
+/** A rest this long ends a source, and a try if its source rests there too. */
+export const BREAK_MS = 2000;
+const LONGEST_HALT_MS = 4000;
 
 /** How many steps agree from these two on. A run that ends at a rest on both sides is complete. */
 function runFrom(line: Line, own: number, source: number, sourceEnd: number): number {
@@ -58,49 +52,58 @@ function runFrom(line: Line, own: number, source: number, sourceEnd: number): nu
   while (run < LOOKAHEAD && source + run < sourceEnd && line.agree(own + run, source + run)) {
     run += 1;
     if (line.restsMs[own + run] !== 0 && line.restsMs[source + run] !== 0) {
-      return Math.max(run, JUMP_RUN);
+      return Math.max(run, SURE_RUN);
     }
   }
   return run;
 }
 
-function endsAt({restsMs}: Line, own: number, source: number): boolean {
-  const [ownMs, sourceMs] = [restsMs[own], restsMs[source]];
-  return (
-    ownMs >= 2 * BREAK_MS || (ownMs > 0 && sourceMs > 0 && Math.max(ownMs, sourceMs) >= BREAK_MS)
-  );
+/** The steps of the source that an alignment may use. */
+interface Reach {
+  origin: number;
+  end: number;
 }
 
-/** The best way on from a pair that disagrees. `origin` and `end` bound the source. */
-function recover(line: Line, own: number, source: number, origin: number, end: number) {
+/** The best way on from a pair that disagrees. */
+function recover(line: Line, own: number, source: number, {origin, end}: Reach) {
   let best: Move | undefined;
   let bestWorth = -Infinity;
+  // What follows a rest may be other music, so more must agree, and no fault reaches over one.
+  const leastRun = line.restsMs[own] > 0 && source > origin ? SURE_RUN : 1;
+  let room = 0;
+  while (room < LOOKAHEAD && line.restsMs[own + room + 1] === 0) {
+    room += 1;
+  }
   const consider = (ownSteps: number, sourceSteps: number, costBits: number, needed: number) => {
-    const run = runFrom(line, own + ownSteps, source + sourceSteps, end);
-    if (run >= needed && 1.5 * run - costBits > bestWorth) {
-      bestWorth = 1.5 * run - costBits;
-      best = slip(ownSteps, sourceSteps, costBits, run);
+    const run = ownSteps > room ? 0 : runFrom(line, own + ownSteps, source + sourceSteps, end);
+    if (run >= needed && run >= leastRun && RUN_STEP_BITS * run - costBits > bestWorth) {
+      bestWorth = RUN_STEP_BITS * run - costBits;
+      best = {own: ownSteps, source: sourceSteps, costBits, run};
     }
   };
-  // Faults are not passed over across a rest: what follows it may be other music.
-  const within = (steps: number) => line.restsMs.slice(own + 1, own + steps + 1).every(ms => !ms);
   for (const move of SLIPS) {
-    if (within(move.own)) {
-      consider(move.own, move.source, move.costBits, move.run);
+    consider(move.own, move.source, move.costBits, move.run);
+    if (best?.run === LOOKAHEAD) {
+      return best;
     }
   }
-  const isFinished = source >= end || line.restsMs[source] > 0;
-  // To start again after a rest is a new try.
-  const earliest = line.restsMs[own] > 0 ? origin + 1 : origin;
-  for (let stumbled = 0; stumbled <= 1 && !isFinished && within(stumbled); stumbled++) {
-    for (let jump = -LONGEST_JUMP; jump <= LONGEST_JUMP; jump++) {
-      const to = jump === -LONGEST_JUMP ? earliest : source + jump;
-      if (to >= earliest) {
-        consider(stumbled, to - source, JUMP_BITS + stumbled, JUMP_RUN);
-      }
+  for (let stumbled = 0; source >= origin + 2 && stumbled <= 1; stumbled++) {
+    for (let jump = Math.max(-LONGEST_JUMP, origin - source); jump <= LONGEST_JUMP; jump++) {
+      consider(stumbled, jump, JUMP_BITS + stumbled, SURE_RUN);
     }
+    consider(stumbled, origin - source, JUMP_BITS + stumbled, SURE_RUN);
   }
   return best;
+}
+
+/** Whether a rest before `own` ends the try: it is long, or the player starts again after it. */
+function endsAtRest(line: Line, own: number, source: number, {origin, end}: Reach): boolean {
+  const restMs = line.restsMs[own];
+  if (restMs >= LONGEST_HALT_MS || (restMs >= BREAK_MS && line.restsMs[source] > 0)) {
+    return true;
+  }
+  const needed = Math.max(SURE_RUN, runFrom(line, own, source, end) + 1);
+  return OPENINGS.some(skip => runFrom(line, own + skip.own, origin + skip.source, end) >= needed);
 }
 
 /**
@@ -114,24 +117,28 @@ export function extendForward(
   source: number,
   isLoopEnd: (origin: number, step: number) => boolean,
 ): void {
-  const origin = alignment.source[0] ?? source;
-  let end = alignment.own[0] ?? own;
+  const reach = {origin: alignment.source[0] ?? source, end: alignment.own[0] ?? own};
   let {bits, faults} = alignment;
   let kept = alignment.own.length;
   let keptWorth = bits;
   let furthest = source - 1;
+  let scouted = Math.max(reach.origin, furthest);
   const pair = () => {
     alignment.own.push(own);
     alignment.source.push((furthest = source));
   };
-  while (own < line.length && bits > keptWorth - GIVE_UP_BITS - REST_BITS) {
-    if (source > origin && isLoopEnd(origin, source)) {
-      end = source;
+  while (own < line.length && bits > keptWorth - GIVE_UP_BITS) {
+    while (scouted < reach.end && scouted <= source + LONGEST_JUMP) {
+      scouted += 1;
+      if (line.restsMs[scouted] >= BREAK_MS || isLoopEnd(reach.origin, scouted)) {
+        reach.end = scouted;
+      }
     }
-    if (alignment.own.length > 0 && endsAt(line, own, source)) {
+    const hasRested = line.restsMs[own] > 0 && alignment.own.length > 0;
+    if (source >= reach.end || (hasRested && endsAtRest(line, own, source, reach))) {
       break;
     }
-    if (source < end && line.agree(own, source)) {
+    if (hasRested ? runFrom(line, own, source, reach.end) > 1 : line.agree(own, source)) {
       if (source > furthest) {
         pair();
         bits += line.bits[own];
@@ -147,7 +154,8 @@ export function extendForward(
       source += 1;
       continue;
     }
-    const move = source < end ? recover(line, own, source, origin, end) : undefined;
+    const isHopeless = 2 * faults > alignment.own.length + 1;
+    const move = isHopeless ? undefined : recover(line, own, source, reach);
     if (!move) {
       break;
     }
@@ -159,7 +167,8 @@ export function extendForward(
     bits -= move.costBits;
     faults += 1;
   }
-  alignment.own.length = alignment.source.length = kept;
+  alignment.own.splice(kept);
+  alignment.source.splice(kept);
 }
 
 /** Pairs the steps before `own` and `source`, back to `floor` at most, past single slips. */
@@ -184,7 +193,7 @@ export function alignBackward(line: Line, own: number, source: number, floor: nu
       }
       continue;
     }
-    const move = SLIPS.find(other => other.run === 1 && agreesAfter(other));
+    const move = SINGLE_SLIPS.find(agreesAfter);
     if (!move) {
       break;
     }

@@ -4,8 +4,9 @@ export type PlayedNote = Pick<HeardNote, 'startMs' | 'durationMs' | 'midi' | 'ce
 
 /** A silence this long is a rest. A breath between phrases is shorter. */
 export const REST_MS = 1000;
-/** Someone who stops after every note rests only when a silence is this many times the usual. */
-const REST_OVER_USUAL_GAP = 1.5;
+const BREATH_MS = 350;
+/** For someone who stops after every note, a silence counts only if it is this many times the usual. */
+const OVER_USUAL_GAP = 1.5;
 /** A beginner's tries at one note lie up to this far apart, and a wrong note further. */
 const SAME_NOTE_SEMITONES = 0.7;
 
@@ -28,6 +29,8 @@ export class Line {
   readonly bits: number[] = [];
   /** The length of the rest before each step, or 0 where there is none. */
   readonly restsMs: number[] = [];
+  /** Whether there is a rest or a breath before each step. */
+  readonly opensPhrase: boolean[] = [];
   /** The index of each step's first note. */
   readonly firstNotes: number[] = [];
   private noteCount = 0;
@@ -39,11 +42,15 @@ export class Line {
     return this.pitches.length;
   }
 
-  /** The rest that comes before this note if it is the next, or 0. */
-  restMsBefore({startMs}: PlayedNote): number {
+  private silenceMsBefore({startMs}: PlayedNote, leastMs: number): number {
     const gapMs = startMs - this.endMs;
     const usualMs = Math.min(this.lastGapMs, this.gapBeforeMs);
-    return gapMs >= Math.max(REST_MS, REST_OVER_USUAL_GAP * usualMs) ? gapMs : 0;
+    return gapMs >= leastMs && gapMs >= OVER_USUAL_GAP * usualMs ? gapMs : 0;
+  }
+
+  /** The rest that comes before this note if it is the next, or 0. */
+  restMsBefore(note: PlayedNote): number {
+    return this.silenceMsBefore(note, REST_MS);
   }
 
   add(note: PlayedNote): void {
@@ -51,12 +58,14 @@ export class Line {
     const restMs = this.restMsBefore(note);
     const pitch = note.midi + note.cents / 100;
     const semitones = pitch - pitches[length - 1];
-    if (restMs > 0 || (note.midi !== midis[length - 1] && Math.abs(semitones) >= 0.5)) {
+    const opensPhrase = this.silenceMsBefore(note, BREATH_MS) > 0;
+    if (opensPhrase || (note.midi !== midis[length - 1] && Math.abs(semitones) >= 0.5)) {
       const before = pitches[length - 1] - pitches[length - 2];
       this.bits.push(surpriseOf(restMs > 0 ? Infinity : semitones, before));
       pitches.push(pitch);
       midis.push(note.midi);
       this.restsMs.push(restMs);
+      this.opensPhrase.push(opensPhrase);
       this.firstNotes.push(this.noteCount);
     }
     this.gapBeforeMs = this.lastGapMs;

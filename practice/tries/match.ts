@@ -20,14 +20,19 @@ export interface Match {
 export const NEEDED_BITS = 40;
 /** Tries begin and end at rests, and a likeness by chance begins and ends anywhere. */
 const OWN_REST_BITS = 13;
-const OWN_JOIN_BITS = 9;
-const SOURCE_EDGE_BITS = 5;
+/** A breath, or the seam of a passage that is looped. */
+const OWN_JOIN_BITS = 10;
+const SOURCE_EDGE_BITS = 2;
+/** A whole phrase is the likeliest thing to be repeated, and next a part of what was just played. */
+const WHOLE_BITS = 8;
+const DRILL_BITS = 6;
 /** A few unpaired steps beside a rest are slips, and belong to the try. */
 const MOST_LOOSE_STEPS = 3;
 const LOOSE_STEP_BITS = 2;
-const LEAST_STEPS = 3;
-/** A shorter figure that goes round with no rest is a trill or a pattern of the music. */
-const LEAST_LOOP_STEPS = 6;
+const LEAST_STEPS = {whole: 3, part: 4};
+const MOST_FAULT_SHARE = 0.37;
+/** A shorter figure that comes again with no rest is a trill or a pattern of the music. */
+const LEAST_JOINED_STEPS = 6;
 
 export interface Surroundings {
   line: Line;
@@ -37,13 +42,19 @@ export interface Surroundings {
   isResting: boolean;
   /** Whether a try begins or ends before this step. */
   isTryEdge: (step: number) => boolean;
+  /** Whether this step, or another try at it, was played a moment ago. */
+  isFresh: (step: number) => boolean;
 }
 
-/** The nearest edge from `step` on in that direction, if it is near. */
-function edgeNear(step: number, direction: 1 | -1, isEdge: (step: number) => boolean) {
-  for (let loose = 0; loose <= MOST_LOOSE_STEPS; loose++) {
-    if (isEdge(step + direction * loose)) {
-      return {step: step + direction * loose, loose};
+type IsEdge = (step: number) => boolean;
+
+/** The nearest edge of the first kind from `step` on in that direction, or else of the second. */
+function edgeNear(step: number, direction: 1 | -1, mostLoose: number, ...kinds: IsEdge[]) {
+  for (const isEdge of kinds) {
+    for (let loose = 0; loose <= mostLoose; loose++) {
+      if (isEdge(step + direction * loose)) {
+        return {step: step + direction * loose, loose};
+      }
     }
   }
   return undefined;
@@ -51,37 +62,58 @@ function edgeNear(step: number, direction: 1 | -1, isEdge: (step: number) => boo
 
 /** Widens an alignment to the rests around it, and weighs it. */
 export function matchOf(alignment: Alignment, surroundings: Surroundings): Match {
-  const {line, floor, isResting, isTryEdge} = surroundings;
+  const {line, floor, isResting, isTryEdge, isFresh} = surroundings;
   const last = alignment.own.length - 1;
   const own = {from: alignment.own[0], to: alignment.own[last] + 1};
   const source = {from: alignment.source[0], to: alignment.source[last] + 1};
   const isRest = (step: number) => (step === line.length ? isResting : line.restsMs[step] > 0);
 
-  const isLong = own.to - own.from >= LEAST_LOOP_STEPS;
+  const mostLoose = Math.min(MOST_LOOSE_STEPS, Math.floor(alignment.own.length / 2));
+  const isLong = own.to - own.from >= LEAST_JOINED_STEPS;
   const startsAgain = (step: number) =>
     [0, 1, 2].every(ahead => line.agree(step + ahead, source.from + ahead));
-  const isJoin = (step: number) => isLong && (step === floor || step === source.to);
-  const start = edgeNear(own.from, -1, step => step >= floor && (isRest(step) || isJoin(step)));
-  const end = edgeNear(own.to, 1, step => isRest(step) || (isLong && startsAgain(step)));
-  own.from = Math.max(source.to, start?.step ?? own.from);
+  const start = edgeNear(
+    own.from,
+    -1,
+    Math.min(mostLoose, own.from - Math.max(floor, source.to)),
+    isRest,
+    step => isLong && (line.opensPhrase[step] || step === floor || step === source.to),
+  );
+  const end = edgeNear(
+    own.to,
+    1,
+    mostLoose,
+    isRest,
+    step => isLong && (line.opensPhrase[step] || startsAgain(step)),
+  );
+  own.from = start?.step ?? own.from;
   own.to = end?.step ?? own.to;
 
   const isSourceEdge = (step: number) =>
-    step <= own.from && (isRest(step) || isTryEdge(step) || step === own.from);
-  const sourceStart = edgeNear(source.from, -1, isSourceEdge);
-  const sourceEnd = edgeNear(source.to, 1, isSourceEdge);
+    line.opensPhrase[step] || isTryEdge(step) || step === own.from;
+  const sourceStart = edgeNear(source.from, -1, mostLoose, isSourceEdge);
+  const sourceEnd = edgeNear(source.to, 1, Math.min(mostLoose, own.from - source.to), isSourceEdge);
   source.from = sourceStart?.step ?? source.from;
   source.to = sourceEnd?.step ?? source.to;
+
+  const isWhole = Boolean(start && end && sourceStart && sourceEnd);
+  const pairs = alignment.own.length;
+  const isTuning = alignment.own.every(step => isOpenString(line.midis[step]));
+  if (
+    isTuning ||
+    pairs < LEAST_STEPS[isWhole ? 'whole' : 'part'] ||
+    alignment.faults > MOST_FAULT_SHARE * pairs
+  ) {
+    return {alignment, own, source, evidenceBits: 0};
+  }
 
   const bitsOf = (edge: typeof start, sourceEdge: typeof start) => {
     const ownBits = edge ? (isRest(edge.step) ? OWN_REST_BITS : OWN_JOIN_BITS) : 0;
     const loose = Math.max(edge?.loose ?? 0, sourceEdge?.loose ?? 0);
     return ownBits + (sourceEdge ? SOURCE_EDGE_BITS : 0) - LOOSE_STEP_BITS * loose;
   };
-  const isTuning = alignment.own.every(step => isOpenString(line.midis[step]));
-  const evidenceBits =
-    isTuning || alignment.own.length < LEAST_STEPS
-      ? 0
-      : alignment.bits + bitsOf(start, sourceStart) + bitsOf(end, sourceEnd);
-  return {alignment, own, source, evidenceBits};
+  const isDrill = isRest(own.from) && isRest(own.to) && isFresh(source.from);
+  const shapeBits = isWhole ? WHOLE_BITS : isDrill ? DRILL_BITS : 0;
+  const edgeBits = bitsOf(start, sourceStart) + bitsOf(end, sourceEnd);
+  return {alignment, own, source, evidenceBits: alignment.bits + edgeBits + shapeBits};
 }

@@ -2,7 +2,7 @@ import type {Match, Span} from './match';
 import {keepLatest} from './sources';
 
 export interface Passage {
-  /** How many steps it has. */
+  /** How many places its last try had. */
   size: number;
   /** Oldest first. Those of a part of a longer passage begin with its last few tries at that part. */
   tries: Span[];
@@ -20,10 +20,16 @@ export const TRIES_COMPARED = 3;
 export class Passages {
   readonly all = new Set<Passage>();
   private readonly places = new Map<number, number>();
+  private readonly lastPlayings = new Map<number, number>();
   private readonly passagesAt = new Map<number, Passage[]>();
 
   placeOf(step: number): number {
     return this.places.get(step) ?? step;
+  }
+
+  /** The last step to play the same place as this one. */
+  lastPlayingOf(step: number): number {
+    return this.lastPlayings.get(this.placeOf(step)) ?? step;
   }
 
   private placesIn({from, to}: Span): Set<number> {
@@ -57,8 +63,9 @@ export class Passages {
     let holder: Passage | undefined;
     let bestShare = 0;
     shared.forEach((count, passage) => {
-      const share = count / Math.max(passage.size, places.size);
-      if (count >= SAME_SHARE * places.size && share >= bestShare) {
+      const common = Math.min(count, passage.size);
+      const share = common / Math.max(passage.size, places.size);
+      if (common >= SAME_SHARE * places.size && share >= bestShare) {
         holder = passage;
         bestShare = share;
       }
@@ -80,7 +87,11 @@ export class Passages {
   add(match: Match): {passage: Passage; isNew: boolean} {
     const passage = this.passageOf(match);
     const {own, source} = match.alignment;
-    own.forEach((step, index) => this.places.set(step, this.placeOf(source[index])));
+    own.forEach((step, index) => {
+      const place = this.placeOf(source[index]);
+      this.places.set(step, place);
+      this.lastPlayings.set(place, step);
+    });
     for (const span of [match.source, match.own]) {
       this.placesIn(span).forEach(place => {
         const passages = this.passagesAt.get(place) ?? [];
@@ -93,6 +104,7 @@ export class Passages {
     const isNew = !this.all.has(passage);
     this.all.add(passage);
     passage.tries.push(match.own);
+    passage.size = this.placesIn(match.source).size;
     return {passage, isNew};
   }
 }

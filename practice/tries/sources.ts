@@ -1,13 +1,18 @@
+import {range, sort, union} from 'd3-array';
 import type {Line} from './line';
 
 /** So many steps in a row find an earlier playing, however long ago it was. */
 export const SEED_STEPS = 4;
+/** What lies this near is likely to be played again, or to have a part of it drilled. */
+export const FRESH_STEPS = 64;
 /** Both bound the work for a note. */
 const PLACES_A_SEED = 6;
 const RECENT_STARTS = 10;
-/** Further into a stretch of playing, a match must be long, so it has a longer exact run in it. */
+/** Further into a stretch of playing a match must be long, so it has a telling exact run in it. */
 const OPENING_STEPS = 8;
-const INNER_RUN = 7;
+const INNER_RUN_BITS = 11;
+
+const NONE: readonly number[] = [];
 
 export function keepLatest<Item>(list: Item[], item: Item, most: number): void {
   if (list.push(item) > most) {
@@ -48,24 +53,30 @@ export class Sources {
     }
   }
 
-  private hasRun(step: number, place: number): boolean {
-    let run = SEED_STEPS;
-    while (run < INNER_RUN && this.line.agree(step + run, place + run)) {
-      run += 1;
+  private hasTellingRun(step: number, place: number): boolean {
+    const {line} = this;
+    let bits = 0;
+    for (let run = 0; bits < INNER_RUN_BITS && line.agree(step + run, place + run); run++) {
+      bits += line.bits[step + run];
     }
-    return run === INNER_RUN;
+    return bits >= INNER_RUN_BITS;
   }
 
   /** Oldest first. `stepsIn` counts from the last rest or try. */
-  candidatesFor(step: number, stepsIn: number): number[] {
-    const seeded = (this.placesBySeed.get(this.seedAt(step)) ?? []).filter(
-      place => place < step && (stepsIn < OPENING_STEPS || this.hasRun(step, place)),
+  candidatesFor(step: number, stepsIn: number): readonly number[] {
+    const places =
+      step + SEED_STEPS > this.line.length ? NONE : this.placesBySeed.get(this.seedAt(step));
+    const seeded = (places ?? NONE).filter(
+      place => place < step && (stepsIn < OPENING_STEPS || this.hasTellingRun(step, place)),
     );
-    // A short try with a slip in it has no seed, so an opening is also held against recent ones.
-    return stepsIn > 0
-      ? seeded
-      : Array.from(new Set([...seeded, ...this.starts]))
-          .filter(place => place < step)
-          .sort((a, b) => a - b);
+    if (stepsIn > 0) {
+      return seeded;
+    }
+    // A short try with a slip in it has no seed, so an opening is held against more.
+    const {line} = this;
+    const fresh = range(Math.max(0, step - FRESH_STEPS), step).filter(
+      place => line.agree(step, place) && line.agree(step + 1, place + 1),
+    );
+    return sort(union(seeded, fresh, this.starts)).filter(place => place < step);
   }
 }
