@@ -1,15 +1,18 @@
-import {OPEN_STRING_MIDIS} from './intonation';
+import {OPEN_STRING_MIDIS} from '../pitch';
 import {spellFrom, stepOf, type Spelled} from './key';
 
 export const A4_MIDI = 69;
 
 /** B5, under the fourth finger on the E string. */
-export const TOP_OF_FIRST_POSITION_MIDI = 83;
+const TOP_OF_FIRST_POSITION_MIDI = 83;
 
 export const FINGERS = [1, 2, 3, 4] as const;
 export type Finger = (typeof FINGERS)[number];
 
-export const isOpenString = (midi: number): boolean => OPEN_STRING_MIDIS.includes(midi);
+// A table, since it is asked of every note several times.
+const IS_OPEN = Array.from({length: 128}, (_, midi) => OPEN_STRING_MIDIS.includes(midi));
+
+export const isOpenString = (midi: number): boolean => IS_OPEN[midi];
 
 /** The string is not heard, so a note is placed at its lowest position: on the nearest string below. */
 export const stringOf = (midi: number): number =>
@@ -30,3 +33,10 @@ export function fingerOf(midi: number, spelled: Spelled | null = null): Finger |
       : (stepOf(spelled) - stepOf(spellFrom(open, 0)) + 7) % 7;
   return FINGERS[Math.max(0, place - 1)];
 }
+
+/** An extension, a harmonic or a squeak now and then is no change of position. */
+const STRAY_SHARE = 0.03;
+
+/** The position is not heard, so playing that fits into the first is taken to be in it. */
+export const staysInFirstPosition = (midis: Uint8Array): boolean =>
+  midis.filter(midi => midi > TOP_OF_FIRST_POSITION_MIDI).length <= STRAY_SHARE * midis.length;

@@ -12,12 +12,12 @@ const A: Spelled = 3;
 const KEY_OF_STRINGS: Key = {signature: 1, mode: 'major'};
 
 /** Where a chain of pure fifths through A puts the note, from equal temperament. */
-export const pythagoreanCents = (midi: number, key: Key | null): number =>
-  PURE_FIFTH_EXCESS_CENTS * (spell(midi, key ?? KEY_OF_STRINGS) - A);
+export const pythagoreanCents = (midi: number, spelled: Spelled | null = null): number =>
+  PURE_FIFTH_EXCESS_CENTS * ((spelled ?? spell(midi, KEY_OF_STRINGS)) - A);
 
 /** Where the note is in tune, in cents from equal temperament. */
 export const targetCents = (midi: number, temperament: Temperament, key: Key | null): number =>
-  temperament === 'equal' ? 0 : pythagoreanCents(midi, key);
+  temperament === 'equal' ? 0 : pythagoreanCents(midi, key && spell(midi, key));
 
 /** The consonances, by their semitones: an ear tunes these until they stop beating. */
 const PURE_RATIOS: Partial<Record<number, number>> = {

@@ -10,6 +10,7 @@ const digestOf = (reading: SessionReading): Digest => ({
   version: DIGEST_VERSION,
   key: reading.key,
   tuningCents: toHundredths(reading.tuning.cents),
+  referenceCents: toHundredths(reading.referenceCents),
   fingered: reading.fingered,
   rows: reading.rows,
   inFirstPosition: reading.inFirstPosition,

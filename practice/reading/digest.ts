@@ -33,7 +33,9 @@ export interface Digest {
   key: Key | null;
   /** The violin's tuning, from the session's A. */
   tuningCents: number;
-  /** The fingered notes against that tuning. */
+  /** What `rows` and `leaps` are counted from: that tuning, or 0. */
+  referenceCents: number;
+  /** The fingered notes against the violin's tuning. */
   fingered: Totals;
   /** As the Summary's table shows them. */
   rows: MeantTotals[];
@@ -132,6 +134,7 @@ export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   version: v.number(),
   key: v.nullable(keySchema),
   tuningCents: v.pipe(v.number(), v.finite()),
+  referenceCents: v.pipe(v.number(), v.finite()),
   fingered: v.pipe(
     numbersSchema(1),
     v.length(5),

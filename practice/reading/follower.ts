@@ -1,9 +1,15 @@
 import type {HeardNote} from '../../pitch';
-import {fingerOf, type Finger} from '../fingerboard';
+import {fingerOf, staysInFirstPosition, type Finger} from '../fingerboard';
 import {isInKey, spell, type Key, type Spelled} from '../key';
 import {targetCents} from '../temperament';
+import {assumptionsFor, inRange, noteBelow} from './account';
+import {chanceOfPitch} from './hand';
+import {chanceInKey} from './keyPath';
+import {clearKeyOf, meaningsOf, SURE_CHANCE} from './meaning';
+import {melodyOf} from './melody';
 import {readSession} from './readSession';
-import type {SessionReading, Terms} from './types';
+import {tuningOfferOf, type TuningOffer} from './tuningOffer';
+import type {Terms} from './types';
 
 /** What a sounding pitch was meant as. */
 export interface Meaning {
@@ -20,57 +26,108 @@ export interface Meaning {
   finger: Finger | null;
 }
 
-export type TuningOffer =
-  /** The strings agree on an A that people tune to. */
-  | {kind: 'a4'; a4Hz: number}
-  /** One string is off from the others. */
-  | {kind: 'string'; midi: number; cents: number}
-  /** The strings are off together, at an A that nobody tunes to. */
-  | {kind: 'violin'; cents: number};
-
 export type Follower = ReturnType<typeof createFollower>;
 
-const RECENT_COUNT = 192;
+/** It reads this many of the latest notes, and the key from the last few of those. */
+const RECENT_NOTES = 96;
+const KEY_NOTES = 32;
+
+/** It reads them again when this share of them is new. */
+const STALE_SHARE = 1 / 8;
+
+/** With no key chosen, a note is given another name only on this much evidence. */
+const STRONG = {notes: 8, chance: 0.9};
+
+/** Nearer than this to a semitone, a pitch is that note: a wrong one, played in tune. */
+const OWN_NAME_CENTS = 18;
+
+function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
+  const melody = melodyOf(recent);
+  const meanings = meaningsOf(melody, chosenKey);
+  const {states} = meanings.account.keys;
+  return {
+    ...meanings,
+    keyState: states[states.length - 1] ?? assumptionsFor(chosenKey).states[0],
+    clearKey: chosenKey ?? clearKeyOf(meanings, melody, Math.max(0, recent.length - KEY_NOTES)),
+    inFirstPosition: staysInFirstPosition(meanings.midis),
+  };
+}
 
 /** The reading of a session while it runs. It reads the latest notes only, so its cost never grows. */
 export function createFollower(terms: Terms) {
-  let recent: HeardNote[] = [];
-  let reading: SessionReading | null = null;
-  const read = () => (reading ??= readSession(terms, recent));
-  const target = (midi: number) => targetCents(midi, terms.temperament, terms.key);
+  const recent: HeardNote[] = [];
+  let understood = understand(recent, terms.key);
+  let newCount = 0;
+  let offer: TuningOffer | null | undefined;
+
+  function current() {
+    if (newCount > STALE_SHARE * recent.length) {
+      understood = understand(recent, terms.key);
+      newCount = 0;
+    }
+    return understood;
+  }
+
+  /** The likelier of the two notes that the pitch lies between, and its chance. */
+  function likeliestNote(pitch: number) {
+    const {account, keyState} = current();
+    const below = noteBelow(pitch, account.hand);
+    const [low, high] = [below, below + 1].map(midi =>
+      midi === inRange(midi)
+        ? chanceOfPitch(account.hand, pitch, midi, false) *
+          chanceInKey(midi, keyState, account.accidentalShare)
+        : 0,
+    );
+    return {midi: low > high ? below : below + 1, chance: Math.max(low, high) / (low + high) || 0};
+  }
+
+  const target = (midi: number) =>
+    terms.temperament === 'equal'
+      ? 0
+      : targetCents(midi, terms.temperament, current().keyState.key);
 
   return {
     add(note: HeardNote): void {
-      recent = [...recent.slice(1 - RECENT_COUNT), note];
-      reading = null;
+      if (recent.push(note) > RECENT_NOTES) {
+        recent.shift();
+      }
+      newCount += 1;
+      offer = undefined;
     },
 
     /** The chosen key, or else the one that the evidence is strong for. */
-    key: (): Key | null => read().key,
+    key: (): Key | null => current().clearKey,
 
     /** Where this note is in tune, in cents from equal temperament. */
     targetCents: target,
 
-    meaningOf(midi: number, cents: number): Meaning {
-      const {key, inFirstPosition} = read();
-      const spelled = key && spell(midi, key);
+    meaningOf(nearestMidi: number, cents: number): Meaning {
+      const pitch = 100 * nearestMidi + cents;
+      const likeliest = likeliestNote(pitch);
+      const {account, disputed, clearKey, inFirstPosition} = current();
+      const isSure = terms.key
+        ? likeliest.chance > 0
+        : likeliest.chance >= SURE_CHANCE && !disputed.has(likeliest.midi);
+      const isStrong =
+        terms.key || (recent.length >= STRONG.notes && likeliest.chance >= STRONG.chance);
+      const isInReach =
+        Math.abs(pitch - account.hand.tuningCents - 100 * likeliest.midi) < 100 - OWN_NAME_CENTS;
+      const midi = isSure && isStrong && isInReach ? likeliest.midi : nearestMidi;
+      const spelled = clearKey && spell(midi, clearKey);
       return {
         midi,
         spelled,
-        cents: cents - target(midi),
-        isSure: Math.abs(cents) < 40,
+        cents: pitch - 100 * midi - target(midi),
+        isSure: midi === likeliest.midi ? isSure : !isInReach,
         isInKey: !terms.key || isInKey(midi, terms.key),
         finger: inFirstPosition ? fingerOf(midi, spelled) : null,
       };
     },
 
-    /** What could be said about the pegs now. The caller says each once. */
+    /** What could be said about the pegs now. Ask in a rest, and say each once. */
     tuningOffer(): TuningOffer | null {
-      const {differs, strings, a4Hz} = read().tuning;
-      const hz = Math.round(a4Hz);
-      return differs && strings.length > 1 && hz >= 438 && hz <= 446
-        ? {kind: 'a4', a4Hz: hz}
-        : null;
+      offer = offer === undefined ? tuningOfferOf(readSession(terms, recent)) : offer;
+      return offer;
     },
   };
 }

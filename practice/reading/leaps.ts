@@ -1,20 +1,14 @@
 import {sort} from 'd3-array';
-import type {HeardNote} from '../../pitch';
 import {isOpenString} from '../fingerboard';
 import {countNote, NO_TOTALS, roundSums} from '../noteTotals';
 import type {LeapTotals} from './digest';
+import {follows} from './phrases';
 import type {ReadNote} from './types';
-
-/** After a longer silence the hand starts afresh. */
-const PHRASE_GAP_MS = 1500;
 
 /** A fourth or more crosses a string or shifts. Seconds and thirds count as steps. */
 export const LEAP_SEMITONES = 5;
 
 const MOST_LEAPS_KEPT = 12;
-
-const follows = (note: HeardNote, before: HeardNote) =>
-  note.startMs - before.startMs - before.durationMs <= PHRASE_GAP_MS;
 
 /** Semitones from the note before, or null at the start of a phrase. */
 export const intervalTo = (note: ReadNote, before: ReadNote | undefined): number | null =>

@@ -1,65 +1,139 @@
-import {groups, median} from 'd3-array';
+import {mean, sum} from 'd3-array';
 import type {HeardNote} from '../../pitch';
-import {isOpenString, TOP_OF_FIRST_POSITION_MIDI} from '../fingerboard';
-import {AMBIGUOUS_CENTS} from '../intonation';
-import {spell} from '../key';
+import {isOpenString, staysInFirstPosition} from '../fingerboard';
+import {spell, type Key, type Spelled} from '../key';
 import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../noteTotals';
-import {targetCents} from '../temperament';
+import {pythagoreanCents, targetCents} from '../temperament';
+import {carriedCents, pureIntervalPart} from './allowances';
+import {clearKeyOf, meaningsOf, type Meanings} from './meaning';
+import {melodyOf} from './melody';
+import {pegsOf, type Pegs} from './pegs';
+import {tuningRunsOf} from './phrases';
+import {undoRetunings, type Offsets} from './retuning';
 import {rowsOf} from './rows';
+import {levelsOf, styleOf, type Style} from './style';
 import type {ReadNote, SessionReading, Terms} from './types';
 
-export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionReading {
-  const {key, temperament, toleranceCents, a4Hz} = terms;
-  const open = heard.filter(({midi}) => isOpenString(midi));
-  const cents = median(open, note => note.cents) ?? 0;
-  const differs = Math.abs(cents) >= 5;
-  const referenceCents = differs ? cents : 0;
-  const scored = heard.map(note => ({
+const NO_STYLE: Style = {playsPureFifths: false, allowedCents: []};
+
+/** Fingers this near the session's A, and further from their strings, followed the app and not the violin. */
+const FOLLOWING_CENTS = 5;
+
+const toTenths = (cents: number) => Math.round(10 * cents) / 10 || 0;
+
+/** F♯ and G♭ major have the same notes, which pure fifths put a comma apart. The playing tells which it was. */
+function keysOf({account}: Meanings, heard: readonly HeardNote[], {key, temperament}: Terms) {
+  const keys = account.keys.states.map(state => state.key);
+  const centsInSixSharps = mean(heard, (note, i) =>
+    keys[i]?.signature === 6 ? note.cents : undefined,
+  );
+  return key === null && temperament === 'pythagorean' && (centsInSixSharps ?? 0) < 0
+    ? keys.map(one => (one?.signature === 6 ? {...one, signature: -6} : one))
+    : keys;
+}
+
+function referenceOf({cents, differs, handCents}: Pegs): number {
+  const followsSetting =
+    handCents !== null &&
+    Math.abs(handCents) < FOLLOWING_CENTS &&
+    Math.abs(handCents - cents) > FOLLOWING_CENTS;
+  return differs && !followsSetting ? cents : 0;
+}
+
+const scoredIn = (heard: readonly HeardNote[], keys: readonly (Key | null)[]) =>
+  heard.map((note, i) => ({
     ...note,
-    cents: note.cents - targetCents(note.midi, temperament, key),
+    cents: toTenths(note.cents - targetCents(note.midi, 'pythagorean', keys[i])),
   }));
-  const [all, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
-  const notes = scored.map((note, index): ReadNote => {
-    countNote(all, note.cents - cents, toleranceCents);
-    if (!isOpenString(note.midi)) {
-      countNote(fingered, note.cents - cents, toleranceCents);
-    }
-    const {landedCents} = note as {landedCents?: number};
+
+/** Reads what the player meant, and how the violin was tuned. docs/advice.md has the method. */
+export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionReading {
+  const {toleranceCents, temperament} = terms;
+  const isEqual = temperament === 'equal';
+  const melody = melodyOf(heard);
+  const meanings = meaningsOf(melody, terms.key);
+  const {midis, isSure} = meanings;
+  const keys = keysOf(meanings, heard, terms);
+  const isTuning = tuningRunsOf(heard, midis);
+
+  // If most names are in doubt, it is by one semitone for all, and they still show the tuning.
+  const tells = 2 * sum(isSure) < heard.length ? isSure.map(() => 1) : isSure;
+  const offsets: Offsets = {midis, isSure: tells, isTuning, cents: new Float64Array(heard.length)};
+  const notes = heard.map((note, i): ReadNote => {
+    const [midi, key] = [midis[i], keys[i]];
+    const spelled: Spelled | null = key && spell(midi, key);
+    offsets.cents[i] =
+      melody.pitches[i] - 100 * midi - (isEqual ? 0 : pythagoreanCents(midi, spelled));
     return {
-      heard: heard[index],
-      midi: note.midi,
-      spelled: key && spell(note.midi, key),
-      cents: note.cents - referenceCents,
-      fingerCents: note.cents - referenceCents,
-      landedCents: landedCents === undefined ? null : landedCents - referenceCents,
-      isSure: Math.abs(note.cents - cents) < AMBIGUOUS_CENTS,
-      isTuning: false,
+      heard: note,
+      midi,
+      spelled,
+      cents: 0,
+      landedCents: null,
+      fingerCents: 0,
+      isSure: isSure[i] === 1,
+      isTuning: isTuning[i] === 1,
     };
   });
-  const strings = groups(open, note => note.midi)
-    .map(([midi, own]) => ({
+  const retunedAt = undoRetunings(offsets);
+  notes.forEach((note, i) => (note.cents = offsets.cents[i]));
+
+  // A double stop is tuned to its partner, and says nothing of the melodic style.
+  const melodic = notes.filter(
+    (note, i) => tells[i] && !note.isTuning && note.heard.partnerCents === undefined,
+  );
+  const levels = levelsOf(rowsOf(melodic, toleranceCents));
+  const {playsPureFifths, allowedCents} = isEqual ? styleOf(levels) : NO_STYLE;
+  const plainLevels = (fromCents: number) =>
+    levels
+      .filter(({midi}) => !isOpenString(midi))
+      .map(level => ({...level, cents: level.cents - (allowedCents[level.midi] ?? 0) - fromCents}));
+  const {handCents, ...pegs} = pegsOf(offsets, plainLevels(0), temperament);
+  const referenceCents = referenceOf({handCents, ...pegs});
+  const carried = carriedCents(
+    plainLevels(referenceCents),
+    pegs.strings.filter(string => string.isOff),
+  );
+
+  const [all, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
+  for (let i = 0; i < notes.length; i++) {
+    const note = notes[i];
+    const {
       midi,
-      count: own.length,
-      cents: (median(own, note => note.cents) ?? 0) - cents,
-      isOff: false,
-    }))
-    .sort((a, b) => a.midi - b.midi);
+      heard: {partnerCents, landedCents, cents: heardCents},
+    } = note;
+    const isOpen = isOpenString(midi);
+    const pure =
+      partnerCents === undefined || isOpen
+        ? 0
+        : pureIntervalPart(note.cents - pegs.cents, partnerCents, toleranceCents);
+    const ownCents = toTenths(note.cents - pure - pegs.cents);
+    countNote(all, ownCents, toleranceCents);
+    if (!isOpen) {
+      countNote(fingered, ownCents - (carried[midi] ?? 0), toleranceCents);
+    }
+    note.cents = toTenths(note.cents - pure - referenceCents);
+    note.fingerCents =
+      note.cents -
+      (carried[midi] ?? 0) -
+      (partnerCents === undefined ? (allowedCents[midi] ?? 0) : 0);
+    note.landedCents = landedCents === undefined ? null : note.cents + landedCents - heardCents;
+  }
+
   return {
     terms,
-    key,
+    key: terms.key ?? clearKeyOf(meanings, melody),
     tuning: {
-      source: open.length > 0 ? 'strings' : 'setting',
-      cents,
-      a4Hz: a4Hz * 2 ** (cents / 1200),
+      ...pegs,
+      a4Hz: terms.a4Hz * 2 ** (pegs.cents / 1200),
       accuracy: accuracyPercent(all.inTuneCount, all.count),
-      differs,
-      strings,
+      retunedAtMs: retunedAt === 0 ? null : heard[retunedAt].startMs,
     },
     referenceCents,
-    inFirstPosition: heard.every(({midi}) => midi <= TOP_OF_FIRST_POSITION_MIDI),
-    playsPureFifths: false,
+    inFirstPosition: staysInFirstPosition(midis),
+    playsPureFifths,
     notes,
-    scored,
+    scored: isEqual ? heard : scoredIn(heard, keys),
     rows: rowsOf(notes, toleranceCents),
     fingered: roundSums(fingered),
   };

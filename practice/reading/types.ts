@@ -39,7 +39,7 @@ export interface MeantTotals extends NoteTotals {
 export interface OpenString {
   midi: number;
   count: number;
-  /** From equal temperament at the violin's own A. */
+  /** From its target at the violin's own A, or at the session's if the two don't differ. */
   cents: number;
   /** Clearly, and audibly, away from the other strings, whether fifths are tuned equal or pure. */
   isOff: boolean;
@@ -56,6 +56,8 @@ export interface Tuning {
   accuracy: number;
   /** It is clearly, and audibly, not the session's A. */
   differs: boolean;
+  /** When a string was last retuned. All else here is of the tuning since then. */
+  retunedAtMs: number | null;
   /** Those that were heard, lowest first. */
   strings: OpenString[];
 }

@@ -1,0 +1,42 @@
+import {median} from 'd3-array';
+import {isOpenString, stringOf} from '../fingerboard';
+import {pureIntervalCents} from '../temperament';
+import {sharedLevel} from './level';
+import type {NoteLevel} from './style';
+
+/** The part of `cents` that lies between zero and `limitCents`. */
+const partUpTo = (cents: number, limitCents: number) => median([0, cents, limitCents]) ?? 0;
+
+/**
+ * By MIDI number, how much of a fingered note's offset comes from a string that is off: as much of
+ * that as the notes stopped on it share.
+ */
+export function carriedCents(
+  levels: readonly NoteLevel[],
+  offStrings: readonly {midi: number; cents: number}[],
+): number[] {
+  const carried: number[] = [];
+  for (const string of offStrings) {
+    const stopped = levels.filter(
+      ({midi}) => !isOpenString(midi) && stringOf(midi) === string.midi,
+    );
+    const part = partUpTo(sharedLevel(stopped), string.cents);
+    stopped.forEach(({midi}) => (carried[midi] = part));
+  }
+  return carried;
+}
+
+/** How much of a note's offset it needed to make its double stop pure, if that was pure. */
+export function pureIntervalPart(
+  cents: number,
+  partnerCents: number,
+  toleranceCents: number,
+): number {
+  const size = Math.abs(partnerCents);
+  const pure = pureIntervalCents(size);
+  if (pure === null || Math.abs(size - pure) > toleranceCents) {
+    return 0;
+  }
+  const widening = pure - 100 * Math.round(size / 100);
+  return partUpTo(cents, partnerCents < 0 ? widening : -widening);
+}

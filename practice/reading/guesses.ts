@@ -1,0 +1,132 @@
+import {greatest, range, rollups, sum} from 'd3-array';
+import {OPEN_STRING_MIDIS} from '../../pitch';
+import {isOpenString} from '../fingerboard';
+import {inRange, type Account} from './account';
+import {FINGER} from './hand';
+
+/** First guesses at the meant notes. Each is improved by itself, so one of them has to be roughly right. */
+
+const RADIANS_A_CENT = (2 * Math.PI) / 100;
+const wrapped = (cents: number) => cents - 100 * Math.round(cents / 100);
+
+/** A level this far from a semitone could as well belong to the next one. */
+const FAR_CENTS = 25;
+
+/** A beginner's finger in the wrong place lies about this far off. */
+const WRONG_FINGER_CENTS = 60;
+
+/** The nearest notes, for a player who puts each note `offsetOf` it. */
+export function nearestNotes(
+  pitches: Float64Array,
+  offsetOf: (midi: number) => number,
+): Uint8Array {
+  const places = range(128).map(midi => 100 * midi + offsetOf(inRange(midi)));
+  const midis = new Uint8Array(pitches.length);
+  for (let i = 0; i < pitches.length; i++) {
+    const pitch = pitches[i];
+    let midi = Math.round(pitch / 100) - 2;
+    for (let other = midi + 1, last = midi + 4; other <= last; other++) {
+      midi = (pitch - places[other]) ** 2 < (pitch - places[midi]) ** 2 ? other : midi;
+    }
+    midis[i] = inRange(midi);
+  }
+  return midis;
+}
+
+/** Cents wrap round at ±50, so this is a circular mean. */
+const gatheringCents = (pitches: Float64Array) =>
+  Math.atan2(
+    sum(pitches, pitch => Math.sin(pitch * RADIANS_A_CENT)),
+    sum(pitches, pitch => Math.cos(pitch * RADIANS_A_CENT)),
+  ) / RADIANS_A_CENT;
+
+const STRING_REACH_CENTS = 70;
+const STRING_WIDTH_CENTS = 12;
+
+/** The offset at which most strings have notes close together. */
+function stringsCents(pitches: Float64Array): number | undefined {
+  const offsets = OPEN_STRING_MIDIS.map(midi =>
+    pitches.map(pitch => pitch - 100 * midi).filter(cents => Math.abs(cents) < STRING_REACH_CENTS),
+  );
+  const support = (level: number) =>
+    sum(offsets, own =>
+      Math.sqrt(own.filter(cents => Math.abs(cents - level) < STRING_WIDTH_CENTS).length),
+    );
+  const level =
+    greatest(range(-60, 61, 10), (cents: number) => support(cents) - Math.abs(cents) / 100) ?? 0;
+  return support(level) > 0 ? level : undefined;
+}
+
+const bothSides = (cents: number) =>
+  Math.abs(cents) < FAR_CENTS ? [cents] : [cents, cents - 100 * Math.sign(cents)];
+
+/** The whole violin, or the whole hand against the strings, is off by one amount. */
+export function evenGuesses(pitches: Float64Array): Uint8Array[] {
+  const all = gatheringCents(pitches);
+  const strings = stringsCents(pitches) ?? all;
+  const hands = Math.abs(all - strings) < FAR_CENTS / 2 ? [] : bothSides(wrapped(all - strings));
+  return [
+    ...bothSides(all).map(cents => nearestNotes(pitches, () => cents)),
+    ...hands.map(cents =>
+      nearestNotes(pitches, midi => strings + (isOpenString(midi) ? 0 : cents)),
+    ),
+  ];
+}
+
+const offsetAt = (pitches: Float64Array, {midis, hand}: Account, i: number) =>
+  pitches[i] - 100 * midis[i] - hand.tuningCents;
+
+const LEAST_FAR_NOTES = 3;
+
+/** One finger is in the wrong place on every string, wherever enough far-off notes could be its. */
+export function fingerGuesses(pitches: Float64Array, account: Account): Uint8Array[] {
+  const suspects = range(pitches.length).flatMap(i => {
+    const cents = offsetAt(pitches, account, i);
+    const side = Math.sign(cents);
+    // A finger and its side, as one signed number.
+    return Math.abs(cents) < FAR_CENTS ? [] : -side * FINGER[inRange(account.midis[i] + side)];
+  });
+  return rollups(
+    suspects,
+    same => same.length,
+    suspect => suspect,
+  )
+    .filter(
+      ([suspect, count]) =>
+        suspect !== 0 && count >= Math.max(LEAST_FAR_NOTES, pitches.length / 25),
+    )
+    .map(([suspect]) =>
+      nearestNotes(
+        pitches,
+        midi =>
+          account.hand.tuningCents +
+          (FINGER[midi] === Math.abs(suspect) ? Math.sign(suspect) * WRONG_FINGER_CENTS : 0),
+      ),
+    );
+}
+
+const MOST_NOTE_GUESSES = 3;
+
+/** A note that is far off in every octave was meant as its neighbour. */
+export function noteGuesses(pitches: Float64Array, account: Account): Uint8Array[] {
+  const {midis, hand} = account;
+  const meanOf = (midi: number) => hand.sumsCents[midi] / hand.counts[midi] - hand.tuningCents;
+  const far = range(hand.counts.length).filter(
+    midi => hand.counts[midi] >= LEAST_FAR_NOTES && Math.abs(meanOf(midi)) >= FAR_CENTS,
+  );
+  return rollups(
+    far,
+    same => same,
+    midi => Math.sign(meanOf(midi)) * (1 + (midi % 12)),
+  )
+    .map(([, same]) => same)
+    .sort((a, b) => Math.abs(meanOf(b[0])) - Math.abs(meanOf(a[0])))
+    .slice(0, MOST_NOTE_GUESSES)
+    .map(same =>
+      midis.map((midi, i) => {
+        const side = Math.sign(meanOf(same[0]));
+        const moves = same.includes(midi) && side * offsetAt(pitches, account, i) > 0;
+        return moves ? inRange(midi + side) : midi;
+      }),
+    );
+}

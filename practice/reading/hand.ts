@@ -1,0 +1,132 @@
+import {median, range, sum} from 'd3-array';
+import {HIGHEST_MIDI, LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
+import {fingerOf, FINGERS, isOpenString, stringOf} from '../fingerboard';
+
+/**
+ * Where a player puts each note. Its offset is the sum of the violin's tuning, part of its string's
+ * own, a shift of the whole hand, its finger's bias and a bias of its own.
+ */
+export interface Hand {
+  tuningCents: number;
+  /** By MIDI number: the offset that the rest of the playing predicts, and the note's own count and sum. */
+  expectedCents: Float64Array;
+  counts: Float64Array;
+  sumsCents: Float64Array;
+  fingeredVariance: number;
+  openVariance: number;
+  /** How unusual such a player is, in log odds. */
+  cost: number;
+}
+
+/** How large each part usually is, in cents. */
+const USUAL = {tuning: 24, string: 8, hand: 14, finger: 22, note: 10};
+
+/** In log odds, by Student's t with three degrees of freedom: a large part is rare, but possible. */
+const costOf = (cents: number, usualCents: number) => 2 * Math.log1p((cents / usualCents) ** 2 / 3);
+
+/** The scatter that is assumed before any note, and how many notes that assumption is worth. */
+const ASSUMED = {fingeredCents: 14, openCents: 6, notes: 5};
+export const LEAST_SCATTER_CENTS = 5;
+
+/** The ear makes up for about half of a string that is off. */
+const CARRIED_PART = 0.5;
+
+const MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1);
+const byMidi = <Value>(valueOf: (midi: number) => Value) => range(HIGHEST_MIDI + 1).map(valueOf);
+const STRING = byMidi(stringOf);
+/** 0 for an open string, and above first position. */
+export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
+
+/** Each part is the median of what the parts before leave, with one vote for zero. */
+const levelOf = (offsets: number[]) => median([0, ...offsets]) ?? 0;
+
+function scatterOf(
+  pitches: Float64Array,
+  midis: Uint8Array,
+  {counts, sumsCents}: Pick<Hand, 'counts' | 'sumsCents'>,
+  leastFingeredCents: number,
+) {
+  const assumed = [ASSUMED.fingeredCents ** 2, ASSUMED.openCents ** 2];
+  const squares = assumed.map(variance => ASSUMED.notes * variance);
+  const freedom = assumed.map(() => ASSUMED.notes);
+  for (let i = 0; i < pitches.length; i++) {
+    const midi = midis[i];
+    const kind = isOpenString(midi) ? 1 : 0;
+    const off = pitches[i] - 100 * midi - sumsCents[midi] / counts[midi];
+    // A slip counts as no more than three of the assumed deviations.
+    squares[kind] += off * off < 9 * assumed[kind] ? off * off : 9 * assumed[kind];
+    freedom[kind] += 1 - 1 / counts[midi];
+  }
+  return {
+    fingeredVariance: Math.max(leastFingeredCents ** 2, squares[0] / freedom[0]),
+    openVariance: Math.max(LEAST_SCATTER_CENTS ** 2, squares[1] / freedom[1]),
+  };
+}
+
+/** The hand that played these pitches, if they were meant as these notes. */
+export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCents: number): Hand {
+  const counts = new Float64Array(HIGHEST_MIDI + 1);
+  const sumsCents = new Float64Array(counts.length);
+  for (let i = 0; i < pitches.length; i++) {
+    counts[midis[i]] += 1;
+    sumsCents[midis[i]] += pitches[i] - 100 * midis[i];
+  }
+  const meanOf = (midi: number) => sumsCents[midi] / counts[midi];
+  const open = OPEN_STRING_MIDIS.filter(midi => counts[midi] > 0);
+  const fingered = MIDIS.filter(midi => counts[midi] > 0 && !isOpenString(midi));
+
+  // The fingers together, and the setting, each vote like one more string.
+  const tuningCents = levelOf([...open.map(meanOf), levelOf(fingered.map(meanOf))]);
+  const expectedCents = new Float64Array(counts.length).fill(tuningCents);
+  const left = (midi: number) => meanOf(midi) - expectedCents[midi];
+  const shift = (cents: number, applies: (midi: number) => boolean) =>
+    MIDIS.forEach(
+      midi => (expectedCents[midi] += !isOpenString(midi) && applies(midi) ? cents : 0),
+    );
+
+  // A violin is never left a semitone off, so this cost has no heavy tail.
+  let cost = (tuningCents / USUAL.tuning) ** 2 / 2;
+  for (const string of open) {
+    cost += costOf(left(string), USUAL.string);
+    shift(CARRIED_PART * left(string), midi => STRING[midi] === string);
+  }
+  const handCents = levelOf(fingered.map(left));
+  shift(handCents, () => true);
+  cost += costOf(handCents, USUAL.hand);
+  for (const finger of FINGERS) {
+    const fingerCents = levelOf(fingered.filter(midi => FINGER[midi] === finger).map(left));
+    shift(fingerCents, midi => FINGER[midi] === finger);
+    cost += costOf(fingerCents, USUAL.finger);
+  }
+  // A note played once has paid for its offset in `chanceOfPitch` already.
+  cost += sum(fingered, midi => (1 - 1 / counts[midi]) * costOf(left(midi), USUAL.note));
+
+  const own = {counts, sumsCents};
+  return {
+    tuningCents,
+    expectedCents,
+    cost,
+    ...own,
+    ...scatterOf(pitches, midis, own, leastScatterCents),
+  };
+}
+
+/**
+ * How likely this hand is to give this pitch for that note: Student's t with seven degrees of
+ * freedom, since slips are common. A pitch that the hand already counts as that note is left out
+ * of its own evidence.
+ */
+export function chanceOfPitch(hand: Hand, pitch: number, midi: number, isCounted: boolean): number {
+  const offCents = pitch - 100 * midi;
+  const variance = isOpenString(midi) ? hand.openVariance : hand.fingeredVariance;
+  const expectedWeight = variance / (USUAL.note * USUAL.note);
+  const weight = hand.counts[midi] - (isCounted ? 1 : 0) + expectedWeight;
+  const centre =
+    (hand.sumsCents[midi] -
+      (isCounted ? offCents : 0) +
+      expectedWeight * hand.expectedCents[midi]) /
+    weight;
+  const spread = variance + variance / weight;
+  const height = 1 / (1 + ((offCents - centre) * (offCents - centre)) / (7 * spread));
+  return (height * height * height * height) / Math.sqrt(spread);
+}

@@ -1,0 +1,97 @@
+import {least, sum} from 'd3-array';
+import {OPEN_STRING_MIDIS} from '../../pitch';
+import {stringOf} from '../fingerboard';
+import {pythagoreanCents, type Temperament} from '../temperament';
+import {sharedError, sharedLevel, type Estimate} from './level';
+import type {Offsets} from './retuning';
+import {
+  agreeingStrings,
+  chanceOfLevel,
+  CLEAR_ERRORS,
+  stringLevelsOf,
+  type OtherFifths,
+  type StringLevel,
+} from './strings';
+import type {NoteLevel} from './style';
+import type {Tuning} from './types';
+
+/** The tuning that the pegs gave the violin. */
+export interface Pegs extends Pick<Tuning, 'source' | 'cents' | 'differs' | 'strings'> {
+  /** Where most fingered notes lay. Null if too few were played. */
+  handCents: number | null;
+}
+
+/** How far a hand, and the hand on one string, usually sits from the strings. */
+const HAND_ERROR_CENTS = 5;
+const HAND_ON_STRING_ERROR_CENTS = 8;
+const LEAST_NAMES = 4;
+
+/** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
+const LEAST_DIFFERENCE_CENTS = 5;
+
+/** What the fingers tell of the tuning: a little as a whole, and a little of each string that was never open. */
+function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLevel[]): Estimate[] {
+  const estimate = (levels: readonly NoteLevel[], usualCents: number) =>
+    levels.length === 0
+      ? []
+      : {cents: sharedLevel(levels), errorCents: Math.hypot(usualCents, sharedError(levels))};
+  const unheard = OPEN_STRING_MIDIS.filter(open => heard.every(({midi}) => midi !== open));
+  return [
+    estimate(fingered, HAND_ERROR_CENTS),
+    ...unheard.map(open =>
+      estimate(
+        fingered.filter(({midi}) => stringOf(midi) === open),
+        HAND_ON_STRING_ERROR_CENTS,
+      ),
+    ),
+  ].flat();
+}
+
+/** The violin's A, for strings tuned in equal or in pure fifths, whichever they fit. */
+function levelOfViolin(
+  strings: readonly StringLevel[],
+  hand: readonly Estimate[],
+  otherFifths: OtherFifths,
+) {
+  const fits = [0, 1].map(part => {
+    const placed = strings.map(string => ({
+      ...string,
+      cents: string.cents - part * otherFifths(string.midi),
+    }));
+    const cents = sharedLevel([...placed, ...hand]);
+    return {
+      cents,
+      misfit: sum(placed, string => Math.abs(string.cents - cents) / string.errorCents),
+    };
+  });
+  return least(fits, ({misfit}: (typeof fits)[number]) => misfit)?.cents ?? 0;
+}
+
+/** Takes the tuning from the open strings, and from the `fingered` notes only as far as they can tell. */
+export function pegsOf(
+  offsets: Offsets,
+  fingered: readonly NoteLevel[],
+  temperament: Temperament,
+): Pegs {
+  const otherFifths = (midi: number) => (temperament === 'equal' ? 1 : -1) * pythagoreanCents(midi);
+  const handCents = fingered.length < LEAST_NAMES ? null : sharedLevel(fingered);
+  const heard = stringLevelsOf(offsets, handCents);
+  const agreeing = agreeingStrings(heard, otherFifths);
+  const hand = handCents === null ? [] : handEstimates(fingered, heard);
+  const source = heard.length > 0 ? 'strings' : hand.length > 0 ? 'notes' : 'setting';
+  const cents = source === 'setting' ? 0 : levelOfViolin(agreeing, hand, otherFifths);
+  const error = source === 'strings' ? chanceOfLevel(agreeing) : sharedError(fingered);
+  const differs = Math.abs(cents) >= Math.max(LEAST_DIFFERENCE_CENTS, CLEAR_ERRORS * error);
+  return {
+    source,
+    cents,
+    differs,
+    handCents,
+    strings: heard.map(string => ({
+      midi: string.midi,
+      count: string.count,
+      cents: string.cents - (differs ? cents : 0),
+      isOff: !agreeing.includes(string),
+    })),
+  };
+}

@@ -1,0 +1,87 @@
+import {least, mean, sum} from 'd3-array';
+import {isOpenString} from '../fingerboard';
+import {meanCents, spreadCents} from '../noteTotals';
+import {pythagoreanCents} from '../temperament';
+import {sharedLevel, type Estimate} from './level';
+import type {MeantTotals} from './types';
+
+/** A note's mean, with the error that its count and the player's scatter give it. */
+export interface NoteLevel extends Estimate {
+  midi: number;
+  /** Where pure fifths put it. */
+  pureCents: number;
+}
+
+/** Nobody follows a system exactly, however many notes show it. */
+const SLACK_CENTS = 1.5;
+/** Stands in for the scatter while few notes were played twice. */
+const ASSUMED = {scatterCents: 8, notes: 3};
+
+export function levelsOf(rows: readonly MeantTotals[]): NoteLevel[] {
+  const squares = sum(rows, row => (row.count - 1) * spreadCents(row) ** 2);
+  const variance =
+    (squares + ASSUMED.notes * ASSUMED.scatterCents ** 2) /
+    (sum(rows, row => row.count - 1) + ASSUMED.notes);
+  return rows.map(row => ({
+    midi: row.midi,
+    cents: meanCents(row),
+    errorCents: Math.sqrt(variance / row.count + SLACK_CENTS ** 2),
+    pureCents: pythagoreanCents(row.midi, row.spelled),
+  }));
+}
+
+/** Soloists take pure fifths up to twice as far as Pythagoras. */
+const STRENGTHS = [1, 1.5, 2];
+/** A note this many squared errors away is a fault of its own, and counts no further. */
+const OUTLIER = 9;
+/** More than one outlier can give, so a single sharp leading note makes no style. */
+const LEAST_GAIN = 14;
+
+const withoutStyle = (levels: readonly NoteLevel[], strength: number): NoteLevel[] =>
+  levels.map(level => ({...level, cents: level.cents - strength * level.pureCents}));
+
+function misfitOf(levels: readonly NoteLevel[]): number {
+  const shared = sharedLevel(levels);
+  return sum(levels, ({cents, errorCents}) =>
+    Math.min(OUTLIER, ((cents - shared) / errorCents) ** 2),
+  );
+}
+
+/** 1 for Pythagorean intonation and more for an exaggerated one; 0 unless that fits clearly better than equal temperament. */
+function strengthOf(levels: readonly NoteLevel[]): number {
+  const fits = STRENGTHS.map(strength => ({
+    strength,
+    misfit: misfitOf(withoutStyle(levels, strength)),
+  }));
+  const best = least(fits, ({misfit}: (typeof fits)[number]) => misfit) ?? fits[0];
+  // Where the notes stray from every system, one will fit better by luck.
+  const straying = Math.max(1, best.misfit / levels.length);
+  return misfitOf(levels) - best.misfit > LEAST_GAIN * straying ? best.strength : 0;
+}
+
+/** The notes that the style raises or lowers lie two fifths or more from the middle of the scale. */
+const COLOURED_CENTS = 3;
+/** A leading note may go this much further still, and teachers call it expressive. */
+const EXPRESSIVE_CENTS = 13;
+
+export interface Style {
+  playsPureFifths: boolean;
+  /** By MIDI number, how much of a fingered note's offset belongs to the style. */
+  allowedCents: number[];
+}
+
+/** Whether the fingers follow pure fifths, with wide major thirds and high leading notes. */
+export function styleOf(levels: readonly NoteLevel[]): Style {
+  const strength = strengthOf(levels);
+  const allowedCents: number[] = [];
+  if (strength > 0) {
+    const left = withoutStyle(levels, strength);
+    const shared = sharedLevel(left);
+    const middle = mean(levels, level => level.pureCents) ?? 0;
+    for (const {midi, cents, pureCents} of left.filter(level => !isOpenString(level.midi))) {
+      const reach = pureCents - middle >= COLOURED_CENTS ? EXPRESSIVE_CENTS : 0;
+      allowedCents[midi] = strength * pureCents + Math.min(reach, Math.max(0, cents - shared));
+    }
+  }
+  return {playsPureFifths: strength > 0, allowedCents};
+}
