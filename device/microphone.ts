@@ -1,5 +1,5 @@
 import {openAudioStream} from './audioStream';
-import {createStallWatch} from './stallWatch';
+import {watchForStall} from './stallWatch';
 import type {Interruption, Microphone, MicrophoneHandlers} from './types';
 
 export type {Interruption};
@@ -10,13 +10,9 @@ export type {Interruption};
  */
 export function openMicrophone({onSamples, onInterrupted}: MicrophoneHandlers): Microphone {
   let open = true;
-  const stallWatch = createStallWatch(() => interrupt('stalled'));
+  const stallWatch = watchForStall(hasOpened => interrupt(hasOpened ? 'stalled' : 'failed'));
   const stream = openAudioStream({
-    onOpened() {
-      if (open) {
-        stallWatch.start();
-      }
-    },
+    onOpened: stallWatch.noteOpened,
     onSamples(samples) {
       if (open) {
         stallWatch.noteChunk();

@@ -12,7 +12,7 @@ export interface Microphone {
 }
 
 interface AudioStreamHandlers extends MicrophoneHandlers {
-  /** Nothing waits on the player any more, so samples are now due. */
+  /** The stream is open, so samples are now due. */
   onOpened(): void;
 }
 
