@@ -140,7 +140,8 @@ test('a session goes on through rotation and other screens, with the settings it
   await button(page, 'Start').click();
   await expect(page.getByTestId('live-count')).not.toHaveText('0');
   await page.setViewportSize({width: 740, height: 360});
-  await page.getByRole('button', {name: /^A\s=\s440/}).click();
+  await page.getByRole('button', {name: /Choose the key$/}).click();
+  await page.getByRole('button', {name: /^A\s=\s440.*Open Settings$/}).click();
   await page.getByRole('button', {name: /^Raise .*tolerance/i}).click({clickCount: 6});
   await button(page, 'Listening').click();
   await expect(page.getByTestId('live-count')).toHaveText('10');

@@ -7,7 +7,7 @@ import {bootPhone, type PhoneOptions} from './nativeFakes';
 /** Long enough for a screen change. */
 const SETTLE_MS = 600;
 
-const LAYOUT = {persist() {}, nativeEvent: {layout: {x: 0, y: 0, width: 360, height: 400}}};
+const LAYOUT = {persist() {}, nativeEvent: {layout: {x: 0, y: 0, width: 360, height: 900}}};
 
 /** One tone for each offset from A4, with a rest after the last. */
 export const tonesOffBy = (...cents: number[]) =>
@@ -98,10 +98,11 @@ export async function launchApp(options?: PhoneOptions) {
     },
     /** The text in the view with this test id. */
     textOf: (testID: string): string =>
-      testing
-        .within(screen.getByTestId(testID))
-        .queryAllByText(/./)
-        .map(text => [text.props.children].flat().join(''))
+      screen
+        .getByTestId(testID)
+        .findAll(view => view.type === 'Text' || view.type === 'TextInput')
+        // Live's readings are inputs, whose text Reanimated sets.
+        .map(({props}) => props.jestAnimatedProps?.value.text ?? [props.children].flat().join(''))
         .join(''),
     async open(screenName: string) {
       await tap('Menu');

@@ -1,58 +1,68 @@
-import React, {useEffect} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import React, {useEffect, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
-import {Fill, Footer, HeaderDetail, MessageBox, Prose, Touchable} from '../../controls';
-import {useWords} from '../../format/useWords';
+import {Fill, useSize} from '../../controls';
 import {selectIsAsking, useAppSelector} from '../../store';
-import {GUTTER_DP} from '../../theme';
-import {navigation, openScreen} from '../shell/routes';
-import {Screen} from '../shell/Screen';
+import {useTextScale} from '../../theme';
+import {navigation} from '../shell/routes';
 import {Counters} from './Counters';
-import {useDisplayFeed} from './displayFeed';
-import {HintLine} from './HintLine';
+import {layOut, type Layout} from './layout';
+import {LiveFrame} from './LiveFrame';
 import {Needle} from './Needle';
-import {Readout} from './Readout';
 import {RecentNotes} from './RecentNotes';
 import {SessionButtons} from './SessionButtons';
+import {Stage} from './Stage';
+import {Trace} from './Trace';
+import {useDisplay} from './useDisplay';
+import {useJudge} from './useJudge';
+import {useRestNews} from './useRestNews';
+import {Welcome} from './Welcome';
 
-const Halves = styled(Fill)`
-  flex-direction: row;
-`;
+function Parts({layout}: {layout: Layout}) {
+  const sessionId = useAppSelector(({live}) => live.session?.id);
+  const toleranceCents = useAppSelector(
+    ({live, settings}) => (live.session ?? settings).toleranceCents,
+  );
+  const isInView = useIsFocused();
+  const judge = useJudge();
+  const judgeInView = isInView ? judge : null;
+  const feed = useDisplay(judgeInView);
+  const news = useRestNews(judge, isInView);
 
-const Banner = styled(MessageBox)`
-  margin-top: 4px;
-`;
-
-const Link = styled(Touchable)`
-  max-width: 100%;
-  padding-right: 12px;
-`;
-
-function PauseBanner() {
-  const {t} = useWords();
-  const reason = useAppSelector(({live}) => live.pauseReason);
   return (
-    reason !== null &&
-    reason !== 'user' && (
-      <Banner role="alert">
-        <Prose>{t(`live.pausedBy.${reason}`)}</Prose>
-      </Banner>
-    )
+    <>
+      {sessionId ? (
+        <Stage box={layout.stage} feed={feed} news={news} />
+      ) : (
+        <Welcome box={layout.stage} />
+      )}
+      <Needle box={layout.needle} feed={feed} toleranceCents={toleranceCents} />
+      {layout.trace && (
+        <Trace
+          key={sessionId}
+          box={layout.trace}
+          judge={judgeInView}
+          toleranceCents={toleranceCents}
+        />
+      )}
+      <RecentNotes box={layout.strip} judge={judge} toleranceCents={toleranceCents} />
+      <Counters box={layout.counters} />
+      <SessionButtons box={layout.buttons} />
+    </>
   );
 }
 
 export function LiveScreen() {
-  const {t, tuning} = useWords();
-  const {width, height} = useWindowDimensions();
+  const window = useWindowDimensions();
+  const sideways = window.width > window.height;
   const {bottom} = useSafeAreaInsets();
-
-  // A running session keeps the tolerance and the A that it began with.
-  const toleranceCents = useAppSelector(
-    ({live, settings}) => (live.session ?? settings).toleranceCents,
+  const textScale = useTextScale();
+  const {widthDp, heightDp, onLayout} = useSize();
+  const layout = useMemo(
+    () => layOut({width: widthDp, height: heightDp - bottom}, textScale, sideways),
+    [widthDp, heightDp, bottom, textScale, sideways],
   );
-  const a4Hz = useAppSelector(({live, settings}) => (live.session ?? settings).a4Hz);
-  const feed = useDisplayFeed(toleranceCents);
 
   const asking = useAppSelector(selectIsAsking);
   useEffect(() => {
@@ -61,65 +71,11 @@ export function LiveScreen() {
     }
   }, [asking]);
 
-  const tuningText = tuning({a4Hz, toleranceCents});
-  const note = (
-    <>
-      <PauseBanner />
-      <Readout feed={feed} />
-      <HintLine feed={feed} />
-    </>
-  );
-  const gauges = (
-    <>
-      <Needle feed={feed} toleranceCents={toleranceCents} />
-      <RecentNotes toleranceCents={toleranceCents} />
-      <Counters />
-    </>
-  );
-  const tuningLink = (
-    <Link
-      aria-label={t('live.openSettings', {tuning: tuningText})}
-      onPress={() => openScreen('Settings')}
-    >
-      <HeaderDetail $centred>{tuningText}</HeaderDetail>
-    </Link>
-  );
-
   return (
-    <Screen title={t('screens.Live')} corner={tuningLink} showsSession>
-      {width > height ? (
-        <Halves>
-          <Fill>
-            <ScrollView contentContainerStyle={[styles.scroller, {paddingBottom: bottom}]}>
-              {note}
-            </ScrollView>
-          </Fill>
-          <Fill>
-            <ScrollView tabIndex={0} contentContainerStyle={[styles.scroller, styles.spread]}>
-              {gauges}
-            </ScrollView>
-            <Footer>
-              <SessionButtons />
-            </Footer>
-          </Fill>
-        </Halves>
-      ) : (
-        <>
-          <ScrollView contentContainerStyle={[styles.scroller, styles.airy]}>
-            {note}
-            {gauges}
-          </ScrollView>
-          <Footer>
-            <SessionButtons />
-          </Footer>
-        </>
-      )}
-    </Screen>
+    <LiveFrame>
+      <Fill testID="live-page" onLayout={onLayout}>
+        {heightDp > 0 && <Parts layout={layout} />}
+      </Fill>
+    </LiveFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: {flexGrow: 1, paddingHorizontal: GUTTER_DP},
-  airy: {gap: 6, paddingVertical: 6},
-  spread: {justifyContent: 'space-evenly'},
-});

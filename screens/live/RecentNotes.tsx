@@ -1,114 +1,143 @@
-import React, {memo} from 'react';
+import {max, range} from 'd3-array';
+import {scaleLinear} from 'd3-scale';
+import React, {memo, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {useSize} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {intonationOf, wholeCents} from '../../practice/intonation';
-import {useAppSelector} from '../../store';
-import {FONTS} from '../../theme';
+import type {Words} from '../../format/words';
+import {wholeCents} from '../../practice/intonation';
+import {RECENT_NOTE_COUNT, useAppSelector} from '../../store';
+import {FONTS, useTextScale} from '../../theme';
+import type {Box} from './box';
+import {meantNoteOf, type Judge} from './display';
+import {LINE_EM, widthEm} from './fit';
+import {layOutStrip, type StripLayout} from './stripLayout';
+import {EVERY_NAME, nameOf} from './wording';
 
-const SLOTS = 12;
-const DOT_DP = 16;
-const DP_PER_CENT = 0.5;
-const MIDDLE_DP = 50 * DP_PER_CENT + DOT_DP / 2;
-const NAME_DP = 11;
-const NAME_LINE_DP = 14;
+const EMPTY_DP = 6;
+
+const widestNameEm = (words: Words) => max(EVERY_NAME, note => widthEm(nameOf(note, words))) ?? 1;
 
 interface DotProps {
   midi: number;
   cents: number;
-  toleranceCents: number;
-  slotDp: number;
-  nameRow: number;
+  ordinal: number;
+  judge: Judge;
+  strip: StripLayout;
+  yOf: (cents: number) => number;
 }
 
-const Dot = memo(function NoteDot({midi, cents, toleranceCents, slotDp, nameRow}: DotProps) {
+/** A ring is a note outside the chosen key. */
+const Dot = memo(function NoteDot({midi, cents, ordinal, judge, strip, yOf}: DotProps) {
   const theme = useTheme();
-  const {noteName} = useWords();
-  const backgroundColor = theme[intonationOf(cents, toleranceCents)];
+  const words = useWords();
+  const {stepDp, dotDp, dotsHeightDp, nameDp, nameWidthDp, nameRows, turns} = strip;
+  const meant = meantNoteOf({midi, cents}, judge);
+  const colour = theme[meant.intonation];
+  const row = ordinal % turns;
+  const lineDp = LINE_EM * nameDp;
+  const dot = {
+    top: yOf(meant.cents) - dotDp / 2,
+    width: dotDp,
+    height: dotDp,
+    borderColor: colour,
+    backgroundColor: meant.isInKey ? colour : theme.page,
+  };
+  const name = {
+    top: dotsHeightDp + row * lineDp,
+    width: nameWidthDp,
+    fontSize: nameDp,
+    lineHeight: lineDp,
+    color: theme.detail,
+  };
   return (
-    <View style={[styles.slot, {width: slotDp}]}>
-      <View style={[styles.dot, {backgroundColor, top: (50 - cents) * DP_PER_CENT}]} />
-      <Text
-        allowFontScaling={false}
-        style={[
-          styles.name,
-          {color: theme.detail, width: 2 * slotDp, top: 2 * MIDDLE_DP + nameRow * NAME_LINE_DP},
-        ]}
-      >
-        {noteName(midi)}
-      </Text>
+    <View style={[styles.slot, {width: stepDp}]}>
+      <View style={[styles.dot, dot]} />
+      {row < nameRows && (
+        <Text allowFontScaling={false} style={[styles.name, name]}>
+          {nameOf(meant, words)}
+        </Text>
+      )}
     </View>
   );
 });
 
+interface RecentNotesProps {
+  box: Box;
+  toleranceCents: number;
+  judge: Judge | null;
+}
+
 /** The last notes, raised or lowered by their cents, so that a fast run can be read afterwards. */
-export function RecentNotes({toleranceCents}: {toleranceCents: number}) {
+export const RecentNotes = memo(function Strip({box, toleranceCents, judge}: RecentNotesProps) {
   const theme = useTheme();
-  const {t, noteName, spokenNote, signed} = useWords();
-  const {widthDp, onLayout} = useSize();
+  const words = useWords();
+  const textScale = useTextScale();
   const notes = useAppSelector(({live}) => live.recentNotes);
   const listening = useAppSelector(({live}) => live.session?.state === 'recording');
 
-  const slotDp = widthDp / SLOTS;
-  // Long names, such as Sol♯5, take turns on two rows.
-  const nameRows = 0.62 * NAME_DP * noteName(68).length > slotDp ? 2 : 1;
-  const bandDp = 2 * toleranceCents * DP_PER_CENT;
-  const spoken = () =>
-    notes
-      .map(({midi, cents}) => `${spokenNote(midi)}: ${signed(wholeCents(cents, toleranceCents))}`)
-      .join(', ');
+  const {strip, yOf} = useMemo(() => {
+    const layout = layOutStrip(box, RECENT_NOTE_COUNT, widestNameEm(words), textScale);
+    const {dotDp, dotsHeightDp} = layout;
+    return {
+      strip: layout,
+      yOf: scaleLinear([50, -50], [dotDp / 2, dotsHeightDp - dotDp / 2]).clamp(true),
+    };
+  }, [box, words, textScale]);
 
+  // A screen reader would talk into the microphone, so the list is worded only for a pause.
+  const {t, spokenNote, signed} = words;
+  const spoken =
+    judge && !listening
+      ? notes
+          .map(note => meantNoteOf(note, judge))
+          .map(
+            ({midi, spelled, cents}) =>
+              `${spokenNote(midi, spelled)}: ${signed(wholeCents(cents, toleranceCents))}`,
+          )
+      : [];
+
+  const band = {top: yOf(toleranceCents), height: yOf(-toleranceCents) - yOf(toleranceCents)};
+  const empty = {top: yOf(0) - EMPTY_DP / 2, backgroundColor: theme.line};
   return (
     <View
       accessible
       role="img"
-      // A screen reader would talk into the microphone, so the list is worded only for a pause.
       aria-label={
-        listening || notes.length === 0
-          ? t('live.recentNotes')
-          : t('live.recentNotesList', {notes: spoken()})
+        spoken.length > 0
+          ? t('live.recentNotesList', {notes: spoken.join(', ')})
+          : t('live.recentNotes')
       }
       testID="live-recent"
-      style={[styles.strip, {height: 2 * MIDDLE_DP + nameRows * NAME_LINE_DP}]}
-      onLayout={onLayout}
+      style={[styles.placed, box]}
     >
-      <View
-        style={[
-          styles.band,
-          {backgroundColor: theme.band, height: bandDp, top: MIDDLE_DP - bandDp / 2},
-        ]}
-      />
-      {notes.map(({ordinal, midi, cents}) => (
-        <Dot
-          key={ordinal}
-          midi={midi}
-          cents={cents}
-          toleranceCents={toleranceCents}
-          slotDp={slotDp}
-          nameRow={ordinal % nameRows}
-        />
-      ))}
-      {Array.from({length: SLOTS - notes.length}, (_, slot) => (
-        <View key={`empty ${slot}`} style={[styles.slot, {width: slotDp}]}>
-          <View style={[styles.dot, styles.empty, {backgroundColor: theme.line}]} />
-        </View>
-      ))}
+      <View style={[styles.band, band, {backgroundColor: theme.band}]} />
+      <View style={[styles.row, {left: strip.firstDp - strip.stepDp / 2}]}>
+        {judge &&
+          notes.map(({ordinal, midi, cents}) => (
+            <Dot key={ordinal} {...{ordinal, midi, cents, judge, strip, yOf}} />
+          ))}
+        {range(notes.length, RECENT_NOTE_COUNT).map(slot => (
+          <View key={`empty ${slot}`} style={[styles.slot, {width: strip.stepDp}]}>
+            <View style={[styles.empty, empty]} />
+          </View>
+        ))}
+      </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row'},
-  band: {position: 'absolute', width: '100%', opacity: 0.7},
+  placed: {position: 'absolute'},
+  row: {position: 'absolute', flexDirection: 'row', height: '100%'},
+  band: {position: 'absolute', width: '100%'},
   slot: {alignItems: 'center'},
-  dot: {position: 'absolute', width: DOT_DP, height: DOT_DP, borderRadius: DOT_DP / 2},
-  empty: {top: MIDDLE_DP - DOT_DP / 2, transform: [{scale: 0.4}]},
+  dot: {position: 'absolute', borderRadius: 99, borderWidth: 3},
+  empty: {position: 'absolute', width: EMPTY_DP, height: EMPTY_DP, borderRadius: EMPTY_DP},
   name: {
     position: 'absolute',
     fontFamily: FONTS.regular,
-    fontSize: NAME_DP,
-    lineHeight: NAME_LINE_DP,
     textAlign: 'center',
+    includeFontPadding: false,
   },
 });

@@ -1,20 +1,53 @@
-import {HIGHEST_MIDI, LOWEST_MIDI, type Reading} from '../../pitch';
-import {
-  AMBIGUOUS_CENTS,
-  intonationOf,
-  wholeCents,
-  type Intonation,
-} from '../../practice/intonation';
+// What Live makes of one reading. It remembers nothing: all smoothing and holding is the engine's.
+import type {Hint, PitchReading, Reading} from '../../pitch';
+import type {Finger} from '../../practice/fingerboard';
+import {intonationOf, wholeCents, type Intonation} from '../../practice/intonation';
+import type {Spelled} from '../../practice/key';
+import type {Follower} from '../../practice/reading';
+import {pureIntervalCents} from '../../practice/temperament';
 
-/** The number, the colour and the needle all come from this one value, so they always agree. */
-interface ShownPitch {
-  midi: number;
-  cents: number;
-  intonation: Intonation;
+/** Nearer than this to pure, a double stop beats too slowly to be heard on a note of usual length. */
+const PURE_WITHIN_CENTS = 4;
+
+export interface Judge {
+  follower: Follower;
+  toleranceCents: number;
+  keyIsChosen: boolean;
 }
 
-/** A number is the lower of the two notes that the pitch lies between. */
-export type Hint = 'faint' | 'outOfRange' | number;
+export interface NamedNote {
+  midi: number;
+  spelled: Spelled | null;
+}
+
+/** The note that was meant, and how far the pitch is from where that note is in tune. */
+export interface MeantNote extends NamedNote {
+  cents: number;
+  intonation: Intonation;
+  isInKey: boolean;
+}
+
+export interface DoubleStop {
+  lower: NamedNote;
+  upper: NamedNote;
+  /** Whole cents, and 0 if it sounds pure. Null for an interval that has no pure size. */
+  widerThanPureCents: number | null;
+}
+
+/** The number, the colour and the needle all come from this one value, so they always agree. */
+export interface ShownPitch extends NamedNote {
+  /** Whole cents from the equal-tempered note. */
+  cents: number;
+  /** The middle of the band, in the same cents. */
+  targetCents: number;
+  intonation: Intonation;
+  isInKey: boolean;
+  /** Only when the pitch is nearer to a neighbour than to the note that was meant. */
+  farOff: (NamedNote & {direction: 'flat' | 'sharp'; finger: Finger | null}) | null;
+  doubleStop: DoubleStop | null;
+  /** Off its own target only because it is tuned pure to the other string, which is in tune. */
+  isTunedPure: boolean;
+}
 
 export interface Display {
   pitch: ShownPitch | null;
@@ -23,75 +56,74 @@ export interface Display {
 
 export const BLANK_DISPLAY: Display = {pitch: null, hint: null};
 
-/** A number that only trembles by a cent changes no more often than this, so that it can be read. */
-const TREMBLE_EVERY_MS = 120;
+type Pitch = Pick<PitchReading, 'midi' | 'cents'>;
 
-/** A hint's cause must last this long, so that passing notes don't make the line flicker. */
-const HINT_AFTER_MS = 200;
+/** Cents are kept to a tenth, and a sum of them must not stray over the band's edge. */
+const toTenths = (cents: number) => Math.round(10 * cents) / 10;
 
-/** A hint outlasts its cause by this long, so that it can be read. */
-const HINT_STAYS_MS = 1200;
+/** It is spelled like the large note: as Settings says, until the player chooses a key. */
+export function meantNoteOf(pitch: Pitch, judge: Judge): MeantNote {
+  const {midi, spelled, cents, isInKey} = judge.follower.meaningOf(pitch.midi, pitch.cents);
+  const intonation = intonationOf(toTenths(cents), judge.toleranceCents);
+  return {midi, spelled: judge.keyIsChosen ? spelled : null, cents, isInKey, intonation};
+}
 
-/** "Between" goes at once when the finger has come this near to a note. */
-const SETTLED_CENTS = 30;
+function doubleStopOf(first: Pitch, second: Pitch, judge: Judge): DoubleStop {
+  const [lower, upper] = first.midi <= second.midi ? [first, second] : [second, first];
+  const nameOf = (pitch: Pitch) => {
+    const {midi, spelled} = meantNoteOf(pitch, judge);
+    return {midi, spelled};
+  };
+  const names = {lower: nameOf(lower), upper: nameOf(upper)};
+  // The names say which interval was meant, however far from it the fingers are.
+  const pureCents = pureIntervalCents(100 * (names.upper.midi - names.lower.midi));
+  if (pureCents === null) {
+    return {...names, widerThanPureCents: null};
+  }
+  const playedCents = Math.abs(100 * (upper.midi - lower.midi) + upper.cents - lower.cents);
+  const wider = Math.round(playedCents - pureCents);
+  return {...names, widerThanPureCents: Math.abs(wider) <= PURE_WITHIN_CENTS ? 0 : wider};
+}
 
-function hintFor(reading: Reading): Hint | null {
+export function displayOf(reading: Reading, judge: Judge): Display {
   if (reading.kind !== 'pitch') {
-    return reading.kind === 'faint' || reading.kind === 'outOfRange' ? reading.kind : null;
+    return {pitch: null, hint: reading.hint ?? null};
   }
-  if (reading.midi < LOWEST_MIDI || reading.midi > HIGHEST_MIDI) {
-    return 'outOfRange';
-  }
-  return Math.round(Math.abs(reading.cents)) >= AMBIGUOUS_CENTS
-    ? Math.floor(reading.midi + reading.cents / 100)
-    : null;
-}
+  const {follower, toleranceCents, keyIsChosen} = judge;
+  const {second, hint} = reading;
+  const meant = follower.meaningOf(reading.midi, reading.cents);
+  const isFarOff = meant.midi !== reading.midi;
 
-function contradicts(reading: Reading, hint: Hint | null): boolean {
-  return (
-    reading.kind === 'pitch' &&
-    hint !== hintFor(reading) &&
-    (typeof hint !== 'number' ||
-      Math.abs(100 * (reading.midi - hint) + reading.cents - 50) > 50 - SETTLED_CENTS)
-  );
-}
+  const midi = keyIsChosen ? meant.midi : reading.midi;
+  const targetCents = follower.targetCents(midi);
+  const offCents = toTenths(reading.cents + 100 * (reading.midi - midi) - targetCents);
+  const intonation = intonationOf(offCents, toleranceCents);
+  const doubleStop = second && doubleStopOf(reading, second, judge);
 
-/** Follows the readings of one stretch of listening. Parts that look the same keep their identity, so React skips them. */
-export function createDisplay(toleranceCents: number): (reading: Reading) => Display {
-  let {pitch, hint} = BLANK_DISPLAY;
-  let pitchSinceMs = 0;
-  let cause: Hint | null = null;
-  let causeSinceMs = 0;
-  let hintUntilMs = 0;
-
-  return reading => {
-    if (reading.kind === 'pitch') {
-      const cents = wholeCents(reading.cents, toleranceCents);
-      const intonation = intonationOf(cents, toleranceCents);
-      const slackCents = reading.atMs - pitchSinceMs < TREMBLE_EVERY_MS ? 1 : 0;
-      if (
-        pitch?.midi !== reading.midi ||
-        pitch.intonation !== intonation ||
-        Math.abs(pitch.cents - cents) > slackCents
-      ) {
-        pitch = {midi: reading.midi, cents, intonation};
-        pitchSinceMs = reading.atMs;
-      }
-    } else {
-      pitch = null;
-    }
-
-    const current = hintFor(reading);
-    if (current !== cause) {
-      cause = current;
-      causeSinceMs = reading.atMs;
-    }
-    if (cause !== null && reading.atMs - causeSinceMs >= HINT_AFTER_MS) {
-      hint = cause;
-      hintUntilMs = reading.atMs + HINT_STAYS_MS;
-    } else if (reading.atMs > hintUntilMs || contradicts(reading, hint)) {
-      hint = null;
-    }
-    return {pitch, hint};
+  return {
+    pitch: {
+      midi,
+      spelled: keyIsChosen ? meant.spelled : null,
+      cents: Math.round(targetCents) + wholeCents(offCents, toleranceCents),
+      targetCents: Math.round(targetCents),
+      intonation,
+      isInKey: meant.isInKey,
+      farOff: isFarOff
+        ? {
+            midi: meant.midi,
+            spelled: meant.spelled,
+            direction: meant.midi > reading.midi ? 'flat' : 'sharp',
+            finger: meant.finger,
+          }
+        : null,
+      doubleStop,
+      isTunedPure:
+        second !== null &&
+        intonation !== 'inTune' &&
+        doubleStop?.widerThanPureCents === 0 &&
+        meantNoteOf(second, judge).intonation === 'inTune',
+    },
+    // "Between" says that the meant note is unknown.
+    hint: typeof hint === 'number' && (isFarOff || (meant.isSure && keyIsChosen)) ? null : hint,
   };
 }

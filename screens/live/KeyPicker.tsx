@@ -1,0 +1,112 @@
+import React, {useMemo, useState} from 'react';
+import styled from 'styled-components/native';
+import {Button, Detail, Dialog, Dropdown, Icon, Prose, Stack, Touchable} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {isSameKey, KEYS, type Key} from '../../practice/key';
+import {piecesOf} from '../../practice/pieces';
+import {keyOfLabel} from '../../practice/sessionKey';
+import {chooseKey, runningFollower, useAppDispatch, useAppSelector} from '../../store';
+import {openScreen} from '../shell/routes';
+
+const RECENT_PIECES = 5;
+const ANY_KEY = -1;
+
+const PieceRow = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  border-top-width: 1px;
+  border-color: ${({theme}) => theme.line};
+`;
+
+const PieceWords = styled.View`
+  flex: 1;
+  padding: 4px 0;
+`;
+
+function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) => void}) {
+  const {t, keyName} = useWords();
+  const sessions = useAppSelector(({history}) => history.sessions);
+  const chosenLabel = useAppSelector(({live}) => live.label);
+  const pieces = useMemo(
+    () =>
+      piecesOf(sessions)
+        .filter(({label}) => label !== '')
+        .slice(0, RECENT_PIECES)
+        .map(({label}) => ({label, key: keyOfLabel(sessions, label)})),
+    [sessions],
+  );
+  return (
+    pieces.length > 0 && (
+      <Stack $gap={0} role="radiogroup" aria-label={t('live.key.pieces')}>
+        <Detail>{t('live.key.pieces')}</Detail>
+        {pieces.map(({label, key}) => {
+          const chosen = label === chosenLabel;
+          return (
+            <PieceRow
+              key={label}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => (chosen ? onChoose(null, '') : onChoose(key, label))}
+            >
+              <PieceWords>
+                <Prose numberOfLines={2}>{label}</Prose>
+                <Detail>{key ? keyName(key) : t('live.key.any')}</Detail>
+              </PieceWords>
+              {chosen && <Icon glyph="check" />}
+            </PieceRow>
+          );
+        })}
+      </Stack>
+    )
+  );
+}
+
+/** Chooses the key of the running session, or of the next. A piece brings its key and its label. */
+export function KeyPicker({tuningText, onClose}: {tuningText: string; onClose: () => void}) {
+  const {t, keyName} = useWords();
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(({live}) => live.key);
+  const [heard] = useState(() => (chosen ? null : dispatch(runningFollower())?.key()));
+
+  function chooseAndClose(key: Key | null, label?: string) {
+    dispatch(chooseKey(key, label));
+    onClose();
+  }
+
+  const options = [
+    {value: String(ANY_KEY), label: t('live.key.any')},
+    ...KEYS.map((key, index) => ({value: String(index), label: keyName(key)})),
+  ];
+  return (
+    <Dialog title={t('live.key.title')} onClose={onClose}>
+      <Dropdown
+        label={t('live.key.title')}
+        options={options}
+        value={String(KEYS.findIndex(key => isSameKey(key, chosen)))}
+        onChange={index => dispatch(chooseKey(KEYS[Number(index)] ?? null))}
+      />
+      <Detail>{t('live.key.help')}</Detail>
+      {heard && !chosen && (
+        <Button
+          icon="ear-hearing"
+          label={t('live.offer.useKey', {key: keyName(heard)})}
+          onPress={() => chooseAndClose(heard)}
+        />
+      )}
+      <RecentPieces onChoose={chooseAndClose} />
+      <Stack>
+        <Button
+          icon="cog-outline"
+          label={tuningText}
+          aria-label={t('live.openSettings', {tuning: tuningText})}
+          onPress={() => {
+            onClose();
+            openScreen('Settings');
+          }}
+        />
+        <Button icon="check" label={t('common.done')} onPress={onClose} />
+      </Stack>
+    </Dialog>
+  );
+}

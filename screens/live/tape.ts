@@ -1,0 +1,131 @@
+// The trace is a tape of tiles that slides to the left. Only the newest tile is drawn on, so a
+// reading costs the same however much is on the screen.
+import {range} from 'd3-array';
+import type {Intonation} from '../../practice/intonation';
+import {widthEm} from './fit';
+
+const TILE_MS = 1000;
+const TILES_IN_VIEW = 4;
+
+/** Notes that are shorter than their share of a tile are named by the dots alone. */
+export const NAMES_PER_TILE = 4;
+export const TILE_COUNT = TILES_IN_VIEW + 1;
+
+/** The tape stops this far into a rest, so that the phrase can still be read after it. */
+const REST_SHOWN_MS = 200;
+
+/** A longer step between two readings is a gap in the sound. */
+const LONGEST_STEP_MS = 80;
+
+/** A tile's drawing reaches this far beyond it, for the step that crosses its edge. */
+export const OVERLAP_SHARE = 0.15;
+
+export const TRACE_RANGE_CENTS = 70;
+const NAME_GAP_DP = 5;
+
+export interface TracePoint {
+  name: string;
+  /** From the middle of the band. */
+  cents: number;
+  intonation: Intonation;
+}
+
+export interface Tile {
+  /** Counts from the tape's start. */
+  ordinal: number;
+  /** An SVG path for each colour, in dp from the tile's left edge. */
+  paths: Record<Intonation, string>;
+  names: {text: string; leftDp: number}[];
+}
+
+interface TapeSize {
+  widthDp: number;
+  yOf: (cents: number) => number;
+  nameDp: number;
+}
+
+const blankTile = (ordinal: number): Tile => ({
+  ordinal,
+  paths: {flat: '', inTune: '', sharp: ''},
+  names: [],
+});
+
+export type Tape = ReturnType<typeof createTape>;
+
+export function createTape({widthDp, yOf, nameDp}: TapeSize) {
+  const tileDp = widthDp / TILES_IN_VIEW;
+  const dpPerMs = tileDp / TILE_MS;
+  const tiles = range(TILE_COUNT).map(blankTile);
+
+  let nowMs = 0;
+  let lastReadingMs = 0;
+  let last: (TracePoint & {atMs: number; tile: Tile}) | null = null;
+  let lastPitchMs = -Infinity;
+  let unnamedSinceMs: number | null = null;
+
+  function tileAt(atMs: number): Tile {
+    const ordinal = Math.floor(atMs / TILE_MS);
+    const slot = ordinal % TILE_COUNT;
+    if (tiles[slot].ordinal < ordinal) {
+      tiles[slot] = blankTile(ordinal);
+    }
+    return tiles[slot];
+  }
+
+  const leftIn = (tile: Tile, atMs: number) => (atMs - tile.ordinal * TILE_MS) * dpPerMs;
+  const placeIn = (tile: Tile, atMs: number, cents: number) =>
+    `${leftIn(tile, atMs).toFixed(1)} ${yOf(cents).toFixed(1)}`;
+
+  /** A note is named once it is as long as its name, so that names never meet. */
+  function nameOnceItFits(text: string, sinceMs: number) {
+    const neededMs = (nameDp * widthEm(text) + NAME_GAP_DP) / dpPerMs;
+    if (nowMs - sinceMs >= Math.max(neededMs, TILE_MS / NAMES_PER_TILE)) {
+      const tile = tileAt(sinceMs);
+      tile.names.push({text, leftDp: leftIn(tile, sinceMs)});
+      unnamedSinceMs = null;
+    }
+  }
+
+  function draw(point: TracePoint) {
+    const tile = tileAt(nowMs);
+    const from = last?.name === point.name && nowMs - last.atMs <= LONGEST_STEP_MS ? last : null;
+    if (!from) {
+      unnamedSinceMs = nowMs;
+    }
+    if (from?.tile !== tile || from.intonation !== point.intonation) {
+      tile.paths[point.intonation] +=
+        `M${placeIn(tile, from?.atMs ?? nowMs, (from ?? point).cents)}`;
+    }
+    tile.paths[point.intonation] += `L${placeIn(tile, nowMs, point.cents)}`;
+    if (unnamedSinceMs !== null) {
+      nameOnceItFits(point.name, unnamedSinceMs);
+    }
+    last = {...point, atMs: nowMs, tile};
+    lastPitchMs = nowMs;
+  }
+
+  return {
+    tileDp,
+    tiles,
+
+    /** Where a tile's left edge is in the view, whose right edge is the present. */
+    leftOf: (tile: Tile): number => widthDp - leftIn(tile, nowMs),
+
+    /** Takes every reading, with null for no pitch. Says whether there is anything new to show. */
+    add(atMs: number, point: TracePoint | null): boolean {
+      // Each stretch of listening counts its time from zero.
+      const stepMs = Math.min(Math.max(0, atMs - lastReadingMs), REST_SHOWN_MS);
+      lastReadingMs = atMs;
+      if (!point && nowMs - lastPitchMs >= REST_SHOWN_MS) {
+        return false;
+      }
+      nowMs += stepMs;
+      if (point) {
+        draw(point);
+      } else {
+        last = null;
+      }
+      return true;
+    },
+  };
+}

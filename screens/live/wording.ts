@@ -1,0 +1,82 @@
+// The words and colours of a display.
+import {range} from 'd3-array';
+import type {Tone} from '../../controls/Text';
+import type {Words} from '../../format/words';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import type {Intonation} from '../../practice/intonation';
+import type {Key} from '../../practice/key';
+import type {Display, DoubleStop, NamedNote, ShownPitch} from './display';
+
+/** An octave in every spelling from C♭ to B♯, for sizes that must fit any note. */
+export const EVERY_NAME: readonly NamedNote[] = range(-7, 13).map(spelled => ({
+  midi: 72 + ((7 * spelled + 84) % 12),
+  spelled,
+}));
+
+export const nameOf = ({midi, spelled}: NamedNote, {noteName}: Words): string =>
+  noteName(midi, spelled);
+
+/** What the player should take from the note. */
+export const verdictOf = ({farOff, isTunedPure, intonation}: ShownPitch): Intonation =>
+  farOff?.direction ?? (isTunedPure ? 'inTune' : intonation);
+
+/** For the note, the number and the needle. They lose a colour that would send the finger the wrong way. */
+export function toneOf(pitch: ShownPitch | null): Tone {
+  if (!pitch) {
+    return 'detail';
+  }
+  const {intonation} = pitch;
+  return intonation === 'inTune' || intonation === verdictOf(pitch) ? intonation : 'text';
+}
+
+/** The word under the number. */
+export function wordFor(pitch: ShownPitch, words: Words): string {
+  const {t} = words;
+  const {farOff, isTunedPure, intonation} = pitch;
+  if (!farOff) {
+    return t(isTunedPure ? 'live.pure' : `intonation.${intonation}`);
+  }
+  return farOff.midi === pitch.midi
+    ? t(`live.very.${farOff.direction}`)
+    : t(`live.meant.${farOff.direction}`, {note: nameOf(farOff, words)});
+}
+
+function describe({lower, upper, widerThanPureCents: wider}: DoubleStop, words: Words): string {
+  const notes = `${nameOf(lower, words)} + ${nameOf(upper, words)}`;
+  if (wider === null) {
+    return notes;
+  }
+  const width = wider === 0 ? 'pure' : wider > 0 ? 'wide' : 'narrow';
+  return words.t(`live.doubleStop.${width}`, {notes, cents: Math.abs(wider)});
+}
+
+export interface Remark {
+  text: string;
+  tone: Tone;
+}
+
+/** The line under the word. */
+export function remarkOn({pitch, hint}: Display, key: Key | null, words: Words): Remark {
+  const {t, noteName, pitchName, keyName} = words;
+  if (typeof hint === 'string') {
+    const scored = {lowest: noteName(LOWEST_MIDI), highest: noteName(HIGHEST_MIDI)};
+    return {text: t(`live.hint.${hint}`, scored), tone: 'detail'};
+  }
+  if (pitch?.doubleStop) {
+    return {text: describe(pitch.doubleStop, words), tone: 'text'};
+  }
+  if (hint !== null) {
+    const between = {lower: pitchName(hint), upper: pitchName(hint + 1)};
+    return {text: t('live.hint.between', between), tone: 'detail'};
+  }
+  if (key && pitch?.isInKey === false) {
+    return {text: t('live.key.outside', {key: keyName(key)}), tone: 'text'};
+  }
+  const farOff = pitch?.farOff;
+  return {
+    text: farOff?.finger
+      ? t(`live.aim.${farOff.direction}`, {finger: words.fingerName(farOff.finger)})
+      : '',
+    tone: 'detail',
+  };
+}
