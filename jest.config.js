@@ -3,6 +3,7 @@ const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@dr.pogodin',
   '@sayem314',
   '@sentry',
   '@shopify/flash-list',

@@ -1,7 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {setKeepAwake} from '../device/keepAwake';
-import {storage as deviceStorage} from '../device/storage';
+import {askToKeepStorage, storage as deviceStorage} from '../device/storage';
 import {digestInBackground} from './digests';
 import {forgetUnheardNotices} from './events';
 import {save} from './saving';
@@ -18,8 +18,10 @@ const recordsOf = ({settings, goals, history}: RootState): Records => ({
   deletions: history.deletions,
 });
 
-const shouldStayAwake = ({settings, live}: RootState) =>
-  settings.keepAwake && isMicrophoneOn(live.phase);
+const shouldStayAwake = ({settings, live, backup}: RootState) =>
+  (settings.keepAwake && isMicrophoneOn(live.phase)) || backup.step !== 'idle';
+
+const hasPractice = ({history, goals}: RootState) => history.sessions.length + goals.length > 0;
 
 /** Redux owns the records. The disk and the screen's sleep follow it, so no action minds them. */
 export function createAppStore(storage: KeyValueStorage = deviceStorage) {
@@ -52,6 +54,7 @@ export function createAppStore(storage: KeyValueStorage = deviceStorage) {
     store.dispatch(save());
   });
   follow(shouldStayAwake, setKeepAwake);
+  follow(hasPractice, isThere => isThere && askToKeepStorage());
   store.subscribe(store.dispatch(digestInBackground()));
   return store;
 }

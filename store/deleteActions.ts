@@ -1,3 +1,4 @@
+import {removeWorkingFiles} from '../device/backupFile';
 import {announce} from './events';
 import {reopenGoalsMetBy} from './goalActions';
 import {addSessions, selectSession} from './historyActions';
@@ -53,5 +54,6 @@ export const deleteAllData =
     database.clear(() => {
       dispatch(allDeleted());
       dispatch(discardSession());
+      removeWorkingFiles().catch(() => {});
       announce({kind: 'allDeleted'});
     });

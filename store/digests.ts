@@ -33,8 +33,8 @@ const selectUndigested = createSelector(
 
 export const selectPendingDigests = (state: RootState): number => selectUndigested(state).length;
 
-const mayDigest = ({app, history, live}: RootState) =>
-  history.loaded && app.leftAtMs === null && !isMicrophoneOn(live.phase);
+const mayDigest = ({app, history, live, backup}: RootState) =>
+  history.loaded && backup.step === 'idle' && app.leftAtMs === null && !isMicrophoneOn(live.phase);
 
 /** Newest first. The screen has its turn while each session's notes are being read. */
 const digestRound =

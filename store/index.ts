@@ -1,3 +1,4 @@
+export {cancelBackup, openBackup, restoreBackup, saveBackup} from './backup/backupActions';
 export {createAppStore} from './createAppStore';
 export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
 export {selectPendingDigests} from './digests';

@@ -1,4 +1,5 @@
 import {AppState} from 'react-native';
+import {removeWorkingFiles} from '../device/backupFile';
 import {localDayOf} from '../practice/localDay';
 import {settleGoals} from './goalActions';
 import {load} from './loading';
@@ -28,6 +29,7 @@ const open = (): Thunk<Promise<void>> => dispatch => {
     }
   });
   setInterval(() => dispatch(checkDay()), CHECK_DAY_EVERY_MS);
+  removeWorkingFiles().catch(() => {});
   return dispatch(load());
 };
 

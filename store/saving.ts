@@ -14,8 +14,11 @@ export const save =
     // A page that is still unread may list a deleted session.
     const final = app.hasUnread ? [] : history.deletions.filter(({session}) => !session);
     const saved = await database.flush();
-    if (getState().app.ready && getState().app.unsaved === saved) {
-      dispatch(appChanged({unsaved: !saved}));
+    const {ready, unsaved, storageProblem} = getState().app;
+    // A write may repair damaged settings.
+    const problem = storageProblem && database.problem();
+    if (ready && (unsaved === saved || problem !== storageProblem)) {
+      dispatch(appChanged({unsaved: !saved, storageProblem: problem}));
     }
     if (saved && final.length > 0) {
       dispatch(deletionsFinished(final));

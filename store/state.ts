@@ -4,15 +4,17 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type {IncomingFile} from '../device/backupFileTypes';
 import type {RunningSession} from './session/RunningSession';
 import {app} from './slices/app';
+import {backup} from './slices/backup';
 import {goals} from './slices/goals';
 import {history} from './slices/history';
 import {live} from './slices/live';
 import {settings} from './slices/settings';
 import type {Database} from './storage/Database';
 
-export const reducer = combineReducers({app, settings, history, goals, live});
+export const reducer = combineReducers({app, settings, history, goals, live, backup});
 
 /** What the thunks work with that is not data, and so is kept out of Redux. */
 export interface Services {
@@ -20,6 +22,7 @@ export interface Services {
   /** Resolves once the history has loaded. */
   opening: Promise<void> | null;
   running: RunningSession | null;
+  pickedBackup?: IncomingFile;
   undoTimer?: ReturnType<typeof setTimeout>;
 }
 

@@ -1,7 +1,7 @@
-import {practise} from '../support/scriptedSessions';
 import {launch} from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {shortHistory} from '../support/storedSessions';
+import {DEFAULT_SETTINGS} from '../../practice/settings';
 import {addGoal, changeSettings, loadNotes} from '../../store';
 import {writeHistory} from '../../store/storage/writeHistory';
 
@@ -15,13 +15,27 @@ async function launchWithChanged(key: string, change) {
   return launch(storage);
 }
 
-test('settings that could not be read once are back at the next launch', async () => {
-  const {dispatch, storage} = await launch();
-  await dispatch(changeSettings({a4Hz: 442}));
-  storage.unreadableKeys.add('settings');
-  await practise(await launch(storage), [0]);
-  storage.unreadableKeys.clear();
-  expect((await launch(storage)).getState().settings.a4Hz).toBe(442);
+test.each([
+  ['one bad setting', {...DEFAULT_SETTINGS, a4Hz: 442, theme: 'plaid', schemaVersion: 2}, 442],
+  ['no settings at all', 'plaid', 440],
+])('after %s, the rest is kept, and a change repairs it for good', async (_, stored, a4Hz) => {
+  const app = await launch(createMemoryStorage({settings: JSON.stringify(stored)}));
+  expect(app.getState()).toMatchObject({app: {storageProblem: 'damaged'}, settings: {a4Hz}});
+  await app.dispatch(changeSettings({theme: 'light'}));
+  for (const run of [app, await launch(app.storage)]) {
+    expect(run.getState()).toMatchObject({
+      app: {storageProblem: null},
+      settings: {a4Hz, theme: 'light'},
+    });
+  }
+});
+
+test('a damaged digest costs its session nothing', async () => {
+  const app = await launchWithChanged('sessions', {digest: {rows: 'plaid'}});
+  expect(app.getState()).toMatchObject({
+    app: {storageProblem: null},
+    history: {sessions: [{id: 's0', digest: null}]},
+  });
 });
 
 test.each([
@@ -37,7 +51,7 @@ test.each([
   expect(key === 'goals' ? goals : history.sessions).toEqual([]);
 });
 
-test.each([{0: -1}, {0: 0.5}, {1: 0}, {2: 101}, {3: -501}, {3: '7'}, {4: null}, {5: 0}])(
+test.each([{0: -1}, {0: 0.5}, {1: 0}, {2: 101}, {3: -501}, {3: '7'}, {4: null}, {5: 0.5}, {8: 0}])(
   'a packed note changed by %j is left out, and reported',
   async change => {
     const app = await launchWithChanged('notes:s0', change);

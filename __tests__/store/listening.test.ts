@@ -57,9 +57,9 @@ test('a held note changes Redux once a second, not once a hop', async () => {
   const app = await launch();
   await app.dispatch(startSession());
   const seconds = [];
-  app.subscribe(() => seconds.push(Math.floor(app.getState().live.session.activeMs / 1000)));
+  app.subscribe(() => seconds.push(Math.floor(app.getState().live.session.listenedMs / 1000)));
   hearInChunks(sine(440, 3500));
-  expect(seconds).toEqual([1, 2, 3]);
+  expect(seconds).toEqual([0, 1, 2, 3]);
 });
 
 test('a backlog shows only its newest reading, and loses no note', async () => {

@@ -17,7 +17,7 @@ async function answerPrompt(answer: string) {
 
 function expectListening(app) {
   expect(app.getState().live).toMatchObject({
-    asking: false,
+    phase: 'opening',
     access: 'granted',
     session: {state: 'recording'},
   });
@@ -26,7 +26,11 @@ function expectListening(app) {
 
 test('the permission screen and one prompt appear at once', async () => {
   const app = await tapStartWith('undetermined');
-  expect(app.getState().live).toMatchObject({asking: true, access: 'undetermined', session: null});
+  expect(app.getState().live).toMatchObject({
+    phase: 'prompting',
+    access: 'undetermined',
+    session: null,
+  });
   expect(phone.prompts).toBe(1);
 });
 
@@ -57,7 +61,7 @@ test.each(['denied', 'undetermined'])(
     await setAppState('background');
     await answerPrompt(answer);
     await setAppState('active');
-    expect(app.getState().live).toMatchObject({asking: true, access: answer, session: null});
+    expect(app.getState().live).toMatchObject({phase: 'asking', access: answer, session: null});
     expect(phone).toMatchObject({prompts: 1, settingsOpened: 0});
   },
 );
@@ -88,7 +92,7 @@ test('revoking pauses and asks again; the same session then goes on', async () =
   phone.access = 'denied';
   await interrupt('revoked');
   expect(app.getState().live).toMatchObject({
-    asking: true,
+    phase: 'asking',
     access: 'denied',
     pauseReason: 'revoked',
   });
@@ -106,5 +110,5 @@ test('a session that ended while the player was in the settings does not start a
   jest.advanceTimersByTime(31 * MINUTE_MS);
   phone.access = 'granted';
   await setAppState('active');
-  expect(app.getState().live).toMatchObject({asking: false, session: null});
+  expect(app.getState().live).toMatchObject({phase: 'idle', session: null});
 });

@@ -7,8 +7,10 @@ import {
   MINUTE_MS,
   phone,
   setAppState,
+  settle,
   silence,
 } from '../support/storeHarness';
+import {createMemoryStorage} from '../support/memoryStorage';
 import {MAX_LISTENED_MS} from '../../practice/session';
 import {
   changeSettings,
@@ -38,6 +40,7 @@ test('double taps start, pause and stop once', async () => {
   const twice = action => Promise.all([app.dispatch(action()), app.dispatch(action())]);
   await twice(startSession);
   expect(phone.microphones).toHaveLength(1);
+  await play([]);
   scriptSoundingNote(0);
   await twice(pauseSession);
   await twice(startSession);
@@ -63,7 +66,7 @@ test.each(['call', 'otherApp', 'stalled', 'muted', 'failed'])(
     expect(app.getState().live).toMatchObject({
       session: {state: 'paused'},
       pauseReason: reason,
-      asking: false,
+      phase: 'paused',
     });
     await app.dispatch(startSession());
     expect(app.getState().live).toMatchObject({session: {state: 'recording'}, pauseReason: null});
@@ -166,7 +169,7 @@ test('a kill loses under five seconds, and the session plays on', async () => {
   ]);
 });
 
-test('three hours of active time stop the session, to the millisecond', async () => {
+test('three hours of listening stop the session, to the millisecond', async () => {
   const app = await listening();
   await play([0], 700);
   await app.dispatch(pauseSession());
@@ -177,7 +180,7 @@ test('three hours of active time stop the session, to the millisecond', async ()
   }
   expect(app.notices).toEqual([]);
   hear(minute);
-  expect(app.getState().history.sessions).toMatchObject([{activeMs: MAX_LISTENED_MS}]);
+  expect(app.getState().history.sessions).toMatchObject([{listenedMs: MAX_LISTENED_MS}]);
   expect(app.notices).toMatchObject([{kind: 'completed', cause: 'timeLimit'}]);
   expect(phone.microphones).toEqual([]);
 });
@@ -221,4 +224,70 @@ test('deleting all data ends the running session and leaves no key', async () =>
     settings: {theme: 'dark'},
   });
   expect(phone.microphones).toEqual([]);
+});
+
+test('a session is opening until its microphone gives sound, and can be stopped there', async () => {
+  const app = await launch();
+  const phases = [];
+  app.subscribe(() => phases.push(app.getState().live.phase));
+  await app.dispatch(startSession());
+  await play([0]);
+  await app.dispatch(pauseSession());
+  await app.dispatch(startSession());
+  await app.dispatch(stopSession());
+  expect(phases.filter((phase, index) => phase !== phases[index - 1]).join(' ')).toBe(
+    'checking opening listening paused checking opening idle',
+  );
+  expect(phone.microphones).toEqual([]);
+});
+
+describe('a checkpoint', () => {
+  test('holds the note that is sounding, and does not count it twice', async () => {
+    const app = await listening();
+    await play(Array(1000).fill(0));
+    scriptSoundingNote(7);
+    await play([], 4000);
+    const afterKill = createMemoryStorage(app.storage.snapshot());
+    await play([], 4000);
+    await app.dispatch(stopSession());
+    expect(app.getState().history.sessions).toMatchObject([{noteCount: 1001}]);
+
+    const {live} = (await launch(afterKill)).getState();
+    expect(live).toMatchObject({pauseReason: 'restored', session: {noteCount: 1001}});
+    expect(live.recentNotes.at(-1)).toMatchObject({cents: 7, ordinal: 1001});
+  });
+
+  test('is taken back if that sound turns out to be no note', async () => {
+    const app = await listening();
+    scriptSoundingNote(7);
+    await play([], 4000);
+    scriptSoundingNote(null);
+    await app.dispatch(stopSession());
+    await settle();
+    expect([...app.storage.values.keys()].filter(key => key.startsWith('notes'))).toEqual([]);
+    expect((await launch(app.storage)).getState().live.session).toBeNull();
+  });
+});
+
+test.each([
+  ['rests of five minutes are practice', [5, 5], 10],
+  ['a longer wait for the first note is not', [6, 2], 2],
+  ['nor one between two notes', [1, 40, 2], 3],
+  ['nor one after the last', [1, 170], 1],
+])('%s, with or without a kill in it', async (_, waits, activeMinutes) => {
+  for (const isKilled of [false, true]) {
+    let app = await listening();
+    for (const [index, minutes] of waits.entries()) {
+      await play(index > 0 ? [0] : [], (minutes * MINUTE_MS) / 2);
+      if (isKilled && index > 0) {
+        app = await launch(app.storage);
+        await app.dispatch(startSession());
+      }
+      await play([], (minutes * MINUTE_MS) / 2);
+    }
+    await app.dispatch(stopSession());
+    const [{activeMs, listenedMs}] = app.getState().history.sessions;
+    expect(activeMs / MINUTE_MS).toBeCloseTo(activeMinutes, 2);
+    expect(listenedMs / MINUTE_MS).toBe(waits.reduce((sum, minutes) => sum + minutes));
+  }
 });

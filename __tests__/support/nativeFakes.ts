@@ -1,4 +1,5 @@
 import {createFakeAudioStream} from './fakeAudioStream';
+import {createFakeFiles} from './fakeFiles';
 
 export interface PhoneOptions {
   access?: 'granted' | 'undetermined' | 'denied';
@@ -26,12 +27,14 @@ export function bootPhone({
     isAllowed: () => phone.access === 'granted',
   });
   const stateListeners = new Set<(state: string) => void>();
+  const {files, nativeModules: fileModules} = createFakeFiles();
   let refusals = 0;
 
   const phone = {
     os: Platform.OS as 'ios' | 'android',
     access,
     disk,
+    files,
     microphone: audio.microphone,
     /** Present while the system's microphone prompt is showing. */
     answerPrompt: null as ((allow: boolean) => void) | null,
@@ -73,6 +76,7 @@ export function bootPhone({
   });
 
   Object.assign(NativeModules, {
+    ...fileModules,
     RNLiveAudioStream: audio.nativeModule,
     RNPermissions: {
       check: async () => IOS_STATUS[phone.access],

@@ -13,10 +13,37 @@ const mockPhone = {
   isAwake: false,
   microphones: [],
   appStateListeners: [],
+  /** The last backup that was handed over, and the file that the picker gives. */
+  savedBackup: null as Buffer | null,
+  fileToPick: null as Buffer | null,
+  askedToKeepStorage: false,
 };
 export const phone = mockPhone;
 
-jest.mock('../../device/storage', () => ({}));
+jest.mock('../../device/storage', () => ({
+  askToKeepStorage: () => (mockPhone.askedToKeepStorage = true),
+}));
+jest.mock('../../device/backupFile', () => ({
+  removeWorkingFiles: async () => {},
+  createOutgoingFile: async () => {
+    const chunks = [];
+    return {
+      append: async bytes => chunks.push(bytes),
+      handOver: async () => Boolean((mockPhone.savedBackup = Buffer.concat(chunks))),
+      discard: async () => {},
+    };
+  },
+  pickIncomingFile: async () => {
+    const bytes = mockPhone.fileToPick;
+    return (
+      bytes && {
+        sizeBytes: bytes.length,
+        read: async (position, length) => bytes.subarray(position, position + length),
+        close: async () => {},
+      }
+    );
+  },
+}));
 jest.mock('../../device/keepAwake', () => ({setKeepAwake: on => (mockPhone.isAwake = on)}));
 jest.mock('../../device/microphone', () => ({
   openMicrophone: handlers => {
@@ -47,6 +74,7 @@ beforeEach(() => {
   // A Wednesday.
   jest.useFakeTimers({now: new Date(2027, 2, 10, 18), doNotFake: ['setImmediate', 'nextTick']});
   Object.assign(phone, {access: 'granted', answerPrompt: null, prompts: 0, settingsOpened: 0});
+  Object.assign(phone, {savedBackup: null, fileToPick: null, askedToKeepStorage: false});
   AppState.addEventListener = (_, listener) => phone.appStateListeners.push(listener);
 });
 afterEach(() => jest.clearAllTimers());

@@ -1,4 +1,6 @@
-import {newSession, withNote} from '../../practice/session';
+import {writeHistory} from '../../store/storage/writeHistory';
+import {createMemoryStorage} from './memoryStorage';
+import {newSession, withNotes} from '../../practice/session';
 import {DEFAULT_SETTINGS} from '../../practice/settings';
 
 export const noteOf = (midi: number, cents: number, startMs = 0) => ({
@@ -12,9 +14,11 @@ export const noteOf = (midi: number, cents: number, startMs = 0) => ({
 /** A completed session of these notes, which ends a minute after it starts. */
 export function sessionOf(id: string, start: Date, notes, fields = {}) {
   return {
-    ...notes.reduce(withNote, newSession(id, start, DEFAULT_SETTINGS)),
+    ...withNotes(newSession(id, start, DEFAULT_SETTINGS), notes),
     state: 'completed',
     endedAt: new Date(start.getTime() + 60_000).toISOString(),
+    stamp: start.getTime() + 60_000,
+    listenedMs: 60_000,
     activeMs: 60_000,
     ...fields,
   };
@@ -26,3 +30,9 @@ export const shortHistory = (count: number) =>
     const notes = [noteOf(69, 3)];
     return {session: sessionOf(`s${index}`, new Date(2026, 0, 1, index), notes), notes};
   });
+
+export async function storageWith(history) {
+  const storage = createMemoryStorage();
+  await writeHistory(storage, typeof history === 'number' ? shortHistory(history) : history);
+  return storage;
+}

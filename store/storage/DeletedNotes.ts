@@ -43,8 +43,8 @@ export class DeletedNotes {
   async makeRoom(): Promise<boolean> {
     for (const deletion of this.deletions) {
       if (deletion.session && !this.inMemory.has(deletion.id)) {
-        const blocks = await this.notes.readBlocks(deletion).catch(() => null);
-        if (blocks && this.deletions.includes(deletion)) {
+        const blocks = await this.notes.readBlocks(deletion);
+        if (!blocks.includes(null) && this.deletions.includes(deletion)) {
           this.inMemory.set(deletion.id, blocks);
           this.notes.remove(deletion);
         }

@@ -10,7 +10,7 @@ const NOTES_PER_BLOCK = 1000;
 
 export type NoteOwner = Pick<Session, 'id' | 'noteCount'>;
 
-/** A session's notes as they are stored: the JSON of each block, or null where one is missing. */
+/** A session's notes as they are stored: the JSON of each block, or null where none was read. */
 export type NoteBlocks = (string | null)[];
 
 export interface LoadedNotes {
@@ -61,18 +61,24 @@ export class NoteStore {
   }
 
   async read(owner: NoteOwner): Promise<LoadedNotes> {
-    const blocks = await Promise.all(
-      noteKeysOf(owner).map(key => this.queue.get(key).catch(() => null)),
-    );
+    const blocks = await this.readBlocks(owner);
     const notes = blocks.flatMap(
       (text, block) => rowsOfBlock(text, block, owner)?.map(unpackNote) ?? [],
     );
     return {notes, damaged: notes.length !== storedCount(owner.noteCount)};
   }
 
-  /** Rejects if the disk fails. */
   readBlocks(owner: NoteOwner): Promise<NoteBlocks> {
-    return Promise.all(noteKeysOf(owner).map(key => this.queue.get(key)));
+    return Promise.all(noteKeysOf(owner).map(key => this.queue.get(key).catch(() => null)));
+  }
+
+  /** Takes from a sound copy the blocks that are missing or damaged, and gives how many. */
+  async repair(owner: NoteOwner, copy: NoteBlocks): Promise<number> {
+    const needed = (await this.readBlocks(owner)).map((text, block) =>
+      text === copy[block] || rowsOfBlock(text, block, owner) ? null : copy[block],
+    );
+    this.writeBlocks(owner, needed);
+    return needed.filter(Boolean).length;
   }
 
   writeBlocks(owner: NoteOwner, blocks: NoteBlocks): void {

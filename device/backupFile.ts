@@ -1,0 +1,84 @@
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  read,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {fromByteArray, toByteArray} from 'base64-js';
+import Share from 'react-native-share';
+import type {IncomingFile, OutgoingFile} from './backupFileTypes';
+
+const FOLDER = `${CachesDirectoryPath}/backup`;
+
+/** The app that a backup is shared with reads it later, so it is removed only by the next need. */
+export async function removeWorkingFiles(): Promise<void> {
+  if (await exists(FOLDER)) {
+    await unlink(FOLDER);
+  }
+}
+
+async function freshPath(name: string) {
+  await removeWorkingFiles();
+  await mkdir(FOLDER);
+  return `${FOLDER}/${name}`;
+}
+
+export async function createOutgoingFile(name: string): Promise<OutgoingFile> {
+  const path = await freshPath(name);
+  return {
+    append: bytes => appendFile(path, fromByteArray(bytes), 'base64'),
+    async handOver() {
+      const url = `file://${path}`;
+      const {success} = await Share.open({
+        url,
+        type: 'application/octet-stream',
+        failOnCancel: false,
+      });
+      return success;
+    },
+    discard: removeWorkingFiles,
+  };
+}
+
+/** A mail program's or a cloud's file may not allow seeking, so it is read from a copy. */
+async function copyOf(uri: string) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  const copyPath = decodeURIComponent(copy.localUri).replace('file://', '');
+  const path = await freshPath('picked');
+  await moveFile(copyPath, path);
+  return path;
+}
+
+/** Any file may be picked, whatever its name. Gives null if the player picked none. */
+export async function pickIncomingFile(): Promise<IncomingFile | null> {
+  const picked = await pick().catch(error => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  });
+  if (!picked) {
+    return null;
+  }
+  const [{uri, size}] = picked;
+  // Copied only when it is first needed, so that an oversized file is refused at once.
+  let copying: Promise<string> | undefined;
+  const path = () => (copying ??= copyOf(uri));
+  return {
+    sizeBytes: size || (await stat(await path())).size,
+    read: async (position, length) =>
+      toByteArray(await read(await path(), length, position, 'base64')),
+    close: removeWorkingFiles,
+  };
+}

@@ -1,0 +1,88 @@
+import React from 'react';
+import styled from 'styled-components/native';
+import {Body, Button, Detail, Dialog, Prose, Row, Stack} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {localDayOf} from '../../practice/localDay';
+import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
+import type {BackupContents} from '../../store/backup/readBackup';
+
+const Track = styled.View`
+  height: 6px;
+  background-color: ${({theme}) => theme.line};
+`;
+
+const Bar = styled.View`
+  height: 100%;
+  background-color: ${({theme}) => theme.accent};
+`;
+
+function Progress({label}: {label: string}) {
+  const {t, percent: inWords} = useWords();
+  const percent = useAppSelector(({backup}) => backup.percent);
+  return (
+    <Stack>
+      <Track
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+      >
+        <Bar style={{width: `${percent}%`}} />
+      </Track>
+      <Body>{inWords(percent, 0)}</Body>
+      <Detail>{t('backup.keepOpen')}</Detail>
+    </Stack>
+  );
+}
+
+function Contents({savedAt, sessionCount, newSessionCount, goalCount, days}: BackupContents) {
+  const {t, day, number} = useWords();
+  return (
+    <>
+      <Stack $gap={2}>
+        <Body>{t('backup.contents.savedOn', {day: day(localDayOf(new Date(savedAt)), true)})}</Body>
+        <Body>{t('backup.contents.sessions', {sessions: number(sessionCount)})}</Body>
+        {days && (
+          <Detail>
+            {[...new Set([days.first, days.last])].map(one => day(one, true)).join(' – ')}
+          </Detail>
+        )}
+        <Body>{t('backup.contents.new', {sessions: number(newSessionCount)})}</Body>
+        <Body>{t('backup.contents.goals', {goals: number(goalCount)})}</Body>
+      </Stack>
+      <Prose $tone="detail">{t('backup.help.merge')}</Prose>
+    </>
+  );
+}
+
+/** One dialog for all steps, since iOS cannot show a second while the first is still leaving. */
+export function BackupDialog() {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const step = useAppSelector(({backup}) => backup.step);
+  const contents = useAppSelector(({backup}) => backup.contents);
+  if (step === 'idle') {
+    return null;
+  }
+  const title = t(`backup.step.${step === 'sharing' ? 'saving' : step}`);
+  const cancel = () => dispatch(cancelBackup());
+  const isConfirming = step === 'confirming' && contents;
+  return (
+    <Dialog title={title} onClose={cancel}>
+      {isConfirming ? <Contents {...contents} /> : <Progress label={title} />}
+      <Row $wrap>
+        <Button grow label={t('common.cancel')} onPress={cancel} />
+        {isConfirming && (
+          <Button
+            grow
+            label={t('backup.restore')}
+            icon="tray-arrow-down"
+            onPress={() => dispatch(restoreBackup())}
+          />
+        )}
+      </Row>
+    </Dialog>
+  );
+}
