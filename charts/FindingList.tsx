@@ -1,6 +1,17 @@
 import React from 'react';
-import {Platform} from 'react-native';
-import {Detail, MessageBox, Prose, Stack, Strong, type Tone} from '../controls';
+import {Platform, View} from 'react-native';
+import styled from 'styled-components/native';
+import {
+  Compact,
+  Detail,
+  Icon,
+  MessageBox,
+  Prose,
+  Stack,
+  Strong,
+  Touchable,
+  type Tone,
+} from '../controls';
 import {findingSentences} from '../format/findings';
 import {useWords} from '../format/useWords';
 import type {Finding} from '../practice/findings';
@@ -35,13 +46,42 @@ function FindingLines({finding, before}: {finding: Finding; before?: Finding}) {
   );
 }
 
+const Link = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  align-self: flex-start;
+  margin: -8px 0;
+`;
+
+function ShowMe({finding, onShow}: {finding: Finding; onShow: (atMs: number) => void}) {
+  const {t, clock} = useWords();
+  const [atMs] = 'atMs' in finding ? (finding.atMs as number[]) : [];
+  return (
+    atMs !== undefined && (
+      <Link aria-label={t('charts.showAt', {time: clock(atMs)})} onPress={() => onShow(atMs)}>
+        <Compact $tone="accent">{t('charts.show')}</Compact>
+        <Icon glyph="chevron-right" sizeDp={20} tone="accent" />
+      </Link>
+    )
+  );
+}
+
+interface FindingListProps {
+  findings: readonly Finding[];
+  /** Leads to a moment of the session. */
+  onShow?: (atMs: number) => void;
+}
+
 /** Findings in a bordered box, each with what to do about it. */
-export function FindingList({findings}: {findings: readonly Finding[]}) {
+export function FindingList({findings, onShow}: FindingListProps) {
   return (
     <MessageBox>
       <Stack $gap={12}>
         {findings.map((finding, index) => (
-          <FindingLines key={index} finding={finding} before={findings[index - 1]} />
+          <View key={index}>
+            <FindingLines finding={finding} before={findings[index - 1]} />
+            {onShow && <ShowMe finding={finding} onShow={onShow} />}
+          </View>
         ))}
       </Stack>
     </MessageBox>

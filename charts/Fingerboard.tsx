@@ -6,12 +6,11 @@ import styled, {useTheme} from 'styled-components/native';
 import {Detail, Row, Stack, Touchable, type Tone} from '../controls';
 import {verdictInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
-import {OPEN_STRING_MIDIS} from '../practice/intonation';
-import type {NoteTotals} from '../practice/noteTotals';
+import {OPEN_STRING_MIDIS} from '../pitch';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 import {COLUMNS, placeOf, ROW_DP, rowCountFor, STRING_DP} from './fingerboardLayout';
 import {FingerboardNote, NAME_ABOVE_DP} from './FingerboardNote';
-import {describeNote, toneOfVerdict} from './noteLook';
+import {describeNote, toneOfVerdict, type NamedTotals} from './noteLook';
 
 const STRINGS = OPEN_STRING_MIDIS.length;
 const STRING_WIDTHS_DP = [3.5, 2.75, 2, 1.25];
@@ -110,7 +109,7 @@ const Target = styled(Touchable)`
 `;
 
 interface FingerboardProps {
-  rows: readonly NoteTotals[];
+  rows: readonly NamedTotals[];
   toleranceCents: number;
   onPressNote?: (midi: number) => void;
 }

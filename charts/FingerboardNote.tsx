@@ -2,12 +2,11 @@ import React from 'react';
 import {Circle, G} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
-import type {NoteTotals} from '../practice/noteTotals';
 import {roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
 import {isRare} from '../practice/weakestNotes';
 import {FONTS} from '../theme';
 import {ChartLabel} from './ChartFrame';
-import {toneOfVerdict} from './noteLook';
+import {toneOfVerdict, type NamedTotals} from './noteLook';
 
 const DISC_DP = 14.5;
 const RING_DP = 18;
@@ -17,7 +16,7 @@ export const NAME_ABOVE_DP = 24;
 const LONG_NAME = 5;
 
 interface FingerboardNoteProps {
-  row: NoteTotals;
+  row: NamedTotals;
   toleranceCents: number;
   x: number;
   y: number;
@@ -29,7 +28,7 @@ export function FingerboardNote({row, toleranceCents, x, y}: FingerboardNoteProp
   const {noteName, signed} = useWords();
   const colour = theme[toneOfVerdict(verdictOfNote(row, toleranceCents))];
   const rare = isRare(row);
-  const name = noteName(row.midi);
+  const name = noteName(row.midi, row.spelled);
   const ring = {r: RING_DP, fill: 'none', strokeWidth: rare ? 1.5 : 3};
   return (
     <G transform={`translate(${x} ${y})`}>

@@ -4,14 +4,13 @@ import React, {useMemo} from 'react';
 import {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
-import type {HeardNote} from '../pitch';
-import {BIN_CENTS, histogramOf, type CentsBin} from '../practice/distribution';
+import {histogramOf, type CentsBin} from '../practice/distribution';
 import {INTONATIONS, type Intonation} from '../practice/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
 const AXIS_DP = 20;
 const HEADROOM_DP = 18;
-const SIDE_DP = 13;
+const SIDE_DP = 16;
 const GAP_DP = 2;
 /** A lone wild note stays visible beside thousands. */
 const LEAST_BAR_DP = 1.5;
@@ -19,15 +18,20 @@ const LEAST_BAR_DP = 1.5;
 const countOf = (bin: CentsBin) => bin.flat + bin.inTune + bin.sharp;
 
 interface HistogramProps {
-  notes: readonly HeardNote[];
+  notes: readonly {cents: number}[];
+  reachCents?: number;
   toleranceCents: number;
   heightDp: number;
 }
 
-export function Histogram({notes, toleranceCents, heightDp}: HistogramProps) {
+export function Histogram({notes, toleranceCents, reachCents = 50, heightDp}: HistogramProps) {
   const theme = useTheme();
   const {t, number, signed} = useWords();
-  const bins = useMemo(() => histogramOf(notes, toleranceCents), [notes, toleranceCents]);
+  const bins = useMemo(
+    () => histogramOf(notes, toleranceCents, reachCents),
+    [notes, toleranceCents, reachCents],
+  );
+  const binCents = (2 * reachCents) / bins.length;
   const tallest = greatest(bins, countOf) ?? bins[0];
   const total = (intonation: Intonation) => number(sum(bins, bin => bin[intonation]));
   const description = t('charts.histogram.description', {
@@ -35,14 +39,14 @@ export function Histogram({notes, toleranceCents, heightDp}: HistogramProps) {
     inTune: total('inTune'),
     sharp: total('sharp'),
     from: signed(tallest.fromCents),
-    to: signed(tallest.fromCents + BIN_CENTS),
+    to: signed(tallest.fromCents + binCents),
   });
   const floorDp = heightDp - AXIS_DP;
   const height = scaleLinear([0, countOf(tallest)], [0, floorDp - HEADROOM_DP]);
 
   function draw(widthDp: number) {
-    const x = scaleLinear([-50, 50], [SIDE_DP, widthDp - SIDE_DP]);
-    const barDp = x(BIN_CENTS) - x(0) - GAP_DP;
+    const x = scaleLinear([-reachCents, reachCents], [SIDE_DP, widthDp - SIDE_DP]);
+    const barDp = x(binCents) - x(0) - GAP_DP;
     // In a bin that straddles the tolerance, the notes in tune stand at the bottom.
     const bars = (intonation: Intonation) =>
       bins
@@ -61,18 +65,20 @@ export function Histogram({notes, toleranceCents, heightDp}: HistogramProps) {
           height={floorDp}
           fill={theme.band}
         />
-        <Path d={`M${x(-50)} ${floorDp + 0.5}H${x(50)}`} stroke={theme.line} />
+        <Path d={`M${x(-reachCents)} ${floorDp + 0.5}H${x(reachCents)}`} stroke={theme.line} />
         {INTONATIONS.map(intonation => (
           <Path key={intonation} d={bars(intonation)} fill={theme[intonation]} />
         ))}
-        <ChartLabel x={x(tallest.fromCents + BIN_CENTS / 2)} y={HEADROOM_DP - 5} fill={theme.text}>
+        <ChartLabel x={x(tallest.fromCents + binCents / 2)} y={HEADROOM_DP - 5} fill={theme.text}>
           {number(countOf(tallest))}
         </ChartLabel>
-        {[-50, -25, 0, 25, 50].map(cents => (
-          <ChartLabel key={cents} x={x(cents)} y={heightDp - 4}>
-            {signed(cents)}
-          </ChartLabel>
-        ))}
+        {[-1, -0.5, 0, 0.5, 1]
+          .map(share => share * reachCents)
+          .map(cents => (
+            <ChartLabel key={cents} x={x(cents)} y={heightDp - 4}>
+              {signed(cents)}
+            </ChartLabel>
+          ))}
       </>
     );
   }

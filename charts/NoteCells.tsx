@@ -4,11 +4,11 @@ import styled from 'styled-components/native';
 import {Detail, Prose, Row, Strong, type Tone} from '../controls';
 import {notesInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
-import {accuracyPercent, type NoteTotals} from '../practice/noteTotals';
+import {accuracyPercent} from '../practice/noteTotals';
 import {roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
 import {isRare} from '../practice/weakestNotes';
 import {COLUMN_DP, useTextScale} from '../theme';
-import {toneOfVerdict} from './noteLook';
+import {toneOfVerdict, type NamedTotals} from './noteLook';
 
 /** Shares of a row's width. */
 const SHARES = {note: 4.8, count: 4.4, inTune: 6.4, bar: 4.4, cents: 3.4};
@@ -97,14 +97,14 @@ export function NoteTableHead() {
 }
 
 /** With very large text, two lines take the place of the columns. */
-export function NoteCells({row, toleranceCents}: {row: NoteTotals; toleranceCents: number}) {
+export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCents: number}) {
   const words = useWords();
   const {hasBar, hasColumns} = useFit();
   const cents = roundedMeanCents(row);
   const accuracy = words.percent(accuracyPercent(row.inTuneCount, row.count));
   const plain = isRare(row) ? 'detail' : 'text';
   const tone = toneOfVerdict(verdictOfNote(row, toleranceCents));
-  const name = <Strong $tone={plain}>{words.noteName(row.midi)}</Strong>;
+  const name = <Strong $tone={plain}>{words.noteName(row.midi, row.spelled)}</Strong>;
   const mean = <Strong $tone={tone}>{words.signed(cents)}</Strong>;
   if (!hasColumns) {
     return (

@@ -3,16 +3,15 @@ import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Icon, Row, Touchable} from '../controls';
 import {useWords} from '../format/useWords';
-import type {NoteTotals} from '../practice/noteTotals';
 import {CHEVRON_DP, NoteCells, NoteTableHead} from './NoteCells';
-import {describeNote} from './noteLook';
+import {describeNote, type NamedTotals} from './noteLook';
 
 const Detailed = styled.View`
   padding-bottom: 12px;
 `;
 
 interface NoteRowProps {
-  row: NoteTotals;
+  row: NamedTotals;
   toleranceCents: number;
   expanded: boolean;
   onPress: () => void;
@@ -50,9 +49,9 @@ export function NoteRow({
 }
 
 interface NoteTableProps {
-  rows: readonly NoteTotals[];
+  rows: readonly NamedTotals[];
   toleranceCents: number;
-  renderDetail: (row: NoteTotals) => ReactNode;
+  renderDetail: (row: NamedTotals) => ReactNode;
 }
 
 /** A table of a few rows. A long one goes into a list, as `NoteTableHead` and `NoteRow`. */

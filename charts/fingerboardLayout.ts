@@ -1,5 +1,5 @@
+import {OPEN_STRING_MIDIS} from '../pitch';
 import {stringOf} from '../practice/fingerboard';
-import {OPEN_STRING_MIDIS} from '../practice/intonation';
 
 /** The open string, and the six semitones below the next one. */
 export const COLUMNS = 7;

@@ -2,16 +2,20 @@ import type {Tone} from '../controls';
 import {notesInWords, verdictInWords} from '../format/findings';
 import type {Words} from '../format/words';
 import {INTONATIONS} from '../practice/intonation';
+import type {Spelled} from '../practice/key';
 import {accuracyPercent, type NoteTotals} from '../practice/noteTotals';
 import {roundedMeanCents, verdictOfNote, type NoteVerdict} from '../practice/sessionFigures';
+
+/** The totals of a note, with the key's spelling where a key is known. */
+export type NamedTotals = NoteTotals & {spelled?: Spelled | null};
 
 export const toneOfVerdict = (verdict: NoteVerdict): Tone =>
   INTONATIONS.find(intonation => intonation === verdict) ?? 'detail';
 
 /** All that the fingerboard and the table show of a note, for screen readers. */
-export const describeNote = (row: NoteTotals, toleranceCents: number, words: Words): string =>
+export const describeNote = (row: NamedTotals, toleranceCents: number, words: Words): string =>
   words.t('charts.note', {
-    note: words.spokenNote(row.midi),
+    note: words.spokenNote(row.midi, row.spelled),
     notes: notesInWords(row.count, words),
     accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
     cents: words.signed(roundedMeanCents(row)),

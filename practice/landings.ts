@@ -31,3 +31,10 @@ export function landingsOf({
   }
   return LANDINGS.some(landing => counts[landing] > 0) ? counts : null;
 }
+
+/** Whole percentages that add up to 100: the edges between them are rounded. */
+export function landingPercents({landed, corrected, stayedOff}: LandingCounts): LandingCounts {
+  const percentOf = (count: number) => Math.round((100 * count) / (landed + corrected + stayedOff));
+  const [first, second] = [percentOf(landed), percentOf(landed + corrected)];
+  return {landed: first, corrected: second - first, stayedOff: 100 - second};
+}

@@ -1,22 +1,27 @@
+import {triesOf, type PlayedNote, type SessionTries} from '.';
 import type {SessionReading} from '../reading/types';
-import {triesOf, type SessionTries} from '.';
+
+interface ReadTries extends SessionTries {
+  /** One for each of the reading's notes. */
+  played: PlayedNote[];
+}
 
 // The findings and the timeline both ask, and a long session is worth matching only once.
-const known = new WeakMap<SessionReading, SessionTries>();
+const known = new WeakMap<SessionReading, ReadTries>();
+
+function match({notes, terms}: SessionReading): ReadTries {
+  const played = notes.map(({heard, midi, cents}) => ({
+    startMs: heard.startMs,
+    durationMs: heard.durationMs,
+    midi,
+    cents,
+  }));
+  return {played, ...triesOf(played, terms.toleranceCents)};
+}
 
 /** The tries among the meant notes. They are scored from the reading's reference, as its table is. */
-export function triesOfReading(reading: SessionReading): SessionTries {
-  const tries =
-    known.get(reading) ??
-    triesOf(
-      reading.notes.map(({heard: {startMs, durationMs}, midi, cents}) => ({
-        startMs,
-        durationMs,
-        midi,
-        cents,
-      })),
-      reading.terms.toleranceCents,
-    );
+export function triesOfReading(reading: SessionReading): ReadTries {
+  const tries = known.get(reading) ?? match(reading);
   known.set(reading, tries);
   return tries;
 }

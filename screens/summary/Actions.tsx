@@ -1,8 +1,9 @@
 import React, {useState} from 'react';
 import styled from 'styled-components/native';
-import {Button, Column, ConfirmDialog, Row} from '../../controls';
+import {Button, Column, ConfirmDialog, Row, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {deleteSession, useAppDispatch} from '../../store';
+import type {Session} from '../../practice/session';
+import {deleteSession, leaveOut, useAppDispatch} from '../../store';
 import {GUTTER_DP} from '../../theme';
 import {openScreen} from '../shell/routes';
 
@@ -10,7 +11,7 @@ const Foot = styled(Column)`
   padding-top: ${GUTTER_DP}px;
 `;
 
-export function Actions({sessionId, onShare}: {sessionId: string; onShare: () => void}) {
+export function Actions({session, onShare}: {session: Session; onShare: () => void}) {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const [confirming, setConfirming] = useState(false);
@@ -18,11 +19,17 @@ export function Actions({sessionId, onShare}: {sessionId: string; onShare: () =>
   function remove() {
     setConfirming(false);
     openScreen('History');
-    dispatch(deleteSession(sessionId));
+    dispatch(deleteSession(session.id));
   }
 
   return (
     <Foot>
+      <Toggle
+        label={t('summary.leaveOut.label')}
+        note={t('summary.leaveOut.note')}
+        value={session.leftOut}
+        onChange={leftOut => dispatch(leaveOut(session.id, leftOut))}
+      />
       <Button label={t('summary.share')} icon="share-variant" onPress={onShare} />
       <Row $wrap>
         <Button

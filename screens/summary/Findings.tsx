@@ -4,35 +4,42 @@ import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/session';
 import {BeginnerTip} from './BeginnerTip';
-import type {StoredNotes} from './useNotes';
+import type {ReadSession} from './useReading';
 
 /** In a shorter session, finding nothing says little about the playing. */
 const TELLING_NOTE_COUNT = 60;
 
-function Found({notes, damaged, findings}: StoredNotes) {
+interface FindingsProps {
+  session: Session;
+  read: ReadSession | null;
+  onShow: (atMs: number) => void;
+}
+
+function Found({session, read, onShow}: FindingsProps & {read: ReadSession}) {
   const {t} = useWords();
-  const nothing = notes.length < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
+  const {reading, findings, damaged} = read;
+  const nothing = reading.notes.length < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
   return (
     <>
-      {findings.length > 0 && <FindingList findings={findings} />}
+      {findings.length > 0 && <FindingList findings={findings} onShow={onShow} />}
       {(damaged || findings.length === 0) && (
         <MessageBox $tone={damaged ? 'danger' : 'accent'}>
           <Prose>{damaged ? t('summary.damaged') : t(`summary.findings.${nothing}`)}</Prose>
         </MessageBox>
       )}
+      <BeginnerTip session={session} reading={reading} />
     </>
   );
 }
 
-export function Findings({session, stored}: {session: Session; stored: StoredNotes | null}) {
+export function Findings({read, ...props}: FindingsProps) {
   const {t} = useWords();
   const help = (['help', 'helpTuning', 'helpFigures'] as const).map(key =>
     t(`summary.findings.${key}`),
   );
   return (
     <Section title={t('summary.findings.title')} help={help}>
-      {stored ? <Found {...stored} /> : <Loading />}
-      {stored && <BeginnerTip session={session} findings={stored.findings} />}
+      {read ? <Found read={read} {...props} /> : <Loading />}
     </Section>
   );
 }

@@ -2,14 +2,14 @@ import React, {useMemo} from 'react';
 import {Histogram} from '../../charts/Histogram';
 import {Figure, Figures, MessageBox} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {HeardNote} from '../../pitch';
 import {meanAbsCents, meanCents, spreadCents, type NoteTotals} from '../../practice/noteTotals';
+import type {ReadNote} from '../../practice/reading';
 
 interface NoteSpreadProps {
   row: NoteTotals;
   toleranceCents: number;
   /** Those of the whole session, once they are loaded. */
-  notes?: readonly HeardNote[];
+  notes?: readonly ReadNote[];
 }
 
 /** What an expanded row shows: that note's own histogram and spread. */
@@ -18,7 +18,14 @@ export function NoteSpread({row, toleranceCents, notes}: NoteSpreadProps) {
   const own = useMemo(() => notes?.filter(({midi}) => midi === row.midi) ?? [], [notes, row.midi]);
   return (
     <MessageBox $tone="detail">
-      {own.length > 0 && <Histogram notes={own} toleranceCents={toleranceCents} heightDp={110} />}
+      {own.length > 0 && (
+        <Histogram
+          notes={own}
+          toleranceCents={toleranceCents}
+          reachCents={own.some(({cents}) => Math.abs(cents) > 50) ? 100 : 50}
+          heightDp={110}
+        />
+      )}
       <Figures>
         <Figure value={signed(meanCents(row), 1)} caption={t('summary.table.mean')} />
         <Figure

@@ -1,12 +1,12 @@
-import React, {useMemo} from 'react';
+import React from 'react';
 import styled from 'styled-components/native';
-import {Detail, Figure, Figures, Prose, Stack, Title} from '../../controls';
+import {Detail, Figure, Figures, MessageBox, Prose, Stack, Strong, Title} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {A4_MIDI} from '../../practice/fingerboard';
+import type {Tuning} from '../../practice/reading';
 import {sessionAccuracy, type Session} from '../../practice/session';
-import {changeSinceLast} from '../../practice/sessionChange';
 import {fingeredAccuracy, leanOf, unscoredPercent} from '../../practice/sessionFigures';
-import {useAppSelector} from '../../store';
+import {SinceLastTime} from '../trends/SinceLastTime';
+import {atA} from './atA';
 
 // Large enough as it is: it does not grow with the user's text size.
 const Accuracy = styled(Title)`
@@ -14,56 +14,66 @@ const Accuracy = styled(Title)`
   line-height: 64px;
 `;
 
-const CHANGE_TONES = {
-  better: 'inTune',
-  worse: 'text',
-  unclear: 'detail',
-  otherA4: 'detail',
-} as const;
+export const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
 
-function Change({session}: {session: Session}) {
-  const {t, percent, number, pitchName, hertz} = useWords();
-  const sessions = useAppSelector(({history}) => history.sessions);
-  const change = useMemo(() => changeSinceLast(session, sessions), [session, sessions]);
-  if (!change) {
-    return null;
-  }
-  const {previous, measure, verdict} = change;
-  const before =
-    measure === 'accuracy' ? percent(sessionAccuracy(previous)) : number(previous.meanAbsCents, 1);
+function TooFaint() {
+  const {t} = useWords();
   return (
-    <Detail $centred $tone={CHANGE_TONES[verdict]} testID="summary-change">
-      {t(`summary.change.${measure}.${verdict}`, {
-        before,
-        a: pitchName(A4_MIDI),
-        hz: hertz(previous.a4Hz),
-      })}
-    </Detail>
+    <MessageBox $tone="danger" role="alert" testID="summary-faint">
+      <Strong>{t('summary.faint.title')}</Strong>
+      <Detail $tone="text">{t('summary.faint.advice')}</Detail>
+    </MessageBox>
   );
 }
 
-/** The accuracy with its small print, and the three figures under it. */
-export function Score({session}: {session: Session}) {
-  const {t, percent, number, signed} = useWords();
+function OwnTuning({tuning: {source, accuracy, a4Hz}}: {tuning: Tuning}) {
+  const words = useWords();
+  return (
+    <Prose $centred testID="summary-own-tuning">
+      {words.t(`summary.ownTuning.${source === 'strings' ? 'strings' : 'notes'}`, {
+        accuracy: words.percent(accuracy, 0),
+        ...atA(Math.round(a4Hz), words),
+      })}
+    </Prose>
+  );
+}
+
+/** The accuracy with its small print, and the three figures under it. `tuning` is absent while the notes load. */
+export function Score({session, tuning}: {session: Session; tuning?: Tuning}) {
+  const words = useWords();
+  const {t, percent, number, signed} = words;
+  const isFaint = wasMostlyFaint(session);
   const fingered = fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
   const lean = leanOf(session.noteTotals);
   return (
     <Stack $gap={16}>
+      {isFaint && <TooFaint />}
       <Stack $gap={2}>
         <Stack $gap={0} accessible>
-          <Accuracy $centred allowFontScaling={false} testID="summary-accuracy">
+          <Accuracy
+            $centred
+            $tone={isFaint ? 'detail' : 'text'}
+            allowFontScaling={false}
+            testID="summary-accuracy"
+          >
             {percent(sessionAccuracy(session))}
           </Accuracy>
-          <Prose $centred>{t('intonation.inTune')}</Prose>
+          <Prose $centred>
+            {tuning?.differs
+              ? t('summary.inTuneAt', atA(session.a4Hz, words))
+              : t('intonation.inTune')}
+          </Prose>
         </Stack>
-        {fingered !== null && (
+        {tuning?.differs && <OwnTuning tuning={tuning} />}
+        {fingered !== null && !tuning?.differs && (
           <Detail $centred>{t('summary.fingered', {accuracy: percent(fingered)})}</Detail>
         )}
-        {unscored !== null && (
+        {unscored !== null && !isFaint && (
           <Detail $centred>{t('summary.unscored', {share: percent(unscored, 0)})}</Detail>
         )}
-        <Change session={session} />
+        {session.leftOut && <Detail $centred>{t('summary.leaveOut.done')}</Detail>}
+        {!isFaint && <SinceLastTime session={session} />}
       </Stack>
       <Figures>
         <Figure

@@ -1,6 +1,6 @@
 import type {RouteProp} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import React, {useMemo, useState} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import React, {useCallback, useMemo, useRef, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {NoteRow} from '../../charts/NoteTable';
@@ -14,19 +14,22 @@ import {
   Row,
   ScrollColumn,
 } from '../../controls';
+import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
+import type {Key} from '../../practice/key';
+import {DIGEST_VERSION, type MeantTotals} from '../../practice/reading';
 import type {Session} from '../../practice/session';
 import {worstFirst} from '../../practice/weakestNotes';
 import {selectSession, useAppSelector} from '../../store';
 import {GUTTER_DP} from '../../theme';
 import {openScreen, type StackRoutes} from '../shell/routes';
 import {Screen} from '../shell/Screen';
+import {useShareText} from '../trends/useShareText';
 import {Actions} from './Actions';
 import {LabelTitle} from './LabelTitle';
 import {NoteSpread} from './NoteSpread';
 import {Overview} from './Overview';
-import {useNotes} from './useNotes';
-import {useShare} from './useShare';
+import {useReading, type ReadSession} from './useReading';
 
 const FactRow = styled(Row)`
   justify-content: center;
@@ -34,11 +37,18 @@ const FactRow = styled(Row)`
   column-gap: 14px;
 `;
 
-function Facts({session}: {session: Session}) {
-  const {moment, duration, tuning} = useWords();
+function Facts({session, readKey}: {session: Session; readKey: Key | null}) {
+  const {t, moment, duration, tuning, keyName} = useWords();
+  const facts = [
+    moment(session),
+    duration(session.activeMs),
+    tuning(session),
+    ...(session.temperament === 'pythagorean' ? [t('summary.pureFifths')] : []),
+    ...(readKey ? [keyName(readKey)] : []),
+  ];
   return (
     <FactRow $wrap>
-      {[moment(session), duration(session.activeMs), tuning(session)].map(fact => (
+      {facts.map(fact => (
         <HeaderDetail key={fact} $centred>
           {fact}
         </HeaderDetail>
@@ -47,30 +57,51 @@ function Facts({session}: {session: Session}) {
   );
 }
 
+const NO_ROWS: MeantTotals[] = [];
+
+/** The stored reading needs no notes. Where some are lost and there is none, the totals are whole. */
+function rowsOf({digest, noteTotals}: Session, read: ReadSession | null): MeantTotals[] {
+  if (digest?.version === DIGEST_VERSION) {
+    return digest.rows;
+  }
+  return read?.damaged
+    ? noteTotals.map(row => ({...row, spelled: null, unsureCount: 0}))
+    : (read?.reading.rows ?? NO_ROWS);
+}
+
 function Summary({session}: {session: Session}) {
-  const {t} = useWords();
+  const words = useWords();
+  const {t} = words;
   const {bottom} = useSafeAreaInsets();
-  const {id, noteTotals, toleranceCents} = session;
-  const stored = useNotes(session);
-  const share = useShare(session, stored?.findings ?? []);
-  const rows = useMemo(() => worstFirst(noteTotals), [noteTotals]);
+  const {toleranceCents} = session;
+  const read = useReading(session);
+  const share = useShareText(() => shareTextOf(session, read?.findings ?? [], words));
+  const rows = rowsOf(session, read);
+  const ranked = useMemo(() => worstFirst(rows), [rows]);
+  const readKey = session.key ?? (read ? read.reading.key : (session.digest?.key ?? null));
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
+  const list = useRef<FlashListRef<MeantTotals>>(null);
+  const scrollTo = useCallback(
+    (offset: number) => list.current?.scrollToOffset({offset, animated: true}),
+    [],
+  );
   return (
     <Screen
       back
       title={<LabelTitle session={session} />}
       corner={<IconButton label={t('summary.shareSummary')} icon="share-variant" onPress={share} />}
-      tools={<Facts session={session} />}
+      tools={<Facts session={session} readKey={readKey} />}
     >
       <FlashList
-        data={rows}
+        ref={list}
+        data={ranked}
         keyExtractor={row => String(row.midi)}
         // The findings arrive after the first drawing, and must not scroll the score away.
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
-        ListHeaderComponent={<Overview session={session} stored={stored} />}
-        ListFooterComponent={<Actions sessionId={id} onShare={share} />}
+        ListHeaderComponent={<Overview {...{session, read, rows, readKey}} onScrollTo={scrollTo} />}
+        ListFooterComponent={<Actions session={session} onShare={share} />}
         renderItem={({item: row}) => (
           <Column>
             <NoteRow
@@ -79,7 +110,7 @@ function Summary({session}: {session: Session}) {
               expanded={row.midi === expandedMidi}
               onPress={() => setExpandedMidi(row.midi === expandedMidi ? null : row.midi)}
             >
-              <NoteSpread row={row} toleranceCents={toleranceCents} notes={stored?.notes} />
+              <NoteSpread row={row} toleranceCents={toleranceCents} notes={read?.reading.notes} />
             </NoteRow>
           </Column>
         )}

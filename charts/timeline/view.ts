@@ -1,0 +1,65 @@
+import {bisector} from 'd3-array';
+import type {Try} from '../../practice/tries';
+
+/** The stretch of the session that is in sight. */
+export interface View {
+  fromMs: number;
+  toMs: number;
+}
+
+/** At this width even the quickest notes have room for their names. */
+const NARROWEST_MS = 1500;
+/** So many notes on each side show how a place was reached and left. */
+const NOTES_AROUND = 6;
+
+type Timed = {startMs: number};
+
+const byStart = bisector((note: Timed) => note.startMs);
+
+export const spanOf = ({fromMs, toMs}: View): number => toMs - fromMs;
+
+/** A view about that wide, with `atMs` at that share of its width as far as the session allows. */
+export function viewAt(atMs: number, share: number, wantedMs: number, endMs: number): View {
+  const spanMs = Math.min(endMs, Math.max(NARROWEST_MS, wantedMs));
+  const fromMs = Math.min(endMs - spanMs, Math.max(0, atMs - share * spanMs));
+  return {fromMs, toMs: fromMs + spanMs};
+}
+
+export const canZoomIn = (view: View): boolean => spanOf(view) > NARROWEST_MS + 1;
+
+/** Magnifies by `factor`, and keeps `atMs` where it is. */
+export const zoomed = (view: View, factor: number, atMs: number, endMs: number): View =>
+  viewAt(atMs, (atMs - view.fromMs) / spanOf(view), spanOf(view) / factor, endMs);
+
+export const isInView = (atMs: number, {fromMs, toMs}: View): boolean =>
+  atMs >= fromMs && atMs <= toMs;
+
+/** The indexes of the notes in view: from the first, up to but not including the second. */
+export const notesIn = (notes: readonly Timed[], view: View): [number, number] => [
+  byStart.left(notes, view.fromMs),
+  byStart.right(notes, view.toMs),
+];
+
+export const noteNearest = (notes: readonly Timed[], atMs: number): number =>
+  byStart.center(notes, atMs);
+
+export function viewAround(notes: readonly Timed[], index: number, endMs: number): View {
+  const fromMs = notes[Math.max(0, index - NOTES_AROUND)].startMs;
+  const toMs = notes[Math.min(notes.length - 1, index + NOTES_AROUND)].startMs;
+  return viewAt((fromMs + toMs) / 2, 0.5, 1.15 * (toMs - fromMs), endMs);
+}
+
+/** The tries to mark, in order. One at a few notes within a longer try gives way to it. */
+export function outerTries(passages: readonly Try[][]): Try[] {
+  const kept: Try[] = [];
+  const lengthOf = ({fromNote, toNote}: Try) => toNote - fromNote;
+  for (const attempt of passages.flat().sort((a, b) => a.fromNote - b.fromNote)) {
+    const last = kept[kept.length - 1];
+    if (!last || attempt.fromNote >= last.toNote) {
+      kept.push(attempt);
+    } else if (lengthOf(attempt) > lengthOf(last)) {
+      kept[kept.length - 1] = attempt;
+    }
+  }
+  return kept;
+}
