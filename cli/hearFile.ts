@@ -1,4 +1,4 @@
-import type {HeardNote, PitchReading} from '../pitch';
+import type {HeardNote, Reading} from '../pitch';
 import {findingsOf, type Finding} from '../practice/findings';
 import {concludeSession} from '../practice/reading';
 import {
@@ -8,7 +8,6 @@ import {
   type Session,
 } from '../practice/session';
 import {SessionMeter} from '../practice/SessionMeter';
-import {readWav} from './readWav';
 
 export interface Hearing {
   session: Session;
@@ -18,14 +17,14 @@ export interface Hearing {
 
 /** Listens to a file as the app listens to the microphone, and makes the same session of it. */
 export async function hearFile(
-  path: string,
-  settings: ScoringSettings,
-  onPitch: (reading: PitchReading) => void,
+  sound: AsyncIterable<Int16Array>,
+  terms: ScoringSettings & Pick<Session, 'key'>,
+  onReading: (reading: Reading) => void,
 ): Promise<Hearing> {
-  const meter = new SessionMeter(newSession(path, new Date(), settings), [], {
-    onReading: reading => reading.kind === 'pitch' && onPitch(reading),
+  const meter = new SessionMeter({...newSession('file', new Date(), terms), key: terms.key}, [], {
+    onReading,
   });
-  for await (const samples of readWav(path)) {
+  for await (const samples of sound) {
     meter.push(samples);
   }
   meter.pause();

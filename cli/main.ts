@@ -2,7 +2,7 @@ import {Refusal, reportRefusal} from './refusal';
 
 const USAGE = `Usage: violin-intonation COMMAND
 
-  analyze [OPTIONS] FILE...  score the violin playing in WAV files (see analyze --help)
+  analyze [OPTIONS] FILE...  score the violin playing in sound files (see analyze --help)
   web [--port N]             serve the app to a browser on this computer`;
 
 const USAGE_EXIT_CODE = 2;

@@ -1,7 +1,9 @@
 import {Buffer} from 'node:buffer';
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {hzOf, silence} from '../../synth/sound';
 import {reportsOf, scratchFolder} from '../support/commandLine';
-import {chunk, wavFile} from '../support/wavFiles';
+import {chunk, rf64File, wavFile} from '../support/wavFiles';
 
 const PLAYED = [
   {midi: 55, cents: -14},
@@ -53,6 +55,7 @@ const FILES = {
     wavFile([silence(0)]),
     wavFile([sound]).subarray(44),
   ]),
+  RF64: rf64File(wavFile([sound], {claimedSize: 0xffff_ffff}), sound.length),
   'cut off inside a sample': wavFile([sound], {bits: 24}).subarray(0, -1),
   '48000 Hz 24 bits stereo': wavFile([soundAt(48_000), soundAt(48_000)], {
     rateHz: 48_000,
@@ -67,6 +70,32 @@ const {write, run} = scratchFolder();
 const names = Object.entries(FILES).map(([name, content]) => write(name, content));
 const {status, stdout, stderr} = run(['analyze', '--json', ...names]);
 const reports = reportsOf(stdout);
+
+// Each is `soundAt(44_100)` as FFmpeg encodes it, at various rates.
+const ENCODED = join(__dirname, 'encoded');
+
+describe('an encoded file', () => {
+  const files = readdirSync(ENCODED);
+  // Named as a mail program might leave them: the content tells the format.
+  const renamed = files.map(file => write(`${file}.wav`, readFileSync(join(ENCODED, file))));
+  const analysis = run(['analyze', '--json', ...renamed]);
+
+  test('is read without a word', () => {
+    expect(files).toHaveLength(8);
+    expect(analysis).toMatchObject({status: 0, stderr: ''});
+  });
+
+  test.each(files)('%s gives the notes that were played', file => {
+    const {notes, durationMs} = reportsOf(analysis.stdout)[files.indexOf(file)];
+    // An encoder may pad the sound to a whole frame.
+    expect(Math.abs(durationMs - PLAYED.length * SLOT_MS)).toBeLessThan(25);
+    expect(notes.map(note => note.midi)).toEqual(PLAYED.map(note => note.midi));
+    notes.forEach(({cents, startMs}, i) => {
+      expect(Math.abs(cents - PLAYED[i].cents)).toBeLessThanOrEqual(0.5);
+      expect(Math.abs(startMs - reports[0].notes[i].startMs)).toBeLessThan(25);
+    });
+  });
+});
 
 test('every file gets one line of JSON, in order', () => {
   expect({status, stderr}).toEqual({status: 0, stderr: ''});

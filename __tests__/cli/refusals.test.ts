@@ -1,5 +1,5 @@
 import {Buffer} from 'node:buffer';
-import {mkdirSync, truncateSync} from 'node:fs';
+import {mkdirSync, readFileSync, truncateSync} from 'node:fs';
 import {join} from 'node:path';
 import {sineTones} from '../../synth/tones';
 import {linesOf, reportsOf, scratchFolder} from '../support/commandLine';
@@ -9,6 +9,7 @@ const {folder, write, run} = scratchFolder();
 const tone = sineTones([{hz: 440, ms: 300, restMs: 100}]);
 const good = wavFile([tone]);
 write('good.wav', good);
+const encoded = (name: string) => readFileSync(join(__dirname, 'encoded', name));
 
 describe('a file that cannot be analysed', () => {
   const compressed = Buffer.from(good);
@@ -21,15 +22,17 @@ describe('a file that cannot be analysed', () => {
     ['missing.wav', 'no such file'],
     ['folder.wav', 'is a folder'],
     [write('empty.wav', ''), 'is empty'],
-    [write('text.wav', 'Kreutzer 2, bars 1 to 8\n'), 'is not a WAV file'],
-    [write('film.wav', chunk('RIFF', Buffer.from('AVI LIST'))), 'is not a WAV file'],
-    [write('cut-at-5.wav', good.subarray(0, 5)), 'is not a WAV file'],
+    [write('text.wav', 'Kreutzer 2, bars 1 to 8\n'), 'is not a WAV, M4A'],
+    [write('film.wav', chunk('RIFF', Buffer.from('AVI LIST'))), 'is not a WAV, M4A'],
+    [write('cut-at-5.wav', good.subarray(0, 5)), 'is not a WAV, M4A'],
     [write('cut-at-30.wav', good.subarray(0, 30)), 'missing "fmt " chunk'],
     [write('cut-at-40.wav', good.subarray(0, 40)), 'missing "data" chunk'],
     [write('header-only.wav', good.subarray(0, 44)), 'holds no sound'],
     [write('mp3-inside.wav', compressed), 'Unsupported WAVE codec'],
     [write('rifx.wav', Buffer.concat([Buffer.from('RIFX'), good.subarray(4)])), 'is big-endian'],
     [write('slow.wav', wavFile([tone], {rateHz: 10})), 'sample rate of 10 Hz'],
+    [write('cut.m4a', encoded('memo.m4a').subarray(0, 4000)), 'invalid or incomplete'],
+    [write('cut.ogg', encoded('take.ogg').subarray(0, 50)), 'holds no sound'],
     ['long.wav', 'is longer than 3 hours'],
   ];
   const {status, stdout, stderr} = run([
@@ -60,9 +63,13 @@ describe('a file that cannot be analysed', () => {
 });
 
 test.each([
-  ['analyze', 'at least one WAV file'],
+  ['analyze', 'at least one sound file'],
   ['analyze --a4 415 good.wav', "from 430 to 446, not '415'"],
-  ['analyze --a4 441,5 good.wav', "not '441,5'"],
+  ['analyze --a4 442kHz good.wav', "not '442kHz'"],
+  ['analyze --a4 0x1b8 good.wav', "not '0x1b8'"],
+  ['analyze --temperament just good.wav', "equal or pythagorean, not 'just'"],
+  ['analyze --key H good.wav', "not 'H'"],
+  ['analyze --key G# good.wav', 'up to six sharps or flats'],
   ['analyze --tolerance 7.5 good.wav', "whole cents from 5 to 25, not '7.5'"],
   ['analyze --tolerance= good.wav', "not ''"],
   ['analyze good.wav --a4', '--a4'],

@@ -73,3 +73,13 @@ export function wavFile(channels: Float32Array[], options: WavLayout = {}): Buff
   ]);
   return chunk('RIFF', body, layout.claimedSize);
 }
+
+/** Turns a streamed 16-bit mono file into the form that recorders use beyond 4 GB. */
+export function rf64File(streamed: Buffer, sampleCount: number): Buffer {
+  const sizes = Buffer.alloc(28);
+  [streamed.length + 28, 2 * sampleCount, sampleCount].forEach((size, i) =>
+    sizes.writeUInt32LE(size, 8 * i),
+  );
+  const [start, rest] = [streamed.subarray(4, 12), streamed.subarray(12)];
+  return Buffer.concat([Buffer.from('RF64'), start, chunk('ds64', sizes), rest]);
+}

@@ -1,5 +1,5 @@
 import type {Speex} from '@echogarden/speex-resampler-wasm/simd';
-import {SAMPLE_RATE_HZ} from '../pitch';
+import {SAMPLE_RATE_HZ} from '../../pitch';
 
 /** Of Speex's 0 to 10, the first with a stop band of 80 dB. Higher ones cost time and move no note. */
 const QUALITY = 3;

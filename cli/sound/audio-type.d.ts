@@ -1,0 +1,3 @@
+declare module 'audio-type' {
+  export default function audioType(start: Uint8Array): string | undefined;
+}

@@ -1,0 +1,69 @@
+import audioType from 'audio-type';
+import {CustomSource} from 'mediabunny';
+import {access, constants, open, stat} from 'node:fs/promises';
+import {getSystemErrorMap} from 'node:util';
+import {Refusal} from '../refusal';
+
+/** Enough to tell every format by its first bytes. */
+const START_BYTES = 4096;
+const RIFF_SIZE_FIELD = {start: 4, end: 8};
+
+async function sizeOfUsableFile(path: string): Promise<number> {
+  const file = await access(path, constants.R_OK)
+    .then(() => stat(path))
+    .catch(({errno = 0, message}: NodeJS.ErrnoException) => {
+      throw new Refusal(getSystemErrorMap().get(errno)?.[1] ?? message);
+    });
+  if (!file.isFile()) {
+    throw new Refusal(
+      file.isDirectory()
+        ? 'is a folder, not a sound file'
+        : 'is a pipe or a device; save the sound as a file first',
+    );
+  }
+  if (file.size === 0) {
+    throw new Refusal('is empty');
+  }
+  return file.size;
+}
+
+export type SoundFile = Awaited<ReturnType<typeof openSoundFile>>;
+
+/** Its `format` goes by its content, whatever its name says. */
+export async function openSoundFile(path: string) {
+  const size = await sizeOfUsableFile(path);
+  const file = await open(path);
+
+  async function readBytes(start: number, end: number): Promise<Buffer> {
+    const bytes = Buffer.alloc(end - start);
+    await file.read(bytes, {position: start});
+    return bytes;
+  }
+
+  const firstBytes = await readBytes(0, START_BYTES);
+  const magic = firstBytes.toString('latin1', 0, RIFF_SIZE_FIELD.start);
+  // Mediabunny takes such a file, but reads its samples the wrong way round.
+  if (magic === 'RIFX') {
+    await file.close();
+    throw new Refusal('is big-endian (RIFX); convert it to an ordinary WAV file first');
+  }
+  const format = magic === 'RF64' ? 'wav' : audioType(firstBytes);
+
+  async function read(start: number, end: number): Promise<Uint8Array> {
+    const bytes = await readBytes(start, end);
+    if (start === 0 && format === 'wav') {
+      // A recorder that was cut off leaves any size here. Given 0, Mediabunny trusts the file's.
+      bytes.subarray(RIFF_SIZE_FIELD.start, RIFF_SIZE_FIELD.end).fill(0);
+    }
+    return bytes;
+  }
+
+  return {
+    format,
+    size,
+    source: new CustomSource({getSize: () => size, read, prefetchProfile: 'fileSystem'}),
+    stream: (chunkBytes: number) =>
+      file.createReadStream({start: 0, highWaterMark: chunkBytes, autoClose: false}),
+    close: () => file.close(),
+  };
+}
