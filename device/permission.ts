@@ -8,6 +8,25 @@ export const HAS_SYSTEM_SETTINGS: boolean = true;
 
 /** Android admits that it will prompt no more only in answer to a request, so that is remembered. */
 let androidStoppedPrompting = false;
+let androidWasRefused = false;
+let androidDismissals = 0;
+
+/** Sooner than a prompt can be shown, read and dismissed. */
+const NO_PROMPT_MS = 700;
+/** A phone so slow that its silence passes for dismissals must still lead to the settings. */
+const MOST_DISMISSALS = 2;
+
+/**
+ * React Native answers `never_ask_again` whenever no rationale is due: after the last refusal, when
+ * no prompt was shown, and also when the first prompt is dismissed with Back or a tap beside it.
+ */
+function hasStoppedPrompting(answer: string, waitedMs: number): boolean {
+  androidWasRefused ||= answer === 'denied';
+  return (
+    answer === 'never_ask_again' &&
+    (androidWasRefused || waitedMs < NO_PROMPT_MS || ++androidDismissals > MOST_DISMISSALS)
+  );
+}
 
 function androidAccess(granted: boolean): MicrophoneAccess {
   if (granted) {
@@ -34,13 +53,14 @@ export async function requestMicrophoneAccess(): Promise<MicrophoneAccess> {
   if (Platform.OS !== 'android') {
     return iosAccess(await request(PERMISSIONS.IOS.MICROPHONE));
   }
+  const askedAtMs = Date.now();
   const answer = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
-  androidStoppedPrompting = answer === 'never_ask_again';
+  androidStoppedPrompting = hasStoppedPrompting(answer, Date.now() - askedAtMs);
   return androidAccess(answer === 'granted');
 }
 
 export function openSystemSettings(): Promise<void> {
   // The player may choose "Ask every time" there, which brings the prompt back.
-  androidStoppedPrompting = false;
+  androidStoppedPrompting = androidWasRefused = false;
   return Linking.openSettings();
 }

@@ -4,9 +4,9 @@ import {bootPhone, type PhoneOptions} from '../support/nativeFakes';
 function boot(access: PhoneOptions['access']) {
   const phone = bootPhone({access});
   const permission = require('../../device/permission');
-  async function answer(allow: boolean) {
+  async function answer(allow: boolean | 'dismiss') {
     const request = permission.requestMicrophoneAccess();
-    await jest.advanceTimersByTimeAsync(0);
+    await jest.advanceTimersByTimeAsync(1500);
     phone.answerPrompt(allow);
     return request;
   }
@@ -31,6 +31,24 @@ test('access is denied only once the system will not prompt again', async () => 
     expect(await checkMicrophoneAccess()).toBe(expected);
   }
 });
+
+if (Platform.OS === 'android') {
+  test('dismissing the prompt is no refusal, before the first refusal or after it', async () => {
+    const {checkMicrophoneAccess, answer} = boot('undetermined');
+    for (const reply of ['dismiss', 'dismiss', false, 'dismiss']) {
+      expect(await answer(reply)).toBe('undetermined');
+      expect(await checkMicrophoneAccess()).toBe('undetermined');
+    }
+    expect(await answer(true)).toBe('granted');
+  });
+
+  test('answers that only look like dismissals end at the settings', async () => {
+    const {answer} = boot('undetermined');
+    await answer('dismiss');
+    await answer('dismiss');
+    expect(await answer('dismiss')).toBe('denied');
+  });
+}
 
 test('a refusal from an earlier launch shows no prompt, and the settings can undo it', async () => {
   const {phone, ...permission} = boot('denied');

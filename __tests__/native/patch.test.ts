@@ -22,7 +22,7 @@ function applyPatch() {
 
 beforeAll(() => {
   copy = mkdtempSync(join(tmpdir(), 'patch-'));
-  for (const path of ['package.json', 'patches', LIBRARY]) {
+  for (const path of ['package.json', 'patches', 'ios', 'scripts', LIBRARY]) {
     cpSync(path, join(copy, path), {recursive: true});
   }
   // A phone build leaves node_modules patched.
@@ -33,6 +33,21 @@ beforeAll(() => {
 
 afterAll(() => rmSync(copy, {recursive: true}));
 
+function runXcodePhase() {
+  const project = readFileSync('ios/ViolinIntonation.xcodeproj/project.pbxproj', 'utf8');
+  expect(project).toMatch(/Check the audio patch \*\/,\s+\w+ \/\* Sources/);
+  const [, script] = project.match(/name = "Check the audio patch";[^}]+shellScript = (".+");/);
+  const env = {...process.env, SRCROOT: join(copy, 'ios')};
+  return spawnSync('sh', ['-c', JSON.parse(script)], {env, encoding: 'utf8'});
+}
+
+test('an Xcode build of the unpatched library fails, and says what to run', () => {
+  expect(runXcodePhase()).toMatchObject({
+    status: 1,
+    stdout: expect.stringMatching(/^error: .+npm run preios/),
+  });
+});
+
 test('the patch applies to the published library, and again without changing it', () => {
   expect(sources()[0]).toContain('AVAudioSessionModeVoiceChat');
   applyPatch();
@@ -40,6 +55,16 @@ test('the patch applies to the published library, and again without changing it'
   expect(patched[0]).not.toContain('AVAudioSessionModeVoiceChat');
   applyPatch();
   expect(sources()).toEqual(patched);
+});
+
+test('an Xcode build of the patched library goes on', () => {
+  applyPatch();
+  expect(runXcodePhase()).toMatchObject({status: 0, stdout: ''});
+});
+
+test('the input callback of iOS frees what it makes for each chunk', () => {
+  applyPatch();
+  expect(sources()[0]).toMatch(/@autoreleasepool \{[^}]+dataWithBytes[^}]+sendEventWithName/);
 });
 
 test('both platforms send the event and the reasons that device/ listens for', () => {

@@ -23,6 +23,15 @@ test.each(Object.values(FONTS))('the font %s is bundled', family => {
   expect(xcodeProject).toContain(`${family}.ttf in Resources */,`);
 });
 
+test('the icon font, which its library copies into both builds, is named to iOS', () => {
+  const [font] = readdirSync('node_modules/@react-native-vector-icons/material-design-icons/fonts');
+  expect(infoPlist).toContain(`<string>${font}</string>`);
+});
+
+test('the view controller sets the status bar, as react-native-screens expects', () => {
+  expect(infoPlist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s+<true/);
+});
+
 test('every file that the Xcode project names exists', () => {
   const paths = [...xcodeProject.matchAll(/path = "?((?:ViolinIntonation|\.\.)\/[^";]+)/g)];
   expect(paths.length).toBeGreaterThan(LANGUAGES.length);

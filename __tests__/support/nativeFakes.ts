@@ -36,8 +36,8 @@ export function bootPhone({
     disk,
     files,
     microphone: audio.microphone,
-    /** Present while the system's microphone prompt is showing. */
-    answerPrompt: null as ((allow: boolean) => void) | null,
+    /** Present while the system's microphone prompt is showing. Android's can be dismissed too. */
+    answerPrompt: null as ((allow: boolean | 'dismiss') => void) | null,
     openedSettings: Linking.openSettings,
     isKeptAwake: false,
     showsSplash: true,
@@ -60,7 +60,7 @@ export function bootPhone({
       phone.answerPrompt = allow => {
         phone.answerPrompt = null;
         // iOS asks once, and Android twice.
-        if (allow || ++refusals === (phone.os === 'ios' ? 1 : 2)) {
+        if (allow !== 'dismiss' && (allow || ++refusals === (phone.os === 'ios' ? 1 : 2))) {
           phone.access = allow ? 'granted' : 'denied';
         }
         resolve();
@@ -86,9 +86,10 @@ export function bootPhone({
       checkPermission: async () => phone.access === 'granted',
       requestPermission: async () => {
         await prompt();
-        return {granted: 'granted', undetermined: 'denied', denied: 'never_ask_again'}[
-          phone.access
-        ];
+        // As PermissionsModule.kt answers. A rationale is due between the two refusals.
+        const isRationaleDue = phone.access === 'undetermined' && refusals > 0;
+        const refusal = isRationaleDue ? 'denied' : 'never_ask_again';
+        return phone.access === 'granted' ? 'granted' : refusal;
       },
     },
     RNAsyncStorage: {

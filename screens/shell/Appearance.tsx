@@ -1,6 +1,6 @@
 import React, {useLayoutEffect, useMemo, type PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {Appearance as SystemAppearance, StatusBar} from 'react-native';
+import {Appearance as SystemAppearance} from 'react-native';
 import {ThemeProvider} from 'styled-components/native';
 import {systemLanguageTags} from '../../device/systemLanguages';
 import {WordsContext} from '../../format/useWords';
@@ -29,10 +29,7 @@ export function Appearance({children}: PropsWithChildren) {
   return (
     <I18nextProvider i18n={i18n}>
       <WordsContext value={words}>
-        <ThemeProvider theme={themes[theme]}>
-          <StatusBar barStyle={theme === 'dark' ? 'light-content' : 'dark-content'} />
-          {children}
-        </ThemeProvider>
+        <ThemeProvider theme={themes[theme]}>{children}</ThemeProvider>
       </WordsContext>
     </I18nextProvider>
   );

@@ -65,7 +65,10 @@ export function Navigation({onReady}: {onReady: () => void}) {
       documentTitle={{enabled: false}}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      {/* This sets the style through the view controller, as iOS 27 demands. <StatusBar> does not. */}
+      <Stack.Navigator
+        screenOptions={{headerShown: false, statusBarStyle: dark ? 'light' : 'dark'}}
+      >
         <Stack.Screen name="Main" component={MainScreens} />
         <Stack.Group screenLayout={guarded}>
           <Stack.Screen name="Summary" component={SummaryScreen} />
