@@ -1,6 +1,7 @@
 import React from 'react';
 import styled from 'styled-components/native';
 import {Outline} from './Button';
+import {onKeys, useFocusRing} from './keys';
 import {Row} from './layout';
 import {Compact} from './Text';
 
@@ -24,15 +25,23 @@ export function Choice<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  const ring = useFocusRing(options.length, index => onChange(options[index].value));
+  const tabStop = Math.max(
+    0,
+    options.findIndex(option => option.value === value),
+  );
   return (
     <Row role="radiogroup" aria-label={label} $gap={6} $wrap>
-      {options.map(option => {
+      {options.map((option, index) => {
         const chosen = option.value === value;
         return (
           <Option
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            ref={ring.refAt(index)}
+            tabIndex={index === tabStop ? 0 : -1}
+            onKeyDown={onKeys({...ring.arrowsAt(index), ' ': () => onChange(option.value)})}
             $chosen={chosen}
             $grow
             onPress={() => onChange(option.value)}

@@ -30,21 +30,15 @@ export function TextField({label, ...props}: TextInputProps & {label: string}) {
 interface FieldProps {
   label: string;
   note?: string;
-  error?: string;
 }
 
-/** Any control with its label above, and its note and error below. */
-export function Field({label, note, error, children}: PropsWithChildren<FieldProps>) {
+/** Any control with its label above, and its note below. */
+export function Field({label, note, children}: PropsWithChildren<FieldProps>) {
   return (
     <Stack $gap={6}>
       <Prose>{label}</Prose>
       {children}
       {note ? <Detail>{note}</Detail> : null}
-      {error ? (
-        <Detail role="alert" $tone="danger">
-          {error}
-        </Detail>
-      ) : null}
     </Stack>
   );
 }

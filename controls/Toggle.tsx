@@ -1,5 +1,5 @@
 import React from 'react';
-import {Platform, Switch} from 'react-native';
+import {Platform, Switch, type ViewStyle} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import {Row} from './layout';
 import {Detail, Prose} from './Text';
@@ -9,8 +9,8 @@ const Caption = styled(Touchable)`
   flex: 1;
 `;
 
-/** Phones size their own switch. */
-const SIZE = Platform.select({web: {height: 26}});
+/** Phones size their own switch, and React Native pins that of iOS to the top of its row. */
+const PLACE = Platform.select<ViewStyle>({web: {height: 26}, default: {alignSelf: 'center'}});
 
 interface ToggleProps {
   label: string;
@@ -38,7 +38,7 @@ export function Toggle({label, note, value, onChange}: ToggleProps) {
         onValueChange={onChange}
         trackColor={{false: theme.detail, true: theme.accent}}
         ios_backgroundColor={theme.detail}
-        style={SIZE}
+        style={PLACE}
       />
     </Row>
   );

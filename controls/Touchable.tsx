@@ -1,16 +1,20 @@
-import React from 'react';
+import React, {type Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_DP} from '../theme';
 import {countsAsTap} from './doubleTap';
+import type {KeyPress} from './keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  onKeyDown?: (event: KeyPress) => void;
   /** It stays in place and is meant to be tapped again and again, as a stepper is. */
   repeats?: boolean;
   /** @deprecated Has no effect. */

@@ -1,12 +1,15 @@
 export {Button, IconButton} from './Button';
 export {Choice} from './Choice';
 export {ConfirmDialog, Dialog} from './Dialog';
+export {countsAsTap} from './doubleTap';
 export {Dropdown} from './Dropdown';
 export {EmptyState, Loading} from './EmptyState';
 export {Figure, Figures} from './Figure';
 export {Icon, type Glyph} from './Icon';
+export {onKeys, useFocusRing} from './keys';
 export * from './layout';
 export {MessageBox} from './MessageBox';
+export {NumberSlider} from './NumberSlider';
 export {Section} from './Section';
 export * from './Text';
 export {Field, TextField} from './TextField';

@@ -11,6 +11,7 @@ import {
   tonesOffBy,
 } from './support/app';
 import {storedValues} from './support/storedValues';
+import {doubleTap, dragBy, PHONE} from './support/touch';
 
 const targetField = (page: Page) => page.getByRole('textbox', {name: /^Target/});
 const sheet = (page: Page) => page.getByRole('dialog', {name: /goal$/});
@@ -48,6 +49,11 @@ test('acceptance 9: Goal met', async ({openApp}) => {
   await expect(shown(page, /^Met on /)).toBeVisible();
   const {goals, sessions} = await storedValues(page);
   expect(goals).toMatchObject([{status: 'met', metAt: sessions[0].endedAt}]);
+
+  await page.getByRole('button', {name: /^Reopen: /}).click();
+  await page.reload();
+  await openScreen(page, 'Goals');
+  await expect(shown(page, 'No session since you set it')).toBeVisible();
 });
 
 test('a goal is made, edited, archived, brought back and deleted', async ({openApp}) => {
@@ -134,6 +140,55 @@ test('what was typed is not lost without a question', async ({openApp}) => {
   await expect(targetField(page)).toHaveValue('');
   await button(page, 'Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a double tap counts once: on New goal, on a bin, and on Back', async ({openApp}) => {
+  const page = await openApp({sound: tonesOffBy([30, 30]), viewport: {width: 360, height: 420}});
+  await playSession(page, 2);
+  await doubleTap(button(page, 'Back'));
+  await expect(page.getByRole('navigation')).toBeHidden();
+
+  await openScreen(page, 'Goals');
+  await button(page, 'New goal').click();
+  await fillIn(page, 'Accuracy', '80');
+  await save(page);
+  await page.setViewportSize({width: 360, height: 740});
+  await doubleTap(button(page, 'New goal'));
+  await expect(sheet(page)).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(sheet(page)).toBeHidden();
+
+  // At one of these heights the dialog's Delete comes to lie under the bin.
+  for (const height of [340, 380, 420, 460]) {
+    await page.setViewportSize({width: 360, height});
+    await doubleTap(page.getByRole('button', {name: /^Delete: /}));
+    await button(page, 'Cancel').click();
+    await pauseBetweenTaps(page);
+  }
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+});
+
+test('left open over Sunday midnight, Goals starts the new week', async ({openApp}) => {
+  const page = await openApp({query: '?demo'});
+  await page.clock.install({time: new Date(2027, 2, 14, 23, 50)});
+  await page.goto(`${process.env.APP_ADDRESS}?demo&history=12`);
+  await openForm(page);
+  await fillIn(page, 'Minutes', '5000');
+  await save(page);
+  await expect(shown(page, /^This week: [1-9]\d* min$/)).toBeVisible();
+  await page.clock.fastForward('11:00');
+  await expect(shown(page, 'This week: 0 min')).toBeVisible();
+});
+
+test('in landscape a finger scrolls the form to its deadline', async ({openApp}) => {
+  const page = await openApp({...PHONE, viewport: {width: 740, height: 320}});
+  await openForm(page);
+  const deadline = page.getByRole('switch', {name: 'Deadline'});
+  await page.getByRole('radio', {name: 'Cents off'}).tap();
+  await expect(deadline).not.toBeInViewport();
+  await dragBy(shown(page, /^Target/), 'touch', 0, -130);
+  await dragBy(shown(page, /^Met when/), 'touch', 0, -80);
+  await expect(deadline).toBeInViewport();
 });
 
 test('the form stays usable in the room that a keyboard leaves', async ({openApp}) => {

@@ -1,6 +1,16 @@
 import ja from '../locales/ja';
-import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {
+  button,
+  expect,
+  openScreen,
+  pauseBetweenTaps,
+  playSession,
+  shown,
+  test,
+  tonesOffBy,
+} from './support/app';
 import {storedValues} from './support/storedValues';
+import {doubleTap, dragBy, PHONE} from './support/touch';
 
 test('acceptance 11: Tolerance snapshot', async ({openApp}) => {
   const page = await openApp({sound: tonesOffBy([0, 15, 0, 15])});
@@ -50,6 +60,7 @@ test('every setting takes effect at once, and is kept', async ({openApp}) => {
   await openScreen(page, 'Settings');
   await button(page, 'Raise the A4 reference').click({clickCount: 2});
   await button(page, 'Lower the tolerance').click({clickCount: 7});
+  await page.getByRole('radio', {name: /^Pure fifths/}).click();
   await page.getByLabel('Note names').selectOption('german');
   await page.getByRole('radio', {name: 'Flats (Ges)'}).click();
   await page.getByRole('radio', {name: 'Light'}).click();
@@ -65,10 +76,84 @@ test('every setting takes effect at once, and is kept', async ({openApp}) => {
       language: 'system',
       theme: 'light',
       noteNaming: 'german',
-      schemaVersion: 1,
+      temperament: 'pythagorean',
+      lastBackupAt: null,
+      schemaVersion: 2,
     });
   await page.reload();
-  await expect(shown(page, 'A = 442 · ±5')).toBeVisible();
+  await expect(shown(page, /A = 442 · ±5/)).toBeVisible();
+});
+
+test('a finger that lands on a slider and scrolls the page changes nothing', async ({openApp}) => {
+  const page = await openApp(PHONE);
+  await openScreen(page, 'Settings');
+  const slider = page.getByRole('slider', {name: 'A4 reference'});
+  for (const [acrossPx, downPx] of [
+    [0, 60],
+    [0, -60],
+    [-40, -60],
+  ]) {
+    await dragBy(slider, 'touch', acrossPx, downPx);
+    await expect(slider).toHaveAttribute('aria-valuenow', '440');
+  }
+  expect((await slider.boundingBox()).y).toBeLessThan(250);
+  expect((await storedValues(page)).settings?.a4Hz ?? 440).toBe(440);
+
+  await slider.scrollIntoViewIfNeeded();
+  await dragBy(slider, 'touch', 130, 6);
+  await expect.poll(async () => (await storedValues(page)).settings?.a4Hz).toBe(446);
+  await pauseBetweenTaps(page);
+  await slider.tap();
+  await expect(slider).toHaveAttribute('aria-valuenow', '438');
+  await dragBy(slider, 'mouse', -130, 0);
+  await expect(slider).toHaveAttribute('aria-valuenow', '430');
+});
+
+test('a double tap in the menu does not reach the slider under it', async ({openApp}) => {
+  const page = await openApp();
+  await openScreen(page, 'Settings');
+  const slider = page.getByRole('slider', {name: 'A4 reference'});
+  const entry = page.locator('nav button').last();
+  const belowPx = async () => (await slider.boundingBox()).y - (await entry.boundingBox()).y;
+  await slider.hover();
+  await page.mouse.wheel(0, await belowPx());
+  await expect.poll(belowPx).toBeCloseTo(0, -1);
+
+  await button(page, 'Menu').click();
+  await doubleTap(entry);
+  await expect(slider).toHaveAttribute('aria-valuenow', '440');
+});
+
+test('the keyboard works the menu, the sliders and the radio buttons', async ({openApp}) => {
+  const page = await openApp();
+  const press = async (...keys: string[]) => {
+    for (const key of keys) {
+      await page.keyboard.press(key);
+    }
+  };
+  await press('Tab', 'Enter');
+  await expect(button(page, 'Live')).toBeFocused();
+  await press('Escape');
+  await expect(button(page, 'Menu')).toBeFocused();
+  await press('Space', 'Tab', 'ArrowUp', 'Shift+Tab');
+  await expect(button(page, 'Settings')).toBeFocused();
+  await press('Enter');
+  await expect(button(page, 'Menu')).toBeFocused();
+
+  await page.getByRole('slider', {name: 'A4 reference'}).focus();
+  await press('ArrowRight', 'ArrowUp', 'Enter');
+  await expect(shown(page, '442 Hz')).toBeVisible();
+
+  const [dark, light] = ['Dark', 'Light'].map(name => page.getByRole('radio', {name}));
+  await dark.focus();
+  await press('ArrowRight');
+  await expect(light).toBeChecked();
+  await expect(light).toBeFocused();
+  await press('Tab');
+  await expect(page.getByRole('switch').first()).toBeFocused();
+  await dark.focus();
+  await press('Space');
+  await expect(dark).toBeChecked();
 });
 
 test('deleting all data asks twice, ends the running session and leaves no key', async ({

@@ -29,6 +29,63 @@ test('a goal with a scope and a deadline is made in the sheet, and shows its pro
   expect(screen().queryByText(/^Too few of these notes/)).not.toBeNull();
 });
 
+test('the goal sheet’s fields may scroll beside the sheet’s own pan gesture', async () => {
+  const {open, tap} = await launchApp();
+  const native = require('react-native-gesture-handler/src/RNGestureHandlerModule').default;
+  const created = jest.spyOn(native, 'createGestureHandler');
+  const related = jest.spyOn(native, 'configureRelations');
+  await open('Goals');
+  created.mockClear();
+  await tap('New goal');
+
+  const tagOf = (kind: string) => created.mock.calls.findLast(([name]) => name === kind)[1];
+  const [, relations] = related.mock.calls.findLast(
+    ([tag]) => tag === tagOf('NativeViewGestureHandler'),
+  );
+  expect(relations).toMatchObject({simultaneousHandlers: [tagOf('PanGestureHandler')]});
+});
+
+test('a slider moves for a sideways drag and a screen reader, and not for a drag that is taken over', async () => {
+  const {phone, screen, open, after} = await launchApp();
+  const {
+    fireGestureHandler,
+    getByGestureTestId,
+  } = require('react-native-gesture-handler/jest-utils');
+  const {State} = require('react-native-gesture-handler');
+  const storedA = () => JSON.parse(phone.disk.get('settings') ?? '{"a4Hz": 440}').a4Hz;
+  const dragTo = (x: number, state: number) =>
+    after(() =>
+      fireGestureHandler(getByGestureTestId('A4 reference'), [
+        {state: State.BEGAN, x: 200},
+        {state: State.ACTIVE, x: 180},
+        {x},
+        {state, x},
+      ]),
+    );
+  await open('Settings');
+
+  await dragTo(0, State.CANCELLED);
+  expect(storedA()).toBe(440);
+  await dragTo(0, State.END);
+  expect(storedA()).toBe(430);
+  const slider = screen().getByRole('adjustable', {name: 'A4 reference'});
+  await after(() => slider.props.onAccessibilityAction({nativeEvent: {actionName: 'increment'}}));
+  expect(storedA()).toBe(431);
+});
+
+test('the status bar follows the theme, and a switch is centred in its row', async () => {
+  const {screen, open, after} = await launchApp();
+  const {StyleSheet} = require('react-native');
+  const barStyle = () => screen().root.find(({type}) => type === 'RNSScreen').props.statusBarStyle;
+  await open('Settings');
+  expect(barStyle()).toBe('light');
+  await after(() => screen().getByRole('radio', {name: 'Light'}).props.onClick({}));
+  expect(barStyle()).toBe('dark');
+
+  const toggle = screen().root.find(({type}) => /^(RCT|Android)Switch$/.test(type));
+  expect(StyleSheet.flatten(toggle.props.style).alignSelf).toBe('center');
+});
+
 test('settings are stored, and deleting all data removes them', async () => {
   const {phone, open, tap} = await launchApp();
   await open('Settings');

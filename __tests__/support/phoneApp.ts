@@ -16,6 +16,9 @@ export const tonesOffBy = (...cents: number[]) =>
     silence(300),
   );
 
+// Gesture Handler's test tools load the testing library inside a test, too late for its hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 let unmount: (() => void) | undefined;
 
 /** As when the system kills the app: nothing of it runs again. */
@@ -37,6 +40,8 @@ export async function launchApp(options?: PhoneOptions) {
   kill();
   const phone = bootPhone(options);
   require('react-native-gesture-handler/jestSetup');
+  // That setup would swap Gesture Handler's scroll view for React Native's.
+  jest.unmock('react-native-gesture-handler/src/components/GestureComponents');
   require('@shopify/flash-list/jestSetup');
   jest.doMock(
     'react-native-safe-area-context',

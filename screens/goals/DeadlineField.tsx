@@ -1,15 +1,15 @@
 import {addMonths} from 'date-fns/addMonths';
-import {startOfToday} from 'date-fns/startOfToday';
 import React, {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {Button, Detail, Stack} from '../../controls';
-import {Toggle} from '../../controls/Toggle';
+import {Button, Stack, Toggle} from '../../controls';
 import {DatePicker} from '../../device/DatePicker';
 import {useWords} from '../../format/useWords';
 import {deadlineOn, lastDayOf} from '../../practice/goalDeadline';
 import type {GoalFormErrors} from '../../practice/goalForm';
 import {dateOfDay} from '../../practice/localDay';
+import {useAppSelector} from '../../store';
+import {FieldError} from './FieldError';
 
 interface DeadlineFieldProps {
   deadline: string | null;
@@ -23,7 +23,8 @@ export function DeadlineField({deadline, error, onChange, onCalendarShown}: Dead
   const {t, day, language} = useWords();
   const {dark} = useTheme();
   const [picking, setPicking] = useState(false);
-  const today = useMemo(startOfToday, []);
+  const localDay = useAppSelector(({app}) => app.today);
+  const today = useMemo(() => dateOfDay(localDay), [localDay]);
 
   function pick(date: Date | null) {
     setPicking(false);
@@ -58,11 +59,7 @@ export function DeadlineField({deadline, error, onChange, onCalendarShown}: Dead
           />
         </View>
       )}
-      {error && (
-        <Detail role="alert" $tone="danger">
-          {t(`goals.form.errors.${error}`)}
-        </Detail>
-      )}
+      <FieldError message={error && t(`goals.form.errors.${error}`)} />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import {useWords} from '../../format/useWords';
 import {isOpen, type Goal} from '../../practice/goal';
 import {lastDayOf} from '../../practice/goalDeadline';
 import type {GoalProgress} from '../../practice/goalProgress';
-import {archiveGoal, deleteGoal, unarchiveGoal, useAppDispatch} from '../../store';
+import {archiveGoal, deleteGoal, reopenGoal, unarchiveGoal, useAppDispatch} from '../../store';
 import {aimOf, outcomeOf, progressInWords, scopeOf} from './goalWords';
 
 const Track = styled.View`
@@ -78,6 +78,14 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
               icon="pencil-outline"
               tone="accent"
               onPress={onEdit}
+            />
+          )}
+          {goal.status === 'met' && (
+            <IconButton
+              label={t('goals.actions.reopen', aim)}
+              icon="restart"
+              tone="accent"
+              onPress={() => dispatch(reopenGoal(goal.id))}
             />
           )}
           {goal.status === 'archived' ? (

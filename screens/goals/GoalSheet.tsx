@@ -1,21 +1,21 @@
 import React, {useEffect, useRef, useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {shallowEqual} from 'react-redux';
 import styled, {useTheme} from 'styled-components/native';
-import {Button, ConfirmDialog, Heading, Row, Stack} from '../../controls';
+import {Button, ConfirmDialog, countsAsTap, Heading, Row, Stack} from '../../controls';
 import {nameDialogAround} from '../../device/dialogName';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
 import type {Goal} from '../../practice/goal';
 import {readGoalForm, takesScope, type GoalDraft} from '../../practice/goalForm';
-import {localDayOf} from '../../practice/localDay';
-import {addGoal, editGoal, useAppDispatch} from '../../store';
+import {addGoal, editGoal, useAppDispatch, useAppSelector} from '../../store';
 import {COLUMN_DP, GUTTER_DP} from '../../theme';
 import {DeadlineField} from './DeadlineField';
 import {exactly} from './goalWords';
 import {ScopeField} from './ScopeField';
+import {SheetScrollView} from './SheetScrollView';
 import {TargetFields} from './TargetFields';
 
 const Fields = styled(Stack)`
@@ -49,6 +49,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
   const theme = useTheme();
   const {left, right} = useSafeAreaInsets();
   const dispatch = useAppDispatch();
+  const today = useAppSelector(({app}) => app.today);
   const sheet = useRef<ActionSheetRef>(null);
   const scroller = useRef<ScrollView>(null);
   const isSaved = useRef(false);
@@ -61,7 +62,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
   useEffect(() => sheet.current?.show(), []);
 
   const change = (fields: Partial<GoalDraft>) => setDraft(before => ({...before, ...fields}));
-  const {terms, errors} = readGoalForm(draft, localDayOf(new Date()));
+  const {terms, errors} = readGoalForm(draft, today);
   const title = t(goal ? 'goals.form.editTitle' : 'goals.new');
 
   function submit() {
@@ -87,6 +88,8 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
     return nothingToLose;
   }
 
+  const cancel = () => mayClose() && sheet.current?.hide();
+
   function discard() {
     setAskingToDiscard(false);
     sheet.current?.hide();
@@ -99,7 +102,11 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
       onClose={onClosed}
       overlayColor={theme.scrim}
       defaultOverlayOpacity={1}
-      backdropProps={{accessible: false, tabIndex: -1}}
+      backdropProps={{
+        accessible: false,
+        tabIndex: -1,
+        onPress: event => countsAsTap(event) && cancel(),
+      }}
       containerStyle={{
         backgroundColor: theme.panel,
         maxWidth: COLUMN_DP + left + right,
@@ -108,7 +115,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
       }}
     >
       <View ref={content => nameDialogAround(content, title)} style={styles.content}>
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <SheetScrollView ref={scroller}>
           <Fields $gap={12}>
             <Heading role="heading" aria-level={2}>
               {title}
@@ -132,13 +139,9 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
               onCalendarShown={() => scroller.current?.scrollToEnd()}
             />
           </Fields>
-        </ScrollView>
+        </SheetScrollView>
         <Footer $wrap>
-          <Button
-            grow
-            label={t('common.cancel')}
-            onPress={() => mayClose() && sheet.current?.hide()}
-          />
+          <Button grow label={t('common.cancel')} onPress={cancel} />
           <Button grow label={t('common.save')} icon="check" onPress={submit} />
         </Footer>
       </View>

@@ -1,10 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
-import React, {useCallback, useMemo, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import React, {useMemo, useState} from 'react';
 import {Button, EmptyState, Loading, ScrollColumn, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Goal} from '../../practice/goal';
-import {progressOf} from '../../practice/goalProgress';
-import {settleGoals, useAppDispatch, useAppSelector} from '../../store';
+import {progressOfEach} from '../../practice/goalProgress';
+import {useAppSelector} from '../../store';
 import {useHistoryInView} from '../history/useHistoryInView';
 import {Screen} from '../shell/Screen';
 import {GoalRow} from './GoalRow';
@@ -12,24 +12,19 @@ import {GoalSheet} from './GoalSheet';
 
 export function GoalsScreen() {
   const {t} = useWords();
-  const dispatch = useAppDispatch();
-  const goals = useAppSelector(state => state.goals);
+  const inView = useIsFocused();
+  // Out of view it keeps what it last showed, so that Stop waits for no row.
+  const goals = useAppSelector(
+    state => state.goals,
+    (shown, latest) => shown === latest || !inView,
+  );
   const {loaded, sessions, today} = useHistoryInView();
   const [editing, setEditing] = useState<{goal?: Goal} | null>(null);
 
-  // A deadline may have passed while the app stayed open.
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(settleGoals());
-    }, [dispatch]),
-  );
-
-  const active = useMemo(
-    () =>
-      goals
-        .filter(({status}) => status === 'active')
-        .map(goal => ({goal, progress: progressOf(goal, sessions, today)})),
-    [goals, sessions, today],
+  const active = useMemo(() => goals.filter(({status}) => status === 'active'), [goals]);
+  const progress = useMemo(
+    () => progressOfEach(active, sessions, today),
+    [active, sessions, today],
   );
   const finished = goals.filter(({status}) => status !== 'active').reverse();
   const newGoalButton = (
@@ -58,11 +53,11 @@ export function GoalsScreen() {
                 help={[t('goals.help.checked'), t('goals.help.accuracy'), t('goals.help.weeks')]}
               >
                 <Stack role="list" $gap={12}>
-                  {active.map(({goal, progress}) => (
+                  {active.map((goal, index) => (
                     <GoalRow
                       key={goal.id}
                       goal={goal}
-                      progress={progress}
+                      progress={progress[index]}
                       onEdit={() => setEditing({goal})}
                     />
                   ))}
@@ -70,7 +65,7 @@ export function GoalsScreen() {
               </Section>
             )}
             {finished.length > 0 && (
-              <Section title={t('goals.finished')}>
+              <Section title={t('goals.finished')} help={t('goals.help.reopen')}>
                 <Stack role="list" $gap={12}>
                   {finished.map(goal => (
                     <GoalRow key={goal.id} goal={goal} onEdit={() => setEditing({goal})} />

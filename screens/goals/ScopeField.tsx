@@ -1,12 +1,12 @@
 import {range} from 'd3-array';
 import React from 'react';
 import styled from 'styled-components/native';
-import {Detail, Dropdown, Field, Row, Stack} from '../../controls';
-import {Toggle} from '../../controls/Toggle';
+import {Detail, Dropdown, Field, Row, Stack, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import {MIN_SCOPED_NOTES, type NoteScope} from '../../practice/goal';
 import type {GoalFormErrors} from '../../practice/goalForm';
+import {FieldError} from './FieldError';
 
 /** A5 to E6: third and fourth position on the E string. */
 const FIRST_SCOPE: NoteScope = {minMidi: 81, maxMidi: 88};
@@ -59,11 +59,7 @@ export function ScopeField({scope, error, onChange}: ScopeFieldProps) {
           <Detail>{t('goals.form.scopeNote', {needed: MIN_SCOPED_NOTES})}</Detail>
         </>
       )}
-      {error && (
-        <Detail role="alert" $tone="danger">
-          {t(`goals.form.errors.${error}`)}
-        </Detail>
-      )}
+      <FieldError message={error && t(`goals.form.errors.${error}`)} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import {Choice, Field, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {GOAL_METRICS, type GoalMetric} from '../../practice/goal';
 import {TARGET_LIMITS, type GoalDraft, type GoalFormErrors} from '../../practice/goalForm';
+import {FieldError} from './FieldError';
 import {exactly} from './goalWords';
 
 const EXAMPLE_TARGETS: Record<GoalMetric, number> = {
@@ -31,18 +32,7 @@ export function TargetFields({draft: {metric, target}, error, onChange}: TargetF
         value={metric}
         onChange={chosen => onChange({metric: chosen})}
       />
-      <Field
-        label={label}
-        note={error ? undefined : t(`goals.form.metWhen.${metric}`)}
-        error={
-          error &&
-          t(`goals.form.errors.${error}`, {
-            example,
-            min: exactly(min, words),
-            max: exactly(max, words),
-          })
-        }
-      >
+      <Field label={label} note={error ? undefined : t(`goals.form.metWhen.${metric}`)}>
         <TextField
           label={label}
           placeholder={t('goals.form.example', {value: example})}
@@ -51,6 +41,16 @@ export function TargetFields({draft: {metric, target}, error, onChange}: TargetF
           disableFullscreenUI
           value={target}
           onChangeText={typed => onChange({target: typed})}
+        />
+        <FieldError
+          message={
+            error &&
+            t(`goals.form.errors.${error}`, {
+              example,
+              min: exactly(min, words),
+              max: exactly(max, words),
+            })
+          }
         />
       </Field>
     </>

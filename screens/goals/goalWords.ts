@@ -38,11 +38,10 @@ export function progressInWords(
     case 'meanAbsCents':
       return t('goals.progress.meanAbsCents', {cents: number(progress.value, 1)});
     case 'weeklyMinutes':
-      // Rounded down, so that an unmet goal never shows its own target.
       return t(
         progress.fraction < 1 ? 'goals.progress.weeklyMinutes' : 'goals.progress.weekFilled',
         {
-          minutes: number(Math.floor(progress.value)),
+          minutes: number(progress.value),
         },
       );
   }

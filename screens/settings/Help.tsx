@@ -1,7 +1,7 @@
 import React from 'react';
 import {Prose, Section, Stack, Strong} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {OPEN_STRING_MIDIS} from '../../practice/intonation';
+import {OPEN_STRING_MIDIS} from '../../pitch';
 
 const TOPICS = ['doubleStops', 'temperament', 'wrongNotes', 'vibrato', 'octaves'] as const;
 

@@ -1,9 +1,9 @@
 import React from 'react';
-import {MessageBox, Prose, Section, Stack} from '../../controls';
-import {NumberSlider} from '../../controls/NumberSlider';
+import {Choice, Field, MessageBox, NumberSlider, Prose, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {OPEN_STRING_MIDIS} from '../../practice/intonation';
+import {OPEN_STRING_MIDIS} from '../../pitch';
 import {A4_HZ, TOLERANCE_CENTS} from '../../practice/settings';
+import {TEMPERAMENTS} from '../../practice/temperament';
 import {useAppSelector} from '../../store';
 import {useSetting} from './useSetting';
 
@@ -13,18 +13,23 @@ export function ScoringSettings() {
   const {t, hertz, noteName} = useWords();
   const tolerance = useSetting('toleranceCents');
   const reference = useSetting('a4Hz');
+  const temperament = useSetting('temperament');
   const inSession = useAppSelector(({live}) => live.session !== null);
   const note = noteName(A_STRING_MIDI);
   return (
     <Section
       title={t('settings.scoring.title')}
-      help={[t('settings.scoring.cent'), t('settings.scoring.snapshot')]}
+      help={[
+        t('settings.scoring.cent'),
+        t('settings.help.temperament.text'),
+        t('settings.scoring.snapshot'),
+      ]}
     >
       <Stack $gap={20}>
         <NumberSlider
           {...tolerance}
           label={t('settings.tolerance.label')}
-          shown={t('settings.tolerance.value', {cents: tolerance.value})}
+          format={cents => t('settings.tolerance.value', {cents})}
           limits={TOLERANCE_CENTS}
           lowerLabel={t('settings.tolerance.lower')}
           raiseLabel={t('settings.tolerance.raise')}
@@ -33,12 +38,22 @@ export function ScoringSettings() {
         <NumberSlider
           {...reference}
           label={t('settings.reference.label', {note})}
-          shown={t('settings.reference.value', {hz: hertz(reference.value)})}
+          format={hz => t('settings.reference.value', {hz: hertz(hz)})}
           limits={A4_HZ}
           lowerLabel={t('settings.reference.lower', {note})}
           raiseLabel={t('settings.reference.raise', {note})}
           note={t('settings.reference.advice')}
         />
+        <Field label={t('settings.temperament.label')}>
+          <Choice
+            {...temperament}
+            label={t('settings.temperament.label')}
+            options={TEMPERAMENTS.map(value => ({
+              value,
+              label: t(`settings.temperament.${value}`),
+            }))}
+          />
+        </Field>
         {inSession && (
           <MessageBox>
             <Prose>{t('settings.scoring.snapshot')}</Prose>

@@ -1,6 +1,5 @@
 import React from 'react';
-import {Choice, Field, Rule, ScrollColumn, Section} from '../../controls';
-import {Toggle} from '../../controls/Toggle';
+import {Choice, Field, Rule, ScrollColumn, Section, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {THEMES} from '../../practice/settings';
 import {Screen} from '../shell/Screen';

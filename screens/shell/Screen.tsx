@@ -5,7 +5,8 @@ import styled from 'styled-components/native';
 import {Column, Fill, IconButton, Title} from '../../controls';
 import {TOUCH_DP} from '../../theme';
 import {ListeningBar} from './ListeningBar';
-import {closeScreen, openMenu} from './routes';
+import {MenuButton} from './Menu';
+import {closeScreen} from './routes';
 import {StorageBanner} from './StorageBanner';
 
 // Android draws edge to edge, so there too the keyboard covers the page unless it makes room.
@@ -71,7 +72,7 @@ export function Screen({
             {back ? (
               <IconButton label={t('common.back')} icon="arrow-left" onPress={closeScreen} />
             ) : (
-              <IconButton label={t('common.menu')} icon="menu" onPress={openMenu} />
+              <MenuButton />
             )}
           </End>
           <Middle $grow={!corner}>

@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useIsFocused} from '@react-navigation/native';
 import {Button, EmptyState, ScrollColumn} from '../../controls';
 import {reportCrash} from '../../device/crashReports';
+import {useAnnouncement} from './announce';
 import {navigation, openScreen} from './routes';
 import {Screen} from './Screen';
 
 function Crashed({resetErrorBoundary}: FallbackProps) {
   const {t} = useTranslation();
+  useAnnouncement(t('notices.crashTitle'));
   const routeName = navigation.getCurrentRoute()?.name;
   // Live has nowhere to go back to, so it is drawn afresh.
   const leave = routeName === 'Live' ? resetErrorBoundary : () => openScreen('Live');
