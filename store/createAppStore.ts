@@ -6,17 +6,9 @@ import {digestInBackground} from './digests';
 import {forgetUnheardNotices} from './events';
 import {save} from './saving';
 import {isMicrophoneOn} from './slices/live';
-import {reducer, type RootState, type Services} from './state';
-import {Database, type Records} from './storage/Database';
+import {recordsOf, reducer, type RootState, type Services} from './state';
+import {Database} from './storage/Database';
 import type {KeyValueStorage} from './storage/WriteQueue';
-
-const recordsOf = ({settings, goals, history}: RootState): Records => ({
-  settings,
-  goals,
-  sessions: history.sessions,
-  checkpoints: history.checkpoints,
-  deletions: history.deletions,
-});
 
 const shouldStayAwake = ({settings, live, backup}: RootState) =>
   (settings.keepAwake && isMicrophoneOn(live.phase)) || backup.step !== 'idle';

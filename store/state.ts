@@ -12,7 +12,7 @@ import {goals} from './slices/goals';
 import {history} from './slices/history';
 import {live} from './slices/live';
 import {settings} from './slices/settings';
-import type {Database} from './storage/Database';
+import type {Database, Records} from './storage/Database';
 
 export const reducer = combineReducers({app, settings, history, goals, live, backup});
 
@@ -29,3 +29,12 @@ export interface Services {
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+/** The part of the state that is stored. */
+export const recordsOf = ({settings, goals, history}: RootState): Records => ({
+  settings,
+  goals,
+  sessions: history.sessions,
+  checkpoints: history.checkpoints,
+  deletions: history.deletions,
+});

@@ -1,5 +1,6 @@
 import {createWords} from '../../format/words';
 import {i18n} from '../../locales';
+import {newSession} from '../../practice/session';
 import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/settings';
 
 const PLURAL_ENDING = /_(zero|one|two|few|many|other)$/;
@@ -45,7 +46,7 @@ describe.each(LANGUAGES)('%s', language => {
 
   test('has date patterns that date-fns can use', () => {
     const {day, moment} = createWords(language, DEFAULT_SETTINGS);
-    const evening = new Date(2026, 10, 23, 18, 5).toISOString();
+    const evening = newSession('', new Date(2026, 10, 23, 18, 5), DEFAULT_SETTINGS);
     expect(moment(evening, true)).toMatch(/^(?=.*2026)(?=.*23)(?=.*(18|6):05)/);
     expect(moment(evening, false)).toMatch(/^(?!.*2026)(?=.*23)(?=.*(18|6):05)/);
     expect(day(20_780, true)).toMatch(/^(?=.*2026)(?=.*23)/);
