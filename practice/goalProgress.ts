@@ -43,6 +43,3 @@ export function progressOfEach(
     return noteCount < 0 ? {kind: 'noSession'} : {kind: 'tooFewNotes', noteCount};
   });
 }
-
-export const progressOf = (goal: Goal, sessions: readonly Session[], today: LocalDay) =>
-  progressOfEach([goal], sessions, today)[0];

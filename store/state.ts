@@ -31,10 +31,10 @@ export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
 /** The part of the state that is stored. */
-export const recordsOf = ({settings, goals, history}: RootState): Records => ({
-  settings,
-  goals,
-  sessions: history.sessions,
-  checkpoints: history.checkpoints,
-  deletions: history.deletions,
+export const recordsOf = (state: RootState): Records => ({
+  settings: state.settings,
+  goals: state.goals,
+  sessions: state.history.sessions,
+  checkpoints: state.history.checkpoints,
+  deletions: state.history.deletions,
 });
