@@ -3,6 +3,7 @@ import {Choice, Field, Rule, ScrollColumn, Section, Toggle} from '../../controls
 import {useWords} from '../../format/useWords';
 import {THEMES} from '../../practice/settings';
 import {Screen} from '../shell/Screen';
+import {BackupSection} from './BackupSection';
 import {DeleteAllData} from './DeleteAllData';
 import {Help} from './Help';
 import {ScoringSettings} from './ScoringSettings';
@@ -36,6 +37,8 @@ export function SettingsScreen() {
         </Section>
         <Rule />
         <Help />
+        <Rule />
+        <BackupSection />
         <Rule />
         <DeleteAllData />
       </ScrollColumn>
