@@ -1,10 +1,13 @@
 import {LOWEST_MIDI} from '../pitch';
 import type {Finding} from '../practice/findings';
-import {A4_MIDI} from '../practice/fingerboard';
+import {A4_MIDI, stringOf} from '../practice/fingerboard';
 import type {NoteVerdict} from '../practice/sessionFigures';
+import {placeSentences} from './places';
 import type {Words} from './words';
 
 interface FindingSentences {
+  /** The words of the observation that name a note, a finger or a place. Empty if none do. */
+  subject: string;
   /** What was heard. */
   observation: string;
   /** What to do about it. */
@@ -30,11 +33,28 @@ export function findingSentences(
   words: Words,
   nameOf = words.bothSpellings,
 ): FindingSentences {
-  const {t, pitchName, hertz, signed} = words;
+  if (finding.kind === 'place' || finding.kind === 'landing') {
+    return placeSentences(finding, words, nameOf);
+  }
+  const subject =
+    finding.kind === 'finger'
+      ? words.fingerName(finding.finger)
+      : 'midi' in finding
+        ? nameOf(finding.midi, finding.spelled)
+        : '';
+  return {subject, ...sentencesAbout(subject, finding, words, nameOf)};
+}
+
+function sentencesAbout(
+  note: string,
+  finding: Exclude<Finding, {kind: 'place' | 'landing'}>,
+  words: Words,
+  nameOf: Words['bothSpellings'],
+): Omit<FindingSentences, 'subject'> {
+  const {t, pitchName, hertz, signed, list} = words;
   const a = pitchName(A4_MIDI);
   const side = 'cents' in finding && finding.cents > 0 ? 'sharp' : 'flat';
   const cents = 'cents' in finding ? centsInWords(finding.cents, words) : '';
-  const note = 'midi' in finding ? nameOf(finding.midi) : '';
   const notes = 'count' in finding ? notesInWords(finding.count, words) : '';
   const allowing = 'allowsForTuning' in finding && finding.allowsForTuning ? 'Allowing' : '';
 
@@ -42,13 +62,28 @@ export function findingSentences(
     case 'tuningOffset':
     case 'openStrings': {
       const advice =
-        finding.kind === 'openStrings' || finding.heardStrings ? 'advice' : 'adviceUnsure';
+        finding.kind === 'openStrings' || finding.heardStrings
+          ? (`findings.${finding.kind}.advice` as const)
+          : 'findings.tuningOffset.adviceUnsure';
       return {
         observation: t(`findings.${finding.kind}.${side}`, {cents}),
         advice:
           finding.suggestedA4Hz === null
-            ? t(`findings.tuningOffset.${advice}Retune`)
-            : t(`findings.tuningOffset.${advice}`, {a, hz: hertz(finding.suggestedA4Hz)}),
+            ? t(`${advice}Retune`)
+            : t(advice, {a, hz: hertz(finding.suggestedA4Hz)}),
+      };
+    }
+    case 'retuned':
+      return {
+        observation: t('findings.retuned.observation', {time: words.clock(finding.retunedAtMs)}),
+        advice: t('findings.retuned.advice'),
+      };
+    case 'finger': {
+      const strings = new Set(finding.notes.map(({midi}) => pitchName(stringOf(midi))));
+      const names = list(finding.notes.map(({midi, spelled}) => nameOf(midi, spelled)));
+      return {
+        observation: t(`findings.finger.${side}`, {finger: note, strings: list([...strings])}),
+        advice: t(`findings.finger.${side}Advice`, {names, cents, notes}),
       };
     }
     case 'handPosition':
@@ -63,15 +98,20 @@ export function findingSentences(
         advice: t(`findings.${finding.kind}.advice`),
       };
     case 'openString':
-    case 'biasedNote': {
-      // Only the G can't also be stopped on the string below.
-      const retune = finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger';
       return {
-        observation: t(`findings.${finding.kind}.${side}${allowing}`, {note, cents, notes}),
+        observation: t(`findings.openString.${side}${allowing}`, {note, cents, notes}),
+        // Only the G can't also be stopped on the string below.
+        advice: t(`findings.openString.${finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger'}`),
+      };
+    case 'biasedNote': {
+      const advice = t(`findings.biasedNote.${side}Advice`);
+      const string = pitchName(stringOf(finding.midi));
+      return {
+        observation: t(`findings.biasedNote.${side}${allowing}`, {note, cents, notes}),
         advice:
-          finding.kind === 'openString'
-            ? t(`findings.openString.${retune}`)
-            : t(`findings.biasedNote.${side}Advice`),
+          finding.finger === null
+            ? advice
+            : t('findings.biasedNote.onFinger', {finger: words.fingerName(finding.finger), string, advice}),
       };
     }
     case 'scatteredNote':

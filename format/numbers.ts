@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {wholeMinutes} from '../practice/session';
 import type {Language} from '../practice/settings';
 
 const MINUTE_MS = 60_000;
@@ -34,7 +35,7 @@ export function createNumbers(language: Language, t: TFunction) {
     if (ms < MINUTE_MS) {
       return t('format.seconds', {seconds: Math.floor(ms / 1000)});
     }
-    const minutes = Math.round(ms / MINUTE_MS);
+    const minutes = wholeMinutes(ms);
     return minutes < 60
       ? t('format.minutes', {minutes})
       : t('format.hoursMinutes', {hours: Math.floor(minutes / 60), minutes: minutes % 60});

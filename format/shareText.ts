@@ -1,37 +1,19 @@
-import {isReference, type Finding} from '../practice/findings';
+import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
-import {AMBIGUOUS_CENTS} from '../practice/intonation';
-import {accuracyPercent, meanAbsCents, type NoteTotals} from '../practice/noteTotals';
+import {accuracyPercent} from '../practice/noteTotals';
+import type {MeantTotals, SessionReading} from '../practice/reading';
 import {sessionAccuracy, type Session} from '../practice/session';
-import {leanOf, roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
+import {roundedMeanCents, tendencyOf, verdictOfNote} from '../practice/sessionFigures';
 import {weakestNotes} from '../practice/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
 
-function directionOf(row: NoteTotals, toleranceCents: number, words: Words): string {
-  const {t} = words;
-  if (meanAbsCents(row) >= AMBIGUOUS_CENTS) {
-    return t('share.between');
-  }
-  const verdict = verdictOfNote(row, toleranceCents);
-  const lean = leanOf([row]);
-  const isWithin = verdict === 'inTune' || (verdict === 'unsteady' && lean !== 'none');
-  return isWithin ? t(`summary.lean.${lean}`) : verdictInWords(verdict, words);
-}
-
-/** A session as a teacher can read it. The label is the player's own text, and is left out. */
-export function shareTextOf(session: Session, findings: readonly Finding[], words: Words): string {
-  const {t, number, signed, percent} = words;
-  const weakNote = (row: NoteTotals) =>
-    t('share.note', {
-      note: words.bothSpellings(row.midi),
-      cents: signed(roundedMeanCents(row)),
-      direction: directionOf(row, session.toleranceCents, words),
-      accuracy: percent(accuracyPercent(row.inTuneCount, row.count)),
-      notes: notesInWords(row.count, words),
-    });
+function figureLines(session: Session, reading: SessionReading | null, words: Words): string[] {
+  const {t, number, percent, hertz} = words;
+  const a = words.pitchName(A4_MIDI);
+  const tuning = reading?.tuning;
   return [
     t('share.heading', {date: words.moment(session, true)}),
     t('share.duration', {duration: words.duration(session.activeMs)}),
@@ -39,18 +21,54 @@ export function shareTextOf(session: Session, findings: readonly Finding[], word
     t('share.accuracy', {
       accuracy: percent(sessionAccuracy(session)),
       tolerance: centsInWords(session.toleranceCents, words),
-      a: words.pitchName(A4_MIDI),
-      hz: words.hertz(session.a4Hz),
+      a,
+      hz: hertz(session.a4Hz),
     }),
+    ...(tuning?.differs
+      ? [t('share.ownTuning', {a, hz: number(tuning.a4Hz), accuracy: percent(tuning.accuracy)})]
+      : []),
     t('share.meanCents', {cents: number(session.meanAbsCents, 1)}),
     t('share.lean', {
-      cents: signed(session.meanSignedCents, 1),
-      lean: t(`summary.lean.${leanOf(session.noteTotals)}`),
+      cents: words.signed(session.meanSignedCents, 1),
+      lean: t(`summary.lean.${tendencyOf(session)}`),
     }),
-    // Without these, a violin that was tuned sharp would read as sharp fingers.
-    ...findings.filter(isReference).map(finding => findingSentences(finding, words).observation),
-    '',
-    t('share.weakest'),
-    ...weakestNotes(session.noteTotals, WEAKEST_COUNT).map(weakNote),
-  ].join('\n');
+  ];
+}
+
+function findingLines(findings: readonly Finding[], words: Words): string[] {
+  const lines = findings
+    .map(finding => findingSentences(finding, words))
+    .map(({observation, advice}) => `• ${observation} ${advice}`);
+  return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
+}
+
+function weakestLines({rows, referenceCents, terms}: SessionReading, words: Words): string[] {
+  const {t} = words;
+  const line = (row: MeantTotals) =>
+    t('share.note', {
+      note: words.bothSpellings(row.midi, row.spelled),
+      cents: words.signed(roundedMeanCents(row, terms.toleranceCents)),
+      direction: verdictInWords(verdictOfNote(row, terms.toleranceCents), words),
+      accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
+      notes: notesInWords(row.count, words),
+    });
+  const lines = weakestNotes(rows, WEAKEST_COUNT).map(line);
+  const heading = t(referenceCents === 0 ? 'share.weakest' : 'share.weakestAtOwnTuning');
+  return lines.length === 0 ? [] : [heading, ...lines];
+}
+
+/**
+ * A session as a teacher can read it, with the same findings as its screen. The label is the
+ * player's own text, and is left out. `reading` is null if the notes could not be read.
+ */
+export function shareTextOf(
+  session: Session,
+  findings: readonly Finding[],
+  words: Words,
+  reading: SessionReading | null = null,
+): string {
+  return [figureLines(session, reading, words), findingLines(findings, words), reading ? weakestLines(reading, words) : []]
+    .filter(lines => lines.length > 0)
+    .map(lines => lines.join('\n'))
+    .join('\n\n');
 }

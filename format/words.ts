@@ -26,6 +26,12 @@ export function createWords(language: Language, naming: Pick<Settings, 'noteNami
   /** "1st finger" */
   const fingerName = (finger: Finger): string => t(`format.finger${finger}`);
 
+  /** "G, D and A". Hermes has no Intl.ListFormat. */
+  const list = (items: readonly string[]): string =>
+    items.length < 2
+      ? items.join('')
+      : t('format.and', {first: items.slice(0, -1).join(t('format.comma')), last: items[items.length - 1]});
+
   /** "440", "441.5" */
   const hertz = (hz: number): string => numbers.number(hz, Number.isInteger(hz) ? 0 : 1);
 
@@ -42,6 +48,7 @@ export function createWords(language: Language, naming: Pick<Settings, 'noteNami
     spokenNote,
     keyName,
     fingerName,
+    list,
     hertz,
     tuning,
   };

@@ -1,12 +1,13 @@
+import {AMBIGUOUS_CENTS} from '../pitch';
 import {isOpenString} from './fingerboard';
-import {AMBIGUOUS_CENTS, intonationOf, type Intonation} from './intonation';
+import {intonationOf, wholeCents, type Intonation} from './intonation';
 import {
   accuracyPercent,
   meanAbsCents,
   meanCents,
   spreadCents,
   sumTotals,
-  type NoteTotals,
+  toHundredths,
   type Totals,
 } from './noteTotals';
 import type {Session} from './session';
@@ -49,18 +50,42 @@ export function leanOf(rows: readonly Totals[]): Lean {
   return cents > 0 ? 'sharp' : 'flat';
 }
 
-/** `unsteady` is in tune on average, but seldom on any one try. */
-export type NoteVerdict = Intonation | 'unsteady';
-
-const STEADY_SHARE = 0.6;
-
-export function verdictOfNote(row: NoteTotals, toleranceCents: number): NoteVerdict {
-  const intonation = intonationOf(roundedMeanCents(row), toleranceCents);
-  return intonation === 'inTune' && row.inTuneCount < STEADY_SHARE * row.count
-    ? 'unsteady'
-    : intonation;
+/**
+ * The word for the session's signed mean. A note over 50 cents flat is measured as a sharp
+ * neighbour, so there is none if the notes as they were meant lie to the other side.
+ */
+export function tendencyOf({noteTotals, digest}: Session): Lean {
+  const lean = leanOf(noteTotals);
+  const meantCents = digest ? meanCents(sumTotals(digest.rows)) + digest.referenceCents : null;
+  return meantCents === null || meantCents > 0 === (lean === 'sharp') ? lean : 'none';
 }
 
-/** A note's mean as it is shown, and so also as it is coloured. */
-export const roundedMeanCents = (row: Totals): number =>
-  Math.sign(row.sumCents) * Math.round(Math.abs(meanCents(row))) || 0;
+/** `unsteady` is in tune on average, but seldom on any one try. `between` has no direction. */
+export type NoteVerdict = Intonation | 'unsteady' | 'between';
+
+/** In tune this often, a note is fine whatever its misses were; this often, unless they lie to one side. */
+const FINE_SHARE = 0.8;
+const STEADY_SHARE = 0.6;
+
+/** The misses lie to one side when the mean is this part of the tolerance, and of the note's spread. */
+const ONE_SIDED_PART = 0.6;
+
+export function verdictOfNote(
+  row: Totals & {unsureCount?: number},
+  toleranceCents: number,
+): NoteVerdict {
+  if (2 * (row.unsureCount ?? 0) >= row.count) {
+    return 'between';
+  }
+  const share = row.inTuneCount / row.count;
+  const oneSidedCents = ONE_SIDED_PART * Math.max(toleranceCents, spreadCents(row));
+  const intonation = intonationOf(
+    toHundredths(meanCents(row)),
+    share < FINE_SHARE ? Math.min(toleranceCents, oneSidedCents) : toleranceCents,
+  );
+  return intonation === 'inTune' && share < STEADY_SHARE ? 'unsteady' : intonation;
+}
+
+/** A note's mean as it is shown. With the tolerance it agrees with the verdict: −10.4 shows as −11. */
+export const roundedMeanCents = (row: Totals, toleranceCents = Infinity): number =>
+  wholeCents(toHundredths(meanCents(row)), toleranceCents);

@@ -1,7 +1,8 @@
 import {randomNormal} from 'd3-random';
 import {findingsOf, type Finding} from '../practice/findings';
 import {stringOf} from '../practice/fingerboard';
-import {simulateNotes, type NoteInContext, type Player} from './player';
+import {readSession} from '../practice/reading';
+import {PLAIN_TERMS, simulateNotes, type NoteInContext, type Player} from './player';
 import {createRandom, type Random} from './random';
 
 /** A simulated player, and all that should be said to them. */
@@ -136,7 +137,7 @@ export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: num
   let named = 0;
   let extra = 0;
   for (let session = 0; session < sessionCount; session++) {
-    const tags = findingsOf({a4Hz: 440}, simulateNotes(random, play(random))).map(tagOf);
+    const tags = findingsOf(readSession(PLAIN_TERMS, simulateNotes(random, play(random)))).map(tagOf);
     named += Number(expected.every(tag => tags.includes(tag)));
     extra += Number(tags.some(tag => !expected.includes(tag)));
   }

@@ -1,5 +1,14 @@
-interface OfNote {
+import type {Finger} from '../fingerboard';
+import type {Spelled} from '../key';
+import type {Subject} from '../reading/digest';
+import type {PlaceFinding} from './places';
+
+export interface SpelledNote {
   midi: number;
+  spelled: Spelled | null;
+}
+
+interface OfNote extends SpelledNote {
   /** How many notes the finding rests on. */
   count: number;
 }
@@ -10,25 +19,30 @@ interface OffBy {
 }
 
 interface Mistuning extends OffBy {
-  /** The A that takes the offset away, if Settings has it. */
+  /** The A to set in place of retuning, if people tune to it. */
   suggestedA4Hz: number | null;
 }
 
 interface Allowing {
-  /** The cents are counted from the player's own tuning, so they differ from the table's. */
+  /** The cents are counted from the violin's own tuning, and not from the session's A. */
   allowsForTuning: boolean;
 }
 
 type Observation =
   /** Everything is off by one amount. With no open string heard, it may be the hand. */
   | ({kind: 'tuningOffset'; heardStrings: boolean} & Mistuning)
+  /** The strings are off, and the fingers don't simply go with them. */
   | ({kind: 'openStrings'} & Mistuning)
-  /** The fingered notes are all off by one amount, which the open strings don't share. */
-  | ({kind: 'handPosition'} & OffBy & Allowing)
+  | ({kind: 'openString'} & OfNote & OffBy & Allowing)
+  | {kind: 'retuned'; retunedAtMs: number}
   /** Most notes lie about halfway between two semitones. */
   | {kind: 'tuningUnclear'}
   | {kind: 'pythagorean'}
-  | ({kind: 'openString' | 'biasedNote'} & OfNote & OffBy & Allowing)
+  /** The fingered notes are all off by one amount, which the open strings don't share. */
+  | ({kind: 'handPosition'} & OffBy & Allowing)
+  /** One finger is off on several notes, in first position. */
+  | ({kind: 'finger'; finger: Finger; notes: SpelledNote[]; count: number} & OffBy)
+  | ({kind: 'biasedNote'; finger: Finger | null} & OfNote & OffBy & Allowing)
   | ({kind: 'scatteredNote'; spreadCents: number; usualSpreadCents: number} & OfNote)
   /** The note often lies about halfway to a neighbour. */
   | ({kind: 'betweenNotes'} & OfNote)
@@ -39,17 +53,20 @@ type Observation =
   /** How much further off than steps, than held notes, or than at the start. */
   | {kind: 'leaps' | 'quickNotes' | 'tiring'; furtherCents: number};
 
-export type Finding = Observation & {
-  /** The squared cents of error that it accounts for, over all its notes. */
-  cost: number;
-};
+export type Finding =
+  | PlaceFinding
+  | (Observation & {
+      /** The squared cents of error that it accounts for, over all its notes. */
+      cost: number;
+    });
 
 const MAX_FINDINGS = 3;
 
-/** The other findings are counted from these, and can't be read without them. */
+/** The other findings, and the table, are counted from these, and can't be read without them. */
 const REFERENCE_KINDS: readonly Finding['kind'][] = [
   'tuningOffset',
   'openStrings',
+  'retuned',
   'handPosition',
   'pythagorean',
 ];
@@ -58,16 +75,50 @@ export const isReference = ({kind}: Finding): boolean => REFERENCE_KINDS.include
 
 export const byCost = (a: Finding, b: Finding): number => b.cost - a.cost;
 
-/** Keeps the first finding about each note, and all that are about no one note. */
-export const oneForEachNote = (findings: readonly Finding[]): Finding[] =>
-  findings.filter(
-    finding =>
-      !('midi' in finding) ||
-      finding === findings.find(other => 'midi' in other && other.midi === finding.midi),
-  );
+/** The notes that a finding names. */
+export function midisOf(finding: Finding): number[] {
+  if (finding.kind === 'finger') {
+    return finding.notes.map(note => note.midi);
+  }
+  return finding.kind === 'place' ? finding.midis : 'midi' in finding ? [finding.midi] : [];
+}
 
-/** The three findings to show, costliest first. */
+/** Drops a finding whose notes are all named by earlier ones, so one cause gives one finding. */
+export function oneForEachNote(findings: readonly Finding[]): Finding[] {
+  const named = new Set<number>();
+  return findings.filter(finding => {
+    const midis = midisOf(finding);
+    const isNew = midis.length === 0 || midis.some(midi => !named.has(midi));
+    midis.forEach(midi => named.add(midi));
+    return isNew;
+  });
+}
+
+/** The three findings to show, costliest first. The costliest fault always has a place. */
 export function shortlist(findings: readonly Finding[]): Finding[] {
-  const faults = findings.filter(finding => !isReference(finding)).sort(byCost);
-  return [...findings.filter(isReference), ...faults].slice(0, MAX_FINDINGS).sort(byCost);
+  const [worst, ...faults] = findings.filter(finding => !isReference(finding)).sort(byCost);
+  return [worst ?? [], findings.filter(isReference).sort(byCost), faults]
+    .flat()
+    .slice(0, MAX_FINDINGS)
+    .sort(byCost);
+}
+
+/** What the finding asks the player to work on, if a later session can show that it was mended. */
+export function subjectsOf(finding: Finding): Subject[] {
+  switch (finding.kind) {
+    case 'handPosition':
+      return [{kind: 'hand'}];
+    case 'finger':
+      return [{kind: 'finger', finger: finding.finger}];
+    case 'place':
+      return [
+        finding.from
+          ? {kind: 'leap', fromMidi: finding.from.midi, midi: finding.midi}
+          : {kind: 'note', midi: finding.midi},
+      ];
+    case 'biasedNote':
+      return [{kind: 'note', midi: finding.midi}];
+    default:
+      return [];
+  }
 }

@@ -3,7 +3,7 @@ import {isOpenString} from '../fingerboard';
 import {contrastOf} from './contrast';
 import type {Finding} from './finding';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
-import type {Context, Try} from './tries';
+import type {Context, Placing} from './placings';
 
 const PLACES = [
   {kind: 'leaps', context: 'leap'},
@@ -18,10 +18,10 @@ interface HardPlace {
 
 /** Where the fingers land further off: after leaps, on quick notes, or late in the session. */
 export function hardPlacesOf(
-  tries: readonly Try[],
-  distanceCents: (attempt: Try) => number,
+  placings: readonly Placing[],
+  distanceCents: (placing: Placing) => number,
 ): HardPlace[] {
-  const fingered = tries.filter(({midi}) => !isOpenString(midi));
+  const fingered = placings.filter(({midi}) => !isOpenString(midi));
   const distances = fingered.map(distanceCents);
   // The root of a distance is nearly normal even when a few notes are wild.
   const roots = distances.map(Math.sqrt);
@@ -37,30 +37,30 @@ export function hardPlacesOf(
     }
     const squares = distances.map(cents => cents * cents);
     const cost =
-      contrastOf(fingered, context, squares).rise * sum(fingered, attempt => attempt[context]);
+      contrastOf(fingered, context, squares).rise * sum(fingered, placing => placing[context]);
     return [{context, finding: {kind, furtherCents, cost}}];
   });
 }
 
-/** The variance to expect of a try from its hard places alone, up to a common factor. */
+/** The variance to expect of a placing from its hard places alone, up to a common factor. */
 export function widthAmong(
-  tries: readonly Try[],
+  placings: readonly Placing[],
   places: readonly HardPlace[],
-  residualCents: (attempt: Try) => number,
-): (attempt: Try) => number {
-  const sideOf = (attempt: Try, context: Context) => {
-    const value = attempt[context];
+  residualCents: (placing: Placing) => number,
+): (placing: Placing) => number {
+  const sideOf = (placing: Placing, context: Context) => {
+    const value = placing[context];
     return value === null ? 2 : Math.round(value);
   };
   const widths = places.map(({context}) => {
     const sides = [0, 1, 2].map(() => ({count: 0, squares: 0}));
-    for (const attempt of tries) {
-      const side = sides[sideOf(attempt, context)];
+    for (const placing of placings) {
+      const side = sides[sideOf(placing, context)];
       side.count += 1;
-      side.squares += residualCents(attempt) ** 2;
+      side.squares += residualCents(placing) ** 2;
     }
     return sides.map(({count, squares}) => squares / count || 1);
   });
-  return attempt =>
-    places.reduce((width, {context}, place) => width * widths[place][sideOf(attempt, context)], 1);
+  return placing =>
+    places.reduce((width, {context}, place) => width * widths[place][sideOf(placing, context)], 1);
 }

@@ -11,7 +11,7 @@ export interface NoteEstimate extends NoteSample {
   usualFreedom: number;
   /** How often chance alone makes a note this much more scattered than the others. */
   chanceOfScatter: number;
-  /** The variance of one try to judge its mean by, and the degrees of freedom behind it. */
+  /** The variance of one placing to judge its mean by, and the degrees of freedom behind it. */
   variance: number;
   freedom: number;
 }
@@ -24,7 +24,7 @@ const NO_MEASURE = 0.0001;
 const LEAST_VARIANCE = 0.25;
 
 export const squaredErrorOf = (note: NoteEstimate): number =>
-  (note.variance * note.dependence) / note.tries;
+  (note.variance * note.dependence) / note.placings;
 
 function estimatesAgainst(
   samples: readonly NoteSample[],
@@ -32,8 +32,8 @@ function estimatesAgainst(
 ): NoteEstimate[] {
   return samples.map(note => {
     const others = usual.filter(other => other !== note);
-    const ownFreedom = note.tries - 1;
-    const otherFreedom = sum(others, other => other.tries - 1);
+    const ownFreedom = note.placings - 1;
+    const otherFreedom = sum(others, other => other.placings - 1);
     const otherSquares = sum(others, other => other.squares / other.width) * note.width;
     const varianceOf = (squares: number, freedom: number) =>
       Math.max(LEAST_VARIANCE, squares / Math.max(1, freedom));
@@ -41,10 +41,10 @@ function estimatesAgainst(
     const usualVariance = varianceOf(otherSquares, otherFreedom);
     const ratio = ownVariance / usualVariance;
 
-    // Box and Andersen: heavy tails make a variance less certain, as if from fewer tries.
+    // Box and Andersen: heavy tails make a variance less certain, as if from fewer placings.
     const otherFourths = sum(others, other => other.fourths / other.width ** 2) * note.width ** 2;
     const kurtosis =
-      (otherFourths * sum(others, other => other.tries)) / Math.max(1, otherSquares ** 2);
+      (otherFourths * sum(others, other => other.placings)) / Math.max(1, otherSquares ** 2);
     const discount = Math.max(1, (kurtosis - 1) / 2) * note.dependence;
 
     const standsAlone =

@@ -7,21 +7,20 @@ export const FALSE_ALARM_SHARE = {
   scatteredNote: 0.001,
   betweenNotes: 0.001,
   approach: 0.002,
-  tuningOffset: 0.002,
+  hand: 0.002,
+  finger: 0.004,
   /** Each of drift and descending. */
-  lean: 0.002,
+  tilt: 0.002,
   /** Each of leaps, quick notes and tiring. */
   hardPlace: 0.003,
 } as const;
 
 /** Enough notes make any trifle significant. Below these sizes a teacher would let it pass. */
 export const LEAST_CENTS = {
-  /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
-  tuning: 5,
   /** About the smallest step that a trained ear hears in a melody. */
   note: 6,
-  /** For an open string, from where pure fifths put it. */
-  pastPure: 3,
+  /** For a finger on all its notes, or a string. */
+  finger: 8,
   /** Between the two ways of reaching one note. */
   approach: 8,
   /** In the mean distance from the centre. Quick notes are also measured a little less exactly. */
@@ -33,5 +32,5 @@ export const LEAST_CENTS = {
 /** A scattered note spreads at least this many times as widely as the player's other notes. */
 export const LEAST_SPREAD_RATIO = 1.5;
 
-/** No habit is read from fewer tries than this. */
-export const LEAST_TRIES = 5;
+/** No habit is read from fewer placings than this. */
+export const LEAST_PLACINGS = 5;

@@ -1,10 +1,12 @@
 import type {HeardNote} from '../../pitch';
+import {findingsOf, subjectsOf} from '../findings';
+import {landingsOf} from '../landings';
 import {toHundredths} from '../noteTotals';
-import {figuresOf, withNote, type Session} from '../session';
+import {recounted, type Session} from '../session';
 import {DIGEST_VERSION, type Digest} from './digest';
 import {leapsOf} from './leaps';
 import {readSession} from './readSession';
-import type {SessionReading, Terms} from './types';
+import type {SessionReading} from './types';
 
 const digestOf = (reading: SessionReading): Digest => ({
   version: DIGEST_VERSION,
@@ -14,10 +16,9 @@ const digestOf = (reading: SessionReading): Digest => ({
   fingered: reading.fingered,
   rows: reading.rows,
   inFirstPosition: reading.inFirstPosition,
-  playsPureFifths: reading.playsPureFifths,
   leaps: leapsOf(reading.notes, reading.terms.toleranceCents),
-  landings: null,
-  named: [],
+  landings: landingsOf(reading),
+  named: findingsOf(reading).flatMap(subjectsOf),
 });
 
 /**
@@ -25,13 +26,13 @@ const digestOf = (reading: SessionReading): Digest => ({
  * such a session is counted again if all its notes are at hand.
  */
 export function concludeSession(
-  session: Session & Terms,
+  session: Session,
   notes: readonly HeardNote[],
-): Session & Terms & {digest: Digest} {
+): Session & {digest: Digest} {
   const reading = readSession(session, notes);
   const counted =
     session.temperament === 'pythagorean' && notes.length === session.noteCount
-      ? reading.scored.reduce(withNote, {...session, ...figuresOf([]), sharpCount: 0, scoredMs: 0})
+      ? recounted(session, reading.scored)
       : session;
-  return {...session, ...counted, digest: digestOf(reading)};
+  return {...counted, digest: digestOf(reading)};
 }

@@ -40,7 +40,6 @@ export interface Digest {
   /** As the Summary's table shows them. */
   rows: MeantTotals[];
   inFirstPosition: boolean;
-  playsPureFifths: boolean;
   /** The most played ones. */
   leaps: LeapTotals[];
   /** Null if no note was measured for it. */
@@ -142,7 +141,6 @@ export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   ),
   rows: listSchema(ROW_LENGTH, rowAt, isPossibleRow),
   inFirstPosition: v.boolean(),
-  playsPureFifths: v.boolean(),
   leaps: listSchema(
     LEAP_LENGTH,
     leapAt,

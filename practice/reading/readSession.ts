@@ -11,10 +11,8 @@ import {pegsOf, type Pegs} from './pegs';
 import {tuningRunsOf} from './phrases';
 import {undoRetunings, type Offsets} from './retuning';
 import {rowsOf} from './rows';
-import {levelsOf, styleOf, type Style} from './style';
+import {levelsOf, styleCentsOf} from './style';
 import type {ReadNote, SessionReading, Terms} from './types';
-
-const NO_STYLE: Style = {playsPureFifths: false, allowedCents: []};
 
 /** Fingers this near the session's A, and further from their strings, followed the app and not the violin. */
 const FOLLOWING_CENTS = 5;
@@ -83,11 +81,11 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
     (note, i) => tells[i] && !note.isTuning && note.heard.partnerCents === undefined,
   );
   const levels = levelsOf(rowsOf(melodic, toleranceCents));
-  const {playsPureFifths, allowedCents} = isEqual ? styleOf(levels) : NO_STYLE;
+  const styleCents = isEqual ? styleCentsOf(levels) : [];
   const plainLevels = (fromCents: number) =>
     levels
       .filter(({midi}) => !isOpenString(midi))
-      .map(level => ({...level, cents: level.cents - (allowedCents[level.midi] ?? 0) - fromCents}));
+      .map(level => ({...level, cents: level.cents - (styleCents[level.midi] ?? 0) - fromCents}));
   const {handCents, ...pegs} = pegsOf(offsets, plainLevels(0), temperament);
   const referenceCents = referenceOf({handCents, ...pegs});
   const carried = carriedCents(
@@ -116,7 +114,7 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
     note.fingerCents =
       note.cents -
       (carried[midi] ?? 0) -
-      (partnerCents === undefined ? (allowedCents[midi] ?? 0) : 0);
+      (partnerCents === undefined ? (styleCents[midi] ?? 0) : 0);
     note.landedCents = landedCents === undefined ? null : note.cents + landedCents - heardCents;
   }
 
@@ -131,7 +129,7 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
     },
     referenceCents,
     inFirstPosition: staysInFirstPosition(midis),
-    playsPureFifths,
+    styleCents,
     notes,
     scored: isEqual ? heard : scoredIn(heard, keys),
     rows: rowsOf(notes, toleranceCents),

@@ -64,14 +64,11 @@ const COLOURED_CENTS = 3;
 /** A leading note may go this much further still, and teachers call it expressive. */
 const EXPRESSIVE_CENTS = 13;
 
-export interface Style {
-  playsPureFifths: boolean;
-  /** By MIDI number, how much of a fingered note's offset belongs to the style. */
-  allowedCents: number[];
-}
-
-/** Whether the fingers follow pure fifths, with wide major thirds and high leading notes. */
-export function styleOf(levels: readonly NoteLevel[]): Style {
+/**
+ * By MIDI number, how much of each fingered note's offset belongs to pure fifths, with their wide
+ * major thirds and high leading notes. Empty unless the fingers follow them.
+ */
+export function styleCentsOf(levels: readonly NoteLevel[]): number[] {
   const strength = strengthOf(levels);
   const allowedCents: number[] = [];
   if (strength > 0) {
@@ -83,5 +80,5 @@ export function styleOf(levels: readonly NoteLevel[]): Style {
       allowedCents[midi] = strength * pureCents + Math.min(reach, Math.max(0, cents - shared));
     }
   }
-  return {playsPureFifths: strength > 0, allowedCents};
+  return allowedCents;
 }

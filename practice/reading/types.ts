@@ -72,8 +72,11 @@ export interface SessionReading {
   referenceCents: number;
   /** Fingers can be named only then. */
   inFirstPosition: boolean;
-  /** The fingers clearly follow pure fifths, though the session is scored in equal temperament. */
-  playsPureFifths: boolean;
+  /**
+   * By MIDI number, how far pure fifths move each note. Empty unless the fingers clearly follow them
+   * in a session that is scored in equal temperament.
+   */
+  styleCents: readonly number[];
   /** One for each heard note, in order. */
   notes: ReadNote[];
   /** The notes as the session's own figures count them: by nearest name, from the temperament's targets. */

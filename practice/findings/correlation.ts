@@ -1,5 +1,5 @@
-/** Errors k tries apart correlate by `first` × `decay`^(k−1), as when the whole hand wanders. */
-interface Memory {
+/** Errors k placings apart correlate by `first` × `decay`^(k−1), as when the whole hand wanders. */
+interface Correlation {
   first: number;
   decay: number;
 }
@@ -9,7 +9,7 @@ const FAR_LAG = 5;
 const SLOWEST_DECAY = 0.95;
 
 /** Takes deviations in the order played. A correlation within two standard errors of 0 is none. */
-export function memoryOf(residuals: Float64Array): Memory {
+export function correlationOf(residuals: Float64Array): Correlation {
   const {length} = residuals;
   const covarianceAt = (lag: number) => {
     let total = 0;
@@ -27,11 +27,11 @@ export function memoryOf(residuals: Float64Array): Memory {
   return {first, decay: Math.min(SLOWEST_DECAY, Math.max(first, decay))};
 }
 
-/** How many times the variance of a mean over a long run exceeds that of independent tries. */
-export const runDependence = ({first, decay}: Memory): number => 1 + (2 * first) / (1 - decay);
+/** How many times the variance of a mean over a long run exceeds that of independent placings. */
+export const runDependence = ({first, decay}: Correlation): number => 1 + (2 * first) / (1 - decay);
 
-/** The same for a mean over the tries at these places, which are in order. */
-export function dependenceAt({first, decay}: Memory, places: readonly number[]): number {
+/** The same for a mean over the placings at these places, which are in order. */
+export function dependenceAt({first, decay}: Correlation, places: readonly number[]): number {
   let echo = 0;
   let pairs = 0;
   for (let i = 1; first > 0 && i < places.length; i++) {

@@ -1,0 +1,135 @@
+import {greatest, group, max, min, sum, variance} from 'd3-array';
+import {fingerOf, type Finger} from '../fingerboard';
+import {meanCents, sumTotals} from '../noteTotals';
+import {sharedLevel} from '../reading/level';
+import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
+import type {Finding} from './finding';
+import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
+import type {Table} from './table';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
+
+/** What is known beside the notes' means. */
+export interface Setting {
+  table: Table;
+  inFirstPosition: boolean;
+  /** The notes are counted from the violin's own tuning. */
+  allowsForTuning: boolean;
+  /** Where the strings lie, counted as the notes are. */
+  stringCents: number;
+  /** The strings are clearly not all at the session's A. */
+  stringsAreOff: boolean;
+  /** How many times less certain the mean of all notes is than if they were independent. */
+  dependence: number;
+}
+
+/** Where the hand as a whole aims. A note's own fault is counted from here. */
+export interface Aim {
+  cents: number;
+  squaredError: number;
+}
+
+const LEAST_NAMES = 3;
+/** An offset is shared when this part of the notes shows at least a quarter of it. */
+const SHARED_PART = 0.75;
+/** It is the hand, and not single fingers, when the truest finger is at least this part as far off as the worst. */
+const ALIKE_PART = 0.45;
+/** Nobody follows a level exactly, however many notes show it. */
+const SLACK_CENTS = 1.5;
+/** Once the hand is known to be off, less proof will do for the finger that is furthest. */
+const BEYOND_HAND_CHANCE = 0.02;
+/** A finger's other notes must lean the same way this clearly. */
+const OTHER_NOTES_CHANCE = 0.1;
+
+const weightOf = (note: NoteEstimate) => 1 / (squaredErrorOf(note) + SLACK_CENTS ** 2);
+const placingsOf = (notes: readonly NoteEstimate[]) => sum(notes, note => note.placings);
+
+const levelOf = (notes: readonly NoteEstimate[]) =>
+  sharedLevel(notes.map(note => ({cents: note.cents, errorCents: 2 * weightOf(note) ** -0.5})));
+
+/** From the placings of each note, or, when most were played once, from how the notes differ. */
+function errorOfLevel(notes: readonly NoteEstimate[], dependence: number) {
+  const freedom = placingsOf(notes) - notes.length;
+  if (freedom >= notes.length) {
+    return {squaredError: dependence / sum(notes, note => note.placings / note.variance), freedom};
+  }
+  return {squaredError: (variance(notes, note => note.cents) ?? 0) / notes.length, freedom: notes.length - 1};
+}
+
+function meanOf(notes: readonly NoteEstimate[], aim: Aim) {
+  const weight = sum(notes, note => 1 / squaredErrorOf(note));
+  const cents = sum(notes, note => note.cents / squaredErrorOf(note)) / weight - aim.cents;
+  const freedom = min(notes, note => note.freedom) ?? 0;
+  return {cents, chance: chanceOfEstimate(cents, Math.sqrt(1 / weight + aim.squaredError), freedom)};
+}
+
+function fingerFinding(finger: Finger, own: NoteEstimate[], aim: Aim, chanceLevel: number, table: Table): Finding[] {
+  const {cents, chance} = meanOf(own, aim);
+  const side = Math.sign(cents);
+  const off = own.filter(note => side * (note.cents - aim.cents) >= LEAST_CENTS.note && table.agrees(note.midi, side));
+  const worst = greatest(own, (note: NoteEstimate) => (side * (note.cents - aim.cents)) / Math.sqrt(squaredErrorOf(note)));
+  if (off.length < 2 || 2 * placingsOf(off) < placingsOf(own)) {
+    return [];
+  }
+  // One note that is off is no fault of its finger.
+  const others = meanOf(own.filter(note => note !== worst), aim);
+  if (side * cents < LEAST_CENTS.finger || chance >= chanceLevel || side * others.cents <= 0 || others.chance >= OTHER_NOTES_CHANCE) {
+    return [];
+  }
+  const rows = off.map(note => table.rowOf(note.midi)).sort((a, b) => a.midi - b.midi);
+  const totals = sumTotals(rows);
+  return [
+    {
+      kind: 'finger',
+      finger,
+      notes: rows.map(({midi, spelled}) => ({midi, spelled})),
+      count: totals.count,
+      cents: meanCents(totals),
+      cost: sum(off, note => note.placings * note.cents ** 2),
+    },
+  ];
+}
+
+const NO_AIM: Aim = {cents: 0, squaredError: 0};
+
+/** The level that the fingered notes share, and whether it is a fault to name. */
+function wholeHand(notes: readonly NoteEstimate[], fingers: NoteEstimate[][], setting: Setting) {
+  if (notes.length < LEAST_NAMES) {
+    return {aim: NO_AIM, isOff: false};
+  }
+  const cents = levelOf(notes);
+  const {squaredError, freedom} = errorOfLevel(notes, setting.dependence);
+  const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
+  const parts = fingers.filter(own => placingsOf(own) > 2).map(own => meanOf(own, NO_AIM).cents / cents);
+  const isShared =
+    sum(notes, note => (note.cents / cents >= 1 / 4 ? weightOf(note) : 0)) >= SHARED_PART * sum(notes, weightOf) &&
+    (min(parts) ?? 1) >= ALIKE_PART * (max(parts) ?? 1);
+  const isSmall = Math.abs(cents) < LEAST_CENTS.note;
+  const seen = notes.filter(note => setting.table.agrees(note.midi, cents));
+  return {
+    aim: chance < CHANCE_LEVEL && (isSmall || isShared) ? {cents, squaredError} : NO_AIM,
+    isOff:
+      isShared &&
+      !isSmall &&
+      chance < FALSE_ALARM_SHARE.hand &&
+      Math.sign(cents) * (cents - setting.stringCents) >= LEAST_CENTS.note &&
+      2 * placingsOf(seen) >= placingsOf(notes),
+  };
+}
+
+/** Whether the whole hand is off, and whether single fingers are. Takes the fingered notes. */
+export function handFindingsOf(notes: readonly NoteEstimate[], setting: Setting): {aim: Aim; findings: Finding[]} {
+  const {table, inFirstPosition, stringsAreOff} = setting;
+  const byFinger = group(inFirstPosition ? notes : [], ({midi}) => fingerOf(midi, table.rowOf(midi).spelled));
+  const {aim, isOff} = wholeHand(notes, [...byFinger.values()], setting);
+
+  const fingers = [...byFinger].flatMap(([finger, own]) => {
+    const rest = notes.filter(note => !own.includes(note));
+    const isBeyondHand = isOff && rest.length > 0;
+    const from = isBeyondHand ? {...aim, cents: levelOf(rest)} : aim;
+    const chanceLevel = isBeyondHand ? BEYOND_HAND_CHANCE : FALSE_ALARM_SHARE.finger / byFinger.size;
+    return finger === null ? [] : fingerFinding(finger, own, from, chanceLevel, table);
+  });
+  const cents = aim.cents - setting.stringCents;
+  const hand = {kind: 'handPosition', cents, allowsForTuning: stringsAreOff, cost: placingsOf(notes) * cents ** 2} as const;
+  return {aim, findings: isOff ? [hand, ...fingers] : fingers};
+}

@@ -1,0 +1,28 @@
+import {isOpenString} from '../fingerboard';
+import {biasedNotesOf} from './biasedNotes';
+import {byCost, midisOf, type Finding} from './finding';
+import {handFindingsOf, type Setting} from './hand';
+import type {NoteEstimate} from './noteEstimates';
+import {scatteredNotesOf} from './unsteadyNotes';
+
+export const fingeredOf = (notes: readonly NoteEstimate[]): NoteEstimate[] =>
+  notes.filter(({midi}) => !isOpenString(midi));
+
+/** The faults that each note's mean and spread show: of the hand and the fingers, and of single notes. */
+export function noteFaultsOf(estimates: readonly NoteEstimate[], setting: Setting) {
+  const notes = fingeredOf(estimates);
+  const {aim, findings: ofHand} = handFindingsOf(notes, setting);
+  const ofNotes = [...biasedNotesOf(notes, aim, setting), ...scatteredNotesOf(notes, setting.table)];
+  return {aim, ofHand, ofNotes: ofNotes.sort(byCost)};
+}
+
+/** The style raises or lowers a note audibly from here. */
+const STYLED_CENTS = 3;
+
+/** "High leading notes are no fault" is left unsaid beside a fault in a note that the style moves. */
+export function styleFindings(styleCents: readonly number[], faults: readonly Finding[]): Finding[] {
+  const isFaulted = faults.some(
+    fault => 'cents' in fault && midisOf(fault).some(midi => Math.abs(styleCents[midi] ?? 0) >= STYLED_CENTS),
+  );
+  return styleCents.length > 0 && !isFaulted ? [{kind: 'pythagorean', cost: 0}] : [];
+}

@@ -1,0 +1,101 @@
+import {sum} from 'd3-array';
+import type {HeardNote} from '../../pitch';
+import {readSession} from '../reading/readSession';
+import type {SessionReading, Terms} from '../reading/types';
+import {approachesOf} from './approach';
+import {oneForEachNote, shortlist, type Finding} from './finding';
+import {handFindingsOf, type Setting} from './hand';
+import {hardPlacesOf, widthAmong} from './hardPlaces';
+import {estimatesOf} from './noteEstimates';
+import {fingeredOf, noteFaultsOf, styleFindings} from './noteFaults';
+import {samplesOfPlacings} from './noteSamples';
+import {pegFindingsOf} from './pegFindings';
+import {placeFindings, type PlaceFinding} from './places';
+import {placingsOf, type Placing} from './placings';
+import {tableOf, type Table} from './table';
+import {LEAST_PLACINGS} from './thresholds';
+import {takeOutTilts} from './tilts';
+import {betweenNotesOf} from './unsteadyNotes';
+
+/** With this share of its fingered notes in tune, a session has no general weakness to work on. */
+const CLEAN_SHARE = 0.97;
+/** Fewer notes that all lie between two names may be one slide. */
+const LEAST_UNCLEAR_NOTES = 12;
+
+function settingOf(reading: SessionReading, table: Table, dependence: number): Setting {
+  const {tuning, referenceCents, inFirstPosition} = reading;
+  return {
+    table,
+    inFirstPosition,
+    allowsForTuning: referenceCents !== 0,
+    stringCents: tuning.cents - referenceCents,
+    stringsAreOff: tuning.differs || tuning.strings.some(string => string.isOff),
+    dependence,
+  };
+}
+
+/** Each step takes out what it explains, so that one cause gives one finding. */
+function faultsOf(placings: readonly Placing[], reading: SessionReading, table: Table) {
+  const directed = placings.filter(placing => placing.hasDirection);
+  const tilts = takeOutTilts(directed);
+  const samples = samplesOfPlacings(directed, () => 1);
+  const setting = settingOf(reading, table, samples.dependence);
+  const plainNotes = estimatesOf(samples.notes);
+  const {aim} = handFindingsOf(fingeredOf(plainNotes), setting);
+
+  const centres = new Float64Array(128);
+  plainNotes.forEach(({midi, cents}) => (centres[midi] = cents));
+  const places = hardPlacesOf(placings, ({playedCents, lateness}) =>
+    Math.abs(playedCents - aim.cents - tilts.driftAt(lateness)),
+  );
+  const widthOf = widthAmong(directed, places, ({midi, cents}) => cents - centres[midi]);
+  const notes = places.length ? estimatesOf(samplesOfPlacings(directed, widthOf).notes) : plainNotes;
+  return {
+    ...noteFaultsOf(notes, setting),
+    general: [...tilts.findings, ...places.map(place => place.finding)],
+    // These two explain a note better than its mean or its spread does.
+    ofContext: [...betweenNotesOf(placings, notes, table), ...approachesOf(directed, fingeredOf(notes), aim.cents, table)],
+  };
+}
+
+/** A place that is off to one side is left out if the table has its note off to the other. */
+const placesOf = (reading: SessionReading, table: Table): PlaceFinding[] =>
+  placeFindings(reading).filter(
+    finding => finding.kind !== 'place' || !table.agrees(finding.midi, -finding.cents),
+  );
+
+const isPassage = (finding: PlaceFinding) =>
+  finding.kind === 'place' && (finding.midis.length > 1 || finding.from !== null);
+
+/** What a teacher would notice in a session: at most three findings, the costliest first. */
+export function findingsOf(reading: SessionReading): Finding[];
+export function findingsOf(terms: Pick<Terms, 'a4Hz'>, notes: readonly HeardNote[]): Finding[];
+export function findingsOf(given: SessionReading | Pick<Terms, 'a4Hz'>, heard: readonly HeardNote[] = []): Finding[] {
+  const reading = 'rows' in given ? given : readSession({toleranceCents: 10, temperament: 'equal', key: null, ...given}, heard);
+  const {notes, rows, fingered, terms} = reading;
+  const unsureCount = sum(rows, row => row.unsureCount);
+  if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {
+    return [{kind: 'tuningUnclear', cost: sum(rows, row => row.sumSquaredCents)}];
+  }
+  const table = tableOf(rows, terms.toleranceCents, reading);
+  const placings = placingsOf(notes.filter(note => !note.isTuning));
+  if (placings.length < LEAST_PLACINGS) {
+    return shortlist(pegFindingsOf(reading, [], table));
+  }
+
+  const {ofHand, ofNotes, ofContext, general} = faultsOf(placings, reading, table);
+  const places = placesOf(reading, table);
+  const faults = oneForEachNote([
+    ...ofHand,
+    ...(fingered.inTuneCount >= CLEAN_SHARE * fingered.count ? [] : general),
+    ...places.filter(isPassage),
+    ...ofContext,
+    ...ofNotes,
+    ...places.filter(place => !isPassage(place)),
+  ]);
+  return shortlist([
+    ...faults,
+    ...pegFindingsOf(reading, faults, table),
+    ...styleFindings(reading.styleCents, faults),
+  ]);
+}

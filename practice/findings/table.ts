@@ -1,0 +1,37 @@
+import type {HeardNote} from '../../pitch';
+import {intonationOf} from '../intonation';
+import type {MeantTotals} from '../reading/types';
+import {verdictOfNote, type NoteVerdict} from '../sessionFigures';
+
+/** What the player sees of each note beside the findings, which none of them may contradict. */
+export interface Table {
+  rowOf(midi: number): MeantTotals;
+  /** A note that Live always showed green is in tune, whatever it is counted from here. */
+  verdictOf(midi: number): NoteVerdict;
+  /** The row is off to the side of `cents`. */
+  agrees(midi: number, cents: number): boolean;
+}
+
+/** `played` pairs each meant note with how it was scored. */
+export function tableOf(
+  rows: readonly MeantTotals[],
+  toleranceCents: number,
+  played?: {notes: readonly {midi: number}[]; scored: readonly HeardNote[]},
+): Table {
+  const rowsByMidi: MeantTotals[] = [];
+  rows.forEach(row => (rowsByMidi[row.midi] = row));
+  const missed = new Uint8Array(128).fill(played ? 0 : 1);
+  played?.scored.forEach((note, i) => {
+    const {midi} = played.notes[i];
+    if (!missed[midi] && (note.midi !== midi || intonationOf(note.cents, toleranceCents) !== 'inTune')) {
+      missed[midi] = 1;
+    }
+  });
+  const verdictOf = (midi: number) =>
+    missed[midi] ? verdictOfNote(rowsByMidi[midi], toleranceCents) : 'inTune';
+  return {
+    rowOf: midi => rowsByMidi[midi],
+    verdictOf,
+    agrees: (midi, cents) => verdictOf(midi) === (cents > 0 ? 'sharp' : 'flat'),
+  };
+}
