@@ -1,10 +1,12 @@
 import type {PitchReading} from '../pitch';
-import {accuracyPercent, meanCents} from '../practice/noteTotals';
+import {findingsOf, type Finding} from '../practice/findings';
+import {landingsOf} from '../practice/landings';
+import {accuracyPercent, meanCents, toHundredths, type NoteTotals} from '../practice/noteTotals';
+import {readSession, type Tuning} from '../practice/reading';
 import {sessionAccuracy} from '../practice/session';
 import {worstFirst} from '../practice/weakestNotes';
+import {ENGLISH} from './english';
 import type {Hearing} from './hearFile';
-
-const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
 export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
   ms: toHundredths(atMs),
@@ -13,32 +15,50 @@ export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
 });
 export type LiveEntry = ReturnType<typeof liveEntryOf>;
 
-export function jsonReport(
-  file: string,
-  {session, notes, findings}: Hearing,
-  live: LiveEntry[],
-): string {
+const tableOf = (rows: readonly NoteTotals[]) =>
+  worstFirst(rows).map(row => ({
+    midi: row.midi,
+    count: row.count,
+    accuracy: accuracyPercent(row.inTuneCount, row.count),
+    meanCents: toHundredths(meanCents(row)),
+  }));
+
+const ownTuningOf = ({a4Hz, accuracy, source, differs, strings}: Tuning) => ({
+  a4Hz: toHundredths(a4Hz),
+  accuracy,
+  source,
+  differs,
+  strings: strings.map(({midi, cents}) => ({midi, cents: toHundredths(cents)})),
+});
+
+/** A field that the finding lacks is undefined, and so left out. */
+const entryOf = (finding: Finding) => ({
+  kind: finding.kind,
+  midi: 'midi' in finding ? finding.midi : undefined,
+  finger: ('finger' in finding && finding.finger) || undefined,
+  cents: 'cents' in finding ? toHundredths(finding.cents) : undefined,
+});
+
+export function jsonReport(file: string, {session, notes}: Hearing, live: LiveEntry[]): string {
+  const reading = readSession(session, notes);
   return JSON.stringify({
     file,
     a4Hz: session.a4Hz,
     toleranceCents: session.toleranceCents,
+    temperament: session.temperament,
     durationMs: session.listenedMs,
     noteCount: session.noteCount,
     inTuneCount: session.inTuneCount,
     accuracy: sessionAccuracy(session),
     meanAbsCents: toHundredths(session.meanAbsCents),
     meanSignedCents: toHundredths(session.meanSignedCents),
-    noteTable: worstFirst(session.noteTotals).map(row => ({
-      midi: row.midi,
-      count: row.count,
-      accuracy: accuracyPercent(row.inTuneCount, row.count),
-      meanCents: toHundredths(meanCents(row)),
-    })),
-    findings: findings.map(finding => ({
-      kind: finding.kind,
-      midi: 'midi' in finding ? finding.midi : undefined,
-    })),
-    notes,
+    noteTable: tableOf(session.noteTotals),
+    key: reading.key && ENGLISH.keyName(reading.key),
+    ownTuning: ownTuningOf(reading.tuning),
+    meantTable: tableOf(reading.rows),
+    landings: landingsOf(reading),
+    findings: findingsOf(reading).map(entryOf),
+    notes: reading.notes.map(({heard, midi}) => ({...heard, meantMidi: midi})),
     live,
   });
 }

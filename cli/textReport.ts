@@ -1,23 +1,35 @@
 import {findingSentences, notesInWords} from '../format/findings';
-import {createWords} from '../format/words';
-import type {Finding} from '../practice/findings';
+import {findingsOf, type Finding} from '../practice/findings';
+import {A4_MIDI} from '../practice/fingerboard';
 import {accuracyPercent} from '../practice/noteTotals';
+import {readSession, type SessionReading} from '../practice/reading';
 import {sessionAccuracy, type Session} from '../practice/session';
 import {
   fingeredAccuracy,
-  leanOf,
+  tendencyOf,
   roundedMeanCents,
   unscoredPercent,
 } from '../practice/sessionFigures';
-import {DEFAULT_SETTINGS} from '../practice/settings';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/weakestNotes';
+import {ENGLISH as words} from './english';
 import type {Hearing} from './hearFile';
 import {printable} from './printable';
 
-const words = createWords('en', DEFAULT_SETTINGS);
 const {t, number, percent, signed} = words;
 
-function figureLines(session: Session): string[] {
+function tuningLines({tuning}: SessionReading): string[] {
+  const {differs, a4Hz, accuracy, strings} = tuning;
+  const own = {a: words.pitchName(A4_MIDI), hz: number(a4Hz), accuracy: percent(accuracy)};
+  const levels = strings.map(({midi, cents}) => `${words.pitchName(midi)} ${signed(cents)}`);
+  return [
+    ...(differs ? [t('share.ownTuning', own)] : []),
+    ...(levels.length > 0
+      ? [`Open strings, in cents${differs ? ' from that' : ''}: ${levels.join(', ')}`]
+      : []),
+  ];
+}
+
+function figureLines(session: Session, reading: SessionReading): string[] {
   const fingered = fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
   const aside =
@@ -25,8 +37,9 @@ function figureLines(session: Session): string[] {
   return [
     `${percent(sessionAccuracy(session))} ${t('intonation.inTune')}${aside}`,
     `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
-    `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${leanOf(session.noteTotals)}`)}`,
+    `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${tendencyOf(session)}`)}`,
     ...(unscored === null ? [] : [t('summary.unscored', {share: percent(unscored, 0)})]),
+    ...tuningLines(reading),
   ];
 }
 
@@ -38,37 +51,40 @@ function findingLines(findings: Finding[]): string[] {
   ];
 }
 
-function tableLines({noteTotals}: Session): string[] {
+function tableLines({rows: totals, referenceCents, terms}: SessionReading): string[] {
   const header = (['note', 'count', 'inTune', 'cents'] as const).map(key =>
     t(`charts.table.${key}`),
   );
-  const rows = worstFirst(noteTotals).map(row => [
-    words.noteName(row.midi) + (isRare(row) ? ' *' : ''),
+  const rows = worstFirst(totals).map(row => [
+    words.noteName(row.midi, row.spelled) + (isRare(row) ? ' *' : ''),
     number(row.count),
     percent(accuracyPercent(row.inTuneCount, row.count)),
-    signed(roundedMeanCents(row)),
+    signed(roundedMeanCents(row, terms.toleranceCents)),
   ]);
   return [
-    t('summary.table.title'),
+    t('summary.table.title') + (referenceCents === 0 ? '' : ", at the violin's own tuning"),
     ...[header, ...rows].map(
       ([name, ...figures]) => name.padEnd(5) + figures.map(figure => figure.padStart(9)).join(''),
     ),
-    ...(noteTotals.some(isRare) ? [`* played fewer than ${MIN_RANKED_COUNT} times`] : []),
+    ...(totals.some(isRare) ? [`* played fewer than ${MIN_RANKED_COUNT} times`] : []),
   ];
 }
 
 /** The app's Summary, in its own English words. */
-export function textReport(file: string, {session, findings}: Hearing): string {
+export function textReport(file: string, {session, notes}: Hearing): string {
+  const reading = readSession(session, notes);
+  const findings = findingsOf(reading);
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
     words.tuning(session),
+    ...(reading.key ? [words.keyName(reading.key)] : []),
   ];
   const sections = [
     [facts.join(' · ')],
-    ...(session.noteCount > 0 ? [figureLines(session)] : []),
+    ...(session.noteCount > 0 ? [figureLines(session, reading)] : []),
     ...(findings.length > 0 ? [findingLines(findings)] : []),
-    ...(session.noteCount > 0 ? [tableLines(session)] : []),
+    ...(session.noteCount > 0 ? [tableLines(reading)] : []),
   ];
   const report = sections.map(lines => `${lines.join('\n')}\n`).join('\n');
   // The app's no-break spaces would only defeat grep here.

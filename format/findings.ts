@@ -101,7 +101,9 @@ function sentencesAbout(
       return {
         observation: t(`findings.openString.${side}${allowing}`, {note, cents, notes}),
         // Only the G can't also be stopped on the string below.
-        advice: t(`findings.openString.${finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger'}`),
+        advice: t(
+          `findings.openString.${finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger'}`,
+        ),
       };
     case 'biasedNote': {
       const advice = t(`findings.biasedNote.${side}Advice`);
@@ -111,7 +113,11 @@ function sentencesAbout(
         advice:
           finding.finger === null
             ? advice
-            : t('findings.biasedNote.onFinger', {finger: words.fingerName(finding.finger), string, advice}),
+            : t('findings.biasedNote.onFinger', {
+                finger: words.fingerName(finding.finger),
+                string,
+                advice,
+              }),
       };
     }
     case 'scatteredNote':

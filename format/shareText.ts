@@ -67,7 +67,11 @@ export function shareTextOf(
   words: Words,
   reading: SessionReading | null = null,
 ): string {
-  return [figureLines(session, reading, words), findingLines(findings, words), reading ? weakestLines(reading, words) : []]
+  return [
+    figureLines(session, reading, words),
+    findingLines(findings, words),
+    reading ? weakestLines(reading, words) : [],
+  ]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))
     .join('\n\n');

@@ -30,7 +30,10 @@ export function createWords(language: Language, naming: Pick<Settings, 'noteNami
   const list = (items: readonly string[]): string =>
     items.length < 2
       ? items.join('')
-      : t('format.and', {first: items.slice(0, -1).join(t('format.comma')), last: items[items.length - 1]});
+      : t('format.and', {
+          first: items.slice(0, -1).join(t('format.comma')),
+          last: items[items.length - 1],
+        });
 
   /** "440", "441.5" */
   const hertz = (hz: number): string => numbers.number(hz, Number.isInteger(hz) ? 0 : 1);

@@ -137,7 +137,9 @@ export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: num
   let named = 0;
   let extra = 0;
   for (let session = 0; session < sessionCount; session++) {
-    const tags = findingsOf(readSession(PLAIN_TERMS, simulateNotes(random, play(random)))).map(tagOf);
+    const tags = findingsOf(readSession(PLAIN_TERMS, simulateNotes(random, play(random)))).map(
+      tagOf,
+    );
     named += Number(expected.every(tag => tags.includes(tag)));
     extra += Number(tags.some(tag => !expected.includes(tag)));
   }

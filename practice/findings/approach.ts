@@ -62,7 +62,9 @@ export function approachesOf(
       from: worse.from,
       cents: worse.cents,
       otherCents: better.cents,
-      cost: worse.placings * (worse.cents - aimCents) ** 2 + better.placings * (better.cents - aimCents) ** 2,
+      cost:
+        worse.placings * (worse.cents - aimCents) ** 2 +
+        better.placings * (better.cents - aimCents) ** 2,
     };
   });
 }

@@ -26,7 +26,18 @@ export function biasedNotesOf(
     const finger = inFirstPosition ? fingerOf(midi, spelled) : null;
     const cost = note.placings * off ** 2;
     return isBiased
-      ? [{kind: 'biasedNote', midi, spelled, count, finger, cents: meanCents(row), allowsForTuning, cost}]
+      ? [
+          {
+            kind: 'biasedNote',
+            midi,
+            spelled,
+            count,
+            finger,
+            cents: meanCents(row),
+            allowsForTuning,
+            cost,
+          },
+        ]
       : [];
   });
 }

@@ -72,7 +72,11 @@ export function contrastOf(
   context: Context,
   measures: readonly number[],
 ): Contrast {
-  const {size, freedom, strata, xs, ys, counts, xSums, ySums} = stratify(placings, context, measures);
+  const {size, freedom, strata, xs, ys, counts, xSums, ySums} = stratify(
+    placings,
+    context,
+    measures,
+  );
   const {floor} = Math;
   const periods = PERIODS[context];
   const xx = new Float64Array(MIDIS);

@@ -16,12 +16,21 @@ import {LEAST_CENTS} from './thresholds';
 /** Playing is in first position when this share of its sessions was. */
 const FIRST_POSITION_SHARE = 0.8;
 
-function habitsOfRows(rows: readonly MeantTotals[], inFirstPosition: boolean, toleranceCents: number) {
+function habitsOfRows(
+  rows: readonly MeantTotals[],
+  inFirstPosition: boolean,
+  toleranceCents: number,
+) {
   const levels = levelsOf(rows);
   const styleCents = styleCentsOf(levels);
-  const offStrings = levels.filter(({midi, cents}) => isOpenString(midi) && Math.abs(cents) >= LEAST_CENTS.finger);
+  const offStrings = levels.filter(
+    ({midi, cents}) => isOpenString(midi) && Math.abs(cents) >= LEAST_CENTS.finger,
+  );
   const carried = carriedCents(levels, offStrings);
-  const samples = samplesOfTotals(rows, row => meanCents(row) - (styleCents[row.midi] ?? 0) - (carried[row.midi] ?? 0));
+  const samples = samplesOfTotals(
+    rows,
+    row => meanCents(row) - (styleCents[row.midi] ?? 0) - (carried[row.midi] ?? 0),
+  );
   const {ofHand, ofNotes} = noteFaultsOf(estimatesOf(samples.notes), {
     table: tableOf(rows, toleranceCents),
     inFirstPosition,
@@ -41,8 +50,16 @@ function habitsOfRows(rows: readonly MeantTotals[], inFirstPosition: boolean, to
 export function habitsOf(digests: readonly Digest[], toleranceCents: number): Finding[] {
   const inFirst = digests.filter(digest => digest.inFirstPosition);
   const rows = mergeRows(digests.map(digest => digest.rows));
-  return habitsOfRows(rows, inFirst.length >= FIRST_POSITION_SHARE * digests.length, toleranceCents);
+  return habitsOfRows(
+    rows,
+    inFirst.length >= FIRST_POSITION_SHARE * digests.length,
+    toleranceCents,
+  );
 }
 
 export const noteHabitsOf = (rows: readonly NoteTotals[]): Finding[] =>
-  habitsOfRows(rows.map(row => ({...row, spelled: null, unsureCount: 0})), false, DEFAULT_SETTINGS.toleranceCents);
+  habitsOfRows(
+    rows.map(row => ({...row, spelled: null, unsureCount: 0})),
+    false,
+    DEFAULT_SETTINGS.toleranceCents,
+  );

@@ -52,27 +52,52 @@ function errorOfLevel(notes: readonly NoteEstimate[], dependence: number) {
   if (freedom >= notes.length) {
     return {squaredError: dependence / sum(notes, note => note.placings / note.variance), freedom};
   }
-  return {squaredError: (variance(notes, note => note.cents) ?? 0) / notes.length, freedom: notes.length - 1};
+  return {
+    squaredError: (variance(notes, note => note.cents) ?? 0) / notes.length,
+    freedom: notes.length - 1,
+  };
 }
 
 function meanOf(notes: readonly NoteEstimate[], aim: Aim) {
   const weight = sum(notes, note => 1 / squaredErrorOf(note));
   const cents = sum(notes, note => note.cents / squaredErrorOf(note)) / weight - aim.cents;
   const freedom = min(notes, note => note.freedom) ?? 0;
-  return {cents, chance: chanceOfEstimate(cents, Math.sqrt(1 / weight + aim.squaredError), freedom)};
+  return {
+    cents,
+    chance: chanceOfEstimate(cents, Math.sqrt(1 / weight + aim.squaredError), freedom),
+  };
 }
 
-function fingerFinding(finger: Finger, own: NoteEstimate[], aim: Aim, chanceLevel: number, table: Table): Finding[] {
+function fingerFinding(
+  finger: Finger,
+  own: NoteEstimate[],
+  aim: Aim,
+  chanceLevel: number,
+  table: Table,
+): Finding[] {
   const {cents, chance} = meanOf(own, aim);
   const side = Math.sign(cents);
-  const off = own.filter(note => side * (note.cents - aim.cents) >= LEAST_CENTS.note && table.agrees(note.midi, side));
-  const worst = greatest(own, (note: NoteEstimate) => (side * (note.cents - aim.cents)) / Math.sqrt(squaredErrorOf(note)));
+  const off = own.filter(
+    note => side * (note.cents - aim.cents) >= LEAST_CENTS.note && table.agrees(note.midi, side),
+  );
+  const worst = greatest(
+    own,
+    (note: NoteEstimate) => (side * (note.cents - aim.cents)) / Math.sqrt(squaredErrorOf(note)),
+  );
   if (off.length < 2 || 2 * placingsOf(off) < placingsOf(own)) {
     return [];
   }
   // One note that is off is no fault of its finger.
-  const others = meanOf(own.filter(note => note !== worst), aim);
-  if (side * cents < LEAST_CENTS.finger || chance >= chanceLevel || side * others.cents <= 0 || others.chance >= OTHER_NOTES_CHANCE) {
+  const others = meanOf(
+    own.filter(note => note !== worst),
+    aim,
+  );
+  if (
+    side * cents < LEAST_CENTS.finger ||
+    chance >= chanceLevel ||
+    side * others.cents <= 0 ||
+    others.chance >= OTHER_NOTES_CHANCE
+  ) {
     return [];
   }
   const rows = off.map(note => table.rowOf(note.midi)).sort((a, b) => a.midi - b.midi);
@@ -99,10 +124,12 @@ function wholeHand(notes: readonly NoteEstimate[], fingers: NoteEstimate[][], se
   const cents = levelOf(notes);
   const {squaredError, freedom} = errorOfLevel(notes, setting.dependence);
   const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
-  const parts = fingers.filter(own => placingsOf(own) > 2).map(own => meanOf(own, NO_AIM).cents / cents);
+  const parts = fingers
+    .filter(own => placingsOf(own) > 2)
+    .map(own => meanOf(own, NO_AIM).cents / cents);
   const isShared =
-    sum(notes, note => (note.cents / cents >= 1 / 4 ? weightOf(note) : 0)) >= SHARED_PART * sum(notes, weightOf) &&
-    (min(parts) ?? 1) >= ALIKE_PART * (max(parts) ?? 1);
+    sum(notes, note => (note.cents / cents >= 1 / 4 ? weightOf(note) : 0)) >=
+      SHARED_PART * sum(notes, weightOf) && (min(parts) ?? 1) >= ALIKE_PART * (max(parts) ?? 1);
   const isSmall = Math.abs(cents) < LEAST_CENTS.note;
   const seen = notes.filter(note => setting.table.agrees(note.midi, cents));
   return {
@@ -117,19 +144,31 @@ function wholeHand(notes: readonly NoteEstimate[], fingers: NoteEstimate[][], se
 }
 
 /** Whether the whole hand is off, and whether single fingers are. Takes the fingered notes. */
-export function handFindingsOf(notes: readonly NoteEstimate[], setting: Setting): {aim: Aim; findings: Finding[]} {
+export function handFindingsOf(
+  notes: readonly NoteEstimate[],
+  setting: Setting,
+): {aim: Aim; findings: Finding[]} {
   const {table, inFirstPosition, stringsAreOff} = setting;
-  const byFinger = group(inFirstPosition ? notes : [], ({midi}) => fingerOf(midi, table.rowOf(midi).spelled));
+  const byFinger = group(inFirstPosition ? notes : [], ({midi}) =>
+    fingerOf(midi, table.rowOf(midi).spelled),
+  );
   const {aim, isOff} = wholeHand(notes, [...byFinger.values()], setting);
 
   const fingers = [...byFinger].flatMap(([finger, own]) => {
     const rest = notes.filter(note => !own.includes(note));
     const isBeyondHand = isOff && rest.length > 0;
     const from = isBeyondHand ? {...aim, cents: levelOf(rest)} : aim;
-    const chanceLevel = isBeyondHand ? BEYOND_HAND_CHANCE : FALSE_ALARM_SHARE.finger / byFinger.size;
+    const chanceLevel = isBeyondHand
+      ? BEYOND_HAND_CHANCE
+      : FALSE_ALARM_SHARE.finger / byFinger.size;
     return finger === null ? [] : fingerFinding(finger, own, from, chanceLevel, table);
   });
   const cents = aim.cents - setting.stringCents;
-  const hand = {kind: 'handPosition', cents, allowsForTuning: stringsAreOff, cost: placingsOf(notes) * cents ** 2} as const;
+  const hand = {
+    kind: 'handPosition',
+    cents,
+    allowsForTuning: stringsAreOff,
+    cost: placingsOf(notes) * cents ** 2,
+  } as const;
   return {aim, findings: isOff ? [hand, ...fingers] : fingers};
 }

@@ -12,7 +12,10 @@ export const fingeredOf = (notes: readonly NoteEstimate[]): NoteEstimate[] =>
 export function noteFaultsOf(estimates: readonly NoteEstimate[], setting: Setting) {
   const notes = fingeredOf(estimates);
   const {aim, findings: ofHand} = handFindingsOf(notes, setting);
-  const ofNotes = [...biasedNotesOf(notes, aim, setting), ...scatteredNotesOf(notes, setting.table)];
+  const ofNotes = [
+    ...biasedNotesOf(notes, aim, setting),
+    ...scatteredNotesOf(notes, setting.table),
+  ];
   return {aim, ofHand, ofNotes: ofNotes.sort(byCost)};
 }
 
@@ -20,9 +23,14 @@ export function noteFaultsOf(estimates: readonly NoteEstimate[], setting: Settin
 const STYLED_CENTS = 3;
 
 /** "High leading notes are no fault" is left unsaid beside a fault in a note that the style moves. */
-export function styleFindings(styleCents: readonly number[], faults: readonly Finding[]): Finding[] {
+export function styleFindings(
+  styleCents: readonly number[],
+  faults: readonly Finding[],
+): Finding[] {
   const isFaulted = faults.some(
-    fault => 'cents' in fault && midisOf(fault).some(midi => Math.abs(styleCents[midi] ?? 0) >= STYLED_CENTS),
+    fault =>
+      'cents' in fault &&
+      midisOf(fault).some(midi => Math.abs(styleCents[midi] ?? 0) >= STYLED_CENTS),
   );
   return styleCents.length > 0 && !isFaulted ? [{kind: 'pythagorean', cost: 0}] : [];
 }

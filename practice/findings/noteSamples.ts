@@ -39,7 +39,10 @@ function placesOfEachNote(placings: readonly Placing[]): Map<number, number[]> {
   return placesByMidi;
 }
 
-export function samplesOfPlacings(placings: readonly Placing[], widthOf: (placing: Placing) => number): Samples {
+export function samplesOfPlacings(
+  placings: readonly Placing[],
+  widthOf: (placing: Placing) => number,
+): Samples {
   const placesByMidi = placesOfEachNote(placings);
   const residuals = new Float64Array(placings.length);
   const notes = Array.from(placesByMidi, ([midi, places]) => {
@@ -66,7 +69,10 @@ export function samplesOfPlacings(placings: readonly Placing[], widthOf: (placin
 
   const correlation = correlationOf(residuals);
   return {
-    notes: notes.map(({note, places}) => ({...note, dependence: dependenceAt(correlation, places)})),
+    notes: notes.map(({note, places}) => ({
+      ...note,
+      dependence: dependenceAt(correlation, places),
+    })),
     dependence: runDependence(correlation),
   };
 }
@@ -74,7 +80,10 @@ export function samplesOfPlacings(placings: readonly Placing[], widthOf: (placin
 /** Totals keep no tails, so they are assumed to be heavy. A normal distribution has 3. */
 const ASSUMED_KURTOSIS = 7;
 
-export function samplesOfTotals(rows: readonly MeantTotals[], centsOf: (row: MeantTotals) => number): Samples {
+export function samplesOfTotals(
+  rows: readonly MeantTotals[],
+  centsOf: (row: MeantTotals) => number,
+): Samples {
   const notes = rows
     .filter(row => 2 * row.unsureCount < row.count)
     .map(row => {

@@ -44,7 +44,9 @@ function violinFindings(reading: SessionReading, faults: readonly Finding[]): Fi
 function stringFindings({tuning, rows, referenceCents}: SessionReading, table: Table): Finding[] {
   const least = tuning.differs ? APART_FROM_MISTUNED_CENTS : 0;
   return tuning.strings
-    .filter(({midi, cents, isOff}) => isOff && Math.abs(cents) >= least && table.agrees(midi, cents))
+    .filter(
+      ({midi, cents, isOff}) => isOff && Math.abs(cents) >= least && table.agrees(midi, cents),
+    )
     .map(({midi, cents, count}) => ({
       kind: 'openString',
       midi,
@@ -57,7 +59,11 @@ function stringFindings({tuning, rows, referenceCents}: SessionReading, table: T
 }
 
 /** What is to be said of the pegs, beside these `faults` of the fingers. */
-export function pegFindingsOf(reading: SessionReading, faults: readonly Finding[], table: Table): Finding[] {
+export function pegFindingsOf(
+  reading: SessionReading,
+  faults: readonly Finding[],
+  table: Table,
+): Finding[] {
   const {retunedAtMs} = reading.tuning;
   return [
     ...violinFindings(reading, faults),

@@ -49,12 +49,17 @@ function faultsOf(placings: readonly Placing[], reading: SessionReading, table: 
     Math.abs(playedCents - aim.cents - tilts.driftAt(lateness)),
   );
   const widthOf = widthAmong(directed, places, ({midi, cents}) => cents - centres[midi]);
-  const notes = places.length ? estimatesOf(samplesOfPlacings(directed, widthOf).notes) : plainNotes;
+  const notes = places.length
+    ? estimatesOf(samplesOfPlacings(directed, widthOf).notes)
+    : plainNotes;
   return {
     ...noteFaultsOf(notes, setting),
     general: [...tilts.findings, ...places.map(place => place.finding)],
     // These two explain a note better than its mean or its spread does.
-    ofContext: [...betweenNotesOf(placings, notes, table), ...approachesOf(directed, fingeredOf(notes), aim.cents, table)],
+    ofContext: [
+      ...betweenNotesOf(placings, notes, table),
+      ...approachesOf(directed, fingeredOf(notes), aim.cents, table),
+    ],
   };
 }
 
@@ -70,8 +75,14 @@ const isPassage = (finding: PlaceFinding) =>
 /** What a teacher would notice in a session: at most three findings, the costliest first. */
 export function findingsOf(reading: SessionReading): Finding[];
 export function findingsOf(terms: Pick<Terms, 'a4Hz'>, notes: readonly HeardNote[]): Finding[];
-export function findingsOf(given: SessionReading | Pick<Terms, 'a4Hz'>, heard: readonly HeardNote[] = []): Finding[] {
-  const reading = 'rows' in given ? given : readSession({toleranceCents: 10, temperament: 'equal', key: null, ...given}, heard);
+export function findingsOf(
+  given: SessionReading | Pick<Terms, 'a4Hz'>,
+  heard: readonly HeardNote[] = [],
+): Finding[] {
+  const reading =
+    'rows' in given
+      ? given
+      : readSession({toleranceCents: 10, temperament: 'equal', key: null, ...given}, heard);
   const {notes, rows, fingered, terms} = reading;
   const unsureCount = sum(rows, row => row.unsureCount);
   if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {

@@ -23,7 +23,10 @@ export function tableOf(
   const missed = new Uint8Array(128).fill(played ? 0 : 1);
   played?.scored.forEach((note, i) => {
     const {midi} = played.notes[i];
-    if (!missed[midi] && (note.midi !== midi || intonationOf(note.cents, toleranceCents) !== 'inTune')) {
+    if (
+      !missed[midi] &&
+      (note.midi !== midi || intonationOf(note.cents, toleranceCents) !== 'inTune')
+    ) {
       missed[midi] = 1;
     }
   });

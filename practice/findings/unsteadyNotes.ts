@@ -29,7 +29,11 @@ export function scatteredNotesOf(notes: readonly NoteEstimate[], table: Table): 
 const LEAST_BETWEEN_PART = 1 / 3;
 
 /** Notes that often land too far off to tell whether they were sharp or flat. */
-export function betweenNotesOf(placings: readonly Placing[], notes: readonly NoteEstimate[], table: Table): Finding[] {
+export function betweenNotesOf(
+  placings: readonly Placing[],
+  notes: readonly NoteEstimate[],
+  table: Table,
+): Finding[] {
   const between = placings.filter(placing => !placing.hasDirection);
   const tally = (own: Placing[]) => ({hits: own.length, count: sum(own, one => one.strokes)});
   return rollups(between, tally, placing => placing.midi).flatMap(([midi, {hits, count}]) => {
@@ -39,6 +43,16 @@ export function betweenNotesOf(placings: readonly Placing[], notes: readonly Not
     const isHabit =
       hits >= Math.max(LEAST_PLACINGS, LEAST_BETWEEN_PART * played) &&
       chanceOfHits(hits, played, usualPart) < FALSE_ALARM_SHARE.betweenNotes / (notes.length + 1);
-    return isHabit ? [{kind: 'betweenNotes', midi, spelled: table.rowOf(midi).spelled, count, cost: hits * AMBIGUOUS_CENTS ** 2}] : [];
+    return isHabit
+      ? [
+          {
+            kind: 'betweenNotes',
+            midi,
+            spelled: table.rowOf(midi).spelled,
+            count,
+            cost: hits * AMBIGUOUS_CENTS ** 2,
+          },
+        ]
+      : [];
   });
 }

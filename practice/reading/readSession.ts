@@ -30,12 +30,14 @@ function keysOf({account}: Meanings, heard: readonly HeardNote[], {key, temperam
     : keys;
 }
 
+/** With too few fingered notes to judge, the strings are simply shown against the session's A. */
 function referenceOf({cents, differs, handCents}: Pegs): number {
+  if (!differs || handCents === null) {
+    return 0;
+  }
   const followsSetting =
-    handCents !== null &&
-    Math.abs(handCents) < FOLLOWING_CENTS &&
-    Math.abs(handCents - cents) > FOLLOWING_CENTS;
-  return differs && !followsSetting ? cents : 0;
+    Math.abs(handCents) < FOLLOWING_CENTS && Math.abs(handCents - cents) > FOLLOWING_CENTS;
+  return followsSetting ? 0 : cents;
 }
 
 const scoredIn = (heard: readonly HeardNote[], keys: readonly (Key | null)[]) =>
