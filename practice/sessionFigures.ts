@@ -67,6 +67,9 @@ export type NoteVerdict = Intonation | 'unsteady' | 'between';
 const FINE_SHARE = 0.8;
 const STEADY_SHARE = 0.6;
 
+export const isMostlyInTune = ({inTuneCount, count}: Totals): boolean =>
+  inTuneCount >= FINE_SHARE * count;
+
 /** The misses lie to one side when the mean is this part of the tolerance, and of the note's spread. */
 const ONE_SIDED_PART = 0.6;
 
@@ -77,13 +80,14 @@ export function verdictOfNote(
   if (2 * (row.unsureCount ?? 0) >= row.count) {
     return 'between';
   }
-  const share = row.inTuneCount / row.count;
   const oneSidedCents = ONE_SIDED_PART * Math.max(toleranceCents, spreadCents(row));
   const intonation = intonationOf(
     toHundredths(meanCents(row)),
-    share < FINE_SHARE ? Math.min(toleranceCents, oneSidedCents) : toleranceCents,
+    isMostlyInTune(row) ? toleranceCents : Math.min(toleranceCents, oneSidedCents),
   );
-  return intonation === 'inTune' && share < STEADY_SHARE ? 'unsteady' : intonation;
+  return intonation === 'inTune' && row.inTuneCount < STEADY_SHARE * row.count
+    ? 'unsteady'
+    : intonation;
 }
 
 /** A note's mean as it is shown. With the tolerance it agrees with the verdict: −10.4 shows as −11. */

@@ -1,15 +1,15 @@
 import {randomNormal} from 'd3-random';
 import {findingsOf, type Finding} from '../practice/findings';
-import {stringOf} from '../practice/fingerboard';
+import {fingerOf, stringOf} from '../practice/fingerboard';
 import {readSession} from '../practice/reading';
-import {PLAIN_TERMS, simulateNotes, type NoteInContext, type Player} from './player';
+import {G_MAJOR_MIDIS, PLAIN_TERMS, simulateNotes, type NoteInContext, type Player} from './player';
 import {createRandom, type Random} from './random';
 
 /** A simulated player, and all that should be said to them. */
 export interface Pupil {
   name: string;
   play: (random: Random) => Partial<Player>;
-  /** Each as `kind` or `kind midi`, in alphabetical order. */
+  /** Each as `kind`, `kind midi` or `finger number`, in alphabetical order. */
   expected: string[];
 }
 
@@ -18,20 +18,21 @@ const ONE_NOTE = {midi: F_SHARP_5, times: 15};
 const E_FLAT_MAJOR = [
   55, 56, 58, 60, 62, 63, 65, 67, 68, 70, 72, 74, 75, 77, 79, 80, 82, 84, 86, 87,
 ];
+const FIRST_POSITION = {midis: G_MAJOR_MIDIS.filter(midi => midi <= 83)};
 const CHAIN_FROM_C = [0, 7, 2, 9, 4, 11, 6];
 const CHAIN_FROM_A_FLAT = [8, 3, 10, 5, 0, 7, 2];
 
-const leaning =
-  (lean: (note: NoteInContext) => number, more: Partial<Player> = {}) =>
+const offsetBy =
+  (offsetOf: (note: NoteInContext) => number, more: Partial<Player> = {}) =>
   () => ({
-    habit: (note: NoteInContext) => note.errorCents + lean(note),
+    habit: (note: NoteInContext) => note.errorCents + offsetOf(note),
     ...more,
   });
 const wider = (
   factor: number,
   when: (note: NoteInContext) => boolean,
   more: Partial<Player> = {},
-) => leaning(note => (when(note) ? (factor - 1) * note.errorCents : 0), more);
+) => offsetBy(note => (when(note) ? (factor - 1) * note.errorCents : 0), more);
 const isFeatured = ({midi}: NoteInContext) => midi === F_SHARP_5;
 const isLeap = ({midi, previousMidi}: NoteInContext) => Math.abs(midi - previousMidi) >= 5;
 const pureFifths = (chain: number[], firstFromA: number) => (note: NoteInContext) =>
@@ -59,12 +60,14 @@ export const PUPILS_WITHOUT_HABIT: Pupil[] = [
     play: (random: Random) => wider(3, () => random() < 0.1)(),
   },
   {name: 'a wandering hand', play: wandering},
+  {name: 'no habit, in first position', play: () => FIRST_POSITION},
+  {name: 'no habit, 60 notes in first position', play: () => ({...FIRST_POSITION, noteCount: 60})},
 ].map(pupil => ({...pupil, expected: []}));
 
 export const PUPILS_WITH_HABIT: Pupil[] = [
   {
     name: 'one note, played 15 times, 12 cents sharp',
-    play: leaning(note => (isFeatured(note) ? 12 : 0), {featured: ONE_NOTE}),
+    play: offsetBy(note => (isFeatured(note) ? 12 : 0), {featured: ONE_NOTE}),
     expected: ['biasedNote 78'],
   },
   {
@@ -74,7 +77,7 @@ export const PUPILS_WITH_HABIT: Pupil[] = [
   },
   {
     name: 'one note, played 40 times, 18 cents flat from above',
-    play: leaning(note => (isFeatured(note) && note.previousMidi > note.midi ? -18 : 0), {
+    play: offsetBy(note => (isFeatured(note) && note.previousMidi > note.midi ? -18 : 0), {
       featured: {...ONE_NOTE, times: 40},
     }),
     expected: ['approach 78'],
@@ -91,45 +94,62 @@ export const PUPILS_WITH_HABIT: Pupil[] = [
   },
   {
     name: 'a scatter that doubles through 1,000 notes',
-    play: leaning(note => note.progress * note.errorCents, {noteCount: 1000}),
+    play: offsetBy(note => note.progress * note.errorCents, {noteCount: 1000}),
     expected: ['tiring'],
   },
-  {name: 'a drift of 15 cents', play: leaning(note => 15 * note.progress), expected: ['drift']},
+  {name: 'a drift of 15 cents', play: offsetBy(note => 15 * note.progress), expected: ['drift']},
   {
     name: '10 cents flat coming down',
-    play: leaning(note => (note.previousMidi > note.midi ? -10 : 0)),
+    play: offsetBy(note => (note.previousMidi > note.midi ? -10 : 0)),
     expected: ['descending'],
   },
-  {name: 'tuned 8 cents sharp', play: leaning(() => 8), expected: ['tuningOffset']},
+  {name: 'tuned 8 cents sharp', play: offsetBy(() => 8), expected: ['tuningOffset']},
   {
     name: 'tuned 8 cents sharp, and one note 14 flat of that',
-    play: leaning(note => (isFeatured(note) ? -6 : 8), {featured: ONE_NOTE}),
+    play: offsetBy(note => (isFeatured(note) ? -6 : 8), {featured: ONE_NOTE}),
     expected: ['biasedNote 78', 'tuningOffset'],
   },
   {
     name: 'true strings, and fingers 12 cents sharp',
-    play: leaning(({midi}) => (stringOf(midi) === midi ? 0 : 12)),
+    play: offsetBy(({midi}) => (stringOf(midi) === midi ? 0 : 12)),
     expected: ['handPosition'],
   },
   {
+    name: 'the 1st finger 15 cents flat, in 100 notes',
+    play: offsetBy(({midi}) => (fingerOf(midi) === 1 ? -15 : 0), {
+      ...FIRST_POSITION,
+      noteCount: 100,
+    }),
+    expected: ['finger 1'],
+  },
+  {
+    name: 'the 3rd finger 60 cents sharp',
+    play: offsetBy(({midi}) => (fingerOf(midi) === 3 ? 60 : 0), FIRST_POSITION),
+    expected: ['finger 3'],
+  },
+  {
     name: 'the D string and its notes 15 cents flat',
-    play: leaning(({midi}) => (stringOf(midi) === 62 ? -15 : 0)),
+    play: offsetBy(({midi}) => (stringOf(midi) === 62 ? -15 : 0)),
     expected: ['openString 62'],
   },
   {
     name: 'pure fifths in G major',
-    play: leaning(pureFifths(CHAIN_FROM_C, -3)),
+    play: offsetBy(pureFifths(CHAIN_FROM_C, -3)),
     expected: ['pythagorean'],
   },
   {
     name: 'pure fifths in E♭ major',
-    play: leaning(pureFifths(CHAIN_FROM_A_FLAT, -7), {midis: E_FLAT_MAJOR}),
+    play: offsetBy(pureFifths(CHAIN_FROM_A_FLAT, -7), {midis: E_FLAT_MAJOR}),
     expected: ['pythagorean'],
   },
 ];
 
 export const tagOf = (finding: Finding): string =>
-  'midi' in finding ? `${finding.kind} ${finding.midi}` : finding.kind;
+  finding.kind === 'finger'
+    ? `finger ${finding.finger}`
+    : 'midi' in finding
+      ? `${finding.kind} ${finding.midi}`
+      : finding.kind;
 
 /** The shares of sessions in which all that is expected is said, and in which anything else is. */
 export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: number) {

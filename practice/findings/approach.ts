@@ -48,7 +48,7 @@ export function approachesOf(
     if (
       Math.abs(gap) < LEAST_CENTS.approach ||
       Math.abs(worse.cents) < LEAST_CENTS.note ||
-      table.verdictOf(note.midi) === 'inTune' ||
+      table.isFine(note.midi) ||
       table.agrees(note.midi, -worse.cents) ||
       chance >= FALSE_ALARM_SHARE.approach / judged.length
     ) {

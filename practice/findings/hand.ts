@@ -2,6 +2,8 @@ import {greatest, group, max, min, sum, variance} from 'd3-array';
 import {fingerOf, type Finger} from '../fingerboard';
 import {meanCents, sumTotals} from '../noteTotals';
 import {sharedLevel} from '../reading/level';
+import {SLACK_CENTS} from '../reading/noteLevels';
+import {leanOf} from '../sessionFigures';
 import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
 import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
@@ -33,10 +35,8 @@ const LEAST_NAMES = 3;
 const SHARED_PART = 0.75;
 /** It is the hand, and not single fingers, when the truest finger is at least this part as far off as the worst. */
 const ALIKE_PART = 0.45;
-/** Nobody follows a level exactly, however many notes show it. */
-const SLACK_CENTS = 1.5;
-/** Once the hand is known to be off, less proof will do for the finger that is furthest. */
-const BEYOND_HAND_CHANCE = 0.02;
+/** Once the fingered notes are known to be off as a whole, less proof will do to say which finger. */
+const KNOWN_OFF_CHANCE = 0.015;
 /** A finger's other notes must lean the same way this clearly. */
 const OTHER_NOTES_CHANCE = 0.1;
 
@@ -78,7 +78,10 @@ function fingerFinding(
   const {cents, chance} = meanOf(own, aim);
   const side = Math.sign(cents);
   const off = own.filter(
-    note => side * (note.cents - aim.cents) >= LEAST_CENTS.note && table.agrees(note.midi, side),
+    note =>
+      note.placings > 1 &&
+      side * (note.cents - aim.cents) >= LEAST_CENTS.note &&
+      table.agrees(note.midi, side),
   );
   const worst = greatest(
     own,
@@ -109,7 +112,7 @@ function fingerFinding(
       notes: rows.map(({midi, spelled}) => ({midi, spelled})),
       count: totals.count,
       cents: meanCents(totals),
-      cost: sum(off, note => note.placings * note.cents ** 2),
+      cost: totals.count * meanCents(totals) ** 2,
     },
   ];
 }
@@ -154,14 +157,23 @@ export function handFindingsOf(
   );
   const {aim, isOff} = wholeHand(notes, [...byFinger.values()], setting);
 
+  const leans = leanOf(notes.map(note => table.rowOf(note.midi))) !== 'none';
+  const chanceLevel = leans ? KNOWN_OFF_CHANCE : FALSE_ALARM_SHARE.finger / byFinger.size;
   const fingers = [...byFinger].flatMap(([finger, own]) => {
     const rest = notes.filter(note => !own.includes(note));
-    const isBeyondHand = isOff && rest.length > 0;
-    const from = isBeyondHand ? {...aim, cents: levelOf(rest)} : aim;
-    const chanceLevel = isBeyondHand
-      ? BEYOND_HAND_CHANCE
-      : FALSE_ALARM_SHARE.finger / byFinger.size;
-    return finger === null ? [] : fingerFinding(finger, own, from, chanceLevel, table);
+    if (finger === null) {
+      return [];
+    }
+    const hand = {...aim, cents: levelOf(rest)};
+    if (isOff) {
+      return fingerFinding(finger, own, hand, KNOWN_OFF_CHANCE, table);
+    }
+    // A drift hides how far off a finger is, but not how far from the others.
+    const apart =
+      rest.length < LEAST_NAMES ? [] : [{...hand, squaredError: 1 / sum(rest, weightOf)}];
+    return [NO_AIM, ...apart]
+      .flatMap(from => fingerFinding(finger, own, from, chanceLevel, table))
+      .slice(0, 1);
   });
   const cents = aim.cents - setting.stringCents;
   const hand = {

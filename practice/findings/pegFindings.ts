@@ -1,4 +1,4 @@
-import {sum} from 'd3-array';
+import {max, sum} from 'd3-array';
 import {stringOf} from '../fingerboard';
 import {meanCents} from '../noteTotals';
 import {usualA4Of} from '../reading/tuningOffer';
@@ -9,21 +9,23 @@ import {LEAST_CENTS} from './thresholds';
 
 /** Beside a fault of the hand, a violin this near the session's A is not worth a sentence. */
 const SLIGHT_CENTS = 8;
-/** A drift, or a hand that is flat coming down, moves the mean of all notes by up to this part of itself. */
-const TILT_PART = 0.7;
 /** Once the whole violin is to be retuned, a string is singled out only if it is this far from the rest. */
 const APART_FROM_MISTUNED_CENTS = 15;
 
 const blamesFingers = ({kind}: Finding) => kind === 'handPosition' || kind === 'finger';
 
+/** A drift, or a hand that is flat coming down, moves the notes that the strings are read from by up to its own size. */
+const tiltCents = (faults: readonly Finding[]) =>
+  max(faults, fault =>
+    fault.kind === 'drift' || fault.kind === 'descending' ? Math.abs(fault.cents) : 0,
+  ) ?? 0;
+
 function violinFindings(reading: SessionReading, faults: readonly Finding[]): Finding[] {
   const {tuning, notes, fingered} = reading;
   const {cents} = tuning;
-  const isExplained = faults.some(fault =>
-    fault.kind === 'drift' || fault.kind === 'descending'
-      ? Math.abs(cents) <= TILT_PART * Math.abs(fault.cents)
-      : fault.kind === 'handPosition' && Math.abs(cents) < SLIGHT_CENTS,
-  );
+  const isExplained =
+    Math.abs(cents) < (faults.some(blamesFingers) ? SLIGHT_CENTS : 0) ||
+    Math.abs(cents) < Math.min(tiltCents(faults), APART_FROM_MISTUNED_CENTS);
   if (!tuning.differs || isExplained) {
     return [];
   }
@@ -41,8 +43,12 @@ function violinFindings(reading: SessionReading, faults: readonly Finding[]): Fi
   ];
 }
 
-function stringFindings({tuning, rows, referenceCents}: SessionReading, table: Table): Finding[] {
-  const least = tuning.differs ? APART_FROM_MISTUNED_CENTS : 0;
+function stringFindings(
+  {tuning, rows, referenceCents}: SessionReading,
+  faults: readonly Finding[],
+  table: Table,
+): Finding[] {
+  const least = Math.max(tiltCents(faults), tuning.differs ? APART_FROM_MISTUNED_CENTS : 0);
   return tuning.strings
     .filter(
       ({midi, cents, isOff}) => isOff && Math.abs(cents) >= least && table.agrees(midi, cents),
@@ -67,7 +73,7 @@ export function pegFindingsOf(
   const {retunedAtMs} = reading.tuning;
   return [
     ...violinFindings(reading, faults),
-    ...stringFindings(reading, table),
+    ...stringFindings(reading, faults, table),
     ...(retunedAtMs === null ? [] : [{kind: 'retuned', retunedAtMs, cost: 0} as const]),
   ];
 }

@@ -1,13 +1,15 @@
 import type {HeardNote} from '../../pitch';
 import {intonationOf} from '../intonation';
 import type {MeantTotals} from '../reading/types';
-import {verdictOfNote, type NoteVerdict} from '../sessionFigures';
+import {isMostlyInTune, verdictOfNote, type NoteVerdict} from '../sessionFigures';
 
 /** What the player sees of each note beside the findings, which none of them may contradict. */
 export interface Table {
   rowOf(midi: number): MeantTotals;
   /** A note that Live always showed green is in tune, whatever it is counted from here. */
   verdictOf(midi: number): NoteVerdict;
+  /** It was in tune so often that there is nothing to practise. */
+  isFine(midi: number): boolean;
   /** The row is off to the side of `cents`. */
   agrees(midi: number, cents: number): boolean;
 }
@@ -35,6 +37,7 @@ export function tableOf(
   return {
     rowOf: midi => rowsByMidi[midi],
     verdictOf,
+    isFine: midi => !missed[midi] || isMostlyInTune(rowsByMidi[midi]),
     agrees: (midi, cents) => verdictOf(midi) === (cents > 0 ? 'sharp' : 'flat'),
   };
 }

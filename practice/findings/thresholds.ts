@@ -3,12 +3,12 @@
  * CHANCE_LEVEL, and a test that runs on every note name splits its share between the names.
  */
 export const FALSE_ALARM_SHARE = {
-  biasedNote: 0.022,
+  biasedNote: 0.018,
   scatteredNote: 0.001,
   betweenNotes: 0.001,
   approach: 0.002,
   hand: 0.002,
-  finger: 0.004,
+  finger: 0.008,
   /** Each of drift and descending. */
   tilt: 0.002,
   /** Each of leaps, quick notes and tiring. */

@@ -1,8 +1,7 @@
 import {median} from 'd3-array';
-import {isOpenString, stringOf} from '../fingerboard';
 import {pureIntervalCents} from '../temperament';
 import {sharedLevel} from './level';
-import type {NoteLevel} from './style';
+import {stoppedOn, type NoteLevel} from './noteLevels';
 
 /** The part of `cents` that lies between zero and `limitCents`. */
 const partUpTo = (cents: number, limitCents: number) => median([0, cents, limitCents]) ?? 0;
@@ -17,9 +16,7 @@ export function carriedCents(
 ): number[] {
   const carried: number[] = [];
   for (const string of offStrings) {
-    const stopped = levels.filter(
-      ({midi}) => !isOpenString(midi) && stringOf(midi) === string.midi,
-    );
+    const stopped = stoppedOn(string.midi, levels);
     const part = partUpTo(sharedLevel(stopped), string.cents);
     stopped.forEach(({midi}) => (carried[midi] = part));
   }

@@ -1,18 +1,16 @@
 import {least, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
-import {stringOf} from '../fingerboard';
 import {pythagoreanCents, type Temperament} from '../temperament';
 import {sharedError, sharedLevel, type Estimate} from './level';
 import type {Offsets} from './retuning';
 import {
   agreeingStrings,
   chanceOfLevel,
-  CLEAR_ERRORS,
   stringLevelsOf,
-  type OtherFifths,
+  type Surroundings,
   type StringLevel,
 } from './strings';
-import type {NoteLevel} from './style';
+import {stoppedOn, type NoteLevel} from './noteLevels';
 import type {Tuning} from './types';
 
 /** The tuning that the pegs gave the violin. */
@@ -29,6 +27,9 @@ const LEAST_NAMES = 4;
 /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
 const LEAST_DIFFERENCE_CENTS = 5;
 
+/** A difference is clear at so many standard errors. */
+const CLEAR_ERRORS = 3.3;
+
 /** What the fingers tell of the tuning: a little as a whole, and a little of each string that was never open. */
 function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLevel[]): Estimate[] {
   const estimate = (levels: readonly NoteLevel[], usualCents: number) =>
@@ -40,7 +41,7 @@ function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLev
     estimate(fingered, HAND_ERROR_CENTS),
     ...unheard.map(open =>
       estimate(
-        fingered.filter(({midi}) => stringOf(midi) === open),
+        stoppedOn(open, fingered),
         HAND_ON_STRING_ERROR_CENTS,
       ),
     ),
@@ -51,7 +52,7 @@ function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLev
 function levelOfViolin(
   strings: readonly StringLevel[],
   hand: readonly Estimate[],
-  otherFifths: OtherFifths,
+  otherFifths: Surroundings['otherFifths'],
 ) {
   const fits = [0, 1].map(part => {
     const placed = strings.map(string => ({
@@ -76,7 +77,12 @@ export function pegsOf(
   const otherFifths = (midi: number) => (temperament === 'equal' ? 1 : -1) * pythagoreanCents(midi);
   const handCents = fingered.length < LEAST_NAMES ? null : sharedLevel(fingered);
   const heard = stringLevelsOf(offsets, handCents);
-  const agreeing = agreeingStrings(heard, otherFifths);
+  const stoppedCents = (open: number) => {
+    const stopped = stoppedOn(open, fingered);
+    const others = fingered.filter(level => !stopped.includes(level));
+    return stopped.length < 2 || others.length < 2 ? 0 : sharedLevel(stopped) - sharedLevel(others);
+  };
+  const agreeing = agreeingStrings(heard, {otherFifths, stoppedCents});
   const hand = handCents === null ? [] : handEstimates(fingered, heard);
   const source = heard.length > 0 ? 'strings' : hand.length > 0 ? 'notes' : 'setting';
   const cents = source === 'setting' ? 0 : levelOfViolin(agreeing, hand, otherFifths);

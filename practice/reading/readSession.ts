@@ -7,11 +7,12 @@ import {pythagoreanCents, targetCents} from '../temperament';
 import {carriedCents, pureIntervalPart} from './allowances';
 import {clearKeyOf, meaningsOf, type Meanings} from './meaning';
 import {melodyOf} from './melody';
+import {levelsOf} from './noteLevels';
 import {pegsOf, type Pegs} from './pegs';
 import {tuningRunsOf} from './phrases';
 import {undoRetunings, type Offsets} from './retuning';
 import {rowsOf} from './rows';
-import {levelsOf, styleCentsOf} from './style';
+import {styleCentsOf} from './style';
 import type {ReadNote, SessionReading, Terms} from './types';
 
 /** Fingers this near the session's A, and further from their strings, followed the app and not the violin. */
@@ -130,7 +131,8 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
       retunedAtMs: retunedAt === 0 ? null : heard[retunedAt].startMs,
     },
     referenceCents,
-    inFirstPosition: staysInFirstPosition(midis),
+    // Whoever plays in first position uses the open strings.
+    inFirstPosition: pegs.source === 'strings' && staysInFirstPosition(midis),
     styleCents,
     notes,
     scored: isEqual ? heard : scoredIn(heard, keys),

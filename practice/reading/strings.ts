@@ -1,5 +1,6 @@
-import {greatest, mean} from 'd3-array';
+import {greatest, mean, median, sum} from 'd3-array';
 import {LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
+import {chanceOfEstimate} from '../significance';
 import {middleOf, sharedError, sharedLevel, type Estimate} from './level';
 import {SETTLED_STROKES, type Offsets} from './retuning';
 
@@ -7,8 +8,9 @@ import {SETTLED_STROKES, type Offsets} from './retuning';
 export interface StringLevel extends Estimate {
   midi: number;
   count: number;
-  /** The part of the error that more notes would take away. */
+  /** The part of the error that more notes would take away, and its degrees of freedom. */
   chanceCents: number;
+  freedom: number;
   /** It is the G, or was heard in tuning, or came back at a pitch steadier than the fingers' or apart from theirs. */
   isSurelyOpen: boolean;
 }
@@ -17,45 +19,28 @@ const ENOUGH_IN_MUSIC = 3;
 const UNLIKE_FINGERS = {notes: 3, spreadCents: 3, cents: 8};
 /** A note or two this far from the other strings were a slip, or stopped. */
 const STRAY_CENTS = 20;
-const ASSUMED = {spreadCents: 4, notes: 2};
-/** The variance of a median is π/2 times that of a mean. */
-const MEDIAN_VARIANCE = Math.PI / 2;
+/** The spread that is assumed before any note, and how many notes each assumption is worth. */
+const ASSUMED = {spreadCents: 4, notes: 3};
+/** A note counts as lying no further from the middle than so many spreads. */
+const REACH_SPREADS = 2.5;
 /** An ear tunes a fifth to within this. */
 const FIFTH_ERROR_CENTS = 2;
 
-function levelOf(
-  midi: number,
-  inMusic: number[],
-  inTuning: number[],
-  handCents: number | null,
-): StringLevel {
+/** The string as the music had it, or else as tuning left it. */
+function sampleOf(midi: number, inMusic: number[], inTuning: number[]) {
   const settled = inMusic.length < ENOUGH_IN_MUSIC ? inTuning.slice(-SETTLED_STROKES) : [];
-  const count = inMusic.length + settled.length;
-  const {cents, spreadCents} = middleOf([...inMusic, ...settled]);
-  const variance =
-    ((count - 1) * spreadCents ** 2 + ASSUMED.notes * ASSUMED.spreadCents ** 2) /
-    (count - 1 + ASSUMED.notes);
-  const chanceCents = Math.sqrt((MEDIAN_VARIANCE * variance) / count);
-  const isUnlikeFingers =
-    count >= UNLIKE_FINGERS.notes &&
-    (spreadCents <= UNLIKE_FINGERS.spreadCents ||
-      Math.abs(cents - (handCents ?? Infinity)) >= UNLIKE_FINGERS.cents);
-  return {
-    midi,
-    count,
-    cents,
-    chanceCents,
-    // Notes that scatter were stopped on the string below, and say less about this one.
-    errorCents: Math.hypot(chanceCents, FIFTH_ERROR_CENTS, Math.sqrt(variance) / 2),
-    isSurelyOpen: isUnlikeFingers || settled.length > 0 || midi === LOWEST_MIDI,
-  };
+  const notes = [...inMusic, ...settled];
+  const middle = middleOf(notes);
+  const reach = REACH_SPREADS * Math.max(ASSUMED.spreadCents, middle.spreadCents);
+  const held = notes.map(one =>
+    Math.min(middle.cents + reach, Math.max(middle.cents - reach, one)),
+  );
+  const cents = mean(held) ?? 0;
+  const squares = sum(held, one => (one - cents) ** 2);
+  return {midi, count: notes.length, cents, squares, middle, wasTuned: settled.length > 0};
 }
 
-/** Each open string that was heard: as the music had it, or else as tuning left it. */
-export function stringLevelsOf(
-  {midis, cents, isSure, isTuning}: Offsets,
-  handCents: number | null,
-): StringLevel[] {
+function samplesOf({midis, cents, isSure, isTuning}: Offsets) {
   const heard = OPEN_STRING_MIDIS.map((): number[][] => [[], []]);
   for (let i = 0; i < midis.length; i++) {
     const string = OPEN_STRING_MIDIS.indexOf(midis[i]);
@@ -63,11 +48,36 @@ export function stringLevelsOf(
       heard[string][isTuning[i]].push(cents[i]);
     }
   }
-  const levels = heard.flatMap(([inMusic, inTuning], string) =>
-    inMusic.length + inTuning.length === 0
-      ? []
-      : levelOf(OPEN_STRING_MIDIS[string], inMusic, inTuning, handCents),
-  );
+  return heard
+    .map(([inMusic, inTuning], string) => sampleOf(OPEN_STRING_MIDIS[string], inMusic, inTuning))
+    .filter(({count}) => count > 0);
+}
+
+/** Each open string that was heard. `handCents` is where most fingered notes lay. */
+export function stringLevelsOf(offsets: Offsets, handCents: number | null): StringLevel[] {
+  const samples = samplesOf(offsets);
+  const freedom = sum(samples, ({count}) => count - 1) + ASSUMED.notes;
+  const pooled =
+    (sum(samples, ({squares}) => squares) + ASSUMED.notes * ASSUMED.spreadCents ** 2) / freedom;
+
+  const levels = samples.map(({midi, count, cents, squares, middle, wasTuned}) => {
+    const variance = (squares + ASSUMED.notes * pooled) / (count - 1 + ASSUMED.notes);
+    const chanceCents = Math.sqrt(variance / count);
+    const isUnlikeFingers =
+      count >= UNLIKE_FINGERS.notes &&
+      (middle.spreadCents <= UNLIKE_FINGERS.spreadCents ||
+        Math.abs(cents - (handCents ?? Infinity)) >= UNLIKE_FINGERS.cents);
+    return {
+      midi,
+      count,
+      cents,
+      chanceCents,
+      freedom,
+      // Notes that scatter were stopped on the string below, and say less about this one.
+      errorCents: Math.hypot(chanceCents, FIFTH_ERROR_CENTS, Math.sqrt(variance) / 2),
+      isSurelyOpen: isUnlikeFingers || wasTuned || midi === LOWEST_MIDI,
+    };
+  });
   return levels.filter(string => {
     const others = levels.filter(other => other !== string);
     // Beside fingers alone, a doubtful note is one more finger.
@@ -84,47 +94,52 @@ export function stringLevelsOf(
 export const chanceOfLevel = (strings: readonly StringLevel[]): number =>
   sharedError(strings.map(({cents, chanceCents}) => ({cents, errorCents: chanceCents})));
 
-/** A difference is clear at so many standard errors. */
-export const CLEAR_ERRORS = 3;
+/** How often chance alone may put one string apart. Less proof will do if the notes stopped on it are off with it. */
+const APART_CHANCE = {alone: 0.001, followed: 0.02};
 
-const LEAST_CENTS = {
-  fromOthers: 8,
-  /** From where the other way of tuning fifths would put it. */
-  pastOtherFifths: 4,
+const APART_CENTS = {
+  least: 6,
   /** Two strings that disagree by less are both taken to be roughly right. */
-  betweenTwo: 22,
+  leastOfTwo: 22,
+  /** From here on, three errors are proof enough, even from a single note. */
+  plain: 25,
 };
 
-/** How far a string lies from its target if fifths are tuned the other way, pure or equal. */
-export type OtherFifths = (midi: number) => number;
+export interface Surroundings {
+  /** How far a string lies from its target if fifths are tuned the other way, pure or equal. */
+  otherFifths(midi: number): number;
+  /** How far the notes stopped on a string lie from the other fingered notes. */
+  stoppedCents(midi: number): number;
+}
 
-/** How far the string lies from the others. 0 unless that is clear and audible. */
-function apartCents(string: StringLevel, others: readonly StringLevel[], otherFifths: OtherFifths) {
-  const cents = string.cents - sharedLevel(others);
+/** How far the string lies from the others, however fifths are tuned. 0 unless that is clear and audible. */
+function apartCents(string: StringLevel, others: readonly StringLevel[], {otherFifths, stoppedCents}: Surroundings) {
+  const fromTarget = string.cents - sharedLevel(others);
   const otherCents = otherFifths(string.midi) - (mean(others, ({midi}) => otherFifths(midi)) ?? 0);
+  const cents = Math.abs(median([0, fromTarget, fromTarget - otherCents]) ?? 0);
   const error = Math.hypot(string.chanceCents, chanceOfLevel(others));
-  const least = others.length === 1 ? LEAST_CENTS.betweenTwo : LEAST_CENTS.fromOthers;
-  const isApart =
-    string.isSurelyOpen &&
-    Math.abs(cents) >= Math.max(least, CLEAR_ERRORS * error) &&
-    Math.sign(cents) * (cents - otherCents) >= LEAST_CENTS.pastOtherFifths;
-  return isApart ? Math.abs(cents) : 0;
+  const isFollowed = Math.sign(fromTarget) * stoppedCents(string.midi) >= Math.max(APART_CENTS.least, cents / 2);
+  const isClear =
+    cents >= Math.max(APART_CENTS.plain, 3 * error) ||
+    chanceOfEstimate(cents, error, string.freedom) < APART_CHANCE[isFollowed ? 'followed' : 'alone'];
+  const least = others.length === 1 ? APART_CENTS.leastOfTwo : APART_CENTS.least;
+  return string.isSurelyOpen && isClear && cents >= least ? cents : 0;
 }
 
 /** The strings that are left when those that are off have been taken out, the furthest first. */
 export function agreeingStrings(
   strings: readonly StringLevel[],
-  otherFifths: OtherFifths,
+  surroundings: Surroundings,
 ): readonly StringLevel[] {
   if (strings.length < 2) {
     return strings;
   }
   const without = (string: StringLevel) => strings.filter(other => other !== string);
-  const apart = (string: StringLevel) => apartCents(string, without(string), otherFifths);
+  const apart = (string: StringLevel) => apartCents(string, without(string), surroundings);
   // Only the setting can tell which of two is wrong.
   const odd = greatest(
     strings,
     strings.length === 2 ? (one: StringLevel) => Math.abs(one.cents) : apart,
   );
-  return odd && apart(odd) > 0 ? agreeingStrings(without(odd), otherFifths) : strings;
+  return odd && apart(odd) > 0 ? agreeingStrings(without(odd), surroundings) : strings;
 }

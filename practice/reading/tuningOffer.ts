@@ -12,7 +12,7 @@ export type TuningOffer =
 const USUAL_A4_HZ = {min: 438, max: 446};
 
 /** Strings agree when none is further from the violin's A: pure fifths put the G 4 cents low. */
-const AGREEING_CENTS = 8;
+const AGREEING_CENTS = 10;
 
 /** Less is not worth stopping for. */
 const RETUNE_CENTS = 12;
