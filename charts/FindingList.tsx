@@ -25,9 +25,8 @@ function toneOf(finding: Finding): Tone {
 
 function FindingLines({finding, before}: {finding: Finding; before?: Finding}) {
   const words = useWords();
-  const {observation, advice} = findingSentences(finding, words);
+  const {subject: name, observation, advice} = findingSentences(finding, words);
   const isNewAdvice = !before || findingSentences(before, words).advice !== advice;
-  const name = 'midi' in finding ? words.bothSpellings(finding.midi) : '';
   const nameAt = observation.indexOf(name);
   // A browser allows no label on plain text.
   const spoken =
@@ -55,7 +54,7 @@ const Link = styled(Touchable)`
 
 function ShowMe({finding, onShow}: {finding: Finding; onShow: (atMs: number) => void}) {
   const {t, clock} = useWords();
-  const [atMs] = 'atMs' in finding ? (finding.atMs as number[]) : [];
+  const [atMs] = 'atMs' in finding ? finding.atMs : [];
   return (
     atMs !== undefined && (
       <Link aria-label={t('charts.showAt', {time: clock(atMs)})} onPress={() => onShow(atMs)}>

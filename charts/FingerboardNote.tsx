@@ -50,7 +50,7 @@ export function FingerboardNote({row, toleranceCents, x, y}: FingerboardNoteProp
       )}
       {!rare && <Circle r={DISC_DP} fill={colour} />}
       <ChartLabel y={4.3} fontFamily={FONTS.medium} fill={rare ? colour : theme.onColour}>
-        {signed(roundedMeanCents(row))}
+        {signed(roundedMeanCents(row, toleranceCents))}
       </ChartLabel>
     </G>
   );

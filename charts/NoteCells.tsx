@@ -100,7 +100,7 @@ export function NoteTableHead() {
 export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCents: number}) {
   const words = useWords();
   const {hasBar, hasColumns} = useFit();
-  const cents = roundedMeanCents(row);
+  const cents = roundedMeanCents(row, toleranceCents);
   const accuracy = words.percent(accuracyPercent(row.inTuneCount, row.count));
   const plain = isRare(row) ? 'detail' : 'text';
   const tone = toneOfVerdict(verdictOfNote(row, toleranceCents));

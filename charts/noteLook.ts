@@ -18,6 +18,6 @@ export const describeNote = (row: NamedTotals, toleranceCents: number, words: Wo
     note: words.spokenNote(row.midi, row.spelled),
     notes: notesInWords(row.count, words),
     accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
-    cents: words.signed(roundedMeanCents(row)),
+    cents: words.signed(roundedMeanCents(row, toleranceCents)),
     verdict: verdictInWords(verdictOfNote(row, toleranceCents), words),
   });

@@ -1,17 +1,12 @@
-import type {HeardNote, Reading} from '../pitch';
+import type {Reading} from '../pitch';
 import {findingsOf, type Finding} from '../practice/findings';
-import {concludeSession} from '../practice/reading';
-import {
-  MAX_STORED_NOTES,
-  newSession,
-  type ScoringSettings,
-  type Session,
-} from '../practice/session';
+import {concludeSession, readSession, type SessionReading} from '../practice/reading';
+import {newSession, type ScoringSettings, type Session} from '../practice/session';
 import {SessionMeter} from '../practice/SessionMeter';
 
 export interface Hearing {
   session: Session;
-  notes: HeardNote[];
+  reading: SessionReading;
   findings: Finding[];
 }
 
@@ -29,8 +24,7 @@ export async function hearFile(
   }
   meter.pause();
 
-  // The app keeps no more notes than these, and its findings rest on them.
-  const storedNotes = meter.notes.slice(0, MAX_STORED_NOTES);
-  const session = concludeSession({...meter.session, state: 'completed'}, storedNotes);
-  return {session, notes: meter.notes, findings: findingsOf(session, storedNotes)};
+  const session = concludeSession({...meter.session, state: 'completed'}, meter.notes);
+  const reading = readSession(session, meter.notes);
+  return {session, reading, findings: findingsOf(reading)};
 }

@@ -1,12 +1,12 @@
 import type {PitchReading} from '../pitch';
-import {findingsOf, type Finding} from '../practice/findings';
+import type {Finding} from '../practice/findings';
 import {landingsOf} from '../practice/landings';
 import {accuracyPercent, meanCents, toHundredths, type NoteTotals} from '../practice/noteTotals';
-import {readSession, type Tuning} from '../practice/reading';
+import type {Tuning} from '../practice/reading';
 import {sessionAccuracy} from '../practice/session';
 import {worstFirst} from '../practice/weakestNotes';
-import {ENGLISH} from './english';
 import type {Hearing} from './hearFile';
+import {words} from './words';
 
 export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
   ms: toHundredths(atMs),
@@ -39,8 +39,11 @@ const entryOf = (finding: Finding) => ({
   cents: 'cents' in finding ? toHundredths(finding.cents) : undefined,
 });
 
-export function jsonReport(file: string, {session, notes}: Hearing, live: LiveEntry[]): string {
-  const reading = readSession(session, notes);
+export function jsonReport(
+  file: string,
+  {session, reading, findings}: Hearing,
+  live: LiveEntry[],
+): string {
   return JSON.stringify({
     file,
     a4Hz: session.a4Hz,
@@ -53,11 +56,11 @@ export function jsonReport(file: string, {session, notes}: Hearing, live: LiveEn
     meanAbsCents: toHundredths(session.meanAbsCents),
     meanSignedCents: toHundredths(session.meanSignedCents),
     noteTable: tableOf(session.noteTotals),
-    key: reading.key && ENGLISH.keyName(reading.key),
+    key: reading.key && words.keyName(reading.key),
     ownTuning: ownTuningOf(reading.tuning),
     meantTable: tableOf(reading.rows),
     landings: landingsOf(reading),
-    findings: findingsOf(reading).map(entryOf),
+    findings: findings.map(entryOf),
     notes: reading.notes.map(({heard, midi}) => ({...heard, meantMidi: midi})),
     live,
   });

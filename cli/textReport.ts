@@ -1,19 +1,20 @@
 import {findingSentences, notesInWords} from '../format/findings';
-import {findingsOf, type Finding} from '../practice/findings';
+import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
 import {accuracyPercent} from '../practice/noteTotals';
-import {readSession, type SessionReading} from '../practice/reading';
+import type {SessionReading} from '../practice/reading';
 import {sessionAccuracy, type Session} from '../practice/session';
 import {
   fingeredAccuracy,
   tendencyOf,
   roundedMeanCents,
   unscoredPercent,
+  wasMostlyFaint,
 } from '../practice/sessionFigures';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/weakestNotes';
-import {ENGLISH as words} from './english';
 import type {Hearing} from './hearFile';
 import {printable} from './printable';
+import {words} from './words';
 
 const {t, number, percent, signed} = words;
 
@@ -35,6 +36,7 @@ function figureLines(session: Session, reading: SessionReading): string[] {
   const aside =
     fingered === null ? '' : ` (${t('summary.fingered', {accuracy: percent(fingered)})})`;
   return [
+    ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
     `${percent(sessionAccuracy(session))} ${t('intonation.inTune')}${aside}`,
     `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
     `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${tendencyOf(session)}`)}`,
@@ -71,9 +73,7 @@ function tableLines({rows: totals, referenceCents, terms}: SessionReading): stri
 }
 
 /** The app's Summary, in its own English words. */
-export function textReport(file: string, {session, notes}: Hearing): string {
-  const reading = readSession(session, notes);
-  const findings = findingsOf(reading);
+export function textReport(file: string, {session, reading, findings}: Hearing): string {
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),

@@ -1,21 +1,26 @@
 import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
 import {accuracyPercent} from '../practice/noteTotals';
-import type {MeantTotals, SessionReading} from '../practice/reading';
+import type {MeantTotals, SessionReading, Tuning} from '../practice/reading';
 import {sessionAccuracy, type Session} from '../practice/session';
-import {roundedMeanCents, tendencyOf, verdictOfNote} from '../practice/sessionFigures';
+import {
+  roundedMeanCents,
+  tendencyOf,
+  verdictOfNote,
+  wasMostlyFaint,
+} from '../practice/sessionFigures';
 import {weakestNotes} from '../practice/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
 
-function figureLines(session: Session, reading: SessionReading | null, words: Words): string[] {
+function figureLines(session: Session, tuning: Tuning | undefined, words: Words): string[] {
   const {t, number, percent, hertz} = words;
   const a = words.pitchName(A4_MIDI);
-  const tuning = reading?.tuning;
   return [
     t('share.heading', {date: words.moment(session, true)}),
+    ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
     t('share.duration', {duration: words.duration(session.activeMs)}),
     t('share.notes', {notes: number(session.noteCount)}),
     t('share.accuracy', {
@@ -59,18 +64,16 @@ function weakestLines({rows, referenceCents, terms}: SessionReading, words: Word
 
 /**
  * A session as a teacher can read it, with the same findings as its screen. The label is the
- * player's own text, and is left out. `reading` is null if the notes could not be read.
+ * player's own text, and is left out. `read` is null while the notes load.
  */
 export function shareTextOf(
   session: Session,
-  findings: readonly Finding[],
+  read: {reading: SessionReading; findings: readonly Finding[]} | null,
   words: Words,
-  reading: SessionReading | null = null,
 ): string {
   return [
-    figureLines(session, reading, words),
-    findingLines(findings, words),
-    reading ? weakestLines(reading, words) : [],
+    figureLines(session, read?.reading.tuning, words),
+    ...(read ? [findingLines(read.findings, words), weakestLines(read.reading, words)] : []),
   ]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))

@@ -2,12 +2,6 @@
 export const INTONATIONS = ['flat', 'inTune', 'sharp'] as const;
 export type Intonation = (typeof INTONATIONS)[number];
 
-/** From here on a note is almost as near its neighbour, so which was meant is unknown. */
-export const AMBIGUOUS_CENTS = 40;
-
-/** G3, D4, A4 and E5: their pitch is set by the pegs, not by a finger. */
-export const OPEN_STRING_MIDIS: readonly number[] = [55, 62, 69, 76];
-
 export function intonationOf(cents: number, toleranceCents: number): Intonation {
   if (Math.abs(cents) <= toleranceCents) {
     return 'inTune';

@@ -31,6 +31,9 @@ export function unscoredPercent({soundingMs, scoredMs}: Session): number | null 
     : Math.min(95, 5 * Math.round((20 * unscoredMs) / soundingMs));
 }
 
+/** Then the score rests on the loud notes alone. */
+export const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
+
 type Lean = 'sharp' | 'flat' | 'none';
 
 /** Nobody tunes more exactly than this, so no number of notes makes a smaller lean real. */
@@ -90,6 +93,6 @@ export function verdictOfNote(
     : intonation;
 }
 
-/** A note's mean as it is shown. With the tolerance it agrees with the verdict: −10.4 shows as −11. */
-export const roundedMeanCents = (row: Totals, toleranceCents = Infinity): number =>
+/** A note's mean as it is shown. It agrees with the verdict: −10.4 shows as −11. */
+export const roundedMeanCents = (row: Totals, toleranceCents: number): number =>
   wholeCents(toHundredths(meanCents(row)), toleranceCents);

@@ -1,7 +1,5 @@
 import {sum} from 'd3-array';
-import type {HeardNote} from '../../pitch';
-import {readSession} from '../reading/readSession';
-import type {SessionReading, Terms} from '../reading/types';
+import type {SessionReading} from '../reading/types';
 import {approachesOf} from './approach';
 import {oneForEachNote, shortlist, type Finding} from './finding';
 import {handFindingsOf, type Setting} from './hand';
@@ -73,16 +71,7 @@ const isPassage = (finding: PlaceFinding) =>
   finding.kind === 'place' && (finding.midis.length > 1 || finding.from !== null);
 
 /** What a teacher would notice in a session: at most three findings, the costliest first. */
-export function findingsOf(reading: SessionReading): Finding[];
-export function findingsOf(terms: Pick<Terms, 'a4Hz'>, notes: readonly HeardNote[]): Finding[];
-export function findingsOf(
-  given: SessionReading | Pick<Terms, 'a4Hz'>,
-  heard: readonly HeardNote[] = [],
-): Finding[] {
-  const reading =
-    'rows' in given
-      ? given
-      : readSession({toleranceCents: 10, temperament: 'equal', key: null, ...given}, heard);
+export function findingsOf(reading: SessionReading): Finding[] {
   const {notes, rows, fingered, terms} = reading;
   const unsureCount = sum(rows, row => row.unsureCount);
   if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {

@@ -39,12 +39,7 @@ function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLev
   const unheard = OPEN_STRING_MIDIS.filter(open => heard.every(({midi}) => midi !== open));
   return [
     estimate(fingered, HAND_ERROR_CENTS),
-    ...unheard.map(open =>
-      estimate(
-        stoppedOn(open, fingered),
-        HAND_ON_STRING_ERROR_CENTS,
-      ),
-    ),
+    ...unheard.map(open => estimate(stoppedOn(open, fingered), HAND_ON_STRING_ERROR_CENTS)),
   ].flat();
 }
 

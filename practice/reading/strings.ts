@@ -113,15 +113,21 @@ export interface Surroundings {
 }
 
 /** How far the string lies from the others, however fifths are tuned. 0 unless that is clear and audible. */
-function apartCents(string: StringLevel, others: readonly StringLevel[], {otherFifths, stoppedCents}: Surroundings) {
+function apartCents(
+  string: StringLevel,
+  others: readonly StringLevel[],
+  {otherFifths, stoppedCents}: Surroundings,
+) {
   const fromTarget = string.cents - sharedLevel(others);
   const otherCents = otherFifths(string.midi) - (mean(others, ({midi}) => otherFifths(midi)) ?? 0);
   const cents = Math.abs(median([0, fromTarget, fromTarget - otherCents]) ?? 0);
   const error = Math.hypot(string.chanceCents, chanceOfLevel(others));
-  const isFollowed = Math.sign(fromTarget) * stoppedCents(string.midi) >= Math.max(APART_CENTS.least, cents / 2);
+  const isFollowed =
+    Math.sign(fromTarget) * stoppedCents(string.midi) >= Math.max(APART_CENTS.least, cents / 2);
   const isClear =
     cents >= Math.max(APART_CENTS.plain, 3 * error) ||
-    chanceOfEstimate(cents, error, string.freedom) < APART_CHANCE[isFollowed ? 'followed' : 'alone'];
+    chanceOfEstimate(cents, error, string.freedom) <
+      APART_CHANCE[isFollowed ? 'followed' : 'alone'];
   const least = others.length === 1 ? APART_CENTS.leastOfTwo : APART_CENTS.least;
   return string.isSurelyOpen && isClear && cents >= least ? cents : 0;
 }

@@ -4,7 +4,12 @@ import {Detail, Figure, Figures, MessageBox, Prose, Stack, Strong, Title} from '
 import {useWords} from '../../format/useWords';
 import type {Tuning} from '../../practice/reading';
 import {sessionAccuracy, type Session} from '../../practice/session';
-import {fingeredAccuracy, leanOf, unscoredPercent} from '../../practice/sessionFigures';
+import {
+  fingeredAccuracy,
+  tendencyOf,
+  unscoredPercent,
+  wasMostlyFaint,
+} from '../../practice/sessionFigures';
 import {SinceLastTime} from '../trends/SinceLastTime';
 import {atA} from './atA';
 
@@ -13,8 +18,6 @@ const Accuracy = styled(Title)`
   font-size: 56px;
   line-height: 64px;
 `;
-
-export const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
 
 function TooFaint() {
   const {t} = useWords();
@@ -45,7 +48,7 @@ export function Score({session, tuning}: {session: Session; tuning?: Tuning}) {
   const isFaint = wasMostlyFaint(session);
   const fingered = fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
-  const lean = leanOf(session.noteTotals);
+  const lean = tendencyOf(session);
   return (
     <Stack $gap={16}>
       {isFaint && <TooFaint />}

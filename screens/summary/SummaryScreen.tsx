@@ -75,7 +75,7 @@ function Summary({session}: {session: Session}) {
   const {bottom} = useSafeAreaInsets();
   const {toleranceCents} = session;
   const read = useReading(session);
-  const share = useShareText(() => shareTextOf(session, read?.findings ?? [], words));
+  const share = useShareText(() => shareTextOf(session, read, words));
   const rows = rowsOf(session, read);
   const ranked = useMemo(() => worstFirst(rows), [rows]);
   const readKey = session.key ?? (read ? read.reading.key : (session.digest?.key ?? null));

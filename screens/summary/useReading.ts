@@ -25,6 +25,6 @@ export function useReading(session: Session): ReadSession | null {
       return null;
     }
     const reading = readSession({a4Hz, toleranceCents, temperament, key}, loaded.notes);
-    return {reading, findings: findingsOf({a4Hz}, loaded.notes), damaged: loaded.damaged};
+    return {reading, findings: findingsOf(reading), damaged: loaded.damaged};
   }, [loaded, a4Hz, toleranceCents, temperament, key]);
 }
