@@ -1,15 +1,34 @@
 import {mean, pairs} from 'd3-array';
-import {sumTotals} from './noteTotals';
+import {meanAbsCents, meanCents, type Totals} from './noteTotals';
 import {cachedLabelKey} from './pieces';
-import {sessionAccuracy, type Session} from './session';
+import type {Digest, Subject} from './reading';
+import type {Session} from './session';
 import {CHANCE_LEVEL, chanceOfEstimate, TOTALS_DEPENDENCE} from './significance';
+import type {MeantMeasure} from './trends/series';
+import {isSettled, subjectKey, totalsOfSubject} from './trends/subjects';
 
-interface SessionChange {
-  previous: Session;
-  /** `otherA4`: the two were measured from different pitches, so neither is called better. */
-  verdict: 'better' | 'worse' | 'unclear' | 'otherA4';
-  /** Accuracies at different tolerances can't be compared; mean absolute cents can. */
-  measure: 'accuracy' | 'cents';
+interface Pair {
+  before: Totals;
+  now: Totals;
+}
+
+/** The fingered notes, each against its own day's tuning, so that a retuned violin is no progress. */
+export interface FingerChange extends Pair {
+  verdict: 'better' | 'worse' | 'unclear' | 'tooFew';
+}
+
+/** Something that the last Summary named, and that has clearly come closer. */
+export interface Gain extends Pair {
+  subject: Subject;
+  fate: 'fixed' | 'better';
+  /** A fault that leant one way is quoted by its lean, and a scattered one by its distance. */
+  measure: MeantMeasure;
+}
+
+export interface SessionChange {
+  /** Null without a label, since the music may have been another. */
+  fingers: FingerChange | null;
+  gains: Gain[];
 }
 
 /** The share by which a player's mean error differs from day to day, at the least. */
@@ -19,18 +38,25 @@ const REMEMBERED_SESSIONS = 12;
 const LEAST_REMEMBERED = 4;
 /** Keeps a perfect test tone from making any other session infinitely worse. */
 const MEASURING_ERROR_CENTS = 1;
+/** With fewer fingered notes nothing is compared, and with fewer tries no one note. */
+const LEAST_NOTES = 15;
+const LEAST_TRIES = 3;
+/** About ten points of accuracy. Players see such a difference, and need to know why it isn't named. */
+const PLAIN_TO_SEE = 0.2;
+/** What was named was picked for being off, so it tends to look better next time by chance alone. */
+const GAIN_CHANCE = CHANCE_LEVEL / 2;
+const LEAST_GAIN_CENTS = 5;
 
 /** The log of the mean absolute cents, with its squared error from the number of notes. */
-function levelOf({noteTotals}: Session) {
-  const {count, sumAbsCents, sumSquaredCents} = sumTotals(noteTotals);
-  const meanCents = sumAbsCents / count;
-  const variance = Math.max(0, sumSquaredCents / count - meanCents ** 2);
-  const cents = Math.max(MEASURING_ERROR_CENTS, meanCents);
+function levelOf(totals: Totals) {
+  const {count, sumSquaredCents} = totals;
+  const variance = Math.max(0, sumSquaredCents / count - meanAbsCents(totals) ** 2);
+  const cents = Math.max(MEASURING_ERROR_CENTS, meanAbsCents(totals));
   return {log: Math.log(cents), squaredError: variance / Math.max(1, count - 1) / cents ** 2};
 }
 
 /** The variance that the day adds to a level: what the number of notes leaves unexplained. */
-function dailyVariance(earlier: readonly Session[]): number {
+function dailyVariance(earlier: readonly Totals[]): number {
   const excesses = pairs(
     earlier.map(levelOf),
     (a, b) => ((a.log - b.log) ** 2 - a.squaredError - b.squaredError) / 2,
@@ -39,45 +65,89 @@ function dailyVariance(earlier: readonly Session[]): number {
   return Math.max(LEAST_DAILY_VARIATION ** 2, own);
 }
 
-/** The last sessions with the same label before this one, newest first. */
-function earlierOfPiece(session: Session, sessions: readonly Session[]): Session[] {
+function compare({before, now}: Pair, ofDays: number, dependence: number) {
+  const [from, to] = [before, now].map(levelOf);
+  const gain = from.log - to.log;
+  const ofNotes = dependence * (from.squaredError + to.squaredError);
+  // Welch and Satterthwaite's degrees of freedom.
+  const freedom =
+    (ofNotes + 2 * ofDays) ** 2 /
+    ((dependence * from.squaredError) ** 2 / (before.count - 1) +
+      (dependence * to.squaredError) ** 2 / (now.count - 1) +
+      (2 * ofDays) ** 2 / (before.count + now.count));
+  const chance = chanceOfEstimate(gain, Math.sqrt(ofNotes + 2 * ofDays), freedom);
+  return {gain, chance, lacksNotes: ofNotes > 2 * ofDays};
+}
+
+function verdictOf(pair: Pair, ofDays: number): FingerChange['verdict'] {
+  if (Math.min(pair.before.count, pair.now.count) < LEAST_NOTES) {
+    return 'tooFew';
+  }
+  const {gain, chance, lacksNotes} = compare(pair, ofDays, TOTALS_DEPENDENCE);
+  if (chance < CHANCE_LEVEL) {
+    return gain > 0 ? 'better' : 'worse';
+  }
+  return lacksNotes && Math.abs(gain) >= PLAIN_TO_SEE ? 'tooFew' : 'unclear';
+}
+
+function gainsOf(last: Digest, digest: Digest, toleranceCents: number, ofDays: number): Gain[] {
+  const namedAgain = digest.named.map(subjectKey);
+  return last.named.flatMap(subject => {
+    const [before, now] = [last, digest].map(each => totalsOfSubject(each, subject));
+    if (!before || !now || Math.min(before.count, now.count) < LEAST_TRIES) {
+      return [];
+    }
+    const isCloser =
+      meanAbsCents(before) - meanAbsCents(now) >= LEAST_GAIN_CENTS &&
+      compare({before, now}, ofDays, 1).chance < GAIN_CHANCE;
+    const isFixed = isSettled(now, toleranceCents) && !namedAgain.includes(subjectKey(subject));
+    const leantBy = Math.abs(meanCents(before)) - Math.abs(meanCents(now));
+    const gain: Gain = {
+      subject,
+      before,
+      now,
+      fate: isFixed ? 'fixed' : 'better',
+      measure: leantBy >= LEAST_GAIN_CENTS ? 'lean' : 'distance',
+    };
+    return isCloser ? gain : [];
+  });
+}
+
+/** The last sessions of the same piece before this one, newest first. Without a label, of any piece. */
+function earlierOf(session: Session, sessions: readonly Session[]): Digest[] {
   const keyOf = cachedLabelKey();
   const key = keyOf(session.label);
-  const earlier: Session[] = [];
+  const earlier: Digest[] = [];
   let index = sessions.findIndex(({id}) => id === session.id);
-  while (key !== '' && --index >= 0 && earlier.length < REMEMBERED_SESSIONS) {
-    if (keyOf(sessions[index].label) === key) {
-      earlier.push(sessions[index]);
+  while (--index >= 0 && earlier.length < REMEMBERED_SESSIONS) {
+    const {label, leftOut, temperament, digest} = sessions[index];
+    if (!leftOut && temperament === session.temperament && (key === '' || keyOf(label) === key)) {
+      // One that is still to be read must not be passed over for an older "last time".
+      if (!digest) {
+        break;
+      }
+      earlier.push(digest);
     }
   }
   return earlier;
 }
 
-/** Takes the history oldest first. Null without a label, or with no earlier session under it. */
+/** Takes the history oldest first. Null if the session is left out, or has nothing before it. */
 export function changeSinceLast(
   session: Session,
   sessions: readonly Session[],
 ): SessionChange | null {
-  const earlier = earlierOfPiece(session, sessions);
-  if (earlier.length === 0) {
+  const {digest, leftOut, label, toleranceCents} = session;
+  const earlier = earlierOf(session, sessions);
+  if (!digest || leftOut || earlier.length === 0) {
     return null;
   }
-  const [previous] = earlier;
-  const measure = previous.toleranceCents === session.toleranceCents ? 'accuracy' : 'cents';
-  if (previous.a4Hz !== session.a4Hz) {
-    return {previous, measure, verdict: 'otherA4'};
-  }
-
-  const [before, now] = [previous, session].map(levelOf);
-  const gain = before.log - now.log;
-  const error = Math.sqrt(
-    TOTALS_DEPENDENCE * (before.squaredError + now.squaredError) + 2 * dailyVariance(earlier),
+  const ofDays = dailyVariance(
+    earlier.map(each => each.fingered).filter(({count}) => count >= LEAST_NOTES),
   );
-  const freedom = Math.min(previous.noteCount, session.noteCount) - 1;
-  const figureAgrees =
-    measure === 'cents' || gain * (sessionAccuracy(session) - sessionAccuracy(previous)) > 0;
-  if (!figureAgrees || chanceOfEstimate(gain, error, freedom) >= CHANCE_LEVEL) {
-    return {previous, measure, verdict: 'unclear'};
-  }
-  return {previous, measure, verdict: gain > 0 ? 'better' : 'worse'};
+  const pair = {before: earlier[0].fingered, now: digest.fingered};
+  return {
+    fingers: label === '' ? null : {...pair, verdict: verdictOf(pair, ofDays)},
+    gains: gainsOf(earlier[0], digest, toleranceCents, ofDays),
+  };
 }

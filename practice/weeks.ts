@@ -1,7 +1,7 @@
 import {weekStartOf, type LocalDay} from './localDay';
 import type {Session} from './session';
 
-/** What was played in one ISO week. */
+/** What was played in one ISO week. Its totals pass over the sessions that are left out. */
 export interface Week {
   monday: LocalDay;
   sessions: Session[];
@@ -26,9 +26,11 @@ export function groupByWeek(sessions: readonly Session[]): Map<LocalDay, Week> {
     const week = weeks.get(monday) ?? emptyWeek(monday);
     weeks.set(monday, week);
     week.sessions.push(session);
-    week.activeMs += session.activeMs;
-    week.noteCount += session.noteCount;
-    week.inTuneCount += session.inTuneCount;
+    if (!session.leftOut) {
+      week.activeMs += session.activeMs;
+      week.noteCount += session.noteCount;
+      week.inTuneCount += session.inTuneCount;
+    }
   }
   return weeks;
 }

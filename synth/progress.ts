@@ -1,140 +1,74 @@
-import {randomNormal} from 'd3-random';
+import {randomGamma, randomNormal} from 'd3-random';
+import {concludeSession} from '../practice/reading';
 import type {Session} from '../practice/session';
-import {pointsOf} from '../practice/trends/points';
-import {verdictOf, type Verdict} from '../practice/trends/verdict';
+import {comparableOf} from '../practice/trends/likeWithLike';
+import {fingerPointsOf, onCalendar, type TrendPoint} from '../practice/trends/points';
+import {verdictOf, type VerdictKind} from '../practice/trends/verdict';
 import {playedSession, type Occasion} from './playedSession';
 import {simulateNotes, type Player} from './player';
 import {createRandom, type Random} from './random';
+import type {Story} from './stories';
 
 /** What a player does in each of a run of sessions: one a day, unless `day` says otherwise. */
-type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number};
+export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number};
 
 export function simulateSessions(random: Random, plans: readonly Plan[]): Session[] {
   return plans.map((plan, index) => {
     const start = new Date(2026, 0, 5 + (plan.day ?? index), 8, 0, index);
-    return playedSession(simulateNotes(random, plan), {...plan, start});
+    const notes = simulateNotes(random, plan);
+    return concludeSession(playedSession(notes, {...plan, start}), notes);
   });
 }
 
-const times = (count: number, planOf: (index: number) => Plan): Plan[] =>
-  Array.from({length: count}, (_, index) => ({label: 'Scales', ...planOf(index)}));
+/** Four of the plain player's twenty names are open strings. */
+const FINGERED_SHARE = 0.8;
+/** The relative variance of the size of a normally scattered error. */
+const SIZE_VARIANCE = Math.PI / 2 - 1;
 
-/** At ±10 cents, these scatters put 68.9, 78.9 and 88.9 % of the notes in tune. */
-const SCATTER_CENTS = {worse: 9.87, plain: 8, better: 6.28};
-const PIECES = [
-  {label: 'Scales', difficulty: 0.8},
-  {label: 'Etude', difficulty: 1},
-  {label: 'Concerto', difficulty: 1.3},
-];
-
-const steadily = (from: number, to: number) => (index: number) => from + ((to - from) * index) / 19;
-const gaining = steadily(SCATTER_CENTS.plain, SCATTER_CENTS.better);
-const catchingUp = steadily(SCATTER_CENTS.worse, SCATTER_CENTS.plain);
-
-/** A day's form, as a factor on the scatter, of which `carriedOver` lasts into the next day. */
-function forms(random: Random, days: number, carriedOver: number): number[] {
-  const normal = randomNormal.source(random)(0, 0.05);
-  let form = normal();
-  return Array.from({length: days}, () => {
-    form = carriedOver * form + Math.sqrt(1 - carriedOver ** 2) * normal();
-    return Math.exp(form);
+/** Draws each session's totals without playing its notes, which is a thousand times quicker. */
+function drawPoints(random: Random, plans: readonly Plan[]): TrendPoint[] {
+  const normal = randomNormal.source(random)();
+  const gamma = randomGamma.source(random);
+  const blank = playedSession([]);
+  return plans.map((plan, index) => {
+    const {day = index, label = '', noteCount = 300, scatterCents = 8} = plan;
+    const count = Math.round(FINGERED_SHARE * noteCount);
+    const form = Math.exp((plan.dayToDayVariation ?? 0.05) * normal());
+    const luck = gamma(count / SIZE_VARIANCE, SIZE_VARIANCE / count)();
+    const cents = Math.sqrt(2 / Math.PI) * scatterCents * form * luck;
+    return {
+      session: {...blank, label, localDay: day},
+      time: day,
+      totals: {
+        count,
+        inTuneCount: 0,
+        sumCents: 0,
+        sumAbsCents: count * cents,
+        sumSquaredCents: (count + (count - 1) * SIZE_VARIANCE) * cents ** 2,
+      },
+    };
   });
 }
 
-interface Story {
-  name: string;
-  truth: 'improving' | 'slipping' | 'unchanged';
-  plans: (random: Random) => Plan[];
-}
+const NO_CHANGE: VerdictKind[] = ['steady', 'unclear', 'tooEarly'];
 
-/** Histories whose truth is known, against which the verdict of Trends is measured. */
-export const STORIES: Story[] = [
-  {
-    name: 'gains 10 points in 20 sessions, from 79 %',
-    truth: 'improving',
-    plans: () => times(20, index => ({scatterCents: gaining(index)})),
-  },
-  {
-    name: 'gains 10 points in 20 sessions, from 69 %',
-    truth: 'improving',
-    plans: () => times(20, index => ({scatterCents: catchingUp(index)})),
-  },
-  {
-    name: 'gains 10 points in 20 sessions, on three pieces in turn',
-    truth: 'improving',
-    plans: () =>
-      times(20, index => {
-        const {label, difficulty} = PIECES[index % 3];
-        return {label, scatterCents: gaining(index) * difficulty};
-      }),
-  },
-  {
-    name: 'loses 10 points in 20 sessions',
-    truth: 'slipping',
-    plans: () => times(20, index => ({scatterCents: catchingUp(19 - index)})),
-  },
-  {name: 'stays the same for 20 sessions', truth: 'unchanged', plans: () => times(20, () => ({}))},
-  {name: 'stays the same for 6 sessions', truth: 'unchanged', plans: () => times(6, () => ({}))},
-  {
-    name: 'switches to an easier piece',
-    truth: 'unchanged',
-    plans: () => times(20, index => (index < 10 ? {label: 'Concerto', scatterCents: 12} : {})),
-  },
-  {
-    name: 'widens the tolerance from 10 to 20',
-    truth: 'unchanged',
-    plans: () => times(20, index => ({toleranceCents: index < 10 ? 10 : 20})),
-  },
-  {
-    name: 'sets A4 to the 442 that the violin was tuned to all along',
-    truth: 'unchanged',
-    plans: () =>
-      times(20, index => (index < 10 ? {habit: note => note.errorCents + 7.9} : {a4Hz: 442})),
-  },
-  {
-    name: 'mixes sessions of 5 and 600 notes',
-    truth: 'unchanged',
-    plans: random => times(20, () => ({noteCount: random() < 0.4 ? 5 : 600})),
-  },
-  {
-    name: 'varies by 20 % from day to day',
-    truth: 'unchanged',
-    plans: () => times(20, () => ({dayToDayVariation: 0.2})),
-  },
-  {
-    name: "plays three pieces a day for 10 days, all in that day's form",
-    truth: 'unchanged',
-    plans: random => {
-      const form = forms(random, 10, 0);
-      return times(30, index => {
-        const {label, difficulty} = PIECES[index % 3];
-        const day = Math.floor(index / 3);
-        return {label, day, scatterCents: 8 * difficulty * form[day], dayToDayVariation: 0};
-      });
-    },
-  },
-  {
-    name: 'has good and bad spells over 60 days',
-    truth: 'unchanged',
-    plans: random => {
-      const form = forms(random, 60, 0.5);
-      return times(60, index => ({scatterCents: 8 * form[index], dayToDayVariation: 0}));
-    },
-  },
-];
-
-/** The percentage of so many tellings of a story that gets each verdict. */
-export function verdictShares(story: Story, histories: number, seed: number) {
+/** In percent of so many tellings of a story: what was said, against what was true. */
+export function verdictShares(story: Story, histories: number, seed: number, withNotes = false) {
   const random = createRandom(seed);
-  const verdicts = Array.from({length: histories}, () =>
-    verdictOf(pointsOf(simulateSessions(random, story.plans(random)))),
-  );
-  const shareOf = (kind: Verdict['kind']) =>
-    (100 * verdicts.filter(verdict => verdict.kind === kind).length) / histories;
+  const kinds = Array.from({length: histories}, () => {
+    const plans = story.plans(random);
+    const points =
+      withNotes || story.needsNotes
+        ? fingerPointsOf(onCalendar(simulateSessions(random, plans)))
+        : drawPoints(random, plans);
+    return verdictOf(comparableOf(points).points).kind;
+  });
+  const shareOf = (wanted: readonly VerdictKind[]) =>
+    (100 * kinds.filter(kind => wanted.includes(kind)).length) / histories;
   return {
-    improving: shareOf('improving'),
-    steady: shareOf('steady'),
-    slipping: shareOf('slipping'),
-    tooEarly: shareOf('tooEarly'),
+    named: shareOf(story.truth),
+    byItsShape: shareOf(story.truth.slice(0, 1)),
+    falseChange: 100 - shareOf([...story.truth, ...NO_CHANGE]),
+    steady: shareOf(['steady']),
   };
 }

@@ -1,6 +1,7 @@
 import {randomInt, randomNormal} from 'd3-random';
 import {isOpenString} from '../practice/fingerboard';
 import {dateOfDay, localDayOf} from '../practice/localDay';
+import {concludeSession} from '../practice/reading';
 import type {Session} from '../practice/session';
 import {playedSession} from './playedSession';
 import {G_MAJOR_MIDIS, simulateNotes, type NoteInContext} from './player';
@@ -20,6 +21,10 @@ const UNLABELLED_CHANCE = 0.06;
 /** F♯5 is sharp and the C♯s are flat, less so with time. B4 is scattered. */
 const LEANS_CENTS: Record<number, number> = {78: 18, 73: -15, 61: -11};
 const SCATTERED_MIDI = 71;
+/** A5 was flat, until a lesson so many sessions ago. */
+const FORMER_HABIT = {midi: 81, cents: -17, sessionsAgo: 24};
+/** A finger that is given this long comes down further off, by this share of the scatter, and corrects. */
+const LANDING = {leastMs: 250, slip: 0.8};
 /** The ear pulls the worst misses back towards the note. */
 const FURTHEST_CENTS = 46;
 
@@ -47,13 +52,15 @@ function schedule(random: Random, sessionCount: number, now: Date): Date[] {
   return starts.slice(0, sessionCount).reverse();
 }
 
-function habitsAt(skill: number) {
+function habitsAt(skill: number, stillToCome: number) {
   return ({midi, errorCents}: NoteInContext): number => {
     if (isOpenString(midi)) {
       return 0.3 * errorCents;
     }
     const lean = (LEANS_CENTS[midi] ?? 0) * (1.2 - 0.4 * skill);
-    const cents = lean + errorCents * (midi === SCATTERED_MIDI ? 2 : 1);
+    const hasFormer = midi === FORMER_HABIT.midi && stillToCome >= FORMER_HABIT.sessionsAgo;
+    const cents =
+      (hasFormer ? FORMER_HABIT.cents : lean) + errorCents * (midi === SCATTERED_MIDI ? 2 : 1);
     return FURTHEST_CENTS * Math.tanh(cents / FURTHEST_CENTS);
   };
 }
@@ -74,6 +81,7 @@ export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: S
   const random = createRandom(seed);
   const anyLength = randomInt.source(random)(NOTES_A_SESSION.least, NOTES_A_SESSION.most);
   const normal = randomNormal.source(random)();
+  const slip = randomNormal.source(createRandom(-seed))(0, LANDING.slip);
 
   for (const [index, start] of schedule(random, sessionCount, now).entries()) {
     const stillToCome = sessionCount - 1 - index;
@@ -82,7 +90,7 @@ export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: S
     const scatterCents = FIRST_SCATTER_CENTS + skill * (LAST_SCATTER_CENTS - FIRST_SCATTER_CENTS);
     const usualCount = anyLength();
     const tuningCents = normal();
-    const habits = habitsAt(skill);
+    const habits = habitsAt(skill, stillToCome);
     const notes = simulateNotes(random, {
       noteCount: stillToCome === 0 ? (lastNoteCount ?? usualCount) : usualCount,
       midis: piece.midis,
@@ -93,9 +101,13 @@ export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: S
     const stretch = Math.max(1, (usualCount * ACTIVE_MS_A_NOTE) / playedMs);
     for (const note of notes) {
       note.startMs = Math.round(note.startMs * stretch);
+      if (note.durationMs >= LANDING.leastMs) {
+        note.landedCents = Math.round(note.cents + scatterCents * slip());
+        note.settleMs = LANDING.leastMs / 2;
+      }
     }
     const label = stillToCome > 0 && random() < UNLABELLED_CHANCE ? '' : piece.label;
-    yield {session: playedSession(notes, {start, label}), notes};
+    yield {session: concludeSession(playedSession(notes, {start, label}), notes), notes};
   }
 }
 

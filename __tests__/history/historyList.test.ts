@@ -48,6 +48,15 @@ describe('weeks', () => {
     expect(week.activeMs).toBe(21 * MINUTE_MS);
     expect(sessionAccuracy(week)).toBe(90);
   });
+
+  test('a session that is left out is listed, and not counted', () => {
+    const [week] = groupByWeek([
+      sessionOn('2027-01-04T10:00', {cents: [30], activeMs: MINUTE_MS, leftOut: true}),
+      sessionOn('2027-01-05T10:00', {cents: [0], activeMs: 20 * MINUTE_MS}),
+    ]).values();
+    expect(week.sessions).toHaveLength(2);
+    expect([week.activeMs, sessionAccuracy(week)]).toEqual([20 * MINUTE_MS, 100]);
+  });
 });
 
 describe('sort', () => {

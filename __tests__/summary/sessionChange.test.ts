@@ -1,73 +1,111 @@
 import {changeSinceLast} from '../../practice/sessionChange';
-import {playedSession} from '../../synth/playedSession';
-import {simulateNotes} from '../../synth/player';
+import {simulateSessions} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
+import {C_SHARP_5, leaning, off} from '../support/practiceHistories';
 
 /** A history, oldest first. Each entry holds both the player's options and the session's. */
 const historyOf = (entries, random = createRandom(1)) =>
-  entries.map((entry, index) =>
-    playedSession(simulateNotes(random, entry), {id: `s${index}`, label: 'Kreutzer 2', ...entry}),
+  simulateSessions(
+    random,
+    entries.map(entry => ({label: 'Kreutzer 2', ...entry})),
   );
 
 function lastChange(entries, random?) {
   const sessions = historyOf(entries, random);
   return changeSinceLast(sessions.at(-1), sessions);
 }
+const lastVerdict = (entries, random?) => lastChange(entries, random).fingers.verdict;
 
-function shareCalledAChange(entries) {
+function shareOf(isTold, entries) {
   const random = createRandom(2);
-  const verdicts = Array.from({length: 200}, () => lastChange(entries, random).verdict);
-  return verdicts.filter(verdict => verdict !== 'unclear').length / verdicts.length;
+  return Array.from({length: 200}, () => lastChange(entries, random)).filter(isTold).length / 200;
 }
 
 test('compares with the last earlier session of the same label, however it was typed', () => {
   const sessions = historyOf([{}, {label: 'kreutzer 2 '}, {label: 'Scales'}, {}, {}]);
-  expect(changeSinceLast(sessions[3], sessions).previous.id).toBe('s1');
+  expect(changeSinceLast(sessions[3], sessions).fingers.before).toBe(sessions[1].digest.fingered);
   expect(changeSinceLast(sessions[2], sessions)).toBeNull();
 });
 
-test('sessions without a label are not compared', () => {
-  expect(lastChange([{label: ''}, {label: ''}])).toBeNull();
+test('sessions without a label are not compared as a whole', () => {
+  expect(lastChange([{label: '', scatterCents: 13}, {label: ''}]).fingers).toBeNull();
+});
+
+test('a session that is left out is neither compared, nor "last time"', () => {
+  expect(lastChange([{}, {leftOut: true}])).toBeNull();
+  expect(lastVerdict([off(8), off(2, {leftOut: true}), off(8)])).toBe('unclear');
 });
 
 test('a real change is named', () => {
-  expect(lastChange([{scatterCents: 13}, {}])).toMatchObject({
-    verdict: 'better',
-    measure: 'accuracy',
-  });
-  expect(lastChange([{}, {scatterCents: 13}]).verdict).toBe('worse');
+  expect(lastVerdict([{scatterCents: 13}, {}])).toBe('better');
+  expect(lastVerdict([{}, {scatterCents: 13}])).toBe('worse');
 });
 
-test('a wider tolerance is no gain, and its accuracy is not set beside the old one', () => {
-  const notes = simulateNotes(createRandom(1));
-  const sessions = [10, 25].map(toleranceCents =>
-    playedSession(notes, {id: `s${toleranceCents}`, label: 'Scales', toleranceCents}),
-  );
-  expect(changeSinceLast(sessions[1], sessions)).toMatchObject({
-    verdict: 'unclear',
-    measure: 'cents',
-  });
-  expect(lastChange([{}, {toleranceCents: 25, scatterCents: 13}]).verdict).toBe('worse');
+test('a wider tolerance is no gain', () => {
+  expect(lastVerdict([off(12), off(12, {toleranceCents: 25})])).toBe('unclear');
+  expect(lastVerdict([{}, {toleranceCents: 25, scatterCents: 13}])).toBe('worse');
 });
 
-test('a change of A is no gain', () => {
-  const sharp = {habit: note => note.errorCents + 12};
-  expect(lastChange([sharp, {a4Hz: 443}]).verdict).toBe('otherA4');
+test.each([
+  ['a change of A', {a4Hz: 443}],
+  ['a retuned violin', {}],
+])('%s is no gain', (_, later) => {
+  const sharp = {habit: note => off(6).habit(note) + 12};
+  expect(lastChange([sharp, off(6, later)])).toMatchObject({
+    fingers: {verdict: 'unclear'},
+    gains: [],
+  });
+});
+
+test.each([8, 21])('%i notes that went much worse are never "no clear change"', noteCount => {
+  const entries = [{scatterCents: 14}, {noteCount, scatterCents: 26}];
+  const deniesAPlainChange = ({fingers: {verdict, before, now}}) =>
+    verdict === 'unclear' &&
+    now.sumAbsCents / now.count > (1.25 * before.sumAbsCents) / before.count;
+  expect(shareOf(deniesAPlainChange, entries)).toBe(0);
+  expect(shareOf(({fingers}) => fingers.verdict === 'tooFew', entries)).toBeGreaterThan(0.2);
 });
 
 test.each([
   ['300 notes', [{}, {}]],
   ['5 notes after 300', [{}, {noteCount: 5}]],
-  [
-    '3,000 notes, where the day matters more than the count',
-    [{noteCount: 3000}, {noteCount: 3000}],
-  ],
+  ['30 notes after 300', [{}, {noteCount: 30}]],
+  ['2,000 notes, where the day matters more', [{noteCount: 2000}, {noteCount: 2000}]],
 ])('no change reads as one at most 5 %% of the time: %s', (_, entries) => {
-  expect(shareCalledAChange(entries)).toBeLessThanOrEqual(0.05);
+  const isAChange = ({fingers}) => ['better', 'worse'].includes(fingers.verdict);
+  expect(shareOf(isAChange, entries)).toBeLessThanOrEqual(0.05);
 });
 
 test('a player whose days differ widely needs a larger change', () => {
   const days = scatters => scatters.map(scatterCents => ({scatterCents, dayToDayVariation: 0}));
-  expect(lastChange(days([12, 12, 12, 12, 12, 8])).verdict).toBe('better');
-  expect(lastChange(days([12, 8, 12, 8, 12, 8])).verdict).toBe('unclear');
+  expect(lastVerdict(days([12, 12, 12, 12, 12, 8]))).toBe('better');
+  expect(lastVerdict(days([12, 8, 12, 8, 12, 8]))).toBe('unclear');
+});
+
+describe('what was named last time', () => {
+  const cSharp = (cents, more?) => leaning({[C_SHARP_5]: cents}, more);
+  const fatesOf = entries => lastChange(entries).gains.map(({subject, fate}) => [subject, fate]);
+  const note = {kind: 'note', midi: C_SHARP_5};
+
+  test('is fixed when C♯5 goes from −18 to −4, with a label or without', () => {
+    expect(fatesOf([cSharp(-18), cSharp(-4)])).toEqual([[note, 'fixed']]);
+    expect(fatesOf([cSharp(-18), cSharp(-4, {label: ''})])).toEqual([[note, 'fixed']]);
+  });
+
+  test('is better while it is still out of tune', () => {
+    expect(fatesOf([cSharp(-30), cSharp(-15)])).toEqual([[note, 'better']]);
+  });
+
+  test('is not fixed by overshooting, by not being played, or by a wider tolerance', () => {
+    expect(fatesOf([cSharp(-18), cSharp(18)])).toEqual([]);
+    expect(fatesOf([cSharp(-18), cSharp(0, {featured: {midi: C_SHARP_5, times: 0}})])).toEqual([]);
+    expect(fatesOf([cSharp(-18), cSharp(-18, {toleranceCents: 25})])).toEqual([]);
+  });
+
+  test('is told at least 90 % of the time when fixed, and at most 5 % when not', () => {
+    const hasGain = ({gains}) => gains.length > 0;
+    const usual = {scatterCents: 7, noteCount: 200};
+    expect(shareOf(hasGain, [cSharp(-18, usual), cSharp(-4, usual)])).toBeGreaterThanOrEqual(0.9);
+    expect(shareOf(hasGain, [cSharp(-14, usual), cSharp(-14, usual)])).toBeLessThanOrEqual(0.05);
+  });
 });

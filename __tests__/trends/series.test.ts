@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {pointsOf} from '../../practice/trends/points';
-import {seriesOf} from '../../practice/trends/series';
+import {onCalendar} from '../../practice/trends/points';
+import {scoredSeriesOf} from '../../practice/trends/series';
 import {smooth} from '../../practice/trends/smoothing';
 import {sessionOn} from '../support/sessionOn';
 
@@ -16,7 +16,7 @@ describe('the smoothed line', () => {
   ])('a five-note session %s barely moves it, and a thousand-note one does', (_, time) => {
     const swingBy = count => {
       const samples = [...level, {time, value: 20, count}].sort((a, b) => a.time - b.time);
-      return 80 - Math.min(...values(smooth(samples, 32)));
+      return 80 - Math.min(...values(smooth(samples)));
     };
     expect(swingBy(5)).toBeLessThan(1);
     expect(swingBy(1000)).toBeGreaterThan(20);
@@ -24,9 +24,25 @@ describe('the smoothed line', () => {
 
   test('follows a steady rise', () => {
     const rising = Array.from({length: 21}, (_, time) => ({time, value: 60 + time, count: 300}));
-    for (const {time, value} of smooth(rising, 20)) {
-      expect(Math.abs(value - 60 - time)).toBeLessThan(2.5);
+    for (const {time, value} of smooth(rising)) {
+      expect(Math.abs(value - 60 - time)).toBeLessThan(0.01);
     }
+  });
+
+  test.each([
+    [45, 7],
+    [90, 15],
+    [90, 7],
+    [1000, 100],
+  ])('ends where the sessions do, when the last of %i have stepped for %i', (length, stepped) => {
+    const samples = Array.from({length}, (_, time) => ({
+      time,
+      value: (time < length - stepped ? 50 : 85) + (time % 2 ? 2 : -2),
+      count: 300,
+    }));
+    const line = smooth(samples);
+    expect(Math.abs(line[0].value - 50)).toBeLessThan(2.5);
+    expect(Math.abs(line.at(-1).value - 85)).toBeLessThan(2.5);
   });
 
   test('spans the samples and never leaves their range', () => {
@@ -38,8 +54,8 @@ describe('the smoothed line', () => {
     fc.assert(
       fc.property(fc.uniqueArray(sample, {minLength: 3, selector: s => s.time}), samples => {
         samples.sort((a, b) => a.time - b.time);
-        const line = smooth(samples, 16);
-        expect([line[0].time, line[16].time]).toEqual([samples[0].time, samples.at(-1).time]);
+        const line = smooth(samples);
+        expect([line[0].time, line.at(-1).time]).toEqual([samples[0].time, samples.at(-1).time]);
         expect(Math.min(...values(line))).toBeGreaterThan(Math.min(...values(samples)) - 1e-9);
         expect(Math.max(...values(line))).toBeLessThan(Math.max(...values(samples)) + 1e-9);
       }),
@@ -51,7 +67,7 @@ describe('the smoothed line', () => {
 describe('a change of setting', () => {
   /** Six days of the same playing, the last three with other settings. */
   const pointsWith = later =>
-    pointsOf(
+    onCalendar(
       [1, 2, 3, 4, 5, 6].map(day =>
         sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], ...(day > 3 && later)}),
       ),
@@ -61,25 +77,28 @@ describe('a change of setting', () => {
 
   test('a wider tolerance is marked, and no accuracy line rises across it', () => {
     const points = pointsWith({toleranceCents: 20});
-    const accuracy = seriesOf(points, 'accuracy');
+    const accuracy = scoredSeriesOf(points, 'accuracy');
     expect(accuracy.changes).toEqual([{time: points[3].session.localDay, toleranceCents: 20}]);
     expect(levelsOf(accuracy)).toEqual([[50], [100]]);
-    expect(levelsOf(seriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
+    expect(levelsOf(scoredSeriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
   });
 
-  test('a new A4 is marked, and breaks every line', () => {
-    const points = pointsWith({a4Hz: 442});
-    for (const measure of ['accuracy', 'meanAbsCents', 'meanSignedCents']) {
-      const {changes, stretches} = seriesOf(points, measure);
-      expect(changes).toEqual([{time: expect.any(Number), a4Hz: 442}]);
-      expect(stretches).toHaveLength(2);
-    }
-  });
+  test.each([{a4Hz: 442}, {temperament: 'pythagorean'}])(
+    '%j is marked, and breaks every line',
+    later => {
+      const points = pointsWith(later);
+      for (const measure of ['accuracy', 'meanAbsCents']) {
+        const {changes, stretches} = scoredSeriesOf(points, measure);
+        expect(changes).toEqual([{time: expect.any(Number), ...later}]);
+        expect(stretches).toHaveLength(2);
+      }
+    },
+  );
 
   test('switching to and fro gives one line for each setting, the one in force last', () => {
     const sessions = [1, 2, 3, 4, 5, 6, 7].map(day =>
       sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], toleranceCents: day % 2 ? 10 : 20}),
     );
-    expect(levelsOf(seriesOf(pointsOf(sessions), 'accuracy'))).toEqual([[100], [50]]);
+    expect(levelsOf(scoredSeriesOf(onCalendar(sessions), 'accuracy'))).toEqual([[100], [50]]);
   });
 });

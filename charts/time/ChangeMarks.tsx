@@ -11,15 +11,15 @@ import type {Scales} from './scales';
 
 const LABEL_GAP_DP = 8;
 
-/** "±20", "A = 442", or both. */
-function nameOf({toleranceCents, a4Hz}: SettingChange, {t, tuning, hertz, pitchName}: Words) {
-  if (a4Hz === undefined) {
-    return t('trends.change.tolerance', {tolerance: toleranceCents});
-  }
-  return toleranceCents === undefined
-    ? t('trends.change.a4', {a: pitchName(A4_MIDI), hz: hertz(a4Hz)})
-    : tuning({a4Hz, toleranceCents});
-}
+/** "±20", "A = 442 · ±20" */
+const nameOf = ({toleranceCents, a4Hz, temperament}: SettingChange, {t, hertz, pitchName}: Words) =>
+  [
+    a4Hz && t('trends.change.a4', {a: pitchName(A4_MIDI), hz: hertz(a4Hz)}),
+    toleranceCents && t('trends.change.tolerance', {tolerance: toleranceCents}),
+    temperament && t(`trends.change.${temperament}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 interface ChangeMarksProps {
   changes: SettingChange[];

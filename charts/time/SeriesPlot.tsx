@@ -4,15 +4,14 @@ import {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import type {Series} from '../../practice/trends/series';
-import type {CountedSample, Sample} from '../../practice/trends/smoothing';
+import {FAINT_SHARE, type CountedSample, type Sample} from '../../practice/trends/smoothing';
 import {DateAxis, ValueAxis} from './axes';
 import {ChangeMarks} from './ChangeMarks';
+import {LevelMarks} from './LevelMarks';
 import {SERIES_HEIGHT_DP, type Scales} from './scales';
 
 /** With more points than this, the lines between them would hide the smoothed one. */
 const MOST_JOINED_POINTS = 60;
-/** A point with under this share of the usual number of notes is drawn faint. */
-const FAINT_SHARE = 0.15;
 
 /** All the dots as one path. Those that fall within a dot's width of another are drawn once. */
 function dotsPath(points: readonly Sample[], {x, y}: Scales, sizeDp: number): string {
@@ -84,18 +83,14 @@ export const SeriesPlot = memo(function Plot({
           fill={theme.band}
         />
       )}
-      <ValueAxis
-        x={x}
-        y={y}
-        ticks={ticks}
-        format={measure === 'meanSignedCents' ? signed : number}
-      />
+      <ValueAxis x={x} y={y} ticks={ticks} format={measure === 'lean' ? signed : number} />
       <DateAxis x={x} y={y.range()[0]} stepDays={1} widthDp={widthDp} />
+      <LevelMarks series={series} scales={scales} widthDp={widthDp} />
       <ChangeMarks changes={changes} scales={scales} widthDp={widthDp} />
       {joined && (
         <Path
           testID="session-line"
-          d={stretches.map(stretch => straight(stretch.points)).join('')}
+          d={straight(points) ?? ''}
           fill="none"
           stroke={theme.accent}
           strokeOpacity={smoothedPath ? 0.45 : 1}

@@ -4,6 +4,7 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
+import {wholeMinutes} from '../../practice/session';
 import type {Week} from '../../practice/weeks';
 import {ChartFrame, ChartLabel} from '../ChartFrame';
 import {DateAxis, labelWidthDp, MARGIN_DP, ValueAxis} from './axes';
@@ -21,9 +22,10 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
   const theme = useTheme();
   const most = Math.max(2, max(weeks, minutesOf) ?? 0);
   // A first try of a few seconds is not shown as no practice.
-  const figure = (minutes: number) => number(minutes, minutes > 0 && minutes < 1 ? 1 : 0);
+  const figure = ({activeMs}: Week) =>
+    activeMs > 0 && wholeMinutes(activeMs) === 0 ? `<${number(1)}` : number(wholeMinutes(activeMs));
   // Each bar carries its figure while there is room. After that an axis takes over.
-  const hasFigures = widthDp / weeks.length > labelWidthDp(figure(most)) + 6;
+  const hasFigures = widthDp / weeks.length > labelWidthDp(number(most)) + 6;
   const x = scaleLinear(
     [weeks[0].monday, weeks[weeks.length - 1].monday + 7],
     hasFigures ? [0, widthDp] : [MARGIN_DP.left, widthDp - MARGIN_DP.right],
@@ -42,7 +44,7 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
             y={y(minutesOf(week)) - 5}
             fill={theme.text}
           >
-            {figure(minutesOf(week))}
+            {figure(week)}
           </ChartLabel>
         ))
       ) : (

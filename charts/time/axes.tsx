@@ -3,8 +3,8 @@ import type {ScaleLinear} from 'd3-scale';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
+import {needsYear} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import {localDayOf} from '../../practice/localDay';
 import {ChartLabel} from '../ChartFrame';
 
 type Scale = ScaleLinear<number, number>;
@@ -55,14 +55,12 @@ interface DateAxisProps {
 }
 
 const DATE_GAP_DP = 14;
-/** Within this many days of today, a date is clear without its year. */
-const RECENT_DAYS = 300;
 
 /** Dates at even steps back from the latest, as many as fit. */
 export function DateAxis({x, y, stepDays, widthDp}: DateAxisProps) {
   const {day} = useWords();
   const [start, end] = x.domain();
-  const withYear = localDayOf(new Date()) - start > RECENT_DAYS;
+  const withYear = needsYear(start);
   // Later dates may have a digit more than the first.
   const roomDp = labelWidthDp(`0${day(start, withYear)}`) + DATE_GAP_DP;
   const stepDp = x(start + stepDays) - x(start);

@@ -1,4 +1,5 @@
 import {extent} from 'd3-array';
+import {centsFigure} from '../../format/trends';
 import type {Words} from '../../format/words';
 import type {Measure, Series} from '../../practice/trends/series';
 
@@ -7,8 +8,7 @@ export function valueText(value: number, measure: Measure, words: Words): string
   if (measure === 'accuracy') {
     return words.percent(value);
   }
-  const format = measure === 'meanSignedCents' ? words.signed : words.number;
-  return words.t('trends.cents', {value: format(value, 1)});
+  return words.t('trends.cents', {value: centsFigure(value, measure, words)});
 }
 
 /** The warning that goes with a broken line. An unbroken one needs none. */

@@ -4,13 +4,15 @@ import type {Measure, Series} from '../../practice/trends/series';
 import {MARGIN_DP} from './axes';
 
 export const SERIES_HEIGHT_DP = 190;
-const VALUE_TICKS = 3;
+const VALUE_TICKS = 4;
 
 /** An axis spans at least `leastSpan`, so that equal or nearly equal values lie flat. */
 const AXES: Record<Measure, {lowest: number; highest: number; leastSpan: number}> = {
   accuracy: {lowest: 0, highest: 100, leastSpan: 20},
   meanAbsCents: {lowest: 0, highest: 50, leastSpan: 4},
-  meanSignedCents: {lowest: -50, highest: 50, leastSpan: 20},
+  // A meant note may be further off than the nearest one.
+  distance: {lowest: 0, highest: Infinity, leastSpan: 4},
+  lean: {lowest: -Infinity, highest: Infinity, leastSpan: 20},
 };
 
 function valueDomain({measure, points}: Series, mustShow: number[]): number[] {
@@ -28,7 +30,7 @@ export function scalesOf(series: Series, widthDp: number, bandCents?: number) {
   const y = scaleLinear(valueDomain(series, bandCents ? [-bandCents, bandCents] : []), [
     SERIES_HEIGHT_DP - MARGIN_DP.bottom,
     MARGIN_DP.top,
-  ]).nice(VALUE_TICKS);
+  ]).nice(2 * VALUE_TICKS);
   const {lowest, highest} = AXES[series.measure];
   y.domain(y.domain().map(value => Math.max(lowest, Math.min(highest, value))));
   return {

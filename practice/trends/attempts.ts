@@ -1,42 +1,58 @@
 import type {LocalDay} from '../localDay';
-import {cachedLabelKey} from '../pieces';
-import type {TrendPoint} from './points';
+import {addTotals, NO_TOTALS, sumTotals, type Totals} from '../noteTotals';
+import {practiceDaysOf, type TrendPoint} from './points';
 
-/** All the playing of one piece on one day. */
-interface Attempt {
-  day: LocalDay;
-  sessionCount: number;
+/** All the notes of some named days. Its averages are real ones, which a chart can show. */
+export interface Level {
+  firstDay: LocalDay;
+  lastDay: LocalDay;
+  totals: Totals;
+}
+
+/** What was played in one slot: a day of practice, or in a long history a few. */
+export interface Attempt extends Level {
+  slot: number;
+}
+
+/** Past this many days of practice they share slots, so that ten years cost no more than four months. */
+const MOST_SLOTS = 120;
+
+export interface Slots {
   count: number;
-  sumAbsCents: number;
+  of: (day: LocalDay) => number;
 }
 
-/** The attempts at one piece with one A4, oldest first: those that may be compared. */
-export interface AttemptRun {
-  labelled: boolean;
-  attempts: Attempt[];
+/** Days without practice take no slot, so a break is a step and not a slope. */
+export function slotsOf(points: readonly TrendPoint[]): Slots {
+  const days = practiceDaysOf(points);
+  const daysEach = Math.ceil(days.length / MOST_SLOTS);
+  const count = Math.ceil(days.length / daysEach);
+  const slots: number[] = [];
+  days.forEach((day, place) => {
+    slots[day - days[0]] = Math.floor((place * count) / days.length);
+  });
+  return {count, of: day => slots[day - days[0]]};
 }
 
-/** Takes points in time order. A piece played on one day only shows no change, and is left out. */
-export function attemptRunsOf(points: readonly TrendPoint[]): AttemptRun[] {
-  const keyOf = cachedLabelKey();
-  const byA4 = new Map<number, Map<string, AttemptRun>>();
-  for (const {session, count, meanAbsCents} of points) {
-    const byPiece = byA4.get(session.a4Hz) ?? new Map<string, AttemptRun>();
-    byA4.set(session.a4Hz, byPiece);
-    const key = keyOf(session.label);
-    const run = byPiece.get(key) ?? {labelled: key !== '', attempts: []};
-    byPiece.set(key, run);
-
-    const {attempts} = run;
-    if (attempts[attempts.length - 1]?.day !== session.localDay) {
-      attempts.push({day: session.localDay, sessionCount: 0, count: 0, sumAbsCents: 0});
+/** Sessions of one slot share its form, so they are merged. Takes points in calendar order. */
+export function attemptsOf(points: readonly TrendPoint[], slots: Slots): Attempt[] {
+  const attempts: Attempt[] = [];
+  let last: Attempt | undefined;
+  for (const {session, totals} of points) {
+    const day = session.localDay;
+    const slot = slots.of(day);
+    if (last?.slot !== slot) {
+      last = {slot, firstDay: day, lastDay: day, totals: {...NO_TOTALS}};
+      attempts.push(last);
     }
-    const attempt = attempts[attempts.length - 1];
-    attempt.sessionCount += 1;
-    attempt.count += count;
-    attempt.sumAbsCents += count * meanAbsCents;
+    last.lastDay = day;
+    addTotals(last.totals, totals);
   }
-  return [...byA4.values()]
-    .flatMap(byPiece => [...byPiece.values()])
-    .filter(run => run.attempts.length > 1);
+  return attempts;
 }
+
+export const levelOf = (attempts: readonly Level[]): Level => ({
+  firstDay: attempts[0].firstDay,
+  lastDay: attempts[attempts.length - 1].lastDay,
+  totals: sumTotals(attempts.map(attempt => attempt.totals)),
+});

@@ -1,44 +1,46 @@
 import {weekStartOf, type LocalDay} from '../localDay';
-import {addTotals, NO_TOTALS, type NoteTotals} from '../noteTotals';
 import {sessionsOfPiece} from '../pieces';
-import {firstDayOf, sessionsInRange, type Range} from '../range';
+import {firstDayOf, RANGES, sessionsInRange, type Range} from '../range';
 import type {Session} from '../session';
 import {emptyWeek, groupByWeek, type Week} from '../weeks';
-import {pointsOf, pointsOfNote, type TrendPoint} from './points';
-import {seriesOf, type Series} from './series';
+import {comparableOf, RECENT_DAYS, type Comparable} from './likeWithLike';
+import {fingerPointsOf, onCalendar, type Dated} from './points';
+import {meantSeriesOf, scoredSeriesOf, type Series} from './series';
 import {verdictOf, type Verdict} from './verdict';
 
 export const MIN_TREND_SESSIONS = 2;
 
-interface TrendsFilter {
-  range: Range;
-  today: LocalDay;
-  /** The key of one piece, or null for all. */
-  pieceKey: string | null;
+/** The sessions that count in Trends: of the piece with this key, or with null of all. */
+export const countedSessions = (history: readonly Session[], pieceKey: string | null): Session[] =>
+  (pieceKey === null ? history : sessionsOfPiece(history, pieceKey)).filter(
+    session => !session.leftOut,
+  );
+
+/** The shortest range, from this one up, that holds a trend. Undefined if none does. */
+export const rangeWithATrend = (sessions: readonly Session[], from: Range, today: LocalDay) =>
+  RANGES.slice(RANGES.indexOf(from)).find(
+    range => sessionsInRange(sessions, range, today).length >= MIN_TREND_SESSIONS,
+  );
+
+/** The last day that a verdict rests on, if that is too long ago for it to speak of the present. */
+export function staleSince({levels}: Pick<Verdict, 'levels'>, today: LocalDay): LocalDay | null {
+  const lastDay = levels[levels.length - 1]?.lastDay ?? today;
+  return today - lastDay > RECENT_DAYS ? lastDay : null;
 }
 
 export interface Trends {
-  points: TrendPoint[];
+  today: LocalDay;
+  dated: Dated[];
   verdict: Verdict;
+  unlabelled: Comparable<Dated>['unlabelled'];
+  fingers: Series;
   accuracy: Series;
   meanAbsCents: Series;
-  /** Summed over the sessions, lowest note first. */
-  noteTotals: NoteTotals[];
   weeks: Week[];
 }
 
-function sumNoteTotals(sessions: readonly Session[]): NoteTotals[] {
-  const byMidi: NoteTotals[] = [];
-  for (const session of sessions) {
-    for (const row of session.noteTotals) {
-      addTotals((byMidi[row.midi] ??= {midi: row.midi, ...NO_TOTALS}), row);
-    }
-  }
-  return byMidi.filter(Boolean);
-}
-
 /** Whole weeks, idle ones too, from the start of the range or of the history up to this week. */
-function weeksOf(sessions: readonly Session[], {range, today}: TrendsFilter): Week[] {
+function weeksOf(sessions: readonly Session[], range: Range, today: LocalDay): Week[] {
   const firstMonday = weekStartOf(firstDayOf(range, today));
   const played = groupByWeek(sessions.filter(session => session.localDay >= firstMonday));
   const playedEarlier = sessions.some(session => session.localDay < firstMonday);
@@ -51,23 +53,19 @@ function weeksOf(sessions: readonly Session[], {range, today}: TrendsFilter): We
   return weeks;
 }
 
-/** All that Trends shows, from the sessions' totals alone. Takes sessions oldest first. */
-export function trendsOf(history: readonly Session[], filter: TrendsFilter): Trends {
-  const ofPiece = filter.pieceKey === null ? history : sessionsOfPiece(history, filter.pieceKey);
-  const sessions = sessionsInRange(ofPiece, filter.range, filter.today);
-  const points = pointsOf(sessions);
+/** The verdict and the charts, without loading a note. Takes counted sessions, oldest first. */
+export function trendsOf(sessions: readonly Session[], range: Range, today: LocalDay): Trends {
+  const dated = onCalendar(sessionsInRange(sessions, range, today));
+  const {points, unlabelled} = comparableOf(fingerPointsOf(dated));
+  const verdict = verdictOf(points);
   return {
-    points,
-    verdict: verdictOf(points),
-    accuracy: seriesOf(points, 'accuracy'),
-    meanAbsCents: seriesOf(points, 'meanAbsCents'),
-    noteTotals: sumNoteTotals(sessions),
-    weeks: weeksOf(ofPiece, filter),
+    today,
+    dated,
+    verdict,
+    unlabelled,
+    fingers: meantSeriesOf(verdict, 'distance'),
+    accuracy: scoredSeriesOf(dated, 'accuracy'),
+    meanAbsCents: scoredSeriesOf(dated, 'meanAbsCents'),
+    weeks: weeksOf(sessions, range, today),
   };
-}
-
-/** Where one note sat from session to session, and whether it is getting closer. */
-export function trendOfNote(points: readonly TrendPoint[], midi: number) {
-  const notePoints = pointsOfNote(points, midi);
-  return {verdict: verdictOf(notePoints), series: seriesOf(notePoints, 'meanSignedCents')};
 }

@@ -1,20 +1,29 @@
 import {groups} from 'd3-array';
-import {accuracyPercent} from '../noteTotals';
+import {accuracyPercent, meanAbsCents, meanCents} from '../noteTotals';
 import type {Session} from '../session';
-import type {TrendPoint} from './points';
+import type {Temperament} from '../temperament';
+import type {Level} from './attempts';
+import type {Dated, TrendPoint} from './points';
 import {smooth, type CountedSample, type Sample} from './smoothing';
 
-export type Measure = 'accuracy' | 'meanAbsCents' | 'meanSignedCents';
+/** A session's own figures, as they were scored. */
+type ScoredMeasure = 'accuracy' | 'meanAbsCents';
+/** Mean absolute and mean signed cents of meant notes, which no setting moves. */
+export type MeantMeasure = 'distance' | 'lean';
+export type Measure = ScoredMeasure | MeantMeasure;
+
+export const CENTS_OF = {distance: meanAbsCents, lean: meanCents};
 
 export interface SeriesPoint extends CountedSample {
   session: Session;
 }
 
-/** The tolerance, the A4 or both were changed between two sessions. Each is the new value. */
+/** Settings were changed between two sessions. Each that is given is the new value. */
 export interface SettingChange {
   time: number;
   toleranceCents?: number;
   a4Hz?: number;
+  temperament?: Temperament;
 }
 
 /** Sessions whose values can be compared, and the smoothed line through them. */
@@ -23,74 +32,93 @@ interface Stretch {
   line: Sample[];
 }
 
+/** An average that is quoted beside the chart, drawn over its days. */
+export interface Mark extends Pick<Level, 'firstDay' | 'lastDay'> {
+  value: number;
+}
+
 export interface Series {
   measure: Measure;
   points: SeriesPoint[];
   stretches: Stretch[];
   changes: SettingChange[];
+  marks: Mark[];
 }
-
-/** Steps of the smoothed line across the whole chart. */
-const LINE_STEPS = 32;
 
 /** With more, the player is switching to and fro, as between an orchestra's A and their own. */
 export const MOST_BREAKS = 4;
 
+/** Sessions with the same one can be compared by that measure. */
+const settingOf = ({a4Hz, temperament, toleranceCents}: Session, measure: ScoredMeasure) =>
+  `${a4Hz} ${temperament} ${measure === 'accuracy' && toleranceCents}`;
+
 /** One run for each setting, the one in force last. */
-function runsBySetting(runs: SeriesPoint[][], measure: Measure): SeriesPoint[][] {
-  const settingOf = ([{session}]: SeriesPoint[]) =>
-    `${session.a4Hz} ${measure === 'accuracy' && session.toleranceCents}`;
-  return groups([...runs].reverse(), settingOf)
+const runsBySetting = (runs: SeriesPoint[][], measure: ScoredMeasure): SeriesPoint[][] =>
+  groups([...runs].reverse(), ([{session}]) => settingOf(session, measure))
     .map(([, same]) => same.reverse().flat())
     .reverse();
-}
 
 function changeBetween(before: SeriesPoint, after: SeriesPoint): SettingChange | null {
-  const {toleranceCents, a4Hz} = after.session;
-  const sameTolerance = toleranceCents === before.session.toleranceCents;
-  const sameA4 = a4Hz === before.session.a4Hz;
-  if (sameTolerance && sameA4) {
-    return null;
-  }
-  return {
-    time: (before.time + after.time) / 2,
-    toleranceCents: sameTolerance ? undefined : toleranceCents,
-    a4Hz: sameA4 ? undefined : a4Hz,
-  };
+  const ifNew = <Name extends keyof Session>(name: Name) =>
+    after.session[name] === before.session[name] ? undefined : after.session[name];
+  const toleranceCents = ifNew('toleranceCents');
+  const a4Hz = ifNew('a4Hz');
+  const temperament = ifNew('temperament');
+  return (toleranceCents ?? a4Hz ?? temperament) === undefined
+    ? null
+    : {time: (before.time + after.time) / 2, toleranceCents, a4Hz, temperament};
 }
 
+const stretchOf = (points: SeriesPoint[]): Stretch => ({points, line: smooth(points)});
+
 /**
- * What a chart over time draws. No line joins settings that move the measure by themselves: a new
- * A4 moves every measure, and a new tolerance moves accuracy.
+ * The chart of a scored figure. No smoothed line joins settings that move it by themselves: a new
+ * A4 or temperament moves both figures, and a new tolerance moves accuracy.
  */
-export function seriesOf(trendPoints: readonly TrendPoint[], measure: Measure): Series {
-  const points = trendPoints.map(point => ({
-    session: point.session,
-    time: point.time,
-    count: point.count,
+export function scoredSeriesOf(dated: readonly Dated[], measure: ScoredMeasure): Series {
+  const points = dated.map(({session, time}) => ({
+    session,
+    time,
+    count: session.noteCount,
     value:
-      measure === 'accuracy' ? accuracyPercent(point.inTuneCount, point.count) : point[measure],
+      measure === 'accuracy'
+        ? accuracyPercent(session.inTuneCount, session.noteCount)
+        : session.meanAbsCents,
   }));
 
   const changes: SettingChange[] = [];
   const runs: SeriesPoint[][] = [];
   points.forEach((point, index) => {
-    const change = index > 0 ? changeBetween(points[index - 1], point) : null;
+    const before = points[index - 1];
+    const change = before && changeBetween(before, point);
     if (change) {
       changes.push(change);
     }
-    if (index === 0 || (change && (measure === 'accuracy' || change.a4Hz !== undefined))) {
+    if (
+      !before ||
+      (change && settingOf(before.session, measure) !== settingOf(point.session, measure))
+    ) {
       runs.push([]);
     }
     runs[runs.length - 1].push(point);
   });
 
   const comparable = changes.length > MOST_BREAKS ? runsBySetting(runs, measure) : runs;
-  const stretches = comparable.map(run => {
-    const steps = Math.ceil((LINE_STEPS * spanOf(run)) / spanOf(points));
-    return {points: run, line: smooth(run, steps)};
-  });
-  return {measure, points, stretches, changes};
+  return {measure, points, stretches: comparable.map(stretchOf), changes, marks: []};
 }
 
-const spanOf = (samples: readonly Sample[]) => samples[samples.length - 1].time - samples[0].time;
+/** The chart behind a verdict, with the averages that it quotes. */
+export function meantSeriesOf(
+  verdict: {points: readonly TrendPoint[]; levels: readonly Level[]},
+  measure: MeantMeasure,
+): Series {
+  const centsOf = CENTS_OF[measure];
+  const points = verdict.points.map(({session, time, totals}) => ({
+    session,
+    time,
+    count: totals.count,
+    value: centsOf(totals),
+  }));
+  const marks = verdict.levels.map(({totals, ...days}) => ({...days, value: centsOf(totals)}));
+  return {measure, points, stretches: [stretchOf(points)], changes: [], marks};
+}

@@ -1,3 +1,6 @@
+import {smooth as loess} from 'commons-math-interpolation/Loess.js';
+import {extent, sum} from 'd3-array';
+
 export interface Sample {
   time: number;
   value: number;
@@ -8,70 +11,61 @@ export interface CountedSample extends Sample {
   count: number;
 }
 
+/** A sample with under this share of the usual number of notes says little by itself. */
+export const FAINT_SHARE = 0.15;
 /** Two points have a line already, and nothing to smooth. */
 const LEAST_SAMPLES = 3;
-/** Samples are first pooled into this many slices of time, so a long history costs no more. */
-const SLICES = 60;
-/** The kernel's standard deviation where sessions are dense, as a share of the time they span. */
-const LEAST_WIDTH = 0.08;
-/** Where they are sparse it widens, until this share of all the notes lies within its reach. */
-const LEAST_SHARE_OF_NOTES = 0.25;
-const WIDTHS_OF_REACH = 1.5;
+/** Samples are first pooled into at most this many slices, so a long history costs no more. */
+const MOST_SLICES = 100;
+/** Each point of the line is fitted to this share of the slices, and to no fewer than seven. */
+const NEIGHBOURHOOD = {share: 0.2, least: 7};
 
-function pool(samples: readonly CountedSample[], start: number, span: number): CountedSample[] {
+/** Joins neighbours until each slice has enough notes, so that no faint one stands alone. */
+function pool(samples: readonly CountedSample[]): CountedSample[] {
+  const usual = sum(samples, sample => sample.count) / samples.length;
+  const faint = FAINT_SHARE * usual;
+  const enough = samples.length > MOST_SLICES ? (usual * samples.length) / MOST_SLICES : faint;
   const slices: CountedSample[] = [];
+  let slice = {time: 0, value: 0, count: Infinity};
   for (const {time, value, count} of samples) {
-    const slice = (slices[Math.floor((SLICES * (time - start)) / span)] ??= {
-      time: 0,
-      value: 0,
-      count: 0,
-    });
+    if (slice.count >= enough && (count >= faint || slices.length === 0)) {
+      slice = {time: 0, value: 0, count: 0};
+      slices.push(slice);
+    }
     slice.count += count;
     slice.time += ((time - slice.time) * count) / slice.count;
     slice.value += ((value - slice.value) * count) / slice.count;
   }
-  return slices.filter(Boolean);
-}
-
-/** How far from a time one has to reach to gather so many notes. */
-function reachFor(slices: readonly CountedSample[], time: number, noteCount: number): number {
-  let after = slices.filter(slice => slice.time < time).length;
-  let before = after - 1;
-  let reach = 0;
-  for (let gathered = 0; gathered < noteCount;) {
-    const back = time - (slices[before]?.time ?? -Infinity);
-    const ahead = (slices[after]?.time ?? Infinity) - time;
-    reach = Math.min(back, ahead);
-    gathered += slices[back < ahead ? before-- : after++].count;
-  }
-  return reach;
+  return slices;
 }
 
 /**
- * A Gaussian moving average of samples given in time order, at `steps` even steps from the first
- * to the last. Every note has the same weight, and the line never leaves the range of the values.
+ * LOESS through samples given in time order. It fits a slope as well as a level, so unlike a moving
+ * average it ends where the sessions do. Every note has the same weight, and the line never leaves
+ * the range of the values.
  */
-export function smooth(samples: readonly CountedSample[], steps: number): Sample[] {
+export function smooth(samples: readonly CountedSample[]): Sample[] {
   if (samples.length < LEAST_SAMPLES) {
     return [];
   }
-  const start = samples[0].time;
-  const span = samples[samples.length - 1].time - start;
-  const slices = pool(samples, start, span);
-  // Narrower than the usual gap between sessions, it would trace each of them.
-  const leastWidth = span * Math.max(LEAST_WIDTH, 1 / samples.length);
-  const leastNotes = LEAST_SHARE_OF_NOTES * slices.reduce((sum, slice) => sum + slice.count, 0);
-
-  return Array.from({length: steps + 1}, (_, step) => {
-    const time = start + (span * step) / steps;
-    const width = Math.max(leastWidth, reachFor(slices, time, leastNotes) / WIDTHS_OF_REACH);
-    let weights = 0;
-    let sum = 0;
-    for (const slice of slices) {
-      const weight = slice.count * Math.exp(-0.5 * ((slice.time - time) / width) ** 2);
-      weights += weight;
-      sum += weight * slice.value;
-    }
-    return {time, value: sum / weights};
+  const [start, end] = [samples[0].time, samples[samples.length - 1].time];
+  const slices = pool(samples);
+  const values = loess({
+    xVals: slices.map(slice => slice.time - start),
+    yVals: slices.map(slice => slice.value),
+    weights: slices.map(slice => slice.count),
+    bandwidthFraction: Math.max(NEIGHBOURHOOD.share, NEIGHBOURHOOD.least / slices.length),
+    // It would take the days after a step for outliers.
+    robustnessIters: 0,
   });
+  const [lowest = 0, highest = 0] = extent(slices, slice => slice.value);
+  const line = slices.map(({time}, index) => ({
+    time,
+    value: Math.max(lowest, Math.min(highest, values[index])),
+  }));
+  return [
+    {...line[0], time: start},
+    ...line.filter(({time}) => time > start && time < end),
+    {...line[line.length - 1], time: end},
+  ];
 }

@@ -26,7 +26,8 @@ const Accuracy = styled(Body)`
   flex-shrink: 0;
 `;
 
-const Bar = styled.View`
+const Bar = styled.View<{$faded: boolean}>`
+  opacity: ${({$faded}) => ($faded ? 0.35 : 1)};
   flex-direction: row;
   height: 5px;
   margin-top: 5px;
@@ -46,7 +47,7 @@ export const SessionRow = memo(function HistoryRow({
   const theme = useTheme();
   const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
-  const {id, noteCount, inTuneCount, sharpCount, toleranceCents} = session;
+  const {id, noteCount, inTuneCount, sharpCount, toleranceCents, leftOut} = session;
   const remove = useCallback(() => {
     dispatch(deleteSession(id));
   }, [dispatch, id]);
@@ -73,7 +74,7 @@ export const SessionRow = memo(function HistoryRow({
         <Row $gap={0}>
           <Opener
             testID="history-row"
-            aria-label={t('history.row.spoken', facts)}
+            aria-label={`${t('history.row.spoken', facts)}${leftOut ? ` ${t('history.row.leftOut')}` : ''}`}
             accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
             onAccessibilityAction={({nativeEvent}) =>
               nativeEvent.actionName === 'delete' && remove()
@@ -81,13 +82,19 @@ export const SessionRow = memo(function HistoryRow({
             onPress={() => isAtRest() && openSummary(id)}
           >
             <Row $spread $wrap={hasLargeText}>
-              <Body numberOfLines={2} $tone={session.label ? 'text' : 'detail'}>
+              <Body numberOfLines={2} $tone={session.label && !leftOut ? 'text' : 'detail'}>
                 {facts.label}
               </Body>
-              <Accuracy>{facts.accuracy}</Accuracy>
+              <Accuracy $tone={leftOut ? 'detail' : 'text'}>{facts.accuracy}</Accuracy>
             </Row>
             <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
-            <Bar>
+            {leftOut && (
+              <Row $gap={4}>
+                <Icon glyph="eye-off-outline" sizeDp={18} tone="detail" />
+                <Detail>{t('history.row.leftOut')}</Detail>
+              </Row>
+            )}
+            <Bar $faded={leftOut}>
               {INTONATIONS.map(kind => (
                 <View key={kind} style={{flexGrow: counts[kind], backgroundColor: theme[kind]}} />
               ))}

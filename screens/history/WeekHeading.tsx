@@ -25,12 +25,14 @@ export function WeekHeading({week, today}: {week: Week; today: LocalDay}) {
           ? t('history.week.current')
           : t('history.week.span', {from: day(monday, false), to: day(monday + 6)})}
       </Detail>
-      <Detail>
-        {t('history.week.totals', {
-          duration: duration(activeMs),
-          accuracy: percent(sessionAccuracy(week)),
-        })}
-      </Detail>
+      {week.noteCount > 0 && (
+        <Detail>
+          {t('history.week.totals', {
+            duration: duration(activeMs),
+            accuracy: percent(sessionAccuracy(week)),
+          })}
+        </Detail>
+      )}
     </Line>
   );
 }

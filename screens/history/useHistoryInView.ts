@@ -1,13 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
-import {localDayOf} from '../../practice/localDay';
 import {useAppSelector} from '../../store';
-
-function onAppStateChange(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /**
  * The history and today's date. Drawer screens stay mounted, so one that is out of view keeps
@@ -19,6 +11,5 @@ export function useHistoryInView() {
     state => state.history,
     (shown, latest) => shown === latest || !inView,
   );
-  const today = useSyncExternalStore(onAppStateChange, () => localDayOf(new Date()));
-  return {...history, today};
+  return {...history, today: useAppSelector(state => state.app.today)};
 }

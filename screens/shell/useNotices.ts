@@ -1,13 +1,21 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {subscribeToNotices, undoDelete, useAppDispatch} from '../../store';
+import {endUndo, subscribeToNotices, undoDelete, useAppDispatch, useAppSelector} from '../../store';
 import {openSummary} from './routes';
-import {showToast} from './Toasts';
+import {hideToast, showToast} from './Toasts';
 
 /** Turns what the store announces into toasts and Summaries. The store holds notices until `canShow`. */
 export function useNotices(canShow: boolean): void {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+
+  // A toast from before would cover Live's counters.
+  const isRunning = useAppSelector(({live}) => live.session !== null);
+  useEffect(() => {
+    if (isRunning) {
+      hideToast();
+    }
+  }, [isRunning]);
 
   useEffect(() => {
     if (!canShow) {
@@ -17,6 +25,7 @@ export function useNotices(canShow: boolean): void {
       showToast(count > 1 ? t('notices.deletedMany', {sessions: count}) : t('notices.deleted'), {
         label: t('common.undo'),
         onPress: () => dispatch(undoDelete()),
+        onEnd: () => dispatch(endUndo()),
       });
     }
 
@@ -28,7 +37,9 @@ export function useNotices(canShow: boolean): void {
         }
       } else if (notice.kind === 'deleted') {
         offerUndo(notice.count);
-      } else if (notice.kind !== 'allDeleted') {
+      } else if (notice.kind === 'allDeleted') {
+        hideToast();
+      } else {
         showToast(t(`notices.${notice.kind}`));
       }
     });

@@ -1,68 +1,65 @@
 import React, {useMemo, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
 import {FindingList} from '../../charts/FindingList';
 import {Fingerboard} from '../../charts/Fingerboard';
 import {NoteTable} from '../../charts/NoteTable';
-import {Button, Detail, Dialog, Section} from '../../controls';
+import {Detail, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {noteHabitsOf} from '../../practice/findings';
-import type {NoteTotals} from '../../practice/noteTotals';
+import type {Subject} from '../../practice/reading';
 import type {Trends} from '../../practice/trends';
+import {MIN_PRACTICE_DAYS} from '../../practice/trends/likeWithLike';
+import {noteReportOf} from '../../practice/trends/noteReport';
+import {practiceDaysOf} from '../../practice/trends/points';
+import {isFixed} from '../../practice/trends/whatChanged';
 import {weakestNotes} from '../../practice/weakestNotes';
-import {openSummary} from '../shell/routes';
-import {NoteTrend} from './NoteTrend';
+import {LandingTrend} from './LandingTrend';
+import {SubjectDialog, SubjectTrend} from './SubjectTrend';
+import {WhatChanged} from './WhatChanged';
 
 const WEAKEST_COUNT = 5;
 
-// On Android a dialog is a window of its own, whose gestures need their own root.
-const DialogGestures = styled(GestureHandlerRootView)`
-  flex-grow: 1;
-`;
-
-/** What to practise: the weakest notes and the fingerboard, each leading to a note's own trend. */
-export function NoteSections({trends: {points, noteTotals}}: {trends: Trends}) {
+/** All about single notes, fingers and leaps. Each leads to a trend of its own. */
+export function NoteSections({trends}: {trends: Trends}) {
   const {t, noteName} = useWords();
-  const {toleranceCents} = points[points.length - 1].session;
-  const habits = useMemo(() => noteHabitsOf(noteTotals), [noteTotals]);
+  const report = useMemo(() => noteReportOf(trends.dated), [trends]);
+  const {rows, toleranceCents, advice, landings} = report;
+  const weakest = weakestNotes(rows, WEAKEST_COUNT);
+  const fixedSince = weakest
+    .filter(row => isFixed(report.changes, row))
+    .map(({midi, spelled}) => noteName(midi, spelled));
+  // Under the list or the map, its trend could open out of sight, so it has a dialog.
+  const [tapped, setTapped] = useState<Subject | null>(null);
 
-  const [tappedMidi, setTappedMidi] = useState<number | null>(null);
-  const tapped = noteTotals.find(row => row.midi === tappedMidi);
-  const closeNote = () => setTappedMidi(null);
-
-  function openSession(sessionId: string) {
-    closeNote();
-    openSummary(sessionId);
+  if (rows.length === 0) {
+    return null;
   }
-
-  const titleOf = ({midi}: NoteTotals) => t('trends.note.title', {note: noteName(midi)});
-  const trendOf = ({midi}: NoteTotals) => (
-    <NoteTrend
-      points={points}
-      midi={midi}
-      toleranceCents={toleranceCents}
-      onOpenSession={openSession}
-    />
-  );
   return (
     <>
-      {habits.length > 0 && (
-        <Section title={t('summary.findings.title')} help={t('summary.findings.help')}>
-          <FindingList findings={habits} />
+      <Section title={t('trends.weakest.title')} help={t('trends.weakest.help')}>
+        {weakest.length > 0 ? (
+          <NoteTable
+            rows={weakest}
+            toleranceCents={toleranceCents}
+            renderDetail={({midi}) => (
+              <SubjectTrend trends={trends} report={report} subject={{kind: 'note', midi}} />
+            )}
+          />
+        ) : (
+          <Detail>{t('trends.weakest.none')}</Detail>
+        )}
+        {fixedSince.length > 0 && (
+          <Detail>{t('trends.weakest.fixed', {notes: fixedSince.join(', ')})}</Detail>
+        )}
+      </Section>
+      {practiceDaysOf(trends.dated).length >= MIN_PRACTICE_DAYS && (
+        <WhatChanged report={report} onPress={setTapped} />
+      )}
+      {advice.length > 0 && (
+        <Section title={t('summary.findings.title')} help={t('trends.advice.help')}>
+          <Detail>{t('trends.advice.source')}</Detail>
+          <FindingList findings={advice} />
         </Section>
       )}
-      <Section title={t('trends.weakest.title')} help={t('trends.weakest.help')}>
-        <NoteTable
-          rows={weakestNotes(noteTotals, WEAKEST_COUNT)}
-          toleranceCents={toleranceCents}
-          renderDetail={row => (
-            <>
-              <Detail>{titleOf(row)}</Detail>
-              {trendOf(row)}
-            </>
-          )}
-        />
-      </Section>
+      {landings && <LandingTrend levels={landings} />}
       <Section
         title={t('charts.fingerboard.title')}
         help={[
@@ -72,17 +69,18 @@ export function NoteSections({trends: {points, noteTotals}}: {trends: Trends}) {
         ]}
       >
         <Fingerboard
-          rows={noteTotals}
+          rows={rows}
           toleranceCents={toleranceCents}
-          onPressNote={setTappedMidi}
+          onPressNote={midi => setTapped({kind: 'note', midi})}
         />
       </Section>
       {tapped && (
-        // Under the map, the trend could open out of sight.
-        <Dialog title={titleOf(tapped)} onClose={closeNote}>
-          <DialogGestures>{trendOf(tapped)}</DialogGestures>
-          <Button label={t('common.done')} onPress={closeNote} />
-        </Dialog>
+        <SubjectDialog
+          trends={trends}
+          report={report}
+          subject={tapped}
+          onClose={() => setTapped(null)}
+        />
       )}
     </>
   );

@@ -1,38 +1,71 @@
 import React, {useMemo, useState} from 'react';
-import {Button, Dropdown, EmptyState, Loading, ScrollColumn} from '../../controls';
+import {useWindowDimensions} from 'react-native';
+import styled from 'styled-components/native';
+import {Column, Detail, Dropdown, Footer, Loading, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {piecesOf} from '../../practice/pieces';
 import type {Range} from '../../practice/range';
-import {MIN_TREND_SESSIONS, trendsOf} from '../../practice/trends';
+import {
+  countedSessions,
+  MIN_TREND_SESSIONS,
+  rangeWithATrend,
+  trendsOf,
+} from '../../practice/trends';
+import {selectPendingDigests, useAppSelector} from '../../store';
+import {COLUMN_DP, GUTTER_DP, useTextScale} from '../../theme';
 import {Filters} from '../history/Filters';
 import {useHistoryInView} from '../history/useHistoryInView';
-import {openScreen} from '../shell/routes';
+import {useNotice} from '../history/useNotice';
 import {Screen} from '../shell/Screen';
+import {NoTrend} from './NoTrend';
+import {SharePeriod} from './SharePeriod';
 import {TrendsReport} from './TrendsReport';
 
 /** Capitals are in no label's key. */
 const ALL_PIECES = 'ALL';
+const USUAL_RANGE = 30;
+/** On a lower screen, or in larger text, Share scrolls with the page. */
+const HEIGHT_FOR_FOOTER_DP = 660;
+
+const Pinned = styled(Column)`
+  padding: 0;
+  max-width: ${COLUMN_DP - 2 * GUTTER_DP}px;
+`;
+
+/** Shown while old sessions get their digests, which the verdict and the notes wait for. */
+function StillReading() {
+  const {t, number} = useWords();
+  const pending = useAppSelector(selectPendingDigests);
+  return pending > 0 && <Detail>{t('trends.reading', {sessions: number(pending)})}</Detail>;
+}
 
 export function TrendsScreen() {
   const {t} = useWords();
-  const {loaded, sessions, today} = useHistoryInView();
-  const [range, setRange] = useState<Range>(30);
+  const {loaded, sessions: history, today} = useHistoryInView();
+  const [chosenRange, setRange] = useState<Range | null>(null);
   const [chosenKey, setChosenKey] = useState(ALL_PIECES);
+  useNotice('allDeleted', () => {
+    setRange(null);
+    setChosenKey(ALL_PIECES);
+  });
 
-  const pieces = useMemo(() => piecesOf(sessions), [sessions]);
-  // The chosen piece may since have been renamed or deleted.
+  const counted = useMemo(() => countedSessions(history, null), [history]);
+  const pieces = useMemo(() => piecesOf(counted), [counted]);
+  // The chosen piece may since have been renamed, deleted or left out.
   const pieceKey = pieces.some(piece => piece.key === chosenKey) ? chosenKey : null;
+  const sessions = useMemo(() => countedSessions(counted, pieceKey), [counted, pieceKey]);
+  // Until the player chooses a period, it reaches back as far as it must.
+  const leastRange = useMemo(
+    () => rangeWithATrend(sessions, chosenRange ?? USUAL_RANGE, today),
+    [sessions, chosenRange, today],
+  );
+  const range = chosenRange ?? leastRange ?? USUAL_RANGE;
   const trends = useMemo(
-    () => trendsOf(sessions, {range, today, pieceKey}),
-    [sessions, range, today, pieceKey],
+    () => (loaded && range === leastRange ? trendsOf(sessions, range, today) : null),
+    [loaded, sessions, range, leastRange, today],
   );
 
-  function showAll() {
-    setRange('all');
-    setChosenKey(ALL_PIECES);
-  }
-
-  const hasEnough = sessions.length >= MIN_TREND_SESSIONS;
+  const hasEnough = counted.length >= MIN_TREND_SESSIONS;
   const tools = hasEnough && (
     <Filters range={range} onRange={setRange}>
       <Dropdown
@@ -46,28 +79,35 @@ export function TrendsScreen() {
       />
     </Filters>
   );
+  const hasFooter = useWindowDimensions().height / useTextScale() >= HEIGHT_FOR_FOOTER_DP;
 
   return (
     <Screen title={t('screens.Trends')} tools={tools}>
       <ScrollColumn>
         {!loaded ? (
           <Loading />
-        ) : trends.points.length >= MIN_TREND_SESSIONS ? (
-          <TrendsReport trends={trends} manyPieces={pieceKey === null && pieces.length > 1} />
+        ) : trends ? (
+          <>
+            <StillReading />
+            <TrendsReport trends={trends} />
+            {!hasFooter && <SharePeriod trends={trends} />}
+          </>
         ) : (
-          <EmptyState
-            icon="chart-line"
-            title={t('trends.tooFew.title')}
-            message={hasEnough ? t('trends.tooFew.filtered') : undefined}
-          >
-            {hasEnough ? (
-              <Button label={t('history.showAll')} onPress={showAll} />
-            ) : (
-              <Button label={t('common.toLive')} icon="violin" onPress={() => openScreen('Live')} />
-            )}
-          </EmptyState>
+          <NoTrend
+            sessions={sessions}
+            longerRange={leastRange}
+            onRange={setRange}
+            onAllPieces={hasEnough ? () => setChosenKey(ALL_PIECES) : undefined}
+          />
         )}
       </ScrollColumn>
+      {trends && hasFooter && (
+        <Footer>
+          <Pinned>
+            <SharePeriod trends={trends} />
+          </Pinned>
+        </Footer>
+      )}
     </Screen>
   );
 }

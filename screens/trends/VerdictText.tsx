@@ -1,51 +1,48 @@
 import React from 'react';
-import {Detail, Heading, Prose, Stack, Strong, type Tone} from '../../controls';
+import styled from 'styled-components/native';
+import {Detail, Heading, Prose, Row, Stack, Strong} from '../../controls';
+import {verdictInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import type {Words} from '../../format/words';
-import {MIN_PRACTICE_DAYS, type Verdict} from '../../practice/trends/verdict';
+import type {LocalDay} from '../../practice/localDay';
+import {staleSince} from '../../practice/trends';
+import type {SubjectVerdict} from '../../practice/trends/subjectVerdict';
 
-/** Amber and blue mean sharp and flat, so only good news has a colour. */
-const toneOf = ({kind}: Verdict): Tone => (kind === 'improving' ? 'inTune' : 'text');
+const GOOD_NEWS: SubjectVerdict['kind'][] = [
+  'improving',
+  'improved',
+  'recovered',
+  'fixed',
+  'better',
+];
 
-function groundsOf(verdict: Verdict, {t, number}: Words): string {
-  if (verdict.kind === 'tooEarly') {
-    return verdict.reason === 'fewDays'
-      ? t('trends.verdict.fewDays', {count: MIN_PRACTICE_DAYS})
-      : t('trends.verdict.unclear');
-  }
-  const {fromCents, toCents, sessionCount} = verdict;
-  const sessions = {count: sessionCount, shown: number(sessionCount)};
-  return verdict.kind === 'steady'
-    ? t('trends.verdict.unchanged', {...sessions, cents: number((fromCents + toCents) / 2, 1)})
-    : t('trends.verdict.changed', {
-        ...sessions,
-        from: number(fromCents, 1),
-        to: number(toCents, 1),
-      });
-}
-
-function caveatOf({kind, unlabelled}: Verdict, manyPieces: boolean, {t}: Words): string | null {
-  if (unlabelled !== 'none') {
-    return t(`trends.verdict.${unlabelled}`);
-  }
-  return manyPieces && kind !== 'tooEarly' ? t('trends.verdict.withinPieces') : null;
-}
+const Average = styled(Row)`
+  row-gap: 0px;
+`;
 
 interface VerdictTextProps {
-  verdict: Verdict;
-  manyPieces?: boolean;
-  /** For one note's verdict, which leaves the caveats to the main one. */
-  brief?: boolean;
+  verdict: SubjectVerdict;
+  today: LocalDay;
+  caveat?: string | null;
+  /** For the verdict of one note, finger or leap. */
+  small?: boolean;
 }
 
-export function VerdictText({verdict, manyPieces = false, brief}: VerdictTextProps) {
-  const words = useWords();
-  const Name = brief ? Strong : Heading;
-  const caveat = !brief && caveatOf(verdict, manyPieces, words);
+export function VerdictText({verdict, today, caveat, small}: VerdictTextProps) {
+  const {title, piece, averages, remark} = verdictInWords(verdict, today, useWords());
+  const Name = small ? Strong : Heading;
+  // Amber and blue mean sharp and flat, so only good news has a colour, and only while it is news.
+  const isGreen = GOOD_NEWS.includes(verdict.kind) && staleSince(verdict, today) === null;
   return (
     <Stack accessible $gap={2}>
-      <Name $tone={toneOf(verdict)}>{words.t(`trends.verdict.${verdict.kind}`)}</Name>
-      <Prose>{groundsOf(verdict, words)}</Prose>
+      <Name $tone={isGreen ? 'inTune' : 'text'}>{title}</Name>
+      {piece && <Detail>{piece}</Detail>}
+      {averages.map(({days, figure}) => (
+        <Average key={days} $spread $wrap>
+          <Prose>{figure}</Prose>
+          <Detail>{days}</Detail>
+        </Average>
+      ))}
+      {remark && <Detail $tone="text">{remark}</Detail>}
       {caveat && <Detail>{caveat}</Detail>}
     </Stack>
   );

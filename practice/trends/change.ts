@@ -1,0 +1,76 @@
+import {pairs, sort} from 'd3-array';
+import {attemptsOf, levelOf, slotsOf, type Attempt, type Level} from './attempts';
+import {courseOf, type Course} from './course';
+import {endsOf, levelsOf} from './levels';
+import {MIN_PRACTICE_DAYS, runsOf} from './likeWithLike';
+import type {TrendPoint} from './points';
+import type {FittedRamp} from './regression';
+import type {Yardstick} from './yardsticks';
+
+/** How one figure changed within pieces, with real averages to show for it. */
+export interface Change extends Course {
+  /** One before each move and one after the last. With no move, the first and the last days. */
+  levels: Level[];
+  whole: Level;
+  /** The sessions that the levels are taken from. */
+  points: readonly TrendPoint[];
+  /** Set if those are of one piece, since a changing mix of pieces would tell another story. */
+  pieceLabel: string | null;
+}
+
+/** A move of under half the size of a later, opposite one is only the run-up to it. */
+const RUN_UP_SHARE = 0.5;
+
+/** Two moves the same way are one story, and so are a run-up and what follows. */
+const isTurn = ([first, second]: readonly FittedRamp[]) =>
+  second !== undefined &&
+  first.size * second.size < 0 &&
+  Math.abs(first.size) >= RUN_UP_SHARE * Math.abs(second.size);
+
+/** Averages may stray this far, as a factor, from the change within pieces. */
+const MOST_STRAY = 2;
+
+/** Null with too few days. Takes comparable points, in calendar order. */
+export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): Change | null {
+  const slots = slotsOf(points);
+  if (!(slots.count >= MIN_PRACTICE_DAYS)) {
+    return null;
+  }
+  const runs = runsOf(points);
+  const attemptsOfRuns = runs.map(run => attemptsOf(run, slots));
+  const course = courseOf(attemptsOfRuns, slots.count, yardstick);
+  const all = runs.length === 1 ? attemptsOfRuns[0] : attemptsOf(points, slots);
+  const unmoved = {...course, levels: endsOf(all), whole: levelOf(all), points, pieceLabel: null};
+  if (course.moves.length === 0) {
+    return unmoved;
+  }
+
+  const [first, ...later] = course.moves;
+  const joined = later.reduce((both, {to, size}) => ({...both, to, size: both.size + size}), first);
+  const moves = isTurn(course.moves) ? course.moves : [joined];
+  const levelsFor = (attempts: Attempt[]) => {
+    const levels = levelsOf(attempts, course.moves, yardstick);
+    return moves.length > 1 ? levels : [levels[0], levels[levels.length - 1]];
+  };
+  const sharesShown = (levels: Level[]) =>
+    pairs(levels.map(({totals}) => yardstick.valueOf(totals, 0))).map(
+      ([before, after], index) => (after - before) / moves[index].size,
+    );
+
+  const levels = levelsFor(all);
+  const mostStray = runs.length === 1 ? Infinity : MOST_STRAY;
+  if (sharesShown(levels).every(share => share > 1 / mostStray && share < mostStray)) {
+    return {...unmoved, moves, levels};
+  }
+  const ofPieces = attemptsOfRuns.map((attempts, index) => ({
+    levels: levelsFor(attempts),
+    points: runs[index],
+  }));
+  const shown = sort(ofPieces, piece => -piece.points.length).find(piece =>
+    sharesShown(piece.levels).every(share => share > 1 / (2 * MOST_STRAY)),
+  );
+  // What no real days show is not named.
+  return shown
+    ? {...unmoved, ...shown, moves, pieceLabel: shown.points[shown.points.length - 1].session.label}
+    : {...unmoved, moves: [], isHeld: false};
+}

@@ -1,0 +1,59 @@
+import {mean, median, pairs} from 'd3-array';
+import type {Attempt} from './attempts';
+import type {Observation} from './regression';
+import type {Yardstick} from './yardsticks';
+
+/** The median of a squared normal variable, as a share of its mean. */
+export const MEDIAN_SQUARE = 0.455;
+/** A Hampel filter: a value is kept this many deviations from the median of five. */
+const FURTHEST_DEVIATIONS = 2;
+const WINDOW = 5;
+const MIDDLE = 2;
+
+/** The median of the five values round a place, or of the first or the last five. */
+function medianAround(values: readonly number[], place: number): number {
+  const start = Math.max(0, Math.min(values.length - WINDOW, place - MIDDLE));
+  return values.slice(start, start + WINDOW).sort((a, b) => a - b)[MIDDLE];
+}
+
+/**
+ * Each piece's attempts as weighted values. An attempt's variance is what its number of notes
+ * explains, plus the player's own variation, which is read from the differences between
+ * neighbouring attempts, whatever the trend. One or two freak days are pulled in.
+ */
+export function observationsOf(runs: readonly Attempt[][], yardstick: Yardstick) {
+  const {leastDayVariance} = yardstick;
+  const all = runs.flat();
+  const perNote = yardstick.noteVarianceOf(all.map(attempt => attempt.totals));
+  const attemptsIn: number[] = [];
+  all.forEach(({slot}) => (attemptsIn[slot] = (attemptsIn[slot] ?? 0) + 1));
+
+  const measured = runs.map(run =>
+    run.map(({slot, totals}) => {
+      const variance = perNote / totals.count;
+      return {slot, variance, value: yardstick.valueOf(totals, variance)};
+    }),
+  );
+  const excesses = measured.flatMap(run =>
+    pairs(run, (a, b) => ((a.value - b.value) ** 2 / MEDIAN_SQUARE - a.variance - b.variance) / 2),
+  );
+  const dayVariance = Math.max(leastDayVariance, median(excesses) ?? 0);
+  // A day's form is shared by all that is played on it, so its attempts share one day's weight.
+  const varianceOf = ({slot, variance}: {slot: number; variance: number}, ofDay: number) =>
+    variance + ofDay * attemptsIn[slot];
+
+  const pieces = measured.map(run => {
+    const values = run.map(each => each.value);
+    return run.map((each, place): Observation => {
+      const usual = run.length < WINDOW ? each.value : medianAround(values, place);
+      const reach = FURTHEST_DEVIATIONS * Math.sqrt(each.variance + dayVariance);
+      const y = Math.max(usual - reach, Math.min(usual + reach, each.value));
+      return {x: each.slot, y, weight: 1 / varianceOf(each, dayVariance)};
+    });
+  });
+  const leastScale = mean(
+    measured.flat(),
+    each => varianceOf(each, leastDayVariance) / varianceOf(each, dayVariance),
+  );
+  return {pieces, leastScale: leastScale ?? 1};
+}

@@ -1,0 +1,83 @@
+import {meanCents} from '../noteTotals';
+import type {Subject} from '../reading/digest';
+import {leanOf} from '../sessionFigures';
+import {changeOf, type Change} from './change';
+import {comparableOf} from './likeWithLike';
+import {pointsOf, type Dated, type TrendPoint} from './points';
+import type {MeantMeasure} from './series';
+import {isSettled, leansOut, totalsOfSubject} from './subjects';
+import {verdictOf, type Verdict, type VerdictKind} from './verdict';
+import {LEAN} from './yardsticks';
+
+/** What became of a lean, from the best news to the worst. */
+export const FATES = ['fixed', 'better', 'persists', 'worse', 'new'] as const;
+export type Fate = (typeof FATES)[number];
+
+/** A smaller move is not heard, and a violin tuned a little differently could give it. */
+const LEAST_MOVE_CENTS = 5;
+/** A lean of this share of the tolerance already puts many tries out of tune. */
+const NOTICEABLE_SHARE = 0.7;
+
+function fateOf({moves, levels, whole}: Change, toleranceCents: number): Fate | null {
+  const [before, now] = levels.slice(-2).map(level => level.totals);
+  const [from, to] = [meanCents(before), meanCents(now)];
+  const [wasOut, isOut] = [leansOut(before, toleranceCents), leansOut(now, toleranceCents)];
+  const stayedOut = wasOut && isOut && from * to > 0;
+  if (moves.length === 0 || Math.abs(to - from) < LEAST_MOVE_CENTS) {
+    return stayedOut && leanOf([whole.totals]) === (to > 0 ? 'sharp' : 'flat') ? 'persists' : null;
+  }
+  if (stayedOut) {
+    return Math.abs(to) < Math.abs(from) ? 'better' : 'worse';
+  }
+  if (isOut) {
+    return 'new';
+  }
+  if (wasOut && isSettled(now, toleranceCents)) {
+    return 'fixed';
+  }
+  const wasNoticeable = Math.abs(from) >= NOTICEABLE_SHARE * toleranceCents;
+  return wasNoticeable && Math.abs(from) - Math.abs(to) >= LEAST_MOVE_CENTS ? 'better' : null;
+}
+
+export interface SubjectVerdict extends Verdict<VerdictKind | Fate> {
+  /** What its levels are quoted and drawn in. */
+  measure: MeantMeasure;
+}
+
+export const pointsOfSubject = (dated: readonly Dated[], subject: Subject): TrendPoint[] =>
+  pointsOf(dated, session => totalsOfSubject(session.digest, subject));
+
+/** What became of a note's, a finger's or a leap's lean. Null if it never had one. */
+export function leanVerdictOf(
+  comparable: readonly TrendPoint[],
+  toleranceCents: number,
+): Verdict<Fate> | null {
+  const change = changeOf(comparable, LEAN);
+  const kind = change && fateOf(change, toleranceCents);
+  return (
+    kind && {
+      kind,
+      levels: change.levels.slice(-2),
+      points: change.points,
+      pieceLabel: change.pieceLabel,
+    }
+  );
+}
+
+/** Its lean, if that is a story. Otherwise, whether it is getting closer. */
+export function verdictOfSubject(
+  dated: readonly Dated[],
+  subject: Subject,
+  toleranceCents: number,
+): SubjectVerdict {
+  const all = pointsOfSubject(dated, subject);
+  const {points} = comparableOf(all);
+  const lean = leanVerdictOf(points, toleranceCents);
+  if (lean) {
+    return {...lean, measure: 'lean'};
+  }
+  const verdict = verdictOf(points);
+  return verdict.kind === 'tooEarly'
+    ? {...verdict, points: all, measure: 'lean'}
+    : {...verdict, measure: 'distance'};
+}

@@ -1,0 +1,52 @@
+import {fingerOf} from '../fingerboard';
+import {addTotals, meanCents, NO_TOTALS, type Totals} from '../noteTotals';
+import type {Digest, Subject} from '../reading/digest';
+import type {MeantTotals} from '../reading/types';
+
+/** If more of a note's tries may have been meant as a neighbour, its mean has no direction. */
+const MOST_UNSURE_SHARE = 1 / 3;
+
+const hasDirection = (row: MeantTotals) => row.unsureCount <= MOST_UNSURE_SHARE * row.count;
+
+/** How a note, a finger, a leap or the whole hand went in one session, if that is known. */
+export function totalsOfSubject(digest: Digest | null, subject: Subject): Totals | undefined {
+  if (!digest) {
+    return undefined;
+  }
+  switch (subject.kind) {
+    case 'hand':
+      return digest.fingered;
+    case 'note':
+      return digest.rows.find(row => row.midi === subject.midi && hasDirection(row));
+    case 'leap':
+      return digest.leaps.find(
+        ({fromMidi, midi}) => midi === subject.midi && fromMidi === subject.fromMidi,
+      );
+    case 'finger': {
+      const totals = {...NO_TOTALS};
+      for (const row of digest.inFirstPosition ? digest.rows : []) {
+        if (fingerOf(row.midi, row.spelled) === subject.finger && hasDirection(row)) {
+          addTotals(totals, row);
+        }
+      }
+      return totals;
+    }
+  }
+}
+
+export const subjectKey = (subject: Subject): string =>
+  [
+    subject.kind,
+    'finger' in subject && subject.finger,
+    'fromMidi' in subject && subject.fromMidi,
+    'midi' in subject && subject.midi,
+  ].join();
+
+export const leansOut = (totals: Totals, toleranceCents: number): boolean =>
+  Math.abs(meanCents(totals)) > toleranceCents;
+
+/** In tune on average is not enough: most tries must be. */
+const SETTLED_SHARE = 0.6;
+
+export const isSettled = (totals: Totals, toleranceCents: number): boolean =>
+  !leansOut(totals, toleranceCents) && totals.inTuneCount >= SETTLED_SHARE * totals.count;

@@ -1,0 +1,77 @@
+import React, {useMemo} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import {SeriesChart} from '../../charts/time/SeriesChart';
+import {Button, Detail, Dialog, Stack} from '../../controls';
+import {subjectInWords, type NameOf} from '../../format/trends';
+import {useWords} from '../../format/useWords';
+import type {Subject} from '../../practice/reading';
+import type {Trends} from '../../practice/trends';
+import type {NoteReport} from '../../practice/trends/noteReport';
+import {meantSeriesOf} from '../../practice/trends/series';
+import {verdictOfSubject} from '../../practice/trends/subjectVerdict';
+import {openSummary} from '../shell/routes';
+import {VerdictText} from './VerdictText';
+
+interface SubjectTrendProps {
+  trends: Trends;
+  report: NoteReport;
+  subject: Subject;
+  onOpenSession?: (sessionId: string) => void;
+}
+
+/** The verdict and the chart of one note, finger or leap. */
+export function SubjectTrend({
+  trends: {dated, today},
+  report: {rows, toleranceCents},
+  subject,
+  onOpenSession = openSummary,
+}: SubjectTrendProps) {
+  const words = useWords();
+  const {verdict, series} = useMemo(() => {
+    const found = verdictOfSubject(dated, subject, toleranceCents);
+    return {verdict: found, series: meantSeriesOf(found, found.measure)};
+  }, [dated, subject, toleranceCents]);
+  const titleBy = (nameOf: NameOf) =>
+    words.t(`trends.subject.${verdict.measure}`, {
+      subject: subjectInWords(subject, rows, words, nameOf),
+    });
+
+  return (
+    <Stack testID="note-trend">
+      <VerdictText small verdict={verdict} today={today} />
+      {series.points.length > 0 && (
+        <>
+          <Detail>{titleBy(words.noteName)}</Detail>
+          <SeriesChart
+            title={titleBy(words.spokenNote)}
+            series={series}
+            bandCents={verdict.measure === 'lean' ? toleranceCents : undefined}
+            onOpenSession={onOpenSession}
+          />
+        </>
+      )}
+    </Stack>
+  );
+}
+
+// On Android a dialog is a window of its own, whose gestures need their own root.
+const DialogGestures = styled(GestureHandlerRootView)`
+  flex-grow: 1;
+`;
+
+export function SubjectDialog({onClose, ...props}: SubjectTrendProps & {onClose: () => void}) {
+  const words = useWords();
+  function openSession(sessionId: string) {
+    onClose();
+    openSummary(sessionId);
+  }
+  return (
+    <Dialog title={subjectInWords(props.subject, props.report.rows, words)} onClose={onClose}>
+      <DialogGestures>
+        <SubjectTrend {...props} onOpenSession={openSession} />
+      </DialogGestures>
+      <Button label={words.t('common.done')} onPress={onClose} />
+    </Dialog>
+  );
+}

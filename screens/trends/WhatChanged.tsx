@@ -1,0 +1,87 @@
+import React from 'react';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
+import {Compact, Detail, Prose, Section, Touchable, type Tone} from '../../controls';
+import {daysInWords, fateInWords, leansInWords, subjectInWords} from '../../format/trends';
+import {useWords} from '../../format/useWords';
+import type {Subject} from '../../practice/reading';
+import type {NoteReport} from '../../practice/trends/noteReport';
+import {subjectKey} from '../../practice/trends/subjects';
+import {isGoodNews, type SubjectChange} from '../../practice/trends/whatChanged';
+import {textDp} from '../../theme';
+
+// Where the three don't fit on a line, the last wraps and keeps to the right.
+const Line = styled(Touchable)`
+  flex-flow: row wrap;
+  align-items: center;
+  align-content: center;
+  column-gap: 8px;
+  padding: 4px 0;
+  border-bottom-width: 1px;
+  border-color: ${({theme}) => theme.line};
+`;
+
+const Name = styled(Prose)`
+  min-width: ${textDp(90)}px;
+`;
+
+const Fate = styled(Compact)`
+  flex-grow: 1;
+  text-align: right;
+`;
+
+function toneOf({fate, now}: SubjectChange): Tone {
+  if (isGoodNews(fate)) {
+    return 'inTune';
+  }
+  return now.totals.sumCents > 0 ? 'sharp' : 'flat';
+}
+
+interface WhatChangedProps {
+  report: NoteReport;
+  onPress: (subject: Subject) => void;
+}
+
+export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: WhatChangedProps) {
+  const words = useWords();
+  const {t} = words;
+
+  function lineOf(change: SubjectChange) {
+    const {subject, before, now} = change;
+    const [from, to] = leansInWords([before.totals, now.totals], toleranceCents, words);
+    const fate = fateInWords(change.fate, now.totals, words);
+    const spoken = t('trends.changed.spoken', {
+      subject: subjectInWords(subject, rows, words, words.spokenNote),
+      fate,
+      from,
+      to,
+      before: daysInWords(before, words),
+      now: daysInWords(now, words),
+    });
+    return (
+      <Line
+        key={subjectKey(subject)}
+        testID="change-row"
+        aria-label={spoken}
+        onPress={() => onPress(subject)}
+      >
+        <Name>{subjectInWords(subject, rows, words)}</Name>
+        <Compact>{`${from} → ${to}`}</Compact>
+        <Fate $tone={toneOf(change)}>{fate}</Fate>
+      </Line>
+    );
+  }
+
+  return (
+    <Section
+      title={t('trends.changed.title')}
+      help={[t('trends.changed.help'), t('trends.changed.helpTouch')]}
+    >
+      {changes.length > 0 ? (
+        <View>{changes.map(lineOf)}</View>
+      ) : (
+        <Detail>{t('trends.changed.none')}</Detail>
+      )}
+    </Section>
+  );
+}
