@@ -17,12 +17,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   onKeyDown?: (event: KeyPress) => void;
   /** It stays in place and is meant to be tapped again and again, as a stepper is. */
   repeats?: boolean;
-  /** @deprecated Has no effect. */
-  givesWay?: boolean;
 }
 
 /** The base of all that can be tapped: large enough for a thumb, dimmed while pressed, and pressed once by a double tap. */
-export function Touchable({style, repeats, givesWay: _, onPress, ...props}: TouchableProps) {
+export function Touchable({style, repeats, onPress, ...props}: TouchableProps) {
   return (
     <Pressable
       role="button"

@@ -31,7 +31,7 @@ test('a goal with a scope and a deadline is made in the sheet, and shows its pro
 
 test('the goal sheet’s fields may scroll beside the sheet’s own pan gesture', async () => {
   const {open, tap} = await launchApp();
-  const native = require('react-native-gesture-handler/src/RNGestureHandlerModule').default;
+  const native = require('react-native-gesture-handler/lib/module/RNGestureHandlerModule').default;
   const created = jest.spyOn(native, 'createGestureHandler');
   const related = jest.spyOn(native, 'configureRelations');
   await open('Goals');

@@ -48,6 +48,6 @@ test('iOS has the scene life cycle, without which it does not launch', () => {
 test('the microphone is all that the player is asked for, and Android makes no backup', () => {
   expect(infoPlist.match(/\w+UsageDescription/g)).toEqual(['NSMicrophoneUsageDescription']);
   expect(read('ios/Podfile')).toContain("setup_permissions(['Microphone'])");
-  expect(manifest.match(/(?<=permission\.)\w+/g)).toEqual(['RECORD_AUDIO', 'INTERNET']);
+  expect(manifest.match(/(?<=permission\.)\w+(?=" \/>)/g)).toEqual(['RECORD_AUDIO', 'INTERNET']);
   expect(manifest).toContain('android:allowBackup="false"');
 });

@@ -41,7 +41,7 @@ export async function launchApp(options?: PhoneOptions) {
   const phone = bootPhone(options);
   require('react-native-gesture-handler/jestSetup');
   // That setup would swap Gesture Handler's scroll view for React Native's.
-  jest.unmock('react-native-gesture-handler/src/components/GestureComponents');
+  jest.dontMock('react-native-gesture-handler/lib/module/components/GestureComponents');
   require('@shopify/flash-list/jestSetup');
   jest.doMock(
     'react-native-safe-area-context',

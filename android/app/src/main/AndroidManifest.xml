@@ -1,7 +1,11 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.RECORD_AUDIO" />
   <!-- For Metro and for crash reports. A release with no DSN drops it: see src/offline. -->
   <uses-permission android:name="android.permission.INTERNET" />
+  <!-- The file library asks for these. A backup passes through the app's cache, which needs neither. -->
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
 
   <application
     android:name=".MainApplication"
