@@ -1,7 +1,7 @@
 import React from 'react';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
-import {Detail, Prose, Row, Strong, type Tone} from '../controls';
+import {Compact, Detail, Row, type Tone} from '../controls';
 import {notesInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
 import {accuracyPercent} from '../practice/noteTotals';
@@ -104,8 +104,8 @@ export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCen
   const accuracy = words.percent(accuracyPercent(row.inTuneCount, row.count));
   const plain = isRare(row) ? 'detail' : 'text';
   const tone = toneOfVerdict(verdictOfNote(row, toleranceCents));
-  const name = <Strong $tone={plain}>{words.noteName(row.midi, row.spelled)}</Strong>;
-  const mean = <Strong $tone={tone}>{words.signed(cents)}</Strong>;
+  const name = <Compact $tone={plain}>{words.noteName(row.midi, row.spelled)}</Compact>;
+  const mean = <Compact $tone={tone}>{words.signed(cents)}</Compact>;
   if (!hasColumns) {
     return (
       <Lines>
@@ -123,10 +123,10 @@ export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCen
     <>
       <Cell $column="note">{name}</Cell>
       <Cell $column="count">
-        <Prose $tone={plain}>{words.number(row.count)}</Prose>
+        <Detail $tone={plain}>{words.number(row.count)}</Detail>
       </Cell>
       <Cell $column="inTune">
-        <Prose $tone={plain}>{accuracy}</Prose>
+        <Detail $tone={plain}>{accuracy}</Detail>
       </Cell>
       {hasBar && <MeanBar cents={cents} tone={tone} />}
       <Cell $column="cents">{mean}</Cell>

@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import type {HeardNote} from '../pitch';
 import {placeFindings, type PlaceFinding} from '../practice/findings/places';
@@ -92,6 +93,19 @@ export const PUPILS_WITH_NO_PLACE: PlacePupil[] = [
     habit: ({errorCents, round}) => errorCents * (round === 0 ? 2 : 1),
   })),
   pupil('a hand 20 cents sharp', () => ({habit: ({errorCents}) => errorCents + 20})),
+  pupil('a habit of its own for every note', random => {
+    const habitsCents = range(128).map(randomNormal.source(random)(0, 3));
+    return {habit: ({errorCents, midi}) => errorCents + habitsCents[midi]};
+  }),
+  pupil('one short passage, with wild notes', random => ({
+    passageCount: 1,
+    habit: ({errorCents}) => errorCents * (random() < 0.1 ? 3 : 1),
+  })),
+  pupil('one short passage, with a wandering hand', () => ({
+    passageCount: 1,
+    scatterCents: 12,
+    habit: wanderingHand(),
+  })),
   pupil('one landing in ten wild', random => ({
     slide: (_, __, chance) => chance * (random() < 0.1 ? 5 : 1),
   })),
@@ -119,7 +133,7 @@ const landsBadly = (name: string, slide: Slide, isRight: PlacePupil['isRight']):
 });
 
 export const PUPILS_WITH_PLACE: PlacePupil[] = [
-  ...[3, 6].map(scatterCents => ({
+  ...[3, 6, 9].map(scatterCents => ({
     name: `three tries at −34, −20 and −3, scatter ${scatterCents}`,
     play: (random: Random) => playShiftTries(random, [-34, -20, -3], scatterCents),
     isRight: namesTheShift,

@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import React, {memo} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
@@ -8,7 +9,7 @@ import type {Try} from '../../practice/tries';
 import {ChartLabel} from '../ChartFrame';
 import {Bars} from './Bars';
 import {Dots} from './Dots';
-import {LEFT_DP, timeScale, type Scale} from './layout';
+import {GRID_CENTS, LEFT_DP, timeScale, type Scale} from './layout';
 import {TryMarks} from './TryMarks';
 import {notesIn, type View} from './view';
 
@@ -34,7 +35,7 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
   const {signed, clock} = useWords();
   const x = timeScale(view, widthDp);
   const [from, to] = notesIn(timed, view);
-  const reach = y.domain()[1];
+  const [lowCents, highCents] = y.domain();
   return (
     <>
       <Rect
@@ -44,7 +45,7 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
         height={y(-toleranceCents) - y(toleranceCents)}
         fill={theme.band}
       />
-      {[-reach, -reach / 2, 0, reach / 2, reach].map(cents => (
+      {range(lowCents, highCents + 1, GRID_CENTS).map(cents => (
         <G key={cents}>
           <Path d={`M${LEFT_DP} ${y(cents)}H${widthDp}`} stroke={theme.line} strokeWidth={0.5} />
           <ChartLabel x={LEFT_DP - 3} y={y(cents) + 4} textAnchor="end">

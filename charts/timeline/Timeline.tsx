@@ -11,7 +11,7 @@ import {triesOfReading} from '../../practice/tries/ofReading';
 import {ChartFrame} from '../ChartFrame';
 import {Scrubber} from '../time/Scrubber';
 import {AXIS_DP, centsScale, PLOT_DP, timeScale, TRIES_DP} from './layout';
-import {NoteReadout} from './NoteReadout';
+import {NoteDetails, NoteStepper} from './NoteReadout';
 import {Plot} from './Plot';
 import {
   isInView,
@@ -92,7 +92,8 @@ export function Timeline({reading, endMs, ref}: TimelineProps) {
     },
   }));
 
-  function choose(index: number) {
+  function step(by: number) {
+    const index = chosen === null ? noteNearest(timed, view.fromMs) : chosen + by;
     const {startMs} = timed[index];
     setChosen(index);
     if (!isInView(startMs, view)) {
@@ -140,20 +141,19 @@ export function Timeline({reading, endMs, ref}: TimelineProps) {
 
   return (
     <Stack $gap={0}>
+      <NoteStepper {...{notes, toleranceCents}} index={chosen} onStep={step} />
       <Scrubber
         label={description}
         onLayout={size.onLayout}
         onPoint={point}
-        onPress={() => choose(chosen ?? noteNearest(timed, view.fromMs))}
+        onPress={() => step(0)}
       >
         <ChartFrame testID="timeline" heightDp={heightDp} description={description}>
           {draw}
         </ChartFrame>
       </Scrubber>
       <ZoomBar view={view} endMs={endMs} onZoom={zoom} onMove={setView} />
-      {chosen !== null && (
-        <NoteReadout {...{notes, place, toleranceCents}} index={chosen} onChoose={choose} />
-      )}
+      {chosen !== null && <NoteDetails {...{notes, place, toleranceCents}} index={chosen} />}
     </Stack>
   );
 }

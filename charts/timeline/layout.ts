@@ -20,15 +20,20 @@ export interface Scales {
 export const timeScale = ({fromMs, toMs}: View, widthDp: number): Scale =>
   scaleLinear([fromMs, toMs], [LEFT_DP + MARGIN_DP, widthDp - MARGIN_DP]);
 
-const REACHES_CENTS = [30, 50, 100];
+export const GRID_CENTS = 25;
+const REACHES_CENTS = [25, 50, 75];
+const FURTHEST_CENTS = 100;
 /** So many wild notes may sit at the edge, so that they don't flatten all the others. */
 const OUTSIDE_SHARE = 0.01;
 
 /** The same for the whole session, so that nothing jumps up or down on zooming. */
 export function centsScale(notes: readonly {cents: number}[], toleranceCents: number): Scale {
-  const fits = (reach: number) =>
-    toleranceCents < reach &&
-    notes.filter(({cents}) => Math.abs(cents) > reach).length <= OUTSIDE_SHARE * notes.length;
-  const reach = REACHES_CENTS.find(fits) ?? REACHES_CENTS[REACHES_CENTS.length - 1];
-  return scaleLinear([-reach, reach], [PLOT_DP - MARGIN_DP, MARGIN_DP]).clamp(true);
+  const reachOn = (side: 1 | -1) =>
+    side *
+    (REACHES_CENTS.find(
+      reach =>
+        toleranceCents < reach &&
+        notes.filter(({cents}) => side * cents > reach).length <= OUTSIDE_SHARE * notes.length,
+    ) ?? FURTHEST_CENTS);
+  return scaleLinear([reachOn(-1), reachOn(1)], [PLOT_DP - MARGIN_DP, MARGIN_DP]).clamp(true);
 }

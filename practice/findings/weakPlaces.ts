@@ -21,13 +21,13 @@ export interface WeakPlace extends NamedNote {
   cost: number;
 }
 
-const FALSE_ALARM_SHARE = 0.01;
+const FALSE_ALARM_SHARE = 0.008;
 /** A shift that falls short takes the next few notes with it. */
 const LONGEST_RUN = 6;
-/** Runs of different lengths from one place overlap, and are worth about so many separate tests. */
-const TESTS_A_PLACE = 3;
 /** A slip is wilder than a normal law allows: Student's t with this freedom for each note of a run. */
 const TAIL_FREEDOM = 6;
+/** Of two runs that stand out alike, the one that begins with a shift or a reach is the likelier. */
+const MOVE_WEIGHT = 1.15;
 const LEAST_MISSES = 2;
 const LEAST_MISSED_SHARE = 0.4;
 const LEAST_CENTS = 14;
@@ -46,24 +46,21 @@ interface Run {
 
 /** The run from this place that stands out most, on the side to which its first note errs. */
 function runFrom(starts: number[], notes: readonly ReadNote[], residuals: Float64Array): Run {
-  let total = 0;
-  starts.forEach(start => (total += residuals[start] || 0));
-  const best: Run = {starts, length: 1, sign: total > 0 ? 1 : -1, weight: total ** 2};
-  for (let ahead = 1; ahead < LONGEST_RUN; ahead++) {
-    for (const start of starts) {
-      const note = notes[start + ahead];
-      if (!note || intervalTo(note, notes[start + ahead - 1]) === null) {
-        return {...best, weight: best.weight / starts.length};
-      }
-      total += residuals[start + ahead] || 0;
-    }
-    const weight = total ** 2 / (ahead + 1);
-    if (best.sign * total > 0 && weight > best.weight) {
-      best.length = ahead + 1;
-      best.weight = weight;
+  const goesOn = (index: number) =>
+    index < notes.length && intervalTo(notes[index], notes[index - 1]) !== null;
+  const totalAt = (ahead: number) =>
+    starts.reduce((total, start) => total + (residuals[start + ahead] || 0), 0);
+  let total = totalAt(0);
+  const sign = total > 0 ? 1 : -1;
+  let [length, weight] = [1, total ** 2];
+  for (let ahead = 1; ahead < LONGEST_RUN && starts.every(at => goesOn(at + ahead)); ahead++) {
+    total += totalAt(ahead);
+    if (sign * total > 0 && total ** 2 / (ahead + 1) > weight) {
+      [length, weight] = [ahead + 1, total ** 2 / (ahead + 1)];
     }
   }
-  return {...best, weight: best.weight / starts.length};
+  const prior = isMove(notes[starts[0]], notes[starts[0] - 1]) ? MOVE_WEIGHT : 1;
+  return {starts, length, sign, weight: (prior * weight) / starts.length};
 }
 
 const indexesOf = ({starts, length}: Run) => starts.map(start => range(start, start + length));
@@ -151,8 +148,8 @@ export function weakPlacesOf(reading: SessionReading): WeakPlace[] {
     .map(starts => runFrom(starts, notes, residuals))
     .sort((a, b) => b.weight - a.weight);
 
-  // Each run is tested on one side, which the notes chose.
-  const level = FALSE_ALARM_SHARE / (2 * TESTS_A_PLACE * runs.length);
+  // The notes chose each run's side. They chose its length too, but the runs overlap, which makes up for it.
+  const level = FALSE_ALARM_SHARE / (2 * runs.length);
   const found: WeakPlace[] = [];
   const taken = new Set<number>();
   let tested = 0;

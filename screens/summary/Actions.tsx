@@ -9,6 +9,7 @@ import {openScreen} from '../shell/routes';
 
 const Foot = styled(Column)`
   padding-top: ${GUTTER_DP}px;
+  gap: 12px;
 `;
 
 export function Actions({session, onShare}: {session: Session; onShare: () => void}) {

@@ -1,19 +1,13 @@
 import {sum} from 'd3-array';
 import React, {useMemo} from 'react';
-import styled from 'styled-components/native';
 import {LANDING_TONES, LandingBar} from '../../charts/LandingBar';
-import {Detail, Row, Section} from '../../controls';
+import {Figure, Figures, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {LANDINGS, landingPercents, landingsOf} from '../../practice/landings';
 import type {SessionReading} from '../../practice/reading';
 
 /** Shares of fewer notes say nothing. */
 const LEAST_NOTES = 5;
-
-const Shares = styled(Row)`
-  column-gap: 14px;
-  row-gap: 0px;
-`;
 
 export function Landings({reading}: {reading: SessionReading}) {
   const {t, percent, number} = useWords();
@@ -29,13 +23,16 @@ export function Landings({reading}: {reading: SessionReading}) {
       help={t('summary.landings.help', {measured: number(count), of: number(reading.notes.length)})}
     >
       <LandingBar counts={counts} />
-      <Shares $spread $wrap testID="landings">
+      <Figures testID="landings">
         {LANDINGS.map(landing => (
-          <Detail key={landing} $tone={LANDING_TONES[landing]}>
-            {t(`summary.landings.${landing}`, {share: percent(percents[landing], 0)})}
-          </Detail>
+          <Figure
+            key={landing}
+            value={percent(percents[landing], 0)}
+            caption={t(`summary.landings.${landing}`)}
+            tone={LANDING_TONES[landing]}
+          />
         ))}
-      </Shares>
+      </Figures>
     </Section>
   );
 }
