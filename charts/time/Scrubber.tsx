@@ -5,6 +5,7 @@ import {
   PointerType,
   useCompetingGestures,
   usePanGesture,
+  usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
@@ -19,6 +20,8 @@ interface ScrubberProps {
   onPoint: (acrossDp: number) => void;
   /** A keyboard or a screen reader pressed the chart, at no place in particular. */
   onPress: () => void;
+  /** Two fingers spread by this factor, about a point this far from the left edge. */
+  onPinch?: (factor: number, acrossDp: number) => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -26,6 +29,7 @@ export function Scrubber({
   label,
   onPoint,
   onPress,
+  onPinch,
   onLayout,
   children,
 }: PropsWithChildren<ScrubberProps>) {
@@ -37,6 +41,7 @@ export function Scrubber({
   }
   const drag = usePanGesture({
     runOnJS: true,
+    maxPointers: 1,
     activeOffsetX: [-SLOP_DP, SLOP_DP],
     failOffsetY: [-SLOP_DP, SLOP_DP],
     onActivate: point,
@@ -44,13 +49,19 @@ export function Scrubber({
   });
   const hold = usePanGesture({
     runOnJS: true,
+    maxPointers: 1,
     activateAfterLongPress: HOLD_MS,
     onActivate: point,
     onUpdate: point,
   });
+  const pinch = usePinchGesture({
+    runOnJS: true,
+    enabled: onPinch !== undefined,
+    onUpdate: ({scaleChange, focalX}) => onPinch?.(scaleChange, focalX),
+  });
   const tap = useTapGesture({runOnJS: true, maxDistance: SLOP_DP, onActivate: point});
   return (
-    <GestureDetector gesture={useCompetingGestures(drag, hold, tap)} touchAction="pan-y">
+    <GestureDetector gesture={useCompetingGestures(pinch, drag, hold, tap)} touchAction="pan-y">
       <View onLayout={onLayout}>
         <Pressable
           role="button"

@@ -21,6 +21,7 @@ import {
   spanOf,
   viewAround,
   viewAt,
+  zoomed,
   type View,
 } from './view';
 import {ZoomBar} from './ZoomBar';
@@ -80,7 +81,8 @@ export function Timeline({reading, endMs, ref}: TimelineProps) {
     [places, chosen],
   );
   const size = useSize();
-  const timeAt = timeScale(view, size.widthDp).clamp(true).invert;
+  const timeAt = (within: View, acrossDp: number) =>
+    timeScale(within, size.widthDp).clamp(true).invert(acrossDp);
   const heightDp = PLOT_DP + (tries.length > 0 ? TRIES_DP : 0) + AXIS_DP;
   const chosenMs = chosen === null ? NaN : timed[chosen].startMs;
 
@@ -104,7 +106,7 @@ export function Timeline({reading, endMs, ref}: TimelineProps) {
   function point(acrossDp: number) {
     const [from, to] = notesIn(timed, view);
     if (from < to) {
-      setChosen(Math.min(to - 1, Math.max(from, noteNearest(timed, timeAt(acrossDp)))));
+      setChosen(Math.min(to - 1, Math.max(from, noteNearest(timed, timeAt(view, acrossDp)))));
     }
   }
 
@@ -147,6 +149,9 @@ export function Timeline({reading, endMs, ref}: TimelineProps) {
         onLayout={size.onLayout}
         onPoint={point}
         onPress={() => step(0)}
+        onPinch={(factor, acrossDp) =>
+          setView(old => zoomed(old, factor, timeAt(old, acrossDp), endMs))
+        }
       >
         <ChartFrame testID="timeline" heightDp={heightDp} description={description}>
           {draw}

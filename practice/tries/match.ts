@@ -31,7 +31,7 @@ const MOST_LOOSE_STEPS = 3;
 const LOOSE_STEP_BITS = 2;
 const LEAST_STEPS = {whole: 3, part: 4};
 const MOST_FAULT_SHARE = 0.37;
-/** A shorter figure that comes again with no rest is a trill or a pattern of the music. */
+/** A shorter figure that comes again with no rest is a pattern of the music. */
 const LEAST_JOINED_STEPS = 6;
 
 export interface Surroundings {
@@ -98,9 +98,12 @@ export function matchOf(alignment: Alignment, surroundings: Surroundings): Match
 
   const isWhole = Boolean(start && end && sourceStart && sourceEnd);
   const pairs = alignment.own.length;
-  const isTuning = alignment.own.every(step => isOpenString(line.midis[step]));
+  const isAlone = isRest(own.from) && isRest(own.to);
+  const midis = alignment.own.map(step => line.midis[step]);
+  const isTrill = !isAlone && midis.every(midi => midi === midis[0] || midi === midis[1]);
   if (
-    isTuning ||
+    midis.every(isOpenString) ||
+    isTrill ||
     pairs < LEAST_STEPS[isWhole ? 'whole' : 'part'] ||
     alignment.faults > MOST_FAULT_SHARE * pairs
   ) {
@@ -112,8 +115,7 @@ export function matchOf(alignment: Alignment, surroundings: Surroundings): Match
     const loose = Math.max(edge?.loose ?? 0, sourceEdge?.loose ?? 0);
     return ownBits + (sourceEdge ? SOURCE_EDGE_BITS : 0) - LOOSE_STEP_BITS * loose;
   };
-  const isDrill = isRest(own.from) && isRest(own.to) && isFresh(source.from);
-  const shapeBits = isWhole ? WHOLE_BITS : isDrill ? DRILL_BITS : 0;
+  const shapeBits = isWhole ? WHOLE_BITS : isAlone && isFresh(source.from) ? DRILL_BITS : 0;
   const edgeBits = bitsOf(start, sourceStart) + bitsOf(end, sourceEnd);
   return {alignment, own, source, evidenceBits: alignment.bits + edgeBits + shapeBits};
 }

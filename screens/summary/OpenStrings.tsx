@@ -24,6 +24,7 @@ export function OpenStrings({reading: {tuning, terms}}: {reading: SessionReading
   const words = useWords();
   const {t, pitchName, signed} = words;
   const {toleranceCents} = terms;
+  const a4Hz = tuning.differs ? Math.round(tuning.a4Hz) : terms.a4Hz;
   if (tuning.strings.length === 0) {
     return null;
   }
@@ -42,7 +43,7 @@ export function OpenStrings({reading: {tuning, terms}}: {reading: SessionReading
           );
         })}
       </Strings>
-      <Detail>{t('summary.strings.against', atA(Math.round(tuning.a4Hz), words))}</Detail>
+      <Detail>{t('summary.strings.against', atA(a4Hz, words))}</Detail>
     </Section>
   );
 }
