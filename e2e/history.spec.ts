@@ -179,6 +179,36 @@ test('a double tap deletes one session, and one Undo restores several', async ({
   await expect(bins).toHaveCount(4);
 });
 
+test('Undo lies over no bin, and restores three deletes that were 5 s apart', async ({openApp}) => {
+  const page = await openHistory(openApp, 4);
+  const bins = page.getByRole('button', {name: /^Delete /});
+  const bin = await bins.first().boundingBox();
+  for (const waitMs of [0, 5000, 5000]) {
+    await page.waitForTimeout(waitMs);
+    await bins.first().click();
+  }
+  await expect(bins).toHaveCount(1);
+  const undo = await button(page, 'Undo').boundingBox();
+  expect(undo.x + undo.width).toBeLessThan(bin.x - bin.width);
+  await button(page, 'Undo').click();
+  await expect(bins).toHaveCount(4);
+});
+
+test('an old search does not hide the session just played', async ({openApp}) => {
+  const page = await openApp({sound: tonesOffBy([0, 2])});
+  await playSession(page, 2);
+  await button(page, 'Back').click();
+  await openScreen(page, 'History');
+  await page.getByLabel('Search labels').fill('paganini');
+  await expect(shown(page, 'No sessions match')).toBeVisible();
+  await openScreen(page, 'Live');
+  await playSession(page, 2);
+  await button(page, 'Back').click();
+  await openScreen(page, 'History');
+  await expect(rows(page)).toHaveCount(2);
+  await expect(page.getByLabel('Search labels')).toHaveValue('');
+});
+
 test("the browser's Back closes a Summary", async ({openApp}) => {
   const page = await openApp({query: '?demo&history=2'});
   await openScreen(page, 'History');

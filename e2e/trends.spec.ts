@@ -1,5 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
-import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {
+  button,
+  expect,
+  openScreen,
+  pauseBetweenTaps,
+  playSession,
+  shown,
+  test,
+  tonesOffBy,
+} from './support/app';
 import {dragBy, PHONE} from './support/touch';
 
 const chart = page => page.getByRole('button', {name: /^In tune, %/});
@@ -53,8 +62,31 @@ test('the crosshair follows a finger and leads to the Summary', async ({openApp}
   await expect(page.getByTestId('summary-accuracy')).toContainText(accuracy);
 });
 
+for (const pointer of ['finger', 'mouse']) {
+  test(`a ${pointer} that is held on a chart chooses the session under it`, async ({openApp}) => {
+    const page = await openTrends(openApp, 60, pointer === 'finger' ? PHONE : {});
+    await chart(page).scrollIntoViewIfNeeded();
+    const {x, y, width, height} = await chart(page).boundingBox();
+    const place = {x: x + width / 3, y: y + height / 2};
+    const chromium = await page.context().newCDPSession(page);
+    const touch = (type, touchPoints) =>
+      chromium.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+    await page.mouse.move(place.x, place.y);
+    await (pointer === 'finger' ? touch('touchStart', [place]) : page.mouse.down());
+    await page.waitForTimeout(1000);
+    const held = await crosshair(page).textContent();
+    await (pointer === 'finger' ? touch('touchEnd', []) : page.mouse.up());
+    await expect(button(page, 'Later session')).toBeEnabled();
+    await expect(crosshair(page)).toHaveText(held);
+    await page.mouse.click(place.x, place.y);
+    await expect(crosshair(page)).toHaveText(held);
+  });
+}
+
 test('a finger that goes up the chart scrolls the page', async ({openApp}) => {
   const page = await openTrends(openApp, 60, PHONE);
+  await chart(page).scrollIntoViewIfNeeded();
   const {y} = await chart(page).boundingBox();
   await dragBy(chart(page), 'finger', 20, -200);
   await expect.poll(async () => (await chart(page).boundingBox()).y).toBeLessThan(y - 100);
@@ -97,7 +129,9 @@ test('a weak note shows its own trend, from the table and from the fingerboard',
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a wider tolerance is marked, and no line rises across it', async ({openApp}) => {
+test('two sessions at different tolerances are joined, with the change marked', async ({
+  openApp,
+}) => {
   const page = await openApp({sound: tonesOffBy([0, 2, -15, 15])});
   await playSession(page, 4);
   await button(page, 'Back').click();
@@ -115,7 +149,78 @@ test('a wider tolerance is marked, and no line rises across it', async ({openApp
   await expect(chart(page)).toHaveAccessibleName(/Lowest 50\.0.%, highest 100\.0.%\.$/);
   await expect(accuracy).toContainText('±25');
   await expect(accuracy).toContainText('can come from the setting alone');
-  await expect(accuracy.getByTestId('session-line')).not.toHaveAttribute('d', /L/);
+  await expect(accuracy.getByTestId('session-line')).toHaveAttribute('d', /L/);
+});
+
+test("the verdict's figures are on its chart, and a fixed note leads to its own", async ({
+  openApp,
+}) => {
+  const page = await openTrends(openApp, 140);
+  await page.getByRole('radio', {name: '90 days'}).click();
+  await expect.poll(() => sessionsDrawn(page)).toBeGreaterThan(100);
+  const quoted = (await page.getByTestId('verdict').innerText()).match(/\d+\.\d(?= cents off)/g);
+  await expect(page.getByTestId('chart-distance').getByTestId('level')).toHaveText(quoted);
+  await expect(page.getByTestId('landing-level')).toHaveCount(2);
+
+  const fixed = page.getByTestId('change-row').first();
+  await expect(fixed).toHaveText(/^A5−1\d → .*fixed$/);
+  await expect(page.getByTestId('finding').filter({hasText: 'A5'})).toHaveCount(0);
+  await fixed.click();
+  await expect(page.getByRole('dialog')).toContainText('Fixed');
+  await expect(page.getByRole('dialog').getByTestId('level')).toHaveCount(2);
+});
+
+test('a shared period holds labels only while they are switched on', async ({openApp}) => {
+  const page = await openTrends(openApp, 60);
+  await page.evaluate(() => {
+    navigator.share = async ({text}) => {
+      window.shared = text;
+    };
+  });
+  async function share(withLabels) {
+    await pauseBetweenTaps(page);
+    await button(page, 'Share this period').click();
+    await pauseBetweenTaps(page);
+    if (withLabels) {
+      await page.getByRole('switch', {name: 'Include labels'}).click();
+    }
+    await button(page, 'Share').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    return page.evaluate(() => window.shared);
+  }
+
+  expect(await share(true)).toMatch(/^Violin practice.*• Kreutzer 2 \(.*What to practise/s);
+  const plain = await share(false);
+  expect(plain).toContain('• Piece 1 (');
+  expect(plain).not.toMatch(/Kreutzer|Bruch|Scales/);
+});
+
+test('a piece that was last played 45 days ago keeps its trend', async ({openApp}) => {
+  const page = await openTrends(openApp, 30);
+  await page.clock.setSystemTime(Date.now() + 45 * 86_400_000);
+  await page.reload();
+  await openScreen(page, 'Trends');
+  await page.getByLabel('Piece', {exact: true}).selectOption('Scales');
+  await expect(page.getByRole('radio', {name: '90 days'})).toBeChecked();
+  await expect(page.getByTestId('verdict')).toContainText('(up to ');
+  const count = await sessionsDrawn(page);
+
+  await page.getByRole('radio', {name: '30 days'}).click();
+  await expect(shown(page, /^Last played: /)).toBeVisible();
+  await button(page, 'Show a longer period').click();
+  await expect(page.getByLabel('Piece', {exact: true})).toHaveValue('scales');
+  expect(await sessionsDrawn(page)).toBe(count);
+});
+
+test('a session that is left out is marked in History, and gone from Trends', async ({openApp}) => {
+  const page = await openTrends(openApp, 6);
+  await openScreen(page, 'History');
+  await page.getByTestId('history-row').first().click();
+  await page.getByRole('switch', {name: /^Leave/}).click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('history-row').first()).toContainText('Left out of Trends');
+  await openScreen(page, 'Trends');
+  await expect.poll(() => sessionsDrawn(page)).toBe(5);
 });
 
 test('a long history draws no more nodes than a short one', async ({openApp}) => {

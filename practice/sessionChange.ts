@@ -3,9 +3,10 @@ import {meanAbsCents, meanCents, type Totals} from './noteTotals';
 import {cachedLabelKey} from './pieces';
 import type {Digest, Subject} from './reading';
 import type {Session} from './session';
+import {verdictOfNote} from './sessionFigures';
 import {CHANCE_LEVEL, chanceOfEstimate, TOTALS_DEPENDENCE} from './significance';
 import type {MeantMeasure} from './trends/series';
-import {isSettled, subjectKey, totalsOfSubject} from './trends/subjects';
+import {subjectKey, totalsOfSubject} from './trends/subjects';
 
 interface Pair {
   before: Totals;
@@ -100,7 +101,8 @@ function gainsOf(last: Digest, digest: Digest, toleranceCents: number, ofDays: n
     const isCloser =
       meanAbsCents(before) - meanAbsCents(now) >= LEAST_GAIN_CENTS &&
       compare({before, now}, ofDays, 1).chance < GAIN_CHANCE;
-    const isFixed = isSettled(now, toleranceCents) && !namedAgain.includes(subjectKey(subject));
+    const isFixed =
+      verdictOfNote(now, toleranceCents) === 'inTune' && !namedAgain.includes(subjectKey(subject));
     const leantBy = Math.abs(meanCents(before)) - Math.abs(meanCents(now));
     const gain: Gain = {
       subject,

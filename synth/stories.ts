@@ -137,6 +137,25 @@ export const STORIES: Story[] = [
   story([], 'has a dreadful day now and then, over 45 days', random =>
     times(45, () => ({scatterCents: random() < 0.06 ? 16 : 8})),
   ),
+  story([], 'has long, strong spells over 90 days', random =>
+    inSpells(
+      random,
+      times(90, () => ({})),
+      0.7,
+      0.08,
+    ),
+  ),
+  story([], 'has strong spells over 30 days', random =>
+    inSpells(
+      random,
+      times(30, () => ({})),
+      0.4,
+      0.1,
+    ),
+  ),
+  story([], 'ends 30 days on one dreadful day', () =>
+    times(30, day => ({scatterCents: day === 29 ? 18 : 8})),
+  ),
   ...[
     story([], 'widens the tolerance from 10 to 20', () =>
       times(20, index => ({toleranceCents: index < 10 ? 10 : 20})),
@@ -150,7 +169,7 @@ export const STORIES: Story[] = [
   ].map(each => ({...each, needsNotes: true})),
 ];
 
-/** These were written with the others, and first run when the method was finished. */
+/** No constant of the method was chosen on these. */
 export const STORIES_KEPT_ASIDE: Story[] = [
   story(PAST_GAIN, 'gains 10 points along an S-curve, in 60 days', () =>
     playing(60, day => 55 + 10 / (1 + Math.exp((22 - day) / 4))),
@@ -186,21 +205,14 @@ export const STORIES_KEPT_ASIDE: Story[] = [
   story(PAST_GAIN, 'learns 10 points in the first months of two years', () =>
     playing(730, day => 60 + 10 * learning(day, 40)),
   ),
-  story([], 'has long, strong spells over 90 days', random =>
-    inSpells(
-      random,
-      times(90, () => ({})),
-      0.7,
-      0.08,
-    ),
+  story([], 'has spells on three pieces in turn, over 50 days', random =>
+    inSpells(random, inTurn(times(50, () => ({}))), 0.55, 0.06),
   ),
-  story([], 'has strong spells over 30 days', random =>
-    inSpells(
-      random,
-      times(30, () => ({})),
-      0.4,
-      0.1,
-    ),
+  story([], 'begins 25 days with two dreadful ones', () =>
+    times(25, day => ({scatterCents: day < 2 ? 14 : 8})),
+  ),
+  story([], 'is wildly uneven for 14 days of short sessions', () =>
+    times(14, () => ({noteCount: 60, dayToDayVariation: 0.15})),
   ),
   story([], 'plays worse at weekends, for 8 weeks', () =>
     times(56, day => ({scatterCents: day % 7 > 4 ? 10 : 8})),
@@ -214,9 +226,6 @@ export const STORIES_KEPT_ASIDE: Story[] = [
   }),
   story([], 'plays ever shorter sessions, from 600 notes to 20', () =>
     times(30, day => ({noteCount: 600 - 20 * day})),
-  ),
-  story([], 'ends 30 days on one dreadful day', () =>
-    times(30, day => ({scatterCents: day === 29 ? 18 : 8})),
   ),
   story([], 'mixes three pieces at random without labels, for 60 days', random =>
     times(60, () => ({label: '', scatterCents: 8 * PIECES[Math.floor(3 * random())].difficulty})),

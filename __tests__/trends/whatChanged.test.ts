@@ -117,6 +117,13 @@ describe('advice', () => {
     expect(advice).not.toContain('C♯5');
   });
 
+  test('leaves a note alone that has been right for the last days, too few to call it fixed', () => {
+    const leans = [-37, -10, -25, -9, -1, -2];
+    const report = reportFor(times(6, day => leaning({[C_SHARP_5]: leans[day], 64: 16})));
+    expect(listOf(report)).toEqual(['E4 persists']);
+    expect(adviceOf(report)).not.toContain('C♯5');
+  });
+
   test.each([
     ['the A was set to 442', {a4Hz: 442}],
     ['the violin was tuned', {}],

@@ -3,11 +3,11 @@ import {chanceOfEstimate} from '../significance';
 import type {Attempt} from './attempts';
 import {bestPair, bestRamp} from './joinpoints';
 import {observationsOf} from './observations';
-import {createRegression, type Fit, type FittedRamp, type Regression} from './regression';
+import {createRegression, heightOf, type Fit, type FittedRamp, type Regression} from './regression';
 import type {Yardstick} from './yardsticks';
 
-/** The 5 % of false alarms is shared out: half to the straight line, and the rest to other shapes. */
-const LINE_CHANCE = 0.025;
+/** The 5 % of false alarms is shared out: most to the straight line, and the rest to other shapes. */
+const LINE_CHANCE = 0.03;
 /** More days than this have certainty to spare, which goes into guarding against long spells. */
 const DAYS_FOR_A_LINE = 20;
 /** A search tries many shapes, so its best must pass this stricter level (Bonferroni). */
@@ -19,11 +19,11 @@ const HOLD_SLOTS = {least: 5, most: 21, share: 1 / 3};
 /** By how many variances a held level must fit better than a change that goes on. */
 const HOLD_MARGIN = 4;
 
-/** The likeness of neighbouring days is itself mostly chance until there are this many. */
-const DAYS_TO_SEE_SPELLS = 40;
+/** The likeness of neighbouring days is mere chance with few of them, and is trusted more and more. */
+const DAYS_TO_SEE_SPELLS = {from: 12, to: 30};
 const MOST_CORRELATION = 0.9;
 /** The noise of the notes hides how long a spell lasts, so it is taken to last a few days. */
-const SPELL_CARRY_OVER = 2 / 3;
+const SPELL_CARRY_OVER = 0.73;
 
 /** Good and bad spells make neighbouring days alike, so that they count for fewer. */
 function spellFactor(residuals: readonly number[], misfit: number, parameters: number): number {
@@ -31,7 +31,7 @@ function spellFactor(residuals: readonly number[], misfit: number, parameters: n
   const measured = misfit > 0 ? lagged / misfit : 0;
   // Residuals about a fit understate the correlation by roughly this much.
   const unbiased = measured + (1 + parameters + 5 * measured) / residuals.length;
-  const trust = Math.min(1, residuals.length / DAYS_TO_SEE_SPELLS) ** 2;
+  const trust = heightOf(DAYS_TO_SEE_SPELLS, residuals.length) ** 2;
   const correlation = Math.max(0, Math.min(MOST_CORRELATION, trust * unbiased));
   return 1 + (2 * correlation) / (1 - Math.max(SPELL_CARRY_OVER, correlation));
 }
@@ -104,7 +104,7 @@ export function courseOf(
     return {moves: pair.ramps, isHeld: hasLasted(pair.ramps[1]), chanceOfHiding};
   }
   const isLineClear = line.isClear(
-    LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount),
+    LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount) ** 1.5,
     yardstick.leastChange,
   );
   if (!isLineClear && !single.isClear(SEARCH_CHANCE, leastFound)) {

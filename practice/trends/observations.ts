@@ -5,8 +5,8 @@ import type {Yardstick} from './yardsticks';
 
 /** The median of a squared normal variable, as a share of its mean. */
 export const MEDIAN_SQUARE = 0.455;
-/** A Hampel filter: a value is kept this many deviations from the median of five. */
-const FURTHEST_DEVIATIONS = 2;
+/** A Hampel filter: in deviations from the median of five, how far a value may lie, and from where it is a freak. */
+const DEVIATIONS = {furthest: 2, freak: 4};
 const WINDOW = 5;
 const MIDDLE = 2;
 
@@ -46,7 +46,9 @@ export function observationsOf(runs: readonly Attempt[][], yardstick: Yardstick)
     const values = run.map(each => each.value);
     return run.map((each, place): Observation => {
       const usual = run.length < WINDOW ? each.value : medianAround(values, place);
-      const reach = FURTHEST_DEVIATIONS * Math.sqrt(each.variance + dayVariance);
+      const deviation = Math.sqrt(each.variance + dayVariance);
+      const isFreak = Math.abs(each.value - usual) > DEVIATIONS.freak * deviation;
+      const reach = isFreak ? 0 : DEVIATIONS.furthest * deviation;
       const y = Math.max(usual - reach, Math.min(usual + reach, each.value));
       return {x: each.slot, y, weight: 1 / varianceOf(each, dayVariance)};
     });

@@ -1,11 +1,12 @@
-import {meanCents} from '../noteTotals';
+import {meanCents, spreadCents, type Totals} from '../noteTotals';
 import type {Subject} from '../reading/digest';
-import {leanOf} from '../sessionFigures';
+import {verdictOfNote} from '../sessionFigures';
+import {chanceOfEstimate, TOTALS_DEPENDENCE} from '../significance';
 import {changeOf, type Change} from './change';
 import {comparableOf} from './likeWithLike';
 import {pointsOf, type Dated, type TrendPoint} from './points';
 import type {MeantMeasure} from './series';
-import {isSettled, leansOut, totalsOfSubject} from './subjects';
+import {totalsOfSubject} from './subjects';
 import {verdictOf, type Verdict, type VerdictKind} from './verdict';
 import {LEAN} from './yardsticks';
 
@@ -18,13 +19,22 @@ const LEAST_MOVE_CENTS = 5;
 /** A lean of this share of the tolerance already puts many tries out of tune. */
 const NOTICEABLE_SHARE = 0.7;
 
+const LEAN_CHANCE = 0.005;
+
+/** A widely scattered note can be out to one side twice by chance. */
+function leansClearly(totals: Totals, side: number): boolean {
+  const cents = meanCents(totals);
+  const error = spreadCents(totals) * Math.sqrt(TOTALS_DEPENDENCE / totals.count);
+  return cents * side > 0 && chanceOfEstimate(cents, error, totals.count - 1) < LEAN_CHANCE;
+}
+
 function fateOf({moves, levels, whole}: Change, toleranceCents: number): Fate | null {
   const [before, now] = levels.slice(-2).map(level => level.totals);
   const [from, to] = [meanCents(before), meanCents(now)];
-  const [wasOut, isOut] = [leansOut(before, toleranceCents), leansOut(now, toleranceCents)];
+  const [wasOut, isOut] = [from, to].map(cents => Math.abs(cents) > toleranceCents);
   const stayedOut = wasOut && isOut && from * to > 0;
   if (moves.length === 0 || Math.abs(to - from) < LEAST_MOVE_CENTS) {
-    return stayedOut && leanOf([whole.totals]) === (to > 0 ? 'sharp' : 'flat') ? 'persists' : null;
+    return stayedOut && leansClearly(whole.totals, to) ? 'persists' : null;
   }
   if (stayedOut) {
     return Math.abs(to) < Math.abs(from) ? 'better' : 'worse';
@@ -32,7 +42,7 @@ function fateOf({moves, levels, whole}: Change, toleranceCents: number): Fate | 
   if (isOut) {
     return 'new';
   }
-  if (wasOut && isSettled(now, toleranceCents)) {
+  if (wasOut && verdictOfNote(now, toleranceCents) === 'inTune') {
     return 'fixed';
   }
   const wasNoticeable = Math.abs(from) >= NOTICEABLE_SHARE * toleranceCents;

@@ -1,5 +1,5 @@
 import {fingerOf} from '../fingerboard';
-import {addTotals, meanCents, NO_TOTALS, type Totals} from '../noteTotals';
+import {addTotals, NO_TOTALS, type Totals} from '../noteTotals';
 import type {Digest, Subject} from '../reading/digest';
 import type {MeantTotals} from '../reading/types';
 
@@ -41,12 +41,3 @@ export const subjectKey = (subject: Subject): string =>
     'fromMidi' in subject && subject.fromMidi,
     'midi' in subject && subject.midi,
   ].join();
-
-export const leansOut = (totals: Totals, toleranceCents: number): boolean =>
-  Math.abs(meanCents(totals)) > toleranceCents;
-
-/** In tune on average is not enough: most tries must be. */
-const SETTLED_SHARE = 0.6;
-
-export const isSettled = (totals: Totals, toleranceCents: number): boolean =>
-  !leansOut(totals, toleranceCents) && totals.inTuneCount >= SETTLED_SHARE * totals.count;

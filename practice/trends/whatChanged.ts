@@ -5,6 +5,7 @@ import {fingeredRows, type MeantTotals, type Subject} from '../reading';
 import type {Level} from './attempts';
 import {comparableOf, firstRecentDay} from './likeWithLike';
 import type {Dated} from './points';
+import {subjectKey} from './subjects';
 import {FATES, leanVerdictOf, pointsOfSubject, type Fate} from './subjectVerdict';
 
 export interface SubjectChange {
@@ -33,8 +34,14 @@ function leapsOf(recent: readonly Dated[]): Extract<Subject, {kind: 'leap'}>[] {
 
 export const isGoodNews = (fate: Fate): boolean => fate === 'fixed' || fate === 'better';
 
-export const isFixed = (changes: readonly SubjectChange[], {midi}: {midi: number}): boolean =>
-  changes.some(({fate, midis}) => fate === 'fixed' && midis.includes(midi));
+export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boolean =>
+  changes.some(
+    ({fate, subject, midis}) =>
+      fate === 'fixed' &&
+      (wanted.kind === 'note'
+        ? midis.includes(wanted.midi)
+        : subjectKey(subject) === subjectKey(wanted)),
+  );
 
 /** The same thing became of a lean to the same side. */
 function isAlike(one: SubjectChange, other: SubjectChange): boolean {

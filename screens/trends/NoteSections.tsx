@@ -24,7 +24,7 @@ export function NoteSections({trends}: {trends: Trends}) {
   const {rows, toleranceCents, advice, landings} = report;
   const weakest = weakestNotes(rows, WEAKEST_COUNT);
   const fixedSince = weakest
-    .filter(row => isFixed(report.changes, row))
+    .filter(({midi}) => isFixed(report.changes, {kind: 'note', midi}))
     .map(({midi, spelled}) => noteName(midi, spelled));
   // Under the list or the map, its trend could open out of sight, so it has a dialog.
   const [tapped, setTapped] = useState<Subject | null>(null);
