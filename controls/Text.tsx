@@ -22,26 +22,29 @@ const textOf = (font: string, sizeDp: number, usualTone: Tone = 'text') => style
 `;
 
 export const Large = textOf(FONTS.regular, 24);
-export const Heading = textOf(FONTS.medium, 24);
 export const Body = textOf(FONTS.light, 20);
 export const Strong = textOf(FONTS.medium, 20);
 /** For several labels that must share a row. */
 export const Compact = textOf(FONTS.medium, 17);
 export const Detail = textOf(FONTS.regular, 16, 'detail');
 
-/** The header has one row to fit in, so its text grows only this far with the user's text size. */
-const HEADER_MOST_SCALE = 1.2;
-
-const inHeader = (Text: typeof Large, sizeDp: number) => styled(Text).attrs({
-  maxFontSizeMultiplier: HEADER_MOST_SCALE,
+/** Text that grows only this far with the user's text size. */
+const growingTo = (mostScale: number, Text: typeof Large, sizeDp: number) => styled(Text).attrs({
+  maxFontSizeMultiplier: mostScale,
 })`
-  font-size: ${textDp(sizeDp, HEADER_MOST_SCALE)}px;
+  font-size: ${textDp(sizeDp, mostScale)}px;
 `;
 
-export const Title = inHeader(Large, 30);
-export const HeaderLarge = inHeader(Large, 24);
-export const HeaderStrong = inHeader(Strong, 17);
-export const HeaderDetail = inHeader(Detail, 14);
+/** Any larger, and a long word would break on a small phone. */
+export const Heading = growingTo(1.7, Strong, 24);
+
+/** The header has one row to fit in. */
+const HEADER_MOST_SCALE = 1.2;
+
+export const Title = growingTo(1, Large, 30);
+export const HeaderLarge = growingTo(HEADER_MOST_SCALE, Large, 24);
+export const HeaderStrong = growingTo(HEADER_MOST_SCALE, Strong, 17);
+export const HeaderDetail = growingTo(HEADER_MOST_SCALE, Detail, 14);
 
 /** Running text, with the leading that paragraphs need. */
 export const Prose = styled(textOf(FONTS.light, 20))`

@@ -40,9 +40,12 @@ async function* soundIn(blocks: AsyncIterable<AudioData>): AsyncGenerator<AudioD
 }
 
 function toSixteenBits(samples: Float32Array): Int16Array {
+  // Under tsx an import is a getter, far too slow to call for each sample.
+  const fullScale = FULL_SCALE;
   const pcm = new Int16Array(samples.length);
   for (let i = 0; i < samples.length; i++) {
-    pcm[i] = Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(samples[i] * FULL_SCALE)));
+    const rounded = Math.floor(samples[i] * fullScale + 0.5);
+    pcm[i] = rounded >= fullScale ? fullScale - 1 : rounded < -fullScale ? -fullScale : rounded;
   }
   return pcm;
 }

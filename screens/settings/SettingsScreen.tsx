@@ -36,11 +36,11 @@ export function SettingsScreen() {
           />
         </Section>
         <Rule />
-        <Help />
-        <Rule />
         <BackupSection />
         <Rule />
         <DeleteAllData />
+        <Rule />
+        <Help />
       </ScrollColumn>
     </Screen>
   );
