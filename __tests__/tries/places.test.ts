@@ -37,7 +37,7 @@ describe('a weak place', () => {
   test.each([
     [shift, ['-34', '-20', '-3'], /^B5 → D6 fell short in 2 of 3 tries/],
     [
-      shift,
+      mark => `${shift(mark)} 81 79 78 74 73 74`,
       ['+25', '+25', '+0', '+25'],
       /^B5 → D6 went too far in 3 of 4 .* 25 cents sharp\. Play/,
     ],
