@@ -84,6 +84,15 @@ test('acceptance 6: Empty session', async ({openApp}) => {
   await expect(shown(page, 'No sessions yet')).toBeVisible();
 });
 
+test('"Nothing heard" goes when the next session starts', async ({openApp}) => {
+  const page = await openApp();
+  await button(page, 'Start').click();
+  await button(page, 'Stop').press('Enter');
+  await expect(shown(page, /Nothing heard/)).toBeVisible();
+  await button(page, 'Start').press('Enter');
+  await expect(shown(page, /Nothing heard/)).toBeHidden({timeout: 2000});
+});
+
 test('a microphone at 48 kHz reads the same cents', async ({openApp}) => {
   // Played at 48 kHz, these samples sound at 449 Hz.
   const sound = sineTones([{hz: (449 * 44100) / 48000, ms: 1500}]);

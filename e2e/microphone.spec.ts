@@ -88,3 +88,16 @@ test('a Pause while the microphone is still opening leaves it off', async ({open
   await page.evaluate(() => window.finishOpening());
   await expect.poll(() => page.evaluate(() => window.track.readyState)).toBe('ended');
 });
+
+test('a microphone that never opens is waited for, and then pauses the session', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  });
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-hint')).toHaveText('Waiting for the microphone…');
+  await expect(page.getByRole('alert')).toHaveText(/microphone isn.t available/);
+  await expect(button(page, 'Resume')).toBeVisible();
+});

@@ -50,3 +50,30 @@ test('access withdrawn in a session pauses it, and loses no note', async ({openA
   await button(page, 'Stop').click();
   await expect(page.getByTestId('summary-notes')).toHaveText('1');
 });
+
+test('on a small phone held sideways the instruction shows, and every "Try again" is answered', async ({
+  openApp,
+}) => {
+  const page = await openApp({microphone: 'denied', viewport: {width: 568, height: 320}});
+  await button(page, 'Start').click();
+  await expect(shown(page, /microphone is blocked/)).toBeInViewport({ratio: 1});
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await pauseBetweenTaps(page);
+    await page.evaluate(() => {
+      const alert = document.querySelector('[role="alert"]');
+      window.said = [];
+      const observer = new MutationObserver(() => window.said.push(alert.firstChild.textContent));
+      window.observer?.disconnect();
+      (window.observer = observer).observe(alert, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+      });
+    });
+    await button(page, 'Try again').click();
+    await expect
+      .poll(() => page.evaluate(() => window.said))
+      .toEqual(['Checking…', 'Access is still off.']);
+    await expect(shown(page, /microphone is blocked/)).toBeInViewport({ratio: 1});
+  }
+});

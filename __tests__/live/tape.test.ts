@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import {HOP_MS} from '../../pitch';
 import {widthEm} from '../../screens/live/fit';
-import {createTape, NAMES_PER_TILE} from '../../screens/live/tape';
+import {createTape, NAMES_PER_TILE, STROKE_DP} from '../../screens/live/tape';
 
 const WIDTH_DP = 400;
 const NAME_DP = 12;
 
 function record() {
-  const tape = createTape({widthDp: WIDTH_DP, yOf: cents => -cents, nameDp: NAME_DP});
+  const tape = createTape({
+    viewDp: WIDTH_DP + STROKE_DP,
+    heightDp: 100,
+    yOf: cents => -cents,
+    nameDp: NAME_DP,
+  });
   let atMs = 0;
   const inView = (leftDp: number) => leftDp >= 0;
   return {

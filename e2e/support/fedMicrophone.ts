@@ -15,6 +15,12 @@ const INTERCEPT = `{
       });
     },
   });
+  const {createMediaStreamSource} = AudioContext.prototype;
+  AudioContext.prototype.createMediaStreamSource = function (stream) {
+    window.hear = null;
+    [window.microphoneTrack] = stream.getAudioTracks();
+    return createMediaStreamSource.call(this, stream);
+  };
 }`;
 
 /**
@@ -25,7 +31,7 @@ export async function feedMicrophone(page: Page) {
   await page.addInitScript(INTERCEPT);
   await page.evaluate(INTERCEPT);
   return async function hear(sound: Sound) {
-    await page.waitForFunction('window.hear');
+    await page.waitForFunction('window.hear && window.microphoneTrack?.readyState === "live"');
     await page.evaluate(`{
       const bytes = atob('${Buffer.from(toPcm(sound).buffer).toString('base64')}');
       const samples = new Int16Array(Uint8Array.from(bytes, byte => byte.charCodeAt(0)).buffer);

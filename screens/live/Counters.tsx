@@ -1,86 +1,96 @@
-import React, {memo, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {lruMemoize} from '@reduxjs/toolkit';
+import React, {memo} from 'react';
+import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import {sessionAccuracy, type Session} from '../../practice/session';
-import {useAppSelector} from '../../store';
-import {useTextScale} from '../../theme';
+import {FONTS, useTextScale} from '../../theme';
 import {columnsOf, inside, rowsOf, type Box} from './box';
+import type {Feed} from './direct/feed';
+import {DirectLabel, DirectText} from './direct/views';
 import {fitLine} from './fit';
-import {FittedText} from './FittedText';
+import type {LiveState} from './useLiveState';
 
 const VALUE_DP = 24;
 const CAPTION_DP = 14;
 const VALUE_SHARE = 0.62;
 
+type Wording = (session: Session | null) => string;
+
 interface CounterProps {
+  feed: Feed<LiveState>;
   box: Box;
-  value: string;
-  valueDp: number;
-  caption: string;
+  figureOf: Wording;
+  captionOf: Wording;
   testID: string;
 }
 
-const Counter = memo(function ValueAndCaption({
-  box,
-  value,
-  valueDp,
-  caption,
-  testID,
-}: CounterProps) {
-  const captionDp = CAPTION_DP * useTextScale();
-  const [upper, lower] = useMemo(
-    () => rowsOf(inside(box), [VALUE_SHARE * box.height, (1 - VALUE_SHARE) * box.height]),
-    [box],
-  );
-  return (
-    <View accessible style={[styles.placed, box]}>
-      <FittedText testID={testID} text={value} box={upper} wantedDp={valueDp} />
-      <FittedText text={caption} box={lower} wantedDp={captionDp} tone="detail" />
-    </View>
-  );
-});
-
-const accuracyOf = (session: Session | null) =>
-  session && session.noteCount > 0 ? sessionAccuracy(session) : null;
-
-export const Counters = memo(function SessionCounters({box}: {box: Box}) {
-  const {t, clock, number, percent} = useWords();
+function Counter({feed, box, figureOf, captionOf, testID}: CounterProps) {
+  const theme = useTheme();
   const textScale = useTextScale();
-  const seconds = useAppSelector(({live}) => Math.floor((live.session?.listenedMs ?? 0) / 1000));
-  const count = useAppSelector(({live}) => live.session?.noteCount ?? 0);
-  const accuracy = useAppSelector(({live}) => accuracyOf(live.session));
+  const [upper, lower] = rowsOf(inside(box), [
+    VALUE_SHARE * box.height,
+    (1 - VALUE_SHARE) * box.height,
+  ]);
+  // Sized for the widest value of all three, so that none changes size as it runs.
+  const valueDp = fitLine(useWords().percent(100), upper, VALUE_DP * textScale);
+  const line = {feed, font: FONTS.regular, align: 'center'} as const;
+  return (
+    <DirectLabel
+      feed={feed}
+      look={({session}) => `${figureOf(session)} ${captionOf(session)}`}
+      box={box}
+    >
+      <DirectText
+        {...line}
+        testID={testID}
+        look={({session}) => ({text: figureOf(session), colour: theme.text, sizeDp: valueDp})}
+        box={upper}
+      />
+      <DirectText
+        {...line}
+        look={({session}) => {
+          const text = captionOf(session);
+          return {text, colour: theme.detail, sizeDp: fitLine(text, lower, CAPTION_DP * textScale)};
+        }}
+        box={lower}
+      />
+    </DirectLabel>
+  );
+}
 
-  // Sized for the widest value, so that no counter changes size as it runs.
-  const {cells, valueDp} = useMemo(() => {
-    const columns = columnsOf(box, 3, 4);
-    return {cells: columns, valueDp: fitLine(percent(100), columns[0], VALUE_DP * textScale)};
-  }, [box, percent, textScale]);
-
+export const Counters = memo(function SessionCounters({
+  feed,
+  box,
+}: {
+  feed: Feed<LiveState>;
+  box: Box;
+}) {
+  const {t, clock, number, percent} = useWords();
+  const [time, count, accuracy] = columnsOf(box, 3, 4);
+  const notesCaption = lruMemoize((notes: number) => t('live.notes', {count: notes}));
   return (
     <>
       <Counter
         testID="live-time"
-        box={cells[0]}
-        valueDp={valueDp}
-        value={clock(1000 * seconds)}
-        caption={t('live.time')}
+        feed={feed}
+        box={time}
+        figureOf={session => clock(session?.listenedMs ?? 0)}
+        captionOf={() => t('live.time')}
       />
       <Counter
         testID="live-count"
-        box={cells[1]}
-        valueDp={valueDp}
-        value={number(count)}
-        caption={t('live.notes', {count})}
+        feed={feed}
+        box={count}
+        figureOf={session => number(session?.noteCount ?? 0)}
+        captionOf={session => notesCaption(session?.noteCount ?? 0)}
       />
       <Counter
         testID="live-accuracy"
-        box={cells[2]}
-        valueDp={valueDp}
-        value={accuracy === null ? '–' : percent(accuracy)}
-        caption={t('intonation.inTune')}
+        feed={feed}
+        box={accuracy}
+        figureOf={session => (session?.noteCount ? percent(sessionAccuracy(session)) : '–')}
+        captionOf={() => t('intonation.inTune')}
       />
     </>
   );
 });
-
-const styles = StyleSheet.create({placed: {position: 'absolute'}});

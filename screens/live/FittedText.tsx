@@ -18,7 +18,7 @@ interface FittedTextProps {
   testID?: string;
 }
 
-/** Text in the middle of a fixed box. Its styles are plain, since some of it changes with every note. */
+/** Text in the middle of a fixed box. */
 export const FittedText = memo(function TextInBox({
   text,
   box,

@@ -10,6 +10,7 @@ import {inside, rowsOf} from './box';
 import {fitLine, widthEm} from './fit';
 import {FittedText} from './FittedText';
 import {KeyPicker} from './KeyPicker';
+import {selectTolerance} from './useJudge';
 
 const TITLE_DP = 30;
 const DETAIL_DP = 15;
@@ -26,7 +27,9 @@ export function LiveFrame({children}: PropsWithChildren) {
   const [picking, setPicking] = useState(false);
 
   // A running session keeps the tolerance and the A that it began with.
-  const tuningText = useAppSelector(({live, settings}) => tuning(live.session ?? settings));
+  const a4Hz = useAppSelector(({live, settings}) => (live.session ?? settings).a4Hz);
+  const toleranceCents = useAppSelector(selectTolerance);
+  const tuningText = tuning({a4Hz, toleranceCents});
   const key = useAppSelector(({live}) => live.key);
   const keyText = key ? keyName(key) : t('live.key.any');
 

@@ -3,6 +3,7 @@ import React, {useEffect, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Fill, useSize} from '../../controls';
+import {useWords, WordsContext} from '../../format/useWords';
 import {selectIsAsking, useAppSelector} from '../../store';
 import {useTextScale} from '../../theme';
 import {navigation} from '../shell/routes';
@@ -15,19 +16,20 @@ import {SessionButtons} from './SessionButtons';
 import {Stage} from './Stage';
 import {Trace} from './Trace';
 import {useDisplay} from './useDisplay';
-import {useJudge} from './useJudge';
+import {selectTolerance, useJudge} from './useJudge';
+import {useLiveState} from './useLiveState';
 import {useRestNews} from './useRestNews';
 import {Welcome} from './Welcome';
+import {remembering} from './wording';
 
 function Parts({layout}: {layout: Layout}) {
   const sessionId = useAppSelector(({live}) => live.session?.id);
-  const toleranceCents = useAppSelector(
-    ({live, settings}) => (live.session ?? settings).toleranceCents,
-  );
+  const toleranceCents = useAppSelector(selectTolerance);
   const isInView = useIsFocused();
   const judge = useJudge();
   const judgeInView = isInView ? judge : null;
   const feed = useDisplay(judgeInView);
+  const liveFeed = useLiveState();
   const news = useRestNews(judge, isInView);
 
   return (
@@ -46,8 +48,13 @@ function Parts({layout}: {layout: Layout}) {
           toleranceCents={toleranceCents}
         />
       )}
-      <RecentNotes box={layout.strip} judge={judge} toleranceCents={toleranceCents} />
-      <Counters box={layout.counters} />
+      <RecentNotes
+        feed={liveFeed}
+        box={layout.strip}
+        judge={judge}
+        toleranceCents={toleranceCents}
+      />
+      <Counters feed={liveFeed} box={layout.counters} />
       <SessionButtons box={layout.buttons} />
     </>
   );
@@ -64,6 +71,9 @@ export function LiveScreen() {
     [widthDp, heightDp, bottom, textScale, sideways],
   );
 
+  const words = useWords();
+  const quickWords = useMemo(() => remembering(words), [words]);
+
   const asking = useAppSelector(selectIsAsking);
   useEffect(() => {
     if (asking) {
@@ -74,7 +84,7 @@ export function LiveScreen() {
   return (
     <LiveFrame>
       <Fill testID="live-page" onLayout={onLayout}>
-        {heightDp > 0 && <Parts layout={layout} />}
+        <WordsContext value={quickWords}>{heightDp > 0 && <Parts layout={layout} />}</WordsContext>
       </Fill>
     </LiveFrame>
   );

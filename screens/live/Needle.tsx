@@ -79,7 +79,6 @@ export const Needle = memo(function CentNeedle({feed, box, toleranceCents}: Need
         feed={feed}
         look={({pitch}) => ({
           shiftDp: x(pitch?.targetCents ?? 0) - bandDp / 2,
-          shown: true,
           colour: theme.band,
         })}
         box={{left: 0, top, width: bandDp, height: bottom - top}}
@@ -91,7 +90,7 @@ export const Needle = memo(function CentNeedle({feed, box, toleranceCents}: Need
         feed={feed}
         look={({pitch}) => ({
           shiftDp: x(pitch?.cents ?? 0) - NEEDLE_DP / 2,
-          shown: pitch !== null,
+          hidden: pitch === null,
           colour: theme[toneOf(pitch)],
         })}
         box={{left: 0, top: 0, width: NEEDLE_DP, height: dialDp}}

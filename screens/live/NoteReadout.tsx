@@ -1,5 +1,4 @@
-import {max} from 'd3-array';
-import React, {memo, useMemo} from 'react';
+import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
@@ -9,7 +8,7 @@ import type {Feed} from './direct/feed';
 import {DirectLabel, DirectText, DirectView} from './direct/views';
 import type {Display, ShownPitch} from './display';
 import {widthEm} from './fit';
-import {SMALL_BOX_EM, SMALL_SHARE, stepsOf} from './stageLayout';
+import {SMALL_BOX_EM, SMALL_SHARE, widestStepEm} from './stageLayout';
 import {toneOf} from './wording';
 
 interface PartProps {
@@ -18,32 +17,27 @@ interface PartProps {
   sizeDp: number;
 }
 
+/** ♯ is taller than a digit. */
+const ACCIDENTAL_SHARE = 0.85;
 const NO_PITCH = '–';
+const WIDEST_LETTER = 'G';
 
 /** The step, with its accidental and octave to the right. A frame marks a note outside the chosen key. */
 export const NoteName = memo(function ShownName({feed, box, sizeDp}: PartProps) {
   const words = useWords();
   const theme = useTheme();
-  const steps = useMemo(() => stepsOf(words), [words]);
   const smallDp = SMALL_SHARE * sizeDp;
   const smallWidth = SMALL_BOX_EM * smallDp;
-  const stepWidth = sizeDp * (max(steps, widthEm) ?? 1);
+  const stepWidth = sizeDp * widestStepEm(words);
   const left = (box.width - stepWidth - smallWidth) / 2;
 
-  // Names of one length share a place, so that single letters stand still.
-  const shiftsDp = useMemo(() => {
-    const widestOf = (step: string) =>
-      sizeDp *
-      (max(
-        steps.filter(other => other.length === step.length),
-        widthEm,
-      ) ?? 1);
-    return new Map(steps.map(step => [step, (widestOf(step) - stepWidth) / 2]));
-  }, [steps, sizeDp, stepWidth]);
+  // A name is centred, but single letters all take one place, so that they stand still.
+  const shiftOf = (step: string) =>
+    (sizeDp * widthEm(step.length === 1 ? WIDEST_LETTER : step) - stepWidth) / 2;
 
   const partOf = (part: 'step' | 'accidental' | 'octave') => (pitch: ShownPitch) => {
     const parts = words.noteParts(pitch.midi, pitch.spelled);
-    return {text: String(parts[part]), shiftDp: shiftsDp.get(parts.step)};
+    return {text: String(parts[part]), shiftDp: shiftOf(parts.step)};
   };
   const small = (part: 'accidental' | 'octave', top: number) => (
     <DirectText
@@ -51,7 +45,7 @@ export const NoteName = memo(function ShownName({feed, box, sizeDp}: PartProps) 
       look={({pitch}) => ({
         ...(pitch ? partOf(part)(pitch) : {text: ''}),
         colour: theme[toneOf(pitch)],
-        sizeDp: smallDp,
+        sizeDp: part === 'octave' ? smallDp : ACCIDENTAL_SHARE * smallDp,
       })}
       box={{left: left + stepWidth, top, width: smallWidth, height: smallDp}}
       font={FONTS.regular}
@@ -70,7 +64,7 @@ export const NoteName = memo(function ShownName({feed, box, sizeDp}: PartProps) 
       <DirectView
         testID="live-outside-key"
         feed={feed}
-        look={({pitch}) => ({shiftDp: 0, shown: pitch?.isInKey === false})}
+        look={({pitch}) => ({hidden: pitch?.isInKey !== false})}
         box={{...inside(box), left: frameLeft, width: box.width - 2 * frameLeft}}
       >
         <View style={[StyleSheet.absoluteFill, styles.frame, {borderColor: theme.text}]} />

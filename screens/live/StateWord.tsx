@@ -38,11 +38,11 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
           feed={feed}
           look={({pitch}) => {
             if (!pitch || verdictOf(pitch) !== intonation) {
-              return {shiftDp: 0, shown: false};
+              return {hidden: true};
             }
             const word = wordFor(pitch, words);
             const wordDp = widthEm(word) * fitLine(word, besideSign, wantedDp);
-            return {shiftDp: (besideSign.width - wordDp) / 2, shown: true};
+            return {shiftDp: (besideSign.width - wordDp) / 2};
           }}
           box={{...box, top: box.top + (box.height - signDp) / 2, width: signDp, height: signDp}}
         >

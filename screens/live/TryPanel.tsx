@@ -13,31 +13,37 @@ const UNIT_SHARE = 0.36;
 const UNIT_GAP_EM = 0.1;
 const LINE_DP = 28;
 
+/** In less room only the figures are shown, so that they stay large. */
+const WORDS_FROM_HEIGHT_DP = 150;
+
 /** This try in large type, over the earlier ones of the same passage. */
 export function TryPanel({box, result}: {box: Box; result: TryResult}) {
-  const said = wordTry(result, useWords());
-  const {figure, unit} = said;
+  const {title, figure, unit, verdict, history} = wordTry(result, useWords());
   const lineDp = LINE_DP * useTextScale();
   const tone = result.isInTune ? 'inTune' : 'text';
 
-  const lineHeight = Math.min(0.2 * box.height, LINE_EM * lineDp);
+  const hasWords = box.height >= WORDS_FROM_HEIGHT_DP;
+  const lineHeight = Math.min((hasWords ? 0.18 : 0.3) * box.height, LINE_EM * lineDp);
+  const wordsHeight = hasWords ? lineHeight : 0;
+  const roomDp = box.height - lineHeight - 2 * wordsHeight;
   const figureEm = widthEm(figure) + UNIT_GAP_EM;
   const rowEm = figureEm + UNIT_SHARE * widthEm(unit);
-  const figureDp = Math.floor(
-    Math.min((box.height - 3 * lineHeight) / LINE_EM, box.width / rowEm, FIGURE_MOST_DP),
-  );
+  const figureDp = Math.floor(Math.min(roomDp / LINE_EM, box.width / rowEm, FIGURE_MOST_DP));
   const figureHeight = LINE_EM * figureDp;
-  const marginDp = (box.height - 3 * lineHeight - figureHeight) / 2;
-  const [, title, middle, verdict, history] = rowsOf(inside(box), [
-    marginDp,
-    lineHeight,
+  const [, above, middle, below, bottom] = rowsOf(inside(box), [
+    (roomDp - figureHeight) / 2,
+    wordsHeight,
     figureHeight,
-    lineHeight,
+    wordsHeight,
     lineHeight,
   ]);
-  const left = (box.width - rowEm * figureDp) / 2;
+  const figureBox = {
+    ...middle,
+    left: (box.width - rowEm * figureDp) / 2,
+    width: figureEm * figureDp,
+  };
   const unitBox = {
-    left: left + figureEm * figureDp,
+    left: figureBox.left + figureBox.width,
     top: middle.top + 0.4 * figureHeight,
     width: (rowEm - figureEm) * figureDp,
     height: 0.56 * figureHeight,
@@ -45,19 +51,10 @@ export function TryPanel({box, result}: {box: Box; result: TryResult}) {
 
   return (
     <View testID="live-try" accessible style={[styles.placed, box]}>
-      <FittedText
-        text={said.title}
-        box={title}
-        wantedDp={0.8 * lineDp}
-        weight="light"
-        tone="detail"
-      />
-      <FittedText
-        text={figure}
-        box={{...middle, left, width: figureEm * figureDp}}
-        wantedDp={figureDp}
-        tone={tone}
-      />
+      {hasWords && (
+        <FittedText text={title} box={above} wantedDp={0.8 * lineDp} weight="light" tone="detail" />
+      )}
+      <FittedText text={figure} box={figureBox} wantedDp={figureDp} tone={tone} />
       <FittedText
         text={unit}
         box={unitBox}
@@ -65,8 +62,8 @@ export function TryPanel({box, result}: {box: Box; result: TryResult}) {
         tone={tone}
         align="left"
       />
-      <FittedText text={said.verdict} box={verdict} wantedDp={lineDp} weight="light" />
-      <FittedText text={said.history} box={history} wantedDp={lineDp} />
+      {hasWords && <FittedText text={verdict} box={below} wantedDp={lineDp} weight="light" />}
+      <FittedText text={history} box={bottom} wantedDp={lineDp} />
     </View>
   );
 }

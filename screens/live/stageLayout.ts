@@ -26,8 +26,8 @@ export interface StageLayout {
   wordUnderPanel: Box;
 }
 
-export const stepsOf = ({noteParts}: Words): string[] =>
-  EVERY_NAME.map(({midi, spelled}) => noteParts(midi, spelled).step);
+export const widestStepEm = ({noteParts}: Words): number =>
+  max(EVERY_NAME, ({midi, spelled}) => widthEm(noteParts(midi, spelled).step)) ?? 1;
 
 const clamp = (value: number, least: number, most: number) =>
   Math.min(Math.max(value, least), most);
@@ -41,7 +41,7 @@ export function layOutStage(stage: Box, textScale: number, words: Words): StageL
   const remarkHeight = Math.ceil(Math.min(remarkLines * LINE_EM * remarkDp, 0.2 * height));
   const wordHeight = Math.ceil(clamp(LINE_EM * 24 * textScale, 0.125 * height, 0.16 * height));
 
-  const nameEm = (max(stepsOf(words), widthEm) ?? 1) + SMALL_SHARE * SMALL_BOX_EM;
+  const nameEm = widestStepEm(words) + SMALL_SHARE * SMALL_BOX_EM;
   const roomDp = height - remarkHeight - wordHeight;
   const nameDp = Math.floor(Math.min((0.68 * roomDp) / NAME_HEIGHT_EM, (0.94 * width) / nameEm));
   const nameHeight = NAME_HEIGHT_EM * nameDp;

@@ -9,7 +9,7 @@ const TILES_IN_VIEW = 4;
 
 /** Notes that are shorter than their share of a tile are named by the dots alone. */
 export const NAMES_PER_TILE = 4;
-export const TILE_COUNT = TILES_IN_VIEW + 1;
+const TILE_COUNT = TILES_IN_VIEW + 1;
 
 /** The tape stops this far into a rest, so that the phrase can still be read after it. */
 const REST_SHOWN_MS = 200;
@@ -18,9 +18,11 @@ const REST_SHOWN_MS = 200;
 const LONGEST_STEP_MS = 80;
 
 /** A tile's drawing reaches this far beyond it, for the step that crosses its edge. */
-export const OVERLAP_SHARE = 0.15;
+const OVERLAP_SHARE = 0.15;
 
 export const TRACE_RANGE_CENTS = 70;
+export const STROKE_DP = 2.5;
+export const NAME_BOX_EM = 5;
 const NAME_GAP_DP = 5;
 
 export interface TracePoint {
@@ -39,7 +41,8 @@ export interface Tile {
 }
 
 interface TapeSize {
-  widthDp: number;
+  viewDp: number;
+  heightDp: number;
   yOf: (cents: number) => number;
   nameDp: number;
 }
@@ -52,7 +55,8 @@ const blankTile = (ordinal: number): Tile => ({
 
 export type Tape = ReturnType<typeof createTape>;
 
-export function createTape({widthDp, yOf, nameDp}: TapeSize) {
+export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
+  const widthDp = viewDp - STROKE_DP;
   const tileDp = widthDp / TILES_IN_VIEW;
   const dpPerMs = tileDp / TILE_MS;
   const tiles = range(TILE_COUNT).map(blankTile);
@@ -105,7 +109,11 @@ export function createTape({widthDp, yOf, nameDp}: TapeSize) {
   }
 
   return {
+    viewDp,
+    heightDp,
+    nameDp,
     tileDp,
+    overlapDp: OVERLAP_SHARE * tileDp,
     tiles,
 
     /** Where a tile's left edge is in the view, whose right edge is the present. */

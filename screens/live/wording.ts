@@ -1,4 +1,5 @@
 // The words and colours of a display.
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {range} from 'd3-array';
 import type {Tone} from '../../controls/Text';
 import type {Words} from '../../format/words';
@@ -6,6 +7,14 @@ import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import type {Intonation} from '../../practice/intonation';
 import type {Key} from '../../practice/key';
 import type {Display, DoubleStop, NamedNote, ShownPitch} from './display';
+
+/** Live needs the same few words many times a second, and translating one costs more than drawing it. */
+export const remembering = (words: Words): Words => ({
+  ...words,
+  t: weakMapMemoize(words.t),
+  signed: weakMapMemoize(words.signed),
+  spokenNote: weakMapMemoize(words.spokenNote),
+});
 
 /** An octave in every spelling from C♭ to B♯, for sizes that must fit any note. */
 export const EVERY_NAME: readonly NamedNote[] = range(-7, 13).map(spelled => ({

@@ -7,11 +7,16 @@ interface Placed {
   testID?: string;
 }
 
-export interface TextLook {
+/** How far a view stands to the right of its box, and below it. */
+export interface Offset {
+  shiftDp?: number;
+  dropDp?: number;
+}
+
+export interface TextLook extends Offset {
   text: string;
   colour: string;
   sizeDp: number;
-  shiftDp?: number;
 }
 
 export interface DirectTextProps<Value> extends Placed, Following<Value, TextLook> {
@@ -21,21 +26,15 @@ export interface DirectTextProps<Value> extends Placed, Following<Value, TextLoo
   wraps?: boolean;
 }
 
-export interface ViewLook {
-  shiftDp: number;
-  shown: boolean;
+export interface ViewLook extends Offset {
+  hidden?: boolean;
   colour?: string;
+  outline?: string;
 }
 
 export type DirectViewProps<Value> = PropsWithChildren<
-  Placed & Following<Value, ViewLook> & {radiusDp?: number}
+  Placed & Following<Value, ViewLook> & {radiusDp?: number; outlineDp?: number}
 >;
 
 /** Screen readers hear the look in place of the children. */
 export type DirectLabelProps<Value> = PropsWithChildren<Placed & Following<Value, string>>;
-
-/** The look is an SVG path, and the parent an `Svg`. */
-export interface DirectPathProps<Value> extends Following<Value, string> {
-  colour: string;
-  widthDp: number;
-}

@@ -1,39 +1,68 @@
 // Views that follow a feed with no React render, by writing to their elements.
-import React, {useCallback, useRef, type CSSProperties} from 'react';
+import React, {useMemo, useRef, type CSSProperties} from 'react';
 import {LINE_EM} from '../fit';
 import {usePainter, type Following} from './feed';
 import type {
   DirectLabelProps,
-  DirectPathProps,
   DirectTextProps,
   DirectViewProps,
+  Offset,
   TextLook,
   ViewLook,
 } from './types';
 
 /** Containment keeps a change from laying out anything but its own box. */
-const PLACED: CSSProperties = {position: 'absolute', contain: 'size layout style'};
+const PLACED: CSSProperties = {
+  position: 'absolute',
+  boxSizing: 'border-box',
+  contain: 'size layout',
+};
 
-function usePainted<Value, Look, Target>(
+/** An element's text, its label, and its CSS properties by name. */
+type Writing = Record<string, string>;
+
+function write(element: HTMLElement, name: string, value: string) {
+  if (name === 'text') {
+    // Changing a text node costs less than replacing it.
+    (element.firstChild ?? element.appendChild(new Text())).nodeValue = value;
+  } else if (name === 'label') {
+    element.setAttribute('aria-label', value);
+  } else {
+    element.style.setProperty(name, value);
+  }
+}
+
+/** Writes only what has changed. */
+function useElement<Value, Look>(
   following: Following<Value, Look>,
-  paint: (element: Target, look: Look) => void,
+  writingOf: (look: Look) => Writing,
 ) {
-  const element = useRef<Target>(null);
-  usePainter(
-    following,
-    useCallback((look: Look) => element.current && paint(element.current, look), [paint]),
-  );
+  const element = useRef<HTMLDivElement>(null);
+  const paint = useMemo(() => {
+    let written: Writing = {};
+    return (look: Look) => {
+      const writing = writingOf(look);
+      for (const name in writing) {
+        if (element.current && writing[name] !== written[name]) {
+          write(element.current, name, writing[name]);
+        }
+      }
+      written = writing;
+    };
+  }, [writingOf]);
+  usePainter(following, paint);
   return element;
 }
 
-function paintText(element: HTMLDivElement, {text, colour, sizeDp, shiftDp = 0}: TextLook) {
-  // Changing a text node costs less than replacing it.
-  const node = element.firstChild ?? element.appendChild(new Text());
-  node.nodeValue = text;
-  element.style.color = colour;
-  element.style.fontSize = `${sizeDp}px`;
-  element.style.marginLeft = `${shiftDp}px`;
-}
+/** A transform or an opacity would have the browser work out its layers again at each change. */
+const margin = ({shiftDp = 0, dropDp = 0}: Offset) => `${dropDp}px 0 0 ${shiftDp}px`;
+
+const textWriting = (look: TextLook): Writing => ({
+  text: look.text,
+  color: look.colour,
+  'font-size': `${look.sizeDp}px`,
+  margin: margin(look),
+});
 
 export function DirectText<Value>(props: DirectTextProps<Value>) {
   const {box, font, align, wraps, testID} = props;
@@ -45,50 +74,41 @@ export function DirectText<Value>(props: DirectTextProps<Value>) {
     lineHeight: wraps ? LINE_EM : `${box.height}px`,
     whiteSpace: wraps ? 'normal' : 'pre',
   };
-  return <div ref={usePainted(props, paintText)} data-testid={testID} style={style} />;
+  return <div ref={useElement(props, textWriting)} data-testid={testID} style={style} />;
 }
 
-function paintView({style}: HTMLDivElement, {shiftDp, shown, colour = 'transparent'}: ViewLook) {
-  style.transform = `translateX(${shiftDp}px)`;
-  style.opacity = shown ? '1' : '0';
-  style.backgroundColor = colour;
-}
+const viewWriting = (look: ViewLook): Writing => ({
+  visibility: look.hidden ? 'hidden' : 'inherit',
+  'background-color': look.colour ?? 'transparent',
+  'border-color': look.outline ?? 'transparent',
+  margin: margin(look),
+});
 
 export function DirectView<Value>(props: DirectViewProps<Value>) {
-  const {box, radiusDp, testID, children} = props;
-  // On a layer of its own, it moves without being painted again.
-  const style = {...PLACED, ...box, borderRadius: radiusDp, willChange: 'transform, opacity'};
+  const {box, radiusDp, outlineDp = 0, testID, children} = props;
+  const style = {
+    ...PLACED,
+    ...box,
+    borderRadius: radiusDp,
+    borderWidth: outlineDp,
+    borderStyle: 'solid',
+    display: 'flex',
+  };
   return (
-    <div ref={usePainted(props, paintView)} data-testid={testID} style={style}>
+    <div ref={useElement(props, viewWriting)} data-testid={testID} style={style}>
       {children}
     </div>
   );
 }
 
-const paintLabel = (element: HTMLDivElement, label: string) =>
-  element.setAttribute('aria-label', label);
+const labelWriting = (label: string): Writing => ({label});
 
 export function DirectLabel<Value>(props: DirectLabelProps<Value>) {
   const {box, testID, children} = props;
-  const element = usePainted(props, paintLabel);
+  const element = useElement(props, labelWriting);
   return (
     <div ref={element} role="img" data-testid={testID} style={{...PLACED, ...box}}>
       {children}
     </div>
-  );
-}
-
-const paintPath = (element: SVGPathElement, course: string) => element.setAttribute('d', course);
-
-export function DirectPath<Value>(props: DirectPathProps<Value>) {
-  return (
-    <path
-      ref={usePainted(props, paintPath)}
-      fill="none"
-      stroke={props.colour}
-      strokeWidth={props.widthDp}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
   );
 }
