@@ -1,4 +1,5 @@
 import type {GestureResponderEvent} from 'react-native';
+import {coverSpot} from './coverSpot';
 
 const WITHIN_MS = 400;
 const WITHIN_DP = 40;
@@ -17,12 +18,16 @@ export function countsAsTap(event: GestureResponderEvent | undefined, repeats = 
     return true;
   }
   const atMs = event.timeStamp;
-  const isSecondHalf =
+  if (
     last !== null &&
     atMs - last.atMs < WITHIN_MS &&
-    Math.hypot(xDp - last.xDp, yDp - last.yDp) < WITHIN_DP;
-  if (!isSecondHalf) {
-    last = repeats ? null : {atMs, xDp, yDp};
+    Math.hypot(xDp - last.xDp, yDp - last.yDp) < WITHIN_DP
+  ) {
+    return false;
   }
-  return !isSecondHalf;
+  last = repeats ? null : {atMs, xDp, yDp};
+  if (last) {
+    coverSpot(xDp, yDp, WITHIN_DP, WITHIN_MS);
+  }
+  return true;
 }

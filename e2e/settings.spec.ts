@@ -81,7 +81,7 @@ test('every setting takes effect at once, and is kept', async ({openApp}) => {
       schemaVersion: 2,
     });
   await page.reload();
-  await expect(shown(page, /A = 442 · ±5/)).toBeVisible();
+  await expect(shown(page, 'A = 442 · ±5')).toBeVisible();
 });
 
 test('a finger that lands on a slider and scrolls the page changes nothing', async ({openApp}) => {
@@ -105,6 +105,7 @@ test('a finger that lands on a slider and scrolls the page changes nothing', asy
   await pauseBetweenTaps(page);
   await slider.tap();
   await expect(slider).toHaveAttribute('aria-valuenow', '438');
+  await pauseBetweenTaps(page);
   await dragBy(slider, 'mouse', -130, 0);
   await expect(slider).toHaveAttribute('aria-valuenow', '430');
 });
@@ -113,14 +114,14 @@ test('a double tap in the menu does not reach the slider under it', async ({open
   const page = await openApp();
   await openScreen(page, 'Settings');
   const slider = page.getByRole('slider', {name: 'A4 reference'});
-  const entry = page.locator('nav button').last();
-  const belowPx = async () => (await slider.boundingBox()).y - (await entry.boundingBox()).y;
-  await slider.hover();
-  await page.mouse.wheel(0, await belowPx());
-  await expect.poll(belowPx).toBeCloseTo(0, -1);
-
+  const entry = page.getByRole('navigation').getByRole('button', {name: 'Settings'});
+  const track = await slider.boundingBox();
   await button(page, 'Menu').click();
-  await doubleTap(entry);
+  await entry.hover();
+  const {y, height} = await entry.boundingBox();
+  const sharedY = Math.max(y, track.y) + 4;
+  expect(sharedY).toBeLessThan(Math.min(y + height, track.y + track.height));
+  await doubleTap(entry, {x: track.x + 30, y: sharedY});
   await expect(slider).toHaveAttribute('aria-valuenow', '440');
 });
 

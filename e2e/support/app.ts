@@ -25,8 +25,6 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({visible: true});
 
 export async function openScreen(page: Page, name: string, menuLabel = 'Menu') {
-  // Back and Menu share a corner.
-  await pauseBetweenTaps(page);
   await button(page, menuLabel).click();
   const entry = page.getByRole('navigation').getByRole('button', {name, exact: true});
   await entry.click();
@@ -41,7 +39,7 @@ export const tonesOffBy = (cents: number[]) =>
     cents.map((offset, i) => ({hz: hzOf([69, 71, 73, 74][i % 4], offset), ms: 250, restMs: 100})),
   );
 
-/** The app takes a tap that comes sooner, in the same place, for the end of a double tap. */
+/** The app covers the spot of a tap for a moment. A click waits for that; a raw touch does not. */
 export const pauseBetweenTaps = (page: Page) => page.waitForTimeout(450);
 
 /** Starts, waits for that many notes, stops, and waits for the Summary. */

@@ -28,13 +28,19 @@ export async function dragBy(target: Locator, pointer: string, acrossPx: number,
   await chromium.detach();
 }
 
-/** Two taps at the right edge, stamped 150 ms apart, with time between them for the screen to change. */
-export async function doubleTap(target: Locator) {
+/** Two taps, at the right edge unless `spot` is given, stamped 150 ms apart, with time between them for the screen to change. */
+export async function doubleTap(target: Locator, spot?: {x: number; y: number}) {
   const page = target.page();
   await target.hover();
   const box = await target.boundingBox();
   const chromium = await page.context().newCDPSession(page);
-  const tap = {x: box.x + box.width - 20, y: box.y + 20, button: 'left', clickCount: 1} as const;
+  const tap = {
+    x: box.x + box.width - 20,
+    y: box.y + 20,
+    ...spot,
+    button: 'left',
+    clickCount: 1,
+  } as const;
   const firstSeconds = Date.now() / 1000;
   for (const timestamp of [firstSeconds, firstSeconds + 0.15]) {
     await chromium.send('Input.dispatchMouseEvent', {...tap, type: 'mousePressed', timestamp});
