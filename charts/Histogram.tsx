@@ -1,10 +1,10 @@
 import {greatest, sum} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
-import React, {useMemo} from 'react';
+import React from 'react';
 import {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
-import {histogramOf, type CentsBin} from '../practice/distribution';
+import type {CentsBin} from '../practice/distribution';
 import {INTONATIONS, type Intonation} from '../practice/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
@@ -18,19 +18,15 @@ const LEAST_BAR_DP = 1.5;
 const countOf = (bin: CentsBin) => bin.flat + bin.inTune + bin.sharp;
 
 interface HistogramProps {
-  notes: readonly {cents: number}[];
-  reachCents?: number;
+  bins: readonly CentsBin[];
   toleranceCents: number;
   heightDp: number;
 }
 
-export function Histogram({notes, toleranceCents, reachCents = 50, heightDp}: HistogramProps) {
+export function Histogram({bins, toleranceCents, heightDp}: HistogramProps) {
   const theme = useTheme();
   const {t, number, signed} = useWords();
-  const bins = useMemo(
-    () => histogramOf(notes, toleranceCents, reachCents),
-    [notes, toleranceCents, reachCents],
-  );
+  const reachCents = -bins[0].fromCents;
   const binCents = (2 * reachCents) / bins.length;
   const tallest = greatest(bins, countOf) ?? bins[0];
   const total = (intonation: Intonation) => number(sum(bins, bin => bin[intonation]));

@@ -47,7 +47,9 @@ function findingLines(findings: readonly Finding[], words: Words): string[] {
   return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
 }
 
-function weakestLines({rows, referenceCents, terms}: SessionReading, words: Words): string[] {
+type Shared = Pick<SessionReading, 'rows' | 'referenceCents' | 'terms' | 'tuning'>;
+
+function weakestLines({rows, referenceCents, terms}: Shared, words: Words): string[] {
   const {t} = words;
   const line = (row: MeantTotals) =>
     t('share.note', {
@@ -68,7 +70,7 @@ function weakestLines({rows, referenceCents, terms}: SessionReading, words: Word
  */
 export function shareTextOf(
   session: Session,
-  read: {reading: SessionReading; findings: readonly Finding[]} | null,
+  read: {reading: Shared; findings: readonly Finding[]} | null,
   words: Words,
 ): string {
   return [

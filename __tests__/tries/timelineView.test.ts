@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {isInView, outerTries, spanOf, viewAround, viewAt, zoomed} from '../../charts/timeline/view';
+import {isInView, spanOf, viewAround, viewAt, zoomed} from '../../charts/timeline/view';
+import {outerTries} from '../../practice/report/outline';
 import {played} from '../support/takes';
 
 const END_MS = 600_000;

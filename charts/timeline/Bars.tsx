@@ -2,22 +2,20 @@ import {line} from 'd3-shape';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {stretchesOf, type TimedCents} from '../../practice/distribution';
+import type {Stretch} from '../../practice/distribution';
 import {INTONATIONS, type Intonation} from '../../practice/intonation';
+import {BARS} from '../../practice/report/outline';
 import type {Scales} from './layout';
 
-const BARS = 48;
-
 interface BarsProps extends Scales {
-  notes: readonly TimedCents[];
+  stretches: readonly Stretch[];
   toleranceCents: number;
 }
 
 /** For more notes than dots can show: the spread of each moment, and a line through the middles. */
-export function Bars({notes, toleranceCents, x, y}: BarsProps) {
+export function Bars({stretches, toleranceCents, x, y}: BarsProps) {
   const theme = useTheme();
   const [fromMs, toMs] = x.domain();
-  const stretches = stretchesOf(notes, toMs, BARS, fromMs);
   const xOf = (index: number) => x(fromMs + ((index + 0.5) * (toMs - fromMs)) / BARS);
   const zones: Record<Intonation, [number, number]> = {
     flat: [-Infinity, -toleranceCents],

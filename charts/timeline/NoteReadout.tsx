@@ -76,7 +76,7 @@ export function NoteStepper({index, onStep, ...chosen}: NoteStepperProps) {
         repeats
         label={t('charts.timeline.later')}
         icon="chevron-right"
-        disabled={index === chosen.notes.length - 1}
+        disabled={(index ?? -1) === chosen.notes.length - 1}
         onPress={() => onStep(1)}
       />
     </Line>

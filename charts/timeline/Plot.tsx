@@ -3,39 +3,46 @@ import React, {memo} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import type {TimedCents} from '../../practice/distribution';
-import type {ReadNote} from '../../practice/reading';
-import type {Try} from '../../practice/tries';
+import {stretchesOf} from '../../practice/distribution';
+import type {SessionReading} from '../../practice/reading';
+import {BARS, MOST_DOTS, tryMarksIn, type Outline} from '../../practice/report/outline';
+import {triesOfReading} from '../../practice/tries/ofReading';
 import {ChartLabel} from '../ChartFrame';
 import {Bars} from './Bars';
 import {Dots} from './Dots';
-import {GRID_CENTS, LEFT_DP, timeScale, type Scale} from './layout';
+import {centsScale, GRID_CENTS, heightOf, LEFT_DP, timeScale} from './layout';
 import {TryMarks} from './TryMarks';
-import {notesIn, type View} from './view';
-
-/** More dots than this merge into a smear, so they give way to bars. */
-export const MOST_DOTS = 1200;
+import {notesIn, spanOf, type View} from './view';
 
 interface PlotProps {
-  notes: readonly ReadNote[];
-  /** The same notes. */
-  timed: readonly TimedCents[];
-  tries: readonly Try[];
+  outline: Outline;
+  reading: SessionReading | null;
   toleranceCents: number;
   view: View;
-  y: Scale;
   widthDp: number;
-  heightDp: number;
+}
+
+/** The outline has the whole of a long session, and all else comes from the notes. */
+function contentsOf({outline, reading, view}: PlotProps) {
+  if (!reading || (outline.bars && spanOf(view) >= outline.endMs)) {
+    return {bars: outline.bars, dots: [], tries: outline.tries};
+  }
+  const {played} = triesOfReading(reading);
+  const [from, to] = notesIn(played, view);
+  const tries = tryMarksIn(reading, view.fromMs, view.toMs);
+  return to - from > MOST_DOTS
+    ? {bars: stretchesOf(played.slice(from, to), view.toMs, BARS, view.fromMs), dots: [], tries}
+    : {bars: null, dots: reading.notes.slice(from, to), tries};
 }
 
 /** All that stays as it is while a finger scrubs. */
 export const Plot = memo(function NotesInView(props: PlotProps) {
-  const {notes, timed, tries, toleranceCents, view, y, widthDp, heightDp} = props;
+  const {outline, toleranceCents, view, widthDp} = props;
   const theme = useTheme();
   const {signed, clock} = useWords();
-  const x = timeScale(view, widthDp);
-  const [from, to] = notesIn(timed, view);
-  const [lowCents, highCents] = y.domain();
+  const [x, y] = [timeScale(view, widthDp), centsScale(outline)];
+  const {bars, dots, tries} = contentsOf(props);
+  const footDp = heightOf(outline) - 4;
   return (
     <>
       <Rect
@@ -45,7 +52,7 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
         height={y(-toleranceCents) - y(toleranceCents)}
         fill={theme.band}
       />
-      {range(lowCents, highCents + 1, GRID_CENTS).map(cents => (
+      {range(outline.lowCents, outline.highCents + 1, GRID_CENTS).map(cents => (
         <G key={cents}>
           <Path d={`M${LEFT_DP} ${y(cents)}H${widthDp}`} stroke={theme.line} strokeWidth={0.5} />
           <ChartLabel x={LEFT_DP - 3} y={y(cents) + 4} textAnchor="end">
@@ -53,16 +60,16 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
           </ChartLabel>
         </G>
       ))}
-      {to - from > MOST_DOTS ? (
-        <Bars notes={timed.slice(from, to)} toleranceCents={toleranceCents} x={x} y={y} />
+      {bars ? (
+        <Bars stretches={bars} toleranceCents={toleranceCents} x={x} y={y} />
       ) : (
-        <Dots notes={notes.slice(from, to)} toleranceCents={toleranceCents} x={x} y={y} />
+        <Dots notes={dots} toleranceCents={toleranceCents} x={x} y={y} />
       )}
-      {tries.length > 0 && <TryMarks tries={tries} notes={notes} x={x} />}
-      <ChartLabel x={LEFT_DP} y={heightDp - 4} textAnchor="start">
+      <TryMarks tries={tries} x={x} />
+      <ChartLabel x={LEFT_DP} y={footDp} textAnchor="start">
         {clock(view.fromMs)}
       </ChartLabel>
-      <ChartLabel x={widthDp} y={heightDp - 4} textAnchor="end">
+      <ChartLabel x={widthDp} y={footDp} textAnchor="end">
         {clock(view.toMs)}
       </ChartLabel>
     </>

@@ -2,8 +2,7 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import type {ReadNote} from '../../practice/reading';
-import type {Try} from '../../practice/tries';
+import type {TryMark} from '../../practice/report/outline';
 import {ChartLabel} from '../ChartFrame';
 import {LETTER_DP, PLOT_DP, type Scale} from './layout';
 
@@ -12,47 +11,38 @@ const BRACKET_DP = PLOT_DP + TICK_DP + 1;
 /** A bracket reaches a little past its dots, but not as far as the next one. */
 const OVERHANG_DP = 2;
 
-interface TryMarksProps {
-  tries: readonly Try[];
-  notes: readonly ReadNote[];
-  x: Scale;
-}
-
 /** A bracket under each try, with as much of its number and its cents as there is room for. */
-export function TryMarks({tries, notes, x}: TryMarksProps) {
+export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
   const theme = useTheme();
   const {t} = useWords();
   const [leftDp, rightDp] = x.range();
-  const marks = tries.flatMap(attempt => {
-    const fromDp = Math.max(leftDp, x(notes[attempt.fromNote].heard.startMs));
-    const toDp = Math.min(rightDp, x(notes[attempt.toNote - 1].heard.startMs));
-    return toDp < fromDp ? [] : {attempt, fromDp, toDp};
+  const marks = tries.map(mark => {
+    const fromDp = Math.max(leftDp, x(mark.fromMs)) - OVERHANG_DP;
+    const toDp = Math.min(rightDp, x(mark.toMs)) + OVERHANG_DP;
+    const fits = (text: string) => LETTER_DP * text.length <= toDp - fromDp + 2 * OVERHANG_DP;
+    const cents = `${mark.centsOff}¢`;
+    const text = [`${t('live.try.title', {number: mark.number})} · ${cents}`, cents].find(fits);
+    return {...mark, fromDp, toDp, text};
   });
   const brackets = marks.map(
-    ({fromDp, toDp}) =>
-      `M${(fromDp - OVERHANG_DP).toFixed(1)} ${BRACKET_DP - TICK_DP}v${TICK_DP}H${(toDp + OVERHANG_DP).toFixed(1)}v${-TICK_DP}`,
+    ({fromDp, toDp}) => `M${fromDp} ${BRACKET_DP - TICK_DP}v${TICK_DP}H${toDp}v${-TICK_DP}`,
   );
-  const fitting = (texts: string[], roomDp: number) =>
-    texts.find(text => LETTER_DP * text.length <= roomDp + 4 * OVERHANG_DP);
   return (
     <>
       <Path d={brackets.join('')} stroke={theme.accent} strokeWidth={1.5} fill="none" />
-      {marks
-        .filter(({fromDp, toDp}) => toDp - fromDp >= LETTER_DP)
-        .map(({attempt: {number, centsOff, isInTune, fromNote}, fromDp, toDp}) => {
-          const cents = `${centsOff}¢`;
-          const named = `${t('live.try.title', {number})} · ${cents}`;
-          return (
+      {marks.map(
+        ({fromMs, fromDp, toDp, text, isInTune}) =>
+          text && (
             <ChartLabel
-              key={fromNote}
+              key={fromMs}
               x={(fromDp + toDp) / 2}
               y={BRACKET_DP + 15}
               fill={isInTune ? theme.inTune : theme.text}
             >
-              {fitting([named, cents], toDp - fromDp) ?? ''}
+              {text}
             </ChartLabel>
-          );
-        })}
+          ),
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import {bisector} from 'd3-array';
-import type {Try} from '../../practice/tries';
 
 /** The stretch of the session that is in sight. */
 export interface View {
@@ -47,19 +46,4 @@ export function viewAround(notes: readonly Timed[], index: number, endMs: number
   const fromMs = notes[Math.max(0, index - NOTES_AROUND)].startMs;
   const toMs = notes[Math.min(notes.length - 1, index + NOTES_AROUND)].startMs;
   return viewAt((fromMs + toMs) / 2, 0.5, 1.15 * (toMs - fromMs), endMs);
-}
-
-/** The tries to mark, in order. One at a few notes within a longer try gives way to it. */
-export function outerTries(passages: readonly Try[][]): Try[] {
-  const kept: Try[] = [];
-  const lengthOf = ({fromNote, toNote}: Try) => toNote - fromNote;
-  for (const attempt of passages.flat().sort((a, b) => a.fromNote - b.fromNote)) {
-    const last = kept[kept.length - 1];
-    if (!last || attempt.fromNote >= last.toNote) {
-      kept.push(attempt);
-    } else if (lengthOf(attempt) > lengthOf(last)) {
-      kept[kept.length - 1] = attempt;
-    }
-  }
-  return kept;
 }

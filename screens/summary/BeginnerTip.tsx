@@ -1,7 +1,7 @@
 import React from 'react';
 import {Detail} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {SessionReading} from '../../practice/reading';
+import type {Tuning} from '../../practice/reading';
 import {sessionAccuracy, type Session} from '../../practice/session';
 import {useAppSelector} from '../../store';
 
@@ -10,12 +10,12 @@ const LOW_PERCENT = 40;
 const BEGINNER_TOLERANCE_CENTS = 20;
 
 /** A low score in the first few sessions, unless the tuning explains it, may mean too strict a tolerance. */
-export function BeginnerTip({session, reading}: {session: Session; reading: SessionReading}) {
+export function BeginnerTip({session, tuning}: {session: Session; tuning: Tuning}) {
   const {t} = useWords();
   const isNewcomer = useAppSelector(({history}) => history.sessions.length <= FIRST_SESSIONS);
   const applies =
     isNewcomer &&
-    Math.max(sessionAccuracy(session), reading.tuning.accuracy) < LOW_PERCENT &&
+    Math.max(sessionAccuracy(session), tuning.accuracy) < LOW_PERCENT &&
     session.toleranceCents < BEGINNER_TOLERANCE_CENTS;
   return applies && <Detail>{t('summary.beginner')}</Detail>;
 }

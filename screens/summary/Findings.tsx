@@ -4,21 +4,24 @@ import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/session';
 import {BeginnerTip} from './BeginnerTip';
-import type {ReadSession} from './useReading';
+import type {Reported} from './useReport';
 
 /** In a shorter session, finding nothing says little about the playing. */
 const TELLING_NOTE_COUNT = 60;
 
 interface FindingsProps {
   session: Session;
-  read: ReadSession | null;
+  reported: Reported;
   onShow: (atMs: number) => void;
 }
 
-function Found({session, read, onShow}: FindingsProps & {read: ReadSession}) {
+function Found({session, reported: {report, damaged}, onShow}: FindingsProps) {
   const {t} = useWords();
-  const {reading, findings, damaged} = read;
-  const nothing = reading.notes.length < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
+  if (!report) {
+    return <Loading />;
+  }
+  const {noteCount, findings, tuning} = report;
+  const nothing = noteCount < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
   return (
     <>
       {findings.length > 0 && <FindingList findings={findings} onShow={onShow} />}
@@ -27,19 +30,19 @@ function Found({session, read, onShow}: FindingsProps & {read: ReadSession}) {
           <Prose>{damaged ? t('summary.damaged') : t(`summary.findings.${nothing}`)}</Prose>
         </MessageBox>
       )}
-      <BeginnerTip session={session} reading={reading} />
+      <BeginnerTip session={session} tuning={tuning} />
     </>
   );
 }
 
-export function Findings({read, ...props}: FindingsProps) {
+export function Findings(props: FindingsProps) {
   const {t} = useWords();
   const help = (['help', 'helpTuning', 'helpFigures'] as const).map(key =>
     t(`summary.findings.${key}`),
   );
   return (
     <Section title={t('summary.findings.title')} help={help}>
-      {read ? <Found read={read} {...props} /> : <Loading />}
+      <Found {...props} />
     </Section>
   );
 }

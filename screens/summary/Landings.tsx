@@ -1,17 +1,16 @@
 import {sum} from 'd3-array';
-import React, {useMemo} from 'react';
+import React from 'react';
 import {LANDING_TONES, LandingBar} from '../../charts/LandingBar';
 import {Figure, Figures, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {LANDINGS, landingPercents, landingsOf} from '../../practice/landings';
-import type {SessionReading} from '../../practice/reading';
+import {LANDINGS, landingPercents} from '../../practice/landings';
+import type {Report} from '../../practice/report';
 
 /** Shares of fewer notes say nothing. */
 const LEAST_NOTES = 5;
 
-export function Landings({reading}: {reading: SessionReading}) {
+export function Landings({report: {landings: counts, noteCount}}: {report: Report}) {
   const {t, percent, number} = useWords();
-  const counts = useMemo(() => landingsOf(reading), [reading]);
   const count = sum(LANDINGS, landing => counts?.[landing]);
   if (!counts || count < LEAST_NOTES) {
     return null;
@@ -20,7 +19,7 @@ export function Landings({reading}: {reading: SessionReading}) {
   return (
     <Section
       title={t('summary.landings.title')}
-      help={t('summary.landings.help', {measured: number(count), of: number(reading.notes.length)})}
+      help={t('summary.landings.help', {measured: number(count), of: number(noteCount)})}
     >
       <LandingBar counts={counts} />
       <Figures testID="landings">

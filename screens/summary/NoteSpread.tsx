@@ -2,6 +2,7 @@ import React, {useMemo} from 'react';
 import {Histogram} from '../../charts/Histogram';
 import {Figure, Figures, MessageBox} from '../../controls';
 import {useWords} from '../../format/useWords';
+import {histogramOf} from '../../practice/distribution';
 import {meanAbsCents, meanCents, spreadCents, type NoteTotals} from '../../practice/noteTotals';
 import type {ReadNote} from '../../practice/reading';
 
@@ -15,17 +16,15 @@ interface NoteSpreadProps {
 /** What an expanded row shows: that note's own histogram and spread. */
 export function NoteSpread({row, toleranceCents, notes}: NoteSpreadProps) {
   const {t, number, signed} = useWords();
-  const own = useMemo(() => notes?.filter(({midi}) => midi === row.midi) ?? [], [notes, row.midi]);
+  const bins = useMemo(() => {
+    const own = notes?.filter(({midi}) => midi === row.midi) ?? [];
+    // A meant note can lie nearer to its neighbour.
+    const reachCents = own.some(({cents}) => Math.abs(cents) > 50) ? 100 : 50;
+    return own.length > 0 && histogramOf(own, toleranceCents, reachCents);
+  }, [notes, row.midi, toleranceCents]);
   return (
     <MessageBox $tone="detail">
-      {own.length > 0 && (
-        <Histogram
-          notes={own}
-          toleranceCents={toleranceCents}
-          reachCents={own.some(({cents}) => Math.abs(cents) > 50) ? 100 : 50}
-          heightDp={110}
-        />
-      )}
+      {bins && <Histogram bins={bins} toleranceCents={toleranceCents} heightDp={110} />}
       <Figures>
         <Figure value={signed(meanCents(row), 1)} caption={t('summary.table.mean')} />
         <Figure

@@ -4,7 +4,8 @@ import {Detail, Prose, Row, Section, Strong, type Tone} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {intonationOf, wholeCents} from '../../practice/intonation';
-import type {OpenString, SessionReading} from '../../practice/reading';
+import type {OpenString, Tuning} from '../../practice/reading';
+import type {Session} from '../../practice/session';
 import {atA} from './atA';
 
 /** Green means tuned, so a string that is beyond the tolerance without being clearly off is plain. */
@@ -20,11 +21,11 @@ const Strings = styled(Row)`
   row-gap: 2px;
 `;
 
-export function OpenStrings({reading: {tuning, terms}}: {reading: SessionReading}) {
+export function OpenStrings({session, tuning}: {session: Session; tuning: Tuning}) {
   const words = useWords();
   const {t, pitchName, signed} = words;
-  const {toleranceCents} = terms;
-  const a4Hz = tuning.differs ? Math.round(tuning.a4Hz) : terms.a4Hz;
+  const {toleranceCents} = session;
+  const a4Hz = tuning.differs ? Math.round(tuning.a4Hz) : session.a4Hz;
   if (tuning.strings.length === 0) {
     return null;
   }

@@ -17,7 +17,7 @@ import {
 import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
 import type {Key} from '../../practice/key';
-import {DIGEST_VERSION, type MeantTotals} from '../../practice/reading';
+import type {MeantTotals} from '../../practice/reading';
 import type {Session} from '../../practice/session';
 import {worstFirst} from '../../practice/weakestNotes';
 import {selectSession, useAppSelector} from '../../store';
@@ -29,7 +29,7 @@ import {Actions} from './Actions';
 import {LabelTitle} from './LabelTitle';
 import {NoteSpread} from './NoteSpread';
 import {Overview} from './Overview';
-import {useReading, type ReadSession} from './useReading';
+import {useReport, type Reported} from './useReport';
 
 const FactRow = styled(Row)`
   justify-content: center;
@@ -60,13 +60,13 @@ function Facts({session, readKey}: {session: Session; readKey: Key | null}) {
 const NO_ROWS: MeantTotals[] = [];
 
 /** The stored reading needs no notes. Where some are lost and there is none, the totals are whole. */
-function rowsOf({digest, noteTotals}: Session, read: ReadSession | null): MeantTotals[] {
-  if (digest?.version === DIGEST_VERSION) {
+function rowsOf({digest, noteTotals}: Session, {reading, damaged}: Reported): MeantTotals[] {
+  if (digest) {
     return digest.rows;
   }
-  return read?.damaged
+  return damaged
     ? noteTotals.map(row => ({...row, spelled: null, unsureCount: 0}))
-    : (read?.reading.rows ?? NO_ROWS);
+    : (reading?.rows ?? NO_ROWS);
 }
 
 function Summary({session}: {session: Session}) {
@@ -74,11 +74,18 @@ function Summary({session}: {session: Session}) {
   const {t} = words;
   const {bottom} = useSafeAreaInsets();
   const {toleranceCents} = session;
-  const read = useReading(session);
-  const share = useShareText(() => shareTextOf(session, read, words));
-  const rows = rowsOf(session, read);
+  const reported = useReport(session);
+  const {report, reading} = reported;
+  const rows = rowsOf(session, reported);
   const ranked = useMemo(() => worstFirst(rows), [rows]);
-  const readKey = session.key ?? (read ? read.reading.key : (session.digest?.key ?? null));
+  const readKey = session.key ?? (report ?? session.digest)?.key ?? null;
+  const share = useShareText(() =>
+    shareTextOf(
+      session,
+      report && {reading: {...report, rows, terms: session}, findings: report.findings},
+      words,
+    ),
+  );
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
   const list = useRef<FlashListRef<MeantTotals>>(null);
   const scrollTo = useCallback(
@@ -100,7 +107,9 @@ function Summary({session}: {session: Session}) {
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
-        ListHeaderComponent={<Overview {...{session, read, rows, readKey}} onScrollTo={scrollTo} />}
+        ListHeaderComponent={
+          <Overview {...{session, reported, rows, readKey}} onScrollTo={scrollTo} />
+        }
         ListFooterComponent={<Actions session={session} onShare={share} />}
         renderItem={({item: row}) => (
           <Column>
@@ -110,7 +119,7 @@ function Summary({session}: {session: Session}) {
               expanded={row.midi === expandedMidi}
               onPress={() => setExpandedMidi(row.midi === expandedMidi ? null : row.midi)}
             >
-              <NoteSpread row={row} toleranceCents={toleranceCents} notes={read?.reading.notes} />
+              <NoteSpread row={row} toleranceCents={toleranceCents} notes={reading?.notes} />
             </NoteRow>
           </Column>
         )}
