@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {createWords} from '../format/words';
 import {DEFAULT_SETTINGS, LANGUAGES, SPELLINGS} from '../practice/settings';
 import {versioned} from '../store/storage/upgrades';
-import {hzOf, join, samplesIn, silence} from '../synth/sound';
+import {hzOf, join, mix, samplesIn, silence} from '../synth/sound';
 import {sineTones} from '../synth/tones';
 import {playViolin} from '../synth/violin';
 import {button, expect, test} from './support/app';
@@ -41,6 +41,14 @@ const MOMENTS = [
     name: '100 % and a hint',
     sound: join(tones(LONG_NAMES), held(80, -45)),
     shows: ['hint', 'accuracy'],
+  },
+  {
+    name: 'a double stop',
+    sound: join(
+      silence(300),
+      mix(held(68, 0), held(71, -9)).map(sample => sample / 2),
+    ),
+    shows: ['hint'],
   },
   {name: 'out of range', sound: held(103, 30), shows: ['hint']},
   {

@@ -104,6 +104,12 @@ describe('a flat A that is nearer to G♯', () => {
     });
   });
 
+  test('is not called "between", not even for the moment that the hint outlasts it', () => {
+    const after = readingOf({kind: 'silent', hint: G_SHARP_3});
+    expect(displayOf(after, withFlatFirstFinger(judgeOf())).hint).toBeNull();
+    expect(displayOf(after, judgeOf()).hint).toBe(G_SHARP_3);
+  });
+
   test('shows under its meant name once a key is chosen', () => {
     const judge = withFlatFirstFinger(judgeOf({key: G_MAJOR}));
     expect(shown({midi: G_SHARP_3, cents: 32}, judge, G_MAJOR)).toMatchObject({

@@ -5,6 +5,7 @@ import {fitLine, fitParagraph} from '../../screens/live/fit';
 import {layOut} from '../../screens/live/layout';
 import {layOutStage} from '../../screens/live/stageLayout';
 import {layOutStrip} from '../../screens/live/stripLayout';
+import {remarkOn, wordFor} from '../../screens/live/wording';
 
 const SLACK_DP = 0.01;
 const WORDS = LANGUAGES.map(language => createWords(language, DEFAULT_SETTINGS));
@@ -87,6 +88,54 @@ test('names under the dots never meet, and grow with the text size', () => {
     ),
     {seed: 1},
   );
+});
+
+test('on the smallest screens every word and remark can be read, in every language', () => {
+  const key = {signature: 5, mode: 'minor'};
+  const [lower, upper] = [
+    {midi: 68, spelled: 8},
+    {midi: 78, spelled: -6},
+  ];
+  const plain = {
+    ...upper,
+    cents: 0,
+    intonation: 'flat',
+    isInKey: true,
+    farOff: null,
+    doubleStop: null,
+  };
+  const pitches = [
+    {...plain, isInKey: false},
+    ...['flat', 'sharp'].map(direction => ({...plain, farOff: {...lower, direction, finger: 2}})),
+    ...[-25, 25].map(widerThanPureCents => ({
+      ...plain,
+      doubleStop: {lower, upper, widerThanPureCents},
+    })),
+  ];
+  const displays = [
+    ...pitches.map(pitch => ({pitch, hint: null})),
+    ...['faint', 'outOfRange', 67].map(hint => ({pitch: plain, hint})),
+  ];
+  const tooSmall = [];
+  for (const [width, height] of [
+    [320, 492],
+    [568, 244],
+  ]) {
+    for (const scale of [1, 1.5, 2]) {
+      for (const words of WORDS) {
+        const {stage} = layOut({width, height}, scale, width > height);
+        const {word, remark, remarkDp} = layOutStage(stage, scale, words);
+        for (const display of displays) {
+          const [verdict, {text}] = [wordFor(display.pitch, words), remarkOn(display, key, words)];
+          const sizes = [fitLine(verdict, word, Infinity), fitParagraph(text, remark, remarkDp)];
+          if (sizes[0] < 16 || sizes[1] < 13) {
+            tooSmall.push(`${width} dp at ${scale}: ${verdict}, ${text}: ${sizes}`);
+          }
+        }
+      }
+    }
+  }
+  expect(tooSmall).toEqual([]);
 });
 
 test.each([

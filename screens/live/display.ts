@@ -85,12 +85,20 @@ function doubleStopOf(first: Pitch, second: Pitch, judge: Judge): DoubleStop {
   return {...names, widerThanPureCents: Math.abs(wider) <= PURE_WITHIN_CENTS ? 0 : wider};
 }
 
+/** "Between" says that the meant note is unknown, which is untrue once both sides are heard as one note. */
+function hintOf({hint = null}: Reading, {follower}: Judge): Hint | null {
+  return typeof hint === 'number' &&
+    follower.meaningOf(hint, 49).midi === follower.meaningOf(hint + 1, -49).midi
+    ? null
+    : hint;
+}
+
 export function displayOf(reading: Reading, judge: Judge): Display {
   if (reading.kind !== 'pitch') {
-    return {pitch: null, hint: reading.hint ?? null};
+    return {pitch: null, hint: hintOf(reading, judge)};
   }
   const {follower, toleranceCents, keyIsChosen} = judge;
-  const {second, hint} = reading;
+  const {second} = reading;
   const meant = follower.meaningOf(reading.midi, reading.cents);
   const isFarOff = meant.midi !== reading.midi;
 
@@ -123,7 +131,6 @@ export function displayOf(reading: Reading, judge: Judge): Display {
         doubleStop?.widerThanPureCents === 0 &&
         meantNoteOf(second, judge).intonation === 'inTune',
     },
-    // "Between" says that the meant note is unknown.
-    hint: typeof hint === 'number' && (isFarOff || (meant.isSure && keyIsChosen)) ? null : hint,
+    hint: hintOf(reading, judge),
   };
 }

@@ -13,6 +13,9 @@ const NAME_HEIGHT_EM = 0.92;
 const NUMBER_HEIGHT_EM = 1;
 const NUMBER_WIDTH_EM = 4;
 
+/** On a narrower line the longest remarks would shrink too far, so they get a second. */
+const ONE_LINE_REMARK_EM = 16.5;
+
 export interface StageLayout {
   name: Box;
   nameDp: number;
@@ -36,8 +39,7 @@ const clamp = (value: number, least: number, most: number) =>
 export function layOutStage(stage: Box, textScale: number, words: Words): StageLayout {
   const {width, height} = stage;
   const remarkDp = textScale * clamp(0.06 * height, 17, 22);
-  // Larger text soon needs a second line.
-  const remarkLines = textScale > 1.1 ? 2 : 1;
+  const remarkLines = width / remarkDp < ONE_LINE_REMARK_EM ? 2 : 1;
   const remarkHeight = Math.ceil(Math.min(remarkLines * LINE_EM * remarkDp, 0.2 * height));
   const wordHeight = Math.ceil(clamp(LINE_EM * 24 * textScale, 0.125 * height, 0.16 * height));
 
