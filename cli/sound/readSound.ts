@@ -1,4 +1,5 @@
 import type {AudioData} from '@audio/decode';
+import {millisecondsInHour} from 'date-fns/constants';
 import {FULL_SCALE, SAMPLE_RATE_HZ} from '../../pitch';
 import {MAX_LISTENED_MS} from '../../practice/session';
 import {Refusal} from '../refusal';
@@ -6,8 +7,6 @@ import {decode} from './decode';
 import {followLoudestChannel} from './loudestChannel';
 import {resample} from './resample';
 import {openSoundFile} from './soundFile';
-
-const HOUR_MS = 3_600_000;
 
 /** Below this a violin's top notes are missing; above it, the header is wrong. */
 const RATE_HZ = {min: 8000, max: 768_000};
@@ -17,7 +16,7 @@ export type OnProgress = (readMs: number, lengthMs: number | null) => void;
 function refuseIfTooLong(ms: number | null): void {
   if (ms !== null && ms > MAX_LISTENED_MS) {
     throw new Refusal(
-      `is longer than ${MAX_LISTENED_MS / HOUR_MS} hours, the most that a session lasts`,
+      `is longer than ${MAX_LISTENED_MS / millisecondsInHour} hours, the most that a session lasts`,
     );
   }
 }

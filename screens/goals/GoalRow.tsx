@@ -6,7 +6,7 @@ import {isOpen, type Goal} from '../../practice/goal';
 import {lastDayOf} from '../../practice/goalDeadline';
 import type {GoalProgress} from '../../practice/goalProgress';
 import {archiveGoal, deleteGoal, reopenGoal, unarchiveGoal, useAppDispatch} from '../../store';
-import {aimOf, outcomeOf, progressInWords, scopeOf} from './goalWords';
+import {aimInWords, outcomeInWords, progressInWords, scopeInWords} from './goalWords';
 
 const Track = styled.View`
   height: 6px;
@@ -44,9 +44,9 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
   const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState(false);
 
-  const aim = {goal: aimOf(goal, words)};
+  const aim = {goal: aimInWords(goal, words)};
   const limits = [
-    goal.noteScope && scopeOf(goal.noteScope, words),
+    goal.noteScope && scopeInWords(goal.noteScope, words),
     goal.deadline && t('goals.until', {day: words.day(lastDayOf(goal.deadline))}),
   ].filter(Boolean);
   const percent = progress?.kind === 'measured' ? Math.floor(100 * progress.fraction) : 0;
@@ -69,7 +69,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
       )}
       <Row $wrap $gap={0}>
         <Standing $tone={goal.status === 'met' ? 'inTune' : 'detail'}>
-          {progress ? progressInWords(goal, progress, words) : outcomeOf(goal, words)}
+          {progress ? progressInWords(goal, progress, words) : outcomeInWords(goal, words)}
         </Standing>
         <Actions>
           {isOpen(goal) && (

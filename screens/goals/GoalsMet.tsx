@@ -2,7 +2,7 @@ import React from 'react';
 import {Icon, MessageBox, Prose, Row, Strong} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {selectGoalsMetBy, useAppSelector} from '../../store';
-import {aimOf, scopeOf} from './goalWords';
+import {aimInWords, scopeInWords} from './goalWords';
 
 /** The goals that one session met, if any. */
 export function GoalsMet({sessionId}: {sessionId: string}) {
@@ -17,8 +17,8 @@ export function GoalsMet({sessionId}: {sessionId: string}) {
         </Row>
         {goals.map(goal => (
           <Prose key={goal.id}>
-            {aimOf(goal, words)}
-            {goal.noteScope && ` · ${scopeOf(goal.noteScope, words)}`}
+            {aimInWords(goal, words)}
+            {goal.noteScope && ` · ${scopeInWords(goal.noteScope, words)}`}
           </Prose>
         ))}
       </MessageBox>

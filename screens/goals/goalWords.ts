@@ -9,14 +9,14 @@ const decimalsOf = (value: number) => String(value).split('.')[1]?.length ?? 0;
 export const exactly = (value: number, {number}: Words): string => number(value, decimalsOf(value));
 
 /** "80 % of notes in tune" */
-export function aimOf({metric, target}: Goal, words: Words): string {
+export function aimInWords({metric, target}: Goal, words: Words): string {
   const {t, percent} = words;
   return metric === 'accuracy'
     ? t('goals.aim.accuracy', {percent: percent(target, decimalsOf(target))})
     : t(`goals.aim.${metric}`, {count: target, shown: exactly(target, words)});
 }
 
-export const scopeOf = ({minMidi, maxMidi}: NoteScope, {t, noteName}: Words): string =>
+export const scopeInWords = ({minMidi, maxMidi}: NoteScope, {t, noteName}: Words): string =>
   minMidi === maxMidi
     ? t('goals.oneNoteScope', {note: noteName(minMidi)})
     : t('goals.scope', {lowest: noteName(minMidi), highest: noteName(maxMidi)});
@@ -48,7 +48,7 @@ export function progressInWords(
 }
 
 /** How a goal that is no longer active ended. */
-export function outcomeOf({status, metAt}: Goal, {t, day}: Words): string {
+export function outcomeInWords({status, metAt}: Goal, {t, day}: Words): string {
   if (metAt === null) {
     return t(status === 'missed' ? 'goals.status.missed' : 'goals.status.archived');
   }
