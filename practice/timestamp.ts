@@ -9,6 +9,6 @@ export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.{
  */
 export type Stamp = number;
 
-export const stampSchema = v.pipe(v.number(), v.safeInteger());
+export const stampSchema = v.pipe(v.number(), v.finite());
 
 export const stampAfter = (latest: Stamp, nowMs: number): Stamp => Math.max(latest + 1, nowMs);

@@ -7,6 +7,7 @@ import {discardSession} from './session/sessionActions';
 import {sessionsDeleted} from './slices/history';
 import {allDeleted} from './slices/shared';
 import type {RootState, Thunk} from './state';
+import {finalDeletion} from './storage/DeletedNotes';
 
 /** Well past the time for which Undo is shown. */
 const LONGEST_UNDO_MS = 60_000;
@@ -19,7 +20,7 @@ export const selectUndoCount = (state: RootState): number => undoable(state).len
 export const endUndo = (): Thunk => (dispatch, getState) => {
   const sessions = undoable(getState());
   if (sessions.length > 0) {
-    dispatch(sessionsDeleted(sessions.map(({id, noteCount}) => ({id, noteCount}))));
+    dispatch(sessionsDeleted(sessions.map(finalDeletion)));
   }
 };
 

@@ -1,10 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {max} from 'd3-array';
 import uuid from 'react-native-uuid';
 import {
   archived,
   begunAt,
   edited,
+  isOpen,
   newGoal,
+  resumed,
   unarchived,
   type Goal,
   type GoalTerms,
@@ -44,6 +47,18 @@ export const reopenGoalsMetBy =
     const {goals, history} = state;
     dispatch(goalsReplaced(withoutSession(goals, gone, history.sessions, nextStamp(state))));
     dispatch(settleGoals());
+  };
+
+/** Sessions that another device stamped ahead of now were not played after this one's goals began. */
+export const passOverSessionsAhead =
+  (restored: readonly Session[]): Thunk =>
+  (dispatch, getState) => {
+    const now = nextStamp(getState());
+    const latest = max(restored, ({stamp}) => stamp) ?? now;
+    if (latest > now) {
+      const passOver = (goal: Goal) => (isOpen(goal) ? resumed(archived(goal, now), latest) : goal);
+      dispatch(goalsReplaced(getState().goals.map(passOver)));
+    }
   };
 
 /** Waits for the history, since the stamp must follow every session in it. */

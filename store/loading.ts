@@ -40,10 +40,12 @@ export const load =
   };
 
 /** Tries once more whatever could not be read or written. */
-export const retryStorage = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
-  const {app, history} = getState();
-  if (history.loaded && app.hasUnread) {
-    await dispatch(load());
-  }
-  return dispatch(save());
-};
+export const retryStorage =
+  (): Thunk<Promise<boolean>> =>
+  async (dispatch, getState, {opening}) => {
+    await opening;
+    if (getState().app.hasUnread) {
+      await dispatch(load());
+    }
+    return dispatch(save());
+  };

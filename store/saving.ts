@@ -2,6 +2,7 @@ import {announce} from './events';
 import {appChanged} from './slices/app';
 import {deletionsFinished} from './slices/history';
 import type {Thunk} from './state';
+import {isFinal} from './storage/DeletedNotes';
 
 /**
  * Writes every change made so far, and gives whether they are all on disk. The write begins once
@@ -12,7 +13,7 @@ export const save =
   async (dispatch, getState, {database}) => {
     const {app, history} = getState();
     // A page that is still unread may list a deleted session.
-    const final = app.hasUnread ? [] : history.deletions.filter(({session}) => !session);
+    const final = app.hasUnread ? [] : history.deletions.filter(isFinal);
     const saved = await database.flush();
     const {ready, unsaved, storageProblem} = getState().app;
     // A write may repair damaged settings.

@@ -29,8 +29,7 @@ const begin =
 /** Waits for the whole history, and gives whether everything in memory is on disk. */
 const openStorage =
   (): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, {opening}) => {
-    await opening;
+  async (dispatch, getState) => {
     const isSaved = await dispatch(retryStorage());
     const {storageProblem} = getState().app;
     if (storageProblem === 'newerVersion' || storageProblem === 'unavailable') {

@@ -1,16 +1,18 @@
-import {Deflate, Inflate, Z_BUF_ERROR, Z_HUFFMAN_ONLY, Z_SYNC_FLUSH} from 'pako';
+import {Deflate, Z_BUF_ERROR, Z_HUFFMAN_ONLY, Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream} from 'pako';
 import type {IncomingFile, OutgoingFile} from '../../device/backupFileTypes';
 import {BackupError} from './BackupError';
 
 const FILE_CHUNK_BYTES = 256 * 1024;
 
-/** Unpacks to 16 MB at the very most. */
-const INFLATE_STEP_BYTES = 16 * 1024;
+const UNPACKED_BYTES = 16 * 1024;
+
+/** zlib's largest window, plus 16 for gzip's header and checksum. */
+const GZIP_WINDOW_BITS = 15 + 16;
 
 /** Twice the longest block of notes. */
 const MOST_LINE_LENGTH = 128 * 1024;
 
-const GZIP_MAGIC = [0x1f, 0x8b];
+const GZIP_FIRST_BYTE = 0x1f;
 
 export function createLineWriter(file: Pick<OutgoingFile, 'append'>) {
   // Measured numbers hardly repeat, so searching for repeats takes much time and saves little.
@@ -33,67 +35,64 @@ export function createLineWriter(file: Pick<OutgoingFile, 'append'>) {
 /** Hermes has no `TextDecoder`. Lines are read a byte to a character, which is right for numbers. */
 export const fromUtf8 = (line: string): string => decodeURIComponent(escape(line));
 
-/** Hands out a gzipped file's lines, holding only a few at a time. Gzip's checksum is verified. */
+/**
+ * Hands out a gzipped file's lines. It unpacks only as much as is asked for, into one buffer, so
+ * memory stays small however far the file unpacks. Gzip's checksum is verified at the end.
+ */
 export class LineReader {
-  private readonly gunzip = new Inflate({chunkSize: 32 * 1024});
-  private unpacked: string[] = [];
-  private nextIndex = 0;
+  private readonly gunzip = new ZStream();
+  private lines: string[] = [];
   private unfinished = '';
-  private bytes: Uint8Array = new Uint8Array(0);
   private position = 0;
+  private status: number = Z_OK;
 
   constructor(private readonly file: IncomingFile) {
-    this.gunzip.onData = chunk => {
-      const lines = (this.unfinished + Reflect.apply(String.fromCharCode, null, chunk)).split('\n');
-      this.unfinished = lines.pop() ?? '';
-      this.unpacked = this.unpacked.concat(lines);
-    };
+    zlibInflateInit2(this.gunzip, GZIP_WINDOW_BITS);
+    this.gunzip.input = new Uint8Array(0);
+    this.gunzip.output = new Uint8Array(UNPACKED_BYTES);
   }
 
   get fraction(): number {
-    return this.position / this.file.sizeBytes;
+    return this.gunzip.total_in / this.file.sizeBytes;
   }
 
   /** Gives null after the last line of a file that is whole. */
   async next(): Promise<string | null> {
-    while (this.nextIndex === this.unpacked.length) {
-      const {ended, err} = this.gunzip;
-      if (this.unfinished.length > MOST_LINE_LENGTH) {
-        throw new BackupError('oversized');
+    while (this.lines.length === 0 && this.status === Z_OK) {
+      if (this.gunzip.avail_in === 0 && this.position < this.file.sizeBytes) {
+        await this.readMore();
       }
-      if (ended && (err || this.unfinished)) {
-        throw new BackupError(err === Z_BUF_ERROR ? 'cutOff' : 'damaged');
-      }
-      if (ended) {
-        return null;
-      }
-      await this.unpackMore();
+      this.unpackMore();
     }
-    const line = this.unpacked[this.nextIndex++];
-    if (line.length > MOST_LINE_LENGTH) {
-      throw new BackupError('oversized');
+    if (this.lines.length === 0 && (this.status !== Z_STREAM_END || this.unfinished)) {
+      throw new BackupError(this.status === Z_BUF_ERROR ? 'cutOff' : 'damaged');
     }
-    return line;
+    return this.lines.shift() ?? null;
   }
 
-  private async unpackMore() {
+  private async readMore() {
     const length = Math.min(FILE_CHUNK_BYTES, this.file.sizeBytes - this.position);
-    if (this.bytes.length === 0 && length > 0) {
-      this.bytes = await this.file.read(this.position, length).catch(() => {
-        throw new BackupError('unreadable');
-      });
-    }
-    if (
-      this.position === 0 &&
-      this.bytes.subarray(0, 2).some((byte, i) => byte !== GZIP_MAGIC[i])
-    ) {
+    const input = await this.file.read(this.position, length).catch(() => {
+      throw new BackupError('unreadable');
+    });
+    if (this.position === 0 && input[0] !== GZIP_FIRST_BYTE) {
       throw new BackupError('foreign');
     }
-    const step = this.bytes.subarray(0, INFLATE_STEP_BYTES);
-    this.bytes = this.bytes.subarray(step.length);
-    this.position += step.length;
-    this.unpacked = [];
-    this.nextIndex = 0;
-    this.gunzip.push(step, step.length === 0 || Z_SYNC_FLUSH);
+    this.position += input.length;
+    Object.assign(this.gunzip, {input, next_in: 0, avail_in: input.length});
+  }
+
+  private unpackMore() {
+    const {gunzip} = this;
+    gunzip.next_out = 0;
+    gunzip.avail_out = UNPACKED_BYTES;
+    this.status = zlibInflate(gunzip, Z_NO_FLUSH);
+    const bytes = gunzip.output.subarray(0, gunzip.next_out);
+    this.lines = Reflect.apply(String.fromCharCode, null, bytes).split('\n');
+    this.lines[0] = this.unfinished + this.lines[0];
+    if (this.lines[0].length > MOST_LINE_LENGTH) {
+      throw new BackupError('oversized');
+    }
+    this.unfinished = this.lines.pop() ?? '';
   }
 }

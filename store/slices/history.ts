@@ -70,7 +70,7 @@ export function history(state = initialState, action: Action): HistoryState {
     const changed = new Map(action.payload.map(session => [session.id, session]));
     return {...state, sessions: sessions.map(session => changed.get(session.id) ?? session)};
   }
-  if (sessionsDeleted.match(action)) {
+  if (sessionsDeleted.match(action) && action.payload.length > 0) {
     return {
       ...state,
       sessions: without(sessions, action.payload),

@@ -3,11 +3,17 @@ import {noteKeysOf, type NoteBlocks, type NoteOwner, type NoteStore} from './Not
 import type {PagedList} from './PagedList';
 import type {WriteQueue} from './WriteQueue';
 
-/** A session that is deleted, whatever its page still says, and whose notes may still be stored. */
+/** A session that is not in the history, whatever its page says, and whose notes may be stored. */
 export interface Deletion extends NoteOwner {
   /** Present while Undo can bring it back. */
   session?: Session;
+  /** A restore is writing its notes. If that is cut short, the next launch removes them. */
+  isArriving?: boolean;
 }
+
+export const isFinal = ({session, isArriving}: Deletion): boolean => !session && !isArriving;
+
+export const finalDeletion = ({id, noteCount}: NoteOwner): Deletion => ({id, noteCount});
 
 /** Keeps a deleted session's notes for Undo: on disk while there is room, and else in memory. */
 export class DeletedNotes {
@@ -33,7 +39,7 @@ export class DeletedNotes {
       this.notes.writeBlocks(undone, this.inMemory.get(undone.id) ?? []);
       this.inMemory.delete(undone.id);
     }
-    for (const final of deletions.filter(deletion => !deletion.session && !before.has(deletion))) {
+    for (const final of deletions.filter(deletion => isFinal(deletion) && !before.has(deletion))) {
       this.notes.remove(final);
       this.inMemory.delete(final.id);
     }

@@ -72,13 +72,12 @@ export class NoteStore {
     return Promise.all(noteKeysOf(owner).map(key => this.queue.get(key).catch(() => null)));
   }
 
-  /** Takes from a sound copy the blocks that are missing or damaged, and gives how many. */
-  async repair(owner: NoteOwner, copy: NoteBlocks): Promise<number> {
+  /** Takes from a sound copy the blocks that are missing or damaged. */
+  async repair(owner: NoteOwner, copy: NoteBlocks): Promise<void> {
     const needed = (await this.readBlocks(owner)).map((text, block) =>
       text === copy[block] || rowsOfBlock(text, block, owner) ? null : copy[block],
     );
     this.writeBlocks(owner, needed);
-    return needed.filter(Boolean).length;
   }
 
   writeBlocks(owner: NoteOwner, blocks: NoteBlocks): void {

@@ -18,7 +18,7 @@ export class WriteQueue {
   /** While set, nothing is written, and every change stays in memory. */
   readOnly = true;
 
-  private readonly waiting = new Map<string, Change>();
+  private waiting = new Map<string, Change>();
   private lastTurn: Promise<unknown> = Promise.resolve();
   private nextFlush: Promise<boolean> | null = null;
 
@@ -106,10 +106,10 @@ export class WriteQueue {
     } catch {
       return false;
     }
-    // A key that changed again during the write still waits.
-    changes
-      .filter(change => this.waiting.get(change.key) === change)
-      .forEach(({key}) => this.waiting.delete(key));
+    // A key that changed again during the write still waits. The map is made anew, since V8 keeps
+    // what was deleted from a long-lived one until its next full collection.
+    const written = new Set(changes);
+    this.waiting = new Map([...this.waiting].filter(([, change]) => !written.has(change)));
     return true;
   }
 }

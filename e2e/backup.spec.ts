@@ -1,0 +1,43 @@
+import type {Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
+import {button, expect, openScreen, pauseBetweenTaps, playSession, shown, test, tonesOffBy} from './support/app';
+import {storedValues} from './support/storedValues';
+
+async function pickFile(page: Page, buffer: Buffer) {
+  await pauseBetweenTaps(page);
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Restore a backup').click();
+  await (await choosing).setFiles({name: 'ATT00001.txt', mimeType: 'text/plain', buffer});
+}
+
+test('a backup moves to another browser, under any name, and a cut one is refused', async ({openApp}) => {
+  const old = await openApp({sound: tonesOffBy([0, 15, 0, 15])});
+  await old.evaluate('navigator.storage.persist = async () => (window.askedToPersist = true); 0');
+  await playSession(old, 4);
+  expect(await old.evaluate('window.askedToPersist')).toBe(true);
+  await button(old, 'Back').click();
+  await openScreen(old, 'Settings');
+  await expect(shown(old, 'No backup saved yet.')).toBeVisible();
+  const downloading = old.waitForEvent('download');
+  await button(old, 'Save a backup').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toMatch(/^violin-intonation-\d{4}-\d\d-\d\d\.backup$/);
+  const file = readFileSync(await download.path());
+  await expect(shown(old, /^Last backup: /)).toBeVisible();
+
+  const page = await openApp();
+  await openScreen(page, 'Settings');
+  await pickFile(page, file.subarray(0, -20));
+  await expect(page.getByRole('alert')).toContainText('This file is cut off');
+  expect(await storedValues(page)).toEqual({});
+
+  await pickFile(page, file);
+  await expect(page.getByRole('dialog')).toContainText('Sessions: 1');
+  await pauseBetweenTaps(page);
+  await button(page, 'Restore').click();
+  await expect(page.getByRole('alert')).toContainText('Sessions added: 1.');
+  expect((await storedValues(page)).sessions).toEqual((await storedValues(old)).sessions);
+  await openScreen(page, 'History');
+  await page.getByRole('button', {name: /50\.0\s%/}).click();
+  await expect(page.getByTestId('summary-accuracy')).toHaveText(/^50\.0\s%$/);
+});
