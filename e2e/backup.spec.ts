@@ -1,6 +1,15 @@
 import type {Page} from '@playwright/test';
 import {readFileSync} from 'node:fs';
-import {button, expect, openScreen, pauseBetweenTaps, playSession, shown, test, tonesOffBy} from './support/app';
+import {
+  button,
+  expect,
+  openScreen,
+  pauseBetweenTaps,
+  playSession,
+  shown,
+  test,
+  tonesOffBy,
+} from './support/app';
 import {storedValues} from './support/storedValues';
 
 async function pickFile(page: Page, buffer: Buffer) {
@@ -10,7 +19,9 @@ async function pickFile(page: Page, buffer: Buffer) {
   await (await choosing).setFiles({name: 'ATT00001.txt', mimeType: 'text/plain', buffer});
 }
 
-test('a backup moves to another browser, under any name, and a cut one is refused', async ({openApp}) => {
+test('a backup moves to another browser, under any name, and a cut one is refused', async ({
+  openApp,
+}) => {
   const old = await openApp({sound: tonesOffBy([0, 15, 0, 15])});
   await old.evaluate('navigator.storage.persist = async () => (window.askedToPersist = true); 0');
   await playSession(old, 4);

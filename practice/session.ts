@@ -120,8 +120,6 @@ export function withNotes(session: Session, notes: readonly HeardNote[]): Sessio
   return {...session, scoredMs, sharpCount, ...figuresOf(byMidi.filter(Boolean).map(roundSums))};
 }
 
-export const withNote = (session: Session, note: HeardNote): Session => withNotes(session, [note]);
-
 /** The session with these notes counted in place of its own. */
 export const recounted = (session: Session, notes: readonly HeardNote[]): Session =>
   withNotes({...session, noteTotals: [], scoredMs: 0, sharpCount: 0}, notes);

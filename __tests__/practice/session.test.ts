@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {labelKey, tidyLabel} from '../../practice/label';
 import {dateOfDay, localDayOf, weekStartOf} from '../../practice/localDay';
-import {newSession, sessionAccuracy, withNote} from '../../practice/session';
+import {newSession, sessionAccuracy, withNotes} from '../../practice/session';
 import {DEFAULT_SETTINGS} from '../../practice/settings';
 
 const sessionOf = notes =>
   notes.reduce(
-    (session, note) => withNote(session, {midi: 69, durationMs: 100, ...note}),
+    (session, note) => withNotes(session, [{midi: 69, durationMs: 100, ...note}]),
     newSession('id', new Date(0), DEFAULT_SETTINGS),
   );
 

@@ -56,7 +56,12 @@ test('pure fifths are counted by the chosen key, and the notes are kept as heard
 test('a pitch that is too faint to score counts as faint time', () => {
   const faint = sineTones([{hz: 440, ms: 2000, restMs: 0}]);
   const peak = faint.reduce((most, sample) => Math.max(most, sample));
-  const meter = meterOf(join(silence(500), faint.map(sample => (0.002 * sample) / peak)));
+  const meter = meterOf(
+    join(
+      silence(500),
+      faint.map(sample => (0.002 * sample) / peak),
+    ),
+  );
   meter.pause();
   expect(meter.session.noteCount).toBe(0);
   expect(Math.abs(meter.session.faintMs - 2000)).toBeLessThan(300);

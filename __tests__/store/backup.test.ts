@@ -70,7 +70,11 @@ test('a new phone gets every stored value, and restoring twice changes nothing',
   expect(app.storage.snapshot()).toEqual({});
   await app.dispatch(restoreBackup());
   const restored = app.storage.snapshot();
-  expect({...restored, settings: null}).toEqual({...old.storage.snapshot(), settings: null});
+  expect({...restored, settings: null}).toEqual({
+    ...old.storage.snapshot(),
+    settings: null,
+    deleted: '[]',
+  });
   expect(app.getState().settings).toEqual({...old.getState().settings, lastBackupAt: null});
   expect(phone.askedToKeepStorage).toBe(true);
 
@@ -121,7 +125,9 @@ test('a backup says so if some notes could not be read, and the rest of it resto
 
 test('a restored session that was played with the clock ahead meets no goal made here', async () => {
   const notes = [noteOf(69, 0)];
-  const old = await launch(await storageWith([{session: sessionOf('ahead', new Date(2028, 2, 1), notes), notes}]));
+  const old = await launch(
+    await storageWith([{session: sessionOf('ahead', new Date(2028, 2, 1), notes), notes}]),
+  );
   await old.dispatch(saveBackup());
   const app = await launch();
   await app.dispatch(addGoal(GOAL));

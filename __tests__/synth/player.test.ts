@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {spreadCents, sumTotals} from '../../practice/noteTotals';
-import {MAX_LISTENED_MS, newSession, withNote} from '../../practice/session';
+import {MAX_LISTENED_MS, newSession, withNotes} from '../../practice/session';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
@@ -31,7 +31,10 @@ test('a played session has the figures that the app would have counted', () => {
     fc.property(fc.nat(1000), fc.integer({min: 5, max: 25}), (seed, toleranceCents) => {
       const notes = simulateNotes(createRandom(seed), {noteCount: 80, scatterCents: 25});
       const empty = newSession('a', new Date(), {toleranceCents, a4Hz: 440});
-      const {noteTotals, sharpCount, scoredMs} = notes.reduce(withNote, empty);
+      const {noteTotals, sharpCount, scoredMs} = notes.reduce(
+        (session, note) => withNotes(session, [note]),
+        empty,
+      );
       expect(playedSession(notes, {toleranceCents})).toMatchObject({
         noteTotals,
         sharpCount,

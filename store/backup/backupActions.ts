@@ -27,16 +27,14 @@ const begin =
   };
 
 /** Waits for the whole history, and gives whether everything in memory is on disk. */
-const openStorage =
-  (): Thunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
-    const isSaved = await dispatch(retryStorage());
-    const {storageProblem} = getState().app;
-    if (storageProblem === 'newerVersion' || storageProblem === 'unavailable') {
-      throw new BackupError('storageClosed');
-    }
-    return isSaved;
-  };
+const openStorage = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+  const isSaved = await dispatch(retryStorage());
+  const {storageProblem} = getState().app;
+  if (storageProblem === 'newerVersion' || storageProblem === 'unavailable') {
+    throw new BackupError('storageClosed');
+  }
+  return isSaved;
+};
 
 const faultOf = (error: unknown, otherwise: BackupFault): BackupOutcome | null => {
   const fault = error instanceof BackupError ? error.fault : otherwise;

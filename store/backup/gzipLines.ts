@@ -1,4 +1,14 @@
-import {Deflate, Z_BUF_ERROR, Z_HUFFMAN_ONLY, Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream} from 'pako';
+import {
+  Deflate,
+  Z_BUF_ERROR,
+  Z_HUFFMAN_ONLY,
+  Z_NO_FLUSH,
+  Z_OK,
+  Z_STREAM_END,
+  zlibInflate,
+  zlibInflateInit2,
+  ZStream,
+} from 'pako';
 import type {IncomingFile, OutgoingFile} from '../../device/backupFileTypes';
 import {BackupError} from './BackupError';
 
