@@ -17,7 +17,7 @@ function record() {
   const inView = (leftDp: number) => leftDp >= 0;
   return {
     tape,
-    /** `pointAt` takes the time into the stretch. Says whether the last reading changed the tape. */
+    /** `pointAt` takes the time since it began. Says whether the last reading changed the tape. */
     play(ms: number, pointAt = (_ms: number) => null) {
       let changed;
       for (let intoMs = 0; intoMs < ms; intoMs += HOP_MS) {

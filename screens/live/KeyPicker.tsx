@@ -19,6 +19,10 @@ const PieceRow = styled(Touchable)`
   border-color: ${({theme}) => theme.line};
 `;
 
+const PiecesTitle = styled(Detail)`
+  margin-bottom: 6px;
+`;
+
 const PieceWords = styled.View`
   flex: 1;
   padding: 4px 0;
@@ -28,6 +32,8 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
   const {t, keyName} = useWords();
   const sessions = useAppSelector(({history}) => history.sessions);
   const chosenLabel = useAppSelector(({live}) => live.label);
+  // A key that was chosen by hand goes to a piece that has none yet. Another piece's does not.
+  const keyByHand = useAppSelector(({live}) => (live.label === '' ? live.key : null));
   const pieces = useMemo(
     () =>
       piecesOf(sessions)
@@ -39,7 +45,7 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
   return (
     pieces.length > 0 && (
       <Stack $gap={0} role="radiogroup" aria-label={t('live.key.pieces')}>
-        <Detail>{t('live.key.pieces')}</Detail>
+        <PiecesTitle>{t('live.key.pieces')}</PiecesTitle>
         {pieces.map(({label, key}) => {
           const chosen = label === chosenLabel;
           return (
@@ -47,7 +53,7 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
               key={label}
               role="radio"
               aria-checked={chosen}
-              onPress={() => (chosen ? onChoose(null, '') : onChoose(key, label))}
+              onPress={() => (chosen ? onChoose(null, '') : onChoose(key ?? keyByHand, label))}
             >
               <PieceWords>
                 <Prose numberOfLines={2}>{label}</Prose>

@@ -20,7 +20,7 @@ import {selectTolerance, useJudge} from './useJudge';
 import {useLiveState} from './useLiveState';
 import {useRestNews} from './useRestNews';
 import {Welcome} from './Welcome';
-import {remembering} from './wording';
+import {memoizeWords} from './wording';
 
 function Parts({layout}: {layout: Layout}) {
   const sessionId = useAppSelector(({live}) => live.session?.id);
@@ -72,7 +72,7 @@ export function LiveScreen() {
   );
 
   const words = useWords();
-  const quickWords = useMemo(() => remembering(words), [words]);
+  const quickWords = useMemo(() => memoizeWords(words), [words]);
 
   const asking = useAppSelector(selectIsAsking);
   useEffect(() => {

@@ -7,6 +7,7 @@ import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import {wholeCents} from '../../practice/intonation';
 import {RECENT_NOTE_COUNT} from '../../store';
+import type {RecentNote} from '../../store/slices/live';
 import {FONTS, useTextScale} from '../../theme';
 import type {Box} from './box';
 import type {Feed} from './direct/feed';
@@ -18,8 +19,6 @@ import type {LiveState} from './useLiveState';
 import {EVERY_NAME, nameOf} from './wording';
 
 const RING_DP = 3;
-
-type RecentNote = LiveState['recentNotes'][number];
 
 interface RecentNotesProps {
   feed: Feed<LiveState>;

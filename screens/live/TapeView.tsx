@@ -13,7 +13,7 @@ import {NAME_BOX_EM, NAMES_PER_TILE, STROKE_DP, type Tape} from './tape';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function Course({colour, ...following}: Following<Tape, string> & {colour: string}) {
+function TapePath({colour, ...following}: Following<Tape, string> & {colour: string}) {
   const look = useSharedLook(following);
   return (
     <AnimatedPath
@@ -44,7 +44,7 @@ function TileView({feed, slot}: {feed: Feed<Tape>; slot: number}) {
       >
         <G transform={`translate(${overlapDp})`}>
           {INTONATIONS.map(intonation => (
-            <Course
+            <TapePath
               key={intonation}
               feed={feed}
               look={({tiles}) => tiles[slot].paths[intonation]}

@@ -4,38 +4,40 @@ import type {Finger} from '../../practice/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../../practice/intonation';
 import type {Spelled} from '../../practice/key';
 import type {Follower} from '../../practice/reading';
+import {toTenths} from '../../practice/remeasure';
 import {pureIntervalCents} from '../../practice/temperament';
 
 /** Nearer than this to pure, a double stop beats too slowly to be heard on a note of usual length. */
 const PURE_WITHIN_CENTS = 4;
 
+/** What a pitch is judged by. */
 export interface Judge {
   follower: Follower;
   toleranceCents: number;
   keyIsChosen: boolean;
 }
 
-export interface NamedNote {
+export interface SpelledNote {
   midi: number;
   spelled: Spelled | null;
 }
 
 /** The note that was meant, and how far the pitch is from where that note is in tune. */
-export interface MeantNote extends NamedNote {
+export interface MeantNote extends SpelledNote {
   cents: number;
   intonation: Intonation;
   isInKey: boolean;
 }
 
 export interface DoubleStop {
-  lower: NamedNote;
-  upper: NamedNote;
+  lower: SpelledNote;
+  upper: SpelledNote;
   /** Whole cents, and 0 if it sounds pure. Null for an interval that has no pure size. */
   widerThanPureCents: number | null;
 }
 
 /** The number, the colour and the needle all come from this one value, so they always agree. */
-export interface ShownPitch extends NamedNote {
+export interface ShownPitch extends SpelledNote {
   /** Whole cents from the equal-tempered note. */
   cents: number;
   /** The middle of the band, in the same cents. */
@@ -43,7 +45,7 @@ export interface ShownPitch extends NamedNote {
   intonation: Intonation;
   isInKey: boolean;
   /** Only when the pitch is nearer to a neighbour than to the note that was meant. */
-  farOff: (NamedNote & {direction: 'flat' | 'sharp'; finger: Finger | null}) | null;
+  farOff: (SpelledNote & {direction: 'flat' | 'sharp'; finger: Finger | null}) | null;
   doubleStop: DoubleStop | null;
   /** Off its own target only because it is tuned pure to the other string, which is in tune. */
   isTunedPure: boolean;
@@ -57,9 +59,6 @@ export interface Display {
 export const BLANK_DISPLAY: Display = {pitch: null, hint: null};
 
 type Pitch = Pick<PitchReading, 'midi' | 'cents'>;
-
-/** Cents are kept to a tenth, and a sum of them must not stray over the band's edge. */
-const toTenths = (cents: number) => Math.round(10 * cents) / 10;
 
 /** It is spelled like the large note: as Settings says, until the player chooses a key. */
 export function meantNoteOf(pitch: Pitch, judge: Judge): MeantNote {
@@ -104,6 +103,7 @@ export function displayOf(reading: Reading, judge: Judge): Display {
 
   const midi = keyIsChosen ? meant.midi : reading.midi;
   const targetCents = follower.targetCents(midi);
+  // Rounded, so that a sum of tenths cannot stray over the band's edge.
   const offCents = toTenths(reading.cents + 100 * (reading.midi - midi) - targetCents);
   const intonation = intonationOf(offCents, toleranceCents);
   const doubleStop = second && doubleStopOf(reading, second, judge);

@@ -37,18 +37,18 @@ export const widthEm = (text: string): number => sum([...text], glyphEm);
 const UNBREAKABLE =
   /[\u3041-\u9fff][、。，：？）」〜ーっゃゅょッャュョァィゥェォ]*|[^ \u3041-\u9fff]+| /g;
 
-function lineCount(pieces: string[], lineEm: number): number {
+function lineCount(words: string[], lineEm: number): number {
   let lines = 1;
   let usedEm = 0;
-  for (const piece of pieces) {
-    const pieceEm = widthEm(piece);
-    if (pieceEm > lineEm) {
+  for (const word of words) {
+    const wordEm = widthEm(word);
+    if (wordEm > lineEm) {
       return Infinity;
     }
-    usedEm += pieceEm;
-    if (usedEm > lineEm && piece !== ' ') {
+    usedEm += wordEm;
+    if (usedEm > lineEm && word !== ' ') {
       lines += 1;
-      usedEm = pieceEm;
+      usedEm = wordEm;
     }
   }
   return lines;
@@ -60,9 +60,9 @@ export const fitLine = (text: string, {width, height}: Size, wantedDp: number): 
 
 /** The same for text that may wrap, though never inside a word. */
 export function fitParagraph(text: string, {width, height}: Size, wantedDp: number): number {
-  const pieces = text.match(UNBREAKABLE) ?? [];
+  const words = text.match(UNBREAKABLE) ?? [];
   let sizeDp = Math.floor(Math.min(wantedDp, height / LINE_EM));
-  while (sizeDp > 1 && lineCount(pieces, width / sizeDp) * LINE_EM * sizeDp > height) {
+  while (sizeDp > 1 && lineCount(words, width / sizeDp) * LINE_EM * sizeDp > height) {
     sizeDp -= 1;
   }
   return Math.max(1, sizeDp);

@@ -3,7 +3,7 @@
 import {sum} from 'd3-array';
 import {columnsOf, rowsOf, type Box, type Size} from './box';
 
-const GUTTER_DP = 12;
+const MARGIN_DP = 12;
 const GAP_DP = 6;
 const AIRY_GAP_DP = 12;
 const AIRY_FROM_HEIGHT_DP = 620;
@@ -68,16 +68,16 @@ function gaugesIn([needle, ...rows]: Box[]): Omit<Layout, 'stage'> {
 
 export function layOut({width, height}: Size, textScale: number, sideways: boolean): Layout {
   const page = {
-    left: GUTTER_DP,
+    left: MARGIN_DP,
     top: GAP_DP,
-    width: width - 2 * GUTTER_DP,
-    height: height - GAP_DP - GUTTER_DP,
+    width: width - 2 * MARGIN_DP,
+    height: height - GAP_DP - MARGIN_DP,
   };
   const {stage, needle, strip, counters, buttons} = needsAt(textScale);
   const gauges = [needle, strip, counters, buttons];
 
   if (sideways) {
-    const [left, right] = columnsOf(page, 2, GUTTER_DP);
+    const [left, right] = columnsOf(page, 2, MARGIN_DP);
     const {heights, trace, gapDp, spareDp} = heightsIn(right, gauges, 1);
     const rows = [heights[0], ...trace, ...heights.slice(1)];
     return {stage: left, ...gaugesIn(rowsOf(right, rows, gapDp + spareDp / (rows.length - 1)))};

@@ -1,5 +1,6 @@
 import {max} from 'd3-array';
 import type {Words} from '../../format/words';
+import {clamp} from '../../practice/clamp';
 import {rowsOf, type Box} from './box';
 import {LINE_EM, widthEm} from './fit';
 import {EVERY_NAME} from './wording';
@@ -31,9 +32,6 @@ export interface StageLayout {
 
 export const widestStepEm = ({noteParts}: Words): number =>
   max(EVERY_NAME, ({midi, spelled}) => widthEm(noteParts(midi, spelled).step)) ?? 1;
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 /** One size fits every note, so that the name doesn't swell and shrink. */
 export function layOutStage(stage: Box, textScale: number, words: Words): StageLayout {

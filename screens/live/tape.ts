@@ -1,6 +1,7 @@
 // The trace is a tape of tiles that slides to the left. Only the newest tile is drawn on, so a
 // reading costs the same however much is on the screen.
 import {range} from 'd3-array';
+import {clamp} from '../../practice/clamp';
 import type {Intonation} from '../../practice/intonation';
 import {widthEm} from './fit';
 
@@ -121,8 +122,8 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
 
     /** Takes every reading, with null for no pitch. Says whether there is anything new to show. */
     add(atMs: number, point: TracePoint | null): boolean {
-      // Each stretch of listening counts its time from zero.
-      const stepMs = Math.min(Math.max(0, atMs - lastReadingMs), REST_SHOWN_MS);
+      // After a pause, readings count their time from zero again.
+      const stepMs = clamp(atMs - lastReadingMs, 0, REST_SHOWN_MS);
       lastReadingMs = atMs;
       if (!point && nowMs - lastPitchMs >= REST_SHOWN_MS) {
         return false;

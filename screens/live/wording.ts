@@ -6,10 +6,10 @@ import type {Words} from '../../format/words';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import type {Intonation} from '../../practice/intonation';
 import type {Key} from '../../practice/key';
-import type {Display, DoubleStop, NamedNote, ShownPitch} from './display';
+import type {Display, DoubleStop, SpelledNote, ShownPitch} from './display';
 
 /** Live needs the same few words many times a second, and translating one costs more than drawing it. */
-export const remembering = (words: Words): Words => ({
+export const memoizeWords = (words: Words): Words => ({
   ...words,
   t: weakMapMemoize(words.t),
   signed: weakMapMemoize(words.signed),
@@ -17,12 +17,12 @@ export const remembering = (words: Words): Words => ({
 });
 
 /** An octave in every spelling from C♭ to B♯, for sizes that must fit any note. */
-export const EVERY_NAME: readonly NamedNote[] = range(-7, 13).map(spelled => ({
+export const EVERY_NAME: readonly SpelledNote[] = range(-7, 13).map(spelled => ({
   midi: 72 + ((7 * spelled + 84) % 12),
   spelled,
 }));
 
-export const nameOf = ({midi, spelled}: NamedNote, {noteName}: Words): string =>
+export const nameOf = ({midi, spelled}: SpelledNote, {noteName}: Words): string =>
   noteName(midi, spelled);
 
 /** What the player should take from the note. */
