@@ -31,7 +31,7 @@ export function fingerOf(midi: number, spelled: Spelled | null = null): Finger |
     spelled === null
       ? Math.ceil((midi - open) / 2)
       : (stepOf(spelled) - stepOf(spellFrom(open, 0)) + 7) % 7;
-  return FINGERS[Math.max(0, place - 1)];
+  return FINGERS[Math.min(FINGERS.length, Math.max(1, place)) - 1];
 }
 
 /** An extension, a harmonic or a squeak now and then is no change of position. */

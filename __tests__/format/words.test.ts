@@ -2,7 +2,6 @@ import {createWords} from '../../format/words';
 import {localDayOf} from '../../practice/localDay';
 import {DEFAULT_SETTINGS} from '../../practice/settings';
 import {newSession} from '../../practice/session';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
 
 const wordsOf = (language, settings = {}) =>
   createWords(language, {...DEFAULT_SETTINGS, ...settings});

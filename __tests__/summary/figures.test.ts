@@ -5,14 +5,18 @@ import {histogramOf, stretchesOf} from '../../practice/distribution';
 import {
   fingeredAccuracy,
   leanOf,
+  roundedMeanCents,
+  tendencyOf,
   unscoredPercent,
   verdictOfNote,
 } from '../../practice/sessionFigures';
+import {concludeSession} from '../../practice/reading';
 import {chanceOfEstimate, chanceOfHits, chanceOfVarianceRatio} from '../../practice/significance';
-import {worstFirst} from '../../practice/weakestNotes';
+import {weakestNotes, worstFirst} from '../../practice/weakestNotes';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
+import {G_MAJOR_OCTAVE, heardFrom} from '../support/advice';
 import {notesAt, times} from '../support/melodies';
 
 const totalsOf = notes => playedSession(notes).noteTotals;
@@ -26,7 +30,7 @@ test('tail probabilities agree with the tables', () => {
   );
 });
 
-test('notes played 5 times come first, by accuracy and then by distance', () => {
+test('notes are ordered by how sure it is that they are weak, and then by distance', () => {
   const rows = totalsOf([
     ...notesAt([40, 40, 40, 40], 60),
     ...notesAt([1, 1, 1, 1, 1], 61),
@@ -34,7 +38,16 @@ test('notes played 5 times come first, by accuracy and then by distance', () => 
     ...notesAt([1, 1, 1, -30, 30], 64),
     ...notesAt([1, 11, 11, 11, 11], 65),
   ]);
-  expect(worstFirst(rows).map(row => row.midi)).toEqual([65, 64, 63, 61, 60]);
+  expect(worstFirst(rows).map(row => row.midi)).toEqual([60, 65, 64, 63, 61]);
+});
+
+test('one slip does not top a month, and a note that was always in tune is never weak', () => {
+  const rows = totalsOf([
+    ...notesAt([30], 60),
+    ...notesAt(times(40, [0, 0, 15]), 61),
+    ...notesAt(times(9, [9]), 63),
+  ]);
+  expect(weakestNotes(rows, 3).map(row => row.midi)).toEqual([61, 60]);
 });
 
 test('the accuracy without open strings shows only when it says something new', () => {
@@ -81,9 +94,25 @@ test.each([
   [[-3, 4, 8, 0, 12], 'inTune'],
   [[25, -25, 25, -25, 0], 'unsteady'],
   [[12, 14, 16, 9, 11], 'sharp'],
-  [[-12, -12, -12, -4, -2], 'unsteady'],
+  [[-12, -12, -12, -4, -2], 'flat'],
+  [times(6, [-10.4]), 'flat'],
+  [times(6, [9]), 'inTune'],
 ])('a note played at %j is %s', (cents, verdict) => {
   expect(verdictOfNote(totalsOf(notesAt(cents))[0], 10)).toBe(verdict);
+});
+
+test('a mean is shown on the side of the tolerance that it lies on', () => {
+  expect([-10.4, 9.6].map(cents => roundedMeanCents(totalsOf(notesAt([cents]))[0], 10))).toEqual([
+    -11, 10,
+  ]);
+});
+
+test('flat notes that are measured as sharp neighbours do not lean sharp', () => {
+  const notes = heardFrom(times(6, G_MAJOR_OCTAVE), {
+    biasOf: midi => (midi === 57 || midi === 64 ? -65 : 0),
+  });
+  const session = playedSession(notes);
+  expect([session, concludeSession(session, notes)].map(tendencyOf)).toEqual(['sharp', 'none']);
 });
 
 test('each note has a place of its own on the fingerboard, at its lowest position', () => {

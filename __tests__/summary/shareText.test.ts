@@ -1,10 +1,16 @@
 import {shareTextOf} from '../../format/shareText';
-import {createWords} from '../../format/words';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {findingsOf} from '../../practice/findings';
+import {readSession} from '../../practice/reading';
 import {playedSession} from '../../synth/playedSession';
+import {english, G_MAJOR_FIRST_POSITION, heardFrom} from '../support/advice';
 import {notesAt, times} from '../support/melodies';
 
-const words = createWords('en', DEFAULT_SETTINGS);
+function shared(notes, occasion = {}, withFindings = true) {
+  const session = playedSession(notes, occasion);
+  const reading = readSession(session, notes);
+  const findings = withFindings ? findingsOf(reading) : [];
+  return shareTextOf(session, {reading, findings}, english).replace(/\u00a0/g, ' ');
+}
 
 test('tells a teacher all that is needed to read it, and leaves out the label', () => {
   const notes = [
@@ -13,18 +19,14 @@ test('tells a teacher all that is needed to read it, and leaves out the label', 
     ...notesAt([25, -25, 25, -25, 0, 0], 71),
     ...notesAt(times(8, [0]), 69),
   ];
-  const session = playedSession(notes, {
+  const occasion = {
     start: new Date(2027, 0, 6, 18, 5),
     label: 'For Anna',
     toleranceCents: 12,
     a4Hz: 442,
     activeMs: 24 * 60_000,
-  });
-  expect(
-    shareTextOf(session, [], words)
-      .replace(/\u00a0/g, ' ')
-      .split('\n'),
-  ).toEqual([
+  };
+  expect(shared(notes, occasion, false).split('\n')).toEqual([
     'Violin practice, Wed 6 Jan 2027, 18:05',
     'Duration: 24 min',
     'Notes: 24',
@@ -33,21 +35,21 @@ test('tells a teacher all that is needed to read it, and leaves out the label', 
     'Tendency in cents: +0.6 (no clear lean)',
     '',
     'Weakest notes, with their mean in cents:',
-    'F♯5/G♭5: +16 (sharp), 0.0 % in tune, 5 notes',
+    'F♯5: +16 (sharp), 0.0 % in tune, 5 notes',
     'C5: −13 (flat), 20.0 % in tune, 5 notes',
     'B4: 0 (unsteady), 33.3 % in tune, 6 notes',
   ]);
 });
 
 test('a note halfway to its neighbour is given no direction', () => {
-  expect(shareTextOf(playedSession(notesAt([45])), [], words)).toMatch(
-    /\+45 \(between two notes\).*1\snote$/,
-  );
+  expect(shared(notesAt([45]))).toMatch(/\+45 \(between two notes\).*1\snote$/);
 });
 
-test('a tuning offset is passed on, so that the fingers are not blamed for it', () => {
-  const offset = {kind: 'tuningOffset', cents: 13, suggestedA4Hz: 443, heardStrings: true, cost: 1};
-  expect(shareTextOf(playedSession(notesAt([13])), [offset], words)).toContain(
-    'Everything is about 13 cents sharp.',
+test('the violin’s tuning is passed on, so that the fingers are not blamed for it', () => {
+  const text = shared(
+    heardFrom(times(3, G_MAJOR_FIRST_POSITION), {tuningCents: 13, scatterCents: 0}),
   );
+  expect(text).toContain("At the violin's own tuning (A = 443 Hz): 100.0 % in tune");
+  expect(text).toContain('• Everything is about 13 cents sharp.');
+  expect(text).not.toContain('Weakest');
 });

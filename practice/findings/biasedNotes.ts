@@ -1,5 +1,4 @@
 import {fingerOf} from '../fingerboard';
-import {meanCents} from '../noteTotals';
 import {chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
 import type {Aim, Setting} from './hand';
@@ -21,8 +20,7 @@ export function biasedNotesOf(
       Math.abs(off) >= LEAST_CENTS.note &&
       table.agrees(midi, off) &&
       chanceOfEstimate(off, error, note.freedom) < FALSE_ALARM_SHARE.biasedNote / judged.length;
-    const row = table.rowOf(midi);
-    const {spelled, count} = row;
+    const {spelled, count} = table.rowOf(midi);
     const finger = inFirstPosition ? fingerOf(midi, spelled) : null;
     const cost = note.placings * off ** 2;
     return isBiased
@@ -33,7 +31,7 @@ export function biasedNotesOf(
             spelled,
             count,
             finger,
-            cents: meanCents(row),
+            cents: table.centsOf(midi),
             allowsForTuning,
             cost,
           },

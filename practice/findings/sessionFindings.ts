@@ -67,8 +67,19 @@ const placesOf = (reading: SessionReading, table: Table): PlaceFinding[] =>
     finding => finding.kind !== 'place' || !table.agrees(finding.midi, -finding.cents),
   );
 
-const isPassage = (finding: PlaceFinding) =>
-  finding.kind === 'place' && (finding.midis.length > 1 || finding.from !== null);
+/** Elsewhere, a note that is at fault only in one place is off by less than this part of its miss there. */
+const ELSEWHERE_PART = 0.4;
+
+/** A place says more than its note does if it takes other notes along, or the note is better elsewhere. */
+function isOwnCause(finding: PlaceFinding, table: Table): boolean {
+  if (finding.kind !== 'place') {
+    return false;
+  }
+  const {midi, midis, cents, atMs} = finding;
+  const {sumCents, count} = table.rowOf(midi);
+  const elsewhereCents = (sumCents - cents * atMs.length) / (count - atMs.length);
+  return midis.length > 1 || (count > atMs.length && elsewhereCents / cents < ELSEWHERE_PART);
+}
 
 /** What a teacher would notice in a session: at most three findings, the costliest first. */
 export function findingsOf(reading: SessionReading): Finding[] {
@@ -88,10 +99,10 @@ export function findingsOf(reading: SessionReading): Finding[] {
   const faults = oneForEachNote([
     ...ofHand,
     ...(fingered.inTuneCount >= CLEAN_SHARE * fingered.count ? [] : general),
-    ...places.filter(isPassage),
+    ...places.filter(place => isOwnCause(place, table)),
     ...ofContext,
     ...ofNotes,
-    ...places.filter(place => !isPassage(place)),
+    ...places.filter(place => !isOwnCause(place, table)),
   ]);
   return shortlist([
     ...faults,

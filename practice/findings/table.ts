@@ -1,7 +1,7 @@
 import type {HeardNote} from '../../pitch';
 import {intonationOf} from '../intonation';
 import type {MeantTotals} from '../reading/types';
-import {isMostlyInTune, verdictOfNote, type NoteVerdict} from '../sessionFigures';
+import {isMostlyInTune, roundedMeanCents, verdictOfNote, type NoteVerdict} from '../sessionFigures';
 
 /** What the player sees of each note beside the findings, which none of them may contradict. */
 export interface Table {
@@ -10,6 +10,8 @@ export interface Table {
   verdictOf(midi: number): NoteVerdict;
   /** It was in tune so often that there is nothing to practise. */
   isFine(midi: number): boolean;
+  /** The row's mean, as it is shown. */
+  centsOf(midi: number): number;
   /** The row is off to the side of `cents`. */
   agrees(midi: number, cents: number): boolean;
 }
@@ -38,6 +40,7 @@ export function tableOf(
     rowOf: midi => rowsByMidi[midi],
     verdictOf,
     isFine: midi => !missed[midi] || isMostlyInTune(rowsByMidi[midi]),
+    centsOf: midi => roundedMeanCents(rowsByMidi[midi], toleranceCents),
     agrees: (midi, cents) => verdictOf(midi) === (cents > 0 ? 'sharp' : 'flat'),
   };
 }

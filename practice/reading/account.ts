@@ -12,7 +12,6 @@ export interface Account {
   hand: Hand;
   keys: KeyPath;
   accidentalShare: number;
-  logChance: number;
 }
 
 export interface Assumptions {
@@ -31,6 +30,11 @@ export const assumptionsFor = (chosenKey: Key | null): Assumptions => ({
 /** Even a strict tune has a wrong note now and then. Past the upper end it is in no key. */
 const ACCIDENTAL_SHARE = {least: 0.01, assumed: 0.03, most: 0.2};
 const ASSUMED_NOTES = 10;
+
+/** Another round would change next to nothing. */
+const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
+
+const PLAIN_CENTS = {own: 22, neighbour: 65};
 
 export const inRange = (midi: number): number =>
   midi < LOWEST_MIDI ? LOWEST_MIDI : midi > HIGHEST_MIDI ? HIGHEST_MIDI : midi;
@@ -58,10 +62,28 @@ function rename({pitches, breaks}: Melody, account: Account): number {
         (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
         (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]))
       : 0;
+  const {expectedCents} = hand;
+  const {abs} = Math;
+  // Most notes lie in their key, on their name, and far from where any neighbour is expected.
+  const isPlain = (i: number) => {
+    const midi = midis[i];
+    const cents = pitches[i] - 100 * midi;
+    const neighbour = cents > expectedCents[midi] ? 1 : -1;
+    return (
+      keys.states[i].shares[midi % 12] > 0 &&
+      abs(cents - expectedCents[midi]) < PLAIN_CENTS.own &&
+      abs(cents - 100 * neighbour - expectedCents[midi + neighbour]) > PLAIN_CENTS.neighbour
+    );
+  };
   let changes = 0;
   for (let i = 0; i < pitches.length; i++) {
+    if (isPlain(i)) {
+      certainties[i] = 1;
+      continue;
+    }
     const below = noteBelow(pitches[i], hand);
-    const [low, high] = [chanceOf(i, below), chanceOf(i, below + 1)];
+    const low = chanceOf(i, below);
+    const high = chanceOf(i, below + 1);
     const midi = inRange(low > high ? below : below + 1);
     certainties[i] = (low > high ? low : high) / (low + high) || 0;
     changes += midi === midis[i] ? 0 : 1;
@@ -70,7 +92,8 @@ function rename({pitches, breaks}: Melody, account: Account): number {
   return changes;
 }
 
-function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Account): number {
+/** How well the account explains the melody. */
+export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Account): number {
   let total = keys.logChance - hand.cost;
   for (let i = 0; i < pitches.length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
@@ -97,12 +120,16 @@ export function accountOf(
     const fittedShare = accidentalShare;
     accidentalShare = accidentalShareOf(midis, keys);
     const hand = handOf(melody.pitches, midis, leastScatterCents);
-    const account = {midis, certainties, hand, keys, accidentalShare, logChance: 0};
-    account.logChance = logChanceOf(melody, account);
+    const account = {midis, certainties, hand, keys, accidentalShare};
+    const changes = rename(melody, account);
     const isSettled =
-      rename(melody, account) === 0 && Math.abs(accidentalShare - fittedShare) < 0.025;
+      changes <= SETTLED.changedShare * midis.length &&
+      Math.abs(accidentalShare - fittedShare) < SETTLED.accidentalShare;
     if (isSettled || round === rounds) {
-      return account;
+      // The hand must count each note under the name that it ends with.
+      return changes === 0
+        ? account
+        : {...account, hand: handOf(melody.pitches, midis, leastScatterCents)};
     }
   }
 }

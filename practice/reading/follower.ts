@@ -5,7 +5,7 @@ import {targetCents} from '../temperament';
 import {assumptionsFor, inRange, noteBelow} from './account';
 import {chanceOfPitch} from './hand';
 import {chanceInKey} from './keyPath';
-import {clearKeyOf, meaningsOf, SURE_CHANCE} from './meaning';
+import {clearKeyOf, LEAST_TELLING_NOTES, meaningsOf, SURE_CHANCE} from './meaning';
 import {melodyOf} from './melody';
 import {readSession} from './readSession';
 import {tuningOfferOf, type TuningOffer} from './tuningOffer';
@@ -36,7 +36,7 @@ const KEY_NOTES = 32;
 const STALE_SHARE = 1 / 8;
 
 /** With no key chosen, a note is given another name only on this much evidence. */
-const STRONG = {notes: 8, chance: 0.9};
+const STRONG_CHANCE = 0.9;
 
 /** Nearer than this to a semitone, a pitch is that note: a wrong one, played in tune. */
 const OWN_NAME_CENTS = 18;
@@ -109,7 +109,7 @@ export function createFollower(terms: Terms) {
         ? likeliest.chance > 0
         : likeliest.chance >= SURE_CHANCE && !disputed.has(likeliest.midi);
       const isStrong =
-        terms.key || (recent.length >= STRONG.notes && likeliest.chance >= STRONG.chance);
+        terms.key || (recent.length >= LEAST_TELLING_NOTES && likeliest.chance >= STRONG_CHANCE);
       const isInReach =
         Math.abs(pitch - account.hand.tuningCents - 100 * likeliest.midi) < 100 - OWN_NAME_CENTS;
       const midi = isSure && isStrong && isInReach ? likeliest.midi : nearestMidi;

@@ -37,8 +37,8 @@ const STRING = byMidi(stringOf);
 /** 0 for an open string, and above first position. */
 export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
 
-/** Each part is the median of what the parts before leave, with one vote for zero. */
-const levelOf = (offsets: number[]) => median([0, ...offsets]) ?? 0;
+/** Each part is the median of what the parts before leave, with one vote for zero. One note alone shows none. */
+const levelOf = (offsets: number[]) => (offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0));
 
 function scatterOf(
   pitches: Float64Array,
@@ -76,7 +76,8 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
   const fingered = MIDIS.filter(midi => counts[midi] > 0 && !isOpenString(midi));
 
   // The fingers together, and the setting, each vote like one more string.
-  const tuningCents = levelOf([...open.map(meanOf), levelOf(fingered.map(meanOf))]);
+  const ofFingers = fingered.length < 2 ? [] : [levelOf(fingered.map(meanOf))];
+  const tuningCents = median([0, ...open.map(meanOf), ...ofFingers]) ?? 0;
   const expectedCents = new Float64Array(counts.length).fill(tuningCents);
   const left = (midi: number) => meanOf(midi) - expectedCents[midi];
   const shift = (cents: number, applies: (midi: number) => boolean) =>

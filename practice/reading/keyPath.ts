@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise */
 import {range, sum} from 'd3-array';
 import {degreeOf, KEYS, type Key} from '../key';
 
@@ -80,29 +81,33 @@ export interface KeyPath {
   logChance: number;
 }
 
-/** Adds to each state's score the log chance of the notes from `from` up to `to`. */
+interface Named {
+  midis: Uint8Array;
+  breaks: Uint8Array;
+}
+
+/** Adds to each state's score the log chance of note `i`. */
 function addEvidence(
-  scores: Float64Array,
+  scores: number[],
   states: readonly KeyState[],
-  table: readonly number[][],
-  {midis, breaks}: {midis: Uint8Array; breaks: Uint8Array},
-  from: number,
-  to: number,
+  table: number[][],
+  {midis, breaks}: Named,
+  i: number,
 ) {
   const {length} = states;
-  for (let i = from; i < to; i++) {
-    const pitchClass = midis[i] % 12;
-    const row = table[pitchClass];
-    for (let s = 0; s < length; s++) {
-      scores[s] += row[s];
-    }
-    for (let s = 0; (breaks[i] || breaks[i + 1]) && s < length; s++) {
-      scores[s] += states[s].tonicClass === pitchClass ? TONIC_END_GAIN : 0;
-    }
+  const pitchClass = midis[i] % 12;
+  const row = table[pitchClass];
+  for (let s = 0; s < length; s++) {
+    scores[s] += row[s];
+  }
+  if (breaks[i] || breaks[i + 1]) {
+    states.forEach(
+      ({tonicClass}, s) => (scores[s] += tonicClass === pitchClass ? TONIC_END_GAIN : 0),
+    );
   }
 }
 
-function bestOf(scores: Float64Array): number {
+function bestOf(scores: number[]): number {
   let best = 0;
   for (let s = 1; s < scores.length; s++) {
     best = scores[s] > scores[best] ? s : best;
@@ -112,54 +117,57 @@ function bestOf(scores: Float64Array): number {
 
 /** The likeliest run of keys under these notes (Viterbi's algorithm). */
 export function keyPathOf(
-  notes: {midis: Uint8Array; breaks: Uint8Array},
+  notes: Named,
   states: readonly KeyState[],
   accidentalShare: number,
 ): KeyPath {
   const {length} = notes.midis;
   const table = logChances(states, accidentalShare);
-  const scores = Float64Array.from(states, state => -state.cost);
-  const bars: {from: number; cameFrom: Uint8Array}[] = [];
-  for (let from = 0, to = 1; from < length; from = to++) {
-    while (to - from < BAR_NOTES && !notes.breaks[to]) {
-      to += 1;
+  const scores = states.map(state => -state.cost);
+  // A change always comes from the best state so far, so a bar needs only that, and a bit for each state that changed.
+  const bars: {from: number; best: number; changed: number}[] = [];
+  for (let i = 0; i < length; i++) {
+    if (notes.breaks[i] || i - bars[bars.length - 1].from === BAR_NOTES) {
+      const best = bestOf(scores);
+      const afterChange = scores[best] - CHANGE_COST;
+      let changed = 0;
+      for (let s = 0; s < states.length; s++) {
+        if (afterChange - states[s].cost > scores[s]) {
+          scores[s] = afterChange - states[s].cost;
+          changed |= 1 << s;
+        }
+      }
+      bars.push({from: i, best, changed});
     }
-    const best = bestOf(scores);
-    const changed = scores[best] - CHANGE_COST;
-    const cameFrom = new Uint8Array(states.length);
-    for (let s = 0; s < states.length; s++) {
-      const changes = changed - states[s].cost > scores[s];
-      cameFrom[s] = changes ? best : s;
-      scores[s] = changes ? changed - states[s].cost : scores[s];
-    }
-    bars.push({from, cameFrom});
-    addEvidence(scores, states, table, notes, from, to);
+    addEvidence(scores, states, table, notes, i);
   }
 
   let state = bestOf(scores);
   const path = {states: new Array<KeyState>(length), logChance: scores[state]};
-  bars.reduceRight((to, {from, cameFrom}) => {
+  bars.reduceRight((to, {from, best, changed}) => {
     path.states.fill(states[state], from, to);
-    state = cameFrom[state];
+    state = changed & (1 << state) ? best : state;
     return from;
   }, length);
   return path;
 }
 
+/** So many notes settle a key, however long the session. */
+const TELLING_NOTES = 200;
+
 /** By how much, in log odds, the notes that the path puts in `state` prefer it to any other. */
 export function marginOf(
   state: KeyState,
   path: KeyPath,
-  notes: {midis: Uint8Array; breaks: Uint8Array},
+  notes: Named,
   accidentalShare: number,
 ): number {
   const table = logChances(ALL_STATES, accidentalShare);
-  const scores = Float64Array.from(ALL_STATES, other => -other.cost);
-  // A few hundred notes settle it, however long the session.
+  const scores = ALL_STATES.map(other => -other.cost);
   const last = path.states.lastIndexOf(state);
-  for (let i = Math.max(0, last - 400); i <= last; i++) {
+  for (let i = Math.max(0, last - TELLING_NOTES); i <= last; i++) {
     if (path.states[i] === state) {
-      addEvidence(scores, ALL_STATES, table, notes, i, i + 1);
+      addEvidence(scores, ALL_STATES, table, notes, i);
     }
   }
   const own = ALL_STATES.indexOf(state);

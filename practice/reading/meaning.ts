@@ -1,6 +1,14 @@
-import {greatest, rollups} from 'd3-array';
+import {greatest} from 'd3-array';
+import {AMBIGUOUS_CENTS} from '../../pitch';
 import type {Key} from '../key';
-import {accountOf, assumptionsFor, inRange, type Account, type Assumptions} from './account';
+import {
+  accountOf,
+  assumptionsFor,
+  inRange,
+  logChanceOf,
+  type Account,
+  type Assumptions,
+} from './account';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
 import {marginOf, type KeyState} from './keyPath';
 import {excerptsOf, type Melody} from './melody';
@@ -17,32 +25,56 @@ export interface Meanings {
 /** A name is taken when it is four times as likely as its neighbour. */
 export const SURE_CHANCE = 0.8;
 
-/** Whole accounts are compared on many notes that are not independent, so they need longer odds. */
-const DISPUTE_LOG_ODDS = 2;
+/**
+ * Whole accounts are compared on many notes that are not independent, so they need longer odds.
+ * Where the best keeps the nearest name, doubt costs only a direction, so it needs longer odds still.
+ */
+const DISPUTE_LOG_ODDS = {renamed: 2, nearest: 4};
+
+/** Fewer notes show neither a key nor a habit, and keep their nearest names. */
+export const LEAST_TELLING_NOTES = 8;
 
 const SEARCH_ROUNDS = 3;
 const FINAL_ROUNDS = 2;
 
-const byChance = (a: Account, b: Account) => b.logChance - a.logChance;
+type Scored = Account & {logChance: number};
+
+const byChance = (a: Scored, b: Scored) => b.logChance - a.logChance;
 
 /** Accounts of the melody, the likeliest first. */
-function search(melody: Melody, assumptions: Assumptions): Account[] {
+function search(melody: Melody, assumptions: Assumptions): Scored[] {
   const {pitches} = melody;
-  const improve = (midis: Uint8Array) => accountOf(melody, midis, assumptions, SEARCH_ROUNDS);
-  const even = evenGuesses(pitches).map(improve);
+  const tried = new Set<string>();
+  const improve = (guess: Uint8Array): Scored[] => {
+    const id = guess.join();
+    if (tried.has(id)) {
+      return [];
+    }
+    const account = accountOf(melody, guess, assumptions, SEARCH_ROUNDS);
+    tried.add(id).add(account.midis.join());
+    return [{...account, logChance: logChanceOf(melody, account)}];
+  };
+  const even = evenGuesses(pitches).flatMap(improve);
   // A wrong finger can pass for the open strings, so the plainest guess is followed up too.
   const leads = new Set([even[0], even.sort(byChance)[0]]);
-  const withFingers = [...leads].flatMap(lead => fingerGuesses(pitches, lead)).map(improve);
+  const withFingers = [...leads].flatMap(lead => fingerGuesses(pitches, lead)).flatMap(improve);
   const accounts = [...even, ...withFingers].sort(byChance);
-  return [...accounts, ...noteGuesses(pitches, accounts[0]).map(improve)].sort(byChance);
+  return [...accounts, ...noteGuesses(pitches, accounts[0]).flatMap(improve)].sort(byChance);
 }
 
-function disputedNotes([best, ...others]: Account[]): Set<number> {
+function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
+  const {counts, sumsCents, tuningCents} = best.hand;
   const disputed = new Set<number>();
-  for (const rival of others.filter(other => best.logChance - other.logChance < DISPUTE_LOG_ODDS)) {
-    const differing = new Float64Array(best.hand.counts.length);
+  for (const rival of rivals) {
+    const differing = new Float64Array(counts.length);
     best.midis.forEach((midi, i) => (differing[midi] += midi === rival.midis[i] ? 0 : 1));
-    differing.forEach((count, midi) => 2 * count > best.hand.counts[midi] && disputed.add(midi));
+    differing.forEach((count, midi) => {
+      const isNearest = Math.abs(sumsCents[midi] / counts[midi] - tuningCents) < 50;
+      const least = DISPUTE_LOG_ODDS[isNearest ? 'nearest' : 'renamed'];
+      if (2 * count > counts[midi] && best.logChance - rival.logChance < least) {
+        disputed.add(midi);
+      }
+    });
   }
   return disputed;
 }
@@ -66,6 +98,11 @@ export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
         );
 
   const disputed = disputedNotes(accounts);
+  if (!chosenKey && pitches.length < LEAST_TELLING_NOTES) {
+    const midis = nearestNotes(pitches, () => 0);
+    const isSure = midis.map((midi, i) => (Math.abs(pitches[i] - 100 * midi) < AMBIGUOUS_CENTS ? 1 : 0));
+    return {account, disputed, midis, isSure};
+  }
   const isSure = account.midis.map((midi, i) =>
     account.certainties[i] >= SURE_CHANCE && !disputed.has(midi) ? 1 : 0,
   );
@@ -81,11 +118,8 @@ const CLEAR_KEY = {logOdds: 2.5, notes: 12};
 export function clearKeyOf({account}: Meanings, {breaks}: Melody, fromIndex = 0): Key | null {
   const {midis, keys, accidentalShare} = account;
   const states = keys.states.slice(fromIndex);
-  const counted = rollups(
-    states,
-    same => same.length,
-    state => state,
-  );
+  const counted = new Map<KeyState, number>();
+  states.forEach(one => counted.set(one, (counted.get(one) ?? 0) + 1));
   const [state, count] = greatest(counted, ([, length]: [KeyState, number]) => length) ?? [];
   const isClear =
     state?.key &&

@@ -42,9 +42,9 @@ export function excerptsOf(melody: Melody): Melody {
 const MOVE_WEIGHTS = [0.5, 1, 1, 0.5, 0.5, 0.35, 0.12, 0.35];
 const WIDE_MOVE_WEIGHT = 0.2;
 
-/** A repeated note seldom moves by more than this. */
+/** A repeated note moves by more than this only when the finger tries again. */
 const SAME_PITCH_CENTS = 25;
-const MOVED_REPEAT_WEIGHT = 0.08;
+const MOVED_REPEAT_WEIGHT = 0.2;
 
 /** How likely it is that a move of `movedCents` was meant as `semitones`. */
 export function moveWeight(semitones: number, movedCents: number): number {

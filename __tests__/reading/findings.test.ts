@@ -1,17 +1,15 @@
 import {randomNormal} from 'd3-random';
 import fc from 'fast-check';
-import {findingSentences} from '../../format/findings';
-import {createWords} from '../../format/words';
-import {findingsOf, noteHabitsOf} from '../../practice/findings';
+import {habitsOf} from '../../practice/findings';
 import {isOpenString} from '../../practice/fingerboard';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {concludeSession} from '../../practice/reading';
 import {tagOf} from '../../synth/habits';
 import {playedSession} from '../../synth/playedSession';
 import {G_MAJOR_MIDIS, simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
+import {found, inWords, said, tags} from '../support/advice';
 import {melody, times} from '../support/melodies';
 
-const words = createWords('en', DEFAULT_SETTINGS);
 const UP_AND_DOWN = [...G_MAJOR_MIDIS, ...G_MAJOR_MIDIS.slice(1, -1).reverse()];
 const SCALES = times(10, UP_AND_DOWN);
 
@@ -20,10 +18,6 @@ function play(leanOf, midis = SCALES) {
   const normal = randomNormal.source(createRandom(1))(0, 3);
   return melody(midis, (midi, index) => leanOf(midi, index) + normal());
 }
-const found = (notes, a4Hz = 440) => findingsOf({a4Hz}, notes);
-const tags = notes => found(notes).map(tagOf);
-const said = (notes, a4Hz = 440) =>
-  found(notes, a4Hz).map(finding => Object.values(findingSentences(finding, words)).join(' '));
 
 describe('tuning', () => {
   test.each([
@@ -35,7 +29,7 @@ describe('tuning', () => {
   ])('%i cents off at A = %i suggests %s', (cents, a4Hz, suggestedA4Hz) => {
     const findings = found(
       play(() => cents),
-      a4Hz,
+      {a4Hz},
     );
     expect(findings).toMatchObject([{kind: 'tuningOffset', suggestedA4Hz}]);
     expect(Math.abs(findings[0].cents - cents)).toBeLessThan(1);
@@ -44,7 +38,7 @@ describe('tuning', () => {
   test('is named once, and taken out before a note is blamed', () => {
     expect(said(play(midi => (midi === 78 ? -8 : 8)))).toEqual([
       expect.stringMatching(/^Everything is about 8 cents sharp.*Retune, or set A to 442\.$/),
-      expect.stringMatching(/^F♯5\/G♭5 sits 1[5-7] cents flat, allowing for your tuning/),
+      expect.stringMatching(/^F♯5 sits 1[5-7] cents flat, allowing for your tuning/),
     ]);
   });
 
@@ -78,7 +72,9 @@ describe('tuning', () => {
         ),
       ),
     ).toEqual([
-      expect.stringMatching(/^Everything is about 20 cents flat\. Check your open strings.*435\.$/),
+      expect.stringMatching(
+        /^Everything is about 20 cents flat\. Check your open strings.*retune\.$/,
+      ),
     ]);
   });
 
@@ -137,13 +133,25 @@ describe('one cause gives one finding', () => {
   });
 });
 
-test('a note 40 cents or more off is given no direction', () => {
-  expect(tags(play(midi => (midi === 78 ? 44 : 0)))).toEqual(['betweenNotes 78']);
+test.each([44, 56])('in a scale, a note %i cents off is known by its place', cents => {
+  expect(found(play(midi => (midi === 78 ? cents : 0)))).toMatchObject([
+    {kind: 'biasedNote', midi: 78, cents: expect.closeTo(cents, -0.5)},
+  ]);
 });
 
-test('strokes on a finger that stays down are one try', () => {
+test('a note that is always green is not to be practised', () => {
+  expect(
+    tags(
+      play(midi => (midi === 78 ? 14 : 0)),
+      {toleranceCents: 25},
+    ),
+  ).toEqual([]);
+  expect(tags(melody(SCALES, midi => (midi === 78 ? 8 : 0)))).toEqual([]);
+});
+
+test('strokes on a finger that stays down are one placing', () => {
   const placing = randomNormal.source(createRandom(2))(0, 10);
-  const placings = G_MAJOR_MIDIS.map(() => placing());
+  const placings = G_MAJOR_MIDIS.map(midi => (isOpenString(midi) ? 0 : placing()));
   const strokes = G_MAJOR_MIDIS.flatMap(midi => times(8, [midi]));
   expect(tags(play((_, index) => placings[Math.floor(index / 8)], strokes))).toEqual([]);
 });
@@ -170,27 +178,27 @@ test('the three costliest are named, in that order', () => {
   ]);
 });
 
-describe('from totals alone', () => {
-  const habitsOf = (habit, seed = 1) =>
-    noteHabitsOf(
-      playedSession(simulateNotes(createRandom(seed), {noteCount: 2000, habit})).noteTotals,
-    );
+const habitsOfNotes = notes => habitsOf([concludeSession(playedSession(notes), notes).digest], 10);
+
+describe('from digests alone', () => {
+  const habitsOfPlayer = (habit, seed = 1) =>
+    habitsOfNotes(simulateNotes(createRandom(seed), {noteCount: 2000, habit}));
 
   test('a biased and a scattered note are told apart', () => {
     const habit = ({midi, errorCents}) =>
       errorCents * (midi === 71 ? 2.5 : 1) + (midi === 78 ? 12 : 0);
-    expect(habitsOf(habit).map(tagOf)).toEqual(['scatteredNote 71', 'biasedNote 78']);
+    expect(habitsOfPlayer(habit).map(tagOf)).toEqual(['scatteredNote 71', 'biasedNote 78']);
   });
 
-  test('an offset suggests no A, since the sessions may have had several', () => {
-    expect(habitsOf(({errorCents}) => errorCents + 8)).toMatchObject([
-      {kind: 'tuningOffset', suggestedA4Hz: null},
-    ]);
+  test('nothing is said of a tuning that is past', () => {
+    expect(habitsOfPlayer(({errorCents}) => errorCents + 8)).toEqual([]);
   });
 
   test('no habit gives nothing', () => {
-    expect([1, 2, 3, 4, 5].flatMap(seed => habitsOf(note => note.errorCents, seed))).toEqual([]);
-    expect(noteHabitsOf([])).toEqual([]);
+    expect([1, 2, 3, 4, 5].flatMap(seed => habitsOfPlayer(note => note.errorCents, seed))).toEqual(
+      [],
+    );
+    expect(habitsOf([], 10)).toEqual([]);
   });
 });
 
@@ -223,13 +231,15 @@ describe('whatever is played', () => {
         const before = JSON.stringify(notes);
         const findings = found(notes);
         const costs = findings.map(finding => finding.cost);
-        const midis = findings.flatMap(finding => finding.midi ?? []);
+        const midis = findings.flatMap(finding =>
+          finding.kind === 'place' ? [] : (finding.midi ?? []),
+        );
         expect(findings.length).toBeLessThanOrEqual(3);
         expect(costs.every(Number.isFinite)).toBe(true);
         expect(costs).toEqual([...costs].sort((a, b) => b - a));
         expect(new Set(midis).size).toBe(midis.length);
-        const habits = noteHabitsOf(playedSession(notes).noteTotals);
-        const sentences = [...findings, ...habits].map(one => findingSentences(one, words));
+        const habits = habitsOfNotes(notes);
+        const sentences = [...findings, ...habits].map(inWords);
         expect(JSON.stringify(sentences)).not.toMatch(/NaN|∞|undefined|\{\{|findings\./);
         expect(JSON.stringify(notes)).toBe(before);
       }),
