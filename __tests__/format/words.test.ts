@@ -24,8 +24,8 @@ test.each([
 });
 
 test('a black key has two spellings, and a spoken name', () => {
-  expect([70, 71].map(english.bothSpellings)).toEqual(['A♯4/B♭4', 'B4']);
-  expect([70, 71].map(english.spokenNote)).toEqual(['A sharp 4', 'B 4']);
+  expect([70, 71].map(midi => english.bothSpellings(midi))).toEqual(['A♯4/B♭4', 'B4']);
+  expect([70, 71].map(midi => english.spokenNote(midi))).toEqual(['A sharp 4', 'B 4']);
 });
 
 test('numbers follow the language, and zero has no sign', () => {

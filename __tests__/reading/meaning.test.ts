@@ -58,7 +58,10 @@ test('a chromatic scale, or a few notes, have no key', () => {
 });
 
 test('a note halfway between two, with nothing else to go by, keeps its name and has no direction', () => {
-  const notes = heardFrom(times(8, [62, 69, 74, 89]), {scatterCents: 1, biasOf: midi => (midi === 89 ? 47 : 0)});
+  const notes = heardFrom(times(8, [62, 69, 74, 89]), {
+    scatterCents: 1,
+    biasOf: midi => (midi === 89 ? 45 : 0),
+  });
   const {rows} = read(notes);
   expect(rows.at(-1)).toMatchObject({midi: 89, count: 8, unsureCount: 8});
   expect(tags(notes)).toEqual(['betweenNotes 89']);

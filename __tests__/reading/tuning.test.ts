@@ -103,6 +103,14 @@ test('one tone is shown from the session’s A, and three fingered notes tell no
   expect(read(heardFrom(times(9, [71, 72, 74]), {tuningCents: 15})).tuning.source).toBe('setting');
 });
 
+test('half of the notes sharp is no tuning', () => {
+  const passage = [74, 78, 81, 83, 86, 85, 86, 88].map(midi => ({
+    midi,
+    offCents: midi > 84 ? 25 : 0,
+  }));
+  expect(read(asHeard(times(3, passage))).tuning.differs).toBe(false);
+});
+
 describe('pure fifths', () => {
   const inPureFifths = (midis, key, extraOf = _ => 0) =>
     asHeard(

@@ -1,12 +1,10 @@
 import {isOpenString} from '../fingerboard';
-import {meanCents, type NoteTotals} from '../noteTotals';
+import {meanCents} from '../noteTotals';
 import {carriedCents} from '../reading/allowances';
 import type {Digest} from '../reading/digest';
 import {levelsOf} from '../reading/noteLevels';
 import {mergeRows} from '../reading/rows';
 import {styleCentsOf} from '../reading/style';
-import type {MeantTotals} from '../reading/types';
-import {DEFAULT_SETTINGS} from '../settings';
 import {oneForEachNote, shortlist, type Finding} from './finding';
 import {estimatesOf} from './noteEstimates';
 import {noteFaultsOf, styleFindings} from './noteFaults';
@@ -17,11 +15,15 @@ import {LEAST_CENTS} from './thresholds';
 /** Playing is in first position when this share of its sessions was. */
 const FIRST_POSITION_SHARE = 0.8;
 
-function habitsOfRows(
-  rows: readonly MeantTotals[],
-  inFirstPosition: boolean,
-  toleranceCents: number,
-) {
+/**
+ * The habits of the fingers over many sessions, which agree with the table of their merged rows at
+ * that tolerance. Nothing is said of the pegs, since those have been turned since.
+ */
+export function habitsOf(digests: readonly Digest[], toleranceCents: number): Finding[] {
+  const rows = mergeRows(digests.map(digest => digest.rows));
+  const inFirstPosition =
+    digests.filter(digest => digest.inFirstPosition).length >=
+    FIRST_POSITION_SHARE * digests.length;
   const levels = levelsOf(rows);
   const styleCents = styleCentsOf(levels);
   const offStrings = levels.filter(
@@ -43,24 +45,3 @@ function habitsOfRows(
   const faults = oneForEachNote([...ofHand, ...ofNotes]);
   return shortlist([...faults, ...styleFindings(styleCents, faults)]);
 }
-
-/**
- * The habits of the fingers over many sessions, which agree with the table of their merged rows at
- * that tolerance. Nothing is said of the pegs, since those have been turned since.
- */
-export function habitsOf(digests: readonly Digest[], toleranceCents: number): Finding[] {
-  const inFirst = digests.filter(digest => digest.inFirstPosition);
-  const rows = mergeRows(digests.map(digest => digest.rows));
-  return habitsOfRows(
-    rows,
-    inFirst.length >= FIRST_POSITION_SHARE * digests.length,
-    toleranceCents,
-  );
-}
-
-export const noteHabitsOf = (rows: readonly NoteTotals[]): Finding[] =>
-  habitsOfRows(
-    rows.map(row => ({...row, spelled: null, unsureCount: 0})),
-    false,
-    DEFAULT_SETTINGS.toleranceCents,
-  );

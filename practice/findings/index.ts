@@ -1,4 +1,4 @@
 export {isReference, subjectsOf} from './finding';
 export type {Finding} from './finding';
-export {habitsOf, noteHabitsOf} from './habits';
+export {habitsOf} from './habits';
 export {findingsOf} from './sessionFindings';

@@ -12,10 +12,13 @@ export const fingeredOf = (notes: readonly NoteEstimate[]): NoteEstimate[] =>
 export function noteFaultsOf(estimates: readonly NoteEstimate[], setting: Setting) {
   const notes = fingeredOf(estimates);
   const {aim, findings: ofHand} = handFindingsOf(notes, setting);
-    const isItsFinger = (note: Finding) =>
+  const isItsFinger = (note: Finding) =>
     note.kind === 'biasedNote' &&
-    ofHand.some(one => one.kind === 'finger' && one.finger === note.finger && one.cents * note.cents > 0);
-  const ofNotes = [...biasedNotesOf(notes, aim, setting).filter(note => !isItsFinger(note)), 
+    ofHand.some(
+      one => one.kind === 'finger' && one.finger === note.finger && one.cents * note.cents > 0,
+    );
+  const ofNotes = [
+    ...biasedNotesOf(notes, aim, setting).filter(note => !isItsFinger(note)),
     ...scatteredNotesOf(notes, setting.table),
   ];
   return {aim, ofHand, ofNotes: ofNotes.sort(byCost)};

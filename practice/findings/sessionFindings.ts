@@ -1,4 +1,4 @@
-import {sum} from 'd3-array';
+import {sort, sum} from 'd3-array';
 import type {SessionReading} from '../reading/types';
 import {approachesOf} from './approach';
 import {oneForEachNote, shortlist, type Finding} from './finding';
@@ -70,15 +70,19 @@ const placesOf = (reading: SessionReading, table: Table): PlaceFinding[] =>
 /** Elsewhere, a note that is at fault only in one place is off by less than this part of its miss there. */
 const ELSEWHERE_PART = 0.4;
 
-/** A place says more than its note does if it takes other notes along, or the note is better elsewhere. */
-function isOwnCause(finding: PlaceFinding, table: Table): boolean {
-  if (finding.kind !== 'place') {
-    return false;
+const RANKS: Partial<Record<Finding['kind'], number>> = {finger: 0, biasedNote: 4, landing: 5};
+
+/** Of several findings on one note, the one that explains it best is kept. That is the lowest here. */
+function rankOf(finding: Finding, table: Table): number {
+  if (finding.kind === 'place') {
+    const {midi, midis, cents, atMs} = finding;
+    const {sumCents, count} = table.rowOf(midi);
+    const elsewhereCents = (sumCents - cents * atMs.length) / (count - atMs.length);
+    const isBetterElsewhere = count > atMs.length && elsewhereCents / cents < ELSEWHERE_PART;
+    const takesOthersAlong = new Set(midis.filter(other => !table.isFine(other))).size > 2;
+    return takesOthersAlong ? 1 : isBetterElsewhere ? 3 : 5;
   }
-  const {midi, midis, cents, atMs} = finding;
-  const {sumCents, count} = table.rowOf(midi);
-  const elsewhereCents = (sumCents - cents * atMs.length) / (count - atMs.length);
-  return midis.length > 1 || (count > atMs.length && elsewhereCents / cents < ELSEWHERE_PART);
+  return RANKS[finding.kind] ?? 2;
 }
 
 /** What a teacher would notice in a session: at most three findings, the costliest first. */
@@ -95,15 +99,15 @@ export function findingsOf(reading: SessionReading): Finding[] {
   }
 
   const {ofHand, ofNotes, ofContext, general} = faultsOf(placings, reading, table);
-  const places = placesOf(reading, table);
-  const faults = oneForEachNote([
+  const isClean = fingered.inTuneCount >= CLEAN_SHARE * fingered.count;
+  const candidates = [
     ...ofHand,
-    ...(fingered.inTuneCount >= CLEAN_SHARE * fingered.count ? [] : general),
-    ...places.filter(place => isOwnCause(place, table)),
+    ...(isClean ? [] : general),
     ...ofContext,
     ...ofNotes,
-    ...places.filter(place => !isOwnCause(place, table)),
-  ]);
+    ...placesOf(reading, table),
+  ];
+  const faults = oneForEachNote(sort(candidates, finding => rankOf(finding, table)));
   return shortlist([
     ...faults,
     ...pegFindingsOf(reading, faults, table),

@@ -34,6 +34,9 @@ const ASSUMED_NOTES = 10;
 /** Another round would change next to nothing. */
 const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
 
+/** Further than this from where the hand would put a note, a pitch is another note. */
+const REACH_CENTS = {inKey: 84, accidental: 55};
+
 const PLAIN_CENTS = {own: 22, neighbour: 65};
 
 export const inRange = (midi: number): number =>
@@ -42,6 +45,12 @@ export const inRange = (midi: number): number =>
 /** The note just below the pitch, at the violin's tuning. It and the next one up are the candidates. */
 export const noteBelow = (pitch: number, {tuningCents}: Hand): number =>
   Math.floor((pitch - tuningCents) / 100);
+
+/** A far-off note is pulled into its key, and hardly out of it: an accidental must lie near where this hand would put it. */
+export const isCandidate = (pitch: number, midi: number, hand: Hand, {shares}: KeyState): boolean =>
+  midi === inRange(midi) &&
+  Math.abs(pitch - 100 * midi - hand.expectedCents[midi]) <=
+    REACH_CENTS[shares[midi % 12] > 0 ? 'inKey' : 'accidental'];
 
 function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
   let accidentals = ASSUMED_NOTES * ACCIDENTAL_SHARE.assumed;
@@ -53,10 +62,10 @@ function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
 }
 
 /** Names each note again from the account, and gives how many names changed. */
-function rename({pitches, breaks}: Melody, account: Account): number {
+function rename({pitches, breaks, isPinned}: Melody, account: Account): number {
   const {midis, certainties, hand, keys, accidentalShare} = account;
   const chanceOf = (i: number, midi: number) =>
-    midi === inRange(midi)
+    isCandidate(pitches[i], midi, hand, keys.states[i])
       ? chanceOfPitch(hand, pitches[i], midi, midi === midis[i]) *
         chanceInKey(midi, keys.states[i], accidentalShare) *
         (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
@@ -77,7 +86,7 @@ function rename({pitches, breaks}: Melody, account: Account): number {
   };
   let changes = 0;
   for (let i = 0; i < pitches.length; i++) {
-    if (isPlain(i)) {
+    if (isPinned[i] || isPlain(i)) {
       certainties[i] = 1;
       continue;
     }
@@ -113,6 +122,9 @@ export function accountOf(
   rounds: number,
   assumedAccidentalShare = ACCIDENTAL_SHARE.assumed,
 ): Account {
+  melody.isPinned.forEach(
+    (isPinned, i) => isPinned && (midis[i] = Math.round(melody.pitches[i] / 100)),
+  );
   const certainties = new Float64Array(midis.length);
   let accidentalShare = assumedAccidentalShare;
   for (let round = 1; ; round++) {

@@ -2,7 +2,7 @@ import type {HeardNote} from '../../pitch';
 import {fingerOf, staysInFirstPosition, type Finger} from '../fingerboard';
 import {isInKey, spell, type Key, type Spelled} from '../key';
 import {targetCents} from '../temperament';
-import {assumptionsFor, inRange, noteBelow} from './account';
+import {assumptionsFor, isCandidate, noteBelow} from './account';
 import {chanceOfPitch} from './hand';
 import {chanceInKey} from './keyPath';
 import {clearKeyOf, LEAST_TELLING_NOTES, meaningsOf, SURE_CHANCE} from './meaning';
@@ -38,9 +38,6 @@ const STALE_SHARE = 1 / 8;
 /** With no key chosen, a note is given another name only on this much evidence. */
 const STRONG_CHANCE = 0.9;
 
-/** Nearer than this to a semitone, a pitch is that note: a wrong one, played in tune. */
-const OWN_NAME_CENTS = 18;
-
 function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
   const melody = melodyOf(recent);
   const meanings = meaningsOf(melody, chosenKey);
@@ -73,7 +70,7 @@ export function createFollower(terms: Terms) {
     const {account, keyState} = current();
     const below = noteBelow(pitch, account.hand);
     const [low, high] = [below, below + 1].map(midi =>
-      midi === inRange(midi)
+      isCandidate(pitch, midi, account.hand, keyState)
         ? chanceOfPitch(account.hand, pitch, midi, false) *
           chanceInKey(midi, keyState, account.accidentalShare)
         : 0,
@@ -104,21 +101,19 @@ export function createFollower(terms: Terms) {
     meaningOf(nearestMidi: number, cents: number): Meaning {
       const pitch = 100 * nearestMidi + cents;
       const likeliest = likeliestNote(pitch);
-      const {account, disputed, clearKey, inFirstPosition} = current();
+      const {disputed, clearKey, inFirstPosition} = current();
       const isSure = terms.key
         ? likeliest.chance > 0
         : likeliest.chance >= SURE_CHANCE && !disputed.has(likeliest.midi);
       const isStrong =
         terms.key || (recent.length >= LEAST_TELLING_NOTES && likeliest.chance >= STRONG_CHANCE);
-      const isInReach =
-        Math.abs(pitch - account.hand.tuningCents - 100 * likeliest.midi) < 100 - OWN_NAME_CENTS;
-      const midi = isSure && isStrong && isInReach ? likeliest.midi : nearestMidi;
+      const midi = isSure && isStrong ? likeliest.midi : nearestMidi;
       const spelled = clearKey && spell(midi, clearKey);
       return {
         midi,
         spelled,
         cents: pitch - 100 * midi - target(midi),
-        isSure: midi === likeliest.midi ? isSure : !isInReach,
+        isSure: isSure && midi === likeliest.midi,
         isInKey: !terms.key || isInKey(midi, terms.key),
         finger: inFirstPosition ? fingerOf(midi, spelled) : null,
       };

@@ -1,4 +1,4 @@
-import {greatest, range, rollups, sum} from 'd3-array';
+import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {isOpenString} from '../fingerboard';
 import {inRange, type Account} from './account';
@@ -106,27 +106,28 @@ export function fingerGuesses(pitches: Float64Array, account: Account): Uint8Arr
 }
 
 const MOST_NOTE_GUESSES = 3;
+/** So many of a name's notes must be far off to one side. */
+const LEAST_FAR_SHARE = 1 / 3;
 
-/** A note that is far off in every octave was meant as its neighbour. */
+/** A name's far-off notes, in every octave, were meant as its neighbour. */
 export function noteGuesses(pitches: Float64Array, account: Account): Uint8Array[] {
   const {midis, hand} = account;
-  const meanOf = (midi: number) => hand.sumsCents[midi] / hand.counts[midi] - hand.tuningCents;
-  const far = range(hand.counts.length).filter(
-    midi => hand.counts[midi] >= LEAST_FAR_NOTES && Math.abs(meanOf(midi)) >= FAR_CENTS,
-  );
-  return rollups(
-    far,
-    same => same,
-    midi => Math.sign(meanOf(midi)) * (1 + (midi % 12)),
-  )
-    .map(([, same]) => same)
-    .sort((a, b) => Math.abs(meanOf(b[0])) - Math.abs(meanOf(a[0])))
-    .slice(0, MOST_NOTE_GUESSES)
-    .map(same =>
-      midis.map((midi, i) => {
-        const side = Math.sign(meanOf(same[0]));
-        const moves = same.includes(midi) && side * offsetAt(pitches, account, i) > 0;
-        return moves ? inRange(midi + side) : midi;
-      }),
+  const offsetOf = (i: number) => offsetAt(pitches, account, i);
+  const far = range(pitches.length).filter(i => Math.abs(offsetOf(i)) >= FAR_CENTS);
+  const isHabit = (same: number[]) =>
+    same.length >=
+    Math.max(
+      LEAST_FAR_NOTES,
+      LEAST_FAR_SHARE * sum(new Set(same.map(i => midis[i])), midi => hand.counts[midi]),
     );
+  const habits = groups(far, i => Math.sign(offsetOf(i)) * (1 + (midis[i] % 12)))
+    .map(([, same]) => same)
+    .filter(isHabit);
+  return sort(habits, same => -Math.abs(mean(same, offsetOf) ?? 0))
+    .slice(0, MOST_NOTE_GUESSES)
+    .map(same => {
+      const guess = midis.slice();
+      same.forEach(i => (guess[i] = inRange(midis[i] + Math.sign(offsetOf(i)))));
+      return guess;
+    });
 }

@@ -12,8 +12,7 @@ export interface Hand {
   expectedCents: Float64Array;
   counts: Float64Array;
   sumsCents: Float64Array;
-  fingeredVariance: number;
-  openVariance: number;
+  variances: number[];
   /** How unusual such a player is, in log odds. */
   cost: number;
 }
@@ -27,11 +26,15 @@ const costOf = (cents: number, usualCents: number) => 2 * Math.log1p((cents / us
 /** The scatter that is assumed before any note, and how many notes that assumption is worth. */
 const ASSUMED = {fingeredCents: 14, openCents: 6, notes: 5};
 export const LEAST_SCATTER_CENTS = 5;
+/** How many notes its kind's scatter is worth to one note. */
+const KIND_NOTES = 12;
+/** A slip counts as no more than 40 cents. */
+const SLIP_SQUARE = 40 ** 2;
 
 /** The ear makes up for about half of a string that is off. */
 const CARRIED_PART = 0.5;
 
-const MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1);
+const FINGERED_MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1).filter(midi => !isOpenString(midi));
 const byMidi = <Value>(valueOf: (midi: number) => Value) => range(HIGHEST_MIDI + 1).map(valueOf);
 const STRING = byMidi(stringOf);
 /** 0 for an open string, and above first position. */
@@ -40,27 +43,34 @@ export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?
 /** Each part is the median of what the parts before leave, with one vote for zero. One note alone shows none. */
 const levelOf = (offsets: number[]) => (offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0));
 
-function scatterOf(
+/** By MIDI number. A note's own scatter is drawn towards that of its kind: fingered, or open. */
+function variancesOf(
   pitches: Float64Array,
   midis: Uint8Array,
   {counts, sumsCents}: Pick<Hand, 'counts' | 'sumsCents'>,
   leastFingeredCents: number,
-) {
-  const assumed = [ASSUMED.fingeredCents ** 2, ASSUMED.openCents ** 2];
-  const squares = assumed.map(variance => ASSUMED.notes * variance);
-  const freedom = assumed.map(() => ASSUMED.notes);
+): number[] {
+  const squares = byMidi(() => 0);
   for (let i = 0; i < pitches.length; i++) {
     const midi = midis[i];
-    const kind = isOpenString(midi) ? 1 : 0;
     const off = pitches[i] - 100 * midi - sumsCents[midi] / counts[midi];
-    // A slip counts as no more than three of the assumed deviations.
-    squares[kind] += off * off < 9 * assumed[kind] ? off * off : 9 * assumed[kind];
-    freedom[kind] += 1 - 1 / counts[midi];
+    squares[midi] += off * off < SLIP_SQUARE ? off * off : SLIP_SQUARE;
   }
-  return {
-    fingeredVariance: Math.max(leastFingeredCents ** 2, squares[0] / freedom[0]),
-    openVariance: Math.max(LEAST_SCATTER_CENTS ** 2, squares[1] / freedom[1]),
-  };
+  const freedomOf = (midi: number) => Math.max(0, counts[midi] - 1);
+  const drawn = (own: readonly number[], towards: number, weight: number) =>
+    (sum(own, midi => squares[midi]) + weight * towards) / (sum(own, freedomOf) + weight);
+  const fingered = Math.max(
+    leastFingeredCents ** 2,
+    drawn(FINGERED_MIDIS, ASSUMED.fingeredCents ** 2, ASSUMED.notes),
+  );
+  const open = Math.max(
+    LEAST_SCATTER_CENTS ** 2,
+    drawn(OPEN_STRING_MIDIS, ASSUMED.openCents ** 2, ASSUMED.notes),
+  );
+  return byMidi(midi => {
+    const usual = isOpenString(midi) ? open : fingered;
+    return counts[midi] < 2 ? usual : Math.max(usual, drawn([midi], usual, KIND_NOTES));
+  });
 }
 
 /** The hand that played these pitches, if they were meant as these notes. */
@@ -73,7 +83,7 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
   }
   const meanOf = (midi: number) => sumsCents[midi] / counts[midi];
   const open = OPEN_STRING_MIDIS.filter(midi => counts[midi] > 0);
-  const fingered = MIDIS.filter(midi => counts[midi] > 0 && !isOpenString(midi));
+  const fingered = FINGERED_MIDIS.filter(midi => counts[midi] > 0);
 
   // The fingers together, and the setting, each vote like one more string.
   const ofFingers = fingered.length < 2 ? [] : [levelOf(fingered.map(meanOf))];
@@ -81,9 +91,7 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
   const expectedCents = new Float64Array(counts.length).fill(tuningCents);
   const left = (midi: number) => meanOf(midi) - expectedCents[midi];
   const shift = (cents: number, applies: (midi: number) => boolean) =>
-    MIDIS.forEach(
-      midi => (expectedCents[midi] += !isOpenString(midi) && applies(midi) ? cents : 0),
-    );
+    FINGERED_MIDIS.forEach(midi => (expectedCents[midi] += applies(midi) ? cents : 0));
 
   // A violin is never left a semitone off, so this cost has no heavy tail.
   let cost = (tuningCents / USUAL.tuning) ** 2 / 2;
@@ -108,9 +116,13 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
     expectedCents,
     cost,
     ...own,
-    ...scatterOf(pitches, midis, own, leastScatterCents),
+    variances: variancesOf(pitches, midis, own, leastScatterCents),
   };
 }
+
+/** Where the hand puts the note: its mean, or where it is expected if it was hardly played. */
+export const centreOf = ({counts, sumsCents, expectedCents}: Hand, midi: number): number =>
+  (sumsCents[midi] + expectedCents[midi]) / (counts[midi] + 1);
 
 /**
  * How likely this hand is to give this pitch for that note: Student's t with seven degrees of
@@ -119,7 +131,7 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
  */
 export function chanceOfPitch(hand: Hand, pitch: number, midi: number, isCounted: boolean): number {
   const offCents = pitch - 100 * midi;
-  const variance = isOpenString(midi) ? hand.openVariance : hand.fingeredVariance;
+  const variance = hand.variances[midi];
   const expectedWeight = variance / (USUAL.note * USUAL.note);
   const weight = hand.counts[midi] - (isCounted ? 1 : 0) + expectedWeight;
   const centre =

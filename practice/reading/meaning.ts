@@ -10,6 +10,7 @@ import {
   type Assumptions,
 } from './account';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
+import {centreOf} from './hand';
 import {marginOf, type KeyState} from './keyPath';
 import {excerptsOf, type Melody} from './melody';
 
@@ -91,7 +92,7 @@ export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
       ? best
       : accountOf(
           melody,
-          nearestNotes(pitches, midi => best.hand.expectedCents[midi]),
+          nearestNotes(pitches, midi => centreOf(best.hand, midi)),
           assumptions,
           FINAL_ROUNDS,
           best.accidentalShare,
@@ -100,7 +101,9 @@ export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
   const disputed = disputedNotes(accounts);
   if (!chosenKey && pitches.length < LEAST_TELLING_NOTES) {
     const midis = nearestNotes(pitches, () => 0);
-    const isSure = midis.map((midi, i) => (Math.abs(pitches[i] - 100 * midi) < AMBIGUOUS_CENTS ? 1 : 0));
+    const isSure = midis.map((midi, i) =>
+      Math.abs(pitches[i] - 100 * midi) < AMBIGUOUS_CENTS ? 1 : 0,
+    );
     return {account, disputed, midis, isSure};
   }
   const isSure = account.midis.map((midi, i) =>

@@ -1,5 +1,6 @@
+import {range} from 'd3-array';
 import type {HeardNote} from '../../pitch';
-import {follows} from './phrases';
+import {follows, tuningRunsOf} from './phrases';
 
 /** Notes as bare pitches, in typed arrays, since the search goes over them many times. */
 export interface Melody {
@@ -7,7 +8,12 @@ export interface Melody {
   pitches: Float64Array;
   /** 1 where a phrase begins, and once more after the last note. */
   breaks: Uint8Array;
+  /** 1 for a note that is plainly an open string being tuned. Its name is not in question. */
+  isPinned: Uint8Array;
 }
+
+/** A note further from an open string may be its neighbour under a wrong finger. */
+const PLAINLY_OPEN_CENTS = 30;
 
 export function melodyOf(heard: readonly HeardNote[]): Melody {
   const pitches = new Float64Array(heard.length);
@@ -16,7 +22,11 @@ export function melodyOf(heard: readonly HeardNote[]): Melody {
     pitches[i] = 100 * heard[i].midi + heard[i].cents;
     breaks[i] = i > 0 && follows(heard[i], heard[i - 1]) ? 0 : 1;
   }
-  return {pitches, breaks};
+  const plainMidis = heard.map(({midi, cents}) =>
+    Math.abs(cents) < PLAINLY_OPEN_CENTS ? midi : 0,
+  );
+  const isPinned = tuningRunsOf(heard, plainMidis);
+  return {pitches, breaks, isPinned};
 }
 
 const EXCERPT_NOTES = 24;
@@ -28,14 +38,17 @@ export function excerptsOf(melody: Melody): Melody {
   if (length <= EXCERPTS * EXCERPT_NOTES) {
     return melody;
   }
-  const pitches = new Float64Array(EXCERPTS * EXCERPT_NOTES);
-  const breaks = new Uint8Array(pitches.length + 1).fill(1);
-  for (let excerpt = 0; excerpt < EXCERPTS; excerpt++) {
+  const places = range(EXCERPTS).flatMap(excerpt => {
     const from = Math.floor((excerpt * (length - EXCERPT_NOTES)) / (EXCERPTS - 1));
-    pitches.set(melody.pitches.subarray(from, from + EXCERPT_NOTES), excerpt * EXCERPT_NOTES);
-    breaks.set(melody.breaks.subarray(from + 1, from + EXCERPT_NOTES), excerpt * EXCERPT_NOTES + 1);
-  }
-  return {pitches, breaks};
+    return range(from, from + EXCERPT_NOTES);
+  });
+  return {
+    pitches: Float64Array.from(places, i => melody.pitches[i]),
+    breaks: Uint8Array.from([...places, length], (i, at) =>
+      at % EXCERPT_NOTES === 0 ? 1 : melody.breaks[i],
+    ),
+    isPinned: Uint8Array.from(places, i => melody.isPinned[i]),
+  };
 }
 
 /** How readily a melody moves by so many semitones: steps most, a tritone least. */

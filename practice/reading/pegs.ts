@@ -1,4 +1,4 @@
-import {least, sum} from 'd3-array';
+import {deviation, least, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {pythagoreanCents, type Temperament} from '../temperament';
 import {sharedError, sharedLevel, type Estimate} from './level';
@@ -43,6 +43,13 @@ function handEstimates(fingered: readonly NoteLevel[], heard: readonly StringLev
   ].flat();
 }
 
+/** Notes that differ from each other show no one level, however exact each of them is. */
+const errorOfHand = (fingered: readonly NoteLevel[]) =>
+  Math.max(
+    sharedError(fingered),
+    (deviation(fingered, ({cents}) => cents) ?? 0) / Math.sqrt(fingered.length) || 0,
+  );
+
 /** The violin's A, for strings tuned in equal or in pure fifths, whichever they fit. */
 function levelOfViolin(
   strings: readonly StringLevel[],
@@ -81,7 +88,7 @@ export function pegsOf(
   const hand = handCents === null ? [] : handEstimates(fingered, heard);
   const source = heard.length > 0 ? 'strings' : hand.length > 0 ? 'notes' : 'setting';
   const cents = source === 'setting' ? 0 : levelOfViolin(agreeing, hand, otherFifths);
-  const error = source === 'strings' ? chanceOfLevel(agreeing) : sharedError(fingered);
+  const error = source === 'strings' ? chanceOfLevel(agreeing) : errorOfHand(fingered);
   const differs = Math.abs(cents) >= Math.max(LEAST_DIFFERENCE_CENTS, CLEAR_ERRORS * error);
   return {
     source,
