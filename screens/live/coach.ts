@@ -8,8 +8,8 @@ import type {Judge} from './display';
 /** An offer that was on the screen for less than this has not been read, and comes again. */
 const READ_AFTER_MS = 3000;
 
-/** Tries are matched anew over this many notes when the key or the A changes. */
-const REPLAYED_NOTES = 2000;
+/** When the key or the A changes, tries are matched anew over this many notes: more would stall a phone. */
+const REPLAYED_NOTES = 500;
 
 export type Offer = TuningOffer | {kind: 'key'; key: Key};
 
@@ -46,7 +46,7 @@ export function createCoach(notesSoFar: () => readonly HeardNote[]) {
   /** A new key or A changes what the earlier tries meant, and they must be judged like this one. */
   function lastTry(judge: Judge): TryResult | null {
     const key = judge.follower.key();
-    if (tries?.judge !== judge || !isSameKey(tries.key, key)) {
+    if (tries?.judge !== judge || (key && !isSameKey(tries.key, key))) {
       tries = {judge, key, tracker: createTryTracker(judge.toleranceCents)};
       notesSoFar().slice(-REPLAYED_NOTES).forEach(follow);
     }
