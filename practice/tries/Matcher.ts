@@ -1,5 +1,5 @@
 import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
-import {Line, type PlayedNote} from './line';
+import {Line, REST_MS, type PlayedNote} from './line';
 import {matchOf, NEEDED_BITS, type Match} from './match';
 import {Passages} from './passages';
 import {FRESH_STEPS, SEED_STEPS, Sources} from './sources';
@@ -31,7 +31,7 @@ export class Matcher {
 
   add(note: PlayedNote): void {
     const {line} = this;
-    const isResting = line.restMsBefore(note) > 0;
+    const isResting = line.silenceMsBefore(note) >= REST_MS;
     if (isResting || line.length - this.readTo >= LOT_STEPS) {
       this.read(isResting);
     }
@@ -59,17 +59,29 @@ export class Matcher {
       : undefined;
   }
 
+  /** Whether a try follows its source closely, up to a rest. */
+  private isClean({alignment, own}: Match): boolean {
+    const pairs = alignment.own.length;
+    return (
+      alignment.faults <= CLEAN_FAULT_SHARE * pairs &&
+      pairs >= (1 - CLEAN_FAULT_SHARE) * (own.to - own.from) &&
+      this.line.restsMs[own.to] !== 0
+    );
+  }
+
   private bestMatchAt(step: number, isResting: boolean): Match | undefined {
     let best: Match | undefined;
-    for (const place of this.sources.candidatesFor(step, step - this.openingAt)) {
+    const places = this.sources.candidatesFor(step, step - this.openingAt);
+    for (let index = 0; index < places.length; index++) {
+      const place = places[index];
       const before = alignBackward(this.line, step, place, this.floor);
       const match = this.extend(before, step, place, isResting);
-      if (
-        match &&
-        match.own.to > step &&
-        match.evidenceBits >= (best?.evidenceBits ?? NEEDED_BITS)
-      ) {
+      const isGood = match && match.own.to > step && match.evidenceBits >= NEEDED_BITS;
+      if (isGood && match.evidenceBits > (best?.evidenceBits ?? 0)) {
         best = match;
+        if (match.isWhole && this.isClean(match)) {
+          break;
+        }
       }
     }
     return best;
@@ -87,17 +99,13 @@ export class Matcher {
     if (!match) {
       return;
     }
-    const {own, alignment} = match;
+    const {own} = match;
     const {passage, isNew} = this.passages.add(match);
     const before = passage.tries[passage.tries.length - 2];
     this.earlierStarts.set(own.from, before.from);
     [before.from, before.to, own.from, own.to].forEach(step => this.tryEdges.add(step));
     // Clean copies would crowd other music out of the sources, and add nothing.
-    const isCopy =
-      !isNew &&
-      alignment.faults <= CLEAN_FAULT_SHARE * alignment.own.length &&
-      alignment.own.length >= (1 - CLEAN_FAULT_SHARE) * (own.to - own.from) &&
-      this.line.restsMs[own.to] !== 0;
+    const isCopy = !isNew && this.isClean(match);
     this.rememberedTo = isCopy ? own.to : this.rememberedTo;
     this.floor = this.openingAt = own.to;
     this.open = undefined;
@@ -108,7 +116,12 @@ export class Matcher {
     const last = alignment.own.length - 1;
     const [step, place] = [alignment.own[last] + 1, alignment.source[last] + 1];
     const resumed = this.extend(alignment, step, place, isResting);
-    const mayChange = own.to - own.from < FRESH_STEPS && this.line.restsMs[own.to] < BREAK_MS;
+    const {line} = this;
+    const mayChange =
+      own.to - own.from < FRESH_STEPS &&
+      line.restsMs[own.to] < BREAK_MS &&
+      resumed?.own.to !== line.length &&
+      !(line.agree(own.to, own.from) && line.agree(own.to + 1, own.from + 1));
     const other = mayChange ? this.bestMatchAt(this.foundAt, isResting) : undefined;
     return other && resumed && other.own.to > resumed.own.to ? other : resumed;
   }
@@ -123,7 +136,7 @@ export class Matcher {
     while (step < end) {
       this.close();
       this.rememberUpTo(step);
-      this.openingAt = line.restsMs[step] > 0 ? step : Math.min(step, this.openingAt);
+      this.openingAt = line.restsMs[step] > 0 || step < this.openingAt ? step : this.openingAt;
       this.open = this.bestMatchAt(step, isResting);
       this.foundAt = step;
       step = this.open?.own.to ?? step + 1;

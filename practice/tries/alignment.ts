@@ -29,6 +29,7 @@ const SLIPS = cross(range(5), range(5), (own, source): Move => {
   .slice(1)
   .sort((a, b) => a.costBits - b.costBits);
 const SINGLE_SLIPS = SLIPS.filter(move => move.run === 1).reverse();
+const SHORT_SLIPS = [...SINGLE_SLIPS, ...SLIPS.filter(move => move.run === 2)];
 /** The ways in which a new try may begin: cleanly, or with a slip in its first notes. */
 const OPENINGS = [0, 1, 2].map(skip => ({own: skip, source: skip})).concat(SINGLE_SLIPS);
 const JUMP_BITS = 4;
@@ -48,10 +49,11 @@ const LONGEST_HALT_MS = 4000;
 
 /** How many steps agree from these two on. A run that ends at a rest on both sides is complete. */
 function runFrom(line: Line, own: number, source: number, sourceEnd: number): number {
+  const {restsMs} = line;
   let run = 0;
   while (run < LOOKAHEAD && source + run < sourceEnd && line.agree(own + run, source + run)) {
     run += 1;
-    if (line.restsMs[own + run] !== 0 && line.restsMs[source + run] !== 0) {
+    if (restsMs[own + run] !== 0 && restsMs[source + run] !== 0) {
       return Math.max(run, SURE_RUN);
     }
   }
@@ -81,15 +83,21 @@ function recover(line: Line, own: number, source: number, {origin, end}: Reach) 
       best = {own: ownSteps, source: sourceSteps, costBits, run};
     }
   };
-  for (const move of SLIPS) {
-    consider(move.own, move.source, move.costBits, move.run);
-    if (best?.run === LOOKAHEAD) {
-      return best;
+  // Most moves fail on their first pair, which is cheaper to see than a run.
+  for (let index = 0; index < SLIPS.length; index++) {
+    const move = SLIPS[index];
+    if (line.agree(own + move.own, source + move.source)) {
+      consider(move.own, move.source, move.costBits, move.run);
+      if (best?.run === LOOKAHEAD) {
+        return best;
+      }
     }
   }
   for (let stumbled = 0; source >= origin + 2 && stumbled <= 1; stumbled++) {
     for (let jump = Math.max(-LONGEST_JUMP, origin - source); jump <= LONGEST_JUMP; jump++) {
-      consider(stumbled, jump, JUMP_BITS + stumbled, SURE_RUN);
+      if (line.agree(own + stumbled, source + jump)) {
+        consider(stumbled, jump, JUMP_BITS + stumbled, SURE_RUN);
+      }
     }
     consider(stumbled, origin - source, JUMP_BITS + stumbled, SURE_RUN);
   }
@@ -171,13 +179,18 @@ export function extendForward(
   alignment.source.splice(kept);
 }
 
-/** Pairs the steps before `own` and `source`, back to `floor` at most, past single slips. */
+/** Pairs the steps before `own` and `source`, back to `floor` at most, past short slips. */
 export function alignBackward(line: Line, own: number, source: number, floor: number): Alignment {
   const alignment: Alignment = {own: [], source: [], bits: 0, faults: 0};
   const first = Math.max(floor, source + 1);
   let [bits, faults, kept] = [0, 0, 0];
-  const agreesAfter = (move: Move) =>
-    own - move.own > first && line.agree(own - move.own - 1, source - move.source - 1);
+  const agreesAfter = (move: Move) => {
+    let run = 0;
+    while (run < move.run && line.agree(own - move.own - run - 1, source - move.source - run - 1)) {
+      run += 1;
+    }
+    return run === move.run && own - move.own - run >= first;
+  };
   while (own > first && source > 0 && bits > alignment.bits - GIVE_UP_BITS) {
     if (line.restsMs[own] > 0 && (line.restsMs[source] > 0 || line.restsMs[own] >= BREAK_MS)) {
       break;
@@ -193,7 +206,7 @@ export function alignBackward(line: Line, own: number, source: number, floor: nu
       }
       continue;
     }
-    const move = SINGLE_SLIPS.find(agreesAfter);
+    const move = SHORT_SLIPS.find(agreesAfter);
     if (!move) {
       break;
     }

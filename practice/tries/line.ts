@@ -10,9 +10,11 @@ const OVER_USUAL_GAP = 1.5;
 /** A beginner's tries at one note lie up to this far apart, and a wrong note further. */
 const SAME_NOTE_SEMITONES = 0.7;
 
+const {abs} = Math;
+
 /** How unlikely an interval is in any music, in bits. Every piece has scales in it. */
 function surpriseOf(semitones: number, semitonesBefore: number): number {
-  const size = Math.abs(semitones);
+  const size = abs(semitones);
   if (size < 2.5) {
     return semitones * semitonesBefore > 0 ? 1 : 2;
   }
@@ -33,49 +35,48 @@ export class Line {
   readonly opensPhrase: boolean[] = [];
   /** The index of each step's first note. */
   readonly firstNotes: number[] = [];
+  length = 0;
+  private lastSemitones = 0;
   private noteCount = 0;
   private endMs = -Infinity;
   private lastGapMs = 0;
   private gapBeforeMs = 0;
 
-  get length(): number {
-    return this.pitches.length;
-  }
-
-  private silenceMsBefore({startMs}: PlayedNote, leastMs: number): number {
+  /** The silence before this note if it is the next, or 0 if that is no breath and no rest. */
+  silenceMsBefore({startMs}: PlayedNote): number {
     const gapMs = startMs - this.endMs;
-    const usualMs = Math.min(this.lastGapMs, this.gapBeforeMs);
-    return gapMs >= leastMs && gapMs >= OVER_USUAL_GAP * usualMs ? gapMs : 0;
-  }
-
-  /** The rest that comes before this note if it is the next, or 0. */
-  restMsBefore(note: PlayedNote): number {
-    return this.silenceMsBefore(note, REST_MS);
+    return gapMs >= BREATH_MS &&
+      gapMs >= OVER_USUAL_GAP * Math.min(this.lastGapMs, this.gapBeforeMs)
+      ? gapMs
+      : 0;
   }
 
   add(note: PlayedNote): void {
-    const {pitches, midis, length} = this;
-    const restMs = this.restMsBefore(note);
-    const pitch = note.midi + note.cents / 100;
-    const semitones = pitch - pitches[length - 1];
-    const opensPhrase = this.silenceMsBefore(note, BREATH_MS) > 0;
-    if (opensPhrase || (note.midi !== midis[length - 1] && Math.abs(semitones) >= 0.5)) {
-      const before = pitches[length - 1] - pitches[length - 2];
-      this.bits.push(surpriseOf(restMs > 0 ? Infinity : semitones, before));
-      pitches.push(pitch);
-      midis.push(note.midi);
-      this.restsMs.push(restMs);
-      this.opensPhrase.push(opensPhrase);
-      this.firstNotes.push(this.noteCount);
+    const {pitches, length} = this;
+    const {midi, startMs} = note;
+    const silenceMs = this.silenceMsBefore(note);
+    const pitch = midi + note.cents / 100;
+    const semitones = length > 0 ? pitch - pitches[length - 1] : 0;
+    if (silenceMs > 0 || (midi !== this.midis[length - 1] && abs(semitones) >= 0.5)) {
+      const isRest = silenceMs >= REST_MS;
+      this.bits[length] = surpriseOf(isRest ? Infinity : semitones, this.lastSemitones);
+      this.midis[length] = midi;
+      this.restsMs[length] = isRest ? silenceMs : 0;
+      this.opensPhrase[length] = silenceMs > 0;
+      this.firstNotes[length] = this.noteCount;
+      pitches[length] = pitch;
+      this.lastSemitones = semitones;
+      this.length += 1;
     }
     this.gapBeforeMs = this.lastGapMs;
-    this.lastGapMs = length > 0 ? note.startMs - this.endMs : 0;
-    this.endMs = note.startMs + note.durationMs;
+    this.lastGapMs = length > 0 ? startMs - this.endMs : 0;
+    this.endMs = startMs + note.durationMs;
     this.noteCount += 1;
   }
 
   agree(step: number, other: number): boolean {
-    return Math.abs(this.pitches[step] - this.pitches[other]) <= SAME_NOTE_SEMITONES;
+    const semitones = this.pitches[step] - this.pitches[other];
+    return semitones <= SAME_NOTE_SEMITONES && semitones >= -SAME_NOTE_SEMITONES;
   }
 
   /** The first note of a step, or the number of notes for the step after the last. */

@@ -12,6 +12,8 @@ export interface Match {
   alignment: Alignment;
   own: Span;
   source: Span;
+  /** It and its source are both phrases of their own. */
+  isWhole: boolean;
   /** The alignment's bits, and what its ends add. */
   evidenceBits: number;
 }
@@ -99,15 +101,16 @@ export function matchOf(alignment: Alignment, surroundings: Surroundings): Match
   const isWhole = Boolean(start && end && sourceStart && sourceEnd);
   const pairs = alignment.own.length;
   const isAlone = isRest(own.from) && isRest(own.to);
-  const midis = alignment.own.map(step => line.midis[step]);
-  const isTrill = !isAlone && midis.every(midi => midi === midis[0] || midi === midis[1]);
+  const {midis} = line;
+  const trilled = [midis[alignment.own[0]], midis[alignment.own[1]]];
+  const isTrill = !isAlone && alignment.own.every(step => trilled.includes(midis[step]));
   if (
-    midis.every(isOpenString) ||
+    alignment.own.every(step => isOpenString(midis[step])) ||
     isTrill ||
     pairs < LEAST_STEPS[isWhole ? 'whole' : 'part'] ||
     alignment.faults > MOST_FAULT_SHARE * pairs
   ) {
-    return {alignment, own, source, evidenceBits: 0};
+    return {alignment, own, source, isWhole, evidenceBits: 0};
   }
 
   const bitsOf = (edge: typeof start, sourceEdge: typeof start) => {
@@ -117,5 +120,5 @@ export function matchOf(alignment: Alignment, surroundings: Surroundings): Match
   };
   const shapeBits = isWhole ? WHOLE_BITS : isAlone && isFresh(source.from) ? DRILL_BITS : 0;
   const edgeBits = bitsOf(start, sourceStart) + bitsOf(end, sourceEnd);
-  return {alignment, own, source, evidenceBits: alignment.bits + edgeBits + shapeBits};
+  return {alignment, own, source, isWhole, evidenceBits: alignment.bits + edgeBits + shapeBits};
 }

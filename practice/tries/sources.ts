@@ -1,4 +1,3 @@
-import {range, sort, union} from 'd3-array';
 import type {Line} from './line';
 
 /** So many steps in a row find an earlier playing, however long ago it was. */
@@ -10,7 +9,7 @@ const PLACES_A_SEED = 6;
 const RECENT_STARTS = 10;
 /** Further into a stretch of playing a match must be long, so it has a telling exact run in it. */
 const OPENING_STEPS = 8;
-const INNER_RUN_BITS = 11;
+const INNER_RUN_BITS = {fresh: 11, old: 18};
 
 const NONE: readonly number[] = [];
 
@@ -55,28 +54,50 @@ export class Sources {
 
   private hasTellingRun(step: number, place: number): boolean {
     const {line} = this;
-    let bits = 0;
-    for (let run = 0; bits < INNER_RUN_BITS && line.agree(step + run, place + run); run++) {
-      bits += line.bits[step + run];
+    let wanted = step - place <= FRESH_STEPS ? INNER_RUN_BITS.fresh : INNER_RUN_BITS.old;
+    for (let run = 0; run < SEED_STEPS || line.agree(step + run, place + run); run++) {
+      wanted -= line.bits[step + run];
+      if (wanted <= 0) {
+        return true;
+      }
     }
-    return bits >= INNER_RUN_BITS;
+    return false;
   }
 
-  /** Oldest first. `stepsIn` counts from the last rest or try. */
-  candidatesFor(step: number, stepsIn: number): readonly number[] {
-    const places =
-      step + SEED_STEPS > this.line.length ? NONE : this.placesBySeed.get(this.seedAt(step));
-    const seeded = (places ?? NONE).filter(
-      place => place < step && (stepsIn < OPENING_STEPS || this.hasTellingRun(step, place)),
-    );
-    if (stepsIn > 0) {
-      return seeded;
-    }
-    // A short try with a slip in it has no seed, so an opening is held against more.
+  /** Whether most of the first few steps have their like at about the same step of the other. */
+  private opensAlike(step: number, start: number): boolean {
     const {line} = this;
-    const fresh = range(Math.max(0, step - FRESH_STEPS), step).filter(
-      place => line.agree(step, place) && line.agree(step + 1, place + 1),
-    );
-    return sort(union(seeded, fresh, this.starts)).filter(place => place < step);
+    let alike = 0;
+    for (let ahead = 0; ahead <= SEED_STEPS; ahead++) {
+      const own = step + ahead;
+      const other = start + ahead;
+      const isAlike =
+        line.agree(own, other) || line.agree(own, other + 1) || line.agree(own, other - 1);
+      alike += isAlike ? 1 : 0;
+    }
+    return start < step && 2 * alike > SEED_STEPS;
+  }
+
+  /** Newest first. `stepsIn` counts from the last rest or try. Plain loops, as this runs for every note. */
+  candidatesFor(step: number, stepsIn: number): readonly number[] {
+    const {line} = this;
+    const places = this.placesBySeed.get(this.seedAt(step)) ?? NONE;
+    const found = stepsIn === 0 ? this.starts.filter(start => this.opensAlike(step, start)) : [];
+    for (let index = 0; index < places.length; index++) {
+      const place = places[index];
+      if (place < step && (stepsIn < OPENING_STEPS || this.hasTellingRun(step, place))) {
+        found.push(place);
+      }
+    }
+    if (stepsIn > 0) {
+      return found.reverse();
+    }
+    // A short try with a slip in it has no seed, so an opening is also held against what is fresh.
+    for (let place = Math.max(0, step - FRESH_STEPS); place < step; place++) {
+      if (line.agree(step, place) && line.agree(step + 1, place + 1)) {
+        found.push(place);
+      }
+    }
+    return Array.from(new Set(found)).sort((a, b) => b - a);
   }
 }
