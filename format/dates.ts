@@ -1,4 +1,5 @@
 import {UTCDateMini} from '@date-fns/utc';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import {isThisYear} from 'date-fns/isThisYear';
 import {de} from 'date-fns/locale/de';
@@ -36,7 +37,7 @@ type Start = Pick<Session, 'startedAt' | 'localDay' | 'utcOffsetMinutes'>;
 /** The player's clock at the start. With no stored offset, today's zone serves if its day agrees. */
 function clockAt({startedAt, localDay, utcOffsetMinutes}: Start): Date | null {
   if (utcOffsetMinutes !== null) {
-    return new UTCDateMini(Date.parse(startedAt) + 60_000 * utcOffsetMinutes);
+    return new UTCDateMini(Date.parse(startedAt) + millisecondsInMinute * utcOffsetMinutes);
   }
   const here = new Date(startedAt);
   return localDayOf(here) === localDay ? here : null;

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {HeardNote} from '../pitch';
 import type {Key} from './key';
 import {localDayOf, type LocalDay} from './localDay';
@@ -19,8 +20,6 @@ import type {Stamp} from './timestamp';
 /** Later notes count in the totals, but are not stored one by one. */
 export const MAX_STORED_NOTES = 20_000;
 export const MAX_LISTENED_MS = 3 * 60 * 60 * 1000;
-
-const MINUTE_MS = 60_000;
 
 export interface Session {
   id: string;
@@ -131,4 +130,4 @@ export const sessionAccuracy = ({
 
 /** Minutes as every screen shows them, and as goals judge them. Under a minute is none. */
 export const wholeMinutes = (ms: number): number =>
-  ms < MINUTE_MS ? 0 : Math.round(ms / MINUTE_MS);
+  ms < millisecondsInMinute ? 0 : Math.round(ms / millisecondsInMinute);

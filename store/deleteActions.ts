@@ -1,5 +1,5 @@
 import {removeWorkingFiles} from '../device/backupFile';
-import {announce} from './events';
+import {notify} from './events';
 import {reopenGoalsMetBy} from './goalActions';
 import {addSessions, selectSession} from './historyActions';
 import {saveSession} from './saving';
@@ -34,7 +34,7 @@ export const deleteSession =
       dispatch(reopenGoalsMetBy(session));
       clearTimeout(services.undoTimer);
       services.undoTimer = setTimeout(() => dispatch(endUndo()), LONGEST_UNDO_MS);
-      announce({kind: 'deleted', sessionId: id, count: selectUndoCount(getState())});
+      notify({kind: 'deleted', sessionId: id, count: selectUndoCount(getState())});
       await dispatch(saveSession());
     }
   };
@@ -56,5 +56,5 @@ export const deleteAllData =
       dispatch(allDeleted());
       dispatch(discardSession());
       removeWorkingFiles().catch(() => {});
-      announce({kind: 'allDeleted'});
+      notify({kind: 'allDeleted'});
     });

@@ -38,7 +38,7 @@ export function subscribeToNotices(listener: (notice: Notice) => void): () => vo
   return unsubscribe;
 }
 
-export function announce(notice: Notice): void {
+export function notify(notice: Notice): void {
   if (!events.all.get('notice')?.length) {
     unheard.push(notice);
   }

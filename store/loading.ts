@@ -1,6 +1,6 @@
 import {reopenGoalsMetBy, settleGoals} from './goalActions';
 import {save} from './saving';
-import {fileLeftSessions, resumeLeftSession} from './session/leftSessions';
+import {completeUnfinishedSessions, resumeUnfinishedSession} from './session/unfinishedSessions';
 import {appChanged} from './slices/app';
 import {historyLoaded, sessionsDeleted} from './slices/history';
 import {recordsLoaded} from './slices/shared';
@@ -28,7 +28,7 @@ export const load =
     await database.loadFirstPart();
     dispatch(takeLoaded());
     if (!getState().app.ready) {
-      await dispatch(resumeLeftSession());
+      await dispatch(resumeUnfinishedSession());
       dispatch(appChanged({ready: true}));
     }
 
@@ -36,7 +36,7 @@ export const load =
     dispatch(takeLoaded());
     dispatch(historyLoaded());
     dispatch(settleGoals(getState().history.sessions));
-    await dispatch(fileLeftSessions());
+    await dispatch(completeUnfinishedSessions());
   };
 
 /** Tries once more whatever could not be read or written. */

@@ -1,4 +1,4 @@
-import {announce} from './events';
+import {notify} from './events';
 import {appChanged} from './slices/app';
 import {deletionsFinished} from './slices/history';
 import type {Thunk} from './state';
@@ -30,6 +30,6 @@ export const save =
 /** Waits for a change to a session to be saved, and tells the player if that failed. */
 export const saveSession = (): Thunk<Promise<void>> => async dispatch => {
   if (!(await dispatch(save()))) {
-    announce({kind: 'saveFailed'});
+    notify({kind: 'saveFailed'});
   }
 };

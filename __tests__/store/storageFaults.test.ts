@@ -139,7 +139,7 @@ describe('a damaged value', () => {
     expect(storage.json('sessions')).toEqual([{...page[0], label: 'Ševčík'}, page[1]]);
   });
 
-  test('among the notes leaves the other pieces readable, and ends a restored session', async () => {
+  test('among the notes leaves the other blocks readable, and ends a restored session', async () => {
     const first = await launch();
     await first.dispatch(startSession());
     await play(Array(1005).fill(0));

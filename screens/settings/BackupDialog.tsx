@@ -1,6 +1,6 @@
 import React from 'react';
 import styled from 'styled-components/native';
-import {Body, Button, Detail, Dialog, Prose, Row, Stack} from '../../controls';
+import {Body, Button, Detail, Dialog, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {localDayOf} from '../../practice/localDay';
 import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
@@ -40,20 +40,17 @@ function Progress({label}: {label: string}) {
 function Contents({savedAt, sessionCount, newSessionCount, goalCount, days}: BackupContents) {
   const {t, day, number} = useWords();
   return (
-    <>
-      <Stack $gap={2}>
-        <Body>{t('backup.contents.savedOn', {day: day(localDayOf(new Date(savedAt)), true)})}</Body>
-        <Body>{t('backup.contents.sessions', {sessions: number(sessionCount)})}</Body>
-        {days && (
-          <Detail>
-            {[...new Set([days.first, days.last])].map(one => day(one, true)).join(' – ')}
-          </Detail>
-        )}
-        <Body>{t('backup.contents.new', {sessions: number(newSessionCount)})}</Body>
-        <Body>{t('backup.contents.goals', {goals: number(goalCount)})}</Body>
-      </Stack>
-      <Prose $tone="detail">{t('backup.help.merge')}</Prose>
-    </>
+    <Stack $gap={2}>
+      <Body>{t('backup.contents.savedOn', {day: day(localDayOf(new Date(savedAt)), true)})}</Body>
+      <Body>{t('backup.contents.sessions', {sessions: number(sessionCount)})}</Body>
+      {days && (
+        <Detail>
+          {[...new Set([days.first, days.last])].map(one => day(one, true)).join(' – ')}
+        </Detail>
+      )}
+      <Body>{t('backup.contents.new', {sessions: number(newSessionCount)})}</Body>
+      <Body>{t('backup.contents.goals', {goals: number(goalCount)})}</Body>
+    </Stack>
   );
 }
 
@@ -83,6 +80,7 @@ export function BackupDialog() {
           />
         )}
       </Row>
+      {isConfirming && <Detail>{t('backup.help.merge')}</Detail>}
     </Dialog>
   );
 }

@@ -11,7 +11,8 @@ import type {Thunk} from '../state';
 import {finalDeletion} from '../storage/DeletedNotes';
 import type {NoteBlocks} from '../storage/NoteStore';
 import {changedSettings} from '../storage/settingsFormat';
-import {BackupError, type OnProgress} from './BackupError';
+import {BackupError} from './BackupError';
+import type {OnProgress} from './progress';
 import {readBackup} from './readBackup';
 
 /** A page's worth, so that each is written once or twice. */

@@ -10,7 +10,8 @@ import {goalFormat} from '../storage/recordFormat';
 import {sessionFormat} from '../storage/sessionFormat';
 import {unpackSettings} from '../storage/settingsFormat';
 import {isFromNewerVersion, isStored} from '../storage/upgrades';
-import {BackupError, type OnProgress} from './BackupError';
+import {BackupError} from './BackupError';
+import type {OnProgress} from './progress';
 import {APP_MARK, headerSchema, MOST_FILE_BYTES, MOST_RECORDS, type Header} from './backupFormat';
 import {fromUtf8, LineReader} from './gzipLines';
 

@@ -4,7 +4,8 @@ import {blockCountOf, rowsOfBlock, type NoteStore} from '../storage/NoteStore';
 import {goalFormat} from '../storage/recordFormat';
 import {sessionFormat} from '../storage/sessionFormat';
 import {SCHEMA_VERSION, versioned} from '../storage/upgrades';
-import {BackupError, type OnProgress} from './BackupError';
+import {BackupError} from './BackupError';
+import type {OnProgress} from './progress';
 import {APP_MARK, MOST_FILE_BYTES, MOST_RECORDS, type Header} from './backupFormat';
 import {createLineWriter} from './gzipLines';
 

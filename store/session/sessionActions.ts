@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
 import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/session';
 import {concluded} from '../digests';
-import {announce, type CompletionCause} from '../events';
+import {notify, type CompletionCause} from '../events';
 import {addSessions} from '../historyActions';
 import {saveSession} from '../saving';
 import {checkpointDropped, checkpointTaken} from '../slices/history';
@@ -39,11 +39,11 @@ export const checkpoint =
   };
 
 /** Moves a session from its checkpoint into the history. */
-export const fileSession =
+export const moveToHistory =
   (session: Session, cause: CompletionCause): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     dispatch(addSessions([{...session, stamp: nextStamp(getState())}]));
-    announce({kind: 'completed', sessionId: session.id, cause});
+    notify({kind: 'completed', sessionId: session.id, cause});
     await dispatch(saveSession());
   };
 
@@ -64,10 +64,10 @@ export const completeSession =
     const session = endedAt(running.writeNotes(database.notes), atMs);
     if (session.noteCount === 0) {
       dispatch(checkpointDropped(session.id));
-      announce({kind: 'nothingHeard'});
+      notify({kind: 'nothingHeard'});
     } else {
       const storedNotes = running.meter.notes.slice(0, MAX_STORED_NOTES);
-      await dispatch(fileSession(concluded(session, storedNotes), cause));
+      await dispatch(moveToHistory(concluded(session, storedNotes), cause));
     }
   };
 

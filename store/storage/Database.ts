@@ -22,7 +22,7 @@ export interface Records {
   deletions: Deletion[];
 }
 
-export const NO_RECORDS: Records = {
+const NO_RECORDS: Records = {
   settings: DEFAULT_SETTINGS,
   goals: [],
   sessions: [],

@@ -3,7 +3,7 @@ import type {CompletionCause} from '../events';
 import {liveChanged} from '../slices/live';
 import type {Thunk} from '../state';
 import {RunningSession} from './RunningSession';
-import {fileSession, wasLeftTooLong} from './sessionActions';
+import {moveToHistory, wasLeftTooLong} from './sessionActions';
 
 const hasExpired = ({endedAt, startedAt}: Session) =>
   wasLeftTooLong(Date.parse(endedAt ?? startedAt));
@@ -12,7 +12,7 @@ const hasExpired = ({endedAt, startedAt}: Session) =>
  * After a kill, the session comes back paused. There are several only if an earlier launch could
  * not read one, and then it is the latest.
  */
-export const resumeLeftSession =
+export const resumeUnfinishedSession =
   (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
     const {checkpoints} = getState().history;
     const session = checkpoints[checkpoints.length - 1];
@@ -30,13 +30,13 @@ export const resumeLeftSession =
   };
 
 /** Completes every session that was left and not resumed, as of its last checkpoint. */
-export const fileLeftSessions = (): Thunk<Promise<unknown>> => (dispatch, getState) => {
+export const completeUnfinishedSessions = (): Thunk<Promise<unknown>> => (dispatch, getState) => {
   const {history, live} = getState();
   const causeOf = (session: Session): CompletionCause =>
     hasExpired(session) ? 'leftPaused' : 'unreadable';
   return Promise.all(
     history.checkpoints
       .filter(({id}) => id !== live.session?.id)
-      .map(session => dispatch(fileSession(session, causeOf(session)))),
+      .map(session => dispatch(moveToHistory(session, causeOf(session)))),
   );
 };
