@@ -1,5 +1,5 @@
 import type {NamedNote} from '../practice/findings/namedNote';
-import type {PlaceFinding} from '../practice/findings/places';
+import type {PlaceFinding} from '../practice/findings/placeFindings';
 import type {Words} from './words';
 
 type NameOf = Words['spokenNote'];

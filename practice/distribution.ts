@@ -36,27 +36,27 @@ export interface TimedCents {
   cents: number;
 }
 
-/** The notes of one stretch of time. Eight in ten lie between `lowCents` and `highCents`. */
-export interface Stretch {
+/** The notes of one slice of time. Eight in ten lie between `lowCents` and `highCents`. */
+export interface TimeSlice {
   index: number;
   lowCents: number;
   middleCents: number;
   highCents: number;
 }
 
-/** Cuts the time up to `endMs` into equal stretches. Those without a note are left out. */
-export function stretchesOf(
+/** Cuts the time up to `endMs` into equal slices. Those without a note are left out. */
+export function timeSlicesOf(
   notes: readonly TimedCents[],
   endMs: number,
   count: number,
   fromMs = 0,
-): Stretch[] {
-  const stretches = range(count).map((): number[] => []);
+): TimeSlice[] {
+  const slices = range(count).map((): number[] => []);
   for (const {startMs, cents} of notes) {
     const index = Math.floor((count * (startMs - fromMs)) / (endMs - fromMs));
-    stretches[Math.min(count - 1, index)].push(cents);
+    slices[Math.min(count - 1, index)].push(cents);
   }
-  return stretches.flatMap((cents, index) => {
+  return slices.flatMap((cents, index) => {
     const sorted = Array.from(new Float64Array(cents).sort());
     const at = (share: number) => quantileSorted(sorted, share) ?? 0;
     return cents.length === 0

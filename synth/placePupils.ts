@@ -1,9 +1,11 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import type {HeardNote} from '../pitch';
-import {placeFindings, type PlaceFinding} from '../practice/findings/places';
+import {placeFindings, type PlaceFinding} from '../practice/findings/placeFindings';
 import {isOpenString} from '../practice/fingerboard';
 import {readSession} from '../practice/reading';
+import {LEAP_SEMITONES} from '../practice/reading/leaps';
+import {GAP_MS, heardNote, PLAIN_TERMS} from './player';
 import {MESSY, simulatePractice, type Practiser} from './practiser';
 import {between, createRandom, type Random} from './random';
 
@@ -27,21 +29,14 @@ export function playShiftTries(random: Random, shiftsCents: number[], scatterCen
   return shiftsCents.flatMap((shiftCents, round) =>
     SHIFT_PASSAGE.map((midi, place): HeardNote => {
       const isShifted = place >= SHIFT_PLACE && place < SHIFT_PLACE + 4;
-      return heard(100 * midi + error() + (isShifted ? shiftCents : 0), {
-        startMs: 1800 + round * TRY_MS + place * NOTE_MS,
-        durationMs: NOTE_MS - 20,
-      });
+      const startMs = 1800 + round * TRY_MS + place * NOTE_MS;
+      return heardNote(midi, error() + (isShifted ? shiftCents : 0), startMs, NOTE_MS - GAP_MS);
     }),
   );
 }
 
-function heard(pitchCents: number, times: Pick<HeardNote, 'startMs' | 'durationMs'>): HeardNote {
-  const midi = Math.round(pitchCents / 100);
-  return {...times, midi, cents: Math.round(10 * (pitchCents - 100 * midi)) / 10, confidence: 0.97};
-}
-
 const LONG_ENOUGH_MS = 250;
-const isLeap = (midi: number, before: number) => Math.abs(midi - before) >= 5;
+const isLeap = (midi: number, before: number) => Math.abs(midi - before) >= LEAP_SEMITONES;
 
 type Slide = (midi: number, previousMidi: number, chanceCents: number) => number;
 
@@ -156,13 +151,11 @@ export const PUPILS_WITH_PLACE: PlacePupil[] = [
   ),
 ];
 
-const TERMS = {a4Hz: 440, toleranceCents: 10, temperament: 'equal', key: null} as const;
-
 /** The share of sessions in which the fault is named, and in which anything else is. */
 export function placeRatesOf({play, isRight}: PlacePupil, sessions: number, firstSeed: number) {
   let [named, extra] = [0, 0];
   for (let seed = firstSeed; seed < firstSeed + sessions; seed++) {
-    const findings = placeFindings(readSession(TERMS, play(createRandom(seed))));
+    const findings = placeFindings(readSession(PLAIN_TERMS, play(createRandom(seed))));
     named += Number(findings.some(finding => isRight?.(finding)));
     extra += Number(findings.some(finding => !isRight?.(finding)));
   }

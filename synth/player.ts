@@ -50,7 +50,7 @@ const LEAP_CHANCE = 0.25;
 const TURN_CHANCE = 0.3;
 const NOTE_LENGTHS_MS = [130, 130, 260, 260, 520, 900];
 const NEW_LENGTH_CHANCE = 0.25;
-const GAP_MS = 20;
+export const GAP_MS = 20;
 
 /** Mostly steps, in runs up and down, with a leap to anywhere now and then. */
 function wander(random: Random, midis: readonly number[], noteCount: number): number[] {
@@ -76,6 +76,23 @@ function composeMelody(random: Random, {midis, noteCount, featured}: Player): nu
   return melody;
 }
 
+/** Past a quarter tone, the listener names the neighbouring note. */
+export function heardNote(
+  midi: number,
+  cents: number,
+  startMs: number,
+  durationMs: number,
+): HeardNote {
+  const semitonesOff = Math.round(cents / 100);
+  return {
+    startMs,
+    durationMs,
+    midi: Math.min(HIGHEST_MIDI, Math.max(LOWEST_MIDI, midi + semitonesOff)),
+    cents: Math.round(10 * (cents - 100 * semitonesOff)) / 10 || 0,
+    confidence: 0.97,
+  };
+}
+
 /** One session's notes, as the listener would report them. */
 export function simulateNotes(random: Random, options: Partial<Player> = {}): HeardNote[] {
   const player = {...PLAIN_PLAYER, ...options};
@@ -98,14 +115,6 @@ export function simulateNotes(random: Random, options: Partial<Player> = {}): He
       progress: index / melody.length,
       errorCents: scatterCents * normal(),
     });
-    // Past a quarter tone, the listener names the neighbouring note.
-    const semitonesOff = Math.round(cents / 100);
-    return {
-      startMs,
-      durationMs,
-      midi: Math.min(HIGHEST_MIDI, Math.max(LOWEST_MIDI, midi + semitonesOff)),
-      cents: Math.round(10 * (cents - 100 * semitonesOff)) / 10 || 0,
-      confidence: 0.97,
-    };
+    return heardNote(midi, cents, startMs, durationMs);
   });
 }

@@ -1,5 +1,6 @@
 import {randomInt, randomNormal} from 'd3-random';
 import type {HeardNote} from '../pitch';
+import {GAP_MS, heardNote} from './player';
 import {between, type Random} from './random';
 import {composePassages} from './repertoire';
 
@@ -25,7 +26,7 @@ export interface NoteToPlay extends Written {
   errorCents: number;
 }
 
-/** A `Chance` is that of each note, or of each try, as its comment says. */
+/** The chances are of each note, try or passage, as their comments say. */
 export interface Practiser {
   passageCount: number;
   exerciseShare: number;
@@ -63,7 +64,6 @@ const TIDY: Practiser = {
   returnChance: 0.3,
 };
 
-const GAP_MS = 20;
 const GHOST_MS = 90;
 const LEAST_DRILLED_PASSAGE = 16;
 
@@ -79,11 +79,8 @@ export function simulatePractice(random: Random, options: Partial<Practiser> = {
   let nowMs = 0;
   let playing = 0;
 
-  function sound(pitchCents: number, durationMs: number, written: Written | null) {
-    const midi = Math.round(pitchCents / 100);
-    const cents = Math.round(10 * (pitchCents - 100 * midi)) / 10 || 0;
-    const startMs = Math.round(nowMs);
-    notes.push({startMs, durationMs, midi, cents, confidence: 0.97, written, playing});
+  function sound(midi: number, cents: number, durationMs: number, written: Written | null) {
+    notes.push({...heardNote(midi, cents, Math.round(nowMs), durationMs), written, playing});
     nowMs += durationMs + GAP_MS;
   }
 
@@ -105,10 +102,10 @@ export function simulatePractice(random: Random, options: Partial<Practiser> = {
       if (happens(player.missedChance)) {
         nowMs += durationMs;
       } else {
-        sound(100 * midi + cents, durationMs, {passage, place});
+        sound(midi, cents, durationMs, {passage, place});
       }
       if (happens(player.ghostChance)) {
-        sound(100 * (midi + 12) + cents, GHOST_MS, null);
+        sound(midi + 12, cents, GHOST_MS, null);
       }
     }
   }

@@ -15,7 +15,7 @@ const shareIn = <Item>(part: Set<Item>, whole: Set<Item>) =>
   Array.from(part).filter(item => whole.has(item)).length / part.size;
 
 /** Holds the tries that are found against what the player set out to play. */
-export function judgeTries(notes: readonly PractisedNote[]) {
+function judgeTries(notes: readonly PractisedNote[]) {
   const notesOf = ({fromNote, toNote}: Try) => notes.slice(fromNote, toNote);
   const matches = triesOf(notes, 10).passages.flatMap(tries =>
     tries.slice(1).map((attempt, index) => {

@@ -1,7 +1,7 @@
 import {sum} from 'd3-array';
 import fc from 'fast-check';
 import {placeOf, rowCountFor} from '../../charts/fingerboardLayout';
-import {histogramOf, stretchesOf} from '../../practice/distribution';
+import {histogramOf, timeSlicesOf} from '../../practice/distribution';
 import {
   fingeredAccuracy,
   leanOf,
@@ -163,7 +163,7 @@ test('a note on the edge of the tolerance falls in a bin inside the band', () =>
 
 test('the timeline leaves a silent stretch empty', () => {
   const early = Array.from({length: 11}, (_, i) => ({startMs: i, cents: 10 - 2 * i}));
-  expect(stretchesOf([...early, {startMs: 900, cents: 7}], 900, 3)).toEqual([
+  expect(timeSlicesOf([...early, {startMs: 900, cents: 7}], 900, 3)).toEqual([
     {index: 0, lowCents: -8, middleCents: 0, highCents: 8},
     {index: 2, lowCents: 7, middleCents: 7, highCents: 7},
   ]);

@@ -25,5 +25,3 @@ export function played(text: string, noteMs = NOTE_MS) {
   }
   return notes;
 }
-
-export const TERMS = {a4Hz: 440, toleranceCents: 10, temperament: 'equal', key: null} as const;

@@ -2,18 +2,18 @@ import {line} from 'd3-shape';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import type {Stretch} from '../../practice/distribution';
+import type {TimeSlice} from '../../practice/distribution';
 import {INTONATIONS, type Intonation} from '../../practice/intonation';
 import {BARS} from '../../practice/report/outline';
 import type {Scales} from './layout';
 
 interface BarsProps extends Scales {
-  stretches: readonly Stretch[];
+  slices: readonly TimeSlice[];
   toleranceCents: number;
 }
 
 /** For more notes than dots can show: the spread of each moment, and a line through the middles. */
-export function Bars({stretches, toleranceCents, x, y}: BarsProps) {
+export function Bars({slices, toleranceCents, x, y}: BarsProps) {
   const theme = useTheme();
   const [fromMs, toMs] = x.domain();
   const xOf = (index: number) => x(fromMs + ((index + 0.5) * (toMs - fromMs)) / BARS);
@@ -23,14 +23,14 @@ export function Bars({stretches, toleranceCents, x, y}: BarsProps) {
     sharp: [toleranceCents, Infinity],
   };
   const partsWithin = ([floor, ceiling]: [number, number]) =>
-    stretches
+    slices
       .filter(({lowCents, highCents}) => highCents > floor && lowCents < ceiling)
       .map(
         ({index, lowCents, highCents}) =>
           `M${xOf(index)} ${y(Math.max(floor, lowCents))}V${y(Math.min(ceiling, highCents))}`,
       )
       .join('');
-  const middles = line()(stretches.map(({index, middleCents}) => [xOf(index), y(middleCents)]));
+  const middles = line()(slices.map(({index, middleCents}) => [xOf(index), y(middleCents)]));
   return (
     <>
       {INTONATIONS.map(intonation => (

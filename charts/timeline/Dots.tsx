@@ -3,6 +3,7 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
+import {clamp} from '../../practice/clamp';
 import {intonationOf, INTONATIONS} from '../../practice/intonation';
 import {landingOf} from '../../practice/landings';
 import type {ReadNote} from '../../practice/reading';
@@ -31,7 +32,7 @@ function Names({notes, x, y}: DotsProps) {
   notes.forEach(({heard, midi, spelled, cents}, key) => {
     const name = noteName(midi, spelled);
     const halfDp = (LETTER_DP * name.length) / 2;
-    const xDp = Math.min(rightDp - halfDp, Math.max(LEFT_DP + halfDp, x(heard.startMs)));
+    const xDp = clamp(x(heard.startMs), LEFT_DP + halfDp, rightDp - halfDp);
     const isFree = (atDp: number) =>
       atDp >= NAME_DP.height &&
       atDp <= PLOT_DP &&

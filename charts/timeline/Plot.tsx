@@ -3,7 +3,7 @@ import React, {memo} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {stretchesOf} from '../../practice/distribution';
+import {timeSlicesOf} from '../../practice/distribution';
 import type {SessionReading} from '../../practice/reading';
 import {BARS, MOST_DOTS, tryMarksIn, type Outline} from '../../practice/report/outline';
 import {triesOfReading} from '../../practice/tries/ofReading';
@@ -31,7 +31,7 @@ function contentsOf({outline, reading, view}: PlotProps) {
   const [from, to] = notesIn(played, view);
   const tries = tryMarksIn(reading, view.fromMs, view.toMs);
   return to - from > MOST_DOTS
-    ? {bars: stretchesOf(played.slice(from, to), view.toMs, BARS, view.fromMs), dots: [], tries}
+    ? {bars: timeSlicesOf(played.slice(from, to), view.toMs, BARS, view.fromMs), dots: [], tries}
     : {bars: null, dots: reading.notes.slice(from, to), tries};
 }
 
@@ -61,7 +61,7 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
         </G>
       ))}
       {bars ? (
-        <Bars stretches={bars} toleranceCents={toleranceCents} x={x} y={y} />
+        <Bars slices={bars} toleranceCents={toleranceCents} x={x} y={y} />
       ) : (
         <Dots notes={dots} toleranceCents={toleranceCents} x={x} y={y} />
       )}

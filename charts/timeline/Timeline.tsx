@@ -4,6 +4,7 @@ import {useTheme} from 'styled-components/native';
 import {Stack, useSize} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
+import {clamp} from '../../practice/clamp';
 import type {SessionReading} from '../../practice/reading';
 import {SPOKEN_PARTS, type Outline} from '../../practice/report/outline';
 import {triesOfReading} from '../../practice/tries/ofReading';
@@ -29,7 +30,7 @@ const RING_DP = 7.5;
 const NOT_LOADED = {played: [], places: []};
 
 function describe({parts, tries, endMs}: Outline, {t, signed, clock}: Words) {
-  const stretches = parts.map(({index, lowCents, middleCents, highCents}) =>
+  const slices = parts.map(({index, lowCents, middleCents, highCents}) =>
     t('charts.timeline.part', {
       time: clock((index * endMs) / SPOKEN_PARTS),
       middle: signed(middleCents),
@@ -44,7 +45,7 @@ function describe({parts, tries, endMs}: Outline, {t, signed, clock}: Words) {
       cents: centsOff,
     }),
   );
-  return t('charts.timeline.description', {parts: [...stretches, ...lastTries].join(' ')});
+  return t('charts.timeline.description', {parts: [...slices, ...lastTries].join(' ')});
 }
 
 interface TimelineProps {
@@ -96,7 +97,7 @@ export function Timeline({outline, reading, toleranceCents, shown}: TimelineProp
   function point(acrossDp: number) {
     const [from, to] = notesIn(played, view);
     if (from < to) {
-      setChosen(Math.min(to - 1, Math.max(from, noteNearest(played, timeAt(view, acrossDp)))));
+      setChosen(clamp(noteNearest(played, timeAt(view, acrossDp)), from, to - 1));
     }
   }
 

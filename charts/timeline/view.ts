@@ -1,6 +1,7 @@
 import {bisector} from 'd3-array';
+import {clamp} from '../../practice/clamp';
 
-/** The stretch of the session that is in sight. */
+/** The part of the session that is in sight. */
 export interface View {
   fromMs: number;
   toMs: number;
@@ -19,8 +20,8 @@ export const spanOf = ({fromMs, toMs}: View): number => toMs - fromMs;
 
 /** A view about that wide, with `atMs` at that share of its width as far as the session allows. */
 export function viewAt(atMs: number, share: number, wantedMs: number, endMs: number): View {
-  const spanMs = Math.min(endMs, Math.max(NARROWEST_MS, wantedMs));
-  const fromMs = Math.min(endMs - spanMs, Math.max(0, atMs - share * spanMs));
+  const spanMs = clamp(wantedMs, NARROWEST_MS, endMs);
+  const fromMs = clamp(atMs - share * spanMs, 0, endMs - spanMs);
   return {fromMs, toMs: fromMs + spanMs};
 }
 

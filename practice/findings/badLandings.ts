@@ -4,6 +4,7 @@ import {landingOf} from '../landings';
 import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
 import type {ReadNote, SessionReading} from '../reading/types';
 import {isMove, nameOf, type NamedNote} from './namedNote';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 
 type Scope = {scope: 'all' | 'leaps'} | ({scope: 'note'} & NamedNote);
 
@@ -21,9 +22,6 @@ export type BadLanding = Scope & {
   cost: number;
 };
 
-const FALSE_ALARM_SHARE = 0.005;
-/** The start of a bow stroke alone bends the pitch by less than this. */
-const LEAST_SLIDE_CENTS = 12;
 /** A habit shows in at least this share of its notes. */
 const LEAST_SHARE = 0.5;
 /** Where this share of the other notes slide too, the habit is the whole hand's. */
@@ -54,7 +52,7 @@ function arrivalsOf({notes, terms}: SessionReading): Arrival[] {
     const {landedCents, cents} = note;
     const landing = landingOf(note, terms.toleranceCents);
     if (landing && landedCents !== null) {
-      const slid = landing === 'corrected' && Math.abs(landedCents - cents) >= LEAST_SLIDE_CENTS;
+      const slid = landing === 'corrected' && Math.abs(landedCents - cents) >= LEAST_CENTS.slide;
       arrivals.push({note, before: notes[index - 1], landedCents, slid});
     }
   });
@@ -100,7 +98,7 @@ function worstGroupOf(arrivals: readonly Arrival[]): Group | undefined {
       ? []
       : {group, chance: hypgeom.sf(hits - 1, arrivals.length, allHits, count), hits};
   });
-  const sure = tested.filter(({chance}) => chance < FALSE_ALARM_SHARE / groups.length);
+  const sure = tested.filter(({chance}) => chance < FALSE_ALARM_SHARE.landing / groups.length);
   return least(sure, (a, b) => a.chance - b.chance || b.hits - a.hits)?.group;
 }
 

@@ -1,7 +1,7 @@
 import type {Finger} from '../fingerboard';
 import type {Spelled} from '../key';
 import type {Subject} from '../reading/digest';
-import type {PlaceFinding} from './places';
+import type {PlaceFinding} from './placeFindings';
 
 export interface SpelledNote {
   midi: number;

@@ -1,12 +1,10 @@
-import type {Spelled} from '../key';
 import {intervalTo} from '../reading/leaps';
 import type {ReadNote} from '../reading/types';
+import type {SpelledNote} from './finding';
 
 /** A note, or the move to it from another. */
-export interface NamedNote {
-  midi: number;
-  spelled: Spelled | null;
-  from: {midi: number; spelled: Spelled | null} | null;
+export interface NamedNote extends SpelledNote {
+  from: SpelledNote | null;
 }
 
 /** From a third on, a note is found by a reach or a shift, so the move is worth naming. */

@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import {isOpenString} from '../fingerboard';
 import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
 import type {ReadNote} from '../reading/types';
@@ -68,7 +69,7 @@ export function scatterAwayFrom(
   const variance = Math.max(LEAST_SCATTER_CENTS ** 2, squares / count);
   const leapVariance = (leapSquares + PRIOR_NOTES * variance) / (leaps + PRIOR_NOTES);
   // Neighbours err together when the whole hand wanders, and a run's mean then scatters more.
-  const correlation = Math.min(1, Math.max(0, products / pairs / variance || 0));
+  const correlation = clamp(products / pairs / variance || 0, 0, 1);
   return {
     count,
     biasOf: midi => sums[midi] / (counts[midi] + PRIOR_NOTES),

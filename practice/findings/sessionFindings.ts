@@ -8,7 +8,7 @@ import {estimatesOf} from './noteEstimates';
 import {fingeredOf, noteFaultsOf, styleFindings} from './noteFaults';
 import {samplesOfPlacings} from './noteSamples';
 import {pegFindingsOf} from './pegFindings';
-import {placeFindings, type PlaceFinding} from './places';
+import {placeFindings, type PlaceFinding} from './placeFindings';
 import {placingsOf, type Placing} from './placings';
 import {tableOf, type Table} from './table';
 import {LEAST_PLACINGS} from './thresholds';

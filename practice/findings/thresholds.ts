@@ -13,6 +13,9 @@ export const FALSE_ALARM_SHARE = {
   tilt: 0.002,
   /** Each of leaps, quick notes and tiring. */
   hardPlace: 0.003,
+  /** These two are bounds that their tests stay far below, since each asks for a large miss too. */
+  place: 0.008,
+  landing: 0.005,
 } as const;
 
 /** Enough notes make any trifle significant. Below these sizes a teacher would let it pass. */
@@ -27,6 +30,10 @@ export const LEAST_CENTS = {
   further: 3,
   /** A note with a smaller standard deviation is nearly always in tune. */
   spread: 8,
+  /** In the tries that missed one place. */
+  place: 14,
+  /** The start of a bow stroke alone bends the pitch by less than this. */
+  slide: 12,
 } as const;
 
 /** A scattered note spreads at least this many times as widely as the player's other notes. */

@@ -5,6 +5,7 @@ import type {ReadNote, SessionReading} from '../reading/types';
 import {triesOfReading} from '../tries/ofReading';
 import {isMove, nameOf, type NamedNote} from './namedNote';
 import {residualsOf, scatterAwayFrom} from './placeScatter';
+import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 
 /** A place in a repeated passage that goes wrong in the same way, try after try. */
 export interface WeakPlace extends NamedNote {
@@ -21,7 +22,6 @@ export interface WeakPlace extends NamedNote {
   cost: number;
 }
 
-const FALSE_ALARM_SHARE = 0.008;
 /** A shift that falls short takes the next few notes with it. */
 const LONGEST_RUN = 6;
 /** A slip is wilder than a normal law allows: Student's t with this freedom for each note of a run. */
@@ -30,7 +30,6 @@ const TAIL_FREEDOM = 6;
 const MOVE_WEIGHT = 1.15;
 const LEAST_MISSES = 2;
 const LEAST_MISSED_SHARE = 0.4;
-const LEAST_CENTS = 14;
 const LEAST_OTHER_NOTES = 8;
 const MOST_TESTED = 4;
 const MOST_FINDINGS = 2;
@@ -104,7 +103,7 @@ function placeOf(run: Run, {notes, terms}: SessionReading, residuals: Float64Arr
   const cents = mean(missed, attempt => attempt.cents) ?? 0;
   if (
     missed.length < Math.max(LEAST_MISSES, LEAST_MISSED_SHARE * tries.length) ||
-    Math.abs(cents) < LEAST_CENTS
+    Math.abs(cents) < LEAST_CENTS.place
   ) {
     return undefined;
   }
@@ -149,7 +148,7 @@ export function weakPlacesOf(reading: SessionReading): WeakPlace[] {
     .sort((a, b) => b.weight - a.weight);
 
   // The notes chose each run's side. They chose its length too, but the runs overlap, which makes up for it.
-  const level = FALSE_ALARM_SHARE / (2 * runs.length);
+  const level = FALSE_ALARM_SHARE.place / (2 * runs.length);
   const found: WeakPlace[] = [];
   const taken = new Set<number>();
   let tested = 0;

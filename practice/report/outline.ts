@@ -1,4 +1,4 @@
-import {stretchesOf, type Stretch, type TimedCents} from '../distribution';
+import {timeSlicesOf, type TimeSlice, type TimedCents} from '../distribution';
 import type {SessionReading} from '../reading/types';
 import type {Try} from '../tries';
 import {triesOfReading} from '../tries/ofReading';
@@ -20,9 +20,9 @@ export interface Outline {
   /** The ends of its scale, which stay as they are on zooming. */
   lowCents: number;
   highCents: number;
-  parts: Stretch[];
+  parts: TimeSlice[];
   /** Null where dots are drawn. */
-  bars: Stretch[] | null;
+  bars: TimeSlice[] | null;
   hasTries: boolean;
   /** Those that are long enough to see. */
   tries: TryMark[];
@@ -57,7 +57,7 @@ export function outerTries(passages: readonly Try[][]): Try[] {
   return kept;
 }
 
-/** The tries to mark in a view of that stretch of time. */
+/** The tries to mark in a view from one time to another. */
 export function tryMarksIn(reading: SessionReading, fromMs: number, toMs: number): TryMark[] {
   const {played, passages} = triesOfReading(reading);
   return outerTries(passages)
@@ -82,8 +82,8 @@ export function outlineOf(reading: SessionReading, listenedMs: number): Outline 
   const {played, passages} = triesOfReading(reading);
   const last = played[played.length - 1];
   const endMs = Math.max(1, listenedMs, last ? last.startMs + last.durationMs : 0);
-  const stretches = (count: number) =>
-    stretchesOf(played, endMs, count).map(({index, lowCents, middleCents, highCents}) => ({
+  const slices = (count: number) =>
+    timeSlicesOf(played, endMs, count).map(({index, lowCents, middleCents, highCents}) => ({
       index,
       lowCents: toTenths(lowCents),
       middleCents: toTenths(middleCents),
@@ -93,8 +93,8 @@ export function outlineOf(reading: SessionReading, listenedMs: number): Outline 
     endMs,
     lowCents: reachOn(-1, played, reading.terms.toleranceCents),
     highCents: reachOn(1, played, reading.terms.toleranceCents),
-    parts: stretches(SPOKEN_PARTS),
-    bars: played.length > MOST_DOTS ? stretches(BARS) : null,
+    parts: slices(SPOKEN_PARTS),
+    bars: played.length > MOST_DOTS ? slices(BARS) : null,
     hasTries: passages.length > 0,
     tries: tryMarksIn(reading, 0, endMs),
   };

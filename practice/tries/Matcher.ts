@@ -1,8 +1,8 @@
 import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
-import {Line, REST_MS, type PlayedNote} from './line';
-import {matchOf, NEEDED_BITS, type Match} from './match';
+import {Line, REST_MS, type TimedNote} from './melodicLine';
+import {matchOf, NEEDED_BITS, type Match} from './evidence';
 import {Passages} from './passages';
-import {FRESH_STEPS, SEED_STEPS, Sources} from './sources';
+import {FRESH_STEPS, SEED_STEPS, EarlierMusic} from './EarlierMusic';
 
 /** Playing with no rest is read in lots of this many steps, so that no one note pays for it all. */
 const LOT_STEPS = 128;
@@ -19,7 +19,7 @@ export class Matcher {
   readonly passages = new Passages();
   /** The last try, while the player may still be only halting in it. */
   open: Match | undefined;
-  private readonly sources = new Sources(this.line);
+  private readonly earlierMusic = new EarlierMusic(this.line);
   private readonly tryEdges = new Set<number>();
   /** For a step that begins a try, where the try before it at that passage began. */
   private readonly earlierStarts = new Map<number, number>();
@@ -29,7 +29,7 @@ export class Matcher {
   private openingAt = 0;
   private foundAt = 0;
 
-  add(note: PlayedNote): void {
+  add(note: TimedNote): void {
     const {line} = this;
     const isResting = line.silenceMsBefore(note) >= REST_MS;
     if (isResting || line.length - this.readTo >= LOT_STEPS) {
@@ -71,7 +71,7 @@ export class Matcher {
 
   private bestMatchAt(step: number, isResting: boolean): Match | undefined {
     let best: Match | undefined;
-    const places = this.sources.candidatesFor(step, step - this.openingAt);
+    const places = this.earlierMusic.candidatesFor(step, step - this.openingAt);
     for (let index = 0; index < places.length; index++) {
       const place = places[index];
       const before = alignBackward(this.line, step, place, this.floor);
@@ -89,7 +89,7 @@ export class Matcher {
 
   private rememberUpTo(end: number): void {
     while (this.rememberedTo < end) {
-      this.sources.remember(this.rememberedTo++);
+      this.earlierMusic.remember(this.rememberedTo++);
     }
   }
 

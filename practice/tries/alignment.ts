@@ -1,5 +1,5 @@
 import {cross, range} from 'd3-array';
-import type {Line} from './line';
+import type {Line} from './melodicLine';
 
 /**
  * Steps of the line paired with earlier ones, its source, as in a seed-and-extend search of a

@@ -1,5 +1,5 @@
-import type {Match, Span} from './match';
-import {keepLatest} from './sources';
+import type {Match, Span} from './evidence';
+import {keepLatest} from './EarlierMusic';
 
 export interface Passage {
   /** How many places its last try had. */

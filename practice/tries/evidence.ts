@@ -1,6 +1,6 @@
 import {isOpenString} from '../fingerboard';
 import type {Alignment} from './alignment';
-import type {Line} from './line';
+import type {Line} from './melodicLine';
 
 /** Steps from `from` up to, but not including, `to`. */
 export interface Span {

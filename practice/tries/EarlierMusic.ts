@@ -1,4 +1,4 @@
-import type {Line} from './line';
+import type {Line} from './melodicLine';
 
 /** So many steps in a row find an earlier playing, however long ago it was. */
 export const SEED_STEPS = 4;
@@ -20,7 +20,7 @@ export function keepLatest<Item>(list: Item[], item: Item, most: number): void {
 }
 
 /** Remembers where music was played, and says where a step may have been played before. */
-export class Sources {
+export class EarlierMusic {
   private readonly placesBySeed = new Map<number, number[]>();
   private readonly starts: number[] = [];
 
