@@ -1,8 +1,7 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {TFunction} from 'i18next';
 import {wholeMinutes} from '../practice/session';
 import type {Language} from '../practice/settings';
-
-const MINUTE_MS = 60_000;
 
 export function createNumbers(language: Language, t: TFunction) {
   // Building an Intl format is slow on Hermes, so each is built once, when first needed.
@@ -32,7 +31,7 @@ export function createNumbers(language: Language, t: TFunction) {
 
   /** "45 s", "24 min", "1 h 12 min" */
   function duration(ms: number): string {
-    if (ms < MINUTE_MS) {
+    if (ms < millisecondsInMinute) {
       return t('format.seconds', {seconds: Math.floor(ms / 1000)});
     }
     const minutes = wholeMinutes(ms);

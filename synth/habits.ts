@@ -2,6 +2,7 @@ import {randomNormal} from 'd3-random';
 import {findingsOf, type Finding} from '../practice/findings';
 import {fingerOf, stringOf} from '../practice/fingerboard';
 import {readSession} from '../practice/reading';
+import {LEAP_SEMITONES} from '../practice/reading/leaps';
 import {G_MAJOR_MIDIS, PLAIN_TERMS, simulateNotes, type NoteInContext, type Player} from './player';
 import {createRandom, type Random} from './random';
 
@@ -34,7 +35,8 @@ const wider = (
   more: Partial<Player> = {},
 ) => offsetBy(note => (when(note) ? (factor - 1) * note.errorCents : 0), more);
 const isFeatured = ({midi}: NoteInContext) => midi === F_SHARP_5;
-const isLeap = ({midi, previousMidi}: NoteInContext) => Math.abs(midi - previousMidi) >= 5;
+const isLeap = ({midi, previousMidi}: NoteInContext) =>
+  Math.abs(midi - previousMidi) >= LEAP_SEMITONES;
 const pureFifths = (chain: number[], firstFromA: number) => (note: NoteInContext) =>
   1.955 * (firstFromA + chain.indexOf(note.midi % 12));
 

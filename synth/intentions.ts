@@ -3,6 +3,7 @@ import {randomInt, randomNormal, randomUniform} from 'd3-random';
 import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../pitch';
 import {fingerOf, isOpenString, stringOf} from '../practice/fingerboard';
 import {readSession} from '../practice/reading';
+import {toTenths} from '../practice/remeasure';
 import {PLAIN_TERMS} from './player';
 import {createRandom, type Random} from './random';
 
@@ -29,7 +30,7 @@ export function asHeard(intended: readonly Intended[]): (HeardNote & {meantMidi:
         startMs: (NOTE_MS + 20) * index,
         durationMs: NOTE_MS,
         midi: midi + semitones,
-        cents: Math.round(10 * (offCents - 100 * semitones)) / 10 || 0,
+        cents: toTenths(offCents - 100 * semitones),
         confidence: 0.97,
         meantMidi: midi,
       };

@@ -1,6 +1,7 @@
 import {randomInt, randomNormal} from 'd3-random';
 import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../pitch';
 import type {Terms} from '../practice/reading';
+import {toTenths} from '../practice/remeasure';
 import {DEFAULT_SETTINGS} from '../practice/settings';
 import type {Random} from './random';
 
@@ -88,7 +89,7 @@ export function heardNote(
     startMs,
     durationMs,
     midi: Math.min(HIGHEST_MIDI, Math.max(LOWEST_MIDI, midi + semitonesOff)),
-    cents: Math.round(10 * (cents - 100 * semitonesOff)) / 10 || 0,
+    cents: toTenths(cents - 100 * semitonesOff),
     confidence: 0.97,
   };
 }

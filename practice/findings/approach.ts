@@ -1,7 +1,7 @@
 import {chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
-import type {Table} from './table';
+import type {Table} from './shownTable';
 import {FALSE_ALARM_SHARE, LEAST_CENTS, LEAST_PLACINGS} from './thresholds';
 import type {Placing} from './placings';
 

@@ -1,20 +1,22 @@
 import {fingerOf} from '../fingerboard';
+import {nearerZero} from '../reading/level';
 import {chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
-import type {Aim, Setting} from './hand';
-import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
+import type {Circumstances} from './handFaults';
+import {squaredErrorOf, type Aim, type NoteEstimate} from './noteEstimates';
 import {FALSE_ALARM_SHARE, LEAST_CENTS, LEAST_PLACINGS} from './thresholds';
 
 /** Fingered notes that are steadily sharp or flat, beyond where the whole hand aims. */
 export function biasedNotesOf(
   notes: readonly NoteEstimate[],
   aim: Aim,
-  {table, inFirstPosition, allowsForTuning}: Setting,
+  {table, inFirstPosition, allowsForTuning}: Circumstances,
 ): Finding[] {
   const judged = notes.filter(note => note.placings >= LEAST_PLACINGS);
   return judged.flatMap(note => {
     const {midi} = note;
-    const off = note.cents - aim.cents;
+    // Other faults drag the aim with them, and must not make a true note look off.
+    const off = nearerZero(note.cents - aim.cents, note.cents);
     const error = Math.sqrt(squaredErrorOf(note) + aim.squaredError);
     const isBiased =
       Math.abs(off) >= LEAST_CENTS.note &&

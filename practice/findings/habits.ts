@@ -9,7 +9,7 @@ import {oneForEachNote, shortlist, type Finding} from './finding';
 import {estimatesOf} from './noteEstimates';
 import {noteFaultsOf, styleFindings} from './noteFaults';
 import {samplesOfTotals} from './noteSamples';
-import {tableOf} from './table';
+import {tableOf} from './shownTable';
 import {LEAST_CENTS} from './thresholds';
 
 /** Playing is in first position when this share of its sessions was. */

@@ -1,4 +1,4 @@
-import {sum} from 'd3-array';
+import {min, sum} from 'd3-array';
 import {isOpenString} from '../fingerboard';
 import {chanceOfVarianceRatio} from '../significance';
 import type {NoteSample} from './noteSamples';
@@ -25,6 +25,25 @@ const LEAST_VARIANCE = 0.25;
 
 export const squaredErrorOf = (note: NoteEstimate): number =>
   (note.variance * note.dependence) / note.placings;
+
+export const placingCountOf = (notes: readonly NoteEstimate[]): number =>
+  sum(notes, note => note.placings);
+
+/** Where the hand as a whole aims. A finger's or a note's own fault is counted from here. */
+export interface Aim {
+  cents: number;
+  squaredError: number;
+}
+
+/** The mean of several notes, each weighted by how exactly it is known. */
+export function weightedMeanOf(notes: readonly NoteEstimate[]) {
+  const weight = sum(notes, note => 1 / squaredErrorOf(note));
+  return {
+    cents: sum(notes, note => note.cents / squaredErrorOf(note)) / weight,
+    squaredError: 1 / weight,
+    freedom: min(notes, note => note.freedom) ?? 0,
+  };
+}
 
 function estimatesAgainst(
   samples: readonly NoteSample[],

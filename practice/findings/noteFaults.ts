@@ -1,7 +1,7 @@
 import {isOpenString} from '../fingerboard';
 import {biasedNotesOf} from './biasedNotes';
 import {byCost, midisOf, type Finding} from './finding';
-import {handFindingsOf, type Setting} from './hand';
+import {handFindingsOf, type Circumstances} from './handFaults';
 import type {NoteEstimate} from './noteEstimates';
 import {scatteredNotesOf} from './unsteadyNotes';
 
@@ -9,17 +9,17 @@ export const fingeredOf = (notes: readonly NoteEstimate[]): NoteEstimate[] =>
   notes.filter(({midi}) => !isOpenString(midi));
 
 /** The faults that each note's mean and spread show: of the hand and the fingers, and of single notes. */
-export function noteFaultsOf(estimates: readonly NoteEstimate[], setting: Setting) {
+export function noteFaultsOf(estimates: readonly NoteEstimate[], circumstances: Circumstances) {
   const notes = fingeredOf(estimates);
-  const {aim, findings: ofHand} = handFindingsOf(notes, setting);
+  const {aim, findings: ofHand} = handFindingsOf(notes, circumstances);
   const isItsFinger = (note: Finding) =>
     note.kind === 'biasedNote' &&
     ofHand.some(
       one => one.kind === 'finger' && one.finger === note.finger && one.cents * note.cents > 0,
     );
   const ofNotes = [
-    ...biasedNotesOf(notes, aim, setting).filter(note => !isItsFinger(note)),
-    ...scatteredNotesOf(notes, setting.table),
+    ...biasedNotesOf(notes, aim, circumstances).filter(note => !isItsFinger(note)),
+    ...scatteredNotesOf(notes, circumstances.table),
   ];
   return {aim, ofHand, ofNotes: ofNotes.sort(byCost)};
 }

@@ -13,7 +13,7 @@ export interface NoteSample {
   /** Sums of the deviations from `cents`, to the second and the fourth power. */
   squares: number;
   fourths: number;
-  /** The variance that its hard places alone would give it, up to a common factor. */
+  /** The variance that its hard contexts alone would give it, up to a common factor. */
   width: number;
   /** How many times less certain its mean is than if its placings were independent. */
   dependence: number;

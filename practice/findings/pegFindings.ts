@@ -4,7 +4,7 @@ import {meanCents} from '../noteTotals';
 import {usualA4Of} from '../reading/tuningOffer';
 import type {SessionReading} from '../reading/types';
 import type {Finding} from './finding';
-import type {Table} from './table';
+import type {Table} from './shownTable';
 import {LEAST_CENTS} from './thresholds';
 
 /** Beside a fault of the hand, a violin this near the session's A is not worth a sentence. */

@@ -2,15 +2,15 @@ import {sort, sum} from 'd3-array';
 import type {SessionReading} from '../reading/types';
 import {approachesOf} from './approach';
 import {oneForEachNote, shortlist, type Finding} from './finding';
-import {handFindingsOf, type Setting} from './hand';
-import {hardPlacesOf, widthAmong} from './hardPlaces';
+import {handFindingsOf, type Circumstances} from './handFaults';
+import {hardContextsOf, widthAmong} from './hardContexts';
 import {estimatesOf} from './noteEstimates';
 import {fingeredOf, noteFaultsOf, styleFindings} from './noteFaults';
 import {samplesOfPlacings} from './noteSamples';
 import {pegFindingsOf} from './pegFindings';
 import {placeFindings, type PlaceFinding} from './placeFindings';
 import {placingsOf, type Placing} from './placings';
-import {tableOf, type Table} from './table';
+import {tableOf, type Table} from './shownTable';
 import {LEAST_PLACINGS} from './thresholds';
 import {takeOutTilts} from './tilts';
 import {betweenNotesOf} from './unsteadyNotes';
@@ -20,7 +20,7 @@ const CLEAN_SHARE = 0.97;
 /** Fewer notes that all lie between two names may be one slide. */
 const LEAST_UNCLEAR_NOTES = 12;
 
-function settingOf(reading: SessionReading, table: Table, dependence: number): Setting {
+function circumstancesOf(reading: SessionReading, table: Table, dependence: number): Circumstances {
   const {tuning, referenceCents, inFirstPosition} = reading;
   return {
     table,
@@ -37,22 +37,20 @@ function faultsOf(placings: readonly Placing[], reading: SessionReading, table: 
   const directed = placings.filter(placing => placing.hasDirection);
   const tilts = takeOutTilts(directed);
   const samples = samplesOfPlacings(directed, () => 1);
-  const setting = settingOf(reading, table, samples.dependence);
+  const circumstances = circumstancesOf(reading, table, samples.dependence);
   const plainNotes = estimatesOf(samples.notes);
-  const {aim} = handFindingsOf(fingeredOf(plainNotes), setting);
+  const {aim} = handFindingsOf(fingeredOf(plainNotes), circumstances);
 
   const centres = new Float64Array(128);
   plainNotes.forEach(({midi, cents}) => (centres[midi] = cents));
-  const places = hardPlacesOf(placings, ({playedCents, lateness}) =>
+  const hard = hardContextsOf(placings, ({playedCents, lateness}) =>
     Math.abs(playedCents - aim.cents - tilts.driftAt(lateness)),
   );
-  const widthOf = widthAmong(directed, places, ({midi, cents}) => cents - centres[midi]);
-  const notes = places.length
-    ? estimatesOf(samplesOfPlacings(directed, widthOf).notes)
-    : plainNotes;
+  const widthOf = widthAmong(directed, hard, ({midi, cents}) => cents - centres[midi]);
+  const notes = hard.length ? estimatesOf(samplesOfPlacings(directed, widthOf).notes) : plainNotes;
   return {
-    ...noteFaultsOf(notes, setting),
-    general: [...tilts.findings, ...places.map(place => place.finding)],
+    ...noteFaultsOf(notes, circumstances),
+    general: [...tilts.findings, ...hard.map(({finding}) => finding)],
     // These two explain a note better than its mean or its spread does.
     ofContext: [
       ...betweenNotesOf(placings, notes, table),

@@ -12,7 +12,7 @@ export const FALSE_ALARM_SHARE = {
   /** Each of drift and descending. */
   tilt: 0.002,
   /** Each of leaps, quick notes and tiring. */
-  hardPlace: 0.003,
+  hardContext: 0.003,
   /** These two are bounds that their tests stay far below, since each asks for a large miss too. */
   place: 0.008,
   landing: 0.005,

@@ -3,7 +3,7 @@ import {AMBIGUOUS_CENTS} from '../../pitch';
 import {chanceOfHits} from '../significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
-import type {Table} from './table';
+import type {Table} from './shownTable';
 import {FALSE_ALARM_SHARE, LEAST_CENTS, LEAST_SPREAD_RATIO, LEAST_PLACINGS} from './thresholds';
 import type {Placing} from './placings';
 

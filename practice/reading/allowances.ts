@@ -1,10 +1,6 @@
-import {median} from 'd3-array';
 import {pureIntervalCents} from '../temperament';
-import {sharedLevel} from './level';
+import {nearerZero, sharedLevel} from './level';
 import {stoppedOn, type NoteLevel} from './noteLevels';
-
-/** The part of `cents` that lies between zero and `limitCents`. */
-const partUpTo = (cents: number, limitCents: number) => median([0, cents, limitCents]) ?? 0;
 
 /**
  * By MIDI number, how much of a fingered note's offset comes from a string that is off: as much of
@@ -17,7 +13,7 @@ export function carriedCents(
   const carried: number[] = [];
   for (const string of offStrings) {
     const stopped = stoppedOn(string.midi, levels);
-    const part = partUpTo(sharedLevel(stopped), string.cents);
+    const part = nearerZero(sharedLevel(stopped), string.cents);
     stopped.forEach(({midi}) => (carried[midi] = part));
   }
   return carried;
@@ -35,5 +31,5 @@ export function pureIntervalPart(
     return 0;
   }
   const widening = pure - 100 * Math.round(size / 100);
-  return partUpTo(cents, partnerCents < 0 ? widening : -widening);
+  return nearerZero(cents, partnerCents < 0 ? widening : -widening);
 }

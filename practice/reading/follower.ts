@@ -2,7 +2,7 @@ import type {HeardNote} from '../../pitch';
 import {fingerOf, staysInFirstPosition, type Finger} from '../fingerboard';
 import {isInKey, spell, type Key, type Spelled} from '../key';
 import {targetCents} from '../temperament';
-import {assumptionsFor, isCandidate, noteBelow} from './account';
+import {assumptionsFor, isCandidate, noteBelow} from './explanation';
 import {chanceOfPitch} from './hand';
 import {chanceInKey} from './keyPath';
 import {clearKeyOf, LEAST_TELLING_NOTES, meaningsOf, SURE_CHANCE} from './meaning';
@@ -41,7 +41,7 @@ const STRONG_CHANCE = 0.9;
 function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
   const melody = melodyOf(recent);
   const meanings = meaningsOf(melody, chosenKey);
-  const {states} = meanings.account.keys;
+  const {states} = meanings.explanation.keys;
   return {
     ...meanings,
     keyState: states[states.length - 1] ?? assumptionsFor(chosenKey).states[0],
@@ -67,12 +67,12 @@ export function createFollower(terms: Terms) {
 
   /** The likelier of the two notes that the pitch lies between, and its chance. */
   function likeliestNote(pitch: number) {
-    const {account, keyState} = current();
-    const below = noteBelow(pitch, account.hand);
+    const {explanation, keyState} = current();
+    const below = noteBelow(pitch, explanation.hand);
     const [low, high] = [below, below + 1].map(midi =>
-      isCandidate(pitch, midi, account.hand, keyState)
-        ? chanceOfPitch(account.hand, pitch, midi, false) *
-          chanceInKey(midi, keyState, account.accidentalShare)
+      isCandidate(pitch, midi, explanation.hand, keyState)
+        ? chanceOfPitch(explanation.hand, pitch, midi, false) *
+          chanceInKey(midi, keyState, explanation.accidentalShare)
         : 0,
     );
     return {midi: low > high ? below : below + 1, chance: Math.max(low, high) / (low + high) || 0};

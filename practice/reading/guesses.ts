@@ -1,7 +1,7 @@
 import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {isOpenString} from '../fingerboard';
-import {inRange, type Account} from './account';
+import {inRange, type Explanation} from './explanation';
 import {FINGER} from './hand';
 
 /** First guesses at the meant notes. Each is improved by itself, so one of them has to be roughly right. */
@@ -73,18 +73,18 @@ export function evenGuesses(pitches: Float64Array): Uint8Array[] {
   ];
 }
 
-const offsetAt = (pitches: Float64Array, {midis, hand}: Account, i: number) =>
+const offsetAt = (pitches: Float64Array, {midis, hand}: Explanation, i: number) =>
   pitches[i] - 100 * midis[i] - hand.tuningCents;
 
 const LEAST_FAR_NOTES = 3;
 
 /** One finger is in the wrong place on every string, wherever enough far-off notes could be its. */
-export function fingerGuesses(pitches: Float64Array, account: Account): Uint8Array[] {
+export function fingerGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
   const suspects = range(pitches.length).flatMap(i => {
-    const cents = offsetAt(pitches, account, i);
+    const cents = offsetAt(pitches, explanation, i);
     const side = Math.sign(cents);
     // A finger and its side, as one signed number.
-    return Math.abs(cents) < FAR_CENTS ? [] : -side * FINGER[inRange(account.midis[i] + side)];
+    return Math.abs(cents) < FAR_CENTS ? [] : -side * FINGER[inRange(explanation.midis[i] + side)];
   });
   return rollups(
     suspects,
@@ -99,7 +99,7 @@ export function fingerGuesses(pitches: Float64Array, account: Account): Uint8Arr
       nearestNotes(
         pitches,
         midi =>
-          account.hand.tuningCents +
+          explanation.hand.tuningCents +
           (FINGER[midi] === Math.abs(suspect) ? Math.sign(suspect) * WRONG_FINGER_CENTS : 0),
       ),
     );
@@ -110,9 +110,9 @@ const MOST_NOTE_GUESSES = 3;
 const LEAST_FAR_SHARE = 1 / 3;
 
 /** A name's far-off notes, in every octave, were meant as its neighbour. */
-export function noteGuesses(pitches: Float64Array, account: Account): Uint8Array[] {
-  const {midis, hand} = account;
-  const offsetOf = (i: number) => offsetAt(pitches, account, i);
+export function noteGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
+  const {midis, hand} = explanation;
+  const offsetOf = (i: number) => offsetAt(pitches, explanation, i);
   const far = range(pitches.length).filter(i => Math.abs(offsetOf(i)) >= FAR_CENTS);
   const isHabit = (same: number[]) =>
     same.length >=

@@ -1,4 +1,5 @@
 import {median, sum} from 'd3-array';
+import {clamp} from '../clamp';
 
 /** A measurement, and its standard deviation. */
 export interface Estimate {
@@ -41,3 +42,7 @@ export function middleOf(cents: readonly number[]): {cents: number; spreadCents:
   const distance = median(cents, one => Math.abs(one - middle)) ?? 0;
   return {cents: middle, spreadCents: DEVIATIONS_A_MEDIAN_DISTANCE * distance};
 }
+
+/** Whichever is nearer to zero, or zero if they lie on different sides of it. */
+export const nearerZero = (a: number, b: number): number =>
+  clamp(a, Math.min(0, b), Math.max(0, b));

@@ -2,13 +2,13 @@ import {greatest} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../../pitch';
 import type {Key} from '../key';
 import {
-  accountOf,
+  explanationOf,
   assumptionsFor,
   inRange,
   logChanceOf,
-  type Account,
+  type Explanation,
   type Assumptions,
-} from './account';
+} from './explanation';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
 import {centreOf} from './hand';
 import {marginOf, type KeyState} from './keyPath';
@@ -16,8 +16,8 @@ import {excerptsOf, type Melody} from './melody';
 
 /** What the player meant by each note. */
 export interface Meanings {
-  account: Account;
-  /** Notes that a nearly as good account names otherwise. */
+  explanation: Explanation;
+  /** Notes that a nearly as good explanation names otherwise. */
   disputed: ReadonlySet<number>;
   midis: Uint8Array;
   isSure: Uint8Array;
@@ -27,7 +27,7 @@ export interface Meanings {
 export const SURE_CHANCE = 0.8;
 
 /**
- * Whole accounts are compared on many notes that are not independent, so they need longer odds.
+ * Whole explanations are compared on many notes that are not independent, so they need longer odds.
  * Where the best keeps the nearest name, doubt costs only a direction, so it needs longer odds still.
  */
 const DISPUTE_LOG_ODDS = {renamed: 2, nearest: 4};
@@ -38,11 +38,11 @@ export const LEAST_TELLING_NOTES = 8;
 const SEARCH_ROUNDS = 3;
 const FINAL_ROUNDS = 2;
 
-type Scored = Account & {logChance: number};
+type Scored = Explanation & {logChance: number};
 
 const byChance = (a: Scored, b: Scored) => b.logChance - a.logChance;
 
-/** Accounts of the melody, the likeliest first. */
+/** Explanations of the melody, the likeliest first. */
 function search(melody: Melody, assumptions: Assumptions): Scored[] {
   const {pitches} = melody;
   const tried = new Set<string>();
@@ -51,16 +51,18 @@ function search(melody: Melody, assumptions: Assumptions): Scored[] {
     if (tried.has(id)) {
       return [];
     }
-    const account = accountOf(melody, guess, assumptions, SEARCH_ROUNDS);
-    tried.add(id).add(account.midis.join());
-    return [{...account, logChance: logChanceOf(melody, account)}];
+    const explanation = explanationOf(melody, guess, assumptions, SEARCH_ROUNDS);
+    tried.add(id).add(explanation.midis.join());
+    return [{...explanation, logChance: logChanceOf(melody, explanation)}];
   };
   const even = evenGuesses(pitches).flatMap(improve);
   // A wrong finger can pass for the open strings, so the plainest guess is followed up too.
   const leads = new Set([even[0], even.sort(byChance)[0]]);
   const withFingers = [...leads].flatMap(lead => fingerGuesses(pitches, lead)).flatMap(improve);
-  const accounts = [...even, ...withFingers].sort(byChance);
-  return [...accounts, ...noteGuesses(pitches, accounts[0]).flatMap(improve)].sort(byChance);
+  const explanations = [...even, ...withFingers].sort(byChance);
+  return [...explanations, ...noteGuesses(pitches, explanations[0]).flatMap(improve)].sort(
+    byChance,
+  );
 }
 
 function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
@@ -85,12 +87,12 @@ export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
   const {pitches} = melody;
   const assumptions = assumptionsFor(chosenKey);
   const excerpts = excerptsOf(melody);
-  const accounts = search(excerpts, assumptions);
-  const [best] = accounts;
-  const account =
+  const explanations = search(excerpts, assumptions);
+  const [best] = explanations;
+  const explanation =
     excerpts === melody
       ? best
-      : accountOf(
+      : explanationOf(
           melody,
           nearestNotes(pitches, midi => centreOf(best.hand, midi)),
           assumptions,
@@ -98,28 +100,28 @@ export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
           best.accidentalShare,
         );
 
-  const disputed = disputedNotes(accounts);
+  const disputed = disputedNotes(explanations);
   if (!chosenKey && pitches.length < LEAST_TELLING_NOTES) {
     const midis = nearestNotes(pitches, () => 0);
     const isSure = midis.map((midi, i) =>
       Math.abs(pitches[i] - 100 * midi) < AMBIGUOUS_CENTS ? 1 : 0,
     );
-    return {account, disputed, midis, isSure};
+    return {explanation, disputed, midis, isSure};
   }
-  const isSure = account.midis.map((midi, i) =>
-    account.certainties[i] >= SURE_CHANCE && !disputed.has(midi) ? 1 : 0,
+  const isSure = explanation.midis.map((midi, i) =>
+    explanation.certainties[i] >= SURE_CHANCE && !disputed.has(midi) ? 1 : 0,
   );
-  const midis = account.midis.map((midi, i) =>
-    isSure[i] ? midi : inRange(Math.round((pitches[i] - account.hand.tuningCents) / 100)),
+  const midis = explanation.midis.map((midi, i) =>
+    isSure[i] ? midi : inRange(Math.round((pitches[i] - explanation.hand.tuningCents) / 100)),
   );
-  return {account, disputed, midis, isSure};
+  return {explanation, disputed, midis, isSure};
 }
 
 const CLEAR_KEY = {logOdds: 2.5, notes: 12};
 
 /** The key that most of these notes are in, if no other is nearly as likely. */
-export function clearKeyOf({account}: Meanings, {breaks}: Melody, fromIndex = 0): Key | null {
-  const {midis, keys, accidentalShare} = account;
+export function clearKeyOf({explanation}: Meanings, {breaks}: Melody, fromIndex = 0): Key | null {
+  const {midis, keys, accidentalShare} = explanation;
   const states = keys.states.slice(fromIndex);
   const counted = new Map<KeyState, number>();
   states.forEach(one => counted.set(one, (counted.get(one) ?? 0) + 1));

@@ -3,6 +3,7 @@ import type {HeardNote} from '../../pitch';
 import {isOpenString, staysInFirstPosition} from '../fingerboard';
 import {spell, type Key, type Spelled} from '../key';
 import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../noteTotals';
+import {toTenths} from '../remeasure';
 import {pythagoreanCents, targetCents} from '../temperament';
 import {carriedCents, pureIntervalPart} from './allowances';
 import {clearKeyOf, meaningsOf, type Meanings} from './meaning';
@@ -18,11 +19,9 @@ import type {ReadNote, SessionReading, Terms} from './types';
 /** Fingers this near the session's A, and further from their strings, followed the app and not the violin. */
 const FOLLOWING_CENTS = 5;
 
-const toTenths = (cents: number) => Math.round(10 * cents) / 10 || 0;
-
 /** F♯ and G♭ major have the same notes, which pure fifths put a comma apart. The playing tells which it was. */
-function keysOf({account}: Meanings, heard: readonly HeardNote[], {key, temperament}: Terms) {
-  const keys = account.keys.states.map(state => state.key);
+function keysOf({explanation}: Meanings, heard: readonly HeardNote[], {key, temperament}: Terms) {
+  const keys = explanation.keys.states.map(state => state.key);
   const centsInSixSharps = mean(heard, (note, i) =>
     keys[i]?.signature === 6 ? note.cents : undefined,
   );

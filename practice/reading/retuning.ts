@@ -1,7 +1,7 @@
-import {mean, median} from 'd3-array';
+import {mean} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {stringOf} from '../fingerboard';
-import {middleOf} from './level';
+import {middleOf, nearerZero} from './level';
 
 /** The meant notes, and how far each lay from its target at the session's A. */
 export interface Offsets {
@@ -58,7 +58,7 @@ function changeOf(offsets: Offsets, open: number, from: number, to: number) {
   return {
     open,
     openCents,
-    stoppedCents: median([0, openCents, Number.isNaN(moved) ? openCents : moved]) ?? 0,
+    stoppedCents: Number.isNaN(moved) ? openCents : nearerZero(moved, openCents),
   };
 }
 

@@ -4,7 +4,7 @@ import {addTotals, countNote, NO_TOTALS, roundSums, sumTotals, type Totals} from
 import type {MeantTotals, ReadNote} from './types';
 
 /** A pitch has two usual names, twelve fifths apart. This keeps their rows apart too. */
-const placeOf = ({midi, spelled}: Pick<ReadNote, 'midi' | 'spelled'>) =>
+const slotOf = ({midi, spelled}: Pick<ReadNote, 'midi' | 'spelled'>) =>
   3 * midi + (spelled === null ? 0 : spelled < 0 ? 1 : 2);
 
 function gather<Part extends Pick<ReadNote, 'midi' | 'spelled'>>(
@@ -14,7 +14,7 @@ function gather<Part extends Pick<ReadNote, 'midi' | 'spelled'>>(
   const byName: MeantTotals[] = [];
   for (let i = 0; i < parts.length; i++) {
     const {midi, spelled} = parts[i];
-    add((byName[placeOf(parts[i])] ??= {midi, spelled, unsureCount: 0, ...NO_TOTALS}), parts[i]);
+    add((byName[slotOf(parts[i])] ??= {midi, spelled, unsureCount: 0, ...NO_TOTALS}), parts[i]);
   }
   // A pitch has one row, under the name by which it was played most.
   const merge = (names: MeantTotals[]): MeantTotals =>

@@ -1,7 +1,8 @@
-import {greatest, mean, median, sum} from 'd3-array';
+import {greatest, mean, sum} from 'd3-array';
 import {LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
+import {clamp} from '../clamp';
 import {chanceOfEstimate} from '../significance';
-import {middleOf, sharedError, sharedLevel, type Estimate} from './level';
+import {middleOf, nearerZero, sharedError, sharedLevel, type Estimate} from './level';
 import {SETTLED_STROKES, type Offsets} from './retuning';
 
 /** Where one open string lay. */
@@ -32,9 +33,7 @@ function sampleOf(midi: number, inMusic: number[], inTuning: number[]) {
   const notes = [...inMusic, ...settled];
   const middle = middleOf(notes);
   const reach = REACH_SPREADS * Math.max(ASSUMED.spreadCents, middle.spreadCents);
-  const held = notes.map(one =>
-    Math.min(middle.cents + reach, Math.max(middle.cents - reach, one)),
-  );
+  const held = notes.map(one => clamp(one, middle.cents - reach, middle.cents + reach));
   const cents = mean(held) ?? 0;
   const squares = sum(held, one => (one - cents) ** 2);
   return {midi, count: notes.length, cents, squares, middle, wasTuned: settled.length > 0};
@@ -120,10 +119,11 @@ function apartCents(
 ) {
   const fromTarget = string.cents - sharedLevel(others);
   const otherCents = otherFifths(string.midi) - (mean(others, ({midi}) => otherFifths(midi)) ?? 0);
-  const cents = Math.abs(median([0, fromTarget, fromTarget - otherCents]) ?? 0);
+  const cents = Math.abs(nearerZero(fromTarget, fromTarget - otherCents));
   const error = Math.hypot(string.chanceCents, chanceOfLevel(others));
   const isFollowed =
-    Math.sign(fromTarget) * stoppedCents(string.midi) >= Math.max(APART_CENTS.least, cents / 2);
+    Math.sign(fromTarget) * stoppedCents(string.midi) >=
+    Math.max(APART_CENTS.least, cents / 2, 2 * error);
   const isClear =
     cents >= Math.max(APART_CENTS.plain, 3 * error) ||
     chanceOfEstimate(cents, error, string.freedom) <

@@ -1,4 +1,5 @@
 import {least, mean, sum} from 'd3-array';
+import {clamp} from '../clamp';
 import {isOpenString} from '../fingerboard';
 import {sharedLevel} from './level';
 import type {NoteLevel} from './noteLevels';
@@ -50,7 +51,7 @@ export function styleCentsOf(levels: readonly NoteLevel[]): number[] {
     const middle = mean(levels, level => level.pureCents) ?? 0;
     for (const {midi, cents, pureCents} of left.filter(level => !isOpenString(level.midi))) {
       const reach = pureCents - middle >= COLOURED_CENTS ? EXPRESSIVE_CENTS : 0;
-      allowedCents[midi] = strength * pureCents + Math.min(reach, Math.max(0, cents - shared));
+      allowedCents[midi] = strength * pureCents + clamp(cents - shared, 0, reach);
     }
   }
   return allowedCents;

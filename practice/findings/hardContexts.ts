@@ -5,30 +5,30 @@ import type {Finding} from './finding';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 import type {Context, Placing} from './placings';
 
-const PLACES = [
+const CONTEXTS = [
   {kind: 'leaps', context: 'leap'},
   {kind: 'quickNotes', context: 'quick'},
   {kind: 'tiring', context: 'lateness'},
 ] as const;
 
-interface HardPlace {
+interface HardContext {
   context: Context;
   finding: Finding;
 }
 
 /** Where the fingers land further off: after leaps, on quick notes, or late in the session. */
-export function hardPlacesOf(
+export function hardContextsOf(
   placings: readonly Placing[],
   distanceCents: (placing: Placing) => number,
-): HardPlace[] {
+): HardContext[] {
   const fingered = placings.filter(({midi}) => !isOpenString(midi));
   const distances = fingered.map(distanceCents);
   // The root of a distance is nearly normal even when a few notes are wild.
   const roots = distances.map(Math.sqrt);
-  return PLACES.flatMap(({kind, context}) => {
+  return CONTEXTS.flatMap(({kind, context}) => {
     const test = contrastOf(fingered, context, roots);
     // Only a rise is ever named, and chance gives that half as often.
-    if (test.rise < 0 || test.chance / 2 >= FALSE_ALARM_SHARE.hardPlace) {
+    if (test.rise < 0 || test.chance / 2 >= FALSE_ALARM_SHARE.hardContext) {
       return [];
     }
     const furtherCents = contrastOf(fingered, context, distances).rise;
@@ -42,17 +42,17 @@ export function hardPlacesOf(
   });
 }
 
-/** The variance to expect of a placing from its hard places alone, up to a common factor. */
+/** The variance to expect of a placing from its hard contexts alone, up to a common factor. */
 export function widthAmong(
   placings: readonly Placing[],
-  places: readonly HardPlace[],
+  contexts: readonly HardContext[],
   residualCents: (placing: Placing) => number,
 ): (placing: Placing) => number {
   const sideOf = (placing: Placing, context: Context) => {
     const value = placing[context];
     return value === null ? 2 : Math.round(value);
   };
-  const widths = places.map(({context}) => {
+  const widths = contexts.map(({context}) => {
     const sides = [0, 1, 2].map(() => ({count: 0, squares: 0}));
     for (const placing of placings) {
       const side = sides[sideOf(placing, context)];
@@ -62,5 +62,8 @@ export function widthAmong(
     return sides.map(({count, squares}) => squares / count || 1);
   });
   return placing =>
-    places.reduce((width, {context}, place) => width * widths[place][sideOf(placing, context)], 1);
+    contexts.reduce(
+      (width, {context}, index) => width * widths[index][sideOf(placing, context)],
+      1,
+    );
 }

@@ -1,17 +1,23 @@
-import {greatest, group, max, min, sum, variance} from 'd3-array';
-import {fingerOf, type Finger} from '../fingerboard';
-import {meanCents, sumTotals} from '../noteTotals';
+import {group, max, min, sum, variance} from 'd3-array';
+import {fingerOf} from '../fingerboard';
 import {sharedLevel} from '../reading/level';
 import {SLACK_CENTS} from '../reading/noteLevels';
 import {leanOf} from '../sessionFigures';
 import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
 import type {Finding} from './finding';
-import {squaredErrorOf, type NoteEstimate} from './noteEstimates';
-import type {Table} from './table';
+import {fingerFinding} from './fingerFaults';
+import {
+  placingCountOf,
+  squaredErrorOf,
+  weightedMeanOf,
+  type Aim,
+  type NoteEstimate,
+} from './noteEstimates';
+import type {Table} from './shownTable';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 
 /** What is known beside the notes' means. */
-export interface Setting {
+export interface Circumstances {
   table: Table;
   inFirstPosition: boolean;
   /** The notes are counted from the violin's own tuning. */
@@ -24,12 +30,6 @@ export interface Setting {
   dependence: number;
 }
 
-/** Where the hand as a whole aims. A note's own fault is counted from here. */
-export interface Aim {
-  cents: number;
-  squaredError: number;
-}
-
 const LEAST_NAMES = 3;
 /** An offset is shared when this part of the notes shows at least a quarter of it. */
 const SHARED_PART = 0.75;
@@ -37,18 +37,15 @@ const SHARED_PART = 0.75;
 const ALIKE_PART = 0.45;
 /** Once the fingered notes are known to be off as a whole, less proof will do to say which finger. */
 const KNOWN_OFF_CHANCE = 0.015;
-/** A finger's other notes must lean the same way this clearly. */
-const OTHER_NOTES_CHANCE = 0.1;
 
 const weightOf = (note: NoteEstimate) => 1 / (squaredErrorOf(note) + SLACK_CENTS ** 2);
-const placingsOf = (notes: readonly NoteEstimate[]) => sum(notes, note => note.placings);
 
 const levelOf = (notes: readonly NoteEstimate[]) =>
   sharedLevel(notes.map(note => ({cents: note.cents, errorCents: 2 * weightOf(note) ** -0.5})));
 
 /** From the placings of each note, or, when most were played once, from how the notes differ. */
 function errorOfLevel(notes: readonly NoteEstimate[], dependence: number) {
-  const freedom = placingsOf(notes) - notes.length;
+  const freedom = placingCountOf(notes) - notes.length;
   if (freedom >= notes.length) {
     return {squaredError: dependence / sum(notes, note => note.placings / note.variance), freedom};
   }
@@ -58,104 +55,49 @@ function errorOfLevel(notes: readonly NoteEstimate[], dependence: number) {
   };
 }
 
-function meanOf(notes: readonly NoteEstimate[], aim: Aim) {
-  const weight = sum(notes, note => 1 / squaredErrorOf(note));
-  const cents = sum(notes, note => note.cents / squaredErrorOf(note)) / weight - aim.cents;
-  const freedom = min(notes, note => note.freedom) ?? 0;
-  return {
-    cents,
-    chance: chanceOfEstimate(cents, Math.sqrt(1 / weight + aim.squaredError), freedom),
-  };
-}
-
-function fingerFinding(
-  finger: Finger,
-  own: NoteEstimate[],
-  aim: Aim,
-  chanceLevel: number,
-  table: Table,
-): Finding[] {
-  const {cents, chance} = meanOf(own, aim);
-  const side = Math.sign(cents);
-  const off = own.filter(
-    note =>
-      note.placings > 1 &&
-      side * (note.cents - aim.cents) >= LEAST_CENTS.note &&
-      table.agrees(note.midi, side),
-  );
-  const worst = greatest(
-    own,
-    (note: NoteEstimate) => (side * (note.cents - aim.cents)) / Math.sqrt(squaredErrorOf(note)),
-  );
-  if (off.length < 2 || 2 * placingsOf(off) < placingsOf(own)) {
-    return [];
-  }
-  // One note that is off is no fault of its finger.
-  const others = meanOf(
-    own.filter(note => note !== worst),
-    aim,
-  );
-  if (
-    side * cents < LEAST_CENTS.finger ||
-    chance >= chanceLevel ||
-    side * others.cents <= 0 ||
-    others.chance >= OTHER_NOTES_CHANCE
-  ) {
-    return [];
-  }
-  const rows = off.map(note => table.rowOf(note.midi)).sort((a, b) => a.midi - b.midi);
-  const totals = sumTotals(rows);
-  return [
-    {
-      kind: 'finger',
-      finger,
-      notes: rows.map(({midi, spelled}) => ({midi, spelled})),
-      count: totals.count,
-      cents: meanCents(totals),
-      cost: totals.count * meanCents(totals) ** 2,
-    },
-  ];
-}
-
 const NO_AIM: Aim = {cents: 0, squaredError: 0};
 
 /** The level that the fingered notes share, and whether it is a fault to name. */
-function wholeHand(notes: readonly NoteEstimate[], fingers: NoteEstimate[][], setting: Setting) {
+function wholeHand(
+  notes: readonly NoteEstimate[],
+  fingers: NoteEstimate[][],
+  circumstances: Circumstances,
+) {
   if (notes.length < LEAST_NAMES) {
     return {aim: NO_AIM, isOff: false};
   }
   const cents = levelOf(notes);
-  const {squaredError, freedom} = errorOfLevel(notes, setting.dependence);
+  const {squaredError, freedom} = errorOfLevel(notes, circumstances.dependence);
   const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
   const parts = fingers
-    .filter(own => placingsOf(own) > 2)
-    .map(own => meanOf(own, NO_AIM).cents / cents);
+    .filter(own => placingCountOf(own) > 2)
+    .map(own => weightedMeanOf(own).cents / cents);
   const isShared =
     sum(notes, note => (note.cents / cents >= 1 / 4 ? weightOf(note) : 0)) >=
       SHARED_PART * sum(notes, weightOf) && (min(parts) ?? 1) >= ALIKE_PART * (max(parts) ?? 1);
   const isSmall = Math.abs(cents) < LEAST_CENTS.note;
-  const seen = notes.filter(note => setting.table.agrees(note.midi, cents));
+  const seen = notes.filter(note => circumstances.table.agrees(note.midi, cents));
   return {
     aim: chance < CHANCE_LEVEL && (isSmall || isShared) ? {cents, squaredError} : NO_AIM,
     isOff:
       isShared &&
       !isSmall &&
       chance < FALSE_ALARM_SHARE.hand &&
-      Math.sign(cents) * (cents - setting.stringCents) >= LEAST_CENTS.note &&
-      2 * placingsOf(seen) >= placingsOf(notes),
+      Math.sign(cents) * (cents - circumstances.stringCents) >= LEAST_CENTS.note &&
+      2 * placingCountOf(seen) >= placingCountOf(notes),
   };
 }
 
 /** Whether the whole hand is off, and whether single fingers are. Takes the fingered notes. */
 export function handFindingsOf(
   notes: readonly NoteEstimate[],
-  setting: Setting,
+  circumstances: Circumstances,
 ): {aim: Aim; findings: Finding[]} {
-  const {table, inFirstPosition, stringsAreOff} = setting;
+  const {table, inFirstPosition, stringsAreOff} = circumstances;
   const byFinger = group(inFirstPosition ? notes : [], ({midi}) =>
     fingerOf(midi, table.rowOf(midi).spelled),
   );
-  const {aim, isOff} = wholeHand(notes, [...byFinger.values()], setting);
+  const {aim, isOff} = wholeHand(notes, [...byFinger.values()], circumstances);
 
   const leans = leanOf(notes.map(note => table.rowOf(note.midi))) !== 'none';
   const chanceLevel = leans ? KNOWN_OFF_CHANCE : FALSE_ALARM_SHARE.finger / byFinger.size;
@@ -175,12 +117,12 @@ export function handFindingsOf(
       .flatMap(from => fingerFinding(finger, own, from, chanceLevel, table))
       .slice(0, 1);
   });
-  const cents = aim.cents - setting.stringCents;
+  const cents = aim.cents - circumstances.stringCents;
   const hand = {
     kind: 'handPosition',
     cents,
     allowsForTuning: stringsAreOff,
-    cost: placingsOf(notes) * cents ** 2,
+    cost: placingCountOf(notes) * cents ** 2,
   } as const;
   return {aim, findings: isOff ? [hand, ...fingers] : fingers};
 }

@@ -1,13 +1,14 @@
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {clamp} from '../clamp';
 import type {Key} from '../key';
 import {chanceOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
 import {chanceInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
 import {moveWeight, type Melody} from './melody';
 
 /** One way to explain a melody: the meant notes, their keys and the hand that played them. */
-export interface Account {
+export interface Explanation {
   midis: Uint8Array;
-  /** For each note, the chance that it was meant so, if the rest of the account is right. */
+  /** For each note, the chance that it was meant so, if the rest of the explanation is right. */
   certainties: Float64Array;
   hand: Hand;
   keys: KeyPath;
@@ -58,12 +59,12 @@ function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
     accidentals += states[i].shares[midis[i] % 12] === 0 ? 1 : 0;
   }
   const share = accidentals / (midis.length + ASSUMED_NOTES);
-  return Math.min(ACCIDENTAL_SHARE.most, Math.max(ACCIDENTAL_SHARE.least, share));
+  return clamp(share, ACCIDENTAL_SHARE.least, ACCIDENTAL_SHARE.most);
 }
 
-/** Names each note again from the account, and gives how many names changed. */
-function rename({pitches, breaks, isPinned}: Melody, account: Account): number {
-  const {midis, certainties, hand, keys, accidentalShare} = account;
+/** Names each note again from the explanation, and gives how many names changed. */
+function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
+  const {midis, certainties, hand, keys, accidentalShare} = explanation;
   const chanceOf = (i: number, midi: number) =>
     isCandidate(pitches[i], midi, hand, keys.states[i])
       ? chanceOfPitch(hand, pitches[i], midi, midi === midis[i]) *
@@ -101,8 +102,8 @@ function rename({pitches, breaks, isPinned}: Melody, account: Account): number {
   return changes;
 }
 
-/** How well the account explains the melody. */
-export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Account): number {
+/** How well the explanation explains the melody. */
+export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Explanation): number {
   let total = keys.logChance - hand.cost;
   for (let i = 0; i < pitches.length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
@@ -115,13 +116,13 @@ export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Acco
  * From a first guess at the names, fits the keys and the hand to the names and the names to them,
  * in turn, until nothing changes or `rounds` are up (hard expectation-maximisation).
  */
-export function accountOf(
+export function explanationOf(
   melody: Melody,
   midis: Uint8Array,
   {states, leastScatterCents}: Assumptions,
   rounds: number,
   assumedAccidentalShare = ACCIDENTAL_SHARE.assumed,
-): Account {
+): Explanation {
   melody.isPinned.forEach(
     (isPinned, i) => isPinned && (midis[i] = Math.round(melody.pitches[i] / 100)),
   );
@@ -132,16 +133,16 @@ export function accountOf(
     const fittedShare = accidentalShare;
     accidentalShare = accidentalShareOf(midis, keys);
     const hand = handOf(melody.pitches, midis, leastScatterCents);
-    const account = {midis, certainties, hand, keys, accidentalShare};
-    const changes = rename(melody, account);
+    const explanation = {midis, certainties, hand, keys, accidentalShare};
+    const changes = rename(melody, explanation);
     const isSettled =
       changes <= SETTLED.changedShare * midis.length &&
       Math.abs(accidentalShare - fittedShare) < SETTLED.accidentalShare;
     if (isSettled || round === rounds) {
       // The hand must count each note under the name that it ends with.
       return changes === 0
-        ? account
-        : {...account, hand: handOf(melody.pitches, midis, leastScatterCents)};
+        ? explanation
+        : {...explanation, hand: handOf(melody.pitches, midis, leastScatterCents)};
     }
   }
 }
