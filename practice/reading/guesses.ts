@@ -24,9 +24,12 @@ export function nearestNotes(
   const midis = new Uint8Array(pitches.length);
   for (let i = 0; i < pitches.length; i++) {
     const pitch = pitches[i];
-    let midi = Math.round(pitch / 100) - 2;
-    for (let other = midi + 1, last = midi + 4; other <= last; other++) {
-      midi = (pitch - places[other]) ** 2 < (pitch - places[midi]) ** 2 ? other : midi;
+    let midi = Math.round(pitch / 100);
+    while (pitch < (places[midi - 1] + places[midi]) / 2) {
+      midi -= 1;
+    }
+    while (pitch > (places[midi] + places[midi + 1]) / 2) {
+      midi += 1;
     }
     midis[i] = inRange(midi);
   }

@@ -71,9 +71,17 @@ export function chanceInKey(midi: number, state: KeyState, accidentalShare: numb
   return share > 0 ? (1 - accidentalShare) * share : accidentalShare / state.accidentalCount;
 }
 
-/** For each pitch class, its log chance in each state. */
-const logChances = (states: readonly KeyState[], accidentalShare: number) =>
-  range(12).map(midi => states.map(state => Math.log(chanceInKey(midi, state, accidentalShare))));
+const tables = new WeakMap<readonly KeyState[], number[][][]>();
+
+/** For each pitch class, its log chance in each state. The search asks often, so it is kept for each whole percentage. */
+function logChances(states: readonly KeyState[], accidentalShare: number): number[][] {
+  const percent = Math.round(100 * accidentalShare);
+  const byPercent = tables.get(states) ?? [];
+  tables.set(states, byPercent);
+  return (byPercent[percent] ??= range(12).map(midi =>
+    states.map(state => Math.log(chanceInKey(midi, state, percent / 100))),
+  ));
+}
 
 export interface KeyPath {
   /** The state in force at each note. */

@@ -36,7 +36,8 @@ const DISPUTE_LOG_ODDS = {renamed: 2, nearest: 4};
 export const LEAST_TELLING_NOTES = 8;
 
 const SEARCH_ROUNDS = 3;
-const FINAL_ROUNDS = 2;
+/** The whole melody starts from the best explanation, so one round settles it. */
+const FINAL_ROUNDS = 1;
 
 type Scored = Explanation & {logChance: number};
 

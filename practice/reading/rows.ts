@@ -8,13 +8,15 @@ const slotOf = ({midi, spelled}: Pick<ReadNote, 'midi' | 'spelled'>) =>
   3 * midi + (spelled === null ? 0 : spelled < 0 ? 1 : 2);
 
 function gather<Part extends Pick<ReadNote, 'midi' | 'spelled'>>(
-  parts: readonly Part[],
+  lists: readonly (readonly Part[])[],
   add: (row: MeantTotals, part: Part) => void,
 ): MeantTotals[] {
   const byName: MeantTotals[] = [];
-  for (let i = 0; i < parts.length; i++) {
-    const {midi, spelled} = parts[i];
-    add((byName[slotOf(parts[i])] ??= {midi, spelled, unsureCount: 0, ...NO_TOTALS}), parts[i]);
+  for (const parts of lists) {
+    for (let i = 0; i < parts.length; i++) {
+      const {midi, spelled} = parts[i];
+      add((byName[slotOf(parts[i])] ??= {midi, spelled, unsureCount: 0, ...NO_TOTALS}), parts[i]);
+    }
   }
   // A pitch has one row, under the name by which it was played most.
   const merge = (names: MeantTotals[]): MeantTotals =>
@@ -29,14 +31,14 @@ function gather<Part extends Pick<ReadNote, 'midi' | 'spelled'>>(
 
 /** One row for each meant note, lowest first. */
 export const rowsOf = (notes: readonly ReadNote[], toleranceCents: number): MeantTotals[] =>
-  gather(notes, (row, {cents, isSure}) => {
+  gather([notes], (row, {cents, isSure}) => {
     countNote(row, cents, toleranceCents);
     row.unsureCount += isSure ? 0 : 1;
   });
 
 /** The rows of several sessions, as one table. */
 export const mergeRows = (tables: readonly (readonly MeantTotals[])[]): MeantTotals[] =>
-  gather(tables.flat(), (row, more) => {
+  gather(tables, (row, more) => {
     addTotals(row, more);
     row.unsureCount += more.unsureCount;
   });
