@@ -42,12 +42,12 @@ test('a label is typed or picked, compared with its last session, and kept', asy
   await title.click();
   await field.fill('Thrown away');
   await button(page, 'Cancel').click();
-  await expect(title).toHaveText('Kreutzer 2');
+  await expect(title).toHaveAccessibleName('Kreutzer 2. Edit the label');
 
   await title.click();
   await field.fill('  <b>Bach</b> & {{label}}  ');
   await field.press('Enter');
-  await expect(title).toHaveText('<b>Bach</b> & {{label}}');
+  await expect(title).toHaveAccessibleName('<b>Bach</b> & {{label}}. Edit the label');
   await expect(page.getByTestId('summary-change')).toBeHidden();
 
   await title.click();
@@ -58,7 +58,7 @@ test('a label is typed or picked, compared with its last session, and kept', asy
 
   await page.reload();
   await openNewest(page);
-  await expect(title).toHaveText('Scales');
+  await expect(title).toHaveAccessibleName('Scales. Edit the label');
 });
 
 test('the shared text has the figures and no label, and cancelling is no error', async ({
@@ -75,7 +75,7 @@ test('the shared text has the figures and no label, and cancelling is no error',
   await button(page, 'Share').click();
   const text = await page.evaluate(() => window.sharedText);
   expect(text).toMatch(/Notes: 600\n.*±10 cents, A = 440 Hz/);
-  expect(text).toMatch(/F♯5\/G♭5: \+\d+ \(sharp\)/);
+  expect(text).toMatch(/F♯5: \+\d+ \(sharp\)/);
   expect(text).not.toContain('Kreutzer');
   await expect(page.getByRole('alert')).toBeHidden();
 
@@ -91,9 +91,20 @@ test('20,000 notes give findings, light charts and rows that expand', async ({op
   await openNewest(page);
   await expect(page.getByTestId('summary-accuracy')).toBeInViewport();
   await expect(page.getByTestId('finding')).toHaveCount(3);
-  await expect(page.getByTestId('finding').first()).toContainText(/F♯5\/G♭5 sits \d+ cents sharp/);
+  await expect(page.getByTestId('finding').first()).toContainText(/F♯5 sits \d+ cents sharp/);
   await expect(page.getByTestId('fingerboard')).toHaveAccessibleName(/B 4: [^:]* unsteady\./);
   expect(await page.getByTestId('timeline').locator('svg *').count()).toBeLessThan(40);
+
+  // The notes follow the stored report, and then the chart can be zoomed down to their names.
+  for (let times = 0; times < 7; times++) {
+    await button(page, 'Zoom in').click();
+  }
+  await expect(
+    page
+      .getByTestId('timeline')
+      .getByText(/^[A-G]♯?\d$/)
+      .first(),
+  ).toBeVisible();
 
   const worst = page.getByRole('button', {name: /^F sharp 5: /});
   await page.getByRole('heading', {name: 'Notes, worst first'}).scrollIntoViewIfNeeded();

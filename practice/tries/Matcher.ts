@@ -1,5 +1,5 @@
 import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
-import {Line, REST_MS, type TimedNote} from './melodicLine';
+import {Line, REST_MS, type TrackedNote} from './melodicLine';
 import {matchOf, NEEDED_BITS, type Match} from './evidence';
 import {Passages} from './passages';
 import {FRESH_STEPS, SEED_STEPS, EarlierMusic} from './EarlierMusic';
@@ -29,7 +29,7 @@ export class Matcher {
   private openingAt = 0;
   private foundAt = 0;
 
-  add(note: TimedNote): void {
+  add(note: TrackedNote): void {
     const {line} = this;
     const isResting = line.silenceMsBefore(note) >= REST_MS;
     if (isResting || line.length - this.readTo >= LOT_STEPS) {

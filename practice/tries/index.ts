@@ -1,11 +1,11 @@
 import {intonationOf} from '../intonation';
-import type {TimedNote} from './melodicLine';
+import type {TrackedNote} from './melodicLine';
 import type {Span} from './evidence';
 import {Matcher} from './Matcher';
 import {TRIES_COMPARED} from './passages';
 
 export {REST_MS} from './melodicLine';
-export type {TimedNote};
+export type {TrackedNote};
 
 export interface TryScore {
   /** The mean distance from the centre, in whole cents. */
@@ -52,7 +52,7 @@ function createScoredMatcher(toleranceCents: number) {
   const inTuneCounts = [0];
   return {
     matcher,
-    add(note: TimedNote): void {
+    add(note: TrackedNote): void {
       const count = sumsCents.length - 1;
       const isInTune = intonationOf(note.cents, toleranceCents) === 'inTune';
       sumsCents.push(sumsCents[count] + Math.abs(note.cents));
@@ -71,7 +71,7 @@ function createScoredMatcher(toleranceCents: number) {
 
 export interface TryTracker {
   /** Takes each finished note, at a cost that does not grow with the session. */
-  add(note: TimedNote): void;
+  add(note: TrackedNote): void;
   /** Call it after `REST_MS` of silence. Null unless the last notes repeated a passage. */
   atRest(): TryResult | null;
 }
@@ -96,7 +96,7 @@ export function createTryTracker(toleranceCents: number): TryTracker {
 }
 
 /** The tries of a whole session, as a tracker finds them while it is played. */
-export function triesOf(notes: readonly TimedNote[], toleranceCents: number): SessionTries {
+export function triesOf(notes: readonly TrackedNote[], toleranceCents: number): SessionTries {
   const {matcher, add, scoreOf} = createScoredMatcher(toleranceCents);
   notes.forEach(add);
   matcher.read(true);

@@ -1,6 +1,6 @@
 import type {HeardNote} from '../../pitch';
 
-export type TimedNote = Pick<HeardNote, 'startMs' | 'durationMs' | 'midi' | 'cents'>;
+export type TrackedNote = Pick<HeardNote, 'startMs' | 'durationMs' | 'midi' | 'cents'>;
 
 /** A silence this long is a rest. A breath between phrases is shorter. */
 export const REST_MS = 1000;
@@ -43,7 +43,7 @@ export class Line {
   private gapBeforeMs = 0;
 
   /** The silence before this note if it is the next, or 0 if that is no breath and no rest. */
-  silenceMsBefore({startMs}: TimedNote): number {
+  silenceMsBefore({startMs}: TrackedNote): number {
     const gapMs = startMs - this.endMs;
     return gapMs >= BREATH_MS &&
       gapMs >= OVER_USUAL_GAP * Math.min(this.lastGapMs, this.gapBeforeMs)
@@ -51,7 +51,7 @@ export class Line {
       : 0;
   }
 
-  add(note: TimedNote): void {
+  add(note: TrackedNote): void {
     const {pitches, length} = this;
     const {midi, startMs} = note;
     const silenceMs = this.silenceMsBefore(note);

@@ -1,9 +1,9 @@
-import {triesOf, type TimedNote, type SessionTries} from '.';
+import {triesOf, type TrackedNote, type SessionTries} from '.';
 import type {SessionReading} from '../reading/types';
 
 interface ReadTries extends SessionTries {
   /** One for each of the reading's notes. */
-  played: TimedNote[];
+  played: TrackedNote[];
 }
 
 // The findings and the timeline both ask, and a long session is worth matching only once.
