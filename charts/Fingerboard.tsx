@@ -83,20 +83,25 @@ const Keys = styled(Row)`
   column-gap: 14px;
 `;
 
+const Key = styled(Row)`
+  gap: 5px;
+  max-width: 100%;
+`;
+
 function Legend() {
   const words = useWords();
   return (
     <Keys $wrap aria-hidden>
       {(['flat', 'inTune', 'sharp', 'unsteady'] as const).map(verdict => (
-        <Row key={verdict} $gap={5}>
+        <Key key={verdict}>
           <Swatch $tone={toneOfVerdict(verdict)} />
           <Detail>{verdictInWords(verdict, words)}</Detail>
-        </Row>
+        </Key>
       ))}
-      <Row $gap={5}>
+      <Key>
         <PartRing $tone="inTune" />
         <Detail>{words.t('charts.fingerboard.ring')}</Detail>
-      </Row>
+      </Key>
     </Keys>
   );
 }

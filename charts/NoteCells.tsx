@@ -11,7 +11,7 @@ import {COLUMN_DP, useTextScale} from '../theme';
 import {toneOfVerdict, type NamedTotals} from './noteLook';
 
 /** Shares of a row's width. */
-const SHARES = {note: 4.8, count: 4.4, inTune: 6.4, bar: 4.4, cents: 3.4};
+const SHARES = {note: 4.8, count: 4.2, inTune: 6.2, bar: 4, cents: 4.4};
 export const CHEVRON_DP = 18;
 /** A mean this far off fills its half of the bar. */
 const FULL_BAR_CENTS = 25;

@@ -89,7 +89,7 @@ test('a violin that is tuned high has a second accuracy, and its strings', async
   await expect(page.getByTestId('summary-own-tuning')).toHaveText(
     /^100\s% at your violin's .*444$/,
   );
-  await expect(page.getByTestId('open-strings')).toHaveText(/^([GDAE]\s[+−]?[01]){4}$/);
+  await expect(page.getByTestId('open-strings')).toHaveText(/^([GDAE][+−]?[01]){4}$/);
   await expect(page.getByTestId('fingerboard')).not.toHaveAccessibleName(/, sharp\./);
   await expect(shown(page, 'Counted from your own A = 444')).toHaveCount(3);
 });

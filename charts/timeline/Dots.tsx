@@ -13,6 +13,7 @@ import {LEFT_DP, LETTER_DP, MARGIN_DP, PLOT_DP, type Scales} from './layout';
 const TONES = [...INTONATIONS, 'detail'] as const;
 /** With less room than this for each note, names and slides would hide the dots. */
 const DETAILED_DP = 13;
+const DOT_DP = 9;
 const SLIDE_DP = 9;
 const NAME_DP = {above: -10, below: 19, height: 12};
 
@@ -24,11 +25,19 @@ interface DotsProps extends Scales {
   toleranceCents: number;
 }
 
+/** The room that a name or a dot takes, about the middle of its foot. */
+type Spot = Record<'xDp' | 'yDp' | 'halfDp', number>;
+
 /** Each name stands over its dot, or else under it, or waits for a closer view. */
 function Names({notes, x, y}: DotsProps) {
   const {noteName} = useWords();
   const rightDp = x.range()[1] + MARGIN_DP;
-  const placed: {key: number; name: string; xDp: number; yDp: number; halfDp: number}[] = [];
+  const placed: (Spot & {key: number; name: string})[] = [];
+  const taken = notes.map(({heard, cents}): Spot => ({
+    xDp: x(heard.startMs),
+    yDp: y(cents) + DOT_DP / 2,
+    halfDp: DOT_DP / 2,
+  }));
   notes.forEach(({heard, midi, spelled, cents}, key) => {
     const name = noteName(midi, spelled);
     const halfDp = (LETTER_DP * name.length) / 2;
@@ -36,13 +45,15 @@ function Names({notes, x, y}: DotsProps) {
     const isFree = (atDp: number) =>
       atDp >= NAME_DP.height &&
       atDp <= PLOT_DP &&
-      placed.every(
+      taken.every(
         other =>
-          xDp - other.xDp > halfDp + other.halfDp || Math.abs(atDp - other.yDp) >= NAME_DP.height,
+          Math.abs(xDp - other.xDp) > halfDp + other.halfDp ||
+          Math.abs(atDp - other.yDp) >= NAME_DP.height,
       );
     const yDp = [y(cents) + NAME_DP.above, y(cents) + NAME_DP.below].find(isFree);
     if (yDp !== undefined) {
       placed.push({key, name, xDp, yDp, halfDp});
+      taken.push({xDp, yDp, halfDp});
     }
   });
   return placed.map(({key, name, xDp, yDp}) => (
@@ -56,7 +67,7 @@ function Names({notes, x, y}: DotsProps) {
 export function Dots(props: DotsProps) {
   const {notes, toleranceCents, x, y} = props;
   const theme = useTheme();
-  const dotDp = scaleLinear([20, 400], [9, 3.2]).clamp(true)(notes.length);
+  const dotDp = scaleLinear([20, 400], [DOT_DP, 3.2]).clamp(true)(notes.length);
   const isDetailed = notes.length * DETAILED_DP <= x.range()[1] - x.range()[0];
   const dotOf = ({heard, cents}: ReadNote) =>
     `M${x(heard.startMs).toFixed(1)} ${y(cents).toFixed(1)}`;

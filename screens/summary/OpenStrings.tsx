@@ -1,6 +1,6 @@
 import React from 'react';
 import styled from 'styled-components/native';
-import {Detail, Prose, Row, Section, Strong, type Tone} from '../../controls';
+import {Detail, Large, Row, Section, Stack, type Tone} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {intonationOf, wholeCents} from '../../practice/intonation';
@@ -17,8 +17,7 @@ function toneOf({cents, isOff}: OpenString, toleranceCents: number): Tone {
 }
 
 const Strings = styled(Row)`
-  column-gap: 16px;
-  row-gap: 2px;
+  justify-content: space-around;
 `;
 
 export function OpenStrings({session, tuning}: {session: Session; tuning: Tuning}) {
@@ -31,16 +30,16 @@ export function OpenStrings({session, tuning}: {session: Session; tuning: Tuning
   }
   return (
     <Section title={t('summary.strings.title')} help={t('summary.strings.help')}>
-      <Strings $spread $wrap testID="open-strings">
+      <Strings $wrap testID="open-strings">
         {OPEN_STRING_MIDIS.map(midi => {
           const string = tuning.strings.find(heard => heard.midi === midi);
           return (
-            <Prose key={midi}>
-              {`${pitchName(midi)}\u00a0`}
-              <Strong $tone={string ? toneOf(string, toleranceCents) : 'detail'}>
+            <Stack key={midi} $gap={0} accessible>
+              <Detail $centred>{pitchName(midi)}</Detail>
+              <Large $centred $tone={string ? toneOf(string, toleranceCents) : 'detail'}>
                 {string ? signed(wholeCents(string.cents, toleranceCents)) : '–'}
-              </Strong>
-            </Prose>
+              </Large>
+            </Stack>
           );
         })}
       </Strings>
