@@ -8,7 +8,7 @@ import {useWords} from '../../format/useWords';
 import {useTextScale} from '../../theme';
 import type {Box} from './box';
 import type {Feed} from './direct/feed';
-import {DirectView} from './direct/views';
+import {DirectLabel, DirectView} from './direct/views';
 import type {Display} from './display';
 import {LINE_EM} from './fit';
 import {FittedText} from './FittedText';
@@ -38,6 +38,7 @@ export const Needle = memo(function CentNeedle({feed, box, toleranceCents}: Need
   const [top, bottom] = [OVERHANG_DP, dialDp - OVERHANG_DP];
   const bandDp = x(toleranceCents) - x(-toleranceCents);
 
+  const description = t('live.needle', {tolerance: toleranceCents});
   const label = (cents: number, align: 'left' | 'center' | 'right') => (
     <FittedText
       text={signed(cents)}
@@ -48,12 +49,7 @@ export const Needle = memo(function CentNeedle({feed, box, toleranceCents}: Need
     />
   );
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('live.needle', {tolerance: toleranceCents})}
-      style={[styles.placed, box]}
-    >
+    <DirectLabel feed={feed} look={() => description} box={box}>
       <Svg width={box.width} height={dialDp}>
         <Rect
           x={x(-50)}
@@ -99,11 +95,10 @@ export const Needle = memo(function CentNeedle({feed, box, toleranceCents}: Need
       {label(-50, 'left')}
       {label(0, 'center')}
       {label(50, 'right')}
-    </View>
+    </DirectLabel>
   );
 });
 
 const styles = StyleSheet.create({
-  placed: {position: 'absolute'},
   middle: {position: 'absolute', left: '50%', marginLeft: -1, width: 2, height: '100%'},
 });

@@ -9,7 +9,7 @@ import {wholeCents} from '../../practice/intonation';
 import {RECENT_NOTE_COUNT} from '../../store';
 import type {RecentNote} from '../../store/slices/live';
 import {FONTS, useTextScale} from '../../theme';
-import type {Box} from './box';
+import {inside, type Box} from './box';
 import type {Feed} from './direct/feed';
 import {DirectLabel, DirectText, DirectView} from './direct/views';
 import {meantNoteOf, type Judge} from './display';
@@ -19,6 +19,11 @@ import type {LiveState} from './useLiveState';
 import {EVERY_NAME, nameOf} from './wording';
 
 const RING_DP = 3;
+
+/** The row starts again after this many notes, so that its places stay small numbers. */
+const ROW_NOTES = 100;
+
+const oldestOf = ({recentNotes}: LiveState) => recentNotes[0]?.ordinal ?? 0;
 
 interface RecentNotesProps {
   feed: Feed<LiveState>;
@@ -46,13 +51,14 @@ export const RecentNotes = memo(function Strip({
   const yOf = scaleLinear([50, -50], [dotDp / 2, dotsHeightDp - dotDp / 2]).clamp(true);
   const lineDp = LINE_EM * nameDp;
 
-  // A note is judged once, and keeps its views as it moves along: only their places change.
+  // A note is judged once, and keeps its views and their place on a row that slides as a whole.
   const meantAs = weakMapMemoize((note: RecentNote) => judge && meantNoteOf(note, judge));
-  function noteIn(slot: number, {recentNotes}: LiveState) {
-    const place = recentNotes.findIndex(({ordinal}) => ordinal % RECENT_NOTE_COUNT === slot);
-    const note = recentNotes[place];
+  const leftOf = (ordinal: number, live: LiveState) =>
+    stepDp * (ordinal - ROW_NOTES * Math.floor(oldestOf(live) / ROW_NOTES));
+  function noteIn(slot: number, live: LiveState) {
+    const note = live.recentNotes.find(({ordinal}) => ordinal % RECENT_NOTE_COUNT === slot);
     const meant = note && meantAs(note);
-    return meant && {meant, shiftDp: place * stepDp, row: note.ordinal % turns};
+    return meant && {meant, shiftDp: leftOf(note.ordinal, live), row: note.ordinal % turns};
   }
 
   // A screen reader would talk into the microphone, so the list is worded only for a pause.
@@ -72,53 +78,59 @@ export const RecentNotes = memo(function Strip({
   return (
     <DirectLabel testID="live-recent" feed={feed} look={spoken} box={box}>
       <View style={[styles.band, band, {backgroundColor: theme.band}]} />
-      {range(RECENT_NOTE_COUNT).map(slot => (
-        <React.Fragment key={slot}>
-          <DirectView
-            feed={feed}
-            look={live => {
-              const note = noteIn(slot, live);
-              if (!note) {
-                return {hidden: true};
-              }
-              const {cents, intonation, isInKey} = note.meant;
-              const outline = theme[intonation];
-              return {
-                shiftDp: note.shiftDp,
-                dropDp: yOf(cents),
-                outline,
-                colour: isInKey ? outline : theme.page,
-              };
-            }}
-            box={{left: firstDp - dotDp / 2, top: -dotDp / 2, width: dotDp, height: dotDp}}
-            radiusDp={dotDp / 2}
-            outlineDp={RING_DP}
-          />
-          <DirectText
-            feed={feed}
-            look={live => {
-              const note = noteIn(slot, live);
-              const type = {colour: theme.detail, sizeDp: nameDp};
-              return note && note.row < nameRows
-                ? {
-                    ...type,
-                    text: nameOf(note.meant, words),
-                    shiftDp: note.shiftDp,
-                    dropDp: note.row * lineDp,
-                  }
-                : {...type, text: ''};
-            }}
-            box={{
-              left: firstDp - nameWidthDp / 2,
-              top: dotsHeightDp,
-              width: nameWidthDp,
-              height: lineDp,
-            }}
-            font={FONTS.regular}
-            align="center"
-          />
-        </React.Fragment>
-      ))}
+      <DirectView
+        feed={feed}
+        look={live => ({shiftDp: -leftOf(oldestOf(live), live)})}
+        box={inside(box)}
+      >
+        {range(RECENT_NOTE_COUNT).map(slot => (
+          <React.Fragment key={slot}>
+            <DirectView
+              feed={feed}
+              look={live => {
+                const note = noteIn(slot, live);
+                if (!note) {
+                  return {hidden: true};
+                }
+                const {cents, intonation, isInKey} = note.meant;
+                const outline = theme[intonation];
+                return {
+                  shiftDp: note.shiftDp,
+                  dropDp: yOf(cents),
+                  outline,
+                  colour: isInKey ? outline : theme.page,
+                };
+              }}
+              box={{left: firstDp - dotDp / 2, top: -dotDp / 2, width: dotDp, height: dotDp}}
+              radiusDp={dotDp / 2}
+              outlineDp={RING_DP}
+            />
+            <DirectText
+              feed={feed}
+              look={live => {
+                const note = noteIn(slot, live);
+                const type = {colour: theme.detail, sizeDp: nameDp};
+                return note && note.row < nameRows
+                  ? {
+                      ...type,
+                      text: nameOf(note.meant, words),
+                      shiftDp: note.shiftDp,
+                      dropDp: note.row * lineDp,
+                    }
+                  : {...type, text: ''};
+              }}
+              box={{
+                left: firstDp - nameWidthDp / 2,
+                top: dotsHeightDp,
+                width: nameWidthDp,
+                height: lineDp,
+              }}
+              font={FONTS.regular}
+              align="center"
+            />
+          </React.Fragment>
+        ))}
+      </DirectView>
     </DirectLabel>
   );
 });

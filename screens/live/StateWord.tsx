@@ -4,7 +4,7 @@ import {Icon} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {INTONATIONS} from '../../practice/intonation';
 import {FONTS} from '../../theme';
-import type {Box} from './box';
+import {inside, type Box} from './box';
 import type {Feed} from './direct/feed';
 import {DirectText, DirectView} from './direct/views';
 import type {Display} from './display';
@@ -28,10 +28,10 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
   const wantedDp = Math.floor(Math.min(box.height / LINE_EM, box.width / 8));
   const signDp = Math.floor(SIGN_EM * wantedDp);
   const indentDp = SIGN_AND_GAP_EM * wantedDp;
-  const besideSign = {...box, width: box.width - indentDp};
+  const besideSign = {...inside(box), width: box.width - indentDp};
 
   return (
-    <>
+    <DirectView feed={feed} look={() => ({})} box={box}>
       {INTONATIONS.map(intonation => (
         <DirectView
           key={intonation}
@@ -44,7 +44,7 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
             const wordDp = widthEm(word) * fitLine(word, besideSign, wantedDp);
             return {shiftDp: (besideSign.width - wordDp) / 2};
           }}
-          box={{...box, top: box.top + (box.height - signDp) / 2, width: signDp, height: signDp}}
+          box={{left: 0, top: (box.height - signDp) / 2, width: signDp, height: signDp}}
         >
           <Icon glyph={SIGNS[intonation]} sizeDp={signDp} tone={intonation} />
         </DirectView>
@@ -65,6 +65,6 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
         font={FONTS.light}
         align="center"
       />
-    </>
+    </DirectView>
   );
 });

@@ -11,7 +11,10 @@ import type {
   ViewLook,
 } from './types';
 
-/** Containment keeps a change from laying out anything but its own box. */
+/**
+ * Containment keeps a change from laying out anything but its own box. A move lays out the parent,
+ * so a view that often moves belongs inside another of these.
+ */
 const PLACED: CSSProperties = {
   position: 'absolute',
   boxSizing: 'border-box',
