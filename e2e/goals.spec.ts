@@ -78,6 +78,12 @@ test('a goal is made, edited, archived, brought back and deleted', async ({openA
   await page.getByRole('switch', {name: 'Only some notes'}).click();
   await targetField(page).fill('6');
   await save(page);
+  await expect(shown(page, 'No session since you set it')).toBeVisible();
+
+  await openScreen(page, 'Live');
+  await playSession(page, 3);
+  await button(page, 'Back').click();
+  await openScreen(page, 'Goals');
   await expect(shown(page, /^Best so far: 1[12]\.\d cents off$/)).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^(49|50)$/);
 

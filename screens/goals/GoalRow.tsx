@@ -1,4 +1,5 @@
-import React, {useState} from 'react';
+import React, {memo, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 import styled from 'styled-components/native';
 import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
@@ -35,10 +36,10 @@ interface GoalRowProps {
   goal: Goal;
   /** Only an active goal has any. */
   progress?: GoalProgress;
-  onEdit: () => void;
+  onEdit: (edit: {goal: Goal}) => void;
 }
 
-export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
+function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
   const words = useWords();
   const {t} = words;
   const dispatch = useAppDispatch();
@@ -77,7 +78,7 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
               label={t('goals.actions.edit', aim)}
               icon="pencil-outline"
               tone="accent"
-              onPress={onEdit}
+              onPress={() => onEdit({goal})}
             />
           )}
           {goal.status === 'met' && (
@@ -124,3 +125,12 @@ export function GoalRow({goal, progress, onEdit}: GoalRowProps) {
     </Stack>
   );
 }
+
+/** One goal's change, or a sheet opening, redraws no other row. */
+export const GoalRow = memo(
+  GoalWithActions,
+  (shown, next) =>
+    shown.goal === next.goal &&
+    shown.onEdit === next.onEdit &&
+    shallowEqual(shown.progress, next.progress),
+);

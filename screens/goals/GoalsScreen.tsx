@@ -58,7 +58,7 @@ export function GoalsScreen() {
                       key={goal.id}
                       goal={goal}
                       progress={progress[index]}
-                      onEdit={() => setEditing({goal})}
+                      onEdit={setEditing}
                     />
                   ))}
                 </Stack>
@@ -68,7 +68,7 @@ export function GoalsScreen() {
               <Section title={t('goals.finished')} help={t('goals.help.reopen')}>
                 <Stack role="list" $gap={12}>
                   {finished.map(goal => (
-                    <GoalRow key={goal.id} goal={goal} onEdit={() => setEditing({goal})} />
+                    <GoalRow key={goal.id} goal={goal} onEdit={setEditing} />
                   ))}
                 </Stack>
               </Section>
