@@ -16,13 +16,18 @@ export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
   const theme = useTheme();
   const {t} = useWords();
   const [leftDp, rightDp] = x.range();
+  let freeFromDp = 0;
   const marks = tries.map(mark => {
     const fromDp = Math.max(leftDp, x(mark.fromMs)) - OVERHANG_DP;
     const toDp = Math.min(rightDp, x(mark.toMs)) + OVERHANG_DP;
-    const fits = (text: string) => LETTER_DP * text.length <= toDp - fromDp + 2 * OVERHANG_DP;
+    const middleDp = (fromDp + toDp) / 2;
+    const roomDp = Math.min(toDp - fromDp + LETTER_DP / 2, 2 * (middleDp - freeFromDp));
     const cents = `${mark.centsOff}¢`;
-    const text = [`${t('live.try.title', {number: mark.number})} · ${cents}`, cents].find(fits);
-    return {...mark, fromDp, toDp, text};
+    const text = [`${t('live.try.title', {number: mark.number})} · ${cents}`, cents].find(
+      words => LETTER_DP * words.length <= roomDp,
+    );
+    freeFromDp = text ? middleDp + (LETTER_DP * (text.length + 1.5)) / 2 : freeFromDp;
+    return {...mark, fromDp, toDp, middleDp, text};
   });
   const brackets = marks.map(
     ({fromDp, toDp}) => `M${fromDp} ${BRACKET_DP - TICK_DP}v${TICK_DP}H${toDp}v${-TICK_DP}`,
@@ -31,11 +36,11 @@ export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
     <>
       <Path d={brackets.join('')} stroke={theme.accent} strokeWidth={1.5} fill="none" />
       {marks.map(
-        ({fromMs, fromDp, toDp, text, isInTune}) =>
+        ({fromMs, middleDp, text, isInTune}) =>
           text && (
             <ChartLabel
               key={fromMs}
-              x={(fromDp + toDp) / 2}
+              x={middleDp}
               y={BRACKET_DP + 15}
               fill={isInTune ? theme.inTune : theme.text}
             >

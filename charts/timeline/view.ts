@@ -1,5 +1,6 @@
 import {bisector} from 'd3-array';
 import {clamp} from '../../practice/clamp';
+import {REST_MS, type TrackedNote} from '../../practice/tries';
 
 /** The part of the session that is in sight. */
 export interface View {
@@ -12,9 +13,7 @@ const NARROWEST_MS = 1500;
 /** So many notes on each side show how a place was reached and left. */
 const NOTES_AROUND = 6;
 
-type Timed = {startMs: number};
-
-const byStart = bisector((note: Timed) => note.startMs);
+const byStart = bisector((note: TrackedNote) => note.startMs);
 
 export const spanOf = ({fromMs, toMs}: View): number => toMs - fromMs;
 
@@ -35,16 +34,27 @@ export const isInView = (atMs: number, {fromMs, toMs}: View): boolean =>
   atMs >= fromMs && atMs <= toMs;
 
 /** The indexes of the notes in view: from the first, up to but not including the second. */
-export const notesIn = (notes: readonly Timed[], view: View): [number, number] => [
+export const notesIn = (notes: readonly TrackedNote[], view: View): [number, number] => [
   byStart.left(notes, view.fromMs),
   byStart.right(notes, view.toMs),
 ];
 
-export const noteNearest = (notes: readonly Timed[], atMs: number): number =>
+export const noteNearest = (notes: readonly TrackedNote[], atMs: number): number =>
   byStart.center(notes, atMs);
 
-export function viewAround(notes: readonly Timed[], index: number, endMs: number): View {
-  const fromMs = notes[Math.max(0, index - NOTES_AROUND)].startMs;
-  const toMs = notes[Math.min(notes.length - 1, index + NOTES_AROUND)].startMs;
+/** A note with its neighbours, as far as the rests on each side. */
+export function viewAround(notes: readonly TrackedNote[], index: number, endMs: number): View {
+  const follows = (at: number) =>
+    at > 0 &&
+    at < notes.length &&
+    notes[at].startMs - notes[at - 1].startMs - notes[at - 1].durationMs < REST_MS;
+  let [first, last] = [index, index];
+  while (first > index - NOTES_AROUND && follows(first)) {
+    first -= 1;
+  }
+  while (last < index + NOTES_AROUND && follows(last + 1)) {
+    last += 1;
+  }
+  const [fromMs, toMs] = [notes[first].startMs, notes[last].startMs];
   return viewAt((fromMs + toMs) / 2, 0.5, 1.15 * (toMs - fromMs), endMs);
 }
