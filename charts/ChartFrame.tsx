@@ -13,12 +13,13 @@ interface ChartFrameProps {
   children: (widthDp: number) => ReactNode;
 }
 
+/** Most charts fill the column, and need not wait a layout to be drawn. */
+export const columnWidthDp = (): number =>
+  Math.min(COLUMN_DP, Dimensions.get('window').width) - 2 * GUTTER_DP;
+
 /** A drawing as wide as its column. */
 export function ChartFrame({heightDp, description, testID, children}: ChartFrameProps) {
-  // Most charts fill the column, and need not wait a layout to be drawn.
-  const {widthDp, onLayout} = useSize(
-    Math.min(COLUMN_DP, Dimensions.get('window').width) - 2 * GUTTER_DP,
-  );
+  const {widthDp, onLayout} = useSize(columnWidthDp());
   return (
     <View
       accessible

@@ -39,6 +39,7 @@ function drawPoints(random: Random, plans: readonly Plan[]): TrendPoint[] {
     return {
       session: {...blank, label, localDay: day},
       time: day,
+      run: plans.findIndex(other => other.label === plan.label),
       totals: {
         count,
         inTuneCount: 0,

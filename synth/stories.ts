@@ -117,6 +117,20 @@ export const STORIES: Story[] = [
   ...[6, 20, 90, 400].map(days =>
     story([], `stays the same for ${days} sessions`, () => times(days, () => ({}))),
   ),
+  story(ONGOING_LOSS, 'steps down 10 points for the last 12 days of a year', () =>
+    playing(365, day => (day < 353 ? 75 : 65)),
+  ),
+  story(ONGOING_GAIN, 'gains 10 points evenly over a year', () =>
+    playing(365, day => 60 + 10 * rise(day, 0, 364)),
+  ),
+  story([], 'has strong spells over a year', random =>
+    inSpells(
+      random,
+      times(365, () => ({})),
+      0.5,
+      0.1,
+    ),
+  ),
   story([], 'switches to an easier piece', () =>
     times(20, index => (index < 10 ? {label: 'Concerto', scatterCents: 12} : {})),
   ),

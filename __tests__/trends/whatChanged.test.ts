@@ -70,6 +70,11 @@ test('a note that overshoots is not fixed, and one that came back is new again',
   expect(fates(day => (day < 15 || day > 35 ? -18 : 0))).toEqual(['C♯5 new']);
 });
 
+test('a note that was fixed ten days ago is fixed, however long the history', () => {
+  const plans = times(400, day => leaning({[C_SHARP_5]: day < 390 ? -18 : 0}, {noteCount: 80}));
+  expect(listOf(reportFor(plans))).toEqual(['C♯5 fixed']);
+});
+
 test('a finger stands for its notes', () => {
   const firstFinger = cents => Object.fromEntries([57, 64, 71, 78].map(midi => [midi, cents]));
   const report = reportFor(times(30, day => leaning(firstFinger(day < 15 ? -32 : -18))));

@@ -3,7 +3,7 @@ import React, {useMemo, useState} from 'react';
 import {Detail, Stack, useSize} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Series, SeriesPoint} from '../../practice/trends/series';
-import {ChartFrame} from '../ChartFrame';
+import {ChartFrame, columnWidthDp} from '../ChartFrame';
 import {Crosshair} from './Crosshair';
 import {breakWarning, describeSeries, valueText} from './describeSeries';
 import {scalesOf, SERIES_HEIGHT_DP} from './scales';
@@ -25,7 +25,7 @@ interface SeriesChartProps {
 /** One value for each session over time, with a crosshair that follows the finger. */
 export function SeriesChart({title, series, bandCents, onOpenSession}: SeriesChartProps) {
   const words = useWords();
-  const {widthDp, onLayout} = useSize();
+  const {widthDp, onLayout} = useSize(columnWidthDp());
   const {points, measure} = series;
   const scales = useMemo(() => scalesOf(series, widthDp, bandCents), [series, widthDp, bandCents]);
   const description = useMemo(() => describeSeries(title, series, words), [title, series, words]);
@@ -51,29 +51,22 @@ export function SeriesChart({title, series, bandCents, onOpenSession}: SeriesCha
         onLayout={onLayout}
       >
         <ChartFrame heightDp={SERIES_HEIGHT_DP} description={description}>
-          {() =>
-            widthDp > 0 && (
-              <>
-                <SeriesPlot
-                  series={series}
+          {() => (
+            <>
+              <SeriesPlot series={series} scales={scales} widthDp={widthDp} bandCents={bandCents} />
+              {chosen && (
+                <Crosshair
+                  point={chosen}
+                  text={words.t('trends.point.flag', {
+                    date: words.day(chosen.session.localDay),
+                    value,
+                  })}
                   scales={scales}
                   widthDp={widthDp}
-                  bandCents={bandCents}
                 />
-                {chosen && (
-                  <Crosshair
-                    point={chosen}
-                    text={words.t('trends.point.flag', {
-                      date: words.day(chosen.session.localDay),
-                      value,
-                    })}
-                    scales={scales}
-                    widthDp={widthDp}
-                  />
-                )}
-              </>
-            )
-          }
+              )}
+            </>
+          )}
         </ChartFrame>
       </Scrubber>
       {chosen && (

@@ -1,5 +1,5 @@
 import {pairs, sort} from 'd3-array';
-import {attemptsOf, levelOf, slotsOf, type Attempt, type Level} from './attempts';
+import {attemptsOf, levelOf, slotsOf, together, type Attempt, type Level} from './attempts';
 import {courseOf, type Course} from './course';
 import {endsOf, levelsOf} from './levels';
 import {MIN_PRACTICE_DAYS, runsOf} from './likeWithLike';
@@ -33,13 +33,13 @@ const MOST_STRAY = 2;
 /** Null with too few days. Takes comparable points, in calendar order. */
 export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): Change | null {
   const slots = slotsOf(points);
-  if (!(slots.count >= MIN_PRACTICE_DAYS)) {
+  if (slots.dayCounts.length < MIN_PRACTICE_DAYS) {
     return null;
   }
   const runs = runsOf(points);
   const attemptsOfRuns = runs.map(run => attemptsOf(run, slots));
-  const course = courseOf(attemptsOfRuns, slots.count, yardstick);
-  const all = runs.length === 1 ? attemptsOfRuns[0] : attemptsOf(points, slots);
+  const course = courseOf(attemptsOfRuns, slots.dayCounts, yardstick);
+  const all = together(attemptsOfRuns);
   const unmoved = {...course, levels: endsOf(all), whole: levelOf(all), points, pieceLabel: null};
   if (course.moves.length === 0) {
     return unmoved;

@@ -1,9 +1,16 @@
-import {sum} from 'd3-array';
+import {cumsum, sum} from 'd3-array';
 import {chanceOfEstimate} from '../significance';
 import type {Attempt} from './attempts';
 import {bestPair, bestRamp} from './joinpoints';
 import {observationsOf} from './observations';
-import {createRegression, heightOf, type Fit, type FittedRamp, type Regression} from './regression';
+import {
+  createRegression,
+  heightOf,
+  type Fit,
+  type FittedRamp,
+  type Ramp,
+  type Regression,
+} from './regression';
 import type {Yardstick} from './yardsticks';
 
 /** The 5 % of false alarms is shared out: most to the straight line, and the rest to other shapes. */
@@ -14,8 +21,8 @@ const DAYS_FOR_A_LINE = 20;
 const SEARCH_CHANCE = 0.0005;
 /** What a second ramp must explain, in variances, for its three parameters: about 3 ln(n), as in BIC. */
 const SECOND_RAMP_PENALTY = 12;
-/** A level is held once it has lasted a third of the days, or three weeks of them. */
-const HOLD_SLOTS = {least: 5, most: 21, share: 1 / 3};
+/** A level is held once it has lasted a third of the days: at least five, and past three weeks a sixth. */
+const holdDaysOf = (dayCount: number) => Math.max(5, dayCount / 6, Math.min(21, dayCount / 3));
 /** By how many variances a held level must fit better than a change that goes on. */
 const HOLD_MARGIN = 4;
 
@@ -71,10 +78,11 @@ function createJudge(regression: Regression, leastScale: number, yardstick: Yard
  */
 export function courseOf(
   runs: readonly Attempt[][],
-  slotCount: number,
+  dayCounts: readonly number[],
   yardstick: Yardstick,
 ): Course {
-  const {pieces, leastScale} = observationsOf(runs, yardstick);
+  const slotCount = dayCounts.length;
+  const {pieces, leastScale} = observationsOf(runs, dayCounts, yardstick);
   const regression = createRegression(pieces, slotCount);
   const judge = createJudge(regression, leastScale, yardstick);
   const last = slotCount - 1;
@@ -90,9 +98,8 @@ export function courseOf(
 
   // Spells can be as large as the least change, and a search would find them.
   const leastFound = 2 * yardstick.leastChange;
-  const {least, most, share} = HOLD_SLOTS;
-  const holdSlots = Math.max(least, Math.min(most, share * slotCount));
-  const hasLasted = ({to}: {to: number}) => last - to >= holdSlots;
+  const daysUpTo = cumsum(dayCounts);
+  const shareHeld = ({to}: Ramp) => (daysUpTo[last] - daysUpTo[to]) / holdDaysOf(daysUpTo[last]);
   const [slope] = line.ramps;
   const chanceOfHiding = (size: number) =>
     size > Math.abs(slope.size) ? line.chanceOf(size - Math.abs(slope.size), slope) / 2 : 1;
@@ -101,7 +108,7 @@ export function courseOf(
     pair?.isClear(SEARCH_CHANCE, leastFound) &&
     pair.explained - single.explained > SECOND_RAMP_PENALTY * pair.scale
   ) {
-    return {moves: pair.ramps, isHeld: hasLasted(pair.ramps[1]), chanceOfHiding};
+    return {moves: pair.ramps, isHeld: shareHeld(pair.ramps[1]) >= 1, chanceOfHiding};
   }
   const isLineClear = line.isClear(
     LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount) ** 1.5,
@@ -116,7 +123,7 @@ export function courseOf(
     return {moves: line.ramps, isHeld: false, chanceOfHiding};
   }
   const isHeld =
-    hasLasted(single.ramps[0]) &&
-    fitsBetterThan(bestRamp(regression, ({to}) => last - to < holdSlots / 2));
+    shareHeld(single.ramps[0]) >= 1 &&
+    fitsBetterThan(bestRamp(regression, ramp => shareHeld(ramp) < 1 / 2));
   return {moves: single.ramps, isHeld, chanceOfHiding};
 }

@@ -1,5 +1,4 @@
 import type {LocalDay} from '../localDay';
-import {cachedLabelKey} from '../pieces';
 import {practiceDaysOf, type Dated} from './points';
 
 /** With fewer days of practice, one good day would pass for progress. */
@@ -14,21 +13,10 @@ export function firstRecentDay(dated: readonly Dated[]): LocalDay {
   return Math.min(enoughFrom, days[days.length - 1] - RECENT_DAYS + 1);
 }
 
-/** The sessions of each piece, apart by temperament, since that moves the notes aimed at. */
 export function runsOf<Point extends Dated>(points: readonly Point[]): Point[][] {
-  const keyOf = cachedLabelKey();
-  const runs = {equal: new Map<string, Point[]>(), pythagorean: new Map<string, Point[]>()};
-  for (const point of points) {
-    const {label, temperament} = point.session;
-    const key = keyOf(label);
-    const run = runs[temperament].get(key);
-    if (run) {
-      run.push(point);
-    } else {
-      runs[temperament].set(key, [point]);
-    }
-  }
-  return [...runs.equal.values(), ...runs.pythagorean.values()];
+  const runs: Point[][] = [];
+  points.forEach(point => (runs[point.run] ??= []).push(point));
+  return runs.filter(Boolean);
 }
 
 export interface Comparable<Point> {
@@ -54,8 +42,8 @@ export function comparableOf<Point extends Dated>(all: readonly Point[]): Compar
     const lastDay = run[run.length - 1].session.localDay;
     return lastDay >= recentFrom && lastDay > run[0].session.localDay;
   });
-  const kept = new Set(current.flat());
-  const points = all.filter(point => kept.has(point));
+  const kept = new Set(current.map(([first]) => first.run));
+  const points = all.filter(point => kept.has(point.run));
   if (all.every(isLabelled)) {
     return {points, unlabelled: 'none'};
   }

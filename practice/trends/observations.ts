@@ -16,37 +16,49 @@ function medianAround(values: readonly number[], place: number): number {
   return values.slice(start, start + WINDOW).sort((a, b) => a - b)[MIDDLE];
 }
 
+interface Measured extends Pick<Attempt, 'slot' | 'dayCount'> {
+  value: number;
+  /** What the number of notes explains. */
+  variance: number;
+}
+
+const dayVarianceBetween = (a: Measured, b: Measured) =>
+  ((a.value - b.value) ** 2 / MEDIAN_SQUARE - a.variance - b.variance) /
+  (1 / a.dayCount + 1 / b.dayCount);
+
 /**
  * Each piece's attempts as weighted values. An attempt's variance is what its number of notes
  * explains, plus the player's own variation, which is read from the differences between
  * neighbouring attempts, whatever the trend. One or two freak days are pulled in.
  */
-export function observationsOf(runs: readonly Attempt[][], yardstick: Yardstick) {
+export function observationsOf(
+  runs: readonly Attempt[][],
+  dayCounts: readonly number[],
+  yardstick: Yardstick,
+) {
   const {leastDayVariance} = yardstick;
   const all = runs.flat();
   const perNote = yardstick.noteVarianceOf(all.map(attempt => attempt.totals));
-  const attemptsIn: number[] = [];
-  all.forEach(({slot}) => (attemptsIn[slot] = (attemptsIn[slot] ?? 0) + 1));
+  const piecesADay = dayCounts.map(() => 0);
+  all.forEach(({slot, dayCount}) => (piecesADay[slot] += dayCount / dayCounts[slot]));
 
   const measured = runs.map(run =>
-    run.map(({slot, totals}) => {
+    run.map(({slot, dayCount, totals}): Measured => {
       const variance = perNote / totals.count;
-      return {slot, variance, value: yardstick.valueOf(totals, variance)};
+      return {slot, dayCount, variance, value: yardstick.valueOf(totals, variance)};
     }),
   );
-  const excesses = measured.flatMap(run =>
-    pairs(run, (a, b) => ((a.value - b.value) ** 2 / MEDIAN_SQUARE - a.variance - b.variance) / 2),
-  );
+  const excesses = measured.flatMap(run => pairs(run, dayVarianceBetween));
   const dayVariance = Math.max(leastDayVariance, median(excesses) ?? 0);
   // A day's form is shared by all that is played on it, so its attempts share one day's weight.
-  const varianceOf = ({slot, variance}: {slot: number; variance: number}, ofDay: number) =>
-    variance + ofDay * attemptsIn[slot];
+  const varianceOf = ({slot, dayCount, variance}: Measured, ofDay: number) =>
+    variance + (ofDay * piecesADay[slot]) / dayCount;
 
   const pieces = measured.map(run => {
     const values = run.map(each => each.value);
     return run.map((each, place): Observation => {
       const usual = run.length < WINDOW ? each.value : medianAround(values, place);
-      const deviation = Math.sqrt(each.variance + dayVariance);
+      const deviation = Math.sqrt(each.variance + dayVariance / each.dayCount);
       const isFreak = Math.abs(each.value - usual) > DEVIATIONS.freak * deviation;
       const reach = isFreak ? 0 : DEVIATIONS.furthest * deviation;
       const y = Math.max(usual - reach, Math.min(usual + reach, each.value));

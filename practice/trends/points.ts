@@ -1,12 +1,17 @@
 import type {LocalDay} from '../localDay';
 import type {Totals} from '../noteTotals';
+import {cachedLabelKey} from '../pieces';
+import type {Subject} from '../reading';
 import type {Session} from '../session';
+import {totalsOfSubject} from './subjects';
 
 /** A session's place on a calendar axis. */
 export interface Dated {
   session: Session;
   /** The local day, plus a fraction: the sessions of a day share its width, in order. */
   time: number;
+  /** Sessions with the same number may be compared: they share a piece and a temperament. */
+  run: number;
 }
 
 /** How some of a session's notes went: the fingered ones, or those of one name, finger or leap. */
@@ -20,8 +25,16 @@ export const inOrder = (days: Iterable<LocalDay>): LocalDay[] => [
 ];
 
 /** The days on which something was played. Takes sessions in calendar order. */
-export const practiceDaysOf = (dated: readonly Dated[]): LocalDay[] =>
-  dated.map(({session}) => session.localDay).filter((day, index, all) => day !== all[index - 1]);
+export function practiceDaysOf(dated: readonly Dated[]): LocalDay[] {
+  const days: LocalDay[] = [];
+  for (let index = 0, last = NaN; index < dated.length; index++) {
+    const day = Math.floor(dated[index].time);
+    if (day !== last) {
+      days.push((last = day));
+    }
+  }
+  return days;
+}
 
 /** In calendar order, without parsing a date. */
 export function onCalendar(sessions: readonly Session[]): Dated[] {
@@ -31,28 +44,34 @@ export function onCalendar(sessions: readonly Session[]): Dated[] {
     byDay.set(session.localDay, sameDay);
     sameDay.push(session);
   }
+  const keyOf = cachedLabelKey();
+  const runs = new Map<string, number>();
+  function runOf({label, temperament}: Session): number {
+    const key = `${temperament} ${keyOf(label)}`;
+    runs.set(key, runs.get(key) ?? runs.size);
+    return runs.get(key) ?? 0;
+  }
   const dated: Dated[] = [];
   // A flight west can put a later session on an earlier day.
   for (const day of inOrder(byDay.keys())) {
     byDay
       .get(day)
       ?.forEach((session, place, sameDay) =>
-        dated.push({session, time: day + (place + 0.5) / sameDay.length}),
+        dated.push({session, time: day + (place + 0.5) / sameDay.length, run: runOf(session)}),
       );
   }
   return dated;
 }
 
-/** A point for each session that has such notes. */
-export function pointsOf(
-  dated: readonly Dated[],
-  totalsOf: (session: Session) => Totals | null | undefined,
-): TrendPoint[] {
-  const points: TrendPoint[] = [];
-  for (const {session, time} of dated) {
-    const totals = totalsOf(session);
-    if (totals && totals.count > 0) {
-      points.push({session, time, totals});
+/** For each subject, a point for each session that has such notes. It reads each digest once. */
+export function pointsOf(dated: readonly Dated[], subjects: readonly Subject[]): TrendPoint[][] {
+  const points = subjects.map((): TrendPoint[] => []);
+  for (const {session, time, run} of dated) {
+    for (let index = 0; index < subjects.length; index++) {
+      const totals = totalsOfSubject(session.digest, subjects[index]);
+      if (totals && totals.count > 0) {
+        points[index].push({session, time, run, totals});
+      }
     }
   }
   return points;
@@ -60,4 +79,4 @@ export function pointsOf(
 
 /** The fingered notes against the violin's own tuning, which retuning does not move. */
 export const fingerPointsOf = (dated: readonly Dated[]): TrendPoint[] =>
-  pointsOf(dated, session => session.digest?.fingered);
+  pointsOf(dated, [{kind: 'hand'}])[0];

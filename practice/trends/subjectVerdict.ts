@@ -6,7 +6,6 @@ import {changeOf, type Change} from './change';
 import {comparableOf} from './likeWithLike';
 import {pointsOf, type Dated, type TrendPoint} from './points';
 import type {MeantMeasure} from './series';
-import {totalsOfSubject} from './subjects';
 import {verdictOf, type Verdict, type VerdictKind} from './verdict';
 import {LEAN} from './yardsticks';
 
@@ -54,9 +53,6 @@ export interface SubjectVerdict extends Verdict<VerdictKind | Fate> {
   measure: MeantMeasure;
 }
 
-export const pointsOfSubject = (dated: readonly Dated[], subject: Subject): TrendPoint[] =>
-  pointsOf(dated, session => totalsOfSubject(session.digest, subject));
-
 /** What became of a note's, a finger's or a leap's lean. Null if it never had one. */
 export function leanVerdictOf(
   comparable: readonly TrendPoint[],
@@ -80,8 +76,10 @@ export function verdictOfSubject(
   subject: Subject,
   toleranceCents: number,
 ): SubjectVerdict {
-  const all = pointsOfSubject(dated, subject);
-  const {points} = comparableOf(all);
+  const [all] = pointsOf(dated, [subject]);
+  const [current] = pointsOf(comparableOf(dated).points, [subject]);
+  // A note of a piece that was put aside still has its story.
+  const points = current.length > 0 ? current : comparableOf(all).points;
   const lean = leanVerdictOf(points, toleranceCents);
   if (lean) {
     return {...lean, measure: 'lean'};

@@ -8,6 +8,16 @@ const MOST_UNSURE_SHARE = 1 / 3;
 
 const hasDirection = (row: MeantTotals) => row.unsureCount <= MOST_UNSURE_SHARE * row.count;
 
+/** Rows are in order, and a long history asks this a hundred thousand times. */
+function rowOf(rows: readonly MeantTotals[], midi: number): MeantTotals | undefined {
+  for (let at = 0; at < rows.length && rows[at].midi <= midi; at++) {
+    if (rows[at].midi === midi) {
+      return rows[at];
+    }
+  }
+  return undefined;
+}
+
 /** How a note, a finger, a leap or the whole hand went in one session, if that is known. */
 export function totalsOfSubject(digest: Digest | null, subject: Subject): Totals | undefined {
   if (!digest) {
@@ -16,8 +26,10 @@ export function totalsOfSubject(digest: Digest | null, subject: Subject): Totals
   switch (subject.kind) {
     case 'hand':
       return digest.fingered;
-    case 'note':
-      return digest.rows.find(row => row.midi === subject.midi && hasDirection(row));
+    case 'note': {
+      const row = rowOf(digest.rows, subject.midi);
+      return row && hasDirection(row) ? row : undefined;
+    }
     case 'leap':
       return digest.leaps.find(
         ({fromMidi, midi}) => midi === subject.midi && fromMidi === subject.fromMidi,

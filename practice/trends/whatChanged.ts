@@ -4,9 +4,9 @@ import {meanCents} from '../noteTotals';
 import {fingeredRows, type MeantTotals, type Subject} from '../reading';
 import type {Level} from './attempts';
 import {comparableOf, firstRecentDay} from './likeWithLike';
-import type {Dated} from './points';
+import {pointsOf, type Dated} from './points';
 import {subjectKey} from './subjects';
-import {FATES, leanVerdictOf, pointsOfSubject, type Fate} from './subjectVerdict';
+import {FATES, leanVerdictOf, type Fate} from './subjectVerdict';
 
 export interface SubjectChange {
   subject: Subject;
@@ -21,7 +21,7 @@ const MOST_LEAPS = 8;
 const MOST_LISTED = 10;
 
 /** The leaps that were played most of late. */
-function leapsOf(recent: readonly Dated[]): Extract<Subject, {kind: 'leap'}>[] {
+function leapsOf(recent: readonly Dated[]): Subject[] {
   const leaps = rollups(
     recent.flatMap(({session}) => session.digest?.leaps ?? []),
     same => ({...same[0], count: sum(same, leap => leap.count)}),
@@ -52,6 +52,28 @@ function isAlike(one: SubjectChange, other: SubjectChange): boolean {
 const sizeOf = ({before, now}: SubjectChange) =>
   Math.max(Math.abs(meanCents(before.totals)), Math.abs(meanCents(now.totals)));
 
+function changesOf(dated: readonly Dated[], rows: readonly MeantTotals[], toleranceCents: number) {
+  const recentFrom = firstRecentDay(dated);
+  const subjects = [
+    ...FINGERS.map((finger): Subject => ({kind: 'finger', finger})),
+    ...fingeredRows(rows).map(({midi}): Subject => ({kind: 'note', midi})),
+    ...leapsOf(dated.filter(({session}) => session.localDay >= recentFrom)),
+  ];
+  return pointsOf(comparableOf(dated).points, subjects).flatMap(
+    (points, index): SubjectChange[] => {
+      const subject = subjects[index];
+      const isStillPlayed = points[points.length - 1]?.session.localDay >= recentFrom;
+      const verdict = isStillPlayed ? leanVerdictOf(points, toleranceCents) : null;
+      if (!verdict) {
+        return [];
+      }
+      const [before, now] = verdict.levels;
+      const midis = subject.kind === 'note' ? [subject.midi] : [];
+      return [{subject, fate: verdict.kind, before, now, midis}];
+    },
+  );
+}
+
 /**
  * The notes, fingers and leaps that were fixed, got better or worse, persist or are new. One cause
  * is listed once: a finger stands for those of its notes that share its fate, and a note for its leaps.
@@ -61,42 +83,33 @@ export function whatChanged(
   rows: readonly MeantTotals[],
   toleranceCents: number,
 ): SubjectChange[] {
-  const recentFrom = firstRecentDay(dated);
-  function changesOf(subject: Subject): SubjectChange[] {
-    const {points} = comparableOf(pointsOfSubject(dated, subject));
-    const verdict = leanVerdictOf(points, toleranceCents);
-    if (!verdict || verdict.levels[1].lastDay < recentFrom) {
-      return [];
-    }
-    const [before, now] = verdict.levels;
-    const midis = subject.kind === 'note' ? [subject.midi] : [];
-    return [{subject, fate: verdict.kind, before, now, midis}];
-  }
+  const changes = changesOf(dated, rows, toleranceCents);
+  const ofNotes = (midis: readonly number[]) =>
+    changes.filter(({subject}) => subject.kind === 'note' && midis.includes(subject.midi));
 
-  const notes = fingeredRows(rows).flatMap(({midi}) => changesOf({kind: 'note', midi}));
-  const changesTo = (midis: readonly number[]) =>
-    notes.filter(note => midis.includes(note.midis[0]));
-
-  const fingers = FINGERS.flatMap(finger => {
-    const own = changesTo(
-      rows.filter(({midi, spelled}) => fingerOf(midi, spelled) === finger).map(row => row.midi),
-    );
-    return changesOf({kind: 'finger', finger}).flatMap(change => {
+  const causes = changes.flatMap(change => {
+    const {subject, fate} = change;
+    if (subject.kind === 'finger') {
+      const stopped = rows.filter(({midi, spelled}) => fingerOf(midi, spelled) === subject.finger);
+      const own = ofNotes(stopped.map(row => row.midi));
       const midis = own.filter(note => isAlike(note, change)).flatMap(note => note.midis);
       // One note alone can carry its finger's mean with it.
       return midis.length > 1 || own.length === 0 ? {...change, midis} : [];
-    });
+    }
+    // A leap says more than its note only if it has stayed out since the note was fixed.
+    const addsTo = (note: SubjectChange) =>
+      note.fate === 'fixed' && !isGoodNews(fate) && change.now.firstDay >= note.now.firstDay;
+    return subject.kind !== 'leap' || ofNotes([subject.midi]).every(addsTo) ? change : [];
   });
-  const leaps = leapsOf(dated.filter(({session}) => session.localDay >= recentFrom)).flatMap(leap =>
-    changesOf(leap).filter(({fate}) =>
-      changesTo([leap.midi]).every(note => note.fate === 'fixed' && !isGoodNews(fate)),
-    ),
+  const stoodFor = ofNotes(
+    causes.flatMap(({subject, midis}) => (subject.kind === 'finger' ? midis : [])),
   );
-  const stoodFor = changesTo(fingers.flatMap(finger => finger.midis));
-
-  const all = [...fingers, ...notes.filter(note => !stoodFor.includes(note)), ...leaps];
+  const largest = sort(
+    causes.filter(change => !stoodFor.includes(change)),
+    change => -sizeOf(change),
+  );
   return sort(
-    sort(all, change => -sizeOf(change)).slice(0, MOST_LISTED),
+    largest.slice(0, MOST_LISTED),
     change => FATES.indexOf(change.fate),
     change => -sizeOf(change),
   );
