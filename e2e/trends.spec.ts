@@ -159,15 +159,15 @@ test("the verdict's figures are on its chart, and a fixed note leads to its own"
   await page.getByRole('radio', {name: '90 days'}).click();
   await expect.poll(() => sessionsDrawn(page)).toBeGreaterThan(100);
   const quoted = (await page.getByTestId('verdict').innerText()).match(/\d+\.\d(?= cents off)/g);
-  await expect(page.getByTestId('chart-distance').getByTestId('level')).toHaveText(quoted);
-  await expect(page.getByTestId('landing-level')).toHaveCount(2);
+  await expect(page.getByTestId('chart-distance').getByTestId('average')).toHaveText(quoted);
+  await expect(page.getByTestId('landing-average')).toHaveCount(2);
 
   const fixed = page.getByTestId('change-row').first();
   await expect(fixed).toHaveText(/^A5−1\d → .*fixed$/);
   await expect(page.getByTestId('finding').filter({hasText: 'A5'})).toHaveCount(0);
   await fixed.click();
   await expect(page.getByRole('dialog')).toContainText('Fixed');
-  await expect(page.getByRole('dialog').getByTestId('level')).toHaveCount(2);
+  await expect(page.getByRole('dialog').getByTestId('average')).toHaveCount(2);
 });
 
 test('a shared period holds labels only while they are switched on', async ({openApp}) => {

@@ -7,11 +7,11 @@ import {progressOfPieces} from '../practice/trends/pieceProgress';
 import {findingSentences} from './findings';
 import {
   dayCountInWords,
-  fateInWords,
+  outcomeInWords,
   leansInWords,
   practiceInWords,
   subjectInWords,
-  verdictInWords,
+  trendVerdictInWords,
 } from './trends';
 import type {Words} from './words';
 
@@ -45,32 +45,32 @@ export function periodTextOf(
     return t('trends.share.piece', {number: place});
   }
 
-  const pieceLines = pieces.map(({label, dayCount, kind, levels}) =>
+  const pieceLines = pieces.map(({label, dayCount, kind, averages}) =>
     t(kind === 'tooEarly' ? 'trends.share.pieceLine' : 'trends.share.pieceVerdict', {
       piece: nameOf(label),
       days: dayCountInWords(dayCount, words),
-      cents: inTurn(levels.map(({totals}) => number(meanAbsCents(totals), 1))),
+      cents: inTurn(averages.map(({totals}) => number(meanAbsCents(totals), 1))),
       verdict: t(`trends.verdict.${kind}`),
     }),
   );
   if (otherCount > 0) {
     pieceLines.push(t('trends.share.otherPieces', {number: otherCount}));
   }
-  const {title, piece, averages, remark} = verdictInWords(
+  const {title, piece, averages, remark} = trendVerdictInWords(
     {...verdict, measure: 'distance'},
     today,
     words,
     verdict.pieceLabel && nameOf(verdict.pieceLabel),
   );
-  const changeLines = report.changes.map(({subject, fate, before, now}) =>
+  const changeLines = report.changes.map(({subject, outcome, before, now}) =>
     t('trends.share.change', {
       subject: subjectInWords(subject, report.rows, words, words.bothSpellings),
       cents: inTurn(leansInWords([before.totals, now.totals], report.toleranceCents, words)),
-      fate: fateInWords(fate, now.totals, words),
+      outcome: outcomeInWords(outcome, now.totals, words),
     }),
   );
   if (report.landings) {
-    const shares = inTurn(report.landings.map(level => percent(landedPercent(level), 0)));
+    const shares = inTurn(report.landings.map(average => percent(landedPercent(average), 0)));
     changeLines.push(t('trends.share.landed', {shares}));
   }
   const adviceLines = report.advice.map(finding => {
@@ -86,7 +86,7 @@ export function periodTextOf(
       t('share.heading', {date: from === to ? to : t('history.week.span', {from, to})}),
       practiceInWords(dated, words),
     ],
-    [title, piece, ...averages.map(average => t('trends.share.level', average)), remark],
+    [title, piece, ...averages.map(average => t('trends.share.average', average)), remark],
     listOf(t('trends.share.pieces'), pieceLines),
     listOf(t('trends.changed.title'), changeLines),
     listOf(t('summary.findings.title'), adviceLines),

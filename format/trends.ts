@@ -1,16 +1,15 @@
 import {sum} from 'd3-array';
 import {wholeCents} from '../practice/intonation';
-import type {Spelled} from '../practice/key';
 import {localDayOf, type LocalDay} from '../practice/localDay';
 import {meanCents, type Totals} from '../practice/noteTotals';
 import {piecesOf} from '../practice/pieces';
 import type {MeantTotals, Subject} from '../practice/reading';
 import {staleSince, type Trends} from '../practice/trends';
-import type {Level} from '../practice/trends/attempts';
+import type {Average} from '../practice/trends/attempts';
 import {MIN_PRACTICE_DAYS} from '../practice/trends/likeWithLike';
 import {practiceDaysOf, type Dated} from '../practice/trends/points';
 import {CENTS_OF, type Measure} from '../practice/trends/series';
-import type {Fate, SubjectVerdict} from '../practice/trends/subjectVerdict';
+import type {Outcome, SubjectVerdict} from '../practice/trends/subjectVerdict';
 import type {Words} from './words';
 
 /** Within this many days of today, a date is clear without its year. */
@@ -20,7 +19,7 @@ export const needsYear = (day: LocalDay): boolean =>
   Math.abs(localDayOf(new Date()) - day) > CLEAR_DAYS;
 
 /** "9 Oct – 22 Oct", or one day. */
-export function daysInWords(days: Pick<Level, 'firstDay' | 'lastDay'>, {t, day}: Words): string {
+export function daysInWords(days: Pick<Average, 'firstDay' | 'lastDay'>, {t, day}: Words): string {
   const [from, to] = [days.firstDay, days.lastDay].map(each => day(each, needsYear(each)));
   return from === to ? to : t('history.week.span', {from, to});
 }
@@ -41,12 +40,12 @@ export const centsFigure = (cents: number, measure: Measure, words: Words): stri
 
 /** "−18 → −3", each rounded to the side of the tolerance that it lies on. */
 export const leansInWords = (
-  levels: readonly Totals[],
+  averages: readonly Totals[],
   toleranceCents: number,
   {signed}: Words,
-): string[] => levels.map(totals => signed(wholeCents(meanCents(totals), toleranceCents)));
+): string[] => averages.map(totals => signed(wholeCents(meanCents(totals), toleranceCents)));
 
-export type NameOf = (midi: number, spelled?: Spelled | null) => string;
+export type NameOf = Words['spokenNote'];
 
 /** "C♯5", "1st finger" or "B5–D6", spelled as in these rows. */
 export function subjectInWords(
@@ -69,28 +68,28 @@ export function subjectInWords(
 }
 
 /** "fixed", "still flat" */
-export const fateInWords = (fate: Fate, now: Totals, {t}: Words): string =>
-  fate === 'fixed' || fate === 'better'
-    ? t(`trends.fate.${fate}`)
-    : t(`trends.fate.${fate}.${now.sumCents > 0 ? 'sharp' : 'flat'}`);
+export const outcomeInWords = (outcome: Outcome, now: Totals, {t}: Words): string =>
+  outcome === 'fixed' || outcome === 'better'
+    ? t(`trends.outcome.${outcome}`)
+    : t(`trends.outcome.${outcome}.${now.sumCents > 0 ? 'sharp' : 'flat'}`);
 
-const isFate = (kind: SubjectVerdict['kind']): kind is Fate =>
+const isOutcome = (kind: SubjectVerdict['kind']): kind is Outcome =>
   ['fixed', 'better', 'persists', 'worse', 'new'].includes(kind);
 
 /**
  * A verdict's name, and the averages that it rests on. `pieceName` stands for the label
  * where the averages are one piece's.
  */
-export function verdictInWords(
+export function trendVerdictInWords(
   verdict: SubjectVerdict,
   today: LocalDay,
   words: Words,
   pieceName = verdict.pieceLabel,
 ) {
   const {t, language} = words;
-  const {kind, levels, measure} = verdict;
-  const name = isFate(kind)
-    ? fateInWords(kind, levels[levels.length - 1].totals, words).replace(/^./, first =>
+  const {kind, averages, measure} = verdict;
+  const name = isOutcome(kind)
+    ? outcomeInWords(kind, averages[averages.length - 1].totals, words).replace(/^./, first =>
         first.toLocaleUpperCase(language),
       )
     : t(`trends.verdict.${kind}`);
@@ -108,10 +107,10 @@ export function verdictInWords(
       pieceName === null
         ? undefined
         : t('trends.verdict.inPiece', {piece: pieceName || t('common.noLabel')}),
-    averages: levels.map(level => ({
-      days: daysInWords(level, words),
-      figure: t(`trends.verdict.level.${measure}`, {
-        cents: centsFigure(CENTS_OF[measure](level.totals), measure, words),
+    averages: averages.map(average => ({
+      days: daysInWords(average, words),
+      figure: t(`trends.verdict.average.${measure}`, {
+        cents: centsFigure(CENTS_OF[measure](average.totals), measure, words),
       }),
     })),
     remark: remarks[kind],

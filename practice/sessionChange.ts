@@ -21,7 +21,7 @@ export interface FingerChange extends Pair {
 /** Something that the last Summary named, and that has clearly come closer. */
 export interface Gain extends Pair {
   subject: Subject;
-  fate: 'fixed' | 'better';
+  outcome: 'fixed' | 'better';
   /** A fault that leant one way is quoted by its lean, and a scattered one by its distance. */
   measure: MeantMeasure;
 }
@@ -80,7 +80,7 @@ function compare({before, now}: Pair, ofDays: number, dependence: number) {
   return {gain, chance, lacksNotes: ofNotes > 2 * ofDays};
 }
 
-function verdictOf(pair: Pair, ofDays: number): FingerChange['verdict'] {
+function fingerVerdictOf(pair: Pair, ofDays: number): FingerChange['verdict'] {
   if (Math.min(pair.before.count, pair.now.count) < LEAST_NOTES) {
     return 'tooFew';
   }
@@ -108,7 +108,7 @@ function gainsOf(last: Digest, digest: Digest, toleranceCents: number, ofDays: n
       subject,
       before,
       now,
-      fate: isFixed ? 'fixed' : 'better',
+      outcome: isFixed ? 'fixed' : 'better',
       measure: leantBy >= LEAST_GAIN_CENTS ? 'lean' : 'distance',
     };
     return isCloser ? gain : [];
@@ -149,7 +149,7 @@ export function changeSinceLast(
   );
   const pair = {before: earlier[0].fingered, now: digest.fingered};
   return {
-    fingers: label === '' ? null : {...pair, verdict: verdictOf(pair, ofDays)},
+    fingers: label === '' ? null : {...pair, verdict: fingerVerdictOf(pair, ofDays)},
     gains: gainsOf(earlier[0], digest, toleranceCents, ofDays),
   };
 }

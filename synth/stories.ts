@@ -1,6 +1,7 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import {normal} from 'jstat';
+import {heightOf} from '../practice/trends/regression';
 import type {VerdictKind} from '../practice/trends/verdict';
 import type {Plan} from './progress';
 import type {Random} from './random';
@@ -28,11 +29,10 @@ const playing = (days: number, shape: Shape, more: (day: number) => Plan = () =>
   times(days, day => ({scatterCents: scatterFor(shape(day)), ...more(day)}));
 
 /** From 0 until the first day to 1 from the second. */
-const rise = (day: number, from: number, to: number) =>
-  Math.max(0, Math.min(1, (day - from) / (to - from)));
+const rise = (day: number, from: number, to: number) => heightOf({from, to}, day);
 const learning = (day: number, days: number) => 1 - Math.exp(-day / days);
 
-const PIECES = [
+const THREE_PIECES = [
   {label: 'Scales', difficulty: 0.8},
   {label: 'Etude', difficulty: 1},
   {label: 'Concerto', difficulty: 1.3},
@@ -40,7 +40,7 @@ const PIECES = [
 
 const inTurn = (plans: Plan[]): Plan[] =>
   plans.map(({scatterCents = 8, ...plan}, index) => {
-    const {label, difficulty} = PIECES[index % PIECES.length];
+    const {label, difficulty} = THREE_PIECES[index % THREE_PIECES.length];
     return {...plan, label, scatterCents: scatterCents * difficulty};
   });
 
@@ -242,6 +242,9 @@ export const STORIES_KEPT_ASIDE: Story[] = [
     times(30, day => ({noteCount: 600 - 20 * day})),
   ),
   story([], 'mixes three pieces at random without labels, for 60 days', random =>
-    times(60, () => ({label: '', scatterCents: 8 * PIECES[Math.floor(3 * random())].difficulty})),
+    times(60, () => ({
+      label: '',
+      scatterCents: 8 * THREE_PIECES[Math.floor(3 * random())].difficulty,
+    })),
   ),
 ];

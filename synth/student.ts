@@ -34,7 +34,7 @@ const LAST_SCATTER_CENTS = 7;
 const RECENT_SESSIONS = 70;
 const SESSIONS_A_DAY = [0, 1, 1, 2, 2, 3];
 const NOTES_A_SESSION = {least: 150, most: 700};
-/** Rests, page turns and thought stretch the notes over a longer session. */
+/** Rests, page turns and thought slowdown the notes over a longer session. */
 const ACTIVE_MS_A_NOTE = 2500;
 
 /** The start of each session, oldest first. The last is today, an hour ago if the day is that old. */
@@ -98,9 +98,9 @@ export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: S
       habit: note => tuningCents + habits(note),
     });
     const playedMs = notes[notes.length - 1].startMs + notes[notes.length - 1].durationMs;
-    const stretch = Math.max(1, (usualCount * ACTIVE_MS_A_NOTE) / playedMs);
+    const slowdown = Math.max(1, (usualCount * ACTIVE_MS_A_NOTE) / playedMs);
     for (const note of notes) {
-      note.startMs = Math.round(note.startMs * stretch);
+      note.startMs = Math.round(note.startMs * slowdown);
       if (note.durationMs >= LANDING.leastMs) {
         note.landedCents = Math.round(note.cents + scatterCents * slip());
         note.settleMs = LANDING.leastMs / 2;

@@ -84,22 +84,25 @@ test('a player whose days differ widely needs a larger change', () => {
 
 describe('what was named last time', () => {
   const cSharp = (cents, more?) => leaning({[C_SHARP_5]: cents}, more);
-  const fatesOf = entries => lastChange(entries).gains.map(({subject, fate}) => [subject, fate]);
+  const outcomesOf = entries =>
+    lastChange(entries).gains.map(({subject, outcome}) => [subject, outcome]);
   const note = {kind: 'note', midi: C_SHARP_5};
 
   test('is fixed when C♯5 goes from −18 to −4, with a label or without', () => {
-    expect(fatesOf([cSharp(-18), cSharp(-4)])).toEqual([[note, 'fixed']]);
-    expect(fatesOf([cSharp(-18), cSharp(-4, {label: ''})])).toEqual([[note, 'fixed']]);
+    expect(outcomesOf([cSharp(-18), cSharp(-4)])).toEqual([[note, 'fixed']]);
+    expect(outcomesOf([cSharp(-18), cSharp(-4, {label: ''})])).toEqual([[note, 'fixed']]);
   });
 
   test('is better while it is still out of tune', () => {
-    expect(fatesOf([cSharp(-30), cSharp(-15)])).toEqual([[note, 'better']]);
+    expect(outcomesOf([cSharp(-30), cSharp(-15)])).toEqual([[note, 'better']]);
   });
 
   test('is not fixed by overshooting, by not being played, or by a wider tolerance', () => {
-    expect(fatesOf([cSharp(-18), cSharp(18)])).toEqual([]);
-    expect(fatesOf([cSharp(-18), cSharp(0, {featured: {midi: C_SHARP_5, times: 0}})])).toEqual([]);
-    expect(fatesOf([cSharp(-18), cSharp(-18, {toleranceCents: 25})])).toEqual([]);
+    expect(outcomesOf([cSharp(-18), cSharp(18)])).toEqual([]);
+    expect(outcomesOf([cSharp(-18), cSharp(0, {featured: {midi: C_SHARP_5, times: 0}})])).toEqual(
+      [],
+    );
+    expect(outcomesOf([cSharp(-18), cSharp(-18, {toleranceCents: 25})])).toEqual([]);
   });
 
   test('is told at least 90 % of the time when fixed, and at most 5 % when not', () => {

@@ -72,15 +72,15 @@ describe('a change of setting', () => {
         sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], ...(day > 3 && later)}),
       ),
     );
-  const levelsOf = series =>
-    series.stretches.map(({line}) => [...new Set(values(line).map(Math.round))]);
+  const averagesOf = series =>
+    series.runs.map(({line}) => [...new Set(values(line).map(Math.round))]);
 
   test('a wider tolerance is marked, and no accuracy line rises across it', () => {
     const points = pointsWith({toleranceCents: 20});
     const accuracy = scoredSeriesOf(points, 'accuracy');
     expect(accuracy.changes).toEqual([{time: points[3].session.localDay, toleranceCents: 20}]);
-    expect(levelsOf(accuracy)).toEqual([[50], [100]]);
-    expect(levelsOf(scoredSeriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
+    expect(averagesOf(accuracy)).toEqual([[50], [100]]);
+    expect(averagesOf(scoredSeriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
   });
 
   test.each([{a4Hz: 442}, {temperament: 'pythagorean'}])(
@@ -88,9 +88,9 @@ describe('a change of setting', () => {
     later => {
       const points = pointsWith(later);
       for (const measure of ['accuracy', 'meanAbsCents']) {
-        const {changes, stretches} = scoredSeriesOf(points, measure);
+        const {changes, runs} = scoredSeriesOf(points, measure);
         expect(changes).toEqual([{time: expect.any(Number), ...later}]);
-        expect(stretches).toHaveLength(2);
+        expect(runs).toHaveLength(2);
       }
     },
   );
@@ -99,6 +99,6 @@ describe('a change of setting', () => {
     const sessions = [1, 2, 3, 4, 5, 6, 7].map(day =>
       sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], toleranceCents: day % 2 ? 10 : 20}),
     );
-    expect(levelsOf(scoredSeriesOf(onCalendar(sessions), 'accuracy'))).toEqual([[100], [50]]);
+    expect(averagesOf(scoredSeriesOf(onCalendar(sessions), 'accuracy'))).toEqual([[100], [50]]);
   });
 });

@@ -14,7 +14,7 @@ const trends = (sessions, {range = 'all', pieceKey = null} = {}) =>
 test('no session gives no points and no weeks, and one gives no line', () => {
   expect(trends([])).toMatchObject({dated: [], weeks: []});
   expect(trends([], {range: 30}).weeks).toEqual([]);
-  expect(trends([sessionOn('2027-01-06T10:00')]).accuracy.stretches[0].line).toEqual([]);
+  expect(trends([sessionOn('2027-01-06T10:00')]).accuracy.runs[0].line).toEqual([]);
 });
 
 test('sessions of one day share its width, and days lie at their true distance', () => {
@@ -94,6 +94,6 @@ test('a thousand sessions add up, and leave the sessions as they were', () => {
   expect(sumOf(weeks, 'activeMs')).toBe(sumOf(sessions, 'activeMs'));
   expect(meanCents(noteTotals.find(row => row.midi === 78))).toBeGreaterThan(15);
   expect(verdict.kind).toBe('improving');
-  expect(accuracy.stretches[0].line.length).toBeLessThanOrEqual(102);
+  expect(accuracy.runs[0].line.length).toBeLessThanOrEqual(102);
   expect(JSON.stringify(sessions)).toBe(before);
 });

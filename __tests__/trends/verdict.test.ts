@@ -1,6 +1,6 @@
 import {sum} from 'd3-array';
 import fc from 'fast-check';
-import {verdictInWords} from '../../format/trends';
+import {trendVerdictInWords} from '../../format/trends';
 import {meanAbsCents} from '../../practice/noteTotals';
 import {staleSince} from '../../practice/trends';
 import {between, createRandom} from '../../synth/random';
@@ -9,7 +9,7 @@ import {english, off, played, trendsOver} from '../support/practiceHistories';
 
 const trendsFor = (plans, seed?) => trendsOver(played(plans, seed));
 const verdictFor = (plans, seed?) => trendsFor(plans, seed).verdict;
-const figuresOf = ({levels}) => levels.map(({totals}) => +meanAbsCents(totals).toFixed(1));
+const figuresOf = ({averages}) => averages.map(({totals}) => +meanAbsCents(totals).toFixed(1));
 const at = (accuracy, more = {}) => ({scatterCents: scatterFor(accuracy), ...more});
 
 test.each([0, 1, 2, 4])('%i days are too few, however large the gain', days => {
@@ -57,7 +57,7 @@ describe('the figures', () => {
 
   test('of two plateaus are two weeks of each, and are named with their days', () => {
     const {verdict, today, fingers} = trendsFor(times(60, day => off(day < 20 ? 13.3 : 5.8)));
-    expect(verdictInWords({...verdict, measure: 'distance'}, today, english)).toMatchObject({
+    expect(trendVerdictInWords({...verdict, measure: 'distance'}, today, english)).toMatchObject({
       title: 'Improved, and holding',
       averages: [
         {days: expect.stringMatching(/^5 Jan.* – 18 Jan/), figure: '13.3 cents off'},
@@ -131,7 +131,7 @@ describe('an old gain', () => {
     const sessions = played(times(46, gain));
     const {verdict, today} = trendsOver(sessions, 45);
     expect(staleSince(verdict, today)).toBe(sessions.at(-1).localDay);
-    expect(verdictInWords({...verdict, measure: 'distance'}, today, english).title).toMatch(
+    expect(trendVerdictInWords({...verdict, measure: 'distance'}, today, english).title).toMatch(
       /^Improving \(up to 19 Feb/,
     );
   });

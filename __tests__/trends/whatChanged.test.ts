@@ -1,5 +1,5 @@
 import {findingSentences} from '../../format/findings';
-import {subjectInWords, verdictInWords} from '../../format/trends';
+import {subjectInWords, trendVerdictInWords} from '../../format/trends';
 import {meanCents} from '../../practice/noteTotals';
 import {landedPercent} from '../../practice/trends/landingTrend';
 import {noteReportOf} from '../../practice/trends/noteReport';
@@ -10,14 +10,14 @@ import {C_SHARP_5, english, leaning, played, trendsOver} from '../support/practi
 
 const reportFor = (plans, seed?) => noteReportOf(trendsOver(played(plans, seed)).dated);
 const listOf = ({changes, rows}) =>
-  changes.map(({subject, fate}) => `${subjectInWords(subject, rows, english)} ${fate}`);
+  changes.map(({subject, outcome}) => `${subjectInWords(subject, rows, english)} ${outcome}`);
 const adviceOf = ({advice}) =>
   advice.flatMap(finding => Object.values(findingSentences(finding, english))).join(' ');
 
 function saidOfCSharp(plans) {
   const {dated, today} = trendsOver(played(plans));
   const verdict = verdictOfSubject(dated, {kind: 'note', midi: C_SHARP_5}, 10);
-  const {title, averages} = verdictInWords(verdict, today, english);
+  const {title, averages} = trendVerdictInWords(verdict, today, english);
   return [title, ...averages.map(({figure}) => figure.split(' ')[0])];
 }
 const exactly = cents => leaning({[C_SHARP_5]: cents}, {scatterCents: 0, noteCount: 120});
@@ -52,7 +52,7 @@ describe("one note's verdict", () => {
   });
 });
 
-test('each fate is told, with then and now', () => {
+test('each outcome is told, with then and now', () => {
   const [C_SHARP_4, E4, G5, B4, F_SHARP_4] = [61, 64, 79, 71, 66];
   const then = {[C_SHARP_4]: -18, [E4]: 30, [G5]: 14, [B4]: -13, [F_SHARP_4]: 0};
   const now = {[C_SHARP_4]: -3, [E4]: 16, [G5]: 14, [B4]: -26, [F_SHARP_4]: -15};
@@ -65,9 +65,10 @@ test('each fate is told, with then and now', () => {
 });
 
 test('a note that overshoots is not fixed, and one that came back is new again', () => {
-  const fates = leanOn => listOf(reportFor(times(45, day => leaning({[C_SHARP_5]: leanOn(day)}))));
-  expect(fates(day => (day < 30 ? -18 : 16))).toEqual(['C♯5 new']);
-  expect(fates(day => (day < 15 || day > 35 ? -18 : 0))).toEqual(['C♯5 new']);
+  const outcomes = leanOn =>
+    listOf(reportFor(times(45, day => leaning({[C_SHARP_5]: leanOn(day)}))));
+  expect(outcomes(day => (day < 30 ? -18 : 16))).toEqual(['C♯5 new']);
+  expect(outcomes(day => (day < 15 || day > 35 ? -18 : 0))).toEqual(['C♯5 new']);
 });
 
 test('a note that was fixed ten days ago is fixed, however long the history', () => {

@@ -7,7 +7,7 @@ import type {Series} from '../../practice/trends/series';
 import {FAINT_SHARE, type CountedSample, type Sample} from '../../practice/trends/smoothing';
 import {DateAxis, ValueAxis} from './axes';
 import {ChangeMarks} from './ChangeMarks';
-import {LevelMarks} from './LevelMarks';
+import {AverageMarks} from './AverageMarks';
 import {SERIES_HEIGHT_DP, type Scales} from './scales';
 
 /** With more points than this, the lines between them would hide the smoothed one. */
@@ -44,7 +44,7 @@ export const SeriesPlot = memo(function Plot({
 }: SeriesPlotProps) {
   const {number, signed} = useWords();
   const theme = useTheme();
-  const {points, stretches, changes, measure} = series;
+  const {points, runs, changes, measure} = series;
   const {x, y, ticks} = scales;
   const [left, right] = x.range();
 
@@ -53,7 +53,7 @@ export const SeriesPlot = memo(function Plot({
     sample => y(sample.value),
   );
   const curved = line(straight.x(), straight.y()).curve(curveMonotoneX);
-  const smoothedPath = stretches.map(stretch => curved(stretch.line)).join('');
+  const smoothedPath = runs.map(run => curved(run.line)).join('');
   const joined = points.length <= MOST_JOINED_POINTS;
   const dotDp = joined ? 6 : points.length <= 10 * MOST_JOINED_POINTS ? 4 : 2;
   const meanCount = points.reduce((sum, point) => sum + point.count, 0) / points.length;
@@ -85,7 +85,7 @@ export const SeriesPlot = memo(function Plot({
       )}
       <ValueAxis x={x} y={y} ticks={ticks} format={measure === 'lean' ? signed : number} />
       <DateAxis x={x} y={y.range()[0]} stepDays={1} widthDp={widthDp} />
-      <LevelMarks series={series} scales={scales} widthDp={widthDp} />
+      <AverageMarks series={series} scales={scales} widthDp={widthDp} />
       <ChangeMarks changes={changes} scales={scales} widthDp={widthDp} />
       {joined && (
         <Path

@@ -15,7 +15,7 @@ const BAR_SHARE = 0.7;
 /** A screen reader reads out no more than about three months. */
 const MOST_SPOKEN_WEEKS = 14;
 
-const minutesOf = (week: Week) => week.activeMs / 60_000;
+const minutesOf = (week: Week) => wholeMinutes(week.activeMs);
 
 function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
   const {number} = useWords();

@@ -3,6 +3,7 @@ import type {ScaleLinear} from 'd3-scale';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
+import {clamp} from '../../practice/clamp';
 import {needsYear} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import {ChartLabel} from '../ChartFrame';
@@ -18,7 +19,7 @@ export const labelWidthDp = (text: string): number =>
 
 /** The centre nearest `x` at which something this wide stays inside the chart. */
 export const keptInside = (x: number, sizeDp: number, widthDp: number): number =>
-  Math.max(sizeDp / 2, Math.min(widthDp - sizeDp / 2, x));
+  clamp(x, sizeDp / 2, widthDp - sizeDp / 2);
 
 interface ValueAxisProps {
   x: Scale;

@@ -12,20 +12,20 @@ export function valueText(value: number, measure: Measure, words: Words): string
 }
 
 /** The warning that goes with a broken line. An unbroken one needs none. */
-export function breakWarning({stretches, measure}: Series, {t}: Words): string | null {
-  if (stretches.length < 2) {
+export function breakWarning({runs, measure}: Series, {t}: Words): string | null {
+  if (runs.length < 2) {
     return null;
   }
   return t(measure === 'accuracy' ? 'trends.change.accuracyBreak' : 'trends.change.centsBreak');
 }
 
-/** The chart in words. It gives the line of the last stretch only, never a rise across a break. */
+/** The chart in words. It gives the line of the last run only, never a rise across a break. */
 export function describeSeries(title: string, series: Series, words: Words): string {
   const {t, day, number} = words;
-  const {points, stretches, measure} = series;
+  const {points, runs, measure} = series;
   const text = (value: number) => valueText(value, measure, words);
   const [lowest = 0, highest = 0] = extent(points, point => point.value);
-  const {line, points: comparable} = stretches[stretches.length - 1];
+  const {line, points: comparable} = runs[runs.length - 1];
   const sentences = [
     t('trends.chart.spoken', {
       title,

@@ -1,5 +1,6 @@
 import {extent} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
+import {clamp} from '../../practice/clamp';
 import type {Measure, Series} from '../../practice/trends/series';
 import {MARGIN_DP} from './axes';
 
@@ -32,7 +33,7 @@ export function scalesOf(series: Series, widthDp: number, bandCents?: number) {
     MARGIN_DP.top,
   ]).nice(2 * VALUE_TICKS);
   const {lowest, highest} = AXES[series.measure];
-  y.domain(y.domain().map(value => Math.max(lowest, Math.min(highest, value))));
+  y.domain(y.domain().map(value => clamp(value, lowest, highest)));
   return {
     x: scaleLinear(days, [MARGIN_DP.left, widthDp - MARGIN_DP.right]),
     y,

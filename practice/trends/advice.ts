@@ -25,7 +25,7 @@ export function adviceOf(
   toleranceCents: number,
 ): Finding[] {
   const [lastDaysFrom] = practiceDaysOf(dated).slice(-LEAST_DAYS);
-  const gainDays = changes.filter(({fate}) => isGoodNews(fate)).map(({now}) => now.firstDay);
+  const gainDays = changes.filter(({outcome}) => isGoodNews(outcome)).map(({now}) => now.firstDay);
   const firstDay = Math.min(lastDaysFrom, Math.max(firstRecentDay(dated), ...gainDays));
   const lastDays = digestsOf(dated, lastDaysFrom);
 

@@ -3,14 +3,14 @@ import {addTotals, NO_TOTALS, sumTotals, type Totals} from '../noteTotals';
 import {practiceDaysOf, type TrendPoint} from './points';
 
 /** All the notes of some named days. Its averages are real ones, which a chart can show. */
-export interface Level {
+export interface Average {
   firstDay: LocalDay;
   lastDay: LocalDay;
   totals: Totals;
 }
 
 /** What was played in one slot: a day of practice, or in a long history a few. */
-export interface Attempt extends Level {
+export interface Attempt extends Average {
   slot: number;
   dayCount: number;
 }
@@ -74,7 +74,7 @@ export function together(runs: readonly Attempt[][]): Attempt[] {
   return bySlot;
 }
 
-export const levelOf = (attempts: readonly Level[]): Level => ({
+export const averageOf = (attempts: readonly Average[]): Average => ({
   firstDay: attempts[0].firstDay,
   lastDay: attempts[attempts.length - 1].lastDay,
   totals: sumTotals(attempts.map(attempt => attempt.totals)),

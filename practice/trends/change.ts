@@ -1,18 +1,18 @@
 import {pairs, sort} from 'd3-array';
-import {attemptsOf, levelOf, slotsOf, together, type Attempt, type Level} from './attempts';
-import {courseOf, type Course} from './course';
-import {endsOf, levelsOf} from './levels';
+import {attemptsOf, averageOf, slotsOf, together, type Attempt, type Average} from './attempts';
+import {shapeOf, type FittedShape} from './shape';
+import {endsOf, averagesOf} from './averages';
 import {MIN_PRACTICE_DAYS, runsOf} from './likeWithLike';
 import type {TrendPoint} from './points';
 import type {FittedRamp} from './regression';
 import type {Yardstick} from './yardsticks';
 
 /** How one figure changed within pieces, with real averages to show for it. */
-export interface Change extends Course {
+export interface Change extends FittedShape {
   /** One before each move and one after the last. With no move, the first and the last days. */
-  levels: Level[];
-  whole: Level;
-  /** The sessions that the levels are taken from. */
+  averages: Average[];
+  whole: Average;
+  /** The sessions that the averages are taken from. */
   points: readonly TrendPoint[];
   /** Set if those are of one piece, since a changing mix of pieces would tell another story. */
   pieceLabel: string | null;
@@ -38,36 +38,42 @@ export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): C
   }
   const runs = runsOf(points);
   const attemptsOfRuns = runs.map(run => attemptsOf(run, slots));
-  const course = courseOf(attemptsOfRuns, slots.dayCounts, yardstick);
+  const shape = shapeOf(attemptsOfRuns, slots.dayCounts, yardstick);
   const all = together(attemptsOfRuns);
-  const unmoved = {...course, levels: endsOf(all), whole: levelOf(all), points, pieceLabel: null};
-  if (course.moves.length === 0) {
+  const unmoved = {
+    ...shape,
+    averages: endsOf(all),
+    whole: averageOf(all),
+    points,
+    pieceLabel: null,
+  };
+  if (shape.moves.length === 0) {
     return unmoved;
   }
 
-  const [first, ...later] = course.moves;
+  const [first, ...later] = shape.moves;
   const joined = later.reduce((both, {to, size}) => ({...both, to, size: both.size + size}), first);
-  const moves = isTurn(course.moves) ? course.moves : [joined];
-  const levelsFor = (attempts: Attempt[]) => {
-    const levels = levelsOf(attempts, course.moves, yardstick);
-    return moves.length > 1 ? levels : [levels[0], levels[levels.length - 1]];
+  const moves = isTurn(shape.moves) ? shape.moves : [joined];
+  const averagesFor = (attempts: Attempt[]) => {
+    const averages = averagesOf(attempts, shape.moves, yardstick);
+    return moves.length > 1 ? averages : [averages[0], averages[averages.length - 1]];
   };
-  const sharesShown = (levels: Level[]) =>
-    pairs(levels.map(({totals}) => yardstick.valueOf(totals, 0))).map(
+  const sharesShown = (averages: Average[]) =>
+    pairs(averages.map(({totals}) => yardstick.valueOf(totals, 0))).map(
       ([before, after], index) => (after - before) / moves[index].size,
     );
 
-  const levels = levelsFor(all);
+  const averages = averagesFor(all);
   const mostStray = runs.length === 1 ? Infinity : MOST_STRAY;
-  if (sharesShown(levels).every(share => share > 1 / mostStray && share < mostStray)) {
-    return {...unmoved, moves, levels};
+  if (sharesShown(averages).every(share => share > 1 / mostStray && share < mostStray)) {
+    return {...unmoved, moves, averages};
   }
   const ofPieces = attemptsOfRuns.map((attempts, index) => ({
-    levels: levelsFor(attempts),
+    averages: averagesFor(attempts),
     points: runs[index],
   }));
   const shown = sort(ofPieces, piece => -piece.points.length).find(piece =>
-    sharesShown(piece.levels).every(share => share > 1 / (2 * MOST_STRAY)),
+    sharesShown(piece.averages).every(share => share > 1 / (2 * MOST_STRAY)),
   );
   // What no real days show is not named.
   return shown

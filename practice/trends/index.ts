@@ -23,8 +23,11 @@ export const rangeWithATrend = (sessions: readonly Session[], from: Range, today
   );
 
 /** The last day that a verdict rests on, if that is too long ago for it to speak of the present. */
-export function staleSince({levels}: Pick<Verdict, 'levels'>, today: LocalDay): LocalDay | null {
-  const lastDay = levels[levels.length - 1]?.lastDay ?? today;
+export function staleSince(
+  {averages}: Pick<Verdict, 'averages'>,
+  today: LocalDay,
+): LocalDay | null {
+  const lastDay = averages[averages.length - 1]?.lastDay ?? today;
   return today - lastDay > RECENT_DAYS ? lastDay : null;
 }
 

@@ -1,10 +1,10 @@
 import {sum} from 'd3-array';
 import type {LocalDay} from '../localDay';
 import type {LandingCounts} from '../reading';
-import {endLength} from './levels';
+import {endLength} from './averages';
 import {practiceDaysOf, type Dated} from './points';
 
-export interface LandingLevel {
+export interface LandingAverage {
   firstDay: LocalDay;
   lastDay: LocalDay;
   counts: LandingCounts;
@@ -15,14 +15,14 @@ const LEAST_NOTES = 20;
 
 const totalOf = ({landed, corrected, stayedOff}: LandingCounts) => landed + corrected + stayedOff;
 
-export const landedPercent = ({counts}: LandingLevel): number =>
+export const landedPercent = ({counts}: LandingAverage): number =>
   (100 * counts.landed) / totalOf(counts);
 
 /** How notes began on the first and on the last days, among the sessions at this tolerance. */
 export function landingTrendOf(
   dated: readonly Dated[],
   toleranceCents: number,
-): LandingLevel[] | null {
+): LandingAverage[] | null {
   const measured = dated.filter(
     ({session}) => session.digest?.landings && session.toleranceCents === toleranceCents,
   );
@@ -31,7 +31,7 @@ export function landingTrendOf(
     return null;
   }
   const length = endLength(days.length);
-  const levels = [days.slice(0, length), days.slice(-length)].map(own => {
+  const averages = [days.slice(0, length), days.slice(-length)].map(own => {
     const [firstDay, lastDay] = [own[0], own[length - 1]];
     const within = measured.filter(
       ({session}) => session.localDay >= firstDay && session.localDay <= lastDay,
@@ -45,5 +45,5 @@ export function landingTrendOf(
     };
     return {firstDay, lastDay, counts};
   });
-  return levels.every(({counts}) => totalOf(counts) >= LEAST_NOTES) ? levels : null;
+  return averages.every(({counts}) => totalOf(counts) >= LEAST_NOTES) ? averages : null;
 }

@@ -1,7 +1,7 @@
 import type {Finding} from '../findings';
 import {mergeRows, type MeantTotals} from '../reading';
 import {adviceOf, digestsOf} from './advice';
-import {landingTrendOf, type LandingLevel} from './landingTrend';
+import {landingTrendOf, type LandingAverage} from './landingTrend';
 import type {Dated} from './points';
 import {whatChanged, type SubjectChange} from './whatChanged';
 
@@ -12,7 +12,7 @@ export interface NoteReport {
   /** The meant notes of the whole period, lowest first. */
   rows: MeantTotals[];
   changes: SubjectChange[];
-  landings: LandingLevel[] | null;
+  landings: LandingAverage[] | null;
   advice: Finding[];
 }
 

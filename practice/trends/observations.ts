@@ -1,4 +1,5 @@
 import {mean, median, pairs} from 'd3-array';
+import {clamp} from '../clamp';
 import type {Attempt} from './attempts';
 import type {Observation} from './regression';
 import type {Yardstick} from './yardsticks';
@@ -12,7 +13,7 @@ const MIDDLE = 2;
 
 /** The median of the five values round a place, or of the first or the last five. */
 function medianAround(values: readonly number[], place: number): number {
-  const start = Math.max(0, Math.min(values.length - WINDOW, place - MIDDLE));
+  const start = clamp(place - MIDDLE, 0, values.length - WINDOW);
   return values.slice(start, start + WINDOW).sort((a, b) => a - b)[MIDDLE];
 }
 
@@ -61,7 +62,7 @@ export function observationsOf(
       const deviation = Math.sqrt(each.variance + dayVariance / each.dayCount);
       const isFreak = Math.abs(each.value - usual) > DEVIATIONS.freak * deviation;
       const reach = isFreak ? 0 : DEVIATIONS.furthest * deviation;
-      const y = Math.max(usual - reach, Math.min(usual + reach, each.value));
+      const y = clamp(each.value, usual - reach, usual + reach);
       return {x: each.slot, y, weight: 1 / varianceOf(each, dayVariance)};
     });
   });

@@ -1,6 +1,6 @@
 import {sort, sum} from 'd3-array';
-import {attemptsOf, slotsOf, type Level} from './attempts';
-import {endsOf} from './levels';
+import {attemptsOf, slotsOf, type Average} from './attempts';
+import {endsOf} from './averages';
 import {runsOf} from './likeWithLike';
 import {fingerPointsOf, practiceDaysOf, type Dated} from './points';
 import {verdictOf, type VerdictKind} from './verdict';
@@ -9,21 +9,21 @@ export interface PieceProgress {
   label: string;
   dayCount: number;
   kind: VerdictKind;
-  /** Then and now, or one level for a piece that was played on one day. */
-  levels: Level[];
+  /** Then and now, or one average for a piece that was played on one day. */
+  averages: Average[];
 }
 
 /** How each piece went, the most played first. Only the first so many are worked out. */
 export function progressOfPieces(dated: readonly Dated[], most: number) {
   const runs = sort(runsOf(fingerPointsOf(dated)), run => -sum(run, each => each.session.activeMs));
   const pieces = runs.slice(0, most).map((run): PieceProgress => {
-    const {kind, levels} = verdictOf(run);
+    const {kind, averages} = verdictOf(run);
     const attempts = attemptsOf(run, slotsOf(run));
     return {
       label: run[run.length - 1].session.label,
       dayCount: practiceDaysOf(run).length,
       kind,
-      levels: levels.length > 1 ? levels : attempts.length > 1 ? endsOf(attempts) : attempts,
+      averages: averages.length > 1 ? averages : attempts.length > 1 ? endsOf(attempts) : attempts,
     };
   });
   return {pieces, otherCount: runs.length - pieces.length};

@@ -20,9 +20,7 @@ export interface TrendPoint extends Dated {
 }
 
 /** A typed array sorts by value. On Hermes it can be built from an array, but not an iterator. */
-export const inOrder = (days: Iterable<LocalDay>): LocalDay[] => [
-  ...new Float64Array([...days]).sort(),
-];
+const inOrder = (days: Iterable<LocalDay>): LocalDay[] => [...new Float64Array([...days]).sort()];
 
 /** The days on which something was played. Takes sessions in calendar order. */
 export function practiceDaysOf(dated: readonly Dated[]): LocalDay[] {

@@ -1,3 +1,5 @@
+import {clamp} from '../clamp';
+
 /** One attempt at a piece: `x` is its slot. */
 export interface Observation {
   x: number;
@@ -24,7 +26,7 @@ export interface Fit {
 }
 
 export const heightOf = ({from, to}: Ramp, x: number): number =>
-  Math.max(0, Math.min(1, (x - from) / (to - from)));
+  clamp((x - from) / (to - from), 0, 1);
 
 /** Less than this is rounding: the pieces' levels leave nothing of such a ramp to be seen. */
 const LEAST_INFORMATION = 1e-6;

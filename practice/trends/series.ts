@@ -2,7 +2,7 @@ import {groups} from 'd3-array';
 import {accuracyPercent, meanAbsCents, meanCents} from '../noteTotals';
 import type {Session} from '../session';
 import type {Temperament} from '../temperament';
-import type {Level} from './attempts';
+import type {Average} from './attempts';
 import type {Dated, TrendPoint} from './points';
 import {smooth, type CountedSample, type Sample} from './smoothing';
 
@@ -27,20 +27,20 @@ export interface SettingChange {
 }
 
 /** Sessions whose values can be compared, and the smoothed line through them. */
-interface Stretch {
+interface ComparableRun {
   points: SeriesPoint[];
   line: Sample[];
 }
 
 /** An average that is quoted beside the chart, drawn over its days. */
-export interface Mark extends Pick<Level, 'firstDay' | 'lastDay'> {
+export interface Mark extends Pick<Average, 'firstDay' | 'lastDay'> {
   value: number;
 }
 
 export interface Series {
   measure: Measure;
   points: SeriesPoint[];
-  stretches: Stretch[];
+  runs: ComparableRun[];
   changes: SettingChange[];
   marks: Mark[];
 }
@@ -69,7 +69,7 @@ function changeBetween(before: SeriesPoint, after: SeriesPoint): SettingChange |
     : {time: (before.time + after.time) / 2, toleranceCents, a4Hz, temperament};
 }
 
-const stretchOf = (points: SeriesPoint[]): Stretch => ({points, line: smooth(points)});
+const withLine = (points: SeriesPoint[]): ComparableRun => ({points, line: smooth(points)});
 
 /**
  * The chart of a scored figure. No smoothed line joins settings that move it by themselves: a new
@@ -104,12 +104,12 @@ export function scoredSeriesOf(dated: readonly Dated[], measure: ScoredMeasure):
   });
 
   const comparable = changes.length > MOST_BREAKS ? runsBySetting(runs, measure) : runs;
-  return {measure, points, stretches: comparable.map(stretchOf), changes, marks: []};
+  return {measure, points, runs: comparable.map(withLine), changes, marks: []};
 }
 
 /** The chart behind a verdict, with the averages that it quotes. */
 export function meantSeriesOf(
-  verdict: {points: readonly TrendPoint[]; levels: readonly Level[]},
+  verdict: {points: readonly TrendPoint[]; averages: readonly Average[]},
   measure: MeantMeasure,
 ): Series {
   const centsOf = CENTS_OF[measure];
@@ -119,6 +119,6 @@ export function meantSeriesOf(
     count: totals.count,
     value: centsOf(totals),
   }));
-  const marks = verdict.levels.map(({totals, ...days}) => ({...days, value: centsOf(totals)}));
-  return {measure, points, stretches: [stretchOf(points)], changes: [], marks};
+  const marks = verdict.averages.map(({totals, ...days}) => ({...days, value: centsOf(totals)}));
+  return {measure, points, runs: [withLine(points)], changes: [], marks};
 }

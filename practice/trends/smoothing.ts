@@ -1,5 +1,6 @@
 import {smooth as loess} from 'commons-math-interpolation/Loess.js';
 import {extent, sum} from 'd3-array';
+import {clamp} from '../clamp';
 
 export interface Sample {
   time: number;
@@ -61,7 +62,7 @@ export function smooth(samples: readonly CountedSample[]): Sample[] {
   const [lowest = 0, highest = 0] = extent(slices, slice => slice.value);
   const line = slices.map(({time}, index) => ({
     time,
-    value: Math.max(lowest, Math.min(highest, values[index])),
+    value: clamp(values[index], lowest, highest),
   }));
   return [
     {...line[0], time: start},

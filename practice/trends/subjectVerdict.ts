@@ -10,8 +10,8 @@ import {verdictOf, type Verdict, type VerdictKind} from './verdict';
 import {LEAN} from './yardsticks';
 
 /** What became of a lean, from the best news to the worst. */
-export const FATES = ['fixed', 'better', 'persists', 'worse', 'new'] as const;
-export type Fate = (typeof FATES)[number];
+export const OUTCOMES = ['fixed', 'better', 'persists', 'worse', 'new'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
 
 /** A smaller move is not heard, and a violin tuned a little differently could give it. */
 const LEAST_MOVE_CENTS = 5;
@@ -27,8 +27,8 @@ function leansClearly(totals: Totals, side: number): boolean {
   return cents * side > 0 && chanceOfEstimate(cents, error, totals.count - 1) < LEAN_CHANCE;
 }
 
-function fateOf({moves, levels, whole}: Change, toleranceCents: number): Fate | null {
-  const [before, now] = levels.slice(-2).map(level => level.totals);
+function outcomeOf({moves, averages, whole}: Change, toleranceCents: number): Outcome | null {
+  const [before, now] = averages.slice(-2).map(average => average.totals);
   const [from, to] = [meanCents(before), meanCents(now)];
   const [wasOut, isOut] = [from, to].map(cents => Math.abs(cents) > toleranceCents);
   const stayedOut = wasOut && isOut && from * to > 0;
@@ -48,8 +48,8 @@ function fateOf({moves, levels, whole}: Change, toleranceCents: number): Fate | 
   return wasNoticeable && Math.abs(from) - Math.abs(to) >= LEAST_MOVE_CENTS ? 'better' : null;
 }
 
-export interface SubjectVerdict extends Verdict<VerdictKind | Fate> {
-  /** What its levels are quoted and drawn in. */
+export interface SubjectVerdict extends Verdict<VerdictKind | Outcome> {
+  /** What its averages are quoted and drawn in. */
   measure: MeantMeasure;
 }
 
@@ -57,13 +57,13 @@ export interface SubjectVerdict extends Verdict<VerdictKind | Fate> {
 export function leanVerdictOf(
   comparable: readonly TrendPoint[],
   toleranceCents: number,
-): Verdict<Fate> | null {
+): Verdict<Outcome> | null {
   const change = changeOf(comparable, LEAN);
-  const kind = change && fateOf(change, toleranceCents);
+  const kind = change && outcomeOf(change, toleranceCents);
   return (
     kind && {
       kind,
-      levels: change.levels.slice(-2),
+      averages: change.averages.slice(-2),
       points: change.points,
       pieceLabel: change.pieceLabel,
     }

@@ -1,11 +1,11 @@
 import {CHANCE_LEVEL} from '../significance';
-import type {Level} from './attempts';
+import type {Average} from './attempts';
 import {changeOf, type Change} from './change';
 import type {TrendPoint} from './points';
 import {DISTANCE} from './yardsticks';
 
 /**
- * `improved` and `slipped` have held their new level. `relapsed` improved and then slipped, and
+ * `improved` and `slipped` have held their new average. `relapsed` improved and then slipped, and
  * `recovered` did the reverse. `unclear` has days enough, but they differ too much.
  */
 export type VerdictKind =
@@ -22,7 +22,7 @@ export type VerdictKind =
 export interface Verdict<Kind = VerdictKind> {
   kind: Kind;
   /** The averages to quote, in order. */
-  levels: Level[];
+  averages: Average[];
   /** The sessions that they are taken from. */
   points: readonly TrendPoint[];
   /** Set if those are only one piece's. */
@@ -50,9 +50,9 @@ function kindOf({moves, isHeld, chanceOfHiding}: Change): VerdictKind {
 export function verdictOf(comparable: readonly TrendPoint[]): Verdict {
   const change = changeOf(comparable, DISTANCE);
   if (!change) {
-    return {kind: 'tooEarly', levels: [], points: comparable, pieceLabel: null};
+    return {kind: 'tooEarly', averages: [], points: comparable, pieceLabel: null};
   }
-  const {levels, whole, points, pieceLabel} = change;
+  const {averages, whole, points, pieceLabel} = change;
   const kind = kindOf(change);
-  return {kind, levels: kind === 'steady' ? [whole] : levels, points, pieceLabel};
+  return {kind, averages: kind === 'steady' ? [whole] : averages, points, pieceLabel};
 }

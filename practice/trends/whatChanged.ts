@@ -2,18 +2,18 @@ import {rollups, sort, sum} from 'd3-array';
 import {FINGERS, fingerOf} from '../fingerboard';
 import {meanCents} from '../noteTotals';
 import {fingeredRows, type MeantTotals, type Subject} from '../reading';
-import type {Level} from './attempts';
+import type {Average} from './attempts';
 import {comparableOf, firstRecentDay} from './likeWithLike';
 import {pointsOf, type Dated} from './points';
 import {subjectKey} from './subjects';
-import {FATES, leanVerdictOf, type Fate} from './subjectVerdict';
+import {OUTCOMES, leanVerdictOf, type Outcome} from './subjectVerdict';
 
 export interface SubjectChange {
   subject: Subject;
-  fate: Fate;
-  before: Level;
-  now: Level;
-  /** The notes that it speaks for: a note itself, or those that share their finger's fate. */
+  outcome: Outcome;
+  before: Average;
+  now: Average;
+  /** The notes that it speaks for: a note itself, or those that share their finger's outcome. */
   midis: number[];
 }
 
@@ -21,7 +21,7 @@ const MOST_LEAPS = 8;
 const MOST_LISTED = 10;
 
 /** The leaps that were played most of late. */
-function leapsOf(recent: readonly Dated[]): Subject[] {
+function mostPlayedLeaps(recent: readonly Dated[]): Subject[] {
   const leaps = rollups(
     recent.flatMap(({session}) => session.digest?.leaps ?? []),
     same => ({...same[0], count: sum(same, leap => leap.count)}),
@@ -32,12 +32,13 @@ function leapsOf(recent: readonly Dated[]): Subject[] {
     .map(([, {fromMidi, midi}]) => ({kind: 'leap', fromMidi, midi}));
 }
 
-export const isGoodNews = (fate: Fate): boolean => fate === 'fixed' || fate === 'better';
+export const isGoodNews = (outcome: Outcome): boolean =>
+  outcome === 'fixed' || outcome === 'better';
 
 export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boolean =>
   changes.some(
-    ({fate, subject, midis}) =>
-      fate === 'fixed' &&
+    ({outcome, subject, midis}) =>
+      outcome === 'fixed' &&
       (wanted.kind === 'note'
         ? midis.includes(wanted.midi)
         : subjectKey(subject) === subjectKey(wanted)),
@@ -45,8 +46,10 @@ export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boo
 
 /** The same thing became of a lean to the same side. */
 function isAlike(one: SubjectChange, other: SubjectChange): boolean {
-  const when = isGoodNews(one.fate) ? 'before' : 'now';
-  return one.fate === other.fate && one[when].totals.sumCents * other[when].totals.sumCents > 0;
+  const when = isGoodNews(one.outcome) ? 'before' : 'now';
+  return (
+    one.outcome === other.outcome && one[when].totals.sumCents * other[when].totals.sumCents > 0
+  );
 }
 
 const sizeOf = ({before, now}: SubjectChange) =>
@@ -57,7 +60,7 @@ function changesOf(dated: readonly Dated[], rows: readonly MeantTotals[], tolera
   const subjects = [
     ...FINGERS.map((finger): Subject => ({kind: 'finger', finger})),
     ...fingeredRows(rows).map(({midi}): Subject => ({kind: 'note', midi})),
-    ...leapsOf(dated.filter(({session}) => session.localDay >= recentFrom)),
+    ...mostPlayedLeaps(dated.filter(({session}) => session.localDay >= recentFrom)),
   ];
   return pointsOf(comparableOf(dated).points, subjects).flatMap(
     (points, index): SubjectChange[] => {
@@ -67,16 +70,16 @@ function changesOf(dated: readonly Dated[], rows: readonly MeantTotals[], tolera
       if (!verdict) {
         return [];
       }
-      const [before, now] = verdict.levels;
+      const [before, now] = verdict.averages;
       const midis = subject.kind === 'note' ? [subject.midi] : [];
-      return [{subject, fate: verdict.kind, before, now, midis}];
+      return [{subject, outcome: verdict.kind, before, now, midis}];
     },
   );
 }
 
 /**
  * The notes, fingers and leaps that were fixed, got better or worse, persist or are new. One cause
- * is listed once: a finger stands for those of its notes that share its fate, and a note for its leaps.
+ * is listed once: a finger stands for those of its notes that share its outcome, and a note for its leaps.
  */
 export function whatChanged(
   dated: readonly Dated[],
@@ -88,7 +91,7 @@ export function whatChanged(
     changes.filter(({subject}) => subject.kind === 'note' && midis.includes(subject.midi));
 
   const causes = changes.flatMap(change => {
-    const {subject, fate} = change;
+    const {subject, outcome} = change;
     if (subject.kind === 'finger') {
       const stopped = rows.filter(({midi, spelled}) => fingerOf(midi, spelled) === subject.finger);
       const own = ofNotes(stopped.map(row => row.midi));
@@ -98,7 +101,7 @@ export function whatChanged(
     }
     // A leap says more than its note only if it has stayed out since the note was fixed.
     const addsTo = (note: SubjectChange) =>
-      note.fate === 'fixed' && !isGoodNews(fate) && change.now.firstDay >= note.now.firstDay;
+      note.outcome === 'fixed' && !isGoodNews(outcome) && change.now.firstDay >= note.now.firstDay;
     return subject.kind !== 'leap' || ofNotes([subject.midi]).every(addsTo) ? change : [];
   });
   const stoodFor = ofNotes(
@@ -110,7 +113,7 @@ export function whatChanged(
   );
   return sort(
     largest.slice(0, MOST_LISTED),
-    change => FATES.indexOf(change.fate),
+    change => OUTCOMES.indexOf(change.outcome),
     change => -sizeOf(change),
   );
 }

@@ -11,7 +11,7 @@ import {Screen} from '../shell/Screen';
 import {Filters} from './Filters';
 import {SessionList} from './SessionList';
 import {useHistoryInView} from './useHistoryInView';
-import {useNotice} from './useNotice';
+import {useOnNotice} from './useOnNotice';
 
 const Search = styled.View`
   flex: 1 1 ${textDp(130)}px;
@@ -40,8 +40,8 @@ export function HistoryScreen() {
     setRange('all');
   }
   // An old search must not hide the session just played, nor outlive the labels that it names.
-  useNotice('completed', () => setTyped(''));
-  useNotice('allDeleted', showAll);
+  useOnNotice('completed', () => setTyped(''));
+  useOnNotice('allDeleted', showAll);
 
   const tools = sessions.length > 0 && (
     <Filters range={range} onRange={setRange}>

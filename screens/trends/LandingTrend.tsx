@@ -3,19 +3,19 @@ import {LandingBar} from '../../charts/LandingBar';
 import {Compact, Detail, Row, Section, Stack} from '../../controls';
 import {daysInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import {landedPercent, type LandingLevel} from '../../practice/trends/landingTrend';
+import {landedPercent, type LandingAverage} from '../../practice/trends/landingTrend';
 
-export function LandingTrend({levels}: {levels: LandingLevel[]}) {
+export function LandingTrend({averages}: {averages: LandingAverage[]}) {
   const words = useWords();
   return (
     <Section title={words.t('trends.landed.title')} help={words.t('trends.landed.help')}>
-      {levels.map(level => (
-        <Stack key={level.firstDay} $gap={2} accessible testID="landing-level">
+      {averages.map(average => (
+        <Stack key={average.firstDay} $gap={2} accessible testID="landing-average">
           <Row $spread $wrap>
-            <Detail>{daysInWords(level, words)}</Detail>
-            <Compact>{words.percent(landedPercent(level), 0)}</Compact>
+            <Detail>{daysInWords(average, words)}</Detail>
+            <Compact>{words.percent(landedPercent(average), 0)}</Compact>
           </Row>
-          <LandingBar counts={level.counts} />
+          <LandingBar counts={average.counts} />
         </Stack>
       ))}
     </Section>

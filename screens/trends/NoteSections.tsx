@@ -59,7 +59,7 @@ export function NoteSections({trends}: {trends: Trends}) {
           <FindingList findings={advice} />
         </Section>
       )}
-      {landings && <LandingTrend levels={landings} />}
+      {landings && <LandingTrend averages={landings} />}
       <Section
         title={t('charts.fingerboard.title')}
         help={[

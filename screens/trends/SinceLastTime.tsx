@@ -19,7 +19,7 @@ function gainInWords(gain: Gain, {digest, toleranceCents}: Session, words: Words
     gain.measure === 'lean'
       ? leansInWords([gain.before, gain.now], toleranceCents, words)
       : distancesOf(gain, words);
-  return words.t(`trends.since.${gain.fate}`, {
+  return words.t(`trends.since.${gain.outcome}`, {
     subject: subjectInWords(gain.subject, digest?.rows ?? [], words, words.bothSpellings),
     change: words.t(`trends.since.${gain.measure}`, {from, to}),
   });

@@ -15,7 +15,7 @@ import {selectPendingDigests, useAppSelector} from '../../store';
 import {COLUMN_DP, GUTTER_DP, useTextScale} from '../../theme';
 import {Filters} from '../history/Filters';
 import {useHistoryInView} from '../history/useHistoryInView';
-import {useNotice} from '../history/useNotice';
+import {useOnNotice} from '../history/useOnNotice';
 import {Screen} from '../shell/Screen';
 import {NoTrend} from './NoTrend';
 import {SharePeriod} from './SharePeriod';
@@ -44,7 +44,7 @@ export function TrendsScreen() {
   const {loaded, sessions: history, today} = useHistoryInView();
   const [chosenRange, setRange] = useState<Range | null>(null);
   const [chosenKey, setChosenKey] = useState(ALL_PIECES);
-  useNotice('allDeleted', () => {
+  useOnNotice('allDeleted', () => {
     setRange(null);
     setChosenKey(ALL_PIECES);
   });

@@ -1,7 +1,7 @@
 import React from 'react';
 import styled from 'styled-components/native';
 import {Detail, Heading, Prose, Row, Stack, Strong} from '../../controls';
-import {verdictInWords} from '../../format/trends';
+import {trendVerdictInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {LocalDay} from '../../practice/localDay';
 import {staleSince} from '../../practice/trends';
@@ -28,7 +28,7 @@ interface VerdictTextProps {
 }
 
 export function VerdictText({verdict, today, caveat, small}: VerdictTextProps) {
-  const {title, piece, averages, remark} = verdictInWords(verdict, today, useWords());
+  const {title, piece, averages, remark} = trendVerdictInWords(verdict, today, useWords());
   const Name = small ? Strong : Heading;
   // Amber and blue mean sharp and flat, so only good news has a colour, and only while it is news.
   const isGreen = GOOD_NEWS.includes(verdict.kind) && staleSince(verdict, today) === null;

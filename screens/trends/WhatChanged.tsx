@@ -2,7 +2,7 @@ import React from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Compact, Detail, Prose, Section, Touchable, type Tone} from '../../controls';
-import {daysInWords, fateInWords, leansInWords, subjectInWords} from '../../format/trends';
+import {daysInWords, outcomeInWords, leansInWords, subjectInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/reading';
 import type {NoteReport} from '../../practice/trends/noteReport';
@@ -25,13 +25,13 @@ const Name = styled(Prose)`
   min-width: ${textDp(90)}px;
 `;
 
-const Fate = styled(Compact)`
+const Outcome = styled(Compact)`
   flex-grow: 1;
   text-align: right;
 `;
 
-function toneOf({fate, now}: SubjectChange): Tone {
-  if (isGoodNews(fate)) {
+function toneOf({outcome, now}: SubjectChange): Tone {
+  if (isGoodNews(outcome)) {
     return 'inTune';
   }
   return now.totals.sumCents > 0 ? 'sharp' : 'flat';
@@ -49,10 +49,10 @@ export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: 
   function lineOf(change: SubjectChange) {
     const {subject, before, now} = change;
     const [from, to] = leansInWords([before.totals, now.totals], toleranceCents, words);
-    const fate = fateInWords(change.fate, now.totals, words);
+    const outcome = outcomeInWords(change.outcome, now.totals, words);
     const spoken = t('trends.changed.spoken', {
       subject: subjectInWords(subject, rows, words, words.spokenNote),
-      fate,
+      outcome,
       from,
       to,
       before: daysInWords(before, words),
@@ -67,7 +67,7 @@ export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: 
       >
         <Name>{subjectInWords(subject, rows, words)}</Name>
         <Compact>{`${from} → ${to}`}</Compact>
-        <Fate $tone={toneOf(change)}>{fate}</Fate>
+        <Outcome $tone={toneOf(change)}>{outcome}</Outcome>
       </Line>
     );
   }

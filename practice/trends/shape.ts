@@ -1,4 +1,5 @@
 import {cumsum, sum} from 'd3-array';
+import {clamp} from '../clamp';
 import {chanceOfEstimate} from '../significance';
 import type {Attempt} from './attempts';
 import {bestPair, bestRamp} from './joinpoints';
@@ -39,12 +40,12 @@ function spellFactor(residuals: readonly number[], misfit: number, parameters: n
   // Residuals about a fit understate the correlation by roughly this much.
   const unbiased = measured + (1 + parameters + 5 * measured) / residuals.length;
   const trust = heightOf(DAYS_TO_SEE_SPELLS, residuals.length) ** 2;
-  const correlation = Math.max(0, Math.min(MOST_CORRELATION, trust * unbiased));
+  const correlation = clamp(trust * unbiased, 0, MOST_CORRELATION);
   return 1 + (2 * correlation) / (1 - Math.max(SPELL_CARRY_OVER, correlation));
 }
 
 /** How a figure moved over the slots. */
-export interface Course {
+export interface FittedShape {
   /** The changes that are too clear to be chance, in order. */
   moves: FittedRamp[];
   /** The last of them is over, and the figure has stayed where it ended. */
@@ -73,14 +74,14 @@ function createJudge(regression: Regression, leastScale: number, yardstick: Yard
 }
 
 /**
- * Joinpoint regression (Kim, Fay, Feuer and Midthune, 2000), with level stretches between the
+ * Joinpoint regression (Kim, Fay, Feuer and Midthune, 2000), with level parts between the
  * slopes: the best of a straight line, one ramp and two, if it stands out from chance.
  */
-export function courseOf(
+export function shapeOf(
   runs: readonly Attempt[][],
   dayCounts: readonly number[],
   yardstick: Yardstick,
-): Course {
+): FittedShape {
   const slotCount = dayCounts.length;
   const {pieces, leastScale} = observationsOf(runs, dayCounts, yardstick);
   const regression = createRegression(pieces, slotCount);

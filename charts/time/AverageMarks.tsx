@@ -10,14 +10,18 @@ import type {Scales} from './scales';
 
 const LEAST_WIDTH_DP = 4;
 
-interface LevelMarksProps {
+interface AverageMarksProps {
   series: Series;
   scales: Scales;
   widthDp: number;
 }
 
 /** Shades the days that a verdict quotes, with their average above them. */
-export function LevelMarks({series: {marks, measure}, scales: {x, y}, widthDp}: LevelMarksProps) {
+export function AverageMarks({
+  series: {marks, measure},
+  scales: {x, y},
+  widthDp,
+}: AverageMarksProps) {
   const words = useWords();
   const theme = useTheme();
   const [bottom, top] = y.range();
@@ -37,7 +41,7 @@ export function LevelMarks({series: {marks, measure}, scales: {x, y}, widthDp}: 
           opacity={0.18}
         />
         <ChartLabel
-          testID="level"
+          testID="average"
           x={keptInside(centre, labelWidthDp(figure) + 8, widthDp)}
           y={top - 7}
           fontSize={14}

@@ -1,5 +1,6 @@
 import {median, minIndex, range, sum} from 'd3-array';
-import {levelOf, type Attempt, type Level} from './attempts';
+import {clamp} from '../clamp';
+import {averageOf, type Attempt, type Average} from './attempts';
 import {MEDIAN_SQUARE} from './observations';
 import {heightOf, type FittedRamp} from './regression';
 import type {Yardstick} from './yardsticks';
@@ -11,9 +12,9 @@ const MOST_ATTEMPTS = 14;
 export const endLength = (dayCount: number): number =>
   Math.min(MOST_ATTEMPTS, Math.ceil(dayCount / 3));
 
-export function endsOf(attempts: readonly Level[]): Level[] {
+export function endsOf(attempts: readonly Average[]): Average[] {
   const length = endLength(attempts.length);
-  return [levelOf(attempts.slice(0, length)), levelOf(attempts.slice(-length))];
+  return [averageOf(attempts.slice(0, length)), averageOf(attempts.slice(-length))];
 }
 
 /** From second differences, to which neither a slope nor a rare step adds. */
@@ -27,26 +28,23 @@ function noiseVariance(values: readonly number[]): number {
  * Each takes in as many days as bring it nearest the truth: more days average out more chance, but
  * on a slope they blur it. So a plateau is quoted by two weeks, and a clean slope by its end days.
  */
-export function levelsOf(
+export function averagesOf(
   attempts: readonly Attempt[],
   moves: readonly FittedRamp[],
   yardstick: Yardstick,
-): Level[] {
+): Average[] {
   const fitted = attempts.map(({slot}) => sum(moves, move => move.size * heightOf(move, slot)));
   const noise = noiseVariance(attempts.map(({totals}) => yardstick.valueOf(totals, 0)));
   const longest = Math.min(MOST_ATTEMPTS, Math.floor(attempts.length / (moves.length + 1)));
 
-  const levelAround = (anchor: number) => {
+  const averageAround = (anchor: number) => {
     const windows = range(Math.max(1, longest), 0, -1).map(length => {
-      const start = Math.max(
-        0,
-        Math.min(attempts.length - length, anchor - Math.floor(length / 2)),
-      );
+      const start = clamp(anchor - Math.floor(length / 2), 0, attempts.length - length);
       const blur = sum(fitted.slice(start, start + length), at => at - fitted[anchor]) / length;
       return {start, length, error: blur ** 2 + noise / length};
     });
     const {start, length} = windows[minIndex(windows, each => each.error)];
-    return levelOf(attempts.slice(start, start + length));
+    return averageOf(attempts.slice(start, start + length));
   };
   const turns = moves.slice(1).map((move, before) => {
     const middle = (moves[before].to + move.from) / 2;
@@ -55,5 +53,5 @@ export function levelsOf(
       attempts.findIndex(({slot}) => slot >= middle),
     );
   });
-  return [0, ...turns, attempts.length - 1].map(levelAround);
+  return [0, ...turns, attempts.length - 1].map(averageAround);
 }
