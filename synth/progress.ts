@@ -54,14 +54,13 @@ function drawPoints(random: Random, plans: readonly Plan[]): TrendPoint[] {
 const NO_CHANGE: VerdictKind[] = ['steady', 'unclear', 'tooEarly'];
 
 /** In percent of so many tellings of a story: what was said, against what was true. */
-export function verdictShares(story: Story, histories: number, seed: number, withNotes = false) {
+export function verdictShares(story: Story, histories: number, seed: number) {
   const random = createRandom(seed);
   const kinds = Array.from({length: histories}, () => {
     const plans = story.plans(random);
-    const points =
-      withNotes || story.needsNotes
-        ? fingerPointsOf(onCalendar(simulateSessions(random, plans)))
-        : drawPoints(random, plans);
+    const points = story.needsNotes
+      ? fingerPointsOf(onCalendar(simulateSessions(random, plans)))
+      : drawPoints(random, plans);
     return verdictOf(comparableOf(points).points).kind;
   });
   const shareOf = (wanted: readonly VerdictKind[]) =>

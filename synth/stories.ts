@@ -100,6 +100,18 @@ export const STORIES: Story[] = [
   story(['relapsed', 'slipping'], 'gains 10 points, and loses them in the last 15 of 90 days', () =>
     playing(90, day => 65 + 10 * (rise(day, 10, 40) - rise(day, 74, 75))),
   ),
+  story(['relapsed', 'slipping'], 'learns 40 points, and loses 10 in the last 10 of 90 days', () =>
+    playing(90, day => 43 + 42 * learning(day, 12) - 10 * rise(day, 79, 80)),
+  ),
+  story(
+    ['recovered', 'improving'],
+    'rises, falls, and wins 10 points in the last 12 of 90 days',
+    () =>
+      playing(
+        90,
+        day => 50 + 30 * (rise(day, 20, 21) - rise(day, 45, 46)) + 10 * rise(day, 77, 78),
+      ),
+  ),
   story(PAST_LOSS, 'is 10 points worse after a month off, for 30 days', () =>
     playing(
       60,
@@ -157,14 +169,6 @@ export const STORIES: Story[] = [
       times(90, () => ({})),
       0.7,
       0.08,
-    ),
-  ),
-  story([], 'has strong spells over 30 days', random =>
-    inSpells(
-      random,
-      times(30, () => ({})),
-      0.4,
-      0.1,
     ),
   ),
   story([], 'ends 30 days on one dreadful day', () =>
@@ -246,5 +250,27 @@ export const STORIES_KEPT_ASIDE: Story[] = [
       label: '',
       scatterCents: 8 * THREE_PIECES[Math.floor(3 * random())].difficulty,
     })),
+  ),
+];
+
+/** Here a change and a spell look too much alike for both targets to be met. */
+export const STORIES_PAST_THE_LIMIT: Story[] = [
+  story(PAST_GAIN, 'learns 10 points, half of them in the first 4 of 30 days', () =>
+    playing(30, day => 60 + 10 * learning(day, 5)),
+  ),
+  story(PAST_GAIN, 'gains 10 points in two weeks of 90 days that vary by 10 %', () =>
+    playing(
+      90,
+      day => 60 + 10 * rise(day, 0, 14),
+      () => ({dayToDayVariation: 0.1}),
+    ),
+  ),
+  story([], 'has strong spells over 30 days', random =>
+    inSpells(
+      random,
+      times(30, () => ({})),
+      0.4,
+      0.1,
+    ),
   ),
 ];

@@ -21,11 +21,23 @@ export interface Change extends FittedShape {
 /** A move of under half the size of a later, opposite one is only the run-up to it. */
 const RUN_UP_SHARE = 0.5;
 
-/** Two moves the same way are one story, and so are a run-up and what follows. */
-const isTurn = ([first, second]: readonly FittedRamp[]) =>
-  second !== undefined &&
-  first.size * second.size < 0 &&
-  Math.abs(first.size) >= RUN_UP_SHARE * Math.abs(second.size);
+/** Moves that are told as one, and the place of the first among all the moves. */
+type Leg = FittedRamp & {place: number};
+
+/** Moves the same way are one story, and so are a run-up and what follows. The last two are told. */
+function legsOf(moves: readonly FittedRamp[]): Leg[] {
+  const legs: Leg[] = [];
+  moves.forEach((move, place) => {
+    const last = legs[legs.length - 1];
+    const isRunUp = legs.length === 1 && Math.abs(last.size) < RUN_UP_SHARE * Math.abs(move.size);
+    if (last && (last.size * move.size > 0 || isRunUp)) {
+      legs[legs.length - 1] = {...last, to: move.to, size: last.size + move.size};
+    } else {
+      legs.push({...move, place});
+    }
+  });
+  return legs.slice(-2);
+}
 
 /** Averages may stray this far, as a factor, from the change within pieces. */
 const MOST_STRAY = 2;
@@ -51,12 +63,10 @@ export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): C
     return unmoved;
   }
 
-  const [first, ...later] = shape.moves;
-  const joined = later.reduce((both, {to, size}) => ({...both, to, size: both.size + size}), first);
-  const moves = isTurn(shape.moves) ? shape.moves : [joined];
+  const moves = legsOf(shape.moves);
   const averagesFor = (attempts: Attempt[]) => {
     const averages = averagesOf(attempts, shape.moves, yardstick);
-    return moves.length > 1 ? averages : [averages[0], averages[averages.length - 1]];
+    return [...moves.map(({place}) => averages[place]), averages[averages.length - 1]];
   };
   const sharesShown = (averages: Average[]) =>
     pairs(averages.map(({totals}) => yardstick.valueOf(totals, 0))).map(

@@ -14,16 +14,16 @@ import {
 } from './regression';
 import type {Yardstick} from './yardsticks';
 
-/** The 5 % of false alarms is shared out: most to the straight line, and the rest to other shapes. */
+/** The 5 % of false alarms is shared out: most to the straight line, and the rest to the search. */
 const LINE_CHANCE = 0.03;
 /** More days than this have certainty to spare, which goes into guarding against long spells. */
 const DAYS_FOR_A_LINE = 20;
-/** A search tries many shapes, so its best must pass this stricter level (Bonferroni). */
-const SEARCH_CHANCE = 0.0005;
+/** A search tries shapes at every slot, so this is divided by their number (Bonferroni). */
+const SEARCH_CHANCE = 0.045;
+/** Spells can be as large as the least change, and a search would find them. */
+const FOUND_TIMES_LEAST = 2;
 /** What a second ramp must explain, in variances, for its three parameters: about 3 ln(n), as in BIC. */
 const SECOND_RAMP_PENALTY = 12;
-/** A level is held once it has lasted a third of the days: at least five, and past three weeks a sixth. */
-const holdDaysOf = (dayCount: number) => Math.max(5, dayCount / 6, Math.min(21, dayCount / 3));
 /** By how many variances a held level must fit better than a change that goes on. */
 const HOLD_MARGIN = 4;
 
@@ -42,6 +42,17 @@ function spellFactor(residuals: readonly number[], misfit: number, parameters: n
   const trust = heightOf(DAYS_TO_SEE_SPELLS, residuals.length) ** 2;
   const correlation = clamp(trust * unbiased, 0, MOST_CORRELATION);
   return 1 + (2 * correlation) / (1 - Math.max(SPELL_CARRY_OVER, correlation));
+}
+
+/**
+ * How long the level after a ramp has lasted, as a share of what counts as held: a third of the
+ * days, at least five, and past three weeks a sixth.
+ */
+function shareHeldOf(dayCounts: readonly number[]) {
+  const daysUpTo = cumsum(dayCounts);
+  const dayCount = daysUpTo[daysUpTo.length - 1];
+  const heldDays = Math.max(5, dayCount / 6, Math.min(21, dayCount / 3));
+  return ({to}: Ramp) => (dayCount - daysUpTo[to]) / heldDays;
 }
 
 /** How a figure moved over the slots. */
@@ -77,7 +88,7 @@ function createJudge(regression: Regression, leastScale: number, yardstick: Yard
  * Joinpoint regression (Kim, Fay, Feuer and Midthune, 2000), with level parts between the
  * slopes: the best of a straight line, one ramp and two, if it stands out from chance.
  */
-export function shapeOf(
+function bestShape(
   runs: readonly Attempt[][],
   dayCounts: readonly number[],
   yardstick: Yardstick,
@@ -97,16 +108,14 @@ export function shapeOf(
   const pairFit = bestPair(regression, single.ramps[0]);
   const pair = pairFit && judge(pairFit, 4);
 
-  // Spells can be as large as the least change, and a search would find them.
-  const leastFound = 2 * yardstick.leastChange;
-  const daysUpTo = cumsum(dayCounts);
-  const shareHeld = ({to}: Ramp) => (daysUpTo[last] - daysUpTo[to]) / holdDaysOf(daysUpTo[last]);
+  const leastFound = FOUND_TIMES_LEAST * yardstick.leastChange;
+  const shareHeld = shareHeldOf(dayCounts);
   const [slope] = line.ramps;
   const chanceOfHiding = (size: number) =>
     size > Math.abs(slope.size) ? line.chanceOf(size - Math.abs(slope.size), slope) / 2 : 1;
 
   if (
-    pair?.isClear(SEARCH_CHANCE, leastFound) &&
+    pair?.isClear(SEARCH_CHANCE / slotCount, leastFound) &&
     pair.explained - single.explained > SECOND_RAMP_PENALTY * pair.scale
   ) {
     return {moves: pair.ramps, isHeld: shareHeld(pair.ramps[1]) >= 1, chanceOfHiding};
@@ -115,7 +124,7 @@ export function shapeOf(
     LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount) ** 1.5,
     yardstick.leastChange,
   );
-  if (!isLineClear && !single.isClear(SEARCH_CHANCE, leastFound)) {
+  if (!isLineClear && !single.isClear(SEARCH_CHANCE / slotCount, leastFound)) {
     return {moves: [], isHeld: false, chanceOfHiding};
   }
   const fitsBetterThan = (other: Fit | null) =>
@@ -127,4 +136,40 @@ export function shapeOf(
     shareHeld(single.ramps[0]) >= 1 &&
     fitsBetterThan(bestRamp(regression, ramp => shareHeld(ramp) < 1 / 2));
   return {moves: single.ramps, isHeld, chanceOfHiding};
+}
+
+/** The latest slots are searched again: all since the last move, and in a long run at least so many. */
+const TAIL_SLOTS = {least: 12, ofLongRun: 30};
+
+/** Large changes long ago can use up both ramps, or drown a late one. */
+export function shapeOf(
+  runs: readonly Attempt[][],
+  dayCounts: readonly number[],
+  yardstick: Yardstick,
+): FittedShape {
+  const shape = bestShape(runs, dayCounts, yardstick);
+  const last: FittedRamp | undefined = shape.moves[shape.moves.length - 1];
+  const longTailFrom = dayCounts.length - TAIL_SLOTS.ofLongRun;
+  const start =
+    last && (longTailFrom > TAIL_SLOTS.least ? Math.min(last.to, longTailFrom) : last.to);
+  if (!last || dayCounts.length - start < TAIL_SLOTS.least) {
+    return shape;
+  }
+  const tails = runs
+    .map(run => run.flatMap(each => (each.slot < start ? [] : {...each, slot: each.slot - start})))
+    .filter(run => run.length > 0);
+  const tail = bestShape(tails, dayCounts.slice(start), yardstick);
+  const [late] = tail.moves
+    .slice(-1)
+    .map(move => ({...move, from: start + move.from, to: start + move.to}));
+  const isNews =
+    late &&
+    Math.abs(late.size) >= FOUND_TIMES_LEAST * yardstick.leastChange &&
+    late.from > last.from &&
+    (late.from >= last.to || late.size * last.size < 0);
+  if (!isNews) {
+    return shape;
+  }
+  const moves = [...shape.moves.slice(0, -1), {...last, to: Math.min(last.to, late.from)}, late];
+  return {...shape, moves, isHeld: tail.isHeld && shareHeldOf(dayCounts)(late) >= 1};
 }
