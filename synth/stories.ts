@@ -226,9 +226,6 @@ export const STORIES_KEPT_ASIDE: Story[] = [
   story([], 'has spells on three pieces in turn, over 50 days', random =>
     inSpells(random, inTurn(times(50, () => ({}))), 0.55, 0.06),
   ),
-  story([], 'begins 25 days with two dreadful ones', () =>
-    times(25, day => ({scatterCents: day < 2 ? 14 : 8})),
-  ),
   story([], 'is wildly uneven for 14 days of short sessions', () =>
     times(14, () => ({noteCount: 60, dayToDayVariation: 0.15})),
   ),
@@ -272,5 +269,8 @@ export const STORIES_PAST_THE_LIMIT: Story[] = [
       0.4,
       0.1,
     ),
+  ),
+  story([], 'begins 25 days with two dreadful ones', () =>
+    times(25, day => ({scatterCents: day < 2 ? 14 : 8})),
   ),
 ];

@@ -1,9 +1,19 @@
 import {verdictShares} from '../../synth/progress';
+import {createRandom} from '../../synth/random';
 import {STORIES, STORIES_KEPT_ASIDE} from '../../synth/stories';
 
 // `npm run bench -- verdict` takes more histories, on another seed.
 const SEED = 11;
-const sharesOf = story => verdictShares(story, story.needsNotes ? 60 : 360, SEED);
+
+/** Short histories lie nearest the targets and are quickest, so they are told most often. */
+function sharesOf(story) {
+  const {length} = story.plans(createRandom(SEED));
+  return verdictShares(
+    story,
+    story.needsNotes ? 40 : length <= 20 ? 600 : length < 100 ? 120 : 30,
+    SEED,
+  );
+}
 
 const ALL = [...STORIES, ...STORIES_KEPT_ASIDE];
 

@@ -15,11 +15,13 @@ import {
 import type {Yardstick} from './yardsticks';
 
 /** The 5 % of false alarms is shared out: most to the straight line, and the rest to the search. */
-const LINE_CHANCE = 0.03;
+const LINE_CHANCE = 0.027;
 /** More days than this have certainty to spare, which goes into guarding against long spells. */
 const DAYS_FOR_A_LINE = 20;
 /** A search tries shapes at every slot, so this is divided by their number (Bonferroni). */
 const SEARCH_CHANCE = 0.045;
+/** In a short run, where one freak day counts for more, it is divided by no less than this. */
+const LEAST_SHAPES = 40;
 /** Spells can be as large as the least change, and a search would find them. */
 const FOUND_TIMES_LEAST = 2;
 /** What a second ramp must explain, in variances, for its three parameters: about 3 ln(n), as in BIC. */
@@ -36,7 +38,7 @@ const SPELL_CARRY_OVER = 0.73;
 /** Good and bad spells make neighbouring days alike, so that they count for fewer. */
 function spellFactor(residuals: readonly number[], misfit: number, parameters: number): number {
   const lagged = sum(residuals, (residual, index) => residual * (residuals[index - 1] ?? 0));
-  const measured = misfit > 0 ? lagged / misfit : 0;
+  const measured = lagged / misfit;
   // Residuals about a fit understate the correlation by roughly this much.
   const unbiased = measured + (1 + parameters + 5 * measured) / residuals.length;
   const trust = heightOf(DAYS_TO_SEE_SPELLS, residuals.length) ** 2;
@@ -68,10 +70,14 @@ export interface FittedShape {
 function createJudge(regression: Regression, leastScale: number, yardstick: Yardstick) {
   return (fit: Fit, parameters: number) => {
     const residuals = regression.residualsOf(fit);
-    const misfit = sum(residuals, residual => residual * residual);
     const freedom = regression.freedom - parameters;
+    // Days that fit more closely than their notes allow show luck, and a pattern in that is no spell.
+    const misfit = Math.max(
+      leastScale * Math.max(1, freedom),
+      sum(residuals, residual => residual * residual),
+    );
     const spells = spellFactor(residuals, misfit, parameters);
-    const scale = spells * Math.max(leastScale, misfit / Math.max(1, freedom));
+    const scale = (spells * misfit) / Math.max(1, freedom);
     const chanceOf = (size: number, {variance}: FittedRamp) =>
       chanceOfEstimate(size, Math.sqrt(scale * variance), freedom / Math.sqrt(spells));
     const isClear = (chance: number, leastChange: number) =>
@@ -108,6 +114,7 @@ function bestShape(
   const pairFit = bestPair(regression, single.ramps[0]);
   const pair = pairFit && judge(pairFit, 4);
 
+  const searchChance = SEARCH_CHANCE / Math.max(LEAST_SHAPES, slotCount);
   const leastFound = FOUND_TIMES_LEAST * yardstick.leastChange;
   const shareHeld = shareHeldOf(dayCounts);
   const [slope] = line.ramps;
@@ -115,7 +122,7 @@ function bestShape(
     size > Math.abs(slope.size) ? line.chanceOf(size - Math.abs(slope.size), slope) / 2 : 1;
 
   if (
-    pair?.isClear(SEARCH_CHANCE / slotCount, leastFound) &&
+    pair?.isClear(searchChance, leastFound) &&
     pair.explained - single.explained > SECOND_RAMP_PENALTY * pair.scale
   ) {
     return {moves: pair.ramps, isHeld: shareHeld(pair.ramps[1]) >= 1, chanceOfHiding};
@@ -124,7 +131,7 @@ function bestShape(
     LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount) ** 1.5,
     yardstick.leastChange,
   );
-  if (!isLineClear && !single.isClear(SEARCH_CHANCE / slotCount, leastFound)) {
+  if (!isLineClear && !single.isClear(searchChance, leastFound)) {
     return {moves: [], isHeld: false, chanceOfHiding};
   }
   const fitsBetterThan = (other: Fit | null) =>
