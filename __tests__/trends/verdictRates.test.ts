@@ -5,15 +5,16 @@ import {STORIES, STORIES_KEPT_ASIDE} from '../../synth/stories';
 // `npm run bench -- verdict` takes more histories, on another seed.
 const SEED = 11;
 
-/** Short histories lie nearest the targets and are quickest, so they are told most often. */
-function sharesOf(story) {
-  const {length} = story.plans(createRandom(SEED));
-  return verdictShares(
-    story,
-    story.needsNotes ? 40 : length <= 20 ? 600 : length < 100 ? 120 : 30,
-    SEED,
-  );
+/** A rate near its target needs many tellings. Long histories are far from theirs, and slow. */
+function historiesFor({plans, needsNotes, truth}) {
+  const {length} = plans(createRandom(SEED));
+  if (needsNotes || length > 100) {
+    return 40;
+  }
+  return length <= 20 || truth.length === 0 ? 600 : 120;
 }
+
+const sharesOf = story => verdictShares(story, historiesFor(story), SEED);
 
 const ALL = [...STORIES, ...STORIES_KEPT_ASIDE];
 
