@@ -16,6 +16,10 @@ export const HIGHEST_MIDI = 100;
 export const LOWEST_HZ = 180;
 export const HIGHEST_HZ = 3600;
 
+/** The gates: a sound under −50 dBFS, or under this confidence, has no pitch. */
+export const GATE_DB = -50;
+export const GATE_CONFIDENCE = 0.85;
+
 /** G3, D4, A4 and E5: their pitch is set by the pegs, not by a finger. */
 export const OPEN_STRING_MIDIS: readonly number[] = [55, 62, 69, 76];
 

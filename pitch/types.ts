@@ -27,7 +27,7 @@ export interface NoPitchReading {
    */
   kind: 'silent' | 'faint' | 'outOfRange' | 'unclear';
   atMs: number;
-  hint?: Hint | null;
+  hint: Hint | null;
 }
 
 export type Reading = PitchReading | NoPitchReading;
@@ -63,4 +63,6 @@ export interface Listener {
   push(samples: Int16Array): void;
   /** Ends the sound, and reports the note that was still sounding. */
   finish(): void;
+  /** The notes that `finish` would report now. It changes nothing. */
+  unfinished(): HeardNote[];
 }

@@ -1,7 +1,7 @@
 import {BIN_HZ, BINS, createTransform, FIRST_BIN} from './spectrum';
 
-/** Peaks 30 dB under the strongest are mostly bow noise. */
-const WEAKEST_SHARE = 0.001;
+/** Peaks 35 dB under the strongest are mostly bow noise. */
+const WEAKEST_SHARE = 0.0003;
 
 /** −100 dBFS, the rounding noise of 16-bit samples. */
 const WEAKEST_POWER = 1e-10;
@@ -9,11 +9,14 @@ const WEAKEST_POWER = 1e-10;
 /** Noise reaches this far above its own floor. */
 const FLOOR_MARGIN = 2.5;
 
-/** A room returns a partial about 9 dB softer, and then less and less of it. */
-const ECHO_AFTER_4_HOPS = 0.12;
-const ECHO_AFTER_8_HOPS = 0.1;
-const ECHO_AFTER_12_HOPS = 0.06;
-const KEPT_SPECTRA = 13;
+/** A room returns a partial 6 dB softer, and then less of it. What is left never counts as none. */
+const ECHO_AFTER_4_HOPS = 0.25;
+const ECHO_AFTER_8_HOPS = 0.15;
+const LEAST_FRESH_SHARE = 0.05;
+const KEPT_SPECTRA = 9;
+
+/** A partial just over half the coarse rate folds back to just under it, and would seem flat. */
+const LAST_PEAK_BIN = BINS - 4;
 
 export type Partials = ReturnType<typeof createPartials>;
 
@@ -27,14 +30,14 @@ export function createPartials(coarse: Float64Array, floorPowers: Float64Array) 
     hz: column(),
     /** Above the room's floor. */
     power: column(),
-    /** Above the floor and above the echo of what has just been played. */
-    fresh: column(),
-    /** At the same frequency, 60 to 90 ms ago. */
-    earlier: column(),
+    /** The fourth root of the power that is not echo, which is roughly how the ear weighs it. */
+    loudness: column(),
+    /** The share of its power that was there neither 46 nor 93 ms ago. */
+    novelty: column(),
     /** 0 for the shape of a lone steady sine; more when it glides or another overlaps it. */
     blur: column(),
     totalPower: 0,
-    totalFresh: 0,
+    novelPower: 0,
     spectrum: spectra[0],
     windowPower: 0,
     update,
@@ -43,16 +46,16 @@ export function createPartials(coarse: Float64Array, floorPowers: Float64Array) 
   const spectrumAgo = (count: number) => spectra[(hops - count) % KEPT_SPECTRA];
 
   function findPeaks(spectrum: Float64Array, weakest: number) {
-    const {hz, power, fresh, earlier, blur} = partials;
-    const {sqrt, abs} = Math;
+    const {hz, power, loudness, novelty, blur} = partials;
+    const {sqrt} = Math;
     const ago4 = spectrumAgo(4);
-    const ago5 = spectrumAgo(5);
     const ago8 = spectrumAgo(8);
-    const ago12 = spectrumAgo(12);
+    // A peak then enters gradually, and not with a jump.
+    const leastLoudness = sqrt(sqrt(weakest)) / 2;
     let count = 0;
     let totalPower = 0;
-    let totalFresh = 0;
-    for (let bin = FIRST_BIN, end = BINS - 1; bin < end; bin++) {
+    let novelPower = 0;
+    for (let bin = FIRST_BIN, end = LAST_PEAK_BIN; bin < end; bin++) {
       const top = spectrum[bin];
       if (top < weakest) {
         continue;
@@ -67,25 +70,27 @@ export function createPartials(coarse: Float64Array, floorPowers: Float64Array) 
         continue;
       }
       // Under a Hann window, the heights of three bins fix a sine's frequency exactly.
-      const left = sqrt(abs(below) / top);
-      const right = sqrt(abs(above) / top);
+      const left = sqrt(larger(0, below) / top);
+      const right = sqrt(larger(0, above) / top);
       const shift = (2 * (right - left)) / (left + 2 + right);
       hz[count] = (bin + shift) * BIN_HZ;
       blur[count] = left + right - (4 + 2 * shift * shift) / (4 - shift * shift);
 
       const whole = below + top + above;
-      const echo = larger(
-        ECHO_AFTER_4_HOPS * ago4[bin],
-        larger(ECHO_AFTER_8_HOPS * ago8[bin], ECHO_AFTER_12_HOPS * ago12[bin]),
-      );
+      const then4 = ago4[bin] / top;
+      const then8 = ago8[bin] / top;
+      const echoShare = larger(ECHO_AFTER_4_HOPS * then4, ECHO_AFTER_8_HOPS * then8);
+      const fresh = whole * larger(ownShare - echoShare, LEAST_FRESH_SHARE * ownShare);
+      const novelShare = larger(0, 1 - larger(then4, then8));
+      loudness[count] = larger(0, sqrt(sqrt(fresh)) - leastLoudness);
+      novelty[count] = novelShare;
       totalPower += power[count] = whole * ownShare;
-      totalFresh += fresh[count] = whole * larger(0, ownShare - echo / top);
-      earlier[count] = (whole * larger(ago5[bin], ago8[bin])) / top;
+      novelPower += whole * ownShare * novelShare;
       count++;
     }
     partials.count = count;
     partials.totalPower = totalPower;
-    partials.totalFresh = totalFresh;
+    partials.novelPower = novelPower;
   }
 
   function update() {

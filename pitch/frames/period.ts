@@ -4,99 +4,121 @@ import type {Partials} from './partials';
 /** Low enough to know a man's voice for what it is, and not take its overtones for a note. */
 const LOWEST_VOICE_HZ = 75;
 
-/** The strongest partial is one of a voice's first 8 harmonics, or of a violin's first 16. */
-const HIGHEST_VOICE_HARMONIC = 8;
-const HIGHEST_HARMONIC = 16;
+/** The strongest partial is one of a low voice's first 6 harmonics, or of a violin's first 12. */
+const HIGHEST_LOW_HARMONIC = 6;
+const HIGHEST_HARMONIC = 12;
 
 /** How far a harmonic may lie from its place: half a bin, and 12 cents. */
 const SLACK_HZ = 9;
 const SLACK_SHARE = 0.007;
 
-/** Above the 8th, harmonics lie so close that a partial fits one by chance, and counts less. */
-const TRUSTED_HARMONICS = 8;
-
-/** A harmonic 26 dB under the strongest partial is still there. */
-const PRESENT_SHARE = 0.0025;
-
-/** A longer period must fit this much better than a shorter one, as it always fits as well. */
-const GOOD_ENOUGH_SHARE = 0.95;
-
-const FIRST = 1 << 1;
-const SECOND_AND_THIRD = (1 << 2) | (1 << 3);
-const FIFTH_OR_SEVENTH = (1 << 5) | (1 << 7);
+/** Above the 6th, harmonics lie so close that a partial fits one by chance, and counts less. */
+const TRUSTED_HARMONICS = 6;
+const MOST_HARMONICS = 20;
 
 /**
- * Two strings have a common period, but nothing sounds at its first, fifth or seventh harmonic
- * together with its second and third. A G string with no fundamental still has those.
+ * A harmonic counts for at most three times the louder of its neighbours. Twice a period fits all
+ * that the period fits, but leaves every other harmonic empty, and so scores less.
  */
-function isOneString(harmonics: number, needsOvertones: boolean): boolean {
-  if ((harmonics & SECOND_AND_THIRD) === SECOND_AND_THIRD) {
-    return (harmonics & (FIRST | FIFTH_OR_SEVENTH)) !== 0;
-  }
-  return !needsOvertones && (harmonics & FIRST) !== 0;
-}
+const MOST_PROMINENCE = 3;
+
+/** A series whose root is under this share of its low harmonics loses up to half of its score. */
+const LEAST_ROOT_SHARE = 0.15;
+
+/** In doubt the voice is the one that was sounding, and is a violin and not the bass under it. */
+const HELD_FAVOUR = 1.35;
+const LOW_FAVOUR = 0.8;
 
 /**
  * The search for the period. An autocorrelation is a sum of one cosine for each partial (Wiener
  * and Khinchin), so it can be had at a few lags without computing the rest: those at which the
  * strongest partial comes round. Each cosine is narrowed to its crest, so that a second string adds
- * nothing to the first one's peak.
+ * nothing to the first one's peak. `unclaimed` is the loudness that no voice has taken yet.
  */
-export function createPeriodSearch(partials: Partials) {
-  const correlations = new Float64Array(HIGHEST_HARMONIC + 1);
-  const fittedHz = new Float64Array(HIGHEST_HARMONIC + 1);
+export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) {
+  /** By harmonic: the loudness that sounds there, and the part of it that is unclaimed. */
+  const sounding = new Float64Array(MOST_HARMONICS + 2);
+  const free = new Float64Array(MOST_HARMONICS + 2);
+  let bestHz = 0;
+  let bestScore = 0;
 
-  /** Correlates at the lag of `cycles` cycles of the partial at `top`. */
-  function correlate(amplitudes: Float64Array, top: number, cycles: number) {
-    const {hz, power, count} = partials;
-    const tryHz = hz[top] / cycles;
-    const presentPower = partials.fresh[top] * PRESENT_SHARE;
-    let correlation = 0;
-    let harmonics = 0;
+  /**
+   * Two strings have a common period, but nothing sounds at its first, fifth or seventh harmonic.
+   * A G string with no fundamental still has the other two.
+   */
+  function rootLoudness(tryHz: number): number {
+    const {min, max} = Math;
+    return tryHz < LOWEST_HZ
+      ? min(free[1], max(free[3], free[5]))
+      : max(free[1], min(sounding[2], free[3], max(free[5], free[7])));
+  }
+
+  function scoreUpTo(highest: number): number {
+    const all = sounding;
+    let score = free[1];
+    for (let harmonic = 2; harmonic <= highest; harmonic++) {
+      const own = free[harmonic];
+      if (own > 0) {
+        const below = all[harmonic - 1];
+        const above = all[harmonic + 1];
+        const most = MOST_PROMINENCE * (below > above ? below : above);
+        const trust = harmonic > TRUSTED_HARMONICS ? TRUSTED_HARMONICS / harmonic : 1;
+        score += (own < most ? own : most) * trust;
+      }
+    }
+    return score;
+  }
+
+  function consider(tryHz: number, favour: number) {
+    const {hz, loudness, count} = partials;
+    const all = sounding.fill(0);
+    const own = free.fill(0);
+    const topHz = (MOST_HARMONICS + 0.5) * tryHz;
     let sumHz = 0;
     let sumHarmonics = 0;
+    let highest = 0;
     for (let i = 0; i < count; i++) {
       const partialHz = hz[i];
+      if (partialHz >= topHz) {
+        break;
+      }
       const harmonic = (partialHz / tryHz + 0.5) | 0;
       const miss = (partialHz - harmonic * tryHz) / (SLACK_HZ + SLACK_SHARE * partialHz);
       const fit = 1 - miss * miss;
-      if (fit > 0) {
-        const weight = amplitudes[i] * fit;
-        if (harmonic > TRUSTED_HARMONICS) {
-          correlation += (weight * TRUSTED_HARMONICS) / harmonic;
-        } else {
-          correlation += weight;
-          harmonics |= power[i] > presentPower ? 1 << harmonic : 0;
-        }
+      if (fit > 0 && loudness[i] * fit > all[harmonic]) {
+        all[harmonic] = loudness[i] * fit;
+        const weight = (own[harmonic] = unclaimed[i] * fit);
         sumHz += weight * partialHz;
         sumHarmonics += weight * harmonic;
+        highest = harmonic;
       }
     }
-    const needsOvertones = cycles > 1 && tryHz < LOWEST_HZ;
-    correlations[cycles] = isOneString(harmonics, needsOvertones) ? correlation : 0;
-    fittedHz[cycles] = sumHz / sumHarmonics;
-    return correlations[cycles];
+    let score = scoreUpTo(highest) * favour * (tryHz < LOWEST_HZ ? LOW_FAVOUR : 1);
+    if (score > bestScore) {
+      const leastRoot = LEAST_ROOT_SHARE * Math.max(all[2], all[3], all[4]);
+      const root = rootLoudness(tryHz);
+      score *= root < leastRoot ? (1 + root / leastRoot) / 2 : 1;
+    }
+    if (score > bestScore) {
+      bestScore = score;
+      bestHz = sumHz / sumHarmonics;
+    }
   }
 
-  /** The fundamental of the string that the partial at `top` belongs to, or 0. */
-  return function findFundamentalHz(amplitudes: Float64Array, top: number): number {
-    const topHz = partials.hz[top];
+  /** The best fundamental: `heldHz`, or one that has a harmonic at `topHz`. */
+  return function findFundamentalHz(topHz: number, heldHz: number): number {
     const mostCycles = Math.max(
-      Math.min(HIGHEST_VOICE_HARMONIC, topHz / LOWEST_VOICE_HZ),
+      1,
+      Math.min(HIGHEST_LOW_HARMONIC, topHz / LOWEST_VOICE_HZ),
       Math.min(HIGHEST_HARMONIC, topHz / LOWEST_HZ),
     );
-    let best = 0;
+    bestScore = bestHz = 0;
+    if (heldHz > 0) {
+      consider(heldHz, HELD_FAVOUR);
+    }
     for (let cycles = 1; cycles <= mostCycles; cycles++) {
-      best = Math.max(best, correlate(amplitudes, top, cycles));
+      consider(topHz / cycles, 1);
     }
-    if (best === 0) {
-      return 0;
-    }
-    // YIN step 4: the shortest period that is good enough.
-    let cycles = 1;
-    while (correlations[cycles] < GOOD_ENOUGH_SHARE * best) {
-      cycles++;
-    }
-    return fittedHz[cycles];
+    return bestHz;
   };
 }

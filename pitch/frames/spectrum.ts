@@ -1,4 +1,5 @@
-import {COARSE_RATE_HZ, COARSE_SAMPLES, FULL_SCALE} from './window';
+import {FULL_SCALE} from '../limits';
+import {COARSE_RATE_HZ, COARSE_SAMPLES} from './window';
 
 /** The real signal is packed into a complex one of half the length: 256 = 4⁴ points. */
 export const BINS = COARSE_SAMPLES / 2;

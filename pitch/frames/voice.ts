@@ -1,57 +1,134 @@
-/** One harmonic series: a string, a beep, a speaker. Powers are shares of full scale. */
-export interface Voice {
-  hz: number;
-  power: number;
-  /** What is not the echo of earlier sound. */
-  freshPower: number;
-  /** At its harmonics, 60 to 90 ms ago. */
-  earlierPower: number;
-  /** What its harmonics have gained since then, each for itself. */
-  gainedPower: number;
-  /** Of its strongest harmonic. */
-  topPower: number;
-  /** For how long it had passed for an overtone of the held note, which was only ringing. */
-  hiddenHops: number;
-}
+import type {Partials} from './partials';
 
-export const NO_VOICE: Voice = {
+/** One harmonic series in one window: a string, a beep, a speaker. */
+export const createVoice = () => ({
   hz: 0,
+  /** As a share of full scale. */
   power: 0,
-  freshPower: 0,
-  earlierPower: 0,
-  gainedPower: 0,
-  topPower: 0,
-  hiddenHops: 0,
-};
+  /** The power that has just appeared. */
+  novelPower: 0,
+  /** The sum of its partials' loudness. */
+  loudness: 0,
+  /** The share of its loudness that has just appeared. */
+  novelty: 0,
+  /** The share of its power in its strongest partial: 1 for a beep. */
+  purity: 0,
+  /** How far its partials lie from exact harmonics, in cents. */
+  misfit: 0,
+});
+export type Voice = ReturnType<typeof createVoice>;
 
-/** 70 cents a hop is more than any vibrato moves, and less than the step to the next note. */
-const SAME_VOICE_RATIO = 1.04;
+/** A partial belongs to a voice within half a bin and 28 cents of a harmonic. */
+const SLACK_HZ = 12;
+const SLACK_SHARE = 0.016;
+const MOST_SLACK_OF_SPACING = 0.2;
 
-/** A quarter tone, which covers two notes that are both out of tune. */
-const OVERTONE_SLACK = 0.025;
-export const HIGHEST_OVERTONE = 4;
+/** In tuning a voice, a partial's say is halved when it disagrees by 24 cents, and then by 12. */
+const ROUGH_AGREEMENT = 0.014;
+const FINE_AGREEMENT = 0.007;
 
-/** A string has overtones, and a beep has next to none. */
-const BEEP_TOP_SHARE = 0.9;
+/** Its say is also halved at this blur, which a neighbour 8 dB softer can cause. */
+const TOLERATED_BLUR = 0.3;
 
-/** A string left to ring loses more than 1.5 dB in 90 ms. */
-export const DYING_SHARE = 0.7;
+/** Partials that run sharp as they rise mark a stiff string, so that counts extra. */
+const STRETCH_WEIGHT = 0.3;
+const MOST_STRETCH_CENTS = 10;
+const STRETCH_HARMONIC = 5;
 
-/** A new note gains this much of its power, even when it shares harmonics with the last one. */
-const RISEN_SHARE = 0.4;
+const CENTS_PER_SHARE = 1200 / Math.LN2;
 
-export const isSameVoice = (aHz: number, bHz: number) =>
-  aHz < bHz * SAME_VOICE_RATIO && bHz < aHz * SAME_VOICE_RATIO;
+/** Makes a function that claims the partials of a fundamental, and measures them as one voice. */
+export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
+  const {hz, power, loudness, novelty, blur} = partials;
+  /** For each partial of the voice: its harmonic, the fundamental it votes for, and its say. */
+  const harmonics = new Float64Array(hz.length);
+  const votesHz = new Float64Array(hz.length);
+  const says = new Float64Array(hz.length);
+  let voteCount = 0;
 
-/** 2 if `hz` is the octave of `baseHz`, 3 if the twelfth, 4 if the double octave; otherwise 0. */
-export function overtoneOf(hz: number, baseHz: number): number {
-  const multiple = (hz / baseHz + 0.5) | 0;
-  const isOvertone = multiple > 1 && multiple <= HIGHEST_OVERTONE;
-  return isOvertone && Math.abs(hz / multiple / baseHz - 1) < OVERTONE_SLACK ? multiple : 0;
+  function claim(voice: Voice, roughHz: number) {
+    const mostSlackHz = MOST_SLACK_OF_SPACING * roughHz;
+    let count = 0;
+    let topPower = 0;
+    let sumPower = 0;
+    let novelPower = 0;
+    let sumLoudness = 0;
+    let novelLoudness = 0;
+    for (let i = 0, end = partials.count; i < end; i++) {
+      const partialHz = hz[i];
+      const harmonic = (partialHz / roughHz + 0.5) | 0;
+      const offHz = partialHz - harmonic * roughHz;
+      const missHz = offHz < 0 ? -offHz : offHz;
+      if (missHz < SLACK_HZ + SLACK_SHARE * partialHz && missHz < mostSlackHz && unclaimed[i] > 0) {
+        const itsPower = power[i];
+        const itsLoudness = loudness[i];
+        const itsNovelty = novelty[i];
+        const blurred = blur[i] / TOLERATED_BLUR;
+        unclaimed[i] = 0;
+        harmonics[count] = harmonic;
+        votesHz[count] = partialHz / harmonic;
+        // A high harmonic measures the fundamental more finely.
+        says[count++] = (itsLoudness * harmonic) / (1 + blurred * blurred);
+        topPower = itsPower > topPower ? itsPower : topPower;
+        sumPower += itsPower;
+        novelPower += itsPower * itsNovelty;
+        sumLoudness += itsLoudness;
+        novelLoudness += itsLoudness * itsNovelty;
+      }
+    }
+    voteCount = count;
+    voice.power = sumPower;
+    voice.novelPower = novelPower;
+    voice.loudness = sumLoudness;
+    voice.novelty = novelLoudness / sumLoudness;
+    voice.purity = topPower / sumPower;
+  }
+
+  function tuned(roughHz: number, agreement: number): number {
+    let sumHz = 0;
+    let sumWeights = 0;
+    for (let i = 0, end = voteCount; i < end; i++) {
+      const votedHz = votesHz[i];
+      const miss = (votedHz / roughHz - 1) / agreement;
+      const weight = says[i] / (1 + miss * miss);
+      sumHz += weight * votedHz;
+      sumWeights += weight;
+    }
+    return sumHz / sumWeights;
+  }
+
+  /** The mean miss, and a share of the slope of the misses over the squared harmonic number. */
+  function misfitAt(voiceHz: number): number {
+    let weights = 0;
+    let sizes = 0;
+    let xs = 0;
+    let ys = 0;
+    let xxs = 0;
+    let xys = 0;
+    for (let i = 0, end = voteCount; i < end; i++) {
+      const weight = says[i];
+      const place = harmonics[i] / STRETCH_HARMONIC;
+      const x = place * place;
+      const y = CENTS_PER_SHARE * (votesHz[i] / voiceHz - 1);
+      weights += weight;
+      sizes += weight * (y < 0 ? -y : y);
+      xs += weight * x;
+      ys += weight * y;
+      xxs += weight * x * x;
+      xys += weight * x * y;
+    }
+    const spread = weights * xxs - xs * xs;
+    const stretch = spread > 1e-6 * xs * xs ? (weights * xys - xs * ys) / spread : 0;
+    return sizes / weights + STRETCH_WEIGHT * Math.max(0, Math.min(MOST_STRETCH_CENTS, stretch));
+  }
+
+  /** Says whether there was anything to take. */
+  return function take(voice: Voice, roughHz: number): boolean {
+    claim(voice, roughHz);
+    if (voteCount > 0) {
+      voice.hz = tuned(tuned(roughHz, ROUGH_AGREEMENT), FINE_AGREEMENT);
+      voice.misfit = misfitAt(voice.hz);
+    }
+    return voteCount > 0;
+  };
 }
-
-export const hasOvertones = (voice: Voice) => voice.topPower < BEEP_TOP_SHARE * voice.power;
-
-export const isDying = (voice: Voice) => voice.power < DYING_SHARE * voice.earlierPower;
-
-export const hasRisen = (voice: Voice) => voice.gainedPower > RISEN_SHARE * voice.power;

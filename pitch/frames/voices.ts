@@ -1,114 +1,83 @@
-import {createOctaveJudge, type Fundamental} from './octave';
+import {HIGHEST_HZ, LOWEST_HZ} from '../limits';
 import type {Partials} from './partials';
 import {createPeriodSearch} from './period';
-import {NO_VOICE, type Voice} from './voice';
+import {createVoice, createVoiceTaker, type Voice} from './voice';
 
-/** A partial belongs to a voice within half a bin and 14 cents of a harmonic. */
-const SLACK_HZ = 12;
-const SLACK_SHARE = 0.008;
+const MOST_VOICES = 3;
 
-/** In tuning a voice, a partial's say is halved when it disagrees by 14 cents, and then by 7. */
-const ROUGH_AGREEMENT = 0.008;
-const FINE_AGREEMENT = 0.004;
+/** What is left when voices explain all but 2 % is bow noise, and not worth a search. */
+const LEAST_LEFT_SHARE = 0.02;
 
-/** Its say is also halved at this blur, which a neighbour 10 dB softer can cause. */
-const TOLERATED_BLUR = 0.2;
+/** A search starts from the loudest partial, with those under 800 Hz marked down as rumble or bass. */
+const BASS_HZ = 800;
 
-/** A partial that has fallen further than this says no more about its voice's past. */
-const MOST_FALL = 4;
+/** Another voice with a quarter of the power is a second string, and no sign of noise. */
+const PARTNER_SHARE = 0.25;
 
-/** What is left when one voice explains all but 2 % is bow noise, and not worth a search. */
-const LEAST_SECOND_SHARE = 0.02;
+export const isInRange = ({hz}: Voice) => hz >= LOWEST_HZ && hz <= HIGHEST_HZ;
 
-/** Sorts the partials into the two strongest voices. */
-export function createVoiceFinder(partials: Partials, canRing: (hz: number) => boolean) {
-  const {hz, power, fresh, earlier, blur} = partials;
-  const findFundamentalHz = createPeriodSearch(partials);
-  /** Of each partial's fresh power; 0 once a voice has taken it. */
-  const amplitudes = new Float64Array(hz.length);
-  const taken = new Uint8Array(hz.length);
-  /** Each partial's number in the series last tried; 0 outside it. */
-  const harmonics = new Uint8Array(hz.length);
-  const inRightOctave = createOctaveJudge(partials, numberHarmonics, canRing);
+export type Voices = ReturnType<typeof createVoices>;
 
-  function numberHarmonics(fundamentalHz: number): Uint8Array {
-    for (let i = 0, {count} = partials; i < count; i++) {
-      const partialHz = hz[i];
-      const harmonic = (partialHz / fundamentalHz + 0.5) | 0;
-      const missHz = partialHz - harmonic * fundamentalHz;
-      const slackHz = SLACK_HZ + SLACK_SHARE * partialHz;
-      harmonics[i] = missHz < slackHz && -missHz < slackHz && taken[i] === 0 ? harmonic : 0;
-    }
-    return harmonics;
-  }
+/** Sorts the partials into the strongest voices. */
+export function createVoices(partials: Partials) {
+  const unclaimed = new Float64Array(partials.hz.length);
+  const findFundamentalHz = createPeriodSearch(partials, unclaimed);
+  const take = createVoiceTaker(partials, unclaimed);
+  const all = Array.from({length: MOST_VOICES}, createVoice);
+  const voices = {all, count: 0, loudest: all[0], update, confidenceOf};
 
-  /** The harmonics' weighted vote. A high harmonic measures the fundamental more finely. */
-  function tuned(roughHz: number, agreement: number): number {
-    let sumHz = 0;
-    let sumWeights = 0;
-    for (let i = 0, {count} = partials; i < count; i++) {
-      const harmonic = harmonics[i];
-      if (harmonic !== 0) {
-        const votedHz = hz[i] / harmonic;
-        const miss = (votedHz / roughHz - 1) / agreement;
-        const blurred = blur[i] / TOLERATED_BLUR;
-        const weight = (amplitudes[i] * harmonic) / (1 + miss * miss) / (1 + blurred * blurred);
-        sumHz += weight * votedHz;
-        sumWeights += weight;
-      }
-    }
-    return sumWeights > 0 ? sumHz / sumWeights : roughHz;
-  }
-
-  function take({hz: roughHz, hiddenHops}: Fundamental): Voice {
-    numberHarmonics(roughHz);
-    const voiceHz = tuned(tuned(roughHz, ROUGH_AGREEMENT), FINE_AGREEMENT);
-    let sum = 0;
-    let freshPower = 0;
-    let earlierPower = 0;
-    let gainedPower = 0;
-    let topPower = 0;
-    for (let i = 0, {count} = partials; i < count; i++) {
-      if (harmonics[i] !== 0) {
-        const now = power[i];
-        const then = earlier[i];
-        sum += now;
-        freshPower += fresh[i];
-        earlierPower += then < MOST_FALL * now ? then : MOST_FALL * now;
-        gainedPower += now > then ? now - then : 0;
-        topPower = now > topPower ? now : topPower;
-        amplitudes[i] = 0;
-        taken[i] = 1;
-      }
-    }
-    return {hz: voiceHz, power: sum, freshPower, earlierPower, gainedPower, topPower, hiddenHops};
-  }
-
-  function takeStrongest(heldHz: number): Voice {
+  function topHz(): number {
+    const {hz, count} = partials;
     let top = 0;
-    let strongest = 0;
-    for (let i = 0, {count} = partials; i < count; i++) {
-      if (amplitudes[i] > strongest) {
-        strongest = amplitudes[i];
-        top = i;
+    let most = 0;
+    for (let i = 0; i < count; i++) {
+      const loudness = unclaimed[i];
+      if (loudness > most) {
+        const partialHz = hz[i];
+        const weight = partialHz < BASS_HZ ? (loudness * (1 + partialHz / BASS_HZ)) / 2 : loudness;
+        top = weight > most ? partialHz : top;
+        most = weight > most ? weight : most;
       }
     }
-    const foundHz = strongest && findFundamentalHz(amplitudes, top);
-    if (foundHz === 0) {
-      return NO_VOICE;
-    }
-    return take(heldHz > 0 ? inRightOctave(foundHz, heldHz) : {hz: foundHz, hiddenHops: 0});
+    return top;
   }
 
-  /** `heldHz` is the note being followed, whose octave has the benefit of the doubt; or 0. */
-  return function findVoices(heldHz: number): {first: Voice; second: Voice} {
-    const {sqrt} = Math;
-    taken.fill(0);
-    for (let i = 0, {count} = partials; i < count; i++) {
-      amplitudes[i] = sqrt(fresh[i]);
+  /** `heldHz` is the note being followed, which has the benefit of the doubt; or 0. */
+  function update(heldHz: number) {
+    const leastLeft = LEAST_LEFT_SHARE * partials.totalPower;
+    let left = partials.totalPower;
+    let count = 0;
+    unclaimed.set(partials.loudness);
+    voices.loudest = all[0];
+    while (count < MOST_VOICES && left > leastLeft) {
+      const voice = all[count];
+      const fromHz = topHz();
+      const roughHz = fromHz && findFundamentalHz(fromHz, count === 0 ? heldHz : 0);
+      if (roughHz === 0 || !take(voice, roughHz)) {
+        break;
+      }
+      voices.loudest = voice.loudness > voices.loudest.loudness ? voice : voices.loudest;
+      left -= voice.power;
+      count++;
     }
-    const first = takeStrongest(heldHz);
-    const isAlone = first.power > (1 - LEAST_SECOND_SHARE) * partials.totalPower;
-    return {first, second: first.hz === 0 || isAlone ? NO_VOICE : takeStrongest(0)};
-  };
+    voices.count = count;
+  }
+
+  /**
+   * The share of the sound that is periodic: this voice, a second string, and partials that were
+   * there before. Noise is what is new in every window.
+   */
+  function confidenceOf(voice: Voice): number {
+    let partnerPower = 0;
+    for (let i = 0; i < voices.count; i++) {
+      const other = all[i];
+      if (other !== voice && isInRange(other) && other.power > PARTNER_SHARE * voice.power) {
+        partnerPower = Math.max(partnerPower, other.novelPower);
+      }
+    }
+    const noisePower = partials.novelPower - voice.novelPower - partnerPower;
+    return Math.min(1, 1 - noisePower / partials.totalPower);
+  }
+
+  return voices;
 }

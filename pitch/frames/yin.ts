@@ -1,5 +1,5 @@
 import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
-import {FULL_SCALE, WINDOW_SAMPLES} from './window';
+import {WINDOW_SAMPLES, type SoundWindow} from './window';
 
 /**
  * The lag is the whole number of periods nearest to 7 ms. A sample of error is then 6 cents at any
@@ -18,19 +18,18 @@ export interface YinResult {
   hz: number;
   /** 1 minus the aperiodic share of the power; 0 when the difference has no dip near the guess. */
   confidence: number;
-  /** Mean square of the samples compared, as a share of full scale. */
-  power: number;
 }
 
 /**
  * Measures a period that is roughly known, on the newest hop and at the full rate, with YIN
  * (de Cheveigné and Kawahara, 2002).
  */
-export function measurePeriod(samples: Int16Array, guessHz: number): YinResult {
+export function measurePeriod({samples, offset}: SoundWindow, guessHz: number, result: YinResult) {
   const periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ));
   const from = WINDOW_SAMPLES - HOP_SAMPLES;
   let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
-  let power = 0;
+  result.hz = guessHz;
+  result.confidence = 0;
   for (let pass = 0; pass < MOST_PASSES; pass++) {
     // Step 2, the difference function, at three neighbouring lags in one pass.
     let shorter = 0;
@@ -52,18 +51,17 @@ export function measurePeriod(samples: Int16Array, guessHz: number): YinResult {
       shorter += difference * difference;
     }
     // Step 3 divides by the mean difference, which is the energy of both stretches.
-    const energy = middle + 2 * products;
-    power = energy / (2 * HOP_SAMPLES) / FULL_SCALE ** 2;
+    const energy = middle + 2 * (products - HOP_SAMPLES * offset * offset);
     // Step 5, parabolic interpolation.
     const curvature = shorter - 2 * middle + longer;
     const downhill = shorter < longer ? -LONGEST_MOVE : LONGEST_MOVE;
     const shift = curvature > 0 ? (shorter - longer) / (2 * curvature) : downhill;
     if (Math.abs(shift) <= TRUSTED_SHIFT) {
       const dip = Math.max(0, middle - (curvature * shift * shift) / 2);
-      const confidence = energy > dip ? 1 - dip / energy : 0;
-      return {hz: (SAMPLE_RATE_HZ * periods) / (lag + shift), confidence, power};
+      result.confidence = energy > dip ? 1 - dip / energy : 0;
+      result.hz = (SAMPLE_RATE_HZ * periods) / (lag + shift);
+      return;
     }
     lag += Math.round(Math.max(-LONGEST_MOVE, Math.min(LONGEST_MOVE, shift)));
   }
-  return {hz: guessHz, confidence: 0, power};
 }

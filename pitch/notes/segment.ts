@@ -1,92 +1,95 @@
-import type {Frame} from '../frames/frame';
-import {centreOf, type Centre} from './centre';
-import {startMsOf} from './span';
-import {createTally, type Tally} from './tally';
-
-/** Frames that follow one pitch, and may turn out to be a note. The three lists run in step. */
-export interface Segment {
-  frames: Frame[];
-  pitches: number[];
-  centres: Centre[];
-  /** What is kept of a long note's older frames. */
-  past: {startMs: number; tally: Tally} | null;
-}
-
-/** After 6 s, the older half of the frames makes room. */
-const MOST_FRAMES = 512;
-
-/** No vibrato reaches this far from its centre, even from a first guess at one of its ends. */
-const FARTHEST_CENTS = 130;
-
-/** After a gap, the pitch comes back this near the centre, plus most of its swing. */
-const RETURN_CENTS = 25;
-const RETURN_SWING_SHARE = 0.6;
-
-/** Until its own motion is known, a note may move as fast as the widest vibrato, in cents a hop. */
-const YOUNG_FRAMES = 5;
-const YOUNG_STEP_CENTS = 45;
+import {highestOf, medianOf, quantileOf, sumOf, type Series} from '../series';
+import {isStruck} from '../tracks/struck';
+import type {Opening, Track} from '../tracks/track';
+import {contourOf} from './contour';
+import {msAt, spanOf} from './span';
 
 /**
- * A finger comes down within two hops, while vibrato gathers speed gradually. So a move over two
- * hops is a jump when it is this much more than the fastest of the last cycle.
+ * The attack is left out: a pitch is found some 20 ms into a stroke, and read from 8 ms after that.
+ * So are the release, and hops that have sunk 22 dB.
  */
-const JUMP_CENTS = 32;
-const JUMP_SPEED_FACTOR = 1.2;
-const SPEED_FRAMES = 14;
+const ATTACK_MS = 8;
+const RELEASE_MS = 10;
+const SUNK_DB = 22;
+const SINKING_DB = 0.3;
 
-/** Faster than any vibrato, over two hops. */
-const SURE_JUMP_CENTS = 85;
+/** A track that has led for less than this is not worth measuring. */
+const LEAST_HOPS = 2;
 
-export const lastOf = <Item>(items: Item[]) => items[items.length - 1];
+/** An onset shows within the first 90 ms. */
+const ONSET_HOPS = 8;
 
-export function segmentOf(frames: Frame[]): Segment {
-  const segment: Segment = {frames: [], pitches: [], centres: [], past: null};
-  frames.forEach(frame => extend(segment, frame));
-  return segment;
+/** A stretch of one track between two cuts: a sound that may be a note. */
+export type Segment = NonNullable<ReturnType<typeof segmentOf>>;
+
+export interface Stretch {
+  from: number;
+  to: number;
+  opening: Opening;
+  /** The track goes on after it. */
+  isCut: boolean;
+  /** The note lies this far above the track's pitch. */
+  raisedCents: number;
 }
 
-export function extend(segment: Segment, frame: Frame) {
-  const {frames, pitches, centres} = segment;
-  frames.push(frame);
-  pitches.push(frame.pitch);
-  centres.push(centreOf(pitches));
-  if (frames.length === MOST_FRAMES) {
-    segment.past ??= {startMs: startMsOf(frames), tally: createTally()};
-    segment.past.tally.add(frames.slice(0, MOST_FRAMES / 2));
-    [frames, pitches, centres].forEach(list => list.splice(0, MOST_FRAMES / 2));
+function readHopsOf(track: Track, {first, last, startMs, endMs}: ReturnType<typeof spanOf>) {
+  const hops = [];
+  for (let i = first, peak = -Infinity; i <= last; i++) {
+    const atMs = msAt(track, i);
+    peak = Math.max(peak - SINKING_DB, track.power[i]);
+    if (
+      atMs > startMs + ATTACK_MS &&
+      atMs < endMs - RELEASE_MS &&
+      track.power[i] > peak - SUNK_DB
+    ) {
+      hops.push(i);
+    }
   }
+  return hops;
 }
 
-/** Moves the frames from `index` on into a segment of their own. */
-export function splitOff(segment: Segment, index: number): Segment {
-  segment.pitches.length = index;
-  segment.centres.length = index;
-  return segmentOf(segment.frames.splice(index));
-}
-
-/** Whether `frame` carries on from the segment's last, without a jump. */
-export function continues({frames, pitches, centres}: Segment, frame: Frame): boolean {
-  const count = frames.length;
-  if (count === 0) {
-    return false;
+/** Measures a stretch. `piano` is the belief that one is playing. */
+export function segmentOf(
+  track: Track,
+  {from, to, opening, isCut, raisedCents}: Stretch,
+  piano: number,
+) {
+  const ledHops = sumOf(track.led, from, to);
+  if (ledHops < LEAST_HOPS) {
+    return null;
   }
-  const {abs} = Math;
-  const centre = centres[count - 1];
-  const distance = abs(frame.pitch - centre.pitch);
-  if (distance > FARTHEST_CENTS) {
-    return false;
+  const span = spanOf(track, from, to, opening !== 'entry', isCut);
+  const hops = readHopsOf(track, span);
+  if (hops.length < LEAST_HOPS) {
+    return null;
   }
-  if (count < YOUNG_FRAMES) {
-    return abs(frame.pitch - pitches[count - 1]) < YOUNG_STEP_CENTS;
-  }
-  if (frame.hop > frames[count - 1].hop + 1) {
-    return distance < RETURN_CENTS + RETURN_SWING_SHARE * centre.swing;
-  }
-  const move = abs(frame.pitch - pitches[count - 2]);
-  // The attack is left out, and so are the last two frames, in which the jump may have begun.
-  let fastest = 0;
-  for (let i = Math.max(3, count - SPEED_FRAMES); move >= JUMP_CENTS && i < count - 2; i++) {
-    fastest = Math.max(fastest, abs(pitches[i] - pitches[i - 2]));
-  }
-  return move < Math.min(SURE_JUMP_CENTS, JUMP_CENTS + JUMP_SPEED_FACTOR * fastest);
+  const read = (column: Series) => Float64Array.from(hops, i => column[i]);
+  const typical = (column: Series, share: number) =>
+    quantileOf(read(column), 0, hops.length, share);
+  const contour = contourOf(read(track.pitch).map(pitch => pitch + raisedCents));
+  const intervals = read(track.partner).filter(interval => interval !== 0);
+  const {first, last, ...times} = span;
+  return {
+    ...times,
+    ...contour,
+    opening,
+    /** The centre of each stretch that the note was put together from, and its length. */
+    parts: [{centre: contour.centre, hops: hops.length}],
+    readFromMs: msAt(track, hops[0]),
+    hops: last + 1 - first,
+    heardHops: sumOf(track.heard, first, last + 1),
+    ledHops,
+    /** Hops with a second string, and the interval to it. */
+    pairedHops: intervals.length,
+    interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,
+    peakPower: highestOf(track.power, from, to),
+    power: typical(track.power, 0.75),
+    margin: typical(track.margin, 0.6),
+    confidence: typical(track.confidence, 0.6),
+    onset: highestOf(track.novelty, from, Math.min(to, first + ONSET_HOPS)),
+    /** From its first quarter to its last. */
+    fallDb: track.comb[hops[hops.length >> 2]] - track.comb[hops[(3 * hops.length) >> 2]],
+    isStruck: isStruck(track, first, first, last + 1, piano),
+    misfit: typical(track.misfit, 0.3),
+  };
 }

@@ -1,91 +1,128 @@
-import {LEVELS_PER_HOP} from '../frames/envelope';
-import {lastOf, type Segment} from './segment';
+import {highestOf, lowestOf, MOST_HOPS, spreadOf, sumOf} from '../series';
+import type {Track} from '../tracks/track';
 
-/** The bow stops the string for a moment: the level falls by 8 dB or more, and comes back. */
-const LEAST_DEPTH = 6;
+/** The bow stops the string for a moment: the level falls by over 4 dB, and comes back. */
+const LEAST_DEPTH_DB = 4.3;
 
-/** One string without vibrato has no other cause for a dip, so 6.5 dB is enough. */
-const LEAST_STILL_DEPTH = 4.5;
-const STILL_SWING_CENTS = 5;
-const STILL_OTHER_SHARE = 0.1;
+/** The room fills such a dip, so the level without its echo has a say. */
+const FRESH_SHARE = 0.35;
+const MOST_ECHO_DB = 20;
 
-/** By the time a dip is over, this many frames back is before it. */
-const DIP_FRAMES = 6;
+/** It must still show with the echo in it, or it is only the pitch that was lost. */
+const LEAST_COMB_DEPTH_DB = 3;
 
-/** After a change of bow, the note's own harmonics grow again. After a click they do not. */
-const REGROWTH = 1.2;
-
-/** Each side of such a dip takes under 90 ms. */
-const SIDE_LEVELS = 16;
-
-/** A pluck or an accent comes back within 23 ms, and then the fall before it may take 370 ms. */
-const ABRUPT_LEVELS = 4;
-const SLOW_FALL_LEVELS = 64;
-
-/** The first 45 ms are the attack, which is uneven. */
-const ATTACK_LEVELS = 8;
+/** The fall may take 230 ms, and the rise 160 ms. */
+const FALL_HOPS = 20;
+const RISE_HOPS = 14;
+const EDGE_HOPS = 4;
 
 /**
- * Vibrato makes dips too, as it sweeps the harmonics across the resonances of body and room. A new
- * stroke is 6 dB deeper than the note's earlier dips.
+ * Vibrato makes dips too, as it sweeps the harmonics across the resonances of body and room. Under
+ * it a stroke must be deeper by the depth of the dips around it, and by more on a high note, whose
+ * few harmonics don't even each other out.
  */
-const RIPPLE_MARGIN = 4;
+const VIBRATO_CENTS = 5;
+const VIBRATO_HOPS = 14;
+const RIPPLE_HOPS = 30;
+const RIPPLE_DB_AT_500_HZ = 2.6;
+const RIPPLE_DB_PER_CENT = 0.03;
 
-function highest(levels: Float64Array, from: number, to: number): number {
-  let most = 0;
-  for (let i = from; i < to; i++) {
-    const level = levels[i];
-    most = level > most ? level : most;
+/** A return follows 70 ms of other notes, with an onset and 6 dB of growth. */
+const AWAY_HOPS = 6;
+const RETURN_ONSET = 0.6;
+const RETURN_DB = 8;
+
+/** Zeros for up to 35 ms are a buffer that the phone dropped. */
+const MOST_DROPPED_HOPS = 3;
+
+const curve = new Float64Array(MOST_HOPS);
+const depths = new Float64Array(MOST_HOPS);
+
+function drawCurve({comb, level}: Track, count: number) {
+  for (let i = 0; i < count; i++) {
+    // A single hop without the voice is a slip of the search.
+    const fresh = i > 0 && level[i - 1] > level[i] ? level[i - 1] : level[i];
+    const echo = comb[i] - fresh;
+    curve[i] = comb[i] - FRESH_SHARE * (echo < MOST_ECHO_DB ? echo : MOST_ECHO_DB);
   }
-  return most;
 }
 
-function deepestDip(levels: Float64Array, from: number, to: number): number {
-  let deepest = 1;
-  for (let i = from + 1; i < to - 1; i++) {
-    if (levels[i] <= levels[i - 1] && levels[i] <= levels[i + 1]) {
-      const before = highest(levels, Math.max(from, i - SIDE_LEVELS), i);
-      const after = highest(levels, i, Math.min(to, i + SIDE_LEVELS));
-      deepest = Math.max(deepest, Math.min(before, after) / levels[i]);
+function depthAt(series: Float64Array, at: number, count: number, bottom: number): number {
+  let after = bottom;
+  for (let i = at + 1; i < count && i <= at + RISE_HOPS && series[i] >= bottom; i++) {
+    after = Math.max(after, series[i]);
+  }
+  return Math.min(highestOf(series, Math.max(0, at - FALL_HOPS), at), after) - bottom;
+}
+
+function measureDips(count: number) {
+  depths.fill(0);
+  for (let i = EDGE_HOPS + 1; i <= count - EDGE_HOPS; i++) {
+    const level = curve[i];
+    if (level <= curve[i - 1] && level < curve[i + 1]) {
+      const isBottom = level <= lowestOf(curve, i - EDGE_HOPS, Math.min(count, i + EDGE_HOPS + 1));
+      depths[i] = isBottom ? depthAt(curve, i, count, level) : 0;
     }
   }
-  return deepest;
 }
 
-/** How many hops ago lay the bottom of a dip that has just ended; 0 if there was none. */
-function hopsSinceDip(levels: Float64Array, noteHops: number, isStill: boolean): number {
-  const leastDepth = isStill ? LEAST_STILL_DEPTH : LEAST_DEPTH;
-  const now = levels.length - 1;
-  const noteStart = Math.max(0, levels.length - LEVELS_PER_HOP * noteHops);
-  let trough = now;
-  for (let i = Math.max(noteStart + ATTACK_LEVELS, now + 1 - SIDE_LEVELS); i < now; i++) {
-    trough = levels[i] < levels[trough] ? i : trough;
+function rippleDbAround({pitch, hz}: Track, at: number, count: number): number {
+  let sum = 0;
+  let dips = 0;
+  for (let i = Math.max(0, at - RIPPLE_HOPS); i < count && i < at + RIPPLE_HOPS; i++) {
+    sum += i === at ? 0 : depths[i];
+    dips += i !== at && depths[i] > 0 ? 1 : 0;
   }
-  if (levels[now] < leastDepth * levels[trough]) {
-    return 0;
-  }
-  const isAbrupt = levels[Math.min(now, trough + ABRUPT_LEVELS)] > leastDepth * levels[trough];
-  const fallStart = Math.max(noteStart, trough - (isAbrupt ? SLOW_FALL_LEVELS : SIDE_LEVELS));
-  const before = highest(levels, fallStart, trough);
-  const depth = Math.min(before, levels[now]) / levels[trough];
-  if (depth < leastDepth) {
-    return 0;
-  }
-  const ripple = isStill ? 0 : deepestDip(levels, noteStart, levels.indexOf(before, fallStart) + 1);
-  return depth > RIPPLE_MARGIN * ripple ? (now - trough) / LEVELS_PER_HOP : 0;
+  const swingCents = Math.min(
+    spreadOf(pitch, Math.max(2, at - 2 - VIBRATO_HOPS), at - 2),
+    spreadOf(pitch, at + 3, Math.min(count, at + 3 + VIBRATO_HOPS)),
+  );
+  const rippleDb = sum / Math.max(1, dips) + RIPPLE_DB_AT_500_HZ * Math.sqrt(hz / 500);
+  return (
+    Math.min(1, (swingCents / VIBRATO_CENTS) ** 2) * rippleDb + swingCents * RIPPLE_DB_PER_CENT
+  );
 }
 
-/** The index of the frame at which a new stroke on the same pitch has just begun, or 0. */
-export function findNewStroke({frames, centres}: Segment, levels: Float64Array): number {
-  const newest = lastOf(frames);
-  const before = Math.max(0, frames.length - DIP_FRAMES);
-  const isStill =
-    centres[before].swing < STILL_SWING_CENTS &&
-    frames[before].otherPower < STILL_OTHER_SHARE * frames[before].power;
-  const hopsAgo = hopsSinceDip(levels, newest.hop - frames[0].hop + 1, isStill);
-  // A window is centred two hops back, so the first frame after the dip still shows the old stroke.
-  const index = hopsAgo && frames.findIndex(({hop}) => hop > newest.hop - hopsAgo + 1);
-  const hasRegrown =
-    index > 0 && frames.slice(index - 1).some(({power}) => newest.power > REGROWTH * power);
-  return hasRegrown ? index : 0;
+function isStroke(track: Track, at: number, count: number): boolean {
+  const combDepth = depthAt(track.comb, at, count, lowestOf(track.comb, at - 2, at + 2));
+  const blankHops = sumOf(track.blank, Math.max(0, at - 2 * EDGE_HOPS), at + EDGE_HOPS);
+  const soundDepth = depthAt(track.sound, at, count, lowestOf(track.sound, at - 2, at + 2));
+  // A finger that touches another note, or a click, takes the lead with no dip in the whole sound.
+  const isInterrupted =
+    lowestOf(track.led, at - 1, at + 2) === 0 &&
+    soundDepth < LEAST_COMB_DEPTH_DB &&
+    sumOf(track.led, at - EDGE_HOPS, at + EDGE_HOPS) > EDGE_HOPS;
+  return (
+    !isInterrupted &&
+    combDepth > LEAST_COMB_DEPTH_DB &&
+    (blankHops === 0 || blankHops > MOST_DROPPED_HOPS) &&
+    depths[at] > LEAST_DEPTH_DB + rippleDbAround(track, at, count)
+  );
+}
+
+/** A note that comes back after others has no one dip: it lay low for as long as they led. */
+function isReturn({led, comb, novelty}: Track, at: number, count: number): boolean {
+  const soon = Math.min(count, at + EDGE_HOPS);
+  return (
+    at > 2 * AWAY_HOPS &&
+    led[at] === 1 &&
+    sumOf(led, at - AWAY_HOPS, at) === 0 &&
+    highestOf(novelty, at, soon) > RETURN_ONSET &&
+    highestOf(comb, at, soon) - lowestOf(comb, at - AWAY_HOPS, at) > RETURN_DB
+  );
+}
+
+/** The hops, among a track's first `count`, at which the bow begins a new stroke. */
+export function strokesOf(track: Track, count: number): number[] {
+  drawCurve(track, count);
+  measureDips(count);
+  const strokes: number[] = [];
+  for (let at = 0; at < count; at++) {
+    if (depths[at] > LEAST_DEPTH_DB && isStroke(track, at, count)) {
+      strokes.push(at);
+    } else if (isReturn(track, at, count) && at - (strokes[strokes.length - 1] ?? 0) > AWAY_HOPS) {
+      strokes.push(at - 1);
+    }
+  }
+  return strokes;
 }

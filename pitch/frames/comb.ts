@@ -1,0 +1,43 @@
+import {BIN_HZ, BINS} from './spectrum';
+
+const TEETH = 10;
+
+/** A tooth is as wide as a partial, and 35 cents more on each side for vibrato and its echo. */
+const PARTIAL_BINS = 1.5;
+const SWAY = 0.02;
+
+/** The shares are those of the harmonics that the octave and the twelfth have too. */
+export const createComb = () => ({loudness: 0, evenShare: 0, thirdShare: 0});
+type Comb = ReturnType<typeof createComb>;
+
+/**
+ * The loudness of whatever sounds at the harmonics of `hz`. It needs no peaks and no voice, so it
+ * runs smoothly through hops in which the pitch is lost.
+ */
+export function measureComb(spectrum: Float64Array, hz: number, comb: Comb) {
+  const {sqrt} = Math;
+  const spacing = hz / BIN_HZ;
+  let loudness = 1e-9;
+  let even = 0;
+  let third = 0;
+  for (let tooth = 1; tooth <= TEETH; tooth++) {
+    const middle = tooth * spacing;
+    const widest = PARTIAL_BINS + SWAY * middle;
+    const reach = widest < spacing / 2 ? widest : spacing / 2;
+    const last = (middle + reach) | 0;
+    if (last >= BINS) {
+      break;
+    }
+    let power = 0;
+    for (let bin = ((middle - reach) | 0) + 1; bin <= last; bin++) {
+      power += spectrum[bin];
+    }
+    const own = power > 0 ? sqrt(sqrt(power)) : 0;
+    loudness += own;
+    even += tooth % 2 === 0 ? own : 0;
+    third += tooth % 3 === 0 ? own : 0;
+  }
+  comb.loudness = loudness;
+  comb.evenShare = even / loudness;
+  comb.thirdShare = third / loudness;
+}

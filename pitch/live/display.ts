@@ -1,0 +1,131 @@
+import {centsFrom, midiOf, toTenths} from '../cents';
+import type {Ear} from '../frames/ear';
+import {isInRange} from '../frames/voices';
+import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
+import {HIGHEST_SPEECH_PITCH} from '../notes/verdict';
+import {meanOf, medianOf, rangeOf} from '../series';
+import type {Company} from '../tracks/company';
+import {mostBowedMisfit} from '../tracks/struck';
+import type {Track} from '../tracks/track';
+import type {PitchReading, Reading} from '../types';
+import {createHints} from './hints';
+import {createNeedle} from './needle';
+import {createSteadying} from './steadying';
+import {createUnscoredTone} from './unscored';
+
+const GATE_POWER = 10 ** (GATE_DB / 10);
+
+/** 11 dB under its peak the bow has let go, and the pitch is no longer the player's to correct. */
+const RELEASED_DB = 11;
+
+/** Under −80 dBFS a pitch is too distant to be the player's. */
+const AUDIBLE_DB = -80;
+
+/** A pitch under the gate that has fallen this far from its peak is a note dying away. */
+const DYING_DB = 6;
+
+/** Amid talk a low pitch must first hold still for 90 ms, or keep its place for 350 ms. */
+const AMID_TALK = 0.2;
+const STILL_HOPS = 8;
+const STILL_CENTS = 2;
+const PLACE_HOPS = 30;
+const PLACE_CENTS = 120;
+
+/** The second string's pitch is the mean of about a cycle of vibrato. */
+const SECOND_HOPS = 16;
+
+function mayBeTalk({pitch, motion, count}: Track): boolean {
+  return (
+    pitch[count - 1] < HIGHEST_SPEECH_PITCH &&
+    (count < STILL_HOPS || medianOf(motion, count - STILL_HOPS, count) > STILL_CENTS) &&
+    (count < PLACE_HOPS || rangeOf(pitch, count - PLACE_HOPS, count) > PLACE_CENTS)
+  );
+}
+
+function secondNoteOf({pitch, count}: Track): PitchReading['second'] {
+  const centre = meanOf(pitch, Math.max(0, count - SECOND_HOPS), count);
+  return {midi: midiOf(centre), cents: centsFrom(midiOf(centre), centre)};
+}
+
+/** Decides what Live shows. */
+export function createDisplay(
+  ear: Ear,
+  tracks: Track[],
+  company: Company,
+  a4Hz: number,
+  toleranceCents: number,
+) {
+  const needle = createNeedle(ear.window, tracks, a4Hz);
+  const steady = createSteadying(toleranceCents);
+  const unscored = createUnscoredTone();
+  const hintFor = createHints();
+  let shownAtHop = -Infinity;
+
+  const isBelievable = (track: Track) => !(company.talk > AMID_TALK && mayBeTalk(track));
+
+  function isFaint({power, peakPower, count, firstHop, ageHops}: Track): boolean {
+    const now = power[count - 1];
+    const isOfShownNote = firstHop + count - ageHops <= shownAtHop;
+    return (
+      now > AUDIBLE_DB &&
+      !(isOfShownNote && now < peakPower - DYING_DB) &&
+      peakPower - now < 2 * DYING_DB
+    );
+  }
+
+  function isOutOfRange(): boolean {
+    const {voices, isTooHigh} = ear;
+    const {loudest} = voices;
+    return (
+      voices.count > 0 &&
+      !isInRange(loudest) &&
+      (isTooHigh || loudest.power > GATE_POWER) &&
+      loudest.misfit < mostBowedMisfit(company.piano) &&
+      voices.confidenceOf(loudest) >= GATE_CONFIDENCE
+    );
+  }
+
+  function readingAt(hop: number, second: Track | null): Reading {
+    const atMs = hop * HOP_MS;
+    if (!needle.isUp(hop)) {
+      return {kind: unscored.kind ?? (ear.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
+    }
+    const {midi, pitch, rawPitch, ageHops} = needle;
+    const other = second && secondNoteOf(second);
+    return {
+      kind: 'pitch',
+      atMs,
+      midi,
+      cents: toTenths(steady(atMs, midi, centsFrom(midi, pitch), ageHops)),
+      rawCents: toTenths(rawPitch - 100 * midi),
+      second: other?.midi === midi ? null : other,
+      hint: null,
+    };
+  }
+
+  return {
+    unscored,
+
+    /** Call it every hop, with the lead and the other string of a double stop. */
+    read(hop: number, lead: Track | null, second: Track | null): Reading {
+      const track = lead && isBelievable(lead) ? lead : null;
+      const isLoud = track !== null && track.power[track.count - 1] >= GATE_DB;
+      if (isLoud) {
+        shownAtHop = hop;
+      }
+      if (isLoud && track.power[track.count - 1] > track.peakPower - RELEASED_DB) {
+        needle.follow(hop, track);
+      }
+      const isTooSoft =
+        track !== null &&
+        !isLoud &&
+        track.confidence[track.count - 1] >= GATE_CONFIDENCE &&
+        isFaint(track);
+      const missedGate = isTooSoft ? 'faint' : !isLoud && isOutOfRange() ? 'outOfRange' : null;
+      unscored.hear(missedGate, ear.voices.loudest);
+      const reading = readingAt(hop, second);
+      reading.hint = hintFor(reading);
+      return reading;
+    },
+  };
+}

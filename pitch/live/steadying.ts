@@ -1,0 +1,54 @@
+/** A colour stays this long, which is less than anyone needs to react to it. */
+const COLOUR_STAYS_MS = 100;
+
+/** A pitch that hovers at the edge of the band must get this far past it, or stay past it. */
+const EDGE_CENTS = 3;
+const EDGE_MS = 100;
+
+/** A number that only trembles by a cent changes no more often than this, so that it can be read. */
+const TREMBLE_CENTS = 1;
+const TREMBLE_EVERY_MS = 120;
+
+/** Makes a function that keeps a note's number and its colour from flickering. */
+export function createSteadying(toleranceCents: number) {
+  let shownCents = 0;
+  let shownSinceMs = 0;
+  let colourSinceMs = 0;
+  let agreedAtMs = 0;
+  let shownMidi = 0;
+
+  const sideOf = (cents: number) => (Math.abs(cents) <= toleranceCents ? 0 : Math.sign(cents));
+
+  /** The nearest number that has the colour on show. */
+  function inShownColour(cents: number): number {
+    const side = sideOf(shownCents);
+    return side === 0 ? Math.sign(cents) * toleranceCents : side * (toleranceCents + 0.1);
+  }
+
+  return function steady(atMs: number, midi: number, cents: number, ageHops: number): number {
+    const isNew = ageHops === 1 || midi !== shownMidi;
+    let next = cents;
+    if (sideOf(cents) === sideOf(shownCents) && ageHops > 1) {
+      agreedAtMs = atMs;
+    } else {
+      const nearest = inShownColour(cents);
+      const isHovering = Math.abs(cents - nearest) < EDGE_CENTS && atMs - agreedAtMs < EDGE_MS;
+      if (!isNew && (isHovering || atMs - colourSinceMs < COLOUR_STAYS_MS)) {
+        next = nearest;
+      } else {
+        colourSinceMs = agreedAtMs = atMs;
+      }
+    }
+    const isTremble =
+      !isNew &&
+      sideOf(next) === sideOf(shownCents) &&
+      Math.abs(Math.round(next) - Math.round(shownCents)) <= TREMBLE_CENTS &&
+      atMs - shownSinceMs < TREMBLE_EVERY_MS;
+    if (!isTremble) {
+      shownSinceMs = isNew || Math.round(next) !== Math.round(shownCents) ? atMs : shownSinceMs;
+      shownCents = next;
+      shownMidi = midi;
+    }
+    return shownCents;
+  };
+}

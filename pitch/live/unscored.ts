@@ -1,0 +1,66 @@
+import type {Voice} from '../frames/voice';
+
+const MAINS_HZ = [50, 60];
+
+/** The grid holds its frequency to well within 0.5 %, and its hum lies mostly under 300 Hz. */
+const MAINS_SLACK = 0.005;
+const HIGHEST_HUM_HZ = 310;
+
+/** −20 dBFS. Nobody practises in a louder hum, so that is a tone being played. */
+const LOUDEST_HUM_POWER = 0.01;
+
+/** A tone is one that stays within 15 cents, or 60 if it may be a soft violin with vibrato. */
+const STEADY_SHARE = {faint: 0.035, outOfRange: 0.009};
+const LEAST_HOPS = {faint: 4, outOfRange: 12};
+
+/** It is remembered for 120 ms, through a change of note. */
+const HOLD_HOPS = 10;
+
+/** 3 s is longer than most bows: a tone that lasts so long is a fan or a fridge. */
+const PATIENCE_HOPS = 260;
+
+type Kind = keyof typeof STEADY_SHARE;
+
+const isNearMultiple = (hz: number, mainsHz: number) =>
+  Math.abs(Math.round(hz / mainsHz) * mainsHz - hz) < MAINS_SLACK * hz;
+
+const isMainsHum = ({hz, power}: Voice) =>
+  power < LOUDEST_HUM_POWER &&
+  hz < HIGHEST_HUM_HZ &&
+  (isNearMultiple(hz, MAINS_HZ[0]) || isNearMultiple(hz, MAINS_HZ[1]));
+
+/** Follows a tone that misses a gate, to tell the player why it is not shown. */
+export function createUnscoredTone() {
+  const tone = {
+    /** Why it is not shown; null when there is no such tone. */
+    kind: null as Kind | null,
+    /** What the room's floor must not learn yet; or 0. */
+    hz: 0,
+    hear,
+  };
+  let runHz = 0;
+  let runHops = 0;
+  let idleHops = 0;
+
+  /** Call it every hop, with the gate that `voice` missed, if any. */
+  function hear(kind: Kind | null, voice: Voice) {
+    tone.hz = 0;
+    idleHops++;
+    if (kind !== null && !isMainsHum(voice)) {
+      if (Math.abs(voice.hz / runHz - 1) > STEADY_SHARE[kind]) {
+        runHz = voice.hz;
+        runHops = 0;
+      }
+      tone.hz = ++runHops < PATIENCE_HOPS ? voice.hz : 0;
+      if (runHops >= LEAST_HOPS[kind]) {
+        tone.kind = kind;
+        idleHops = 0;
+      }
+    } else if (runHops < PATIENCE_HOPS) {
+      runHops = 0;
+    }
+    tone.kind = idleHops > HOLD_HOPS ? null : tone.kind;
+  }
+
+  return tone;
+}
