@@ -9,7 +9,7 @@ import {useWords} from '../format/useWords';
 import {OPEN_STRING_MIDIS} from '../pitch';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 import {COLUMNS, placeOf, ROW_DP, rowCountFor, STRING_DP} from './fingerboardLayout';
-import {FingerboardNote, NAME_ABOVE_DP} from './FingerboardNote';
+import {FingerboardNotes, NAME_ABOVE_DP} from './FingerboardNotes';
 import {describeNote, toneOfVerdict, type NamedTotals} from './noteLook';
 
 const STRINGS = OPEN_STRING_MIDIS.length;
@@ -145,15 +145,14 @@ export const Fingerboard = memo(function FingerboardMap({
           {widthDp => (
             <>
               <Neck rowCount={rowCount} columnDp={widthDp / COLUMNS} played={played} />
-              {notes.map(({totals, column, topDp}) => (
-                <FingerboardNote
-                  key={totals.midi}
-                  row={totals}
-                  toleranceCents={toleranceCents}
-                  x={((column + 0.5) * widthDp) / COLUMNS}
-                  y={topDp + STRING_DP}
-                />
-              ))}
+              <FingerboardNotes
+                toleranceCents={toleranceCents}
+                notes={notes.map(({totals, column, topDp}) => ({
+                  row: totals,
+                  x: ((column + 0.5) * widthDp) / COLUMNS,
+                  y: topDp + STRING_DP,
+                }))}
+              />
             </>
           )}
         </ChartFrame>

@@ -4,23 +4,34 @@ import {Detail, Large, Row, Section, Stack, type Tone} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {intonationOf, wholeCents} from '../../practice/intonation';
-import type {OpenString, Tuning} from '../../practice/reading';
+import type {MeantTotals, OpenString, Tuning} from '../../practice/reading';
 import type {Session} from '../../practice/session';
+import {verdictOfNote} from '../../practice/sessionFigures';
 import {atA} from './atA';
 
-/** Green means tuned, so a string that is beyond the tolerance without being clearly off is plain. */
-function toneOf({cents, isOff}: OpenString, toleranceCents: number): Tone {
-  if (isOff) {
-    return cents > 0 ? 'sharp' : 'flat';
+/** A string that is not clearly off is green only if the fingerboard shows its note green too. */
+function toneOf(string: OpenString, rows: readonly MeantTotals[], toleranceCents: number): Tone {
+  if (string.isOff) {
+    return string.cents > 0 ? 'sharp' : 'flat';
   }
-  return intonationOf(cents, toleranceCents) === 'inTune' ? 'inTune' : 'text';
+  const row = rows.find(({midi}) => midi === string.midi);
+  const isTuned =
+    intonationOf(string.cents, toleranceCents) === 'inTune' &&
+    (!row || verdictOfNote(row, toleranceCents) === 'inTune');
+  return isTuned ? 'inTune' : 'text';
+}
+
+interface OpenStringsProps {
+  session: Session;
+  tuning: Tuning;
+  rows: readonly MeantTotals[];
 }
 
 const Strings = styled(Row)`
   justify-content: space-around;
 `;
 
-export function OpenStrings({session, tuning}: {session: Session; tuning: Tuning}) {
+export function OpenStrings({session, tuning, rows}: OpenStringsProps) {
   const words = useWords();
   const {t, pitchName, signed} = words;
   const {toleranceCents} = session;
@@ -36,7 +47,7 @@ export function OpenStrings({session, tuning}: {session: Session; tuning: Tuning
           return (
             <Stack key={midi} $gap={0} accessible>
               <Detail $centred>{pitchName(midi)}</Detail>
-              <Large $centred $tone={string ? toneOf(string, toleranceCents) : 'detail'}>
+              <Large $centred $tone={string ? toneOf(string, rows, toleranceCents) : 'detail'}>
                 {string ? signed(wholeCents(string.cents, toleranceCents)) : '–'}
               </Large>
             </Stack>

@@ -82,7 +82,7 @@ export const Overview = memo(function SessionOverview(props: OverviewProps) {
       )}
       {report && (
         <>
-          <OpenStrings session={session} tuning={report.tuning} />
+          <OpenStrings session={session} tuning={report.tuning} rows={rows} />
           <Landings report={report} />
           <View ref={timeline} collapsable={false}>
             <Section
