@@ -1,10 +1,9 @@
 // What Live makes of one reading. It remembers nothing: all smoothing and holding is the engine's.
-import type {Hint, PitchReading, Reading} from '../../pitch';
+import {toTenths, type Hint, type PitchReading, type Reading} from '../../pitch';
 import type {Finger} from '../../practice/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../../practice/intonation';
 import type {Spelled} from '../../practice/key';
 import type {Follower} from '../../practice/reading';
-import {toTenths} from '../../practice/remeasure';
 import {pureIntervalCents} from '../../practice/temperament';
 
 /** Nearer than this to pure, a double stop beats too slowly to be heard on a note of usual length. */
@@ -85,7 +84,7 @@ function doubleStopOf(first: Pitch, second: Pitch, judge: Judge): DoubleStop {
 }
 
 /** "Between" says that the meant note is unknown, which is untrue once both sides are heard as one note. */
-function hintOf({hint = null}: Reading, {follower}: Judge): Hint | null {
+function hintOf({hint}: Reading, {follower}: Judge): Hint | null {
   return typeof hint === 'number' &&
     follower.meaningOf(hint, 49).midi === follower.meaningOf(hint + 1, -49).midi
     ? null
