@@ -13,6 +13,7 @@ import {textDp} from '../../theme';
 // Where the three don't fit on a line, the last wraps and keeps to the right.
 const Line = styled(Touchable)`
   flex-flow: row wrap;
+  justify-content: flex-start;
   align-items: center;
   align-content: center;
   column-gap: 8px;
