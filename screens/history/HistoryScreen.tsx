@@ -13,6 +13,9 @@ import {SessionList} from './SessionList';
 import {useHistoryInView} from './useHistoryInView';
 import {useOnNotice} from './useOnNotice';
 
+/** More than a screenful, and than any week's. */
+const FIRST_SESSIONS = 60;
+
 const Search = styled.View`
   flex: 1 1 ${textDp(130)}px;
 `;
@@ -29,10 +32,16 @@ export function HistoryScreen() {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
 
+  // The screen opens on the newest sessions, and the years before them follow a moment later.
+  const isOpening = useDeferredValue(false, true);
+  const listed = useMemo(
+    () => (isOpening ? sessions.slice(-FIRST_SESSIONS) : sessions),
+    [isOpening, sessions],
+  );
   // The search comes first, so that a label outside the range is not swapped for one like it.
   const items = useMemo(
-    () => historyItems(sessionsInRange(searchByLabel(sessions, query), range, today), order),
-    [sessions, query, range, today, order],
+    () => historyItems(sessionsInRange(searchByLabel(listed, query), range, today), order),
+    [listed, query, range, today, order],
   );
 
   function showAll() {
