@@ -2,13 +2,14 @@ import {
   createListener,
   HOP_MS,
   SAMPLE_RATE_HZ,
+  toTenths,
   type HeardNote,
   type Listener,
   type Reading,
 } from '../pitch';
 import type {Key} from './key';
 import {createFollower, type Follower} from './reading/follower';
-import {remeasure, toTenths} from './remeasure';
+import {remeasure} from './remeasure';
 import {recounted, withNotes, type Session} from './session';
 
 const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
@@ -42,7 +43,7 @@ export class SessionMeter {
   private counted: Session;
   private playing: Playing;
   /** The listener of the sound since the last pause, and when that sound began. */
-  private run: {listener: Listener & {unfinished?(): HeardNote[]}; startMs: number} | null = null;
+  private run: {listener: Listener; startMs: number} | null = null;
   private sampleCount = 0;
   private soundingHops = 0;
   private faintHops = 0;
@@ -89,7 +90,7 @@ export class SessionMeter {
   ifStopped(): {session: Session; lastNotes: HeardNote[]} {
     const {run} = this;
     const lastNotes = run
-      ? (run.listener.unfinished?.() ?? []).map(note => ({
+      ? run.listener.unfinished().map(note => ({
           ...note,
           startMs: run.startMs + note.startMs,
         }))

@@ -1,6 +1,4 @@
-import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../pitch';
-
-export const toTenths = (cents: number): number => Math.round(10 * cents) / 10 || 0;
+import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
 
 /** The notes as another A measures them. One that leaves the scored range is dropped. */
 export function remeasure(notes: readonly HeardNote[], fromHz: number, toHz: number): HeardNote[] {

@@ -1,9 +1,8 @@
 import {range} from 'd3-array';
 import {randomInt, randomNormal, randomUniform} from 'd3-random';
-import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../pitch';
+import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
 import {fingerOf, isOpenString, stringOf} from '../practice/fingerboard';
 import {readSession} from '../practice/reading';
-import {toTenths} from '../practice/remeasure';
 import {PLAIN_TERMS} from './player';
 import {createRandom, type Random} from './random';
 

@@ -1,7 +1,6 @@
 import {randomInt, randomNormal} from 'd3-random';
-import {HIGHEST_MIDI, LOWEST_MIDI, type HeardNote} from '../pitch';
+import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
 import type {Terms} from '../practice/reading';
-import {toTenths} from '../practice/remeasure';
 import {DEFAULT_SETTINGS} from '../practice/settings';
 import type {Random} from './random';
 

@@ -1,4 +1,4 @@
-import {hear, launch, silence} from '../support/storeHarness';
+import {hear, launch, settle, silence} from '../support/storeHarness';
 import {SAMPLE_RATE_HZ} from '../../pitch';
 import {
   changeSettings,
@@ -73,4 +73,14 @@ test('a backlog shows only its newest reading, and loses no note', async () => {
 
   expect(readings).toMatchObject([{kind: 'pitch', midi: 74}, {kind: 'silent'}]);
   expect(app.getState().live.recentNotes.map(({midi}) => midi)).toEqual([69, 71, 72, 74]);
+});
+
+test('a note held for 14 seconds survives a kill, at most 5 seconds short', async () => {
+  const first = await launch();
+  await first.dispatch(startSession());
+  hearInChunks(sine(440, 14_000));
+  await settle();
+  const {live} = (await launch(first.storage)).getState();
+  expect(live).toMatchObject({phase: 'paused', session: {noteCount: 1}, recentNotes: [{midi: 69}]});
+  expect(live.recentNotes[0].durationMs).toBeGreaterThan(9000);
 });

@@ -1,9 +1,8 @@
 import {mean, sum} from 'd3-array';
-import type {HeardNote} from '../../pitch';
+import {toTenths, type HeardNote} from '../../pitch';
 import {isOpenString, staysInFirstPosition} from '../fingerboard';
 import {spell, type Key, type Spelled} from '../key';
 import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../noteTotals';
-import {toTenths} from '../remeasure';
 import {pythagoreanCents, targetCents} from '../temperament';
 import {carriedCents, pureIntervalPart} from './allowances';
 import {clearKeyOf, meaningsOf, type Meanings} from './meaning';

@@ -12,6 +12,11 @@ import {
 import type {IncomingFile, OutgoingFile} from '../../device/backupFileTypes';
 import {BackupError} from './BackupError';
 
+// Hermes has it, but React Native's types do not.
+declare const TextEncoder: new () => {
+  encodeInto(text: string, into: Uint8Array): {written: number};
+};
+
 const FILE_CHUNK_BYTES = 256 * 1024;
 
 const UNPACKED_BYTES = 16 * 1024;
@@ -22,6 +27,7 @@ const GZIP_WINDOW_BITS = 15 + 16;
 /** Twice the longest block of notes. */
 const MOST_LINE_LENGTH = 128 * 1024;
 
+const NEW_LINE = 0x0a;
 const GZIP_FIRST_BYTE = 0x1f;
 
 export function createLineWriter(file: Pick<OutgoingFile, 'append'>) {
@@ -29,11 +35,23 @@ export function createLineWriter(file: Pick<OutgoingFile, 'append'>) {
   const gzip = new Deflate({gzip: true, strategy: Z_HUFFMAN_ONLY, chunkSize: FILE_CHUNK_BYTES});
   const chunks: Uint8Array<ArrayBuffer>[] = [];
   gzip.onData = chunk => chunks.push(chunk);
+  const encoder = new TextEncoder();
+  const bytes = new Uint8Array(2 * MOST_LINE_LENGTH);
   let sizeBytes = 0;
 
   /** Gives the file's size so far. */
   return async (lines: readonly string[], isLast = false): Promise<number> => {
-    gzip.push(lines.map(line => `${line}\n`).join(''), isLast);
+    for (const line of lines) {
+      const {written} = encoder.encodeInto(line, bytes);
+      if (written > MOST_LINE_LENGTH) {
+        throw new BackupError('oversized');
+      }
+      bytes[written] = NEW_LINE;
+      gzip.push(bytes.subarray(0, written + 1));
+    }
+    if (isLast) {
+      gzip.push(bytes.subarray(0, 0), true);
+    }
     for (const chunk of chunks.splice(0)) {
       await file.append(chunk);
       sizeBytes += chunk.length;
