@@ -1,3 +1,4 @@
+import {toTenths} from '../../pitch';
 import {timeSlicesOf, type TimeSlice, type TimedCents} from '../distribution';
 import type {SessionReading} from '../reading/types';
 import type {Try} from '../tries';
@@ -74,8 +75,6 @@ export function tryMarksIn(reading: SessionReading, fromMs: number, toMs: number
         LEAST_SEEN_SHARE * (toMs - fromMs),
     );
 }
-
-const toTenths = (cents: number) => Math.round(10 * cents) / 10 || 0;
 
 /** `listenedMs` may reach past the last note. */
 export function outlineOf(reading: SessionReading, listenedMs: number): Outline {
