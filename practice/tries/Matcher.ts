@@ -10,6 +10,8 @@ const LOT_STEPS = 128;
 const UNREAD_STEPS = 64;
 /** A try with more faults than this differs enough from its source to be a source itself. */
 const CLEAN_FAULT_SHARE = 0.08;
+/** A shorter try is withdrawn if the rest that made it one turns out to be a halt. */
+const SURE_STEPS = 12;
 /** Tries at one passage begin within this many steps of each other. */
 const START_STEPS = 3;
 
@@ -123,7 +125,12 @@ export class Matcher {
       resumed?.own.to !== line.length &&
       !(line.agree(own.to, own.from) && line.agree(own.to + 1, own.from + 1));
     const other = mayChange ? this.bestMatchAt(this.foundAt, isResting) : undefined;
-    return other && resumed && other.own.to > resumed.own.to ? other : resumed;
+    if (!resumed || (other && other.own.to > resumed.own.to)) {
+      return other;
+    }
+    return resumed.evidenceBits >= NEEDED_BITS || own.to - own.from >= SURE_STEPS
+      ? resumed
+      : undefined;
   }
 
   /** Reads the steps that were added since it last did. */

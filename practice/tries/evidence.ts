@@ -1,5 +1,5 @@
 import {isOpenString} from '../fingerboard';
-import type {Alignment} from './alignment';
+import {BREAK_MS, type Alignment} from './alignment';
 import type {Line} from './melodicLine';
 
 /** Steps from `from` up to, but not including, `to`. */
@@ -22,8 +22,8 @@ export interface Match {
 export const NEEDED_BITS = 40;
 /** Tries begin and end at rests, and a likeness by chance begins and ends anywhere. */
 const OWN_REST_BITS = 13;
-/** A breath, or the seam of a passage that is looped. */
-const OWN_JOIN_BITS = 10;
+/** A breath, a halt, or the seam of a passage that is looped. */
+const OWN_JOIN_BITS = 11;
 const SOURCE_EDGE_BITS = 2;
 /** A whole phrase is the likeliest thing to be repeated, and next a part of what was just played. */
 const WHOLE_BITS = 8;
@@ -32,7 +32,7 @@ const DRILL_BITS = 6;
 const MOST_LOOSE_STEPS = 3;
 const LOOSE_STEP_BITS = 2;
 const LEAST_STEPS = {whole: 3, part: 4};
-const MOST_FAULT_SHARE = 0.37;
+const MOST_FAULT_SHARE = 0.4;
 /** A shorter figure that comes again with no rest is a pattern of the music. */
 const LEAST_JOINED_STEPS = 6;
 
@@ -114,7 +114,9 @@ export function matchOf(alignment: Alignment, surroundings: Surroundings): Match
   }
 
   const bitsOf = (edge: typeof start, sourceEdge: typeof start) => {
-    const ownBits = edge ? (isRest(edge.step) ? OWN_REST_BITS : OWN_JOIN_BITS) : 0;
+    // A short rest may be only a halt, in music that has a few notes in common with the source.
+    const isSure = edge && isRest(edge.step) && (isWhole || !(line.restsMs[edge.step] < BREAK_MS));
+    const ownBits = isSure ? OWN_REST_BITS : edge ? OWN_JOIN_BITS : 0;
     const loose = Math.max(edge?.loose ?? 0, sourceEdge?.loose ?? 0);
     return ownBits + (sourceEdge ? SOURCE_EDGE_BITS : 0) - LOOSE_STEP_BITS * loose;
   };
