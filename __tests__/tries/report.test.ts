@@ -38,3 +38,10 @@ test('a shorter one stores none', () => {
   const notes = simulateNotes(createRandom(1), {noteCount: MOST_NOTES_READ_ON_OPENING});
   expect(sessionOf(notes).digest.report).toBeUndefined();
 });
+
+test.each([0, 1])('a session of which %i notes could be loaded has a report', count => {
+  const notes = simulateNotes(createRandom(1), {noteCount: 20});
+  const session = playedSession(notes);
+  const {noteCount, outline} = reportOf(session, readSession(session, notes.slice(0, count)));
+  expect([noteCount, outline.endMs, outline.tries]).toEqual([count, session.listenedMs, []]);
+});
