@@ -26,6 +26,8 @@ const tones = (midis: number[]) =>
 const held = (midi: number, cents: number) =>
   sineTones([{hz: hzOf(midi, cents), ms: 900}]).subarray(0, samplesIn(700));
 
+const bowed = (midi: number) => playViolin([{midi, ms: 1000}]).subarray(0, samplesIn(800));
+
 const SCALE = [55, 57, 59, 60, 62, 64, 66, 67, 69, 71, 72, 74, 76, 78, 79];
 const scaleAt443 = join(
   playViolin(
@@ -46,7 +48,7 @@ const MOMENTS = [
     name: 'a double stop',
     sound: join(
       silence(300),
-      mix(held(68, 0), held(71, -9)).map(sample => sample / 2),
+      mix(bowed(68), bowed(71)).map(sample => sample / 2),
     ),
     shows: ['hint'],
   },
