@@ -10,6 +10,9 @@ const VOICE_RECOGNITION_SOURCE = 6;
 /** The quietest room still moves a real microphone, so three seconds of zeros mean it is cut off. */
 const MUTED_AFTER_SAMPLES = 3 * SAMPLE_RATE_HZ;
 
+/** That source puts soft playing a metre away at about −50 dBFS, which is the engine's gate. */
+export const MAKE_UP_GAIN_DB = 12;
+
 /** A phone's microphone, through the library as patches/ leaves it. */
 export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterrupted}) => {
   let zerosInARow = 0;

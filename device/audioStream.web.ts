@@ -1,8 +1,11 @@
-import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../pitch/limits';
+import {FULL_SCALE, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../pitch/limits';
 import workletUrl from './browser/chunkWorklet.js?url&no-inline';
 import {IS_DEMO, openDemoSource} from './browser/demoSource';
 import {interruptionFor, openMicrophoneSource} from './browser/microphoneSource';
 import type {OpenAudioStream} from './types';
+
+/** A computer's microphone has a level control of its own. */
+export const MAKE_UP_GAIN_DB = 0;
 
 /** A browser's microphone, or the demo passage, cut into chunks on the audio thread. */
 export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterrupted}) => {
@@ -19,7 +22,7 @@ export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterru
     const chunker = new AudioWorkletNode(context, 'chunker', {
       channelCount: 1,
       channelCountMode: 'explicit',
-      processorOptions: {chunkSamples: HOP_SAMPLES},
+      processorOptions: {chunkSamples: HOP_SAMPLES, fullScale: FULL_SCALE},
     });
     chunker.port.onmessage = (message: MessageEvent<Int16Array>) => onSamples(message.data);
     // Its output is silent, but a browser may skip a node that leads nowhere.

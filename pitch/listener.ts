@@ -21,7 +21,7 @@ export function createListener(options: ListenerOptions): Listener {
   if (!Number.isFinite(a4Hz) || a4Hz <= 0) {
     throw new RangeError(`A4 must be a frequency in hertz, not ${a4Hz}.`);
   }
-  const ear = createEar(onHop);
+  const ear = createEar(options.gainDb ?? 0, onHop);
   const company = createCompany();
   const tracks = createTracks(a4Hz, track => scribe.close(track));
   const lead = createLead(tracks.all, company);

@@ -54,6 +54,8 @@ export interface ListenerOptions {
   a4Hz: number;
   /** The edge of the in-tune band, across which readings are steadied. 10 unless given. */
   toleranceCents?: number;
+  /** Added to the samples' level before the gate. It is applied in floating point, and never clips. */
+  gainDb?: number;
   onReading: (reading: Reading) => void;
   onNote: (note: HeardNote) => void;
 }

@@ -15,8 +15,8 @@ const ALIAS_SHARE = 0.01;
 export type Ear = ReturnType<typeof createEar>;
 
 /** From samples to the voices in each window. It knows nothing of notes. */
-export function createEar(onHop: () => void) {
-  const window = createWindow(onHop);
+export function createEar(gainDb: number, onHop: () => void) {
+  const window = createWindow(10 ** (gainDb / 20), onHop);
   const floor = createFloor();
   const partials = createPartials(window.coarse, floor.powers);
   const voices = createVoices(partials);

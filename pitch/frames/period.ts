@@ -1,4 +1,5 @@
 import {LOWEST_HZ} from '../limits';
+import {sumOf} from '../series';
 import type {Partials} from './partials';
 
 /** Low enough to know a man's voice for what it is, and not take its overtones for a note. */
@@ -115,6 +116,10 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
     bestScore = bestHz = 0;
     if (heldHz > 0) {
       consider(heldHz, HELD_FAVOUR);
+    }
+    // No other series can beat a held one that has nearly all the loudness that is left.
+    if (bestScore > sumOf(unclaimed, 0, partials.count)) {
+      return bestHz;
     }
     for (let cycles = 1; cycles <= mostCycles; cycles++) {
       consider(topHz / cycles, 1);

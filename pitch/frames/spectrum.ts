@@ -25,13 +25,37 @@ const PLACES = Uint8Array.from(
   (_, i) => ((i & 3) << 6) | ((i & 12) << 2) | ((i & 48) >> 2) | (i >> 6),
 );
 
+/** Applies the window and makes the first pass, which needs no turns, in one reading of the signal. */
 function pack(signal: Float64Array, re: Float64Array, im: Float64Array) {
   const hann = HANN;
   const places = PLACES;
-  for (let point = 0, at = 0, end = BINS; point < end; point++, at += 2) {
-    const place = places[point];
-    re[place] = signal[at] * hann[at];
-    im[place] = signal[at + 1] * hann[at + 1];
+  const quarter = BINS / 2;
+  for (let a = 0; a < quarter; a += 2) {
+    const b = a + quarter;
+    const c = b + quarter;
+    const d = c + quarter;
+    const place = places[a >> 1];
+    // Points half a window apart have weights that add up to the same.
+    let weight = hann[a];
+    const aRe = signal[a] * weight;
+    const cRe = signal[c] * (SCALE - weight);
+    weight = hann[a + 1];
+    const aIm = signal[a + 1] * weight;
+    const cIm = signal[c + 1] * (SCALE - weight);
+    weight = hann[b];
+    const bRe = signal[b] * weight;
+    const dRe = signal[d] * (SCALE - weight);
+    weight = hann[b + 1];
+    const bIm = signal[b + 1] * weight;
+    const dIm = signal[d + 1] * (SCALE - weight);
+    re[place] = aRe + cRe + bRe + dRe;
+    im[place] = aIm + cIm + bIm + dIm;
+    re[place + 1] = aRe - cRe + bIm - dIm;
+    im[place + 1] = aIm - cIm - bRe + dRe;
+    re[place + 2] = aRe + cRe - bRe - dRe;
+    im[place + 2] = aIm + cIm - bIm - dIm;
+    re[place + 3] = aRe - cRe - bIm + dIm;
+    im[place + 3] = aIm - cIm + bRe - dRe;
   }
 }
 
@@ -113,7 +137,7 @@ export function createTransform() {
   const im = new Float64Array(BINS);
   return (signal: Float64Array, powers: Float64Array) => {
     pack(signal, re, im);
-    for (let span = 1; span < BINS; span *= 4) {
+    for (let span = 4; span < BINS; span *= 4) {
       joinInFours(re, im, span);
     }
     unpack(re, im, powers);

@@ -1,4 +1,4 @@
-import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
+import {HIGHEST_HZ, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
 import {WINDOW_SAMPLES, type SoundWindow} from './window';
 
 /**
@@ -24,8 +24,12 @@ export interface YinResult {
  * Measures a period that is roughly known, on the newest hop and at the full rate, with YIN
  * (de Cheveigné and Kawahara, 2002).
  */
-export function measurePeriod({samples, offset}: SoundWindow, guessHz: number, result: YinResult) {
-  const periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ));
+export function measurePeriod(
+  {samples, offset}: SoundWindow,
+  guessHz: number,
+  result: YinResult,
+  periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ)),
+) {
   const from = WINDOW_SAMPLES - HOP_SAMPLES;
   let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
   result.hz = guessHz;
@@ -63,5 +67,19 @@ export function measurePeriod({samples, offset}: SoundWindow, guessHz: number, r
       return;
     }
     lag += Math.round(Math.max(-LONGEST_MOVE, Math.min(LONGEST_MOVE, shift)));
+  }
+}
+
+const divided: YinResult = {hz: 0, confidence: 0};
+const DIVISORS = [3, 2];
+
+/** Step 4: a half or a third of the period is the true one if the sound repeats there as well. */
+export function preferShorterPeriod(window: SoundWindow, result: YinResult) {
+  for (let i = 0; i < DIVISORS.length; i++) {
+    const hz = DIVISORS[i] * result.hz;
+    measurePeriod(window, hz, divided, 1);
+    if (hz < HIGHEST_HZ && divided.confidence >= result.confidence) {
+      result.hz = hz;
+    }
   }
 }

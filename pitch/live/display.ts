@@ -1,22 +1,26 @@
-import {centsFrom, midiOf, toTenths} from '../cents';
+import {centsFrom, toTenths} from '../cents';
 import type {Ear} from '../frames/ear';
 import {isInRange} from '../frames/voices';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
 import {HIGHEST_SPEECH_PITCH} from '../notes/verdict';
-import {meanOf, medianOf, rangeOf} from '../series';
+import {medianOf, rangeOf} from '../series';
 import type {Company} from '../tracks/company';
 import {mostBowedMisfit} from '../tracks/struck';
 import type {Track} from '../tracks/track';
-import type {PitchReading, Reading} from '../types';
+import type {Reading} from '../types';
 import {createHints} from './hints';
 import {createNeedle} from './needle';
+import {createSecondNote} from './secondNote';
 import {createSteadying} from './steadying';
 import {createUnscoredTone} from './unscored';
 
 const GATE_POWER = 10 ** (GATE_DB / 10);
 
-/** 11 dB under its peak the bow has let go, and the pitch is no longer the player's to correct. */
-const RELEASED_DB = 11;
+/** 9 dB under its peak the bow has let go, and the pitch is no longer the player's to correct. */
+const RELEASED_DB = 9;
+
+/** Unless this share of it is new: that is the next stroke. */
+const NEW_NOVELTY = 0.6;
 
 /** Under −80 dBFS a pitch is too distant to be the player's. */
 const AUDIBLE_DB = -80;
@@ -31,9 +35,6 @@ const STILL_CENTS = 2;
 const PLACE_HOPS = 30;
 const PLACE_CENTS = 120;
 
-/** The second string's pitch is the mean of about a cycle of vibrato. */
-const SECOND_HOPS = 16;
-
 function mayBeTalk({pitch, motion, count}: Track): boolean {
   return (
     pitch[count - 1] < HIGHEST_SPEECH_PITCH &&
@@ -42,10 +43,8 @@ function mayBeTalk({pitch, motion, count}: Track): boolean {
   );
 }
 
-function secondNoteOf({pitch, count}: Track): PitchReading['second'] {
-  const centre = meanOf(pitch, Math.max(0, count - SECOND_HOPS), count);
-  return {midi: midiOf(centre), cents: centsFrom(midiOf(centre), centre)};
-}
+const isReleased = ({power, peakPower, novelty, count}: Track) =>
+  power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < NEW_NOVELTY;
 
 /** Decides what Live shows. */
 export function createDisplay(
@@ -58,6 +57,7 @@ export function createDisplay(
   const needle = createNeedle(ear.window, tracks, a4Hz);
   const steady = createSteadying(toleranceCents);
   const unscored = createUnscoredTone();
+  const secondNote = createSecondNote();
   const hintFor = createHints();
   let shownAtHop = -Infinity;
 
@@ -91,14 +91,13 @@ export function createDisplay(
       return {kind: unscored.kind ?? (ear.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
     }
     const {midi, pitch, rawPitch, ageHops} = needle;
-    const other = second && secondNoteOf(second);
     return {
       kind: 'pitch',
       atMs,
       midi,
       cents: toTenths(steady(atMs, midi, centsFrom(midi, pitch), ageHops)),
       rawCents: toTenths(rawPitch - 100 * midi),
-      second: other?.midi === midi ? null : other,
+      second: secondNote(hop, midi, second),
       hint: null,
     };
   }
@@ -113,7 +112,7 @@ export function createDisplay(
       if (isLoud) {
         shownAtHop = hop;
       }
-      if (isLoud && track.power[track.count - 1] > track.peakPower - RELEASED_DB) {
+      if (isLoud && !isReleased(track)) {
         needle.follow(hop, track);
       }
       const isTooSoft =

@@ -1,6 +1,6 @@
 import {midiOf, pitchOf} from '../cents';
 import type {SoundWindow} from '../frames/window';
-import {measurePeriod} from '../frames/yin';
+import {measurePeriod, preferShorterPeriod} from '../frames/yin';
 import {GATE_CONFIDENCE} from '../limits';
 import type {Track} from '../tracks/track';
 import {createCentre} from './centre';
@@ -83,18 +83,34 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
     );
   }
 
+  /** YIN's pitch near a track's, on the newest samples; 0 unless it is this confident. */
+  function newestPitch(track: Track, leastConfidence: number): number {
+    measurePeriod(window, track.hz, yin);
+    if (yin.confidence > leastConfidence && track.ageHops <= PLAIN_HOPS) {
+      preferShorterPeriod(window, yin);
+    }
+    return yin.confidence > leastConfidence ? pitchOf(yin.hz, a4Hz) : 0;
+  }
+
+  /** The pitch to show for the lead, or 0 while it is in doubt. */
+  function pitchOfLead(hop: number, track: Track): number {
+    const i = track.count - 1;
+    const pitch = track.pitch[i];
+    const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
+    const isBelieved = track.confidence[i] >= GATE_CONFIDENCE && (!isNew || hasHeldStill(track));
+    if (!isBelieved) {
+      return newestPitch(track, YIN_PROMPT);
+    }
+    return ((isNew || needle.ageHops < FILLING_HOPS) && newestPitch(track, YIN_TRUSTED)) || pitch;
+  }
+
   function follow(hop: number, track: Track) {
     const i = track.count - 1;
-    let pitch = track.pitch[i];
-    const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
-    const isConfident = track.confidence[i] >= GATE_CONFIDENCE;
-    if (isNew || needle.ageHops < FILLING_HOPS || !isConfident) {
-      measurePeriod(window, track.hz, yin);
-      if (yin.confidence < YIN_PROMPT && (!isConfident || (isNew && !hasHeldStill(track)))) {
-        return;
-      }
-      pitch = yin.confidence > YIN_TRUSTED ? pitchOf(yin.hz, a4Hz) : pitch;
+    const pitch = pitchOfLead(hop, track);
+    if (pitch === 0) {
+      return;
     }
+    const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
     needle.ageHops = isNew ? 1 : needle.ageHops + 1;
     if (needle.ageHops <= ATTACK_HOPS) {
       centre.count = 0;

@@ -20,11 +20,13 @@ const HELD_DB = 3.5;
 const DYING_HOPS = 45;
 const TOP_DB = 1.5;
 
-/** An open string's pitch is dead still. A unison comes with the bow's scratch, and then draws it away. */
+/** An open string's pitch is dead still. A unison comes with a scratch or a swell, and then draws it away. */
 const STILL_CENTS = 3.5;
 const STILL_HOPS = 8;
 const SCRATCH_SHARE = 0.0006;
 const SCRATCH_GROWTH = 4;
+const SWELL_NOVELTY = 0.2;
+const SWELL_DB = 0.5;
 const DRAWN_CENTS = 4;
 const ONSET_HOPS = 4;
 
@@ -56,13 +58,16 @@ function overtoneAt({comb}: Track, shares: Float64Array, from: number, last: num
   return isBowedOver ? at - RELEASE_HOPS : 0;
 }
 
-function unisonAt({pitch, confidence}: Track, from: number, last: number): number {
+function unisonAt({pitch, confidence, novelty, comb}: Track, from: number, last: number): number {
   for (let at = from + LEAST_HOPS + ONSET_HOPS; at <= last - LEAST_HOPS; at++) {
     const before = at - ONSET_HOPS;
     const noise = 1 - confidence[at];
-    if (
+    const isScratch =
       noise > SCRATCH_SHARE &&
-      noise > SCRATCH_GROWTH * (1 - lowestOf(confidence, before - STILL_HOPS, before)) &&
+      noise > SCRATCH_GROWTH * (1 - lowestOf(confidence, before - STILL_HOPS, before));
+    const isSwell = novelty[at] > SWELL_NOVELTY && comb[at] > comb[at - 2] + SWELL_DB;
+    if (
+      (isScratch || isSwell) &&
       rangeOf(pitch, before - STILL_HOPS, at - 1) < STILL_CENTS &&
       Math.abs(medianOf(pitch, at, Math.min(last, at + 2 * LEAST_HOPS)) - pitch[before]) >
         DRAWN_CENTS

@@ -63,7 +63,7 @@ export function segmentOf(
   if (hops.length < LEAST_HOPS) {
     return null;
   }
-  const read = (column: Series) => Float64Array.from(hops, i => column[i]);
+  const read = (column: Series) => new Float64Array(hops.map(i => column[i]));
   const typical = (column: Series, share: number) =>
     quantileOf(read(column), 0, hops.length, share);
   const contour = contourOf(read(track.pitch).map(pitch => pitch + raisedCents));

@@ -54,4 +54,4 @@ export function stretchesOf(track: Track, isOver: boolean): Stretch[] {
     });
 }
 
-export const hasHindsight = (track: Track) => track.count > HINDSIGHT_HOPS;
+export const hasHindsight = (track: Track) => track.count > HINDSIGHT_HOPS + REVIEW_HOPS / 2;

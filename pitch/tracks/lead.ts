@@ -19,10 +19,10 @@ const STRUCK_HOPS = 16;
 const HELD_DB = 3;
 const NOVEL_DB = 17;
 
-/** A second string is within 11 dB of the first, and holds its level beside it for 90 ms. */
+/** A second string is within 11 dB of the first, and holds its level beside it for 140 ms. */
 const SECOND_DB = 11;
 const SECOND_SAG_DB = 5;
-const SECOND_HOPS = 8;
+const SECOND_HOPS = 12;
 
 const newest = (column: Float64Array, track: Track) => column[track.count - 1];
 
@@ -94,8 +94,14 @@ export function createLead(tracks: Track[], company: Company) {
     const second = secondTo(first);
     const isSamePair =
       first === wasFirst ? second === rival : second === wasFirst && first === rival;
-    rivalHops = second !== null && isSamePair ? rivalHops + 1 : 0;
-    rival = second;
+    // A hop without it is forgiven, at a price.
+    rivalHops =
+      second === null
+        ? Math.min(rivalHops, 2 * SECOND_HOPS) - 2
+        : isSamePair
+          ? Math.max(0, rivalHops) + 1
+          : 0;
+    rival = second ?? rival;
     if (second !== null) {
       const interval = newest(second.pitch, second) - newest(first.pitch, first);
       first.partner[first.count - 1] = interval;

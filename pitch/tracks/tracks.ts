@@ -133,7 +133,7 @@ export function createTracks(a4Hz: number, onEnd: (track: Track) => void) {
         miss(track);
       }
       const i = track.count - 1;
-      measureComb(partials.spectrum, track.hz, comb);
+      measureComb(partials, track.hz, comb);
       track.comb[i] = levelOf(comb.loudness);
       track.evenShare[i] = comb.evenShare;
       track.thirdShare[i] = comb.thirdShare;
