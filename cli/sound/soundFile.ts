@@ -27,6 +27,22 @@ async function sizeOfUsableFile(path: string): Promise<number> {
   return file.size;
 }
 
+/** Where an AIFF's COMM chunk gives the bits of a sample. */
+const AIFF_SAMPLE_BITS_AT = 14;
+
+/** The decoders take these, but read their samples the wrong way round, or with the wrong sign. */
+function misreadKindOf(
+  firstBytes: Buffer,
+  magic: string,
+  format: string | undefined,
+): string | null {
+  if (magic === 'RIFX') {
+    return 'big-endian (RIFX)';
+  }
+  const common = format === 'aiff' ? firstBytes.indexOf('COMM') : -1;
+  return common >= 0 && firstBytes[common + AIFF_SAMPLE_BITS_AT + 1] === 8 ? 'an 8-bit AIFF' : null;
+}
+
 export type SoundFile = Awaited<ReturnType<typeof openSoundFile>>;
 
 /** Its `format` goes by its content, whatever its name says. */
@@ -42,12 +58,12 @@ export async function openSoundFile(path: string) {
 
   const firstBytes = await readBytes(0, START_BYTES);
   const magic = firstBytes.toString('latin1', 0, RIFF_SIZE_FIELD.start);
-  // Mediabunny takes such a file, but reads its samples the wrong way round.
-  if (magic === 'RIFX') {
-    await file.close();
-    throw new Refusal('is big-endian (RIFX); convert it to an ordinary WAV file first');
-  }
   const format = magic === 'RF64' ? 'wav' : audioType(firstBytes);
+  const misread = misreadKindOf(firstBytes, magic, format);
+  if (misread) {
+    await file.close();
+    throw new Refusal(`is ${misread}; convert it to an ordinary WAV file first`);
+  }
 
   async function read(start: number, end: number): Promise<Uint8Array> {
     const bytes = await readBytes(start, end);
