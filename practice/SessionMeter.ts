@@ -29,7 +29,9 @@ const afterNote = ({endMs, idleMs}: Playing, note: HeardNote): Playing => ({
   idleMs: idleMs + idlePartOf(note.startMs - endMs),
 });
 
-interface MeterEvents {
+interface MeterOptions {
+  /** Make-up gain for a microphone that records softly. */
+  gainDb?: number;
   onReading?(reading: Reading): void;
   onNote?(note: HeardNote): void;
 }
@@ -52,7 +54,7 @@ export class SessionMeter {
   constructor(
     session: Session,
     notes: readonly HeardNote[] = [],
-    private readonly events: MeterEvents = {},
+    private readonly options: MeterOptions = {},
   ) {
     this.counted = session;
     this.notes = [...notes];
@@ -128,11 +130,12 @@ export class SessionMeter {
     const listener = createListener({
       a4Hz,
       toleranceCents,
+      gainDb: this.options.gainDb,
       onNote: note => this.add({...note, startMs: startMs + note.startMs}),
       onReading: reading => {
         this.soundingHops += reading.kind === 'silent' ? 0 : 1;
         this.faintHops += reading.kind === 'faint' ? 1 : 0;
-        this.events.onReading?.(reading);
+        this.options.onReading?.(reading);
       },
     });
     return {listener, startMs};
@@ -143,7 +146,7 @@ export class SessionMeter {
     this.follower.add(note);
     this.counted = withNotes(this.counted, this.fromTargets([note]));
     this.playing = afterNote(this.playing, note);
-    this.events.onNote?.(note);
+    this.options.onNote?.(note);
   }
 
   private followNotes() {

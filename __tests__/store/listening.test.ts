@@ -84,3 +84,12 @@ test('a note held for 14 seconds survives a kill, at most 5 seconds short', asyn
   expect(live).toMatchObject({phase: 'paused', session: {noteCount: 1}, recentNotes: [{midi: 69}]});
   expect(live.recentNotes[0].durationMs).toBeGreaterThan(9000);
 });
+
+test("a phone's make-up gain lets a note at −56 dBFS be scored", async () => {
+  const app = await launch();
+  await app.dispatch(startSession());
+  hearInChunks(silence(500));
+  hearInChunks(sine(440, 1000).map(sample => sample / 110));
+  await app.dispatch(stopSession());
+  expect(app.getState().history.sessions).toMatchObject([{noteCount: 1}]);
+});

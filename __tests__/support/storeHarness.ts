@@ -44,6 +44,7 @@ jest.mock('../../device/backupFile', () => ({
     );
   },
 }));
+jest.mock('../../device/audioStream', () => ({MAKE_UP_GAIN_DB: 12}));
 jest.mock('../../device/keepAwake', () => ({setKeepAwake: on => (mockPhone.isAwake = on)}));
 jest.mock('../../device/microphone', () => ({
   openMicrophone: handlers => {

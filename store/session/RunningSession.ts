@@ -1,3 +1,4 @@
+import {MAKE_UP_GAIN_DB} from '../../device/audioStream';
 import {openMicrophone, type Interruption} from '../../device/microphone';
 import type {Microphone} from '../../device/types';
 import {SAMPLE_RATE_HZ, type HeardNote, type Reading} from '../../pitch';
@@ -34,6 +35,7 @@ export class RunningSession {
   /** `notes` are those that are already stored. */
   constructor(session: Session, notes: readonly HeardNote[] = []) {
     this.meter = new SessionMeter(session, notes, {
+      gainDb: MAKE_UP_GAIN_DB,
       onReading: reading => (this.newestReading = reading),
       onNote: note => events.emit('note', note),
     });
