@@ -1,4 +1,4 @@
-import {HIGHEST_MIDI, LOWEST_MIDI, toTenths} from '../pitch';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../pitch';
 import {MIN_SCOPED_NOTES, wasActiveAt, type Goal, type NoteScope} from './goal';
 import {lastDayOf} from './goalDeadline';
 import {weekStartOf, type LocalDay} from './localDay';
@@ -35,9 +35,9 @@ function createRunningSums() {
   };
 }
 
-/** To the one decimal that the Summary shows, so that the two never disagree. */
+/** To the one decimal that the Summary shows. Rounded in place: this runs millions of times. */
 const scoreOf = ({metric}: Goal, count: number, inTuneCount: number, meanAbsCents: number) =>
-  metric === 'accuracy' ? accuracyPercent(inTuneCount, count) : toTenths(meanAbsCents);
+  metric === 'accuracy' ? accuracyPercent(inTuneCount, count) : Math.round(10 * meanAbsCents) / 10;
 
 /** `value` is null if the session has too few notes within the goal's scope. */
 type OnScore = (index: number, session: Session, value: number | null, noteCount: number) => void;
