@@ -27,7 +27,7 @@ const MOST_PROMINENCE = 3;
 const LEAST_ROOT_SHARE = 0.15;
 
 /** In doubt the voice is the one that was sounding, and is a violin and not the bass under it. */
-const HELD_FAVOUR = 1.35;
+const HELD_FAVOUR = 1.2;
 const LOW_FAVOUR = 0.8;
 
 /**

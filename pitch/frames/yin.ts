@@ -73,12 +73,15 @@ export function measurePeriod(
 const divided: YinResult = {hz: 0, confidence: 0};
 const DIVISORS = [3, 2];
 
+/** A low string can be nearly all second harmonic, but never all third. */
+const SLACKS = [0.1, 0];
+
 /** Step 4: a half or a third of the period is the true one if the sound repeats there as well. */
 export function preferShorterPeriod(window: SoundWindow, result: YinResult) {
   for (let i = 0; i < DIVISORS.length; i++) {
     const hz = DIVISORS[i] * result.hz;
     measurePeriod(window, hz, divided, 1);
-    if (hz < HIGHEST_HZ && divided.confidence >= result.confidence) {
+    if (hz < HIGHEST_HZ && divided.confidence >= result.confidence - SLACKS[i]) {
       result.hz = hz;
     }
   }

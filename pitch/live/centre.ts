@@ -11,7 +11,7 @@ const CYCLE_HOPS = 16;
 const MEDIAN_HOPS = 10;
 
 /** One cycle of a quick vibrato. */
-const LEAST_VIBRATO_HOPS = 13;
+const LEAST_VIBRATO_HOPS = 11;
 
 /** Less than this, from top to bottom, is a steady finger. */
 const LEAST_VIBRATO_CENTS = 10;
@@ -53,7 +53,7 @@ export function createCentre() {
       swing > Math.max(LEAST_VIBRATO_CENTS, (high - low) * LEAST_RETURN_SHARE)
     ) {
       // A young note has too few hops for the whole filter, so both its parts shrink.
-      const cycle = CYCLE_HOPS - Math.ceil((VIBRATO_HOPS - count) / 4);
+      const cycle = Math.min(count, CYCLE_HOPS - Math.ceil((VIBRATO_HOPS - count) / 4));
       centre.pitch = (meanOf(pitches, 0, cycle) + meanOf(pitches, count - cycle, count)) / 2;
     } else {
       centre.pitch = medianOf(pitches, Math.max(0, count - MEDIAN_HOPS), count);

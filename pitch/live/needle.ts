@@ -2,6 +2,7 @@ import {midiOf, pitchOf} from '../cents';
 import type {SoundWindow} from '../frames/window';
 import {measurePeriod, preferShorterPeriod} from '../frames/yin';
 import {GATE_CONFIDENCE} from '../limits';
+import {rangeOf} from '../series';
 import type {Track} from '../tracks/track';
 import {createCentre} from './centre';
 
@@ -20,9 +21,20 @@ const ATTACK_HOPS = 2;
 const YIN_TRUSTED = 0.9;
 
 /** A new note that YIN is less sure of waits until its pitch has held still from hop to hop. */
-const YIN_PROMPT = 0.92;
+const YIN_PROMPT = 0.91;
+
+/** Less will do for a semitone from a still note, and more is needed after a vibrato. */
+const YIN_PROMPT_AFTER_CALM = 0.8;
+const YIN_PROMPT_AMID_VIBRATO = 0.97;
+const CALM_CENTS = 4;
+const CALM_HOPS = 12;
+const LONG_NOTE_HOPS = 26;
 const STILL_CENTS = 8;
 const DOUBTED_HOPS = 6;
+
+/** After a vibrato, whose ends slip and scratch, it must hold for longer. */
+const STILL_HOPS = 4;
+const STILL_RANGE_CENTS = 20;
 
 /** It waits less if it is the loudest voice, came with a clear onset and is no one's overtone. */
 const PLAIN_STILL_CENTS = 15;
@@ -47,6 +59,8 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
   function isUp(hop: number): boolean {
     return hop - lastHop < HOLD_HOPS;
   }
+
+  const isSwinging = () => needle.ageHops > LONG_NOTE_HOPS && centre.swing > CALM_CENTS;
 
   function isJump(pitch: number, motion: number): boolean {
     const isSwingUnknown =
@@ -78,6 +92,9 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
     const isPlain = onset > PLAIN_ONSET && margin[count - 1] === 0 && !isOvertone(track);
     return (
       ageHops >= (isPlain ? PLAIN_HOPS : DOUBTED_HOPS) &&
+      (!isSwinging() ||
+        (count > STILL_HOPS &&
+          rangeOf(track.pitch, count - STILL_HOPS, count) < STILL_RANGE_CENTS)) &&
       heard[count - 2] === 1 &&
       motion[count - 1] < (ageHops > DOUBTED_HOPS ? STILL_CENTS : PLAIN_STILL_CENTS)
     );
@@ -92,6 +109,12 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
     return yin.confidence > leastConfidence ? pitchOf(yin.hz, a4Hz) : 0;
   }
 
+  function promptConfidence(track: Track): number {
+    const isCalm =
+      track.ageHops > DOUBTED_HOPS && centre.count >= CALM_HOPS && centre.swing <= CALM_CENTS;
+    return isSwinging() ? YIN_PROMPT_AMID_VIBRATO : isCalm ? YIN_PROMPT_AFTER_CALM : YIN_PROMPT;
+  }
+
   /** The pitch to show for the lead, or 0 while it is in doubt. */
   function pitchOfLead(hop: number, track: Track): number {
     const i = track.count - 1;
@@ -99,7 +122,7 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
     const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
     const isBelieved = track.confidence[i] >= GATE_CONFIDENCE && (!isNew || hasHeldStill(track));
     if (!isBelieved) {
-      return newestPitch(track, YIN_PROMPT);
+      return newestPitch(track, promptConfidence(track));
     }
     return ((isNew || needle.ageHops < FILLING_HOPS) && newestPitch(track, YIN_TRUSTED)) || pitch;
   }

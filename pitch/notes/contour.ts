@@ -18,14 +18,21 @@ const EVEN_MOTION_LEFT = 0.25;
 
 /** Pitches further than this from the middle are the way to or from the note. */
 const LINE_REACH_CENTS = 40;
-const PITCH_REACH_CENTS = 80;
+const PITCH_REACH_CENTS = 90;
 
 /** A room prolongs one side of a wide vibrato, but leaves its turning points where they are. */
-const WIDE_CENTS = 45;
-const TURN_SHARE = 0.15;
+const WIDE_CENTS = 30;
+const TURN_SHARE = 0.04;
+const SAME_TURNS_CENTS = 8;
 
 /** The median of a few hops jumps about, so the middle two fifths are averaged. */
 const TRIMMED_SHARE = 0.3;
+
+/** A handful has none to spare. */
+const FEW_HOPS = 5;
+
+/** With the line's votes a tenth is enough, and a lopsided echo then has no say. */
+const TRIMMED_WITH_LINE = 0.44;
 
 /** The ear takes over 100 ms to move a finger. A landing is read on 70 ms, in a note of 230. */
 const LANDING_HOPS = 6;
@@ -70,29 +77,35 @@ const paired = (pitches: Series, halfCycle: number) =>
     ? pitches
     : pitches.subarray(halfCycle).map((pitch, i) => (pitch + pitches[i]) / 2);
 
+const betweenTurns = (pitches: Series, from: number, to: number) =>
+  (quantileOf(pitches, from, to, TURN_SHARE) + quantileOf(pitches, from, to, 1 - TURN_SHARE)) / 2;
+
 /**
  * Both the pitches and their centre line vote. The line holds the centre in the middle of an even
  * vibrato, and the pitches draw it to where an uneven one dwells.
  */
 function centreOf(pitches: Series, line: Series): number {
-  const {length} = pitches;
-  if (
-    length >= LONG_HOPS &&
-    spreadOf(pitches, 0, length) > WIDE_CENTS + spreadOf(line, 0, line.length)
-  ) {
-    return (
-      (quantileOf(pitches, 0, length, TURN_SHARE) +
-        quantileOf(pitches, 0, length, 1 - TURN_SHARE)) /
-      2
-    );
-  }
   const middle = line.slice().sort()[line.length >> 1];
-  const votes = Float64Array.of(
-    ...line.filter(pitch => Math.abs(pitch - middle) < LINE_REACH_CENTS),
-    ...pitches.filter(pitch => Math.abs(pitch - middle) < PITCH_REACH_CENTS),
-  ).sort();
-  const trimmed = Math.floor(TRIMMED_SHARE * votes.length);
-  return meanOf(votes, trimmed, votes.length - trimmed);
+  const near = pitches.filter(pitch => Math.abs(pitch - middle) < PITCH_REACH_CENTS);
+  const nearLine = line.filter(pitch => Math.abs(pitch - middle) < LINE_REACH_CENTS);
+  const {length} = near;
+  const swingCents = spreadOf(near, 0, length) - spreadOf(nearLine, 0, nearLine.length);
+  if (length >= LONG_HOPS && swingCents > WIDE_CENTS) {
+    const early = betweenTurns(near, 0, length >> 1);
+    const late = betweenTurns(near, length >> 1, length);
+    // A correction also leaves two extremes, but not in both halves.
+    if (Math.abs(early - late) < SAME_TURNS_CENTS) {
+      return betweenTurns(near, 0, length);
+    }
+  }
+  if (length <= FEW_HOPS) {
+    return meanOf(near, 0, length);
+  }
+  const votes = new Float64Array(length + nearLine.length);
+  votes.set(near);
+  votes.set(nearLine, length);
+  const trimmed = Math.floor((line === pitches ? TRIMMED_SHARE : TRIMMED_WITH_LINE) * votes.length);
+  return meanOf(votes.sort(), trimmed, votes.length - trimmed);
 }
 
 function landingOf(pitches: Series, once: Series, centre: number) {
@@ -102,13 +115,15 @@ function landingOf(pitches: Series, once: Series, centre: number) {
   while (at < length && Math.abs(pitches[at + 1] - pitches[at]) > SHIFT_CENTS) {
     at++;
   }
+  // A vibrato that runs against the end of a shift can look like its arrival.
+  at += halfCycle > 0 && Math.abs(pitches[0] - centre) > PITCH_REACH_CENTS ? halfCycle >> 1 : 0;
   if (length - at < LEAST_LANDING_NOTE_HOPS) {
     return undefined;
   }
   // Vibrato often begins after the finger is down.
   const swingCents = spreadOf(pitches, length >> 1, length);
-  const isSwinging = halfCycle > 0 && rangeOf(pitches, at, at + LANDING_HOPS + 1) > swingCents / 2;
-  const pitch = isSwinging ? meanOf(once, at, at + 2) : medianOf(pitches, at, at + LANDING_HOPS);
+  const isSwinging = halfCycle > 0 && rangeOf(pitches, at, at + LANDING_HOPS + 1) > swingCents / 3;
+  const pitch = isSwinging ? meanOf(once, at, at + 3) : medianOf(pitches, at, at + LANDING_HOPS);
   if (Math.abs(pitch - centre) <= SETTLED_CENTS) {
     return {pitch, settleMs: 0};
   }

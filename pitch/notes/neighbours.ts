@@ -18,18 +18,21 @@ const SPREAD_CENTS = 250;
 const SPREAD_PAIRED_SHARE = 0.3;
 const SPREAD_GAP_MS = 30;
 
+/** Up to this misfit, one string is as cleanly bowed as another. */
+const CLEAN_MISFIT_CENTS = 2.5;
+
 /** A sound is covered when a stronger one lasts through three quarters of it, and it often yields. */
 const COVERED_SHARE = 0.75;
 const LEAST_LED_SHARE = 0.8;
 
 /** A short sound is masked by a neighbour this much louder: 9 dB, and 1 more for each 20 ms. */
-const LONGEST_MASKED_MS = 220;
+const LONGEST_MASKED_MS = 235;
 const MASKING_DB = 9;
 const MASKING_MS_PER_DB = 20;
 const TOUCHING_MS = 50;
 
-/** On the neighbour's own harmonics it is an attack or an echo if level × length is 12 dB less. */
-const KIN_DB = 12;
+/** On the neighbour's own harmonics it is an attack or an echo if level × length is 10 dB less. */
+const KIN_DB = 10;
 
 /** An echo is 8 dB softer than its note, or 5 dB if it has no onset. It is short, or dies away. */
 const ECHO_FALL_DB = 2;
@@ -45,6 +48,9 @@ const lengthOf = ({startMs, endMs}: Segment) => endMs - startMs;
 const overlapOf = (a: Segment, b: Segment) =>
   Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs);
 const coreOf = ({coreFromMs, coreToMs}: Segment) => coreToMs - coreFromMs;
+
+/** Of two that sound together, the one that led longer and is more cleanly bowed is scored. */
+const weightOf = ({ledHops, misfit}: Segment) => ledHops / Math.max(CLEAN_MISFIT_CENTS, misfit);
 
 const areKin = (a: Segment, b: Segment) =>
   KIN_CENTS.some(cents => Math.abs(Math.abs(a.centre - b.centre) - cents) < 50);
@@ -116,7 +122,7 @@ export function asOneNote(earlier: Segment, later: Segment): Segment | null {
       parts: [...earlier.parts, ...later.parts],
     };
   }
-  const [weak, strong] = earlier.ledHops < later.ledHops ? [earlier, later] : [later, earlier];
+  const [weak, strong] = weightOf(earlier) < weightOf(later) ? [earlier, later] : [later, earlier];
   if (isChord(earlier, later) || isCovered(weak, strong)) {
     return strong;
   }

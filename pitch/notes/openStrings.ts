@@ -2,26 +2,26 @@
 // A note that is then bowed on its pitch, octave or twelfth leaves no dip, and no step either.
 import {midiOf} from '../cents';
 import {OPEN_STRING_MIDIS} from '../limits';
-import {lowestOf, medianOf, rangeOf} from '../series';
+import {lowestOf, medianOf, rangeOf, sumOf} from '../series';
 import type {Track} from '../tracks/track';
 
 /** Each of the two notes lasts 160 ms or more. */
 const LEAST_HOPS = 14;
 
-/** A string's harmonics take 230 ms to find their balance. */
-const SPOKEN_HOPS = 20;
+/** A string's harmonics take 280 ms to find their balance. */
+const SPOKEN_HOPS = 24;
 
 /** The last hops hold the release, or the next note. */
 const RELEASE_HOPS = 4;
 
-/** The string's own harmonics die by 7 dB within half a second, while the overtone's hold. */
+/** The string's own harmonics die by over 8 dB within half a second, while the overtone's hold. */
 const DIED_DB = 8.5;
 const HELD_DB = 3.5;
 const DYING_HOPS = 45;
 const TOP_DB = 1.5;
 
 /** An open string's pitch is dead still. A unison comes with a scratch or a swell, and then draws it away. */
-const STILL_CENTS = 3.5;
+const STILL_CENTS = 2.5;
 const STILL_HOPS = 8;
 const SCRATCH_SHARE = 0.0006;
 const SCRATCH_GROWTH = 4;
@@ -39,10 +39,10 @@ export interface Entry {
 }
 
 /** `shares` is the part of the track's comb that the overtone has in common with it. */
-function overtoneAt({comb}: Track, shares: Float64Array, from: number, last: number): number {
+function overtoneAt({comb, led}: Track, shares: Float64Array, from: number, last: number): number {
   const sharedDb = (i: number) => comb[i] + 40 * Math.log10(shares[i]);
   const ownDb = (i: number) => comb[i] + 40 * Math.log10(1 - shares[i]);
-  const earliest = Math.max(from + SPOKEN_HOPS, last - DYING_HOPS);
+  const earliest = Math.max(from + LEAST_HOPS, last - DYING_HOPS);
   let topDb = -Infinity;
   let at = 0;
   for (let i = earliest; i < last; i++) {
@@ -50,7 +50,7 @@ function overtoneAt({comb}: Track, shares: Float64Array, from: number, last: num
     at = ownDb(i) > topDb - TOP_DB ? i : at;
   }
   const isBowedOver =
-    at > 0 &&
+    sumOf(led, from, at) >= SPOKEN_HOPS &&
     last - at >= LEAST_HOPS &&
     ownDb(last) < topDb - DIED_DB &&
     sharedDb(last) > Math.min(sharedDb(at - 2 * ONSET_HOPS), sharedDb(at)) - HELD_DB &&
@@ -68,7 +68,8 @@ function unisonAt({pitch, confidence, novelty, comb}: Track, from: number, last:
     const isSwell = novelty[at] > SWELL_NOVELTY && comb[at] > comb[at - 2] + SWELL_DB;
     if (
       (isScratch || isSwell) &&
-      rangeOf(pitch, before - STILL_HOPS, at - 1) < STILL_CENTS &&
+      Math.abs(pitch[at + ONSET_HOPS] - pitch[before]) > STILL_CENTS &&
+      rangeOf(pitch, before - STILL_HOPS, at - 2) < STILL_CENTS &&
       Math.abs(medianOf(pitch, at, Math.min(last, at + 2 * LEAST_HOPS)) - pitch[before]) >
         DRAWN_CENTS
     ) {

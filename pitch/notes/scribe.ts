@@ -1,6 +1,6 @@
 import {HOP_MS} from '../limits';
 import {highestOf} from '../series';
-import type {Company} from '../tracks/company';
+import {createCompany, type Company} from '../tracks/company';
 import {forget, type Track} from '../tracks/track';
 import type {HeardNote} from '../types';
 import {addTo, release, type Queue} from './queue';
@@ -8,6 +8,19 @@ import {segmentOf, type Segment, type Stretch} from './segment';
 import {msAt} from './span';
 import {hasHindsight, REVIEW_HOPS, stretchesOf} from './stretches';
 import {HIGHEST_SPEECH_PITCH, isBeyondSpeech, verdictOn} from './verdict';
+
+/** Queues a segment that is a note, and lets any segment tell on its company. */
+function weigh(segment: Segment, queue: Queue, company: Company) {
+  const verdict = verdictOn(segment, company.talk);
+  if (verdict === 'note') {
+    addTo(queue, segment);
+  }
+  if (verdict === 'gliding' && segment.centre < HIGHEST_SPEECH_PITCH) {
+    company.lean(1, segment.ledHops);
+  } else if ((verdict === 'note' || verdict === 'faint') && isBeyondSpeech(segment)) {
+    company.lean(-1, segment.ledHops);
+  }
+}
 
 /** Turns tracks into notes, each once its whole course is known. */
 export function createScribe(tracks: Track[], company: Company, onNote: (note: HeardNote) => void) {
@@ -20,23 +33,13 @@ export function createScribe(tracks: Track[], company: Company, onNote: (note: H
   const lastSegmentsOf = (track: Track) =>
     highestOf(track.led, 0, track.count) > 0 ? segmentsIn(track, stretchesOf(track, true)) : [];
 
-  function weigh(segment: Segment) {
-    const verdict = verdictOn(segment, company.talk);
-    if (verdict === 'note') {
-      addTo(queue, segment);
-    }
-    if (verdict === 'gliding' && segment.centre < HIGHEST_SPEECH_PITCH) {
-      company.lean(1, segment.ledHops);
-    } else if ((verdict === 'note' || verdict === 'faint') && isBeyondSpeech(segment)) {
-      company.lean(-1, segment.ledHops);
-    }
-  }
+  const take = (segment: Segment) => weigh(segment, queue, company);
 
   function review(track: Track) {
     const stretches = stretchesOf(track, false);
     const sounding = stretches.pop()!;
     if (stretches.length > 0) {
-      segmentsIn(track, stretches).forEach(weigh);
+      segmentsIn(track, stretches).forEach(take);
       forget(track, sounding.from);
       track.opening = sounding.opening;
     }
@@ -59,7 +62,7 @@ export function createScribe(tracks: Track[], company: Company, onNote: (note: H
       release(queue, openFromMs, nowMs, onNote);
     },
 
-    close: (track: Track) => lastSegmentsOf(track).forEach(weigh),
+    close: (track: Track) => lastSegmentsOf(track).forEach(take),
 
     /** Call it when every track is closed. */
     finish: () => release(queue, Infinity, nowMs, onNote),
@@ -67,10 +70,9 @@ export function createScribe(tracks: Track[], company: Company, onNote: (note: H
     unfinished(): HeardNote[] {
       const copy = {...queue, waiting: [...queue.waiting]};
       const notes: HeardNote[] = [];
-      tracks
-        .flatMap(lastSegmentsOf)
-        .filter(segment => verdictOn(segment, company.talk) === 'note')
-        .forEach(segment => addTo(copy, segment));
+      const belief = createCompany();
+      belief.talk = company.talk;
+      tracks.flatMap(lastSegmentsOf).forEach(segment => weigh(segment, copy, belief));
       release(copy, Infinity, nowMs, note => notes.push(note));
       return notes;
     },

@@ -13,8 +13,8 @@ const AMID_PLAYING_MS = 10;
 /** No string's partials lie this far from harmonics: that is noise. */
 const MOST_MISFIT_CENTS = 12.5;
 
-/** A note leads for four hops, is heard in half of its hops, and is mostly near the loudest. */
-const LEAST_LED_HOPS = 4;
+/** A note leads for five hops, is heard in half of its hops, and is mostly near the loudest. */
+const LEAST_LED_HOPS = 5;
 const LEAST_HEARD_SHARE = 0.5;
 const LEAST_MARGIN_DB = -6;
 

@@ -11,6 +11,9 @@ const KNOWN_STRUCK_CENTS = 3.6;
 /** No bowed note misfits this much, so its decay need not show. */
 const CHORD_CENTS = 8;
 
+/** A dull piano has few partials to stretch, so a dead still decay needs less. */
+const DULL_CENTS = 2.5;
+
 /** Vibrato in an echo misfits too, but moves further than this from hop to hop. */
 const STILL_CENTS = 2.5;
 const STILL_IN_CHORD_CENTS = 8;
@@ -25,7 +28,7 @@ const CLEAN_SHARE = 0.3;
 const PLUCK_HOPS = 10;
 const PLUCKED_DB_PER_SECOND = 78;
 const LEAST_DB_PER_SECOND = 5;
-const PEAK_HOPS = 12;
+const PEAK_HOPS = 32;
 
 function fallDbPerSecond({comb}: Track, from: number, to: number): number {
   const middle = (from + to) >> 1;
@@ -53,11 +56,17 @@ export const mostBowedMisfit = (piano: number) =>
 export function isStruck(track: Track, onset: number, from: number, to: number, piano: number) {
   const misfit = quantileOf(track.misfit, from, to, CLEAN_SHARE);
   const fall = fallDbPerSecond(track, from, to);
+  const motion = medianOf(track.motion, from, to);
+  const isPlainDecay =
+    piano > KNOWN_PIANO / 2 &&
+    misfit > DULL_CENTS &&
+    fall > LEAST_DB_PER_SECOND &&
+    motion < STILL_CENTS / 2;
   // Beside other strings, neither the decay of one nor its stillness shows well.
   const isInChord = piano > KNOWN_PIANO || misfit > CHORD_CENTS;
   return (
-    misfit > mostBowedMisfit(piano) &&
-    medianOf(track.motion, from, to) < (isInChord ? STILL_IN_CHORD_CENTS : STILL_CENTS) &&
+    (misfit > mostBowedMisfit(piano) || isPlainDecay) &&
+    motion < (isInChord ? STILL_IN_CHORD_CENTS : STILL_CENTS) &&
     (piano > KNOWN_PIANO || (isInChord ? Math.abs(fall) : fall) > LEAST_DB_PER_SECOND) &&
     !isPlucked(track, onset, to, piano)
   );
