@@ -28,6 +28,10 @@ const AUDIBLE_DB = -80;
 /** A pitch under the gate that has fallen this far from its peak is a note dying away. */
 const DYING_DB = 6;
 
+/** Beside a piano a sound must first show, for 35 ms, the exact harmonics that a bow gives. */
+const BESIDE_PIANO = 0.25;
+const PROOF_HOPS = 3;
+
 /** Amid talk a low pitch must first hold still for 90 ms, or keep its place for 350 ms. */
 const AMID_TALK = 0.2;
 const STILL_HOPS = 8;
@@ -42,6 +46,9 @@ function mayBeTalk({pitch, motion, count}: Track): boolean {
     (count < PLACE_HOPS || rangeOf(pitch, count - PLACE_HOPS, count) > PLACE_CENTS)
   );
 }
+
+const mayBePiano = ({misfit, count}: Track) =>
+  count < PROOF_HOPS || medianOf(misfit, count - PROOF_HOPS, count) > mostBowedMisfit(1);
 
 const isReleased = ({power, peakPower, novelty, count}: Track) =>
   power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < NEW_NOVELTY;
@@ -61,7 +68,9 @@ export function createDisplay(
   const hintFor = createHints();
   let shownAtHop = -Infinity;
 
-  const isBelievable = (track: Track) => !(company.talk > AMID_TALK && mayBeTalk(track));
+  const isBelievable = (track: Track) =>
+    !(company.talk > AMID_TALK && mayBeTalk(track)) &&
+    !(company.piano > BESIDE_PIANO && mayBePiano(track));
 
   function isFaint({power, peakPower, count, firstHop, ageHops}: Track): boolean {
     const now = power[count - 1];

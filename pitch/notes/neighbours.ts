@@ -1,4 +1,5 @@
 // Two segments that are each a note may still be one: only the dominant note is scored.
+import {toTenths} from '../cents';
 import type {Segment} from './segment';
 import {areTwoNotes} from './steps';
 
@@ -108,6 +109,12 @@ const isEcho = (later: Segment, earlier: Segment) =>
 const isDrone = (soft: Segment, loud: Segment) =>
   overlapOf(soft, loud) > DRONE_MS && loud.power - soft.power > DRONE_DB;
 
+/** Parts of the same pitch are counted together, so that a note held for hours takes no more room. */
+function withPart(parts: Segment['parts'], {centre, hops}: Segment['parts'][number]) {
+  const same = parts.find(part => toTenths(part.centre) === toTenths(centre));
+  return [...parts.filter(part => part !== same), {centre, hops: hops + (same?.hops ?? 0)}];
+}
+
 /** The one note that two neighbours make, or null if they are two. */
 export function asOneNote(earlier: Segment, later: Segment): Segment | null {
   if (isResumed(earlier, later)) {
@@ -119,7 +126,7 @@ export function asOneNote(earlier: Segment, later: Segment): Segment | null {
       ledHops: earlier.ledHops + later.ledHops,
       pairedHops: earlier.pairedHops + later.pairedHops,
       interval: earlier.pairedHops > later.pairedHops ? earlier.interval : later.interval,
-      parts: [...earlier.parts, ...later.parts],
+      parts: later.parts.reduce(withPart, earlier.parts),
     };
   }
   const [weak, strong] = weightOf(earlier) < weightOf(later) ? [earlier, later] : [later, earlier];
