@@ -5,6 +5,9 @@ import {FONTS, type Theme} from '../../theme';
 import type {Feed} from './direct/feed';
 import {NAME_BOX_EM, STROKE_DP, type Tape, type Tile} from './tape';
 
+/** Without a GPU, a canvas drawn in every frame is a third of all that Live costs. */
+const DRAW_EVERY_MS = 40;
+
 /** Keeps the picture of a tile, and adds to it only what the tile has gained. */
 function createTilePicture(
   {tileDp, overlapDp, heightDp, nameDp}: Tape,
@@ -59,7 +62,12 @@ export function TapeView({feed}: {feed: Feed<Tape>}) {
     const tape = feed.current();
     const pen = canvas.current?.getContext('2d');
     const pictures = tape.tiles.map(() => createTilePicture(tape, theme, density));
+    let drawnMs = -Infinity;
     function draw() {
+      if (tape.playedMs() - drawnMs < DRAW_EVERY_MS) {
+        return;
+      }
+      drawnMs = tape.playedMs();
       pen?.clearRect(0, 0, width, height);
       tape.tiles.forEach((tile, slot) =>
         pen?.drawImage(

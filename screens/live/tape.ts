@@ -117,6 +117,8 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
     overlapDp: OVERLAP_SHARE * tileDp,
     tiles,
 
+    playedMs: (): number => nowMs,
+
     /** Where a tile's left edge is in the view, whose right edge is the present. */
     leftOf: (tile: Tile): number => widthDp - leftIn(tile, nowMs),
 
