@@ -29,7 +29,7 @@ const AUDIBLE_DB = -80;
 const DYING_DB = 6;
 
 /** Beside a piano a sound must first show, for 35 ms, the exact harmonics that a bow gives. */
-const BESIDE_PIANO = 0.25;
+const BESIDE_PIANO = 0.3;
 const PROOF_HOPS = 3;
 
 /** Amid talk a low pitch must first hold still for 90 ms, or keep its place for 350 ms. */

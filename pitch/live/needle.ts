@@ -46,6 +46,10 @@ const OVERTONE_SLACK = 0.03;
 /** A name is kept until the pitch is 8 cents past the line to the next one. */
 const NAME_REACH_CENTS = 58;
 
+/** The first name may come from one swing of a vibrato, so it is checked when the centre is known. */
+const NAMING_HOPS = 20;
+const NAMING_REACH_CENTS = 52;
+
 /** The last pitch stays up for 100 ms, through a change of bow or a click. */
 const HOLD_HOPS = 9;
 
@@ -140,9 +144,10 @@ export function createNeedle(window: SoundWindow, tracks: Track[], a4Hz: number)
     }
     centre.add(pitch);
     const isFilling = needle.ageHops <= FILLING_HOPS;
+    const reachCents = needle.ageHops === NAMING_HOPS ? NAMING_REACH_CENTS : NAME_REACH_CENTS;
     needle.rawPitch = pitch;
     needle.pitch = isFilling ? pitch : centre.pitch;
-    if (isFilling || Math.abs(needle.pitch - 100 * needle.midi) > NAME_REACH_CENTS) {
+    if (isFilling || Math.abs(needle.pitch - 100 * needle.midi) > reachCents) {
       needle.midi = midiOf(needle.pitch);
     }
     lastHop = hop;
