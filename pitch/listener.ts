@@ -13,7 +13,7 @@ const DEFAULT_TOLERANCE_CENTS = 10;
 const HELD_AFTER_HOPS = 4;
 
 /** A piano can hide a held note for long enough to be taken for the room's own sound. */
-const HIDING_PIANO = 0.15;
+const HIDING_PIANO = 0.3;
 
 /** Turns samples into one reading a hop, and into notes. docs/pitch.md explains the method. */
 export function createListener(options: ListenerOptions): Listener {
