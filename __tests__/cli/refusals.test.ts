@@ -30,7 +30,7 @@ describe('a file that cannot be analysed', () => {
     [write('header-only.wav', good.subarray(0, 44)), 'holds no sound'],
     [write('mp3-inside.wav', compressed), 'Unsupported WAVE codec'],
     [write('rifx.wav', Buffer.concat([Buffer.from('RIFX'), good.subarray(4)])), 'is big-endian'],
-    [write('old.aiff', encoded('8-bit.aiff')), 'is an 8-bit AIFF'],
+    [write('old.aiff', encoded('../../fixtures/8-bit.aiff')), 'is an 8-bit AIFF'],
     [write('slow.wav', wavFile([tone], {rateHz: 10})), 'sample rate of 10 Hz'],
     [write('cut.m4a', encoded('memo.m4a').subarray(0, 4000)), 'invalid or incomplete'],
     [write('cut.ogg', encoded('take.ogg').subarray(0, 50)), 'holds no sound'],

@@ -109,7 +109,11 @@ export function bootPhone({
     RNCTimePicker: {},
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
-    RNShare: {getConstants: () => ({}), open: phone.shareSheet},
+    RNShare: {
+      getConstants: () => ({}),
+      open: phone.shareSheet,
+      isBase64File: async url => url.startsWith('data:'),
+    },
   });
   return phone;
 }
