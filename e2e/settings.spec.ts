@@ -1,4 +1,4 @@
-import ja from '../locales/ja';
+import ja from '../locales/ja.json';
 import {
   button,
   expect,

@@ -1,17 +1,17 @@
 // Hermes has no Intl.PluralRules, and without it i18next silently gets Russian wrong.
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
-import de from './de';
-import en from './en';
-import es from './es';
-import fr from './fr';
-import it from './it';
-import ja from './ja';
-import ko from './ko';
-import ptBR from './pt-BR';
-import ru from './ru';
-import zhHans from './zh-Hans';
-import zhHant from './zh-Hant';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import ja from './ja.json';
+import ko from './ko.json';
+import ptBR from './pt-BR.json';
+import ru from './ru.json';
+import zhHans from './zh-Hans.json';
+import zhHant from './zh-Hant.json';
 
 const TRANSLATIONS = {
   de,
