@@ -1,16 +1,7 @@
 import {asOneNote} from '../../pitch/notes/neighbours';
 import {areTwoNotes} from '../../pitch/notes/steps';
 import {verdictOn} from '../../pitch/notes/verdict';
-
-/** A plain bowed note, changed in the one way that a case is about. */
-function segment(centre: number, startMs: number, ms: number, changes = {}) {
-  const hops = Math.round(ms / 11.6);
-  const times = {startMs, endMs: startMs + ms, coreFromMs: startMs, coreToMs: startMs + ms};
-  const counts = {hops, heardHops: hops, ledHops: hops, pairedHops: 0, parts: [{centre, hops}]};
-  const levels = {power: -20, peakPower: -20, margin: 0, fallDb: 0, onset: 1, confidence: 1};
-  const course = {wander: 0.5, glide: 0, travel: 0, misfit: 1, isStruck: false};
-  return {centre, opening: 'entry', ...times, ...counts, ...levels, ...course, ...changes};
-}
+import {segment} from './made';
 
 test.each([
   ['note', {}, 0],
@@ -27,6 +18,8 @@ test.each([
   ['gliding', {wander: 6}, 0],
   ['note', {wander: 6}, -1],
   ['note', {wander: 6, centre: 7600}, 1],
+  ['note', {wander: 3, hops: 40}, 1],
+  ['note', {opening: 'held', ledHops: 3}, 0],
   ['struck', {isStruck: true}, 0],
   ['short', {endMs: 70}, 0],
   ['note', {endMs: 70}, -1],
@@ -39,21 +32,25 @@ test.each([
 });
 
 test.each`
-  what                         | earlier                                   | later                                                       | keptStartMs
-  ${'a melody'}                | ${segment(6400, 0, 300)}                  | ${segment(6600, 300, 300)}                                  | ${undefined}
-  ${'a grace note'}            | ${segment(6400, 0, 90)}                   | ${segment(6600, 90, 900)}                                   | ${undefined}
-  ${'a new stroke'}            | ${segment(6400, 0, 300)}                  | ${segment(6400, 330, 300, {opening: 'stroke', onset: 0.2})} | ${undefined}
-  ${'a note that was hidden'}  | ${segment(6400, 0, 300)}                  | ${segment(6400, 400, 300, {onset: 0.2})}                    | ${0}
-  ${'a held chord'}            | ${segment(7100, 0, 500)}                  | ${segment(6700, 100, 900)}                                  | ${100}
-  ${'a spread chord'}          | ${segment(5700, 0, 150, {pairedHops: 9})} | ${segment(7300, 160, 400)}                                  | ${160}
-  ${'a chord with a piano'}    | ${segment(5500, 0, 500, {misfit: 7})}     | ${segment(7100, 20, 400)}                                   | ${20}
-  ${'a brushed string'}        | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300, {ledHops: 12})}                   | ${0}
-  ${'a tune over a held note'} | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300)}                                  | ${undefined}
-  ${'a soft scrape'}           | ${segment(6400, 0, 500)}                  | ${segment(6700, 500, 100, {power: -33})}                    | ${0}
-  ${'an attack on the octave'} | ${segment(7600, 0, 120)}                  | ${segment(6400, 120, 700)}                                  | ${120}
-  ${'an echo'}                 | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30, fallDb: 5})}         | ${0}
-  ${'a softer octave'}         | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30})}                    | ${undefined}
-  ${'a drone'}                 | ${segment(6200, 0, 2000, {power: -34})}   | ${segment(6600, 1500, 900)}                                 | ${1500}
+  what                          | earlier                                   | later                                                       | keptStartMs
+  ${'a melody'}                 | ${segment(6400, 0, 300)}                  | ${segment(6600, 300, 300)}                                  | ${undefined}
+  ${'a grace note'}             | ${segment(6400, 0, 90)}                   | ${segment(6600, 90, 900)}                                   | ${undefined}
+  ${'a new stroke'}             | ${segment(6400, 0, 300)}                  | ${segment(6400, 330, 300, {opening: 'stroke', onset: 0.2})} | ${undefined}
+  ${'a note that was hidden'}   | ${segment(6400, 0, 300)}                  | ${segment(6400, 400, 300, {onset: 0.2})}                    | ${0}
+  ${'the rest of a long note'}  | ${segment(6400, 0, 2000)}                 | ${segment(6400, 2000, 900, {opening: 'held'})}              | ${0}
+  ${'a second string, later'}   | ${segment(7100, 0, 1500)}                 | ${segment(6700, 400, 1500)}                                 | ${undefined}
+  ${'a held chord'}             | ${segment(7100, 0, 500)}                  | ${segment(6700, 100, 900)}                                  | ${100}
+  ${'a spread chord'}           | ${segment(5700, 0, 150, {pairedHops: 9})} | ${segment(7300, 160, 400)}                                  | ${160}
+  ${'a chord with a piano'}     | ${segment(5500, 0, 500, {misfit: 7})}     | ${segment(7100, 20, 400)}                                   | ${20}
+  ${'a brushed string'}         | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300, {ledHops: 12})}                   | ${0}
+  ${'a tune over a held note'}  | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300)}                                  | ${undefined}
+  ${'a soft scrape'}            | ${segment(6400, 0, 500)}                  | ${segment(6700, 500, 100, {power: -33})}                    | ${0}
+  ${'an attack on the octave'}  | ${segment(7600, 0, 120)}                  | ${segment(6400, 120, 700)}                                  | ${120}
+  ${'an echo'}                  | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30, fallDb: 5})}         | ${0}
+  ${'an echo with no onset'}    | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 200, {power: -26, onset: 0.3})}        | ${0}
+  ${'a slightly softer octave'} | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 200, {power: -26})}                    | ${undefined}
+  ${'a softer octave'}          | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30})}                    | ${undefined}
+  ${'a drone'}                  | ${segment(6200, 0, 2000, {power: -34})}   | ${segment(6600, 1500, 900)}                                 | ${1500}
 `('of $what, the note kept is the one at $keptStartMs ms', ({earlier, later, keptStartMs}) => {
   expect(asOneNote(earlier, later)?.startMs).toBe(keptStartMs);
 });

@@ -60,6 +60,16 @@ describe('a piano', () => {
     expect(hearInRoom(chords(-24)).notes).toEqual([]);
   });
 
+  test('that hides a held note does not make it part of the room', () => {
+    const heard = hearInRoom(
+      playViolin([{midi: 64, ms: 3000, restMs: 900}], {levelDb: -26}),
+      playPiano(phrase([57, 59, 57, 59, 57], {ms: 500}), {levelDb: -18}),
+    );
+    expect(
+      pitchesBetween(heard, 3150, 3850).filter(({midi}) => midi === 64).length * HOP_MS,
+    ).toBeGreaterThan(600);
+  });
+
   test('under the violin neither adds a note nor moves one', () => {
     const played = offTune(phrase([72, 69, 74, 76], {ms: 700, vibrato: {cents: 15, hz: 6}}));
     expectScored(hearInRoom(playViolin(played), chords(-28)), played, 3);

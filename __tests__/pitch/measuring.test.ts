@@ -1,0 +1,86 @@
+import {contourOf} from '../../pitch/notes/contour';
+import {segmentOf} from '../../pitch/notes/segment';
+import {msAt, spanOf} from '../../pitch/notes/span';
+import {series, trackOf, vibrato} from './made';
+
+describe('a span', () => {
+  test.each([
+    ['leaves out an older sound', [19, 39], trackOf([20, {db: -35, led: 0}], [20])],
+    ['takes in its attack', [0, 22], trackOf([3, {db: i => -38 + 3 * i, led: 0}], [20])],
+    ['leaves out a faint start', [5, 24], trackOf([5, {db: -45}], [20])],
+    ['takes in a soft end', [0, 29], trackOf([20], [10, {db: -35}])],
+    ['leaves out a faint end', [0, 19], trackOf([20], [10, {db: -45}])],
+    ['leaves out its echo under the next note', [0, 19], trackOf([20], [10, {db: -35, led: 0}])],
+    ['leaves out the echo of a beep', [0, 4], trackOf([5, {purity: 1}], [10, {db: -32}])],
+    ['follows a diminuendo', [0, 199], trackOf([200, {db: i => -10 - 0.15 * i}])],
+  ])('%s', (_, hops, track) => {
+    const {first, last} = spanOf(track, 0, track.count, false, false);
+    expect([first, last]).toEqual(hops);
+  });
+
+  test('has its edges where the sound entered the window, or at a cut', () => {
+    const track = trackOf([1, {db: -26}], [20]);
+    const free = spanOf(track, 0, 21, false, false);
+    expect(free.startMs).toBeCloseTo(msAt(track, 0), 0);
+    expect(free.endMs).toBeCloseTo(msAt(track, 20) + 13, 0);
+    const cut = spanOf(track, 0, 21, true, true);
+    expect([cut.startMs, cut.endMs]).toEqual([msAt(track, -0.5), msAt(track, 20.5)]);
+  });
+});
+
+test.each([
+  ['the attack', trackOf([1, {pitch: 6430}], [5])],
+  ['the release', trackOf([5], [1, {pitch: 6430}])],
+  ['hops that have sunk', trackOf([6], [15, {pitch: 6430, db: -50}], [3])],
+])('a segment is read without %s', (_, track) => {
+  const stretch = {from: 0, to: track.count, opening: 'step', isCut: true, raisedCents: 0};
+  expect(segmentOf(track, stretch, 0).centre).toBe(6400);
+});
+
+const contour = (...runs: number[][]) => contourOf(new Float64Array(runs.flat()));
+
+describe('the centre', () => {
+  const lopsided = i => vibrato(40)(i) + 12 * Math.cos((2 * Math.PI * i) / 14) ** 2;
+
+  test.each([
+    ['of a cycle and a half of vibrato', 6400, [series(21, vibrato(30))]],
+    ['of a wide vibrato that dwells on one side', 6400, [series(84, lopsided)]],
+    ['after a long way to the note', 6400, [series(8, 6250), series(28, vibrato(20))]],
+    [
+      'of a short note with one bulge, which is no vibrato',
+      6400,
+      [series(5, 6400), series(7, i => vibrato(30, 6400, 16)(i + 1)), series(12, 6400)],
+    ],
+    ['of a handful of hops', 6403, [[6400, 6400, 6400, 6412]]],
+    ['of two pitches, held about as long', 6406, [series(4, 6400), series(5, 6410)]],
+  ])('%s is %d', (_, centre, runs) => {
+    expect(Math.abs(contour(...runs).centre - centre)).toBeLessThan(1);
+  });
+
+  test('of a wide vibrato is not drawn halfway to where it was before a correction', () => {
+    const {centre} = contour(series(14, vibrato(40, 6370)), series(84, vibrato(40)));
+    expect(Math.abs(centre - 6400)).toBeLessThan(4);
+  });
+
+  test('stands still under a vibrato whose half cycle is no whole number of hops', () => {
+    expect(contour(series(60, vibrato(50, 6400, 13))).wander).toBeLessThan(1);
+  });
+});
+
+test.each([
+  ['after a shift has arrived', 6385, [series(8, i => 6305 + 10 * i), series(40, 6385)]],
+  ['at the centre of a vibrato', 6400, [series(56, vibrato(8))]],
+  [
+    'after a shift that a vibrato runs against',
+    6400,
+    [series(70, i => vibrato(30)(i) - 15 * Math.max(0, 8 - i))],
+  ],
+  ['before a late vibrato', 6380, [series(7, 6380), series(56, vibrato(20))]],
+])('the landing is read %s', (_, pitch, runs) => {
+  expect(Math.abs(contour(...runs).landing.pitch - pitch)).toBeLessThan(1);
+});
+
+test('a landing near the centre has settled, and a short note has none', () => {
+  expect(contour(series(56, vibrato(8))).landing.settleMs).toBe(0);
+  expect(contour(series(14, 6400)).landing).toBeUndefined();
+});
