@@ -2,6 +2,7 @@ import {entryOverOpenString} from '../../pitch/notes/openStrings';
 import {stepsOf} from '../../pitch/notes/steps';
 import {stretchesOf} from '../../pitch/notes/stretches';
 import {strokesOf} from '../../pitch/notes/strokes';
+import {clamp} from '../../practice/clamp';
 import {trackOf, vibrato} from './made';
 
 const SWAY = {pitch: vibrato(20)};
@@ -39,6 +40,12 @@ test.each([
 
 test('one step does not hide the next, as vibrato would', () => {
   expect(stepsOf(trackOf([20], [8, {pitch: 6500}], [20]), 0, 48)).toEqual([20, 28]);
+});
+
+test('a step between two short notes under vibrato is found, though each side is cut short', () => {
+  const pitch = i => vibrato(20)(i) - 100 * clamp((i - 9) / 6, 0, 1);
+  const steps = stepsOf(trackOf([22, {pitch}]), 0, 22);
+  expect(steps.map(at => at >= 9 && at <= 16)).toEqual([true]);
 });
 
 describe('a track that still sounds', () => {
