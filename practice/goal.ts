@@ -8,7 +8,7 @@ export const GOAL_METRICS = ['accuracy', 'meanAbsCents', 'weeklyMinutes'] as con
 /** A session counts towards a goal on some notes only if it has this many of them. */
 export const MIN_SCOPED_NOTES = 20;
 
-const midiSchema = v.pipe(
+export const midiSchema = v.pipe(
   v.number(),
   v.integer(),
   v.minValue(LOWEST_MIDI),

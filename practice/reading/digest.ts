@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import {FINGERS, type Finger} from '../fingerboard';
+import {midiSchema} from '../goal';
 import {isSpellingOf, keySchema, type Key} from '../key';
 import type {Totals} from '../noteTotals';
 import type {MeantTotals} from './types';
@@ -127,7 +128,6 @@ const isNote = (midi: number) =>
 const isPossibleRow = ({midi, spelled, count}: MeantTotals) =>
   isNote(midi) && count > 0 && (spelled === null || isSpellingOf(midi, spelled));
 
-const midiSchema = v.pipe(v.number(), v.check(isNote));
 const countSchema = v.pipe(v.number(), v.minValue(0));
 
 /** Reads what `packDigest` wrote. */

@@ -40,8 +40,11 @@ const REACH_CENTS = {inKey: 84, accidental: 55};
 
 const PLAIN_CENTS = {own: 22, neighbour: 65};
 
+// An import is a call on Hermes, and this is asked of every note many times.
+const [LOWEST, HIGHEST] = [LOWEST_MIDI, HIGHEST_MIDI];
+
 export const inRange = (midi: number): number =>
-  midi < LOWEST_MIDI ? LOWEST_MIDI : midi > HIGHEST_MIDI ? HIGHEST_MIDI : midi;
+  midi < LOWEST ? LOWEST : midi > HIGHEST ? HIGHEST : midi;
 
 /** The note just below the pitch, at the violin's tuning. It and the next one up are the candidates. */
 export const noteBelow = (pitch: number, {tuningCents}: Hand): number =>
@@ -54,8 +57,9 @@ export const isCandidate = (pitch: number, midi: number, hand: Hand, {shares}: K
     REACH_CENTS[shares[midi % 12] > 0 ? 'inKey' : 'accidental'];
 
 function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
+  const {length} = midis;
   let accidentals = ASSUMED_NOTES * ACCIDENTAL_SHARE.assumed;
-  for (let i = 0; i < midis.length; i++) {
+  for (let i = 0; i < length; i++) {
     accidentals += states[i].shares[midis[i] % 12] === 0 ? 1 : 0;
   }
   const share = accidentals / (midis.length + ASSUMED_NOTES);
@@ -86,7 +90,7 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
     );
   };
   let changes = 0;
-  for (let i = 0; i < pitches.length; i++) {
+  for (let i = 0, {length} = pitches; i < length; i++) {
     if (isPinned[i] || isPlain(i)) {
       certainties[i] = 1;
       continue;
@@ -105,7 +109,7 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
 /** How well the explanation explains the melody. */
 export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Explanation): number {
   let total = keys.logChance - hand.cost;
-  for (let i = 0; i < pitches.length; i++) {
+  for (let i = 0, {length} = pitches; i < length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
     total += Math.log(move * chanceOfPitch(hand, pitches[i], midis[i], true));
   }

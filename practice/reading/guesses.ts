@@ -22,7 +22,7 @@ export function nearestNotes(
 ): Uint8Array {
   const places = range(128).map(midi => 100 * midi + offsetOf(inRange(midi)));
   const midis = new Uint8Array(pitches.length);
-  for (let i = 0; i < pitches.length; i++) {
+  for (let i = 0, {length} = pitches; i < length; i++) {
     const pitch = pitches[i];
     let midi = Math.round(pitch / 100);
     while (pitch < (places[midi - 1] + places[midi]) / 2) {

@@ -51,7 +51,7 @@ function variancesOf(
   leastFingeredCents: number,
 ): number[] {
   const squares = byMidi(() => 0);
-  for (let i = 0; i < pitches.length; i++) {
+  for (let i = 0, {length} = pitches; i < length; i++) {
     const midi = midis[i];
     const off = pitches[i] - 100 * midi - sumsCents[midi] / counts[midi];
     squares[midi] += off * off < SLIP_SQUARE ? off * off : SLIP_SQUARE;
@@ -77,7 +77,7 @@ function variancesOf(
 export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCents: number): Hand {
   const counts = new Float64Array(HIGHEST_MIDI + 1);
   const sumsCents = new Float64Array(counts.length);
-  for (let i = 0; i < pitches.length; i++) {
+  for (let i = 0, {length} = pitches; i < length; i++) {
     counts[midis[i]] += 1;
     sumsCents[midis[i]] += pitches[i] - 100 * midis[i];
   }

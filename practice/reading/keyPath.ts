@@ -94,31 +94,41 @@ interface Named {
   breaks: Uint8Array;
 }
 
-/** Adds to each state's score the log chance of note `i`. */
+const NO_EVIDENCE = ALL_STATES.map(() => 0);
+
+/** Adds to each state's score the log chance of the notes from `from` up to `to`. */
 function addEvidence(
   scores: number[],
   states: readonly KeyState[],
   table: number[][],
   {midis, breaks}: Named,
-  i: number,
+  from: number,
+  to: number,
 ) {
-  const {length} = states;
-  const pitchClass = midis[i] % 12;
-  const row = table[pitchClass];
-  for (let s = 0; s < length; s++) {
-    scores[s] += row[s];
+  // Four notes at a time, since on Hermes this loop is much of the whole reading.
+  for (let i = from; i < to; i += 4) {
+    const a = table[midis[i] % 12];
+    const b = i + 1 < to ? table[midis[i + 1] % 12] : NO_EVIDENCE;
+    const c = i + 2 < to ? table[midis[i + 2] % 12] : NO_EVIDENCE;
+    const d = i + 3 < to ? table[midis[i + 3] % 12] : NO_EVIDENCE;
+    for (let s = 0, {length} = states; s < length; s++) {
+      scores[s] += a[s] + b[s] + c[s] + d[s];
+    }
   }
-  if (breaks[i] || breaks[i + 1]) {
-    states.forEach(
-      ({tonicClass}, s) => (scores[s] += tonicClass === pitchClass ? TONIC_END_GAIN : 0),
-    );
+  for (let i = from; i < to; i++) {
+    for (let s = 0; (breaks[i] || breaks[i + 1]) && s < states.length; s++) {
+      scores[s] += states[s].tonicClass === midis[i] % 12 ? TONIC_END_GAIN : 0;
+    }
   }
 }
 
 function bestOf(scores: number[]): number {
   let best = 0;
-  for (let s = 1; s < scores.length; s++) {
-    best = scores[s] > scores[best] ? s : best;
+  for (let s = 1, most = scores[0], {length} = scores; s < length; s++) {
+    if (scores[s] > most) {
+      most = scores[s];
+      best = s;
+    }
   }
   return best;
 }
@@ -134,20 +144,22 @@ export function keyPathOf(
   const scores = states.map(state => -state.cost);
   // A change always comes from the best state so far, so a bar needs only that, and a bit for each state that changed.
   const bars: {from: number; best: number; changed: number}[] = [];
-  for (let i = 0; i < length; i++) {
-    if (notes.breaks[i] || i - bars[bars.length - 1].from === BAR_NOTES) {
-      const best = bestOf(scores);
-      const afterChange = scores[best] - CHANGE_COST;
-      let changed = 0;
-      for (let s = 0; s < states.length; s++) {
-        if (afterChange - states[s].cost > scores[s]) {
-          scores[s] = afterChange - states[s].cost;
-          changed |= 1 << s;
-        }
-      }
-      bars.push({from: i, best, changed});
+  const costs = states.map(state => state.cost);
+  for (let from = 0, to = 1; from < length; from = to++) {
+    while (to - from < BAR_NOTES && !notes.breaks[to]) {
+      to += 1;
     }
-    addEvidence(scores, states, table, notes, i);
+    const best = bestOf(scores);
+    const afterChange = scores[best] - CHANGE_COST;
+    let changed = 0;
+    for (let s = 0, count = costs.length; s < count; s++) {
+      if (afterChange - costs[s] > scores[s]) {
+        scores[s] = afterChange - costs[s];
+        changed |= 1 << s;
+      }
+    }
+    bars.push({from, best, changed});
+    addEvidence(scores, states, table, notes, from, to);
   }
 
   let state = bestOf(scores);
@@ -175,7 +187,7 @@ export function marginOf(
   const last = path.states.lastIndexOf(state);
   for (let i = Math.max(0, last - TELLING_NOTES); i <= last; i++) {
     if (path.states[i] === state) {
-      addEvidence(scores, ALL_STATES, table, notes, i);
+      addEvidence(scores, ALL_STATES, table, notes, i, i + 1);
     }
   }
   const own = ALL_STATES.indexOf(state);

@@ -40,16 +40,16 @@ function sampleOf(midi: number, inMusic: number[], inTuning: number[]) {
 }
 
 function samplesOf({midis, cents, isSure, isTuning}: Offsets) {
-  const heard = OPEN_STRING_MIDIS.map((): number[][] => [[], []]);
-  for (let i = 0; i < midis.length; i++) {
-    const string = OPEN_STRING_MIDIS.indexOf(midis[i]);
-    if (string >= 0 && isSure[i]) {
-      heard[string][isTuning[i]].push(cents[i]);
+  const heard: [inMusic: number[], inTuning: number[]][] = [];
+  OPEN_STRING_MIDIS.forEach(midi => (heard[midi] = [[], []]));
+  for (let i = 0, {length} = midis; i < length; i++) {
+    if (isSure[i]) {
+      heard[midis[i]]?.[isTuning[i]].push(cents[i]);
     }
   }
-  return heard
-    .map(([inMusic, inTuning], string) => sampleOf(OPEN_STRING_MIDIS[string], inMusic, inTuning))
-    .filter(({count}) => count > 0);
+  return OPEN_STRING_MIDIS.map(midi => sampleOf(midi, ...heard[midi])).filter(
+    ({count}) => count > 0,
+  );
 }
 
 /** Each open string that was heard. `handCents` is where most fingered notes lay. */
