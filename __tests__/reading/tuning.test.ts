@@ -103,6 +103,10 @@ test('one tone is shown from the session’s A, and three fingered notes tell no
   expect(read(heardFrom(times(9, [71, 72, 74]), {tuningCents: 15})).tuning.source).toBe('setting');
 });
 
+test('two stray notes on one string bring no advice to retune', () => {
+  expect(tags(asHeard(times(2, [{midi: 55, offCents: 23}])))).toEqual([]);
+});
+
 test('half of the notes sharp is no tuning', () => {
   const passage = [74, 78, 81, 83, 86, 85, 86, 88].map(midi => ({
     midi,
@@ -154,6 +158,13 @@ describe('pure fifths', () => {
       );
     },
   );
+
+  test('a soloist who takes them twice as far, and strays besides, is not corrected', () => {
+    const strays = {59: 6, 64: -5, 67: 6, 72: -4, 74: 7, 79: -5};
+    const biasOf = midi => 2 * pythagoreanCents(midi) + (strays[midi] ?? 0);
+    const notes = heardFrom(times(3, scaleFrom(55)), {scatterCents: 8, biasOf});
+    expect(tags(notes)).toEqual(['pythagorean']);
+  });
 
   test('pure thirds in double stops are no fault, and no Pythagorean style', () => {
     const thirds = heardFrom(SCALES, {

@@ -1,4 +1,4 @@
-import {deviation, least, sum} from 'd3-array';
+import {deviation, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {pythagoreanCents, type Temperament} from '../temperament';
 import {sharedError, sharedLevel, type Estimate} from './level';
@@ -23,6 +23,10 @@ export interface Pegs extends Pick<Tuning, 'source' | 'cents' | 'differs' | 'str
 const HAND_ERROR_CENTS = 5;
 const HAND_ON_STRING_ERROR_CENTS = 8;
 const LEAST_NAMES = 4;
+/** A string that is off by less still counts, so that the tuning doesn't jump as it becomes clearly off. */
+const FAR_STRING_CENTS = 14;
+/** A stray note or two on one open string, with nothing else, say nothing of the violin. */
+const LEAST_NOTES_ON_ONE_STRING = 3;
 
 /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
 const LEAST_DIFFERENCE_CENTS = 5;
@@ -50,7 +54,7 @@ const errorOfHand = (fingered: readonly NoteLevel[]) =>
     (deviation(fingered, ({cents}) => cents) ?? 0) / Math.sqrt(fingered.length) || 0,
   );
 
-/** The violin's A, for strings tuned in equal or in pure fifths, whichever they fit. */
+/** The violin's A, for strings tuned in equal or in pure fifths, each counting by how well they fit it. */
 function levelOfViolin(
   strings: readonly StringLevel[],
   hand: readonly Estimate[],
@@ -62,12 +66,10 @@ function levelOfViolin(
       cents: string.cents - part * otherFifths(string.midi),
     }));
     const cents = sharedLevel([...placed, ...hand]);
-    return {
-      cents,
-      misfit: sum(placed, string => Math.abs(string.cents - cents) / string.errorCents),
-    };
+    const misfit = sum(placed, string => Math.abs(string.cents - cents) / string.errorCents);
+    return {cents, weight: Math.exp(-misfit)};
   });
-  return least(fits, ({misfit}: (typeof fits)[number]) => misfit)?.cents ?? 0;
+  return sum(fits, ({cents, weight}) => cents * weight) / sum(fits, ({weight}) => weight);
 }
 
 /** Takes the tuning from the open strings, and from the `fingered` notes only as far as they can tell. */
@@ -87,9 +89,19 @@ export function pegsOf(
   const agreeing = agreeingStrings(heard, {otherFifths, stoppedCents});
   const hand = handCents === null ? [] : handEstimates(fingered, heard);
   const source = heard.length > 0 ? 'strings' : hand.length > 0 ? 'notes' : 'setting';
-  const cents = source === 'setting' ? 0 : levelOfViolin(agreeing, hand, otherFifths);
+  const telling = heard.filter(
+    string =>
+      Math.abs(string.cents - sharedLevel(agreeing)) < FAR_STRING_CENTS ||
+      agreeing.includes(string),
+  );
+  const cents = source === 'setting' ? 0 : levelOfViolin(telling, hand, otherFifths);
   const error = source === 'strings' ? chanceOfLevel(agreeing) : errorOfHand(fingered);
-  const differs = Math.abs(cents) >= Math.max(LEAST_DIFFERENCE_CENTS, CLEAR_ERRORS * error);
+  const isTold =
+    handCents !== null ||
+    heard.length > 1 ||
+    sum(heard, ({count}) => count) >= LEAST_NOTES_ON_ONE_STRING;
+  const differs =
+    isTold && Math.abs(cents) >= Math.max(LEAST_DIFFERENCE_CENTS, CLEAR_ERRORS * error);
   return {
     source,
     cents,

@@ -1,36 +1,47 @@
-import {least, mean, sum} from 'd3-array';
+import {mean, sum} from 'd3-array';
 import {clamp} from '../clamp';
 import {isOpenString} from '../fingerboard';
 import {sharedLevel} from './level';
 import type {NoteLevel} from './noteLevels';
 
-/** Soloists take pure fifths up to twice as far as Pythagoras. */
-const STRENGTHS = [1, 1.5, 2];
-/** A note this many squared errors away is a fault of its own, and counts no further. */
-const OUTLIER = 9;
-/** More than one outlier can give, so a single sharp leading note makes no style. */
-const LEAST_GAIN = 14;
+/** Soloists take pure fifths up to twice as far as Pythagoras. Less than `least` is no style. */
+const STRENGTH = {least: 0.7, plain: 1, most: 2};
+
+/** In standard errors: of the slope, and of the slope without any one note, in all its octaves. */
+const CLEAR_ERRORS = {all: 3.3, withoutOne: 2};
+
+const LEAST_NAMES = 6;
 
 const withoutStyle = (levels: readonly NoteLevel[], strength: number): NoteLevel[] =>
   levels.map(level => ({...level, cents: level.cents - strength * level.pureCents}));
 
-function misfitOf(levels: readonly NoteLevel[]): number {
-  const shared = sharedLevel(levels);
-  return sum(levels, ({cents, errorCents}) =>
-    Math.min(OUTLIER, ((cents - shared) / errorCents) ** 2),
+/** The weighted slope of the notes' offsets on those of pure fifths. Notes that stray from the line widen its error. */
+function slopeOf(levels: readonly NoteLevel[]) {
+  const weighted = (valueOf: (level: NoteLevel) => number) =>
+    sum(levels, level => valueOf(level) / level.errorCents ** 2);
+  const weight = weighted(() => 1);
+  const middle = weighted(level => level.pureCents) / weight;
+  const meanCents = weighted(level => level.cents) / weight;
+  const spread = weighted(level => (level.pureCents - middle) ** 2);
+  const slope = weighted(level => (level.pureCents - middle) * level.cents) / spread;
+  const misfit = weighted(
+    level => (level.cents - meanCents - slope * (level.pureCents - middle)) ** 2,
   );
+  return {slope, errors: slope * Math.sqrt(spread / Math.max(1, misfit / (levels.length - 2)))};
 }
 
-/** 1 for Pythagorean intonation and more for an exaggerated one; 0 unless that fits clearly better than equal temperament. */
+/** 1 for Pythagorean intonation and more for an exaggerated one. 0 unless that is clear, and more than one high leading note. */
 function strengthOf(levels: readonly NoteLevel[]): number {
-  const fits = STRENGTHS.map(strength => ({
-    strength,
-    misfit: misfitOf(withoutStyle(levels, strength)),
-  }));
-  const best = least(fits, ({misfit}: (typeof fits)[number]) => misfit) ?? fits[0];
-  // Where the notes stray from every system, one will fit better by luck.
-  const straying = Math.max(1, best.misfit / levels.length);
-  return misfitOf(levels) - best.misfit > LEAST_GAIN * straying ? best.strength : 0;
+  const {slope, errors} = slopeOf(levels);
+  const holdsWithout = ({midi}: NoteLevel) =>
+    slopeOf(levels.filter(level => (level.midi - midi) % 12 !== 0)).errors >=
+    CLEAR_ERRORS.withoutOne;
+  const isClear =
+    levels.length >= LEAST_NAMES &&
+    slope >= STRENGTH.least &&
+    errors >= CLEAR_ERRORS.all &&
+    levels.every(holdsWithout);
+  return isClear ? clamp(slope, STRENGTH.plain, STRENGTH.most) : 0;
 }
 
 /** The notes that the style raises or lowers lie two fifths or more from the middle of the scale. */

@@ -25,7 +25,7 @@ const isUsual = (hz: number) =>
 
 /** The whole-number A to set in place of retuning, if people tune to it and no string disagrees. */
 export function usualA4Of({a4Hz, differs, strings}: Tuning): number | null {
-  const agree = strings.every(({cents, isOff}) => !isOff && Math.abs(cents) <= AGREEING_CENTS);
+  const agree = strings.every(({cents}) => Math.abs(cents) <= AGREEING_CENTS);
   return differs && agree && isUsual(a4Hz) ? Math.round(a4Hz) : null;
 }
 
