@@ -9,6 +9,7 @@ import {playedSession} from '../../synth/playedSession';
 import {createRandom} from '../../synth/random';
 import {
   G_MAJOR_FIRST_POSITION,
+  G_MAJOR_OCTAVE,
   heardFrom,
   read,
   retuned,
@@ -101,6 +102,15 @@ test('after a retuning, the earlier notes are judged by the tuning that they had
 test('one tone is shown from the session’s A, and three fingered notes tell no tuning', () => {
   expect(read(asHeard([{midi: 69, offCents: 35}])).notes[0].cents).toBe(35);
   expect(read(heardFrom(times(9, [71, 72, 74]), {tuningCents: 15})).tuning.source).toBe('setting');
+});
+
+test('a note that is true to its own string is not blamed, where two strings disagree a little', () => {
+  const offsets = {55: -42, 57: -42, 59: -42, 60: -42, 62: -23, 64: -50, 66: -18, 67: -30};
+  const scales = played(createRandom(1), times(6, G_MAJOR_OCTAVE), {scatterCents: 3});
+  const notes = asHeard(
+    scales.map(({midi, offCents}) => ({midi, offCents: offCents + offsets[midi]})),
+  );
+  expect(tags(notes)).toEqual(['tuningOffset', 'biasedNote 64']);
 });
 
 test('two stray notes on one string bring no advice to retune', () => {

@@ -19,6 +19,26 @@ export function carriedCents(
   return carried;
 }
 
+/** Pure fifths alone put a string up to 4 cents from its place. */
+const LEAST_STRING_CENTS = 6;
+
+/**
+ * By MIDI number, how much of a note's offset its own string has too. The finger is not blamed for
+ * that, even if the string is too near the others to be called off.
+ */
+export function sharedWithStringCents(
+  levels: readonly NoteLevel[],
+  strings: readonly {midi: number; cents: number}[],
+): number[] {
+  const shared: number[] = [];
+  for (const string of strings.filter(({cents}) => Math.abs(cents) >= LEAST_STRING_CENTS)) {
+    stoppedOn(string.midi, levels).forEach(
+      ({midi, cents}) => (shared[midi] = nearerZero(cents, string.cents)),
+    );
+  }
+  return shared;
+}
+
 /** How much of a note's offset it needed to make its double stop pure, if that was pure. */
 export function pureIntervalPart(
   cents: number,

@@ -4,7 +4,7 @@ import {isOpenString, staysInFirstPosition} from '../fingerboard';
 import {spell, type Key, type Spelled} from '../key';
 import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../noteTotals';
 import {pythagoreanCents, targetCents} from '../temperament';
-import {carriedCents, pureIntervalPart} from './allowances';
+import {carriedCents, pureIntervalPart, sharedWithStringCents} from './allowances';
 import {clearKeyOf, meaningsOf, type Meanings} from './meaning';
 import {melodyOf} from './melody';
 import {levelsOf} from './noteLevels';
@@ -94,6 +94,8 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
     pegs.strings.filter(string => string.isOff),
   );
 
+  const ofString = sharedWithStringCents(plainLevels(referenceCents), pegs.strings);
+
   const [all, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
   for (let i = 0; i < notes.length; i++) {
     const note = notes[i];
@@ -114,7 +116,7 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
     note.cents = toTenths(note.cents - pure - referenceCents);
     note.fingerCents =
       note.cents -
-      (carried[midi] ?? 0) -
+      (ofString[midi] ?? 0) -
       (partnerCents === undefined ? (styleCents[midi] ?? 0) : 0);
     note.landedCents = landedCents === undefined ? null : note.cents + landedCents - heardCents;
   }
