@@ -21,7 +21,7 @@ export function noteFaultsOf(estimates: readonly NoteEstimate[], circumstances: 
     ...biasedNotesOf(notes, aim, circumstances).filter(note => !isItsFinger(note)),
     ...scatteredNotesOf(notes, circumstances.table),
   ];
-  return {aim, ofHand, ofNotes: ofNotes.sort(byCost)};
+  return {ofHand, ofNotes: ofNotes.sort(byCost)};
 }
 
 /** The style raises or lowers a note audibly from here. */

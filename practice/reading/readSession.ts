@@ -89,12 +89,12 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
       .map(level => ({...level, cents: level.cents - (styleCents[level.midi] ?? 0) - fromCents}));
   const {handCents, ...pegs} = pegsOf(offsets, plainLevels(0), temperament);
   const referenceCents = referenceOf({handCents, ...pegs});
+  const levelsFromReference = plainLevels(referenceCents);
   const carried = carriedCents(
-    plainLevels(referenceCents),
+    levelsFromReference,
     pegs.strings.filter(string => string.isOff),
   );
-
-  const ofString = sharedWithStringCents(plainLevels(referenceCents), pegs.strings);
+  const ofString = sharedWithStringCents(levelsFromReference, pegs.strings);
 
   const [all, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
   for (let i = 0; i < notes.length; i++) {
