@@ -2,7 +2,7 @@ import React, {type ReactNode} from 'react';
 import {Dimensions, StyleSheet, View} from 'react-native';
 import Svg, {Text, type TextProps} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {useSize} from '../controls';
+import {useWidth} from '../controls';
 import {COLUMN_DP, FONTS, GUTTER_DP} from '../theme';
 
 interface ChartFrameProps {
@@ -19,7 +19,7 @@ export const columnWidthDp = (): number =>
 
 /** A drawing as wide as its column. */
 export function ChartFrame({heightDp, description, testID, children}: ChartFrameProps) {
-  const {widthDp, onLayout} = useSize(columnWidthDp());
+  const {widthDp, onLayout} = useWidth(columnWidthDp());
   return (
     <View
       accessible

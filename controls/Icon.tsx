@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import React from 'react';
+import React, {memo} from 'react';
 import {useTheme} from 'styled-components/native';
 import type {Tone} from './Text';
 
@@ -14,6 +14,6 @@ interface IconProps {
   tone?: Tone;
 }
 
-export function Icon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
+export const Icon = memo(function GlyphIcon({glyph, sizeDp = 24, tone = 'text'}: IconProps) {
   return <MaterialDesignIcons aria-hidden name={glyph} size={sizeDp} color={useTheme()[tone]} />;
-}
+});

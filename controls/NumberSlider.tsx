@@ -9,7 +9,7 @@ import {onKeys} from './keys';
 import {Fill, Row, Stack} from './layout';
 import {Detail, Heading, Prose} from './Text';
 import {Touchable} from './Touchable';
-import {useSize} from './useSize';
+import {useWidth} from './useSize';
 
 /** A drag that goes this far up or down before it goes sideways scrolls the page. */
 const SCROLL_DP = 8;
@@ -45,7 +45,7 @@ export function NumberSlider({
   onChange,
 }: NumberSliderProps) {
   const theme = useTheme();
-  const {widthDp, onLayout} = useSize();
+  const {widthDp, onLayout} = useWidth();
   const [dragged, setDragged] = useState<number | null>(null);
   const landed = useRef<NativeTouchEvent | null>(null);
   const shown = dragged ?? value;

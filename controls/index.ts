@@ -15,4 +15,4 @@ export * from './Text';
 export {Field, TextField} from './TextField';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
-export {useSize} from './useSize';
+export {useSize, useWidth} from './useSize';

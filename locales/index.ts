@@ -33,6 +33,9 @@ i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  // Unless these are given, every lookup first guesses whether its key is a sentence.
+  keySeparator: '.',
+  nsSeparator: false,
   resources: Object.fromEntries(
     Object.entries(TRANSLATIONS).map(([language, translation]) => [language, {translation}]),
   ),

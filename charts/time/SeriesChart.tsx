@@ -1,6 +1,6 @@
 import {bisector} from 'd3-array';
 import React, {useMemo, useState} from 'react';
-import {Detail, Stack, useSize} from '../../controls';
+import {Detail, Stack, useWidth} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Series, SeriesPoint} from '../../practice/trends/series';
 import {ChartFrame, columnWidthDp} from '../ChartFrame';
@@ -25,7 +25,7 @@ interface SeriesChartProps {
 /** One value for each session over time, with a crosshair that follows the finger. */
 export function SeriesChart({title, series, bandCents, onOpenSession}: SeriesChartProps) {
   const words = useWords();
-  const {widthDp, onLayout} = useSize(columnWidthDp());
+  const {widthDp, onLayout} = useWidth(columnWidthDp());
   const {points, measure} = series;
   const scales = useMemo(() => scalesOf(series, widthDp, bandCents), [series, widthDp, bandCents]);
   const description = useMemo(() => describeSeries(title, series, words), [title, series, words]);

@@ -1,14 +1,14 @@
 import React, {useEffect, useMemo, useState} from 'react';
 import {Circle, Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {Stack, useSize} from '../../controls';
+import {Stack, useWidth} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
 import {clamp} from '../../practice/clamp';
 import type {SessionReading} from '../../practice/reading';
 import {SPOKEN_PARTS, type Outline} from '../../practice/report/outline';
 import {triesOfReading} from '../../practice/tries/ofReading';
-import {ChartFrame} from '../ChartFrame';
+import {ChartFrame, columnWidthDp} from '../ChartFrame';
 import {Scrubber} from '../time/Scrubber';
 import {centsScale, heightOf, PLOT_DP, timeScale} from './layout';
 import {NoteDetails, NoteStepper} from './NoteReadout';
@@ -73,7 +73,7 @@ export function Timeline({outline, reading, toleranceCents, shown}: TimelineProp
     () => (chosen === null ? [] : (places.find(at => at.includes(chosen)) ?? [chosen])),
     [places, chosen],
   );
-  const size = useSize();
+  const size = useWidth(columnWidthDp());
   const timeAt = (within: View, acrossDp: number) =>
     timeScale(within, size.widthDp).clamp(true).invert(acrossDp);
 

@@ -1,6 +1,6 @@
 import React from 'react';
 import styled from 'styled-components/native';
-import {Fill, IconButton, Row, useSize} from '../../controls';
+import {Fill, IconButton, Row, useWidth} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {TOUCH_DP} from '../../theme';
 import {Scrubber} from '../time/Scrubber';
@@ -42,7 +42,7 @@ interface ZoomBarProps {
 /** Where the view lies in the whole session. Dragging moves it. */
 export function ZoomBar({view, endMs, isReady, onZoom, onMove}: ZoomBarProps) {
   const {t, clock} = useWords();
-  const {widthDp, onLayout} = useSize();
+  const {widthDp, onLayout} = useWidth();
   const spanMs = spanOf(view);
   const nextMs = view.toMs < endMs - 1 ? view.toMs : 0;
   return (

@@ -1,20 +1,16 @@
-import React, {useDeferredValue, useMemo, useState} from 'react';
+import React, {memo, useDeferredValue, useState} from 'react';
 import styled from 'styled-components/native';
 import {Button, Dropdown, EmptyState, Loading, Row, ScrollColumn, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {historyItems, SORT_ORDERS, type SortOrder} from '../../practice/historyList';
-import {searchByLabel} from '../../practice/search';
-import {sessionsInRange, type Range} from '../../practice/range';
+import {SORT_ORDERS, type SortOrder} from '../../practice/historyList';
+import type {Range} from '../../practice/range';
 import {textDp} from '../../theme';
 import {openScreen} from '../shell/routes';
 import {Screen} from '../shell/Screen';
+import {ChosenSessions} from './ChosenSessions';
 import {Filters} from './Filters';
-import {SessionList} from './SessionList';
-import {useHistoryInView} from './useHistoryInView';
+import {useHistoryInView, type HistoryInView} from './useHistoryInView';
 import {useOnNotice} from './useOnNotice';
-
-/** More than a screenful, and than any week's. */
-const FIRST_SESSIONS = 60;
 
 const Search = styled.View`
   flex: 1 1 ${textDp(130)}px;
@@ -24,25 +20,12 @@ const Sort = styled.View`
   max-width: 100%;
 `;
 
-export function HistoryScreen() {
+const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
   const {t} = useWords();
-  const {loaded, sessions, today} = useHistoryInView();
   const [range, setRange] = useState<Range>('all');
   const [order, setOrder] = useState<SortOrder>('newest');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
-
-  // The screen opens on the newest sessions, and the years before them follow a moment later.
-  const isOpening = useDeferredValue(false, true);
-  const listed = useMemo(
-    () => (isOpening ? sessions.slice(-FIRST_SESSIONS) : sessions),
-    [isOpening, sessions],
-  );
-  // The search comes first, so that a label outside the range is not swapped for one like it.
-  const items = useMemo(
-    () => historyItems(sessionsInRange(searchByLabel(listed, query), range, today), order),
-    [listed, query, range, today, order],
-  );
 
   function showAll() {
     setTyped('');
@@ -83,31 +66,21 @@ export function HistoryScreen() {
     <Screen title={t('screens.History')} tools={tools}>
       {!loaded ? (
         <Loading />
-      ) : items.length > 0 ? (
-        <SessionList
-          // Another choice of sessions starts again at the top.
-          key={`${range} ${order} ${query}`}
-          items={items}
-          today={today}
-          latestToleranceCents={sessions[sessions.length - 1].toleranceCents}
-        />
+      ) : sessions.length > 0 ? (
+        <ChosenSessions {...{sessions, today, query, range, order}} onShowAll={showAll} />
       ) : (
         <ScrollColumn>
-          {sessions.length === 0 ? (
-            <EmptyState
-              icon="history"
-              title={t('history.empty.title')}
-              message={t('history.empty.message')}
-            >
-              <Button label={t('common.toLive')} icon="violin" onPress={() => openScreen('Live')} />
-            </EmptyState>
-          ) : (
-            <EmptyState icon="magnify" title={t('history.noMatch')}>
-              <Button label={t('history.showAll')} onPress={showAll} />
-            </EmptyState>
-          )}
+          <EmptyState
+            icon="history"
+            title={t('history.empty.title')}
+            message={t('history.empty.message')}
+          >
+            <Button label={t('common.toLive')} icon="violin" onPress={() => openScreen('Live')} />
+          </EmptyState>
         </ScrollColumn>
       )}
     </Screen>
   );
-}
+});
+
+export const HistoryScreen = () => <History {...useHistoryInView()} />;

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import React, {memo, useCallback, useRef, type RefObject} from 'react';
+import React, {memo, useCallback, useRef, useState, type RefObject} from 'react';
 import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -15,6 +15,7 @@ import {WeekHeading} from './WeekHeading';
 // Rows keep their own gutters, so that they slide from edge to edge.
 const Line = styled(Column)`
   padding: 0;
+  gap: 0px;
   overflow: hidden;
 `;
 
@@ -24,6 +25,12 @@ const kindOf = (item: HistoryItem) => item.kind;
 
 /** A new or restored session at the top must come into view, not be held above it. */
 const UNANCHORED = {disabled: true};
+
+/** How far beyond the screen rows are drawn. A list that is only looked at needs just the next one. */
+const AHEAD_DP = {atRest: 30, scrolled: 250};
+
+/** FlashList lays out the whole list again for each batch of its first rows. */
+const IN_FEW_BATCHES = {initialDrawBatchSize: 12};
 
 interface SessionListProps {
   items: HistoryItem[];
@@ -37,7 +44,8 @@ const Rows = memo(function List({
   latestToleranceCents,
   place,
 }: SessionListProps & {place: RefObject<ScrollPlace | null>}) {
-  const scrolling = useScrollPlace<HistoryItem>(place, items.length);
+  const {onScroll, ...opening} = useScrollPlace<HistoryItem>(place, items.length);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const {bottom} = useSafeAreaInsets();
   const renderItem: ListRenderItem<HistoryItem> = useCallback(
     ({item}) => (
@@ -53,7 +61,13 @@ const Rows = memo(function List({
   );
   return (
     <FlashList
-      {...scrolling}
+      {...opening}
+      onScroll={() => {
+        onScroll();
+        setHasScrolled(true);
+      }}
+      drawDistance={hasScrolled ? AHEAD_DP.scrolled : AHEAD_DP.atRest}
+      overrideProps={IN_FEW_BATCHES}
       testID="history-list"
       data={items}
       renderItem={renderItem}

@@ -71,7 +71,7 @@ export const SessionRow = memo(function HistoryRow({
   return (
     <SwipeToDelete itemId={id} onDelete={remove}>
       {isAtRest => (
-        <Row $gap={0}>
+        <>
           <Opener
             testID="history-row"
             aria-label={`${t('history.row.spoken', facts)}${leftOut ? ` ${t('history.row.leftOut')}` : ''}`}
@@ -103,7 +103,7 @@ export const SessionRow = memo(function HistoryRow({
           <Deleter aria-label={t('history.row.delete', facts)} onPress={remove}>
             <Icon glyph="trash-can-outline" sizeDp={20} tone="detail" />
           </Deleter>
-        </Row>
+        </>
       )}
     </SwipeToDelete>
   );

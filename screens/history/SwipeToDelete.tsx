@@ -1,5 +1,5 @@
-import React, {useLayoutEffect, type ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import React, {useLayoutEffect, useState, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -13,7 +13,7 @@ const SLOP_DP = 14;
 const DELETE_DP = 110;
 const SLIDE = {duration: 160};
 
-// Inset, so that no red edge shows round a row at rest.
+// Inset, so that no red edge shows round a row that has slid back.
 const Underside = styled.View`
   position: absolute;
   top: 1px;
@@ -34,16 +34,22 @@ interface SwipeToDeleteProps {
   children: (isAtRest: () => boolean) => ReactNode;
 }
 
-/** Swipes go to the left only: one to the right opens the menu. */
+/** A row that slides within its parent. Swipes go to the left only: one to the right opens the menu. */
 export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps) {
   const {width} = useWindowDimensions();
   const offsetDp = useSharedValue(0);
   useLayoutEffect(() => offsetDp.set(0), [itemId, offsetDp]);
+  // Few rows are ever swiped, so a row has no underside until then.
+  const [hasUnderside, setHasUnderside] = useState(false);
 
   const swipe = usePanGesture({
     activeOffsetX: -SLOP_DP,
     failOffsetX: SLOP_DP,
     failOffsetY: [-SLOP_DP, SLOP_DP],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setHasUnderside, true);
+    },
     onUpdate: ({translationX}) => {
       'worklet';
       offsetDp.set(Math.min(0, translationX));
@@ -63,15 +69,19 @@ export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps) 
   const slid = useAnimatedStyle(() => ({transform: [{translateX: offsetDp.get()}]}));
 
   return (
-    <View>
-      <Underside>
-        <Icon glyph="trash-can-outline" sizeDp={28} tone="onColour" />
-      </Underside>
+    <>
+      {hasUnderside && (
+        <Underside>
+          <Icon glyph="trash-can-outline" sizeDp={28} tone="onColour" />
+        </Underside>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[{backgroundColor: useTheme().page}, slid]}>
+        <Animated.View style={[styles.row, {backgroundColor: useTheme().page}, slid]}>
           {children(() => offsetDp.get() === 0)}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({row: {flexDirection: 'row', alignItems: 'center'}});

@@ -1,4 +1,4 @@
-import React, {useMemo, useState} from 'react';
+import React, {useState} from 'react';
 import {FindingList} from '../../charts/FindingList';
 import {Fingerboard} from '../../charts/Fingerboard';
 import {NoteTable} from '../../charts/NoteTable';
@@ -7,11 +7,11 @@ import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/reading';
 import type {Trends} from '../../practice/trends';
 import {MIN_PRACTICE_DAYS} from '../../practice/trends/likeWithLike';
-import {noteReportOf} from '../../practice/trends/noteReport';
 import {practiceDaysOf} from '../../practice/trends/points';
 import {isFixed} from '../../practice/trends/whatChanged';
 import {weakestNotes} from '../../practice/weakestNotes';
 import {LandingTrend} from './LandingTrend';
+import {noteReportFor} from './noteReportFor';
 import {SubjectDialog, SubjectTrend} from './SubjectTrend';
 import {WhatChanged} from './WhatChanged';
 
@@ -20,7 +20,7 @@ const WEAKEST_COUNT = 5;
 /** All about single notes, fingers and leaps. Each leads to a trend of its own. */
 export function NoteSections({trends}: {trends: Trends}) {
   const {t, noteName} = useWords();
-  const report = useMemo(() => noteReportOf(trends.dated), [trends]);
+  const report = noteReportFor(trends);
   const {rows, toleranceCents, advice, landings} = report;
   const weakest = weakestNotes(rows, WEAKEST_COUNT);
   const fixedSince = weakest

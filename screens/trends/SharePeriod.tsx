@@ -3,7 +3,7 @@ import {Button, Detail, Dialog, MessageBox, Row, Toggle} from '../../controls';
 import {periodTextOf} from '../../format/periodText';
 import {useWords} from '../../format/useWords';
 import type {Trends} from '../../practice/trends';
-import {noteReportOf} from '../../practice/trends/noteReport';
+import {noteReportFor} from './noteReportFor';
 import {useShareText} from './useShareText';
 
 /** Shows what would be sent. Labels are off each time that it opens. */
@@ -11,7 +11,7 @@ function ShareDialog({trends, onClose}: {trends: Trends; onClose: () => void}) {
   const words = useWords();
   const {t} = words;
   const [withLabels, setWithLabels] = useState(false);
-  const report = useMemo(() => noteReportOf(trends.dated), [trends]);
+  const report = noteReportFor(trends);
   const text = useMemo(
     () => periodTextOf(trends, report, withLabels, words),
     [trends, report, withLabels, words],

@@ -1,4 +1,4 @@
-import React, {useMemo, useState} from 'react';
+import React, {memo, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Column, Detail, Dropdown, Footer, Loading, ScrollColumn} from '../../controls';
@@ -14,7 +14,7 @@ import {
 import {selectPendingDigests, useAppSelector} from '../../store';
 import {COLUMN_DP, GUTTER_DP, useTextScale} from '../../theme';
 import {Filters} from '../history/Filters';
-import {useHistoryInView} from '../history/useHistoryInView';
+import {useHistoryInView, type HistoryInView} from '../history/useHistoryInView';
 import {useOnNotice} from '../history/useOnNotice';
 import {Screen} from '../shell/Screen';
 import {NoTrend} from './NoTrend';
@@ -39,9 +39,8 @@ function StillReading() {
   return pending > 0 && <Detail>{t('trends.reading', {sessions: number(pending)})}</Detail>;
 }
 
-export function TrendsScreen() {
+const Trends = memo(function Page({loaded, sessions: history, today}: HistoryInView) {
   const {t} = useWords();
-  const {loaded, sessions: history, today} = useHistoryInView();
   const [chosenRange, setRange] = useState<Range | null>(null);
   const [chosenKey, setChosenKey] = useState(ALL_PIECES);
   useOnNotice('allDeleted', () => {
@@ -110,4 +109,6 @@ export function TrendsScreen() {
       )}
     </Screen>
   );
-}
+});
+
+export const TrendsScreen = () => <Trends {...useHistoryInView()} />;

@@ -1,0 +1,61 @@
+import React, {useDeferredValue, useMemo} from 'react';
+import {Button, EmptyState, ScrollColumn} from '../../controls';
+import {useWords} from '../../format/useWords';
+import {historyItems, type SortOrder} from '../../practice/historyList';
+import type {LocalDay} from '../../practice/localDay';
+import {sessionsInRange, type Range} from '../../practice/range';
+import {searchByLabel} from '../../practice/search';
+import type {Session} from '../../practice/session';
+import {SessionList} from './SessionList';
+
+/** More than a screenful, and than any week's. */
+const FIRST_SESSIONS = 60;
+
+interface ChosenSessionsProps {
+  /** At least one, oldest first. */
+  sessions: readonly Session[];
+  today: LocalDay;
+  query: string;
+  range: Range;
+  order: SortOrder;
+  onShowAll: () => void;
+}
+
+/** The sessions that the header's tools let through, or a way out if there are none. */
+export function ChosenSessions({
+  sessions,
+  today,
+  query,
+  range,
+  order,
+  onShowAll,
+}: ChosenSessionsProps) {
+  const {t} = useWords();
+  // The screen opens on the newest sessions, and the years before them follow a moment later.
+  const isOpening = useDeferredValue(false, true);
+  const listed = useMemo(
+    () => (isOpening ? sessions.slice(-FIRST_SESSIONS) : sessions),
+    [isOpening, sessions],
+  );
+  // The search comes first, so that a label outside the range is not swapped for one like it.
+  const items = useMemo(
+    () => historyItems(sessionsInRange(searchByLabel(listed, query), range, today), order),
+    [listed, query, range, today, order],
+  );
+
+  return items.length > 0 ? (
+    <SessionList
+      // Another choice of sessions starts again at the top.
+      key={`${range} ${order} ${query}`}
+      items={items}
+      today={today}
+      latestToleranceCents={sessions[sessions.length - 1].toleranceCents}
+    />
+  ) : (
+    <ScrollColumn>
+      <EmptyState icon="magnify" title={t('history.noMatch')}>
+        <Button label={t('history.showAll')} onPress={onShowAll} />
+      </EmptyState>
+    </ScrollColumn>
+  );
+}
