@@ -52,3 +52,29 @@ test('a backup moves to another browser, under any name, and a cut one is refuse
   await page.getByRole('button', {name: /50\.0\s%/}).click();
   await expect(page.getByTestId('summary-accuracy')).toHaveText(/^50\.0\s%$/);
 });
+
+// A session that is played clears the search by itself, so here the sessions come from a backup.
+test('History’s search and period do not survive "Delete all data"', async ({openApp}) => {
+  const page = await openApp({query: '?demo&history=3'});
+  await openScreen(page, 'History');
+  await page.getByLabel('Search labels').fill('paganini');
+  await page.getByRole('radio', {name: '7 days'}).click();
+  await expect(shown(page, 'No sessions match')).toBeVisible();
+
+  await openScreen(page, 'Settings');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Save a backup').click();
+  const file = readFileSync(await (await downloading).path());
+  await button(page, 'Delete all data').click();
+  await button(page, 'Continue').click();
+  await button(page, 'Delete everything').click();
+  await expect(shown(page, 'All data deleted')).toBeVisible();
+  await pickFile(page, file);
+  await button(page, 'Restore').click();
+  await expect(shown(page, 'Sessions added: 3.')).toBeVisible();
+
+  await openScreen(page, 'History');
+  await expect(page.getByLabel('Search labels')).toHaveValue('');
+  await expect(page.getByRole('radio', {name: 'All'})).toBeChecked();
+  await expect(page.getByTestId('history-row')).toHaveCount(3);
+});
