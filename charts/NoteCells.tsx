@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {memo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Compact, Detail, Row, type Tone} from '../controls';
@@ -97,7 +97,13 @@ export function NoteTableHead() {
 }
 
 /** With very large text, two lines take the place of the columns. */
-export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCents: number}) {
+export const NoteCells = memo(function Cells({
+  row,
+  toleranceCents,
+}: {
+  row: NamedTotals;
+  toleranceCents: number;
+}) {
   const words = useWords();
   const {hasBar, hasColumns} = useFit();
   const cents = roundedMeanCents(row, toleranceCents);
@@ -132,4 +138,4 @@ export function NoteCells({row, toleranceCents}: {row: NamedTotals; toleranceCen
       <Cell $column="cents">{mean}</Cell>
     </>
   );
-}
+});

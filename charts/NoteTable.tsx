@@ -18,7 +18,7 @@ interface NoteRowProps {
 }
 
 /** A row of the table. Its children show under it while it is expanded. */
-export function NoteRow({
+function NoteRow({
   row,
   toleranceCents,
   expanded,
@@ -54,7 +54,7 @@ interface NoteTableProps {
   renderDetail: (row: NamedTotals) => ReactNode;
 }
 
-/** A table of a few rows. A long one goes into a list, as `NoteTableHead` and `NoteRow`. */
+/** A row for each note, of which one at a time expands. */
 export function NoteTable({rows, toleranceCents, renderDetail}: NoteTableProps) {
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
   return (

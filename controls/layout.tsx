@@ -1,4 +1,4 @@
-import React, {type PropsWithChildren} from 'react';
+import React, {type PropsWithChildren, type Ref} from 'react';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -34,10 +34,11 @@ export const Rule = styled.View`
 `;
 
 /** A scrolling column of sections, clear of the home bar. */
-export function ScrollColumn({children}: PropsWithChildren) {
+export function ScrollColumn({ref, children}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
   const {bottom} = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
     >

@@ -1,16 +1,9 @@
 import React, {useState} from 'react';
-import styled from 'styled-components/native';
-import {Button, Column, ConfirmDialog, Row, Toggle} from '../../controls';
+import {Button, ConfirmDialog, Row, Stack, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/session';
 import {deleteSession, leaveOut, useAppDispatch} from '../../store';
-import {GUTTER_DP} from '../../theme';
 import {openScreen} from '../shell/routes';
-
-const Foot = styled(Column)`
-  padding-top: ${GUTTER_DP}px;
-  gap: 12px;
-`;
 
 export function Actions({session, onShare}: {session: Session; onShare: () => void}) {
   const {t} = useWords();
@@ -24,7 +17,7 @@ export function Actions({session, onShare}: {session: Session; onShare: () => vo
   }
 
   return (
-    <Foot>
+    <Stack $gap={12} testID="summary-actions">
       <Toggle
         label={t('summary.leaveOut.label')}
         note={t('summary.leaveOut.note')}
@@ -57,6 +50,6 @@ export function Actions({session, onShare}: {session: Session; onShare: () => vo
           onClose={() => setConfirming(false)}
         />
       )}
-    </Foot>
+    </Stack>
   );
 }

@@ -1,60 +1,30 @@
 import React, {memo, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {Fingerboard} from '../../charts/Fingerboard';
-import {Histogram} from '../../charts/Histogram';
-import {NoteTableHead} from '../../charts/NoteCells';
 import {Timeline} from '../../charts/timeline/Timeline';
-import {Column, Detail, Section} from '../../controls';
+import {Detail, Section, Stack} from '../../controls';
 import {notesInWords} from '../../format/findings';
 import {useWords} from '../../format/useWords';
-import type {Key} from '../../practice/key';
 import type {MeantTotals} from '../../practice/reading';
-import type {Report} from '../../practice/report';
 import {MAX_STORED_NOTES, type Session} from '../../practice/session';
 import {GoalsMet} from '../goals/GoalsMet';
-import {atA} from './atA';
 import {Findings} from './Findings';
-import {KeyChoice} from './KeyChoice';
 import {Landings} from './Landings';
 import {OpenStrings} from './OpenStrings';
+import {Reference} from './Reference';
 import {Score} from './Score';
 import type {Reported} from './useReport';
-
-/** Says so where cents are counted from the violin's A and not the session's. */
-function Reference({report}: {report: Report | null}) {
-  const words = useWords();
-  return (
-    report &&
-    report.referenceCents !== 0 && (
-      <Detail>{words.t('summary.countedAt', atA(Math.round(report.tuning.a4Hz), words))}</Detail>
-    )
-  );
-}
-
-function Spread({session, report}: {session: Session; report: Report}) {
-  const words = useWords();
-  const {t} = words;
-  const differsFromTable = report.referenceCents !== 0 || report.hasRenamed;
-  return (
-    <Section title={t('charts.histogram.title')} help={t('charts.histogram.help')}>
-      {differsFromTable && <Detail>{t('summary.nearest', atA(session.a4Hz, words))}</Detail>}
-      <Histogram bins={report.histogram} toleranceCents={session.toleranceCents} heightDp={150} />
-    </Section>
-  );
-}
 
 interface OverviewProps {
   session: Session;
   reported: Reported;
   rows: readonly MeantTotals[];
-  readKey: Key | null;
   /** Takes a distance from the top of the overview. */
   onScrollTo: (downDp: number) => void;
 }
 
-/** All that stands above the rows of the note table. */
+/** The score, the findings and how the session went. */
 export const Overview = memo(function SessionOverview(props: OverviewProps) {
-  const {session, reported, rows, readKey, onScrollTo} = props;
+  const {session, reported, rows, onScrollTo} = props;
   const {toleranceCents} = session;
   const words = useWords();
   const {t} = words;
@@ -71,7 +41,7 @@ export const Overview = memo(function SessionOverview(props: OverviewProps) {
   }
 
   return (
-    <Column $gap={20} ref={column} collapsable={false}>
+    <Stack $gap={20} ref={column} collapsable={false}>
       <Score session={session} tuning={report?.tuning} />
       <GoalsMet sessionId={session.id} />
       <Findings session={session} reported={reported} onShow={show} />
@@ -104,23 +74,6 @@ export const Overview = memo(function SessionOverview(props: OverviewProps) {
           </View>
         </>
       )}
-      <Section
-        title={t('charts.fingerboard.title')}
-        help={[
-          t('charts.fingerboard.help'),
-          t('summary.key.help'),
-          t('charts.fingerboard.helpPosition'),
-        ]}
-      >
-        <KeyChoice session={session} readKey={readKey} />
-        <Reference report={report} />
-        <Fingerboard rows={rows} toleranceCents={toleranceCents} />
-      </Section>
-      {report && <Spread session={session} report={report} />}
-      <Section title={t('summary.table.title')} help={t('summary.table.help')}>
-        <Reference report={report} />
-        <NoteTableHead />
-      </Section>
-    </Column>
+    </Stack>
   );
 });

@@ -1,12 +1,9 @@
 import type {RouteProp} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import React, {useCallback, useMemo, useRef, useState} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import React, {useCallback, useDeferredValue, useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
-import {NoteRow} from '../../charts/NoteTable';
 import {
   Button,
-  Column,
   HeaderDetail,
   EmptyState,
   IconButton,
@@ -19,15 +16,13 @@ import {useWords} from '../../format/useWords';
 import type {Key} from '../../practice/key';
 import type {MeantTotals} from '../../practice/reading';
 import type {Session} from '../../practice/session';
-import {worstFirst} from '../../practice/weakestNotes';
 import {selectSession, useAppSelector} from '../../store';
-import {GUTTER_DP} from '../../theme';
 import {openScreen, type StackRoutes} from '../shell/routes';
 import {Screen} from '../shell/Screen';
 import {useShareText} from '../trends/useShareText';
 import {Actions} from './Actions';
 import {LabelTitle} from './LabelTitle';
-import {NoteSpread} from './NoteSpread';
+import {NoteFigures} from './NoteFigures';
 import {Overview} from './Overview';
 import {useReport, type Reported} from './useReport';
 
@@ -72,12 +67,11 @@ function rowsOf({digest, noteTotals}: Session, {reading, damaged}: Reported): Me
 function Summary({session}: {session: Session}) {
   const words = useWords();
   const {t} = words;
-  const {bottom} = useSafeAreaInsets();
-  const {toleranceCents} = session;
-  const reported = useReport(session);
-  const {report, reading} = reported;
+  // What lies below the first screenfuls follows a moment later.
+  const isWhole = useDeferredValue(true, false);
+  const reported = useReport(session, isWhole);
+  const {report} = reported;
   const rows = rowsOf(session, reported);
-  const ranked = useMemo(() => worstFirst(rows), [rows]);
   const readKey = session.key ?? (report ?? session.digest)?.key ?? null;
   const share = useShareText(() =>
     shareTextOf(
@@ -86,12 +80,8 @@ function Summary({session}: {session: Session}) {
       words,
     ),
   );
-  const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
-  const list = useRef<FlashListRef<MeantTotals>>(null);
-  const scrollTo = useCallback(
-    (offset: number) => list.current?.scrollToOffset({offset, animated: true}),
-    [],
-  );
+  const page = useRef<ScrollView>(null);
+  const scrollTo = useCallback((y: number) => page.current?.scrollTo({y}), []);
   return (
     <Screen
       back
@@ -99,31 +89,15 @@ function Summary({session}: {session: Session}) {
       corner={<IconButton label={t('summary.shareSummary')} icon="share-variant" onPress={share} />}
       tools={<Facts session={session} readKey={readKey} />}
     >
-      <FlashList
-        ref={list}
-        data={ranked}
-        keyExtractor={row => String(row.midi)}
-        // The findings arrive after the first drawing, and must not scroll the score away.
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{paddingTop: GUTTER_DP, paddingBottom: GUTTER_DP + bottom}}
-        ListHeaderComponent={
-          <Overview {...{session, reported, rows, readKey}} onScrollTo={scrollTo} />
-        }
-        ListFooterComponent={<Actions session={session} onShare={share} />}
-        renderItem={({item: row}) => (
-          <Column>
-            <NoteRow
-              row={row}
-              toleranceCents={toleranceCents}
-              expanded={row.midi === expandedMidi}
-              onPress={() => setExpandedMidi(row.midi === expandedMidi ? null : row.midi)}
-            >
-              <NoteSpread row={row} toleranceCents={toleranceCents} notes={reading?.notes} />
-            </NoteRow>
-          </Column>
+      <ScrollColumn ref={page}>
+        <Overview {...{session, reported, rows}} onScrollTo={scrollTo} />
+        {isWhole && (
+          <>
+            <NoteFigures {...{session, reported, rows, readKey}} />
+            <Actions session={session} onShare={share} />
+          </>
         )}
-      />
+      </ScrollColumn>
     </Screen>
   );
 }
