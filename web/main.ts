@@ -1,10 +1,7 @@
-import {AppRegistry} from 'react-native';
-import {createApp} from '../App';
 import {systemLanguageTags} from '../device/systemLanguages';
 import {i18n} from '../locales';
 import {resolveLanguage} from '../locales/languages';
 import {createAppStore, openApp} from '../store';
-import {followBackButton} from './backButton';
 import {loadFonts} from './fonts';
 import {becomeOnlyTab} from './onlyTab';
 
@@ -26,11 +23,8 @@ if (address.has('history')) {
   await fillWithSimulatedHistory(address);
 }
 
-// Storage opens while the fonts load.
+// Storage opens while the screens' code and the fonts load.
 const store = createAppStore();
 store.dispatch(openApp());
-await loadFonts();
-
-followBackButton();
-AppRegistry.registerComponent('app', () => createApp(store));
-AppRegistry.runApplication('app', {rootTag: root});
+const [{showApp}] = await Promise.all([import('./showApp'), loadFonts()]);
+showApp(store, root);
