@@ -134,3 +134,44 @@ test('many goals at once are each scored on the notes of their own scope', () =>
     {seed: 1, numRuns: 50},
   );
 });
+
+test('a scoped goal is met by the first good session while it was active, whatever came before', () => {
+  const session = fc.record({
+    count: fc.integer({min: 15, max: 25}),
+    cents: fc.integer({min: 1, max: 12}),
+  });
+  const minute = fc.nat(12);
+  fc.assert(
+    fc.property(fc.array(session, {maxLength: 12}), minute, minute, (history, pausedAt, pause) => {
+      const sessions = history.map(({count, cents}, index) =>
+        played(at(3, 9, 2 * index), [...notes(count, cents), ...notes(30, 0, 60)]),
+      );
+      const stampBefore = index => (sessions[index]?.stamp ?? at(4).getTime()) - 1;
+      const goal = {
+        ...goalOf({metric: 'meanAbsCents', target: 4, noteScope: {minMidi: 69, maxMidi: 70}}),
+        activeSpans: [
+          {after: 0, until: stampBefore(pausedAt)},
+          {after: stampBefore(pausedAt + pause), until: null},
+        ],
+      };
+      const counted = history
+        .map((each, index) => ({...each, index}))
+        .filter(({index}) => index < pausedAt || index >= pausedAt + pause);
+      const scored = counted.filter(({count}) => count >= 20);
+
+      const first = scored.find(({cents}) => cents <= 4);
+      expect(settleGoal(goal, sessions, day(3)).metBySessionId).toBe(
+        first ? sessions[first.index].id : null,
+      );
+      const progress = progressOf(goal, sessions, day(3));
+      if (scored.length > 0) {
+        expect(progress.value).toBe(Math.min(...scored.map(({cents}) => cents)));
+      } else if (counted.length > 0) {
+        expect(progress.noteCount).toBe(Math.max(...counted.map(({count}) => count)));
+      } else {
+        expect(progress.kind).toBe('noSession');
+      }
+    }),
+    {seed: 1, numRuns: 200},
+  );
+});
