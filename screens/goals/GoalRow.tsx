@@ -15,8 +15,7 @@ const Track = styled.View`
   background-color: ${({theme}) => theme.line};
 `;
 
-const Bar = styled.View<{$percent: number}>`
-  width: ${({$percent}) => $percent}%;
+const Bar = styled.View`
   height: 100%;
   background-color: ${({theme}) => theme.accent};
 `;
@@ -65,7 +64,7 @@ function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
           aria-valuemax={100}
           aria-valuenow={percent}
         >
-          <Bar $percent={percent} />
+          <Bar style={{width: `${percent}%`}} />
         </Track>
       )}
       <Row $wrap $gap={0}>

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useMemo, useState} from 'react';
+import React, {useDeferredValue, useMemo, useState} from 'react';
 import {Button, EmptyState, Loading, ScrollColumn, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Goal} from '../../practice/goal';
@@ -9,6 +9,9 @@ import {useHistoryInView} from '../history/useHistoryInView';
 import {Screen} from '../shell/Screen';
 import {GoalRow} from './GoalRow';
 import {GoalSheet} from './GoalSheet';
+
+/** More than a screenful. */
+const FIRST_GOALS = 12;
 
 export function GoalsScreen() {
   const {t} = useWords();
@@ -27,6 +30,8 @@ export function GoalsScreen() {
     [active, sessions, today],
   );
   const finished = goals.filter(({status}) => status !== 'active').reverse();
+  // Each list opens on its first goals, and the others follow a moment later.
+  const shownCount = useDeferredValue(Infinity, FIRST_GOALS);
   const newGoalButton = (
     <Button label={t('goals.new')} icon="plus" onPress={() => setEditing({})} />
   );
@@ -53,7 +58,7 @@ export function GoalsScreen() {
                 help={[t('goals.help.checked'), t('goals.help.accuracy'), t('goals.help.weeks')]}
               >
                 <Stack role="list" $gap={12}>
-                  {active.map((goal, index) => (
+                  {active.slice(0, shownCount).map((goal, index) => (
                     <GoalRow
                       key={goal.id}
                       goal={goal}
@@ -67,7 +72,7 @@ export function GoalsScreen() {
             {finished.length > 0 && (
               <Section title={t('goals.finished')} help={t('goals.help.reopen')}>
                 <Stack role="list" $gap={12}>
-                  {finished.map(goal => (
+                  {finished.slice(0, shownCount).map(goal => (
                     <GoalRow key={goal.id} goal={goal} onEdit={setEditing} />
                   ))}
                 </Stack>
