@@ -231,3 +231,28 @@ test('a long history draws no more nodes than a short one', async ({openApp}) =>
     expect(await page.getByTestId(id).locator('svg *').count()).toBeLessThan(30);
   }
 });
+
+test('History and Trends read no notes from storage, and a Summary does', async ({openApp}) => {
+  const page = await openApp({query: '?demo&history=60'});
+  await page.addInitScript(() => {
+    const {get} = IDBObjectStore.prototype;
+    window.notesRead = [];
+    IDBObjectStore.prototype.get = function (key) {
+      window.notesRead.push(...(/^notes:/.test(key) ? [key] : []));
+      return get.call(this, key);
+    };
+  });
+  await page.reload();
+  await openScreen(page, 'Trends');
+  await page.getByRole('radio', {name: 'All'}).click();
+  await page.getByTestId('note-row').first().click();
+  await expect(page.getByTestId('note-trend')).toBeVisible();
+  await button(page, 'Share this period').click();
+  await button(page, 'Cancel').click();
+  await openScreen(page, 'History');
+  await expect(page.getByTestId('history-row').first()).toBeVisible();
+  expect(await page.evaluate('notesRead')).toEqual([]);
+
+  await page.getByTestId('history-row').first().click();
+  await expect.poll(() => page.evaluate('notesRead')).not.toEqual([]);
+});
