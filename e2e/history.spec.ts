@@ -136,6 +136,27 @@ test('the keyboard can delete, and the deletion lasts', async ({openApp}) => {
   await expect.poll(() => names(page)).toEqual(before.slice(1));
 });
 
+test('History opens on a screenful of rows, and the keyboard goes through the rest in order', async ({
+  openApp,
+}) => {
+  const page = await openHistory(openApp, 500);
+  expect(await rows(page).count()).toBeLessThan(10);
+  await rows(page).first().focus();
+  const focused = page.locator('[data-testid="history-row"]:focus');
+  async function tabThrough(key) {
+    const reached = [await focused.getAttribute('aria-label')];
+    while (reached.length < 25) {
+      await page.keyboard.press(key, {delay: 100});
+      await page.keyboard.press(key, {delay: 100});
+      reached.push(await focused.getAttribute('aria-label'));
+    }
+    return reached;
+  }
+  const down = await tabThrough('Tab');
+  expect(new Set(down).size).toBe(25);
+  expect(await tabThrough('Shift+Tab')).toEqual(down.reverse());
+});
+
 test('search, sort and ranges', async ({openApp}) => {
   // Tall enough to hold every row at once.
   const page = await openHistory(openApp, 30, {viewport: {width: 360, height: 3200}});

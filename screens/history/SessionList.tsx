@@ -10,6 +10,7 @@ import type {LocalDay} from '../../practice/localDay';
 import {GUTTER_DP} from '../../theme';
 import {SessionRow} from './SessionRow';
 import {useScrollPlace, type ScrollPlace} from './useScrollPlace';
+import {useTabOrder} from './useTabOrder';
 import {WeekHeading} from './WeekHeading';
 
 // Rows keep their own gutters, so that they slide from edge to edge.
@@ -19,6 +20,8 @@ const Line = styled(Column)`
   overflow: hidden;
 `;
 
+const LINE_ID = 'history-line';
+
 const keyOf = (item: HistoryItem) =>
   item.kind === 'week' ? String(item.week.monday) : item.session.id;
 const kindOf = (item: HistoryItem) => item.kind;
@@ -26,8 +29,8 @@ const kindOf = (item: HistoryItem) => item.kind;
 /** A new or restored session at the top must come into view, not be held above it. */
 const UNANCHORED = {disabled: true};
 
-/** How far beyond the screen rows are drawn. A list that is only looked at needs just the next one. */
-const AHEAD_DP = {atRest: 30, scrolled: 250};
+/** How far beyond the screen rows are drawn. A list that is only looked at needs just the next. */
+const AHEAD_DP = {atRest: 50, scrolled: 250};
 
 /** FlashList lays out the whole list again for each batch of its first rows. */
 const IN_FEW_BATCHES = {initialDrawBatchSize: 12};
@@ -46,10 +49,11 @@ const Rows = memo(function List({
 }: SessionListProps & {place: RefObject<ScrollPlace | null>}) {
   const {onScroll, ...opening} = useScrollPlace<HistoryItem>(place, items.length);
   const [hasScrolled, setHasScrolled] = useState(false);
+  useTabOrder(LINE_ID);
   const {bottom} = useSafeAreaInsets();
   const renderItem: ListRenderItem<HistoryItem> = useCallback(
     ({item}) => (
-      <Line>
+      <Line testID={LINE_ID}>
         {item.kind === 'week' ? (
           <WeekHeading week={item.week} today={today} />
         ) : (
