@@ -1,5 +1,5 @@
 import type {RouteProp} from '@react-navigation/native';
-import React, {useCallback, useDeferredValue, useRef} from 'react';
+import React, {useCallback, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {
@@ -67,9 +67,7 @@ function rowsOf({digest, noteTotals}: Session, {reading, damaged}: Reported): Me
 function Summary({session}: {session: Session}) {
   const words = useWords();
   const {t} = words;
-  // What lies below the first screenfuls follows a moment later.
-  const isWhole = useDeferredValue(true, false);
-  const reported = useReport(session, isWhole);
+  const reported = useReport(session);
   const {report} = reported;
   const rows = rowsOf(session, reported);
   const readKey = session.key ?? (report ?? session.digest)?.key ?? null;
@@ -91,12 +89,9 @@ function Summary({session}: {session: Session}) {
     >
       <ScrollColumn ref={page}>
         <Overview {...{session, reported, rows}} onScrollTo={scrollTo} />
-        {isWhole && (
-          <>
-            <NoteFigures {...{session, reported, rows, readKey}} />
-            <Actions session={session} onShare={share} />
-          </>
-        )}
+
+        <NoteFigures {...{session, reported, rows, readKey}} />
+        <Actions session={session} onShare={share} />
       </ScrollColumn>
     </Screen>
   );

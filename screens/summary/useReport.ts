@@ -17,21 +17,17 @@ export interface Reported {
   damaged: boolean;
 }
 
-export function useReport(session: Session, isDrawn: boolean): Reported {
+export function useReport(session: Session): Reported {
   const {id, a4Hz, toleranceCents, temperament, key, noteCount, listenedMs} = session;
   const dispatch = useAppDispatch();
   const text = session.digest?.report;
   const stored = useMemo(() => (text ? unpackReport(text) : null), [text]);
   const [waitMs] = useState(stored ? LOAD_AFTER_MS : 0);
-  const mayLoad = isDrawn || waitMs === 0;
   const [loaded, setLoaded] = useState<{notes: HeardNote[]; damaged: boolean} | null>(null);
   useEffect(() => {
-    if (!mayLoad) {
-      return;
-    }
     const timer = setTimeout(() => dispatch(loadNotes(id)).then(setLoaded), waitMs);
     return () => clearTimeout(timer);
-  }, [dispatch, id, mayLoad, waitMs]);
+  }, [dispatch, id, waitMs]);
 
   const reading = useMemo(
     () => loaded && readSession({a4Hz, toleranceCents, temperament, key}, loaded.notes),
