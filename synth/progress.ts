@@ -25,11 +25,13 @@ const FINGERED_SHARE = 0.8;
 /** The relative variance of the size of a normally scattered error. */
 const SIZE_VARIANCE = Math.PI / 2 - 1;
 
+const BLANK = playedSession([]);
+
 /** Draws each session's totals without playing its notes, which is a thousand times quicker. */
 function drawPoints(random: Random, plans: readonly Plan[]): TrendPoint[] {
   const normal = randomNormal.source(random)();
   const gamma = randomGamma.source(random);
-  const blank = playedSession([]);
+  const labels = [...new Set(plans.map(plan => plan.label))];
   return plans.map((plan, index) => {
     const {day = index, label = '', noteCount = 300, scatterCents = 8} = plan;
     const count = Math.round(FINGERED_SHARE * noteCount);
@@ -37,9 +39,9 @@ function drawPoints(random: Random, plans: readonly Plan[]): TrendPoint[] {
     const luck = gamma(count / SIZE_VARIANCE, SIZE_VARIANCE / count)();
     const cents = Math.sqrt(2 / Math.PI) * scatterCents * form * luck;
     return {
-      session: {...blank, label, localDay: day},
+      session: {...BLANK, label, localDay: day},
       time: day,
-      run: plans.findIndex(other => other.label === plan.label),
+      run: labels.indexOf(plan.label),
       totals: {
         count,
         inTuneCount: 0,
