@@ -40,7 +40,8 @@ const COURSES: ((at: number, pace: number) => Course)[] = [
   (at, pace) => ({
     name: `at ${percent(0.55 + at / 3)}, after ${Math.round(10 + 20 * pace)} the other way`,
     turn: 0.35,
-    pointsAt: time => (time < 0.55 + at / 3 ? 0 : 10) + (10 + 20 * pace) * (1 - rise(time, 0.1, 0.25)),
+    pointsAt: time =>
+      (time < 0.55 + at / 3 ? 0 : 10) + (10 + 20 * pace) * (1 - rise(time, 0.1, 0.25)),
   }),
   at => ({
     name: 'back, after a break that undid them',

@@ -3,7 +3,7 @@ import {clamp} from '../clamp';
 import {averageOf, type Attempt, type Average} from './attempts';
 import {MEDIAN_SQUARE} from './observations';
 import {heightOf, type FittedRamp} from './regression';
-import type {Yardstick} from './yardsticks';
+import type {CentsMeasure} from './centsMeasures';
 
 /** "Then" and "now" are at most two weeks of practice each. */
 const MOST_ATTEMPTS = 14;
@@ -31,10 +31,10 @@ function noiseVariance(values: readonly number[]): number {
 export function averagesOf(
   attempts: readonly Attempt[],
   moves: readonly FittedRamp[],
-  yardstick: Yardstick,
+  measure: CentsMeasure,
 ): Average[] {
   const fitted = attempts.map(({slot}) => sum(moves, move => move.size * heightOf(move, slot)));
-  const noise = noiseVariance(attempts.map(({totals}) => yardstick.valueOf(totals, 0)));
+  const noise = noiseVariance(attempts.map(({totals}) => measure.valueOf(totals, 0)));
   const longest = Math.min(MOST_ATTEMPTS, Math.floor(attempts.length / (moves.length + 1)));
 
   const averageAround = (anchor: number) => {

@@ -5,7 +5,7 @@ import {endsOf, averagesOf} from './averages';
 import {MIN_PRACTICE_DAYS, runsOf} from './likeWithLike';
 import type {TrendPoint} from './points';
 import type {FittedRamp} from './regression';
-import type {Yardstick} from './yardsticks';
+import type {CentsMeasure} from './centsMeasures';
 
 /** How one figure changed within pieces, with real averages to show for it. */
 export interface Change extends FittedShape {
@@ -43,14 +43,14 @@ function legsOf(moves: readonly FittedRamp[]): Leg[] {
 const MOST_STRAY = 2;
 
 /** Null with too few days. Takes comparable points, in calendar order. */
-export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): Change | null {
+export function changeOf(points: readonly TrendPoint[], measure: CentsMeasure): Change | null {
   const slots = slotsOf(points);
   if (slots.dayCounts.length < MIN_PRACTICE_DAYS) {
     return null;
   }
   const runs = runsOf(points);
   const attemptsOfRuns = runs.map(run => attemptsOf(run, slots));
-  const shape = shapeOf(attemptsOfRuns, slots.dayCounts, yardstick);
+  const shape = shapeOf(attemptsOfRuns, slots.dayCounts, measure);
   const all = together(attemptsOfRuns);
   const unmoved = {
     ...shape,
@@ -65,11 +65,11 @@ export function changeOf(points: readonly TrendPoint[], yardstick: Yardstick): C
 
   const moves = legsOf(shape.moves);
   const averagesFor = (attempts: Attempt[]) => {
-    const averages = averagesOf(attempts, shape.moves, yardstick);
+    const averages = averagesOf(attempts, shape.moves, measure);
     return [...moves.map(({place}) => averages[place]), averages[averages.length - 1]];
   };
   const sharesShown = (averages: Average[]) =>
-    pairs(averages.map(({totals}) => yardstick.valueOf(totals, 0))).map(
+    pairs(averages.map(({totals}) => measure.valueOf(totals, 0))).map(
       ([before, after], index) => (after - before) / moves[index].size,
     );
 

@@ -2,7 +2,7 @@ import {mean, median, pairs} from 'd3-array';
 import {clamp} from '../clamp';
 import type {Attempt} from './attempts';
 import type {Observation} from './regression';
-import type {Yardstick} from './yardsticks';
+import type {CentsMeasure} from './centsMeasures';
 
 /** The median of a squared normal variable, as a share of its mean. */
 export const MEDIAN_SQUARE = 0.455;
@@ -35,18 +35,18 @@ const dayVarianceBetween = (a: Measured, b: Measured) =>
 export function observationsOf(
   runs: readonly Attempt[][],
   dayCounts: readonly number[],
-  yardstick: Yardstick,
+  measure: CentsMeasure,
 ) {
-  const {leastDayVariance} = yardstick;
+  const {leastDayVariance} = measure;
   const all = runs.flat();
-  const perNote = yardstick.noteVarianceOf(all.map(attempt => attempt.totals));
+  const perNote = measure.noteVarianceOf(all.map(attempt => attempt.totals));
   const piecesADay = dayCounts.map(() => 0);
   all.forEach(({slot, dayCount}) => (piecesADay[slot] += dayCount / dayCounts[slot]));
 
   const measured = runs.map(run =>
     run.map(({slot, dayCount, totals}): Measured => {
       const variance = perNote / totals.count;
-      return {slot, dayCount, variance, value: yardstick.valueOf(totals, variance)};
+      return {slot, dayCount, variance, value: measure.valueOf(totals, variance)};
     }),
   );
   const excesses = measured.flatMap(run => pairs(run, dayVarianceBetween));

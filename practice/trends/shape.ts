@@ -12,7 +12,7 @@ import {
   type Ramp,
   type Regression,
 } from './regression';
-import type {Yardstick} from './yardsticks';
+import type {CentsMeasure} from './centsMeasures';
 
 /** The 5 % of false alarms is shared out: most to the straight line, and the rest to the search. */
 const LINE_CHANCE = 0.027;
@@ -67,7 +67,7 @@ export interface FittedShape {
   chanceOfHiding: (size: number) => number;
 }
 
-function createJudge(regression: Regression, leastScale: number, yardstick: Yardstick) {
+function createJudge(regression: Regression, leastScale: number, measure: CentsMeasure) {
   return (fit: Fit, parameters: number) => {
     const residuals = regression.residualsOf(fit);
     const freedom = regression.freedom - parameters;
@@ -84,7 +84,7 @@ function createJudge(regression: Regression, leastScale: number, yardstick: Yard
       fit.ramps.every(
         ramp =>
           Math.abs(ramp.size) >= leastChange &&
-          chanceOf(ramp.size, ramp) < chance * yardstick.boldness,
+          chanceOf(ramp.size, ramp) < chance * measure.boldness,
       );
     return {...fit, scale, chanceOf, isClear};
   };
@@ -97,12 +97,12 @@ function createJudge(regression: Regression, leastScale: number, yardstick: Yard
 function bestShape(
   runs: readonly Attempt[][],
   dayCounts: readonly number[],
-  yardstick: Yardstick,
+  measure: CentsMeasure,
 ): FittedShape {
   const slotCount = dayCounts.length;
-  const {pieces, leastScale} = observationsOf(runs, dayCounts, yardstick);
+  const {pieces, leastScale} = observationsOf(runs, dayCounts, measure);
   const regression = createRegression(pieces, slotCount);
-  const judge = createJudge(regression, leastScale, yardstick);
+  const judge = createJudge(regression, leastScale, measure);
   const last = slotCount - 1;
   const lineFit = regression.fit([{from: 0, to: last}]);
   const singleFit = bestRamp(regression);
@@ -115,7 +115,7 @@ function bestShape(
   const pair = pairFit && judge(pairFit, 4);
 
   const searchChance = SEARCH_CHANCE / Math.max(LEAST_SHAPES, slotCount);
-  const leastFound = FOUND_TIMES_LEAST * yardstick.leastChange;
+  const leastFound = FOUND_TIMES_LEAST * measure.leastChange;
   const shareHeld = shareHeldOf(dayCounts);
   const [slope] = line.ramps;
   const chanceOfHiding = (size: number) =>
@@ -129,7 +129,7 @@ function bestShape(
   }
   const isLineClear = line.isClear(
     LINE_CHANCE * Math.min(1, DAYS_FOR_A_LINE / slotCount) ** 1.5,
-    yardstick.leastChange,
+    measure.leastChange,
   );
   if (!isLineClear && !single.isClear(searchChance, leastFound)) {
     return {moves: [], isHeld: false, chanceOfHiding};
@@ -152,9 +152,9 @@ const TAIL_SLOTS = {least: 12, ofLongRun: 30};
 export function shapeOf(
   runs: readonly Attempt[][],
   dayCounts: readonly number[],
-  yardstick: Yardstick,
+  measure: CentsMeasure,
 ): FittedShape {
-  const shape = bestShape(runs, dayCounts, yardstick);
+  const shape = bestShape(runs, dayCounts, measure);
   const last: FittedRamp | undefined = shape.moves[shape.moves.length - 1];
   const longTailFrom = dayCounts.length - TAIL_SLOTS.ofLongRun;
   const start =
@@ -165,13 +165,13 @@ export function shapeOf(
   const tails = runs
     .map(run => run.flatMap(each => (each.slot < start ? [] : {...each, slot: each.slot - start})))
     .filter(run => run.length > 0);
-  const tail = bestShape(tails, dayCounts.slice(start), yardstick);
+  const tail = bestShape(tails, dayCounts.slice(start), measure);
   const [late] = tail.moves
     .slice(-1)
     .map(move => ({...move, from: start + move.from, to: start + move.to}));
   const isNews =
     late &&
-    Math.abs(late.size) >= FOUND_TIMES_LEAST * yardstick.leastChange &&
+    Math.abs(late.size) >= FOUND_TIMES_LEAST * measure.leastChange &&
     late.from > last.from &&
     (late.from >= last.to || late.size * last.size < 0);
   if (!isNews) {

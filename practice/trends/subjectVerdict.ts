@@ -7,7 +7,7 @@ import {comparableOf} from './likeWithLike';
 import {pointsOf, type Dated, type TrendPoint} from './points';
 import type {MeantMeasure} from './series';
 import {verdictOf, type Verdict, type VerdictKind} from './verdict';
-import {LEAN} from './yardsticks';
+import {LEAN} from './centsMeasures';
 
 /** What became of a lean, from the best news to the worst. */
 export const OUTCOMES = ['fixed', 'better', 'persists', 'worse', 'new'] as const;

@@ -2,7 +2,7 @@ import {CHANCE_LEVEL} from '../significance';
 import type {Average} from './attempts';
 import {changeOf, type Change} from './change';
 import type {TrendPoint} from './points';
-import {DISTANCE} from './yardsticks';
+import {DISTANCE} from './centsMeasures';
 
 /**
  * `improved` and `slipped` have held their new average. `relapsed` improved and then slipped, and

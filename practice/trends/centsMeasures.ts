@@ -1,7 +1,7 @@
 import {meanAbsCents, meanCents, type Totals} from '../noteTotals';
 
 /** A way to turn some notes into one figure, whose changes can be fitted. */
-export interface Yardstick {
+export interface CentsMeasure {
   valueOf: (totals: Totals, variance: number) => number;
   /** The variance that one note adds to a value, pooled over these attempts. */
   noteVarianceOf: (attempts: readonly Totals[]) => number;
@@ -30,7 +30,7 @@ const LEAST_CENTS = 0.5;
 const heardCents = (totals: Totals) => Math.hypot(LEAST_CENTS, meanAbsCents(totals));
 
 /** The logarithm of mean absolute cents. Ten points of accuracy are about 0.22 at any level. */
-export const DISTANCE: Yardstick = {
+export const DISTANCE: CentsMeasure = {
   // The logarithm of a mean of few notes runs low by half its variance.
   valueOf: (totals, variance) => Math.log(heardCents(totals)) + variance / 2,
   noteVarianceOf: attempts =>
@@ -47,7 +47,7 @@ export const DISTANCE: Yardstick = {
 const TYPICAL_SPREAD_CENTS = 8;
 
 /** Mean signed cents. Some thirty notes, fingers and leaps are tested at once, so it is more wary. */
-export const LEAN: Yardstick = {
+export const LEAN: CentsMeasure = {
   valueOf: meanCents,
   noteVarianceOf: attempts =>
     pooled(
