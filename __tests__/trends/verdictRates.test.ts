@@ -1,29 +1,33 @@
+import {LEAN_STORIES, leanShares} from '../../synth/leans';
 import {verdictShares} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
-import {STORIES, STORIES_KEPT_ASIDE} from '../../synth/stories';
+import {STORIES_OF_CHANGE} from '../../synth/storiesOfChange';
+import {STORIES_OF_NO_CHANGE} from '../../synth/storiesOfNoChange';
 
 // `npm run bench -- verdict` takes more histories, on another seed.
 const SEED = 11;
 
-/** A rate near its target needs many tellings. Long histories are far from theirs, and slow. */
-function historiesFor({plans, needsNotes, truth}) {
-  const {length} = plans(createRandom(SEED));
-  if (needsNotes || length > 100) {
-    return 40;
+/** A few tellings settle a rate that is far from its target. One that is near needs many. */
+function sharesOf(story) {
+  if (story.needsNotes || story.plans(createRandom(SEED)).length > 200) {
+    return verdictShares(story, 40, SEED);
   }
-  return length <= 20 || truth.length === 0 ? 600 : 120;
+  const changes = story.truth.length > 0;
+  const rough = verdictShares(story, changes ? 100 : 300, SEED);
+  const isFar = changes ? rough.named >= 95 : rough.falseChange <= 3;
+  return isFar ? rough : verdictShares(story, 2000, SEED);
 }
 
-const sharesOf = story => verdictShares(story, historiesFor(story), SEED);
-
-const ALL = [...STORIES, ...STORIES_KEPT_ASIDE];
-
-test.each(ALL.filter(story => story.truth.length > 0))(
-  'a player who $name is told so at least 90 % of the time',
-  story => expect(sharesOf(story).named).toBeGreaterThanOrEqual(90),
+test.each(STORIES_OF_CHANGE)('a player who $name is told so at least 90 % of the time', story =>
+  expect(sharesOf(story).named).toBeGreaterThanOrEqual(90),
 );
 
-test.each(ALL.filter(story => story.truth.length === 0))(
+test.each(STORIES_OF_NO_CHANGE)(
   'a player who $name is told of a change at most 5 % of the time',
   story => expect(sharesOf(story).falseChange).toBeLessThanOrEqual(5),
+);
+
+test.each(LEAN_STORIES.filter(story => story.name.startsWith('stays')))(
+  'a note that $name is said to have moved at most 5 % of the time',
+  story => expect(leanShares(story, 300, SEED).falseChange).toBeLessThanOrEqual(5),
 );

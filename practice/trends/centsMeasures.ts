@@ -9,8 +9,8 @@ export interface CentsMeasure {
   leastDayVariance: number;
   /** A smaller change is no news, however many sessions prove it. */
   leastChange: number;
-  /** Scales the chance at which a change is named. */
-  boldness: number;
+  /** Added to the log likelihood that a change must gain to be named. */
+  extraPenalty: number;
 }
 
 /** A few notes can't show how they vary, so this many typical ones are pooled with them. */
@@ -40,8 +40,9 @@ export const DISTANCE: CentsMeasure = {
       each => (each.sumSquaredCents - each.sumAbsCents ** 2 / each.count) / heardCents(each) ** 2,
     ),
   leastDayVariance: 0.03 ** 2,
-  leastChange: 0.05,
-  boldness: 1,
+  // Four or five points of accuracy.
+  leastChange: 0.1,
+  extraPenalty: 0,
 };
 
 const TYPICAL_SPREAD_CENTS = 8;
@@ -56,6 +57,7 @@ export const LEAN: CentsMeasure = {
       each => each.sumSquaredCents - each.sumCents ** 2 / each.count,
     ),
   leastDayVariance: 1.5 ** 2,
-  leastChange: 2.5,
-  boldness: 0.2,
+  // A smaller move is not heard, and a violin tuned a little differently could give it.
+  leastChange: 5,
+  extraPenalty: Math.log(3),
 };

@@ -42,14 +42,21 @@ function legsOf(moves: readonly FittedRamp[]): Leg[] {
 /** Averages may stray this far, as a factor, from the change within pieces. */
 const MOST_STRAY = 2;
 
-/** Null with too few days. Takes comparable points, in calendar order. */
-export function changeOf(points: readonly TrendPoint[], measure: CentsMeasure): Change | null {
+/**
+ * Takes comparable points, in calendar order. Null with too few days, or if no piece's attempts
+ * are worth the search.
+ */
+export function changeOf(
+  points: readonly TrendPoint[],
+  measure: CentsMeasure,
+  isWorthSearching: (attempts: Attempt[]) => boolean = () => true,
+): Change | null {
   const slots = slotsOf(points);
-  if (slots.dayCounts.length < MIN_PRACTICE_DAYS) {
-    return null;
-  }
   const runs = runsOf(points);
   const attemptsOfRuns = runs.map(run => attemptsOf(run, slots));
+  if (slots.dayCounts.length < MIN_PRACTICE_DAYS || !attemptsOfRuns.some(isWorthSearching)) {
+    return null;
+  }
   const shape = shapeOf(attemptsOfRuns, slots.dayCounts, measure);
   const all = together(attemptsOfRuns);
   const unmoved = {

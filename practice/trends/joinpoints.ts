@@ -1,91 +1,99 @@
 import {range} from 'd3-array';
-import type {Fit, Ramp, Regression} from './regression';
+import type {Ramp, Regression} from './regression';
 
-/** The level at either end rests on about three days. */
-const SLOTS_AT_AN_END = 2;
-/** A dip or a peak of less than a week, or than this share of the days, is a spell and no more. */
-const SLOTS_BETWEEN = 7;
-const SHARE_BETWEEN = 1 / 6;
+/** From a ramp's middle to either end, so that the level there rests on three days. */
+const SLOTS_AT_AN_END = 2.5;
+/** A dip or a peak of fewer slots than this, or than this share of them, is a spell and no more. */
+const BETWEEN = {slots: 5, share: 0.1};
 /** The search starts from a grid of so many even steps, and from these distances to either end. */
 const GRID_STEPS = 8;
 const NEAR_AN_END = [3, 6];
-const NUDGES = [-4, -1, 1, 4];
+/** How a ramp is then moved: its start, its end, both together, or both apart. */
+const NUDGES: Ramp[] = [-4, -1, 1, 4].flatMap(by => [
+  {from: by, to: 0},
+  {from: 0, to: by},
+  {from: by, to: by},
+  {from: by, to: -by},
+]);
 
-type Allowed = (shape: readonly Ramp[]) => boolean;
+type Shape = readonly Ramp[];
 
-const middleOf = ({from, to}: Ramp) => (from + to) / 2;
-
-const isPossible = (shape: readonly Ramp[], last: number) =>
-  middleOf(shape[shape.length - 1]) <= last - SLOTS_AT_AN_END &&
-  shape.every((ramp, place) => {
-    const before = shape[place - 1];
-    const between = Math.max(SLOTS_BETWEEN, SHARE_BETWEEN * last);
-    return (
-      ramp.from >= (before?.to ?? 0) &&
-      ramp.from < ramp.to &&
-      ramp.to <= last &&
-      middleOf(ramp) >= (before ? middleOf(before) + between : SLOTS_AT_AN_END)
-    );
-  });
-
-function rampsBetween(knots: readonly number[]): Ramp[] {
-  const sorted = [...new Set(knots)].sort((a, b) => a - b);
-  return sorted.flatMap((from, place) => sorted.slice(place + 1).map(to => ({from, to})));
-}
-
-const evenKnots = (last: number, steps: number) =>
-  range(steps + 1).map(step => Math.round((last * step) / steps));
-
-const gridOf = (last: number) =>
-  rampsBetween([...evenKnots(last, GRID_STEPS), ...NEAR_AN_END.flatMap(gap => [gap, last - gap])]);
-
-const neighboursOf = (shape: readonly Ramp[]): Ramp[][] =>
-  shape.flatMap(({from, to}, place) =>
-    NUDGES.flatMap(by => [
-      {from: from + by, to},
-      {from, to: to + by},
-      {from: from + by, to: to + by},
-      {from: from + by, to: to - by},
-    ]).map(moved => shape.map((ramp, index) => (index === place ? moved : ramp))),
-  );
-
-/** The best of some shapes, whose joinpoints are then moved for as long as that fits better. */
-function climb(regression: Regression, starts: readonly Ramp[][], isAllowed?: Allowed): Fit | null {
-  const last = regression.slotCount - 1;
-  let best: Fit | null = null;
-  for (let shapes = starts; ;) {
-    const before: Fit | null = best;
-    for (const shape of shapes) {
-      const fit = isPossible(shape, last) && (isAllowed?.(shape) ?? true) && regression.fit(shape);
-      if (fit && (best === null || fit.explained > best.explained)) {
-        best = fit;
-      }
+function isPossible(shape: Shape, last: number): boolean {
+  const between = Math.max(BETWEEN.slots, BETWEEN.share * last);
+  let earliestFrom = 0;
+  let earliestMiddle = SLOTS_AT_AN_END;
+  for (let place = 0; place < shape.length; place++) {
+    const {from, to} = shape[place];
+    const middle = (from + to) / 2;
+    const isInOrder = from >= earliestFrom && from < to && middle >= earliestMiddle;
+    if (!isInOrder || to > last || middle > last - SLOTS_AT_AN_END) {
+      return false;
     }
-    if (best === null || best === before) {
-      return best;
-    }
-    shapes = neighboursOf(best.ramps);
+    earliestFrom = to;
+    earliestMiddle = middle + between;
   }
+  return true;
 }
 
-/** The one step, slope or learning curve that fits best. */
-export const bestRamp = (regression: Regression, isAllowed?: (ramp: Ramp) => boolean): Fit | null =>
-  climb(
-    regression,
-    gridOf(regression.slotCount - 1).map(ramp => [ramp]),
-    isAllowed && (([ramp]) => isAllowed(ramp)),
-  );
+function knotsOf(last: number): number[] {
+  const even = range(GRID_STEPS + 1).map(step => Math.round((last * step) / GRID_STEPS));
+  return [...new Set([...even, ...NEAR_AN_END.flatMap(gap => [gap, last - gap])])];
+}
 
-/** The two in a row that fit best, as in a relapse. `single` is the best one alone. */
-export function bestPair(regression: Regression, single: Ramp): Fit | null {
-  const last = regression.slotCount - 1;
-  const coarse = rampsBetween(evenKnots(last, GRID_STEPS - 2));
-  const others = gridOf(last);
-  const starts = [
-    ...coarse.flatMap(first =>
-      coarse.filter(second => second.from >= first.to).map(second => [first, second]),
-    ),
-    ...others.map(other => (other.from < single.from ? [other, single] : [single, other])),
-  ];
-  return climb(regression, starts);
+/** The others are cut short to make room for it. */
+function withRamp(shape: Shape, added: Ramp): Shape {
+  const joined: Ramp[] = [];
+  let place = 0;
+  for (
+    ;
+    place < shape.length && shape[place].from + shape[place].to < added.from + added.to;
+    place++
+  ) {
+    joined.push({from: shape[place].from, to: Math.min(shape[place].to, added.from)});
+  }
+  joined.push(added);
+  for (; place < shape.length; place++) {
+    joined.push({from: Math.max(shape[place].from, added.to), to: shape[place].to});
+  }
+  return joined;
+}
+
+/**
+ * A shape with one more step, slope or learning curve: the best on a grid, whose joinpoints are
+ * then moved for as long as that fits better. Null if there is no room for one.
+ */
+export function withBestRamp(
+  {slotCount, explainedBy}: Regression,
+  shape: Shape,
+  mayBeLast?: (ramp: Ramp) => boolean,
+): Shape | null {
+  const last = slotCount - 1;
+  let best = shape;
+  let most = 0;
+  function consider(other: Shape) {
+    const isAllowed = isPossible(other, last) && (mayBeLast?.(other[other.length - 1]) ?? true);
+    const explained = isAllowed ? explainedBy(other) : 0;
+    if (explained > most) {
+      best = other;
+      most = explained;
+    }
+  }
+  function nudge(around: Shape, place: number) {
+    for (let at = 0; at < NUDGES.length; at++) {
+      const moved = around.slice();
+      const {from, to} = around[place];
+      moved[place] = {from: from + NUDGES[at].from, to: to + NUDGES[at].to};
+      consider(moved);
+    }
+  }
+
+  const knots = knotsOf(last);
+  knots.forEach(from => knots.forEach(to => from < to && consider(withRamp(shape, {from, to}))));
+  for (let start = shape; start !== best;) {
+    start = best;
+    for (let place = 0; place < start.length; place++) {
+      nudge(best, place);
+    }
+  }
+  return best === shape ? null : best;
 }

@@ -6,8 +6,11 @@ import type {CentsMeasure} from './centsMeasures';
 
 /** The median of a squared normal variable, as a share of its mean. */
 export const MEDIAN_SQUARE = 0.455;
-/** A Hampel filter: in deviations from the median of five, how far a value may lie, and from where it is a freak. */
-const DEVIATIONS = {furthest: 2, freak: 4};
+/**
+ * A day is a freak from so many deviations off the median of five. Its weight then falls so fast
+ * that the further out it lies, the less it counts.
+ */
+const FREAK = {deviations: 2.5, falloff: 4};
 const WINDOW = 5;
 const MIDDLE = 2;
 
@@ -30,7 +33,7 @@ const dayVarianceBetween = (a: Measured, b: Measured) =>
 /**
  * Each piece's attempts as weighted values. An attempt's variance is what its number of notes
  * explains, plus the player's own variation, which is read from the differences between
- * neighbouring attempts, whatever the trend. One or two freak days are pulled in.
+ * neighbouring attempts, whatever the trend. One or two freak days count for little.
  */
 export function observationsOf(
   runs: readonly Attempt[][],
@@ -60,10 +63,9 @@ export function observationsOf(
     return run.map((each, place): Observation => {
       const usual = run.length < WINDOW ? each.value : medianAround(values, place);
       const deviation = Math.sqrt(each.variance + dayVariance / each.dayCount);
-      const isFreak = Math.abs(each.value - usual) > DEVIATIONS.freak * deviation;
-      const reach = isFreak ? 0 : DEVIATIONS.furthest * deviation;
-      const y = clamp(each.value, usual - reach, usual + reach);
-      return {x: each.slot, y, weight: 1 / varianceOf(each, dayVariance)};
+      const excess = Math.max(1, Math.abs(each.value - usual) / (FREAK.deviations * deviation));
+      const variance = varianceOf(each, dayVariance) * excess ** FREAK.falloff;
+      return {x: each.slot, y: each.value, weight: 1 / variance};
     });
   });
   const leastScale = mean(

@@ -1,7 +1,8 @@
-import {meanCents, spreadCents, type Totals} from '../noteTotals';
+import {meanCents, NO_TOTALS, spreadCents, type Totals} from '../noteTotals';
 import type {Subject} from '../reading/digest';
 import {verdictOfNote} from '../sessionFigures';
 import {chanceOfEstimate, TOTALS_DEPENDENCE} from '../significance';
+import type {Attempt} from './attempts';
 import {changeOf, type Change} from './change';
 import {comparableOf} from './likeWithLike';
 import {pointsOf, type Dated, type TrendPoint} from './points';
@@ -13,8 +14,6 @@ import {LEAN} from './centsMeasures';
 export const OUTCOMES = ['fixed', 'better', 'persists', 'worse', 'new'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-/** A smaller move is not heard, and a violin tuned a little differently could give it. */
-const LEAST_MOVE_CENTS = 5;
 /** A lean of this share of the tolerance already puts many tries out of tune. */
 const NOTICEABLE_SHARE = 0.7;
 
@@ -27,12 +26,26 @@ function leansClearly(totals: Totals, side: number): boolean {
   return cents * side > 0 && chanceOfEstimate(cents, error, totals.count - 1) < LEAN_CHANCE;
 }
 
+/** A level rests on so many attempts at the least. */
+const LEVEL_ATTEMPTS = 3;
+
+/** Every outcome begins or ends with a noticeable lean. Most notes never have one. */
+function everLeans(attempts: readonly Attempt[], toleranceCents: number): boolean {
+  let [sumCents, count] = [0, 0];
+  return attempts.some(({totals}, place) => {
+    const dropped = attempts[place - LEVEL_ATTEMPTS]?.totals ?? NO_TOTALS;
+    sumCents += totals.sumCents - dropped.sumCents;
+    count += totals.count - dropped.count;
+    return Math.abs(sumCents) >= NOTICEABLE_SHARE * toleranceCents * count;
+  });
+}
+
 function outcomeOf({moves, averages, whole}: Change, toleranceCents: number): Outcome | null {
   const [before, now] = averages.slice(-2).map(average => average.totals);
   const [from, to] = [meanCents(before), meanCents(now)];
   const [wasOut, isOut] = [from, to].map(cents => Math.abs(cents) > toleranceCents);
   const stayedOut = wasOut && isOut && from * to > 0;
-  if (moves.length === 0 || Math.abs(to - from) < LEAST_MOVE_CENTS) {
+  if (moves.length === 0 || Math.abs(to - from) < LEAN.leastChange) {
     return stayedOut && leansClearly(whole.totals, to) ? 'persists' : null;
   }
   if (stayedOut) {
@@ -45,7 +58,7 @@ function outcomeOf({moves, averages, whole}: Change, toleranceCents: number): Ou
     return 'fixed';
   }
   const wasNoticeable = Math.abs(from) >= NOTICEABLE_SHARE * toleranceCents;
-  return wasNoticeable && Math.abs(from) - Math.abs(to) >= LEAST_MOVE_CENTS ? 'better' : null;
+  return wasNoticeable && Math.abs(from) - Math.abs(to) >= LEAN.leastChange ? 'better' : null;
 }
 
 export interface SubjectVerdict extends Verdict<VerdictKind | Outcome> {
@@ -58,7 +71,7 @@ export function leanVerdictOf(
   comparable: readonly TrendPoint[],
   toleranceCents: number,
 ): Verdict<Outcome> | null {
-  const change = changeOf(comparable, LEAN);
+  const change = changeOf(comparable, LEAN, attempts => everLeans(attempts, toleranceCents));
   const kind = change && outcomeOf(change, toleranceCents);
   return (
     kind && {

@@ -1,4 +1,3 @@
-import {CHANCE_LEVEL} from '../significance';
 import type {Average} from './attempts';
 import {changeOf, type Change} from './change';
 import type {TrendPoint} from './points';
@@ -32,9 +31,9 @@ export interface Verdict<Kind = VerdictKind> {
 /** "Steady" rules out a change of this size, which is about ten points of accuracy. */
 const STEADY_LOG_RATIO = 0.22;
 
-function kindOf({moves, isHeld, chanceOfHiding}: Change): VerdictKind {
+function kindOf({moves, isHeld, rulesOut}: Change): VerdictKind {
   if (moves.length === 0) {
-    return chanceOfHiding(STEADY_LOG_RATIO) < CHANCE_LEVEL ? 'steady' : 'unclear';
+    return rulesOut(STEADY_LOG_RATIO) ? 'steady' : 'unclear';
   }
   const isCloser = moves[moves.length - 1].size < 0;
   if (moves.length > 1) {
