@@ -6,6 +6,8 @@ import type {NoteReport} from '../practice/trends/noteReport';
 import {progressOfPieces} from '../practice/trends/pieceProgress';
 import {findingSentences} from './findings';
 import {
+  caveatOf,
+  datedVerdict,
   dayCountInWords,
   outcomeInWords,
   leansInWords,
@@ -50,7 +52,7 @@ export function periodTextOf(
       piece: nameOf(label),
       days: dayCountInWords(dayCount, words),
       cents: inTurn(averages.map(({totals}) => number(meanAbsCents(totals), 1))),
-      verdict: t(`trends.verdict.${kind}`),
+      verdict: datedVerdict(t(`trends.verdict.${kind}`), {averages}, today, words),
     }),
   );
   if (otherCount > 0) {
@@ -86,7 +88,13 @@ export function periodTextOf(
       t('share.heading', {date: from === to ? to : t('history.week.span', {from, to})}),
       practiceInWords(dated, words),
     ],
-    [title, piece, ...averages.map(average => t('trends.share.average', average)), remark],
+    [
+      title,
+      piece,
+      ...averages.map(average => t('trends.share.average', average)),
+      remark,
+      trends.unlabelled === 'none' ? null : caveatOf(trends, words),
+    ],
     listOf(t('trends.share.pieces'), pieceLines),
     listOf(t('trends.changed.title'), changeLines),
     listOf(t('summary.findings.title'), adviceLines),

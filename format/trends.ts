@@ -76,6 +76,19 @@ export const outcomeInWords = (outcome: Outcome, now: Totals, {t}: Words): strin
 const isOutcome = (kind: SubjectVerdict['kind']): kind is Outcome =>
   ['fixed', 'better', 'persists', 'worse', 'new'].includes(kind);
 
+/** "Improving", or "Improving (up to 19 Feb)" if that no longer speaks of the present. */
+export function datedVerdict(
+  name: string,
+  verdict: Pick<SubjectVerdict, 'averages'>,
+  today: LocalDay,
+  {t, day}: Words,
+): string {
+  const lastDay = staleSince(verdict, today);
+  return lastDay === null
+    ? name
+    : t('trends.verdict.upTo', {verdict: name, day: day(lastDay, needsYear(lastDay))});
+}
+
 /**
  * A verdict's name, and the averages that it rests on. `pieceName` stands for the label
  * where the averages are one piece's.
@@ -93,16 +106,12 @@ export function trendVerdictInWords(
         first.toLocaleUpperCase(language),
       )
     : t(`trends.verdict.${kind}`);
-  const lastDay = staleSince(verdict, today);
   const remarks: Partial<Record<typeof kind, string>> = {
     tooEarly: t('trends.verdict.fewDays', {count: MIN_PRACTICE_DAYS}),
     unclear: t('trends.verdict.couldBeChance'),
   };
   return {
-    title:
-      lastDay === null
-        ? name
-        : t('trends.verdict.upTo', {verdict: name, day: words.day(lastDay, needsYear(lastDay))}),
+    title: datedVerdict(name, verdict, today, words),
     piece:
       pieceName === null
         ? undefined

@@ -56,6 +56,18 @@ test('a label stays as it was typed', () => {
   ).toContain(`• ${label} (2 days): 5.0 → 5.0`);
 });
 
+test('the verdict on a piece that was put aside is dated', () => {
+  const plans = times(40, day => (day < 15 ? off(20 - day) : off(8, {label: 'Bruch'})));
+  const text = textOf(plans, true);
+  expect(text).toMatch(/• Scales \(15 days\): .* Improving \(up to 19 Jan/);
+  expect(text).toMatch(/• Bruch \(25 days\): .* Steady\.\n/);
+});
+
+test('a verdict on sessions without labels carries its warning', () => {
+  const plans = times(10, day => off(20 - day, {label: ''}));
+  expect(textOf(plans, false).split('\n\n')[1]).toMatch(/^Improving.*easier music could pass/s);
+});
+
 test('many pieces are cut short', () => {
   const text = textOf(
     times(12, day => off(5, {label: `Study ${day}`})),
