@@ -176,6 +176,12 @@ describe('pure fifths', () => {
     expect(tags(notes)).toEqual(['pythagorean']);
   });
 
+  test('a chromatic scale has no key to be Pythagorean in', () => {
+    const chromatic = Array.from({length: 24}, (_, step) => 76 + step);
+    const biasOf = midi => 2 * pythagoreanCents(midi);
+    expect(tags(heardFrom(chromatic, {scatterCents: 2, biasOf}))).not.toContain('pythagorean');
+  });
+
   test('pure thirds in double stops are no fault, and no Pythagorean style', () => {
     const thirds = heardFrom(SCALES, {
       scatterCents: 2,

@@ -10,6 +10,8 @@ export interface NoteLevel extends Estimate {
   midi: number;
   /** Where pure fifths put it. */
   pureCents: number;
+  /** It was played in a key. */
+  hasKey: boolean;
 }
 
 /** Nobody follows a system exactly, however many notes show it. */
@@ -27,6 +29,7 @@ export function levelsOf(rows: readonly MeantTotals[]): NoteLevel[] {
     cents: meanCents(row),
     errorCents: Math.sqrt(variance / row.count + SLACK_CENTS ** 2),
     pureCents: pythagoreanCents(row.midi, row.spelled),
+    hasKey: row.spelled !== null,
   }));
 }
 

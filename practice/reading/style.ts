@@ -51,9 +51,11 @@ const EXPRESSIVE_CENTS = 13;
 
 /**
  * By MIDI number, how much of each fingered note's offset belongs to pure fifths, with their wide
- * major thirds and high leading notes. Empty unless the fingers follow them.
+ * major thirds and high leading notes. Empty unless the fingers follow them. Only a key says
+ * whether a note is a sharp or a flat, so music in none has no such style.
  */
-export function styleCentsOf(levels: readonly NoteLevel[]): number[] {
+export function styleCentsOf(all: readonly NoteLevel[]): number[] {
+  const levels = all.filter(level => level.hasKey);
   const strength = strengthOf(levels);
   const allowedCents: number[] = [];
   if (strength > 0) {
