@@ -2,10 +2,9 @@ import type {PitchReading} from '../pitch';
 import type {Finding} from '../practice/findings';
 import {landingsOf} from '../practice/landings';
 import {accuracyPercent, meanCents, toHundredths, type NoteTotals} from '../practice/noteTotals';
-import type {Tuning} from '../practice/reading';
+import type {Conclusion, Tuning} from '../practice/reading';
 import {sessionAccuracy} from '../practice/session';
 import {worstFirst} from '../practice/weakestNotes';
-import type {Hearing} from './hearFile';
 import {words} from './words';
 
 export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
@@ -41,7 +40,7 @@ const entryOf = (finding: Finding) => ({
 
 export function jsonReport(
   file: string,
-  {session, reading, findings}: Hearing,
+  {session, reading, findings}: Conclusion,
   live: LiveEntry[],
 ): string {
   return JSON.stringify({

@@ -2,7 +2,7 @@ import {findingSentences, notesInWords} from '../format/findings';
 import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/fingerboard';
 import {accuracyPercent} from '../practice/noteTotals';
-import type {SessionReading} from '../practice/reading';
+import type {Conclusion, SessionReading} from '../practice/reading';
 import {sessionAccuracy, type Session} from '../practice/session';
 import {
   fingeredAccuracy,
@@ -12,7 +12,6 @@ import {
   wasMostlyFaint,
 } from '../practice/sessionFigures';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/weakestNotes';
-import type {Hearing} from './hearFile';
 import {printable} from './printable';
 import {words} from './words';
 
@@ -73,7 +72,7 @@ function tableLines({rows: totals, referenceCents, terms}: SessionReading): stri
 }
 
 /** The app's Summary, in its own English words. */
-export function textReport(file: string, {session, reading, findings}: Hearing): string {
+export function textReport(file: string, {session, reading, findings}: Conclusion): string {
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),

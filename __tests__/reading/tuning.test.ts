@@ -1,6 +1,7 @@
+import * as v from 'valibot';
 import fc from 'fast-check';
 import {stringOf} from '../../practice/fingerboard';
-import {concludeSession} from '../../practice/reading';
+import {concludeSession, digestSchema, packDigest} from '../../practice/reading';
 import {sessionAccuracy} from '../../practice/session';
 import {pythagoreanCents} from '../../practice/temperament';
 import {spell} from '../../practice/key';
@@ -192,4 +193,10 @@ describe('pure fifths', () => {
     expect(tags(asDoubleStops(-386))).toEqual([]);
     expect(tags(asDoubleStops(-401))).not.toEqual([]);
   });
+});
+
+test('a stored digest opens with a field that is no longer written', () => {
+  const notes = heardFrom(SCALES, {});
+  const {digest} = concludeSession(playedSession(notes), notes);
+  expect(v.parse(digestSchema, {...packDigest(digest), tuningCents: 3})).toEqual(digest);
 });

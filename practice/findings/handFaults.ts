@@ -57,19 +57,18 @@ function errorOfLevel(notes: readonly NoteEstimate[], dependence: number) {
 
 const NO_AIM: Aim = {cents: 0, squaredError: 0};
 
+const notesByFinger = (notes: readonly NoteEstimate[], {table, inFirstPosition}: Circumstances) =>
+  group(inFirstPosition ? notes : [], ({midi}) => fingerOf(midi, table.rowOf(midi).spelled));
+
 /** The level that the fingered notes share, and whether it is a fault to name. */
-function wholeHand(
-  notes: readonly NoteEstimate[],
-  fingers: NoteEstimate[][],
-  circumstances: Circumstances,
-) {
+export function wholeHand(notes: readonly NoteEstimate[], circumstances: Circumstances) {
   if (notes.length < LEAST_NAMES) {
     return {aim: NO_AIM, isOff: false};
   }
   const cents = levelOf(notes);
   const {squaredError, freedom} = errorOfLevel(notes, circumstances.dependence);
   const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
-  const parts = fingers
+  const parts = [...notesByFinger(notes, circumstances).values()]
     .filter(own => placingCountOf(own) > 2)
     .map(own => weightedMeanOf(own).cents / cents);
   const isShared =
@@ -93,11 +92,9 @@ export function handFindingsOf(
   notes: readonly NoteEstimate[],
   circumstances: Circumstances,
 ): {aim: Aim; findings: Finding[]} {
-  const {table, inFirstPosition, stringsAreOff} = circumstances;
-  const byFinger = group(inFirstPosition ? notes : [], ({midi}) =>
-    fingerOf(midi, table.rowOf(midi).spelled),
-  );
-  const {aim, isOff} = wholeHand(notes, [...byFinger.values()], circumstances);
+  const {table, stringsAreOff} = circumstances;
+  const byFinger = notesByFinger(notes, circumstances);
+  const {aim, isOff} = wholeHand(notes, circumstances);
 
   const leans = leanOf(notes.map(note => table.rowOf(note.midi))) !== 'none';
   const chanceLevel = leans ? KNOWN_OFF_CHANCE : FALSE_ALARM_SHARE.finger / byFinger.size;

@@ -2,7 +2,7 @@ import {sort, sum} from 'd3-array';
 import type {SessionReading} from '../reading/types';
 import {approachesOf} from './approach';
 import {oneForEachNote, shortlist, type Finding} from './finding';
-import {handFindingsOf, type Circumstances} from './handFaults';
+import {wholeHand, type Circumstances} from './handFaults';
 import {hardContextsOf, widthAmong} from './hardContexts';
 import {estimatesOf} from './noteEstimates';
 import {fingeredOf, noteFaultsOf, styleFindings} from './noteFaults';
@@ -39,7 +39,7 @@ function faultsOf(placings: readonly Placing[], reading: SessionReading, table: 
   const samples = samplesOfPlacings(directed, () => 1);
   const circumstances = circumstancesOf(reading, table, samples.dependence);
   const plainNotes = estimatesOf(samples.notes);
-  const {aim} = handFindingsOf(fingeredOf(plainNotes), circumstances);
+  const {aim} = wholeHand(fingeredOf(plainNotes), circumstances);
 
   const centres = new Float64Array(128);
   plainNotes.forEach(({midi, cents}) => (centres[midi] = cents));

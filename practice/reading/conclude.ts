@@ -1,5 +1,5 @@
 import type {HeardNote} from '../../pitch';
-import {findingsOf, subjectsOf} from '../findings';
+import {findingsOf, subjectsOf, type Finding} from '../findings';
 import {landingsOf} from '../landings';
 import {toHundredths} from '../noteTotals';
 import {reportOf} from '../report';
@@ -10,13 +10,11 @@ import {leapsOf} from './leaps';
 import {readSession} from './readSession';
 import type {SessionReading} from './types';
 
-function digestOf(session: Session, reading: SessionReading): Digest {
-  const findings = findingsOf(reading);
+function digestOf(session: Session, reading: SessionReading, findings: Finding[]): Digest {
   const isLong = reading.notes.length > MOST_NOTES_READ_ON_OPENING;
   return {
     version: DIGEST_VERSION,
     key: reading.key,
-    tuningCents: toHundredths(reading.tuning.cents),
     referenceCents: toHundredths(reading.referenceCents),
     fingered: reading.fingered,
     rows: reading.rows,
@@ -28,18 +26,26 @@ function digestOf(session: Session, reading: SessionReading): Digest {
   };
 }
 
+/** A finished session, with the reading and the findings that its digest was made from. */
+export interface Conclusion {
+  session: Session & {digest: Digest};
+  reading: SessionReading;
+  findings: Finding[];
+}
+
 /**
  * Gives a session its digest. Pure fifths depend on the key, which is known best at the end, so
  * such a session is counted again if all its notes are at hand.
  */
-export function concludeSession(
-  session: Session,
-  notes: readonly HeardNote[],
-): Session & {digest: Digest} {
+export function conclusionOf(session: Session, notes: readonly HeardNote[]): Conclusion {
   const reading = readSession(session, notes);
+  const findings = findingsOf(reading);
   const counted =
     session.temperament === 'pythagorean' && notes.length === session.noteCount
       ? recounted(session, reading.scored)
       : session;
-  return {...counted, digest: digestOf(session, reading)};
+  return {session: {...counted, digest: digestOf(session, reading, findings)}, reading, findings};
 }
+
+export const concludeSession = (session: Session, notes: readonly HeardNote[]) =>
+  conclusionOf(session, notes).session;

@@ -32,9 +32,7 @@ export interface LandingCounts {
 export interface Digest {
   version: number;
   key: Key | null;
-  /** The violin's tuning, from the session's A. */
-  tuningCents: number;
-  /** What `rows` and `leaps` are counted from: that tuning, or 0. */
+  /** What `rows` and `leaps` are counted from: the violin's tuning, from the session's A, or 0. */
   referenceCents: number;
   /** The fingered notes against the violin's tuning. */
   fingered: Totals;
@@ -134,7 +132,6 @@ const countSchema = v.pipe(v.number(), v.minValue(0));
 export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   version: v.number(),
   key: v.nullable(keySchema),
-  tuningCents: v.pipe(v.number(), v.finite()),
   referenceCents: v.pipe(v.number(), v.finite()),
   fingered: v.pipe(
     numbersSchema(1),

@@ -1,4 +1,5 @@
-export {concludeSession} from './conclude';
+export {concludeSession, conclusionOf} from './conclude';
+export type {Conclusion} from './conclude';
 export {DIGEST_VERSION, digestSchema, packDigest} from './digest';
 export type {Digest, LandingCounts, LeapTotals, Subject} from './digest';
 export {createFollower} from './follower';

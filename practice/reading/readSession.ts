@@ -2,9 +2,9 @@ import {mean, sum} from 'd3-array';
 import {toTenths, type HeardNote} from '../../pitch';
 import {isOpenString, staysInFirstPosition} from '../fingerboard';
 import {spell, type Key, type Spelled} from '../key';
-import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../noteTotals';
+import {accuracyPercent, roundSums} from '../noteTotals';
 import {pythagoreanCents, targetCents} from '../temperament';
-import {carriedCents, pureIntervalPart, sharedWithStringCents} from './allowances';
+import {carriedCents, sharedWithStringCents} from './allowances';
 import {clearKeyOf, meaningsOf, type Meanings} from './meaning';
 import {melodyOf} from './melody';
 import {levelsOf} from './noteLevels';
@@ -12,6 +12,7 @@ import {pegsOf, type Pegs} from './pegs';
 import {tuningRunsOf} from './phrases';
 import {undoRetunings, type Offsets} from './retuning';
 import {rowsOf} from './rows';
+import {settleNotes} from './settleNotes';
 import {styleCentsOf} from './style';
 import type {ReadNote, SessionReading, Terms} from './types';
 
@@ -90,36 +91,16 @@ export function readSession(terms: Terms, heard: readonly HeardNote[]): SessionR
   const {handCents, ...pegs} = pegsOf(offsets, plainLevels(0), temperament);
   const referenceCents = referenceOf({handCents, ...pegs});
   const levelsFromReference = plainLevels(referenceCents);
-  const carried = carriedCents(
-    levelsFromReference,
-    pegs.strings.filter(string => string.isOff),
-  );
-  const ofString = sharedWithStringCents(levelsFromReference, pegs.strings);
-
-  const [all, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
-  for (let i = 0; i < notes.length; i++) {
-    const note = notes[i];
-    const {
-      midi,
-      heard: {partnerCents, landedCents, cents: heardCents},
-    } = note;
-    const isOpen = isOpenString(midi);
-    const pure =
-      partnerCents === undefined || isOpen
-        ? 0
-        : pureIntervalPart(note.cents - pegs.cents, partnerCents, toleranceCents);
-    const ownCents = toTenths(note.cents - pure - pegs.cents);
-    countNote(all, ownCents, toleranceCents);
-    if (!isOpen) {
-      countNote(fingered, ownCents - (carried[midi] ?? 0), toleranceCents);
-    }
-    note.cents = toTenths(note.cents - pure - referenceCents);
-    note.fingerCents =
-      note.cents -
-      (ofString[midi] ?? 0) -
-      (partnerCents === undefined ? (styleCents[midi] ?? 0) : 0);
-    note.landedCents = landedCents === undefined ? null : note.cents + landedCents - heardCents;
-  }
+  const {all, fingered} = settleNotes(notes, toleranceCents, {
+    tuningCents: pegs.cents,
+    referenceCents,
+    styleCents,
+    carried: carriedCents(
+      levelsFromReference,
+      pegs.strings.filter(string => string.isOff),
+    ),
+    ofString: sharedWithStringCents(levelsFromReference, pegs.strings),
+  });
 
   return {
     terms,
