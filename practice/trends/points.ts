@@ -3,7 +3,7 @@ import type {Totals} from '../noteTotals';
 import {cachedLabelKey} from '../pieces';
 import type {Subject} from '../reading';
 import type {Session} from '../session';
-import {totalsOfSubject} from './subjects';
+import {subjectKey, visitSubjects} from './subjects';
 
 /** A session's place on a calendar axis. */
 export interface Dated {
@@ -63,16 +63,16 @@ export function onCalendar(sessions: readonly Session[]): Dated[] {
 
 /** For each subject, a point for each session that has such notes. It reads each digest once. */
 export function pointsOf(dated: readonly Dated[], subjects: readonly Subject[]): TrendPoint[][] {
-  const points = subjects.map((): TrendPoint[] => []);
-  for (const {session, time, run} of dated) {
-    for (let index = 0; index < subjects.length; index++) {
-      const totals = totalsOfSubject(session.digest, subjects[index]);
-      if (totals && totals.count > 0) {
-        points[index].push({session, time, run, totals});
-      }
-    }
-  }
-  return points;
+  const points = new Map(
+    subjects.map((subject): [number, TrendPoint[]] => [subjectKey(subject), []]),
+  );
+  const kinds = [...new Set(subjects.map(subject => subject.kind))];
+  dated.forEach(({session, time, run}) => {
+    const add = (key: number, totals: Totals) =>
+      totals.count > 0 && points.get(key)?.push({session, time, run, totals});
+    kinds.forEach(kind => session.digest && visitSubjects(session.digest, kind, add));
+  });
+  return subjects.map(subject => points.get(subjectKey(subject)) ?? []);
 }
 
 /** The fingered notes against the violin's own tuning, which retuning does not move. */

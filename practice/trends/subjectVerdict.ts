@@ -89,16 +89,16 @@ export function verdictOfSubject(
   subject: Subject,
   toleranceCents: number,
 ): SubjectVerdict {
-  const [all] = pointsOf(dated, [subject]);
+  const all = () => pointsOf(dated, [subject])[0];
   const [current] = pointsOf(comparableOf(dated).points, [subject]);
   // A note of a piece that was put aside still has its story.
-  const points = current.length > 0 ? current : comparableOf(all).points;
+  const points = current.length > 0 ? current : comparableOf(all()).points;
   const lean = leanVerdictOf(points, toleranceCents);
   if (lean) {
     return {...lean, measure: 'lean'};
   }
   const verdict = verdictOf(points);
   return verdict.kind === 'tooEarly'
-    ? {...verdict, points: all, measure: 'lean'}
+    ? {...verdict, points: all(), measure: 'lean'}
     : {...verdict, measure: 'distance'};
 }

@@ -1,4 +1,4 @@
-import {fingerOf} from '../fingerboard';
+import {FINGERS, fingerOf} from '../fingerboard';
 import {addTotals, NO_TOTALS, type Totals} from '../noteTotals';
 import type {Digest, Subject} from '../reading/digest';
 import type {MeantTotals} from '../reading/types';
@@ -8,48 +8,56 @@ const MOST_UNSURE_SHARE = 1 / 3;
 
 const hasDirection = (row: MeantTotals) => row.unsureCount <= MOST_UNSURE_SHARE * row.count;
 
-/** Rows are in order, and a long history asks this a hundred thousand times. */
-function rowOf(rows: readonly MeantTotals[], midi: number): MeantTotals | undefined {
-  for (let at = 0; at < rows.length && rows[at].midi <= midi; at++) {
-    if (rows[at].midi === midi) {
-      return rows[at];
-    }
-  }
-  return undefined;
-}
+const HAND_KEY = 0;
+const leapKey = ({fromMidi, midi}: {fromMidi: number; midi: number}) => 128 * fromMidi + midi;
 
-/** How a note, a finger, a leap or the whole hand went in one session, if that is known. */
-export function totalsOfSubject(digest: Digest | null, subject: Subject): Totals | undefined {
-  if (!digest) {
-    return undefined;
-  }
+/** No two subjects share one: fingers are 1 to 4, and notes begin at 55. */
+export function subjectKey(subject: Subject): number {
   switch (subject.kind) {
     case 'hand':
-      return digest.fingered;
-    case 'note': {
-      const row = rowOf(digest.rows, subject.midi);
-      return row && hasDirection(row) ? row : undefined;
-    }
+      return HAND_KEY;
+    case 'finger':
+      return subject.finger;
+    case 'note':
+      return subject.midi;
     case 'leap':
-      return digest.leaps.find(
-        ({fromMidi, midi}) => midi === subject.midi && fromMidi === subject.fromMidi,
-      );
-    case 'finger': {
-      const totals = {...NO_TOTALS};
-      for (const row of digest.inFirstPosition ? digest.rows : []) {
-        if (fingerOf(row.midi, row.spelled) === subject.finger && hasDirection(row)) {
-          addTotals(totals, row);
-        }
-      }
-      return totals;
-    }
+      return leapKey(subject);
   }
 }
 
-export const subjectKey = (subject: Subject): string =>
-  [
-    subject.kind,
-    'finger' in subject && subject.finger,
-    'fromMidi' in subject && subject.fromMidi,
-    'midi' in subject && subject.midi,
-  ].join();
+type Visit = (key: number, totals: Totals) => void;
+
+// Indexed loops, since a long history runs them over a hundred thousand rows.
+const VISITORS: Record<Subject['kind'], (digest: Digest, visit: Visit) => void> = {
+  hand: ({fingered}, visit) => visit(HAND_KEY, fingered),
+  finger({rows, inFirstPosition}, visit) {
+    const byFinger: Totals[] = [];
+    for (let at = 0; inFirstPosition && at < rows.length; at++) {
+      const finger = fingerOf(rows[at].midi, rows[at].spelled);
+      if (finger !== null && hasDirection(rows[at])) {
+        addTotals((byFinger[finger] ??= {...NO_TOTALS}), rows[at]);
+      }
+    }
+    FINGERS.forEach(finger => visit(finger, byFinger[finger] ?? NO_TOTALS));
+  },
+  note({rows}, visit) {
+    for (let at = 0; at < rows.length; at++) {
+      if (hasDirection(rows[at])) {
+        visit(rows[at].midi, rows[at]);
+      }
+    }
+  },
+  leap: ({leaps}, visit) => leaps.forEach(leap => visit(leapKey(leap), leap)),
+};
+
+/** Visits the key and the totals of each subject of one kind that a session knows about. */
+export const visitSubjects = (digest: Digest, kind: Subject['kind'], visit: Visit): void =>
+  VISITORS[kind](digest, visit);
+
+/** How a note, a finger, a leap or the whole hand went in one session, if that is known. */
+export function totalsOfSubject(digest: Digest, subject: Subject): Totals | undefined {
+  const wanted = subjectKey(subject);
+  let found: Totals | undefined;
+  visitSubjects(digest, subject.kind, (key, totals) => (found = key === wanted ? totals : found));
+  return found;
+}
