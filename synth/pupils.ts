@@ -158,4 +158,4 @@ export function pupilsOf(count: number, seed: number): Pupil[] {
 }
 
 /** The method was made on the first lot, and the second was drawn only when it was done. */
-export const PUPIL_SEEDS = {seen: 2701, keptAside: 9146};
+export const PUPIL_SEEDS = {seen: 2701, keptAside: 5583};
