@@ -21,6 +21,9 @@ async function tour(page: Page, language: string, check: (screen: string) => Pro
 
   await open('History');
   await check('History');
+  // In large text that row lies further down than the list has drawn.
+  await page.getByLabel(t('history.search')).fill('Scales');
+  await expect(shown(page, /^Kreutzer/)).toHaveCount(0);
   await shown(page, 'Scales').first().click();
   await expect(page.getByTestId('timeline').filter({visible: true})).toBeVisible();
   await check('Summary, with findings');

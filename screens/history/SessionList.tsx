@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 import {Column} from '../../controls';
 import type {HistoryItem} from '../../practice/historyList';
 import type {LocalDay} from '../../practice/localDay';
-import {GUTTER_DP} from '../../theme';
+import {GUTTER_DP, useTextScale} from '../../theme';
 import {SessionRow} from './SessionRow';
 import {useScrollPlace, type ScrollPlace} from './useScrollPlace';
 import {useTabOrder} from './useTabOrder';
@@ -29,7 +29,7 @@ const kindOf = (item: HistoryItem) => item.kind;
 /** A new or restored session at the top must come into view, not be held above it. */
 const UNANCHORED = {disabled: true};
 
-/** How far beyond the screen rows are drawn. A list that is only looked at needs just the next. */
+/** How far beyond the screen rows are drawn. Until the list scrolls, only Tab needs one: the next. */
 const AHEAD_DP = {atRest: 50, scrolled: 250};
 
 /** FlashList lays out the whole list again for each batch of its first rows. */
@@ -49,6 +49,7 @@ const Rows = memo(function List({
 }: SessionListProps & {place: RefObject<ScrollPlace | null>}) {
   const {onScroll, ...opening} = useScrollPlace<HistoryItem>(place, items.length);
   const [hasScrolled, setHasScrolled] = useState(false);
+  const textScale = useTextScale();
   useTabOrder(LINE_ID);
   const {bottom} = useSafeAreaInsets();
   const renderItem: ListRenderItem<HistoryItem> = useCallback(
@@ -70,7 +71,7 @@ const Rows = memo(function List({
         onScroll();
         setHasScrolled(true);
       }}
-      drawDistance={hasScrolled ? AHEAD_DP.scrolled : AHEAD_DP.atRest}
+      drawDistance={textScale * (hasScrolled ? AHEAD_DP.scrolled : AHEAD_DP.atRest)}
       overrideProps={IN_FEW_BATCHES}
       testID="history-list"
       data={items}
