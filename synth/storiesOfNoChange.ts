@@ -19,6 +19,11 @@ export const STORIES_OF_NO_CHANGE: Story[] = [
   story([], 'adds a piece every 15 of 60 days, and each has days of its own', () =>
     growing(times(60, () => ({dayToDayVariation: 0.1}))),
   ),
+  ...[5, 7].map(days =>
+    story([], `varies by 20 % over only ${days} days`, () =>
+      times(days, () => ({dayToDayVariation: 0.2})),
+    ),
+  ),
   story([], 'switches to an easier piece', () =>
     times(20, index => (index < 10 ? {label: 'Concerto', scatterCents: 12} : {})),
   ),

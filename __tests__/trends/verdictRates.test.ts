@@ -1,7 +1,7 @@
 import {LEAN_STORIES, leanShares} from '../../synth/leans';
 import {verdictShares} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
-import {STORIES_OF_CHANGE} from '../../synth/storiesOfChange';
+import {STORIES_OF_CHANGE, STORIES_OF_FAINT_CHANGE} from '../../synth/storiesOfChange';
 import {STORIES_OF_NO_CHANGE} from '../../synth/storiesOfNoChange';
 
 // `npm run bench -- verdict` takes more histories, on another seed.
@@ -30,4 +30,8 @@ test.each(STORIES_OF_NO_CHANGE)(
 test.each(LEAN_STORIES.filter(story => story.name.startsWith('stays')))(
   'a note that $name is said to have moved at most 5 % of the time',
   story => expect(leanShares(story, 300, SEED).falseChange).toBeLessThanOrEqual(5),
+);
+
+test.each(STORIES_OF_FAINT_CHANGE)('a player who $name is seldom called steady', story =>
+  expect(verdictShares(story, 300, SEED).steady).toBeLessThanOrEqual(10),
 );

@@ -9,6 +9,8 @@ import type {Ramp, Regression} from './regression';
 const FEW_DAYS = 20;
 /** In so few days. It then grows with them, until the line is no more than the widest ramp. */
 const LINE = 2.4;
+/** In fewer still, the noise is barely known. Divided by the degrees of freedom, this mimics Student's t. */
+const UNKNOWN_NOISE = 5;
 const ONE_RAMP = 1.6;
 /** Added in so few days, where any spell fits some ramp. It shrinks as they grow. */
 const RAMP_IN_FEW_DAYS = 4;
@@ -30,9 +32,10 @@ export function penaltyOf(
 }
 
 export function linePenaltyOf(regression: Regression): number {
-  const {slotCount} = regression;
+  const {slotCount, freedom} = regression;
+  const ofNoise = UNKNOWN_NOISE * Math.max(0, 1 / freedom - 1 / (FEW_DAYS - 1));
   return Math.min(
-    LINE * timesFew(slotCount),
+    LINE * timesFew(slotCount) + ofNoise,
     penaltyOf([{from: 0, to: slotCount - 1}], [], regression),
   );
 }
