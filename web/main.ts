@@ -1,7 +1,10 @@
+import {AppRegistry} from 'react-native';
+import {createApp} from '../App';
 import {systemLanguageTags} from '../device/systemLanguages';
 import {i18n} from '../locales';
 import {resolveLanguage} from '../locales/languages';
 import {createAppStore, openApp} from '../store';
+import {followBackButton} from './backButton';
 import {loadFonts} from './fonts';
 import {becomeOnlyTab} from './onlyTab';
 
@@ -23,8 +26,11 @@ if (address.has('history')) {
   await fillWithSimulatedHistory(address);
 }
 
-// Storage opens while the screens' code and the fonts load.
+// Storage opens while the fonts load.
 const store = createAppStore();
 store.dispatch(openApp());
-const [{showApp}] = await Promise.all([import('./showApp'), loadFonts()]);
-showApp(store, root);
+await loadFonts();
+
+followBackButton();
+AppRegistry.registerComponent('app', () => createApp(store));
+AppRegistry.runApplication('app', {rootTag: root});
