@@ -1,19 +1,15 @@
 import {createEar} from './frames/ear';
 import {GATE_DB} from './limits';
 import {createDisplay} from './live/display';
-import {createScribe} from './notes/scribe';
-import {createCompany} from './tracks/company';
-import {createLead} from './tracks/lead';
+import {createScribe, type Scribe} from './notes/scribe';
+import {passHop} from './tracks/company';
+import {createCosts} from './tracks/costs';
+import {createPairing} from './tracks/doubleStop';
+import {createPath} from './tracks/path';
 import {createTracks} from './tracks/tracks';
-import type {Listener, ListenerOptions} from './types';
+import type {HeardNote, Listener, ListenerOptions} from './types';
 
 const DEFAULT_TOLERANCE_CENTS = 10;
-
-/** A lead that has filled the window has the benefit of the doubt in the next one. */
-const HELD_AFTER_HOPS = 4;
-
-/** A piano can hide a held note for long enough to be taken for the room's own sound. */
-const HIDING_PIANO = 0.3;
 
 /** Turns samples into one reading a hop, and into notes. docs/pitch.md explains the method. */
 export function createListener(options: ListenerOptions): Listener {
@@ -22,35 +18,45 @@ export function createListener(options: ListenerOptions): Listener {
     throw new RangeError(`A4 must be a frequency in hertz, not ${a4Hz}.`);
   }
   const ear = createEar(options.gainDb ?? 0, onHop);
-  const company = createCompany();
-  const tracks = createTracks(a4Hz, track => scribe.close(track));
-  const lead = createLead(tracks.all, company);
-  const scribe = createScribe(tracks.all, company, onNote);
-  const display = createDisplay(ear, tracks.all, company, a4Hz, toleranceCents);
+  const company = {piano: 0, talk: 0};
+  const tracks = createTracks(a4Hz);
+  const costs = createCosts(tracks.all, company);
+  const scribe = createScribe(company, onNote);
+  const path = createPath(tracks.all, costs, scribe.add);
+  const partnerOf = createPairing(tracks.all);
+  const display = createDisplay(ear, company, a4Hz, toleranceCents);
   let hop = 0;
 
   function onHop() {
     hop++;
-    ear.update(lead.track !== null && lead.track.ageHops > HELD_AFTER_HOPS ? lead.track.hz : 0);
-    tracks.update(hop, ear);
-    lead.update();
-    const {track, second} = lead;
-    const reading = display.read(hop, track, second);
-    const isPlayed = track !== null && track.peakPower >= GATE_DB && reading.kind === 'pitch';
-    if (company.piano < HIDING_PIANO) {
-      const playedHz = isPlayed ? track.hz : display.unscored.hz;
-      ear.floor.learn(ear.partials.spectrum, playedHz, second?.hz ?? 0);
-    }
-    scribe.update(hop);
+    ear.update();
+    tracks.update(ear);
+    passHop(company, tracks.all);
+    costs.update();
+    const lead = path.update();
+    const second = partnerOf(lead);
+    const reading = display.read(hop, lead, second);
+    const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
+    ear.floor.learn(
+      ear.partials.spectrum,
+      isPlayed ? lead.hz : display.unscored.hz,
+      second?.hz ?? 0,
+    );
     onReading(reading);
+  }
+
+  function finishWith(writer: Scribe) {
+    path.traceOpenHops(writer.add);
+    writer.finish();
   }
 
   return {
     push: ear.window.push,
-    finish() {
-      tracks.endAll();
-      scribe.finish();
+    finish: () => finishWith(scribe),
+    unfinished() {
+      const notes: HeardNote[] = [];
+      finishWith(scribe.fork(note => notes.push(note)));
+      return notes;
     },
-    unfinished: scribe.unfinished,
   };
 }

@@ -1,65 +1,60 @@
-import {asOneNote} from '../../pitch/notes/neighbours';
-import {areTwoNotes} from '../../pitch/notes/steps';
+import {isDrone} from '../../pitch/notes/drone';
+import {soleNoteOf} from '../../pitch/notes/neighbours';
 import {verdictOn} from '../../pitch/notes/verdict';
-import {segment} from './made';
+import {lineOf, segment, trackOf} from './made';
 
 test.each([
-  ['note', {}, 0],
-  ['background', {ledHops: 3}, 0],
-  ['background', {heardHops: 10}, 0],
-  ['background', {margin: -8}, 0],
-  ['background', {confidence: 0.8}, 0],
-  ['background', {misfit: 14}, 0],
-  ['gliding', {glide: 3, travel: 80}, -1],
-  ['gliding', {glide: 3, travel: 35, opening: 'step'}, -1],
-  ['note', {glide: 3, travel: 35}, -1],
-  ['gliding', {wander: 3}, 1],
-  ['note', {wander: 3}, 0],
-  ['gliding', {wander: 6}, 0],
-  ['note', {wander: 6}, -1],
-  ['note', {wander: 6, centre: 7600}, 1],
-  ['note', {wander: 3, hops: 40}, 1],
-  ['note', {opening: 'held', ledHops: 3}, 0],
-  ['struck', {isStruck: true}, 0],
-  ['short', {endMs: 70}, 0],
-  ['note', {endMs: 70}, -1],
-  ['faint', {peakPower: -51}, 0],
-  ['ringing', {onset: 0.1, fallDb: 5}, 0],
-  ['ringing', {onset: 0.1, ledHops: 8}, 0],
-  ['note', {onset: 0.1}, 0],
-])('a segment is judged "%s" with %j, when talk is %d', (verdict, changes, talk) => {
-  expect(verdictOn(segment(6400, 0, 300, changes), talk)).toBe(verdict);
+  ['note', {}, {}],
+  ['gated', {power: -51}, {}],
+  ['gated', {confidence: 0.8}, {}],
+  ['short', {endMs: 60}, {}],
+  ['note', {endMs: 74}, {}],
+  ['short', {endMs: 74, isBeep: true}, {}],
+  ['spoken', {wander: 8}, {}],
+  ['note', {wander: 8}, {talk: -1}],
+  ['note', {wander: 2.5}, {}],
+  ['spoken', {wander: 2.5}, {talk: 1}],
+  ['note', {wander: 8, centre: 8800}, {}],
+  ['note', {wander: 8, hops: 170}, {}],
+  ['sliding', {glide: 4, travel: 45, isCutBefore: true}, {}],
+  ['note', {glide: 4, travel: 45}, {}],
+  ['note', {glide: 4, travel: 15, isCutBefore: true}, {}],
+  ['note', {glide: 0.5, travel: 45, isCutBefore: true}, {}],
+  ['struck', {stiffness: 14}, {}],
+  ['note', {stiffness: 4}, {}],
+  ['struck', {stiffness: 4}, {piano: 1}],
+  ['ringing', {onset: 0.05}, {}],
+  ['note', {onset: 0.05, isCutBefore: true}, {}],
+])('a segment is judged "%s" with %j, in the company %j', (verdict, changes, company) => {
+  expect(verdictOn(segment(6400, 0, 300, changes), {talk: 0, piano: 0, ...company})).toBe(verdict);
 });
 
 test.each`
-  what                          | earlier                                   | later                                                       | keptStartMs
-  ${'a melody'}                 | ${segment(6400, 0, 300)}                  | ${segment(6600, 300, 300)}                                  | ${undefined}
-  ${'a grace note'}             | ${segment(6400, 0, 90)}                   | ${segment(6600, 90, 900)}                                   | ${undefined}
-  ${'a new stroke'}             | ${segment(6400, 0, 300)}                  | ${segment(6400, 330, 300, {opening: 'stroke', onset: 0.2})} | ${undefined}
-  ${'a note that was hidden'}   | ${segment(6400, 0, 300)}                  | ${segment(6400, 400, 300, {onset: 0.2})}                    | ${0}
-  ${'the rest of a long note'}  | ${segment(6400, 0, 2000)}                 | ${segment(6400, 2000, 900, {opening: 'held'})}              | ${0}
-  ${'a second string, later'}   | ${segment(7100, 0, 1500)}                 | ${segment(6700, 400, 1500)}                                 | ${undefined}
-  ${'a held chord'}             | ${segment(7100, 0, 500)}                  | ${segment(6700, 100, 900)}                                  | ${100}
-  ${'a spread chord'}           | ${segment(5700, 0, 150, {pairedHops: 9})} | ${segment(7300, 160, 400)}                                  | ${160}
-  ${'a chord with a piano'}     | ${segment(5500, 0, 500, {misfit: 7})}     | ${segment(7100, 20, 400)}                                   | ${20}
-  ${'a brushed string'}         | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300, {ledHops: 12})}                   | ${0}
-  ${'a tune over a held note'}  | ${segment(6400, 0, 1500)}                 | ${segment(6900, 600, 300)}                                  | ${undefined}
-  ${'a soft scrape'}            | ${segment(6400, 0, 500)}                  | ${segment(6700, 500, 100, {power: -33})}                    | ${0}
-  ${'an attack on the octave'}  | ${segment(7600, 0, 120)}                  | ${segment(6400, 120, 700)}                                  | ${120}
-  ${'an echo'}                  | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30, fallDb: 5})}         | ${0}
-  ${'an echo with no onset'}    | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 200, {power: -26, onset: 0.3})}        | ${0}
-  ${'a slightly softer octave'} | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 200, {power: -26})}                    | ${undefined}
-  ${'a softer octave'}          | ${segment(6400, 0, 300)}                  | ${segment(7600, 380, 300, {power: -30})}                    | ${undefined}
-  ${'a drone'}                  | ${segment(6200, 0, 2000, {power: -34})}   | ${segment(6600, 1500, 900)}                                 | ${1500}
+  what                               | earlier                                   | later                                    | keptStartMs
+  ${'a melody'}                      | ${segment(6400, 0, 300)}                  | ${segment(6600, 300, 300)}               | ${undefined}
+  ${'a grace note'}                  | ${segment(6400, 0, 90)}                   | ${segment(6600, 90, 900)}                | ${undefined}
+  ${'an arpeggio'}                   | ${segment(5700, 0, 150)}                  | ${segment(7300, 160, 400)}               | ${undefined}
+  ${'a spread chord'}                | ${segment(5700, 0, 150, {pairedHops: 9})} | ${segment(7300, 160, 400)}               | ${160}
+  ${'a scale in double stops'}       | ${segment(5700, 0, 150, {pairedHops: 9})} | ${segment(5900, 160, 150)}               | ${undefined}
+  ${'a double stop, then a leap'}    | ${segment(5700, 0, 190, {pairedHops: 9})} | ${segment(7300, 320, 400)}               | ${undefined}
+  ${'a soft scrape'}                 | ${segment(6400, 0, 500)}                  | ${segment(6700, 500, 100, {power: -36})} | ${0}
+  ${'an attack on the octave'}       | ${segment(7600, 0, 120)}                  | ${segment(6400, 120, 700)}               | ${120}
+  ${'an upbeat on the same pitch'}   | ${segment(6400, 0, 150)}                  | ${segment(6400, 150, 550)}               | ${undefined}
+  ${'a rough false start'}           | ${segment(6400, 0, 150, {stiffness: 5})}  | ${segment(6400, 150, 550)}               | ${150}
+  ${'an echo'}                       | ${segment(6400, 0, 300)}                  | ${segment(7600, 300, 150, {power: -26})} | ${0}
+  ${'as soft an octave after a gap'} | ${segment(6400, 0, 300)}                  | ${segment(7600, 440, 150, {power: -26})} | ${undefined}
+  ${'a softer one after a rest'}     | ${segment(6400, 0, 300)}                  | ${segment(7600, 500, 150, {power: -45})} | ${undefined}
+  ${'a longer, softer octave'}       | ${segment(6400, 0, 300)}                  | ${segment(7600, 300, 300, {power: -35})} | ${undefined}
 `('of $what, the note kept is the one at $keptStartMs ms', ({earlier, later, keptStartMs}) => {
-  expect(asOneNote(earlier, later)?.startMs).toBe(keptStartMs);
+  expect(soleNoteOf(earlier, later)?.startMs).toBe(keptStartMs);
 });
 
 test.each([
-  [5865, 5935, true],
-  [5875, 5925, false],
-  [5935, 5965, true],
-  [5947, 5975, false],
-])('pitches of %d and %d cents are two notes: %s', (a, b, areTwo) => {
-  expect(areTwoNotes(a, b)).toBe(areTwo);
+  ['goes on under a louder note', true, {loudest: -5}, 60],
+  ['dies under it', false, {db: -30, loudest: -5}, 60],
+  ['goes on beside one about as loud', false, {loudest: -17}, 60],
+  ['has ended, so that its place is another’s', false, {loudest: -5}, 10],
+])('a sound that %s is a drone: %s', (_, expected, then, ageHops) => {
+  const track = Object.assign(trackOf([40], [20, then]), {ageHops});
+  expect(isDrone(lineOf([40]), track, 40)).toBe(expected);
 });

@@ -1,24 +1,30 @@
-import {release} from '../../pitch/notes/queue';
+import {withPart} from '../../pitch/notes/longNote';
+import {createReporter} from '../../pitch/notes/reporter';
 import {createScribe} from '../../pitch/notes/scribe';
-import {createCompany} from '../../pitch/tracks/company';
-import {segment, trackOf} from './made';
+import {onset, segment, series, trackOf} from './made';
 
-function reported(waiting, openFromMs = Infinity, nowMs = 10_000) {
+function reported(segments, then = reporter => reporter.release()) {
   const notes = [];
-  release({waiting, freeFromMs: 0}, openFromMs, nowMs, note => notes.push(note));
+  const reporter = createReporter(note => notes.push(note));
+  segments.forEach(reporter.add);
+  then(reporter);
   return notes;
 }
 
 const timesOf = notes => notes.map(({startMs, durationMs}) => [startMs, startMs + durationMs]);
 
-test('a note waits while a neighbour may still come', () => {
-  expect([400, 500].map(ms => reported([segment(6400, 0, 300)], ms).length)).toEqual([0, 1]);
+test.each([
+  [300, 300, 1],
+  [150, 250, 0],
+  [150, 350, 1],
+])('of a note of %d ms, at %d ms, %d is reported', (ms, atMs, count) => {
+  expect(reported([segment(6400, 0, ms)], reporter => reporter.pass(atMs))).toHaveLength(count);
 });
 
-test('a note ends where the next begins', () => {
-  expect(timesOf(reported([segment(6400, 0, 400), segment(6600, 350, 400)]))).toEqual([
-    [0, 350],
-    [350, 750],
+test('a note begins where the last one ended', () => {
+  expect(timesOf(reported([segment(6400, 0, 400), segment(6600, 380, 400)]))).toEqual([
+    [0, 400],
+    [400, 780],
   ]);
 });
 
@@ -27,7 +33,12 @@ test('a note is given 80 ms, out of the next one but never out of the future', (
     [0, 80],
     [80, 300],
   ]);
-  expect(reported([segment(6400, 0, 70)], Infinity, 75)).toEqual([]);
+  expect(reported([segment(6400, 0, 70)], reporter => reporter.release(75))).toEqual([]);
+});
+
+test('an attack and an echo leave the note between them', () => {
+  const sounds = [segment(7600, 0, 100), segment(6400, 100, 700), segment(7600, 800, 100)];
+  expect(timesOf(reported(sounds))).toEqual([[100, 800]]);
 });
 
 test('only G3 to E7 is reported', () => {
@@ -35,15 +46,9 @@ test('only G3 to E7 is reported', () => {
   expect(reported(scale).map(({midi}) => midi)).toEqual([55, 100]);
 });
 
-test('the rest of a long note that gave way is no note, and cuts none short', () => {
-  const rest = segment(6200, 700, 2000, {opening: 'held'});
-  expect(reported([rest])).toEqual([]);
-  expect(timesOf(reported([segment(6600, 0, 1000), rest]))).toEqual([[0, 1000]]);
-});
-
 test('a note in parts has the pitch of their median', () => {
-  const parts = [6430, 6402, 6400].map(centre => ({centre, hops: 100}));
-  expect(reported([segment(6430, 0, 3500, {parts})])[0].cents).toBe(2);
+  const parts = [6430, 6402, 6400].map((centre, i) => segment(centre, 2000 * i, 2000));
+  expect(parts.reduce(withPart, null).whole).toMatchObject({centre: 6402, startMs: 0, endMs: 6000});
 });
 
 test.each([
@@ -54,13 +59,37 @@ test.each([
   expect(reported([segment(6400, 0, ms, {pairedHops, interval: 386})])[0].partnerCents).toBe(cents);
 });
 
+/** Writes down a path: each track from its first hop to its last, and a number as a rest. */
+function written(...path) {
+  const company = {piano: 0, talk: 0};
+  const midis = [];
+  const scribe = createScribe(company, note => midis.push(note.midi));
+  path.forEach(each => series(each.count ?? each, i => scribe.add(each.count ? each : null, i)));
+  const midisSoFar = [...midis];
+  scribe.finish();
+  return {company, midis, midisSoFar};
+}
+
+const stroke = (hops: number, pitch) => trackOf([hops, {pitch, novelty: onset}]);
+
 test.each([
-  ['a low glide', 1, i => 6000 + 10 * i],
-  ['a high glide', 0, i => 8000 + 10 * i],
-  ['a steady note', -1, 6400],
-  ['a note that might be a syllable', 0, i => 6400 + 2 * i],
-])('%s moves the belief in talk by the sign %d', (_, sign, pitch) => {
-  const company = createCompany();
-  createScribe([], company, () => {}).close(trackOf([16, {pitch, novelty: 1}]));
-  expect(Math.sign(company.talk)).toBe(sign);
+  ['a rest', [64, 64], [stroke(20, 6400), 3, stroke(20, 6400)]],
+  ['a change of track on one pitch', [64], [stroke(20, 6400), stroke(20, 6410)]],
+])('across %s the notes are %j', (_, midis, path) => {
+  expect(written(...path).midis).toEqual(midis);
+});
+
+test.each([
+  ['at once after a leap', stroke(1, 6600)],
+  ['while the next, a semitone away, still sounds', stroke(50, 6500)],
+])('a note is reported %s', (_, next) => {
+  expect(written(stroke(30, 6400), next).midisSoFar).toEqual([64]);
+});
+
+test.each([
+  ['a low glide', 1, trackOf([16, {pitch: i => 6000 + 10 * i}])],
+  ['a steady note', -1, trackOf([16])],
+  ['a glide under the gate', 0, trackOf([16, {pitch: i => 6000 + 10 * i, db: -60}])],
+])('%s moves the belief in talk by the sign %d', (_, sign, track) => {
+  expect(Math.sign(written(track).company.talk)).toBe(sign);
 });

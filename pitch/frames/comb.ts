@@ -7,9 +7,6 @@ const TEETH = 10;
 const PARTIAL_BINS = 1.5;
 const SWAY = 0.02;
 
-/** 40 dB down, an empty tooth holds what leaks from the others, which ripples with their phases. */
-const LEAKAGE_SHARE = 0.0001;
-
 /** The shares are those of the harmonics that the octave and the twelfth have too. */
 export const createComb = () => ({loudness: 0, evenShare: 0, thirdShare: 0});
 type Comb = ReturnType<typeof createComb>;
@@ -18,10 +15,9 @@ type Comb = ReturnType<typeof createComb>;
  * The loudness of whatever sounds at the harmonics of `hz`. It needs no peaks and no voice, so it
  * runs smoothly through hops in which the pitch is lost.
  */
-export function measureComb({spectrum, windowPower}: Partials, hz: number, comb: Comb) {
+export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
   const {sqrt} = Math;
   const spacing = hz / BIN_HZ;
-  const leakage = LEAKAGE_SHARE * windowPower;
   let loudness = 1e-9;
   let even = 0;
   let third = 0;
@@ -37,7 +33,7 @@ export function measureComb({spectrum, windowPower}: Partials, hz: number, comb:
     for (let bin = ((middle - reach) | 0) + 1; bin <= last; bin++) {
       power += spectrum[bin];
     }
-    const own = sqrt(sqrt(power > leakage ? power : leakage));
+    const own = sqrt(sqrt(power > 0 ? power : 0));
     loudness += own;
     even += tooth % 2 === 0 ? own : 0;
     third += tooth % 3 === 0 ? own : 0;

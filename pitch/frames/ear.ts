@@ -1,10 +1,11 @@
 import {GATE_DB, HIGHEST_HZ} from '../limits';
+import {fromDb} from '../units';
 import {createFloor} from './floor';
 import {createPartials} from './partials';
 import {createVoices} from './voices';
 import {createWindow} from './window';
 
-const GATE_POWER = 10 ** (GATE_DB / 10);
+const GATE_POWER = fromDb(GATE_DB);
 
 /** Steady noise leaves less than this above its own floor. */
 const ABOVE_FLOOR_SHARE = 0.5;
@@ -22,10 +23,9 @@ export function createEar(gainDb: number, onHop: () => void) {
   const voices = createVoices(partials);
   const ear = {window, floor, partials, voices, isTooHigh: false, update, standsOut};
 
-  /** `heldHz` is the note being followed, or 0. */
-  function update(heldHz: number) {
+  function update() {
     partials.update();
-    voices.update(heldHz);
+    voices.update();
     if (partials.totalPower < ABOVE_FLOOR_SHARE * floor.power) {
       voices.count = 0;
     }

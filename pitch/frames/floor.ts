@@ -1,11 +1,12 @@
+import {fromDb} from '../units';
 import {BIN_HZ, BINS, FIRST_BIN} from './spectrum';
 
 /** Windows four hops apart share no sound, so each is a new look at the room. */
 const HOPS_PER_LOOK = 4;
 
-/** A steady sound enters 25 dB under its level and climbs 2 dB a look: it is learnt in 0.6 s. */
-const ENTRY_SHARE = 0.003;
-const CLIMB = 1.6;
+/** A steady sound enters far under its level and climbs with each look: it is learnt in 0.7 s. */
+const ENTRY_SHARE = fromDb(-25);
+const CLIMB = fromDb(1.75);
 
 /** The floor gives way gradually, so that it rests near the mean of noise and not in its gaps. */
 const FALL_SHARE = 0.25;

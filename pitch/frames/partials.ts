@@ -1,10 +1,11 @@
+import {fromDb} from '../units';
 import {BIN_HZ, BINS, createTransform, FIRST_BIN} from './spectrum';
 
-/** Peaks 35 dB under the strongest are mostly bow noise. */
-const WEAKEST_SHARE = 0.0003;
+/** Peaks this far under the strongest are mostly bow noise. */
+const WEAKEST_SHARE = fromDb(-35);
 
-/** −100 dBFS, the rounding noise of 16-bit samples. */
-const WEAKEST_POWER = 1e-10;
+/** The rounding noise of 16-bit samples. */
+const WEAKEST_POWER = fromDb(-100);
 
 /** Noise reaches this far above its own floor. */
 const FLOOR_MARGIN = 2.5;

@@ -18,17 +18,20 @@ const TRUSTED_HARMONICS = 6;
 const MOST_HARMONICS = 20;
 
 /**
- * A harmonic counts for at most three times the louder of its neighbours. Twice a period fits all
+ * A harmonic counts for at most this many times the louder of its neighbours. Twice a period fits all
  * that the period fits, but leaves every other harmonic empty, and so scores less.
  */
-const MOST_PROMINENCE = 3;
+const MOST_PROMINENCE = 3.2;
 
-/** A series whose root is under this share of its low harmonics loses up to half of its score. */
-const LEAST_ROOT_SHARE = 0.15;
+/**
+ * Two strings have a common period, but nothing sounds at its first, fifth or seventh harmonic. A G
+ * string with no fundamental still has the other two.
+ */
+const ROOTLESS_FAVOUR = 0.6;
 
-/** In doubt the voice is the one that was sounding, and is a violin and not the bass under it. */
-const HELD_FAVOUR = 1.2;
-const LOW_FAVOUR = 0.8;
+/** In doubt the voice is the one that was sounding. If that has most of the loudness, no other is tried. */
+const HELD_FAVOUR = 1.1;
+const ENOUGH_SHARE = 0.9;
 
 /**
  * The search for the period. An autocorrelation is a sum of one cosine for each partial (Wiener
@@ -42,17 +45,6 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
   const free = new Float64Array(MOST_HARMONICS + 2);
   let bestHz = 0;
   let bestScore = 0;
-
-  /**
-   * Two strings have a common period, but nothing sounds at its first, fifth or seventh harmonic.
-   * A G string with no fundamental still has the other two.
-   */
-  function rootLoudness(tryHz: number): number {
-    const {min, max} = Math;
-    return tryHz < LOWEST_HZ
-      ? min(free[1], max(free[3], free[5]))
-      : max(free[1], min(sounding[2], free[3], max(free[5], free[7])));
-  }
 
   function scoreUpTo(highest: number): number {
     const all = sounding;
@@ -94,12 +86,8 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
         highest = harmonic;
       }
     }
-    let score = scoreUpTo(highest) * favour * (tryHz < LOWEST_HZ ? LOW_FAVOUR : 1);
-    if (score > bestScore) {
-      const leastRoot = LEAST_ROOT_SHARE * Math.max(all[2], all[3], all[4]);
-      const root = rootLoudness(tryHz);
-      score *= root < leastRoot ? (1 + root / leastRoot) / 2 : 1;
-    }
+    const hasRoot = own[1] > 0 || (tryHz >= LOWEST_HZ && own[5] + own[7] > 0);
+    const score = scoreUpTo(highest) * favour * (hasRoot ? 1 : ROOTLESS_FAVOUR);
     if (score > bestScore) {
       bestScore = score;
       bestHz = sumHz / sumHarmonics;
@@ -117,8 +105,7 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
     if (heldHz > 0) {
       consider(heldHz, HELD_FAVOUR);
     }
-    // No other series can beat a held one that has nearly all the loudness that is left.
-    if (bestScore > sumOf(unclaimed, 0, partials.count)) {
+    if (bestScore > ENOUGH_SHARE * sumOf(unclaimed, 0, partials.count)) {
       return bestHz;
     }
     for (let cycles = 1; cycles <= mostCycles; cycles++) {

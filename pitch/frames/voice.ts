@@ -23,11 +23,10 @@ const SLACK_HZ = 12;
 const SLACK_SHARE = 0.016;
 const MOST_SLACK_OF_SPACING = 0.2;
 
-/** In tuning a voice, a partial's say is halved when it disagrees by 24 cents, and then by 12. */
-const ROUGH_AGREEMENT = 0.014;
-const FINE_AGREEMENT = 0.007;
+/** Each partial is weighted by its distance from the harmonic: by a half at 20 cents. */
+const AGREEMENT = 0.012;
 
-/** Its say is also halved at this blur, which a neighbour 8 dB softer can cause. */
+/** Its weight is also halved at this blur, which a neighbour 8 dB softer can cause. */
 const TOLERATED_BLUR = 0.3;
 
 /** Partials that run sharp as they rise mark a stiff string, so that counts extra. */
@@ -40,10 +39,10 @@ const CENTS_PER_SHARE = 1200 / Math.LN2;
 /** Makes a function that claims the partials of a fundamental, and measures them as one voice. */
 export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
   const {hz, power, loudness, novelty, blur} = partials;
-  /** For each partial of the voice: its harmonic, the fundamental it votes for, and its say. */
+  /** For each partial of the voice: its harmonic, the fundamental it votes for, and its weight. */
   const harmonics = new Float64Array(hz.length);
   const votesHz = new Float64Array(hz.length);
-  const says = new Float64Array(hz.length);
+  const voteWeights = new Float64Array(hz.length);
   let voteCount = 0;
 
   function claim(voice: Voice, roughHz: number) {
@@ -68,7 +67,7 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
         harmonics[count] = harmonic;
         votesHz[count] = partialHz / harmonic;
         // A high harmonic measures the fundamental more finely.
-        says[count++] = (itsLoudness * harmonic) / (1 + blurred * blurred);
+        voteWeights[count++] = (itsLoudness * harmonic) / (1 + blurred * blurred);
         topPower = itsPower > topPower ? itsPower : topPower;
         sumPower += itsPower;
         novelPower += itsPower * itsNovelty;
@@ -84,13 +83,13 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
     voice.purity = topPower / sumPower;
   }
 
-  function tuned(roughHz: number, agreement: number): number {
+  function tuned(roughHz: number): number {
     let sumHz = 0;
     let sumWeights = 0;
     for (let i = 0, end = voteCount; i < end; i++) {
       const votedHz = votesHz[i];
-      const miss = (votedHz / roughHz - 1) / agreement;
-      const weight = says[i] / (1 + miss * miss);
+      const miss = (votedHz / roughHz - 1) / AGREEMENT;
+      const weight = voteWeights[i] / (1 + miss * miss);
       sumHz += weight * votedHz;
       sumWeights += weight;
     }
@@ -106,7 +105,7 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
     let xxs = 0;
     let xys = 0;
     for (let i = 0, end = voteCount; i < end; i++) {
-      const weight = says[i];
+      const weight = voteWeights[i];
       const place = harmonics[i] / STRETCH_HARMONIC;
       const x = place * place;
       const y = CENTS_PER_SHARE * (votesHz[i] / voiceHz - 1);
@@ -126,7 +125,7 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
   return function take(voice: Voice, roughHz: number): boolean {
     claim(voice, roughHz);
     if (voteCount > 0) {
-      voice.hz = tuned(tuned(roughHz, ROUGH_AGREEMENT), FINE_AGREEMENT);
+      voice.hz = tuned(roughHz);
       voice.misfit = misfitAt(voice.hz);
     }
     return voteCount > 0;

@@ -11,9 +11,6 @@ const LEAST_LEFT_SHARE = 0.02;
 /** A search starts from the loudest partial, with those under 800 Hz marked down as rumble or bass. */
 const BASS_HZ = 800;
 
-/** Another voice with a quarter of the power is a second string, and no sign of noise. */
-const PARTNER_SHARE = 0.25;
-
 export const isInRange = ({hz}: Voice) => hz >= LOWEST_HZ && hz <= HIGHEST_HZ;
 
 export type Voices = ReturnType<typeof createVoices>;
@@ -24,7 +21,17 @@ export function createVoices(partials: Partials) {
   const findFundamentalHz = createPeriodSearch(partials, unclaimed);
   const take = createVoiceTaker(partials, unclaimed);
   const all = Array.from({length: MOST_VOICES}, createVoice);
-  const voices = {all, count: 0, loudest: all[0], update, confidenceOf};
+  const voices = {
+    all,
+    count: 0,
+    loudest: all[0],
+    /**
+     * The share of the sound that is periodic: up to two strings, and partials that were there
+     * before. Noise is what is new in every window.
+     */
+    confidence: 0,
+    update,
+  };
 
   function topHz(): number {
     const {hz, count} = partials;
@@ -42,10 +49,11 @@ export function createVoices(partials: Partials) {
     return top;
   }
 
-  /** `heldHz` is the note being followed, which has the benefit of the doubt; or 0. */
-  function update(heldHz: number) {
+  function update() {
+    const heldHz = voices.count > 0 ? all[0].hz : 0;
     const leastLeft = LEAST_LEFT_SHARE * partials.totalPower;
     let left = partials.totalPower;
+    let noisePower = partials.novelPower;
     let count = 0;
     unclaimed.set(partials.loudness);
     voices.loudest = all[0];
@@ -58,25 +66,11 @@ export function createVoices(partials: Partials) {
       }
       voices.loudest = voice.loudness > voices.loudest.loudness ? voice : voices.loudest;
       left -= voice.power;
+      noisePower -= count < 2 && isInRange(voice) ? voice.novelPower : 0;
       count++;
     }
     voices.count = count;
-  }
-
-  /**
-   * The share of the sound that is periodic: this voice, a second string, and partials that were
-   * there before. Noise is what is new in every window.
-   */
-  function confidenceOf(voice: Voice): number {
-    let partnerPower = 0;
-    for (let i = 0; i < voices.count; i++) {
-      const other = all[i];
-      if (other !== voice && isInRange(other) && other.power > PARTNER_SHARE * voice.power) {
-        partnerPower = Math.max(partnerPower, other.novelPower);
-      }
-    }
-    const noisePower = partials.novelPower - voice.novelPower - partnerPower;
-    return Math.min(1, 1 - noisePower / partials.totalPower);
+    voices.confidence = count > 0 ? Math.min(1, 1 - noisePower / partials.totalPower) : 0;
   }
 
   return voices;

@@ -2,22 +2,19 @@ import {centsFrom, toTenths} from '../cents';
 import type {Ear} from '../frames/ear';
 import {isInRange} from '../frames/voices';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
-import {HIGHEST_SPEECH_PITCH} from '../notes/verdict';
-import {medianOf, rangeOf} from '../series';
+import {medianOf} from '../series';
 import type {Company} from '../tracks/company';
-import {mostBowedMisfit} from '../tracks/struck';
-import type {Track} from '../tracks/track';
+import {hasStayed, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
+import {fromDb, hopsIn} from '../units';
 import {createHints} from './hints';
 import {createNeedle} from './needle';
 import {createSecondNote} from './secondNote';
 import {createSteadying} from './steadying';
 import {createUnscoredTone} from './unscored';
 
-const GATE_POWER = 10 ** (GATE_DB / 10);
-
-/** 9 dB under its peak the bow has let go, and the pitch is no longer the player's to correct. */
-const RELEASED_DB = 9;
+/** This far under its peak the bow has let go, and the pitch is no longer the player's to correct. */
+const RELEASED_DB = 10;
 
 /** Unless this share of it is new: that is the next stroke. */
 const NEW_NOVELTY = 0.6;
@@ -28,40 +25,31 @@ const AUDIBLE_DB = -80;
 /** A pitch under the gate that has fallen this far from its peak is a note dying away. */
 const DYING_DB = 6;
 
-/** Beside a piano a sound must first show, for 35 ms, the exact harmonics that a bow gives. */
-const BESIDE_PIANO = 0.3;
-const PROOF_HOPS = 3;
+/** From this belief on, a sound must first show that it is not the company's. */
+const IN_COMPANY = 0.15;
 
-/** Amid talk a low pitch must first hold still for 90 ms, or keep its place for 350 ms. */
-const AMID_TALK = 0.2;
-const STILL_HOPS = 8;
-const STILL_CENTS = 2;
-const PLACE_HOPS = 30;
+/** Beside a piano, it shows for this long the exact harmonics that a bow gives. */
+const PROOF_HOPS = hopsIn(35);
+const PROOF_CENTS = 3.6;
+
+/** Amid talk it holds still for a moment, or keeps its place for longer, as a vibrato does. */
+const STILL_HOPS = hopsIn(90);
+const STILL_CENTS = 12;
+const PLACE_HOPS = hopsIn(350);
 const PLACE_CENTS = 120;
 
-function mayBeTalk({pitch, motion, count}: Track): boolean {
-  return (
-    pitch[count - 1] < HIGHEST_SPEECH_PITCH &&
-    (count < STILL_HOPS || medianOf(motion, count - STILL_HOPS, count) > STILL_CENTS) &&
-    (count < PLACE_HOPS || rangeOf(pitch, count - PLACE_HOPS, count) > PLACE_CENTS)
-  );
-}
+const mayBeTalk = (track: Track) =>
+  !hasStayed(track, STILL_HOPS, STILL_CENTS) && !hasStayed(track, PLACE_HOPS, PLACE_CENTS);
 
-const mayBePiano = ({misfit, count}: Track) =>
-  count < PROOF_HOPS || medianOf(misfit, count - PROOF_HOPS, count) > mostBowedMisfit(1);
+const mayBePiano = ({misfit, count, ageHops}: Track) =>
+  ageHops < PROOF_HOPS || medianOf(misfit, count - PROOF_HOPS, count) > PROOF_CENTS;
 
 const isReleased = ({power, peakPower, novelty, count}: Track) =>
   power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < NEW_NOVELTY;
 
 /** Decides what Live shows. */
-export function createDisplay(
-  ear: Ear,
-  tracks: Track[],
-  company: Company,
-  a4Hz: number,
-  toleranceCents: number,
-) {
-  const needle = createNeedle(ear.window, tracks, a4Hz);
+export function createDisplay(ear: Ear, company: Company, a4Hz: number, toleranceCents: number) {
+  const needle = createNeedle(ear.window, a4Hz);
   const steady = createSteadying(toleranceCents);
   const unscored = createUnscoredTone();
   const secondNote = createSecondNote();
@@ -69,12 +57,12 @@ export function createDisplay(
   let shownAtHop = -Infinity;
 
   const isBelievable = (track: Track) =>
-    !(company.talk > AMID_TALK && mayBeTalk(track)) &&
-    !(company.piano > BESIDE_PIANO && mayBePiano(track));
+    !(company.talk > IN_COMPANY && mayBeTalk(track)) &&
+    !(company.piano > IN_COMPANY && mayBePiano(track));
 
-  function isFaint({power, peakPower, count, firstHop, ageHops}: Track): boolean {
+  function isFaint(hop: number, {power, peakPower, count, ageHops}: Track): boolean {
     const now = power[count - 1];
-    const isOfShownNote = firstHop + count - ageHops <= shownAtHop;
+    const isOfShownNote = hop - ageHops + 1 <= shownAtHop;
     return (
       now > AUDIBLE_DB &&
       !(isOfShownNote && now < peakPower - DYING_DB) &&
@@ -88,9 +76,9 @@ export function createDisplay(
     return (
       voices.count > 0 &&
       !isInRange(loudest) &&
-      (isTooHigh || loudest.power > GATE_POWER) &&
-      loudest.misfit < mostBowedMisfit(company.piano) &&
-      voices.confidenceOf(loudest) >= GATE_CONFIDENCE
+      (isTooHigh || loudest.power > fromDb(GATE_DB)) &&
+      loudest.misfit < PROOF_CENTS &&
+      voices.confidence >= GATE_CONFIDENCE
     );
   }
 
@@ -128,7 +116,7 @@ export function createDisplay(
         track !== null &&
         !isLoud &&
         track.confidence[track.count - 1] >= GATE_CONFIDENCE &&
-        isFaint(track);
+        isFaint(hop, track);
       const missedGate = isTooSoft ? 'faint' : !isLoud && isOutOfRange() ? 'outOfRange' : null;
       unscored.hear(missedGate, ear.voices.loudest);
       const reading = readingAt(hop, second);

@@ -1,13 +1,14 @@
 import {centsFrom, midiOf} from '../cents';
 import {meanOf} from '../series';
-import type {Track} from '../tracks/track';
+import type {Track} from '../tracks/tracks';
 import type {PitchReading} from '../types';
+import {hopsIn} from '../units';
 
 /** Its pitch is the mean of about a cycle of vibrato. */
-const MEAN_HOPS = 16;
+const MEAN_HOPS = hopsIn(185);
 
-/** It changes no more often than every 160 ms, and outlasts its string by as long. */
-const STAY_HOPS = 14;
+/** It changes no more often than this, and outlasts its string by as long. */
+const STAY_HOPS = hopsIn(160);
 
 /** Makes a function that gives the other note of a double stop, steadily enough to be read. */
 export function createSecondNote() {
@@ -23,7 +24,11 @@ export function createSecondNote() {
     if (track !== null) {
       heardHop = hop;
       if (note === null || hop - measuredHop >= STAY_HOPS) {
-        const pitch = meanOf(track.pitch, Math.max(0, track.count - MEAN_HOPS), track.count);
+        const pitch = meanOf(
+          track.pitch,
+          track.count - Math.min(track.ageHops, MEAN_HOPS),
+          track.count,
+        );
         const midi = midiOf(pitch);
         note = midi === leadMidi ? null : {midi, cents: centsFrom(midi, pitch)};
         besideMidi = leadMidi;

@@ -2,11 +2,8 @@
 const COLOUR_STAYS_MS = 100;
 
 /** A pitch that hovers at the edge of the band must get this far past it, or stay past it. */
-const EDGE_CENTS = 3;
+const EDGE_CENTS = 3.2;
 const EDGE_MS = 150;
-
-/** Leaving the band takes more, since that is never the correction that the player waits for. */
-const LEAVING_CENTS = 6;
 
 /** A number that only trembles by a cent changes no more often than this, so that it can be read. */
 const TREMBLE_CENTS = 1;
@@ -35,8 +32,7 @@ export function createSteadying(toleranceCents: number) {
       agreedAtMs = atMs;
     } else {
       const nearest = inShownColour(cents);
-      const edgeCents = sideOf(shownCents) === 0 ? LEAVING_CENTS : EDGE_CENTS;
-      const isHovering = Math.abs(cents - nearest) < edgeCents && atMs - agreedAtMs < EDGE_MS;
+      const isHovering = Math.abs(cents - nearest) < EDGE_CENTS && atMs - agreedAtMs < EDGE_MS;
       if (!isNew && (isHovering || atMs - colourSinceMs < COLOUR_STAYS_MS)) {
         next = nearest;
       } else {

@@ -1,4 +1,5 @@
 import type {Voice} from '../frames/voice';
+import {fromDb, hopsIn} from '../units';
 
 const MAINS_HZ = [50, 60];
 
@@ -6,18 +7,18 @@ const MAINS_HZ = [50, 60];
 const MAINS_SLACK = 0.005;
 const HIGHEST_HUM_HZ = 310;
 
-/** −20 dBFS. Nobody practises in a louder hum, so that is a tone being played. */
-const LOUDEST_HUM_POWER = 0.01;
+/** Nobody practises in a louder hum, so that is a tone being played. */
+const LOUDEST_HUM_POWER = fromDb(-20);
 
 /** A tone is one that stays within 15 cents, or 60 if it may be a soft violin with vibrato. */
 const STEADY_SHARE = {faint: 0.035, outOfRange: 0.009};
-const LEAST_HOPS = {faint: 4, outOfRange: 12};
+const LEAST_HOPS = {faint: hopsIn(45), outOfRange: hopsIn(140)};
 
-/** It is remembered for 120 ms, through a change of note. */
-const HOLD_HOPS = 10;
+/** It is remembered through a change of note. */
+const HOLD_HOPS = hopsIn(115);
 
-/** 3 s is longer than most bows: a tone that lasts so long is a fan or a fridge. */
-const PATIENCE_HOPS = 260;
+/** This is longer than most bows: a tone that lasts so long is a fan or a fridge. */
+const PATIENCE_HOPS = hopsIn(3000);
 
 type Kind = keyof typeof STEADY_SHARE;
 

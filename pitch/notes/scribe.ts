@@ -1,80 +1,105 @@
 import {HOP_MS} from '../limits';
-import {highestOf} from '../series';
-import {createCompany, type Company} from '../tracks/company';
-import {forget, type Track} from '../tracks/track';
+import {hearLikeness, type Company} from '../tracks/company';
+import {copyHop} from '../tracks/history';
+import {REACH_CENTS, type Track} from '../tracks/tracks';
 import type {HeardNote} from '../types';
-import {addTo, release, type Queue} from './queue';
-import {segmentOf, type Segment, type Stretch} from './segment';
-import {msAt} from './span';
-import {hasHindsight, REVIEW_HOPS, stretchesOf} from './stretches';
-import {HIGHEST_SPEECH_PITCH, isBeyondSpeech, verdictOn} from './verdict';
+import {cutLine, REVIEW_HOPS, skip} from './cutter';
+import {isDrone} from './drone';
+import {createLine, msAt, type Line} from './line';
+import {withPart, type LongNote} from './longNote';
+import {createReporter} from './reporter';
+import type {Segment} from './segment';
+import {likenessToSpeech, verdictOn} from './verdict';
 
-/** Queues a segment that is a note, and lets any segment tell on its company. */
-function weigh(segment: Segment, queue: Queue, company: Company) {
-  const verdict = verdictOn(segment, company.talk);
-  if (verdict === 'note') {
-    addTo(queue, segment);
-  }
-  if (verdict === 'gliding' && segment.centre < HIGHEST_SPEECH_PITCH) {
-    company.lean(1, segment.ledHops);
-  } else if ((verdict === 'note' || verdict === 'faint') && isBeyondSpeech(segment)) {
-    company.lean(-1, segment.ledHops);
-  }
+type OnNote = (note: HeardNote) => void;
+
+export interface Scribe {
+  /** Takes the next hop of the path. */
+  add(track: Track | null, index: number): void;
+  /** Ends the sound after the hops given so far. */
+  finish(): void;
+  /** A scribe that goes on from here, and changes nothing in this one. */
+  fork(onNote: OnNote): Scribe;
 }
 
-/** Turns tracks into notes, each once its whole course is known. */
-export function createScribe(tracks: Track[], company: Company, onNote: (note: HeardNote) => void) {
-  const queue: Queue = {waiting: [], freeFromMs: 0};
-  let nowMs = 0;
+function copyOf(line: Line): Line {
+  const copy = {...createLine(), firstHop: line.firstHop, isCutBefore: line.isCutBefore};
+  while (copy.count < line.count) {
+    copyHop(line, copy.count, copy);
+  }
+  return copy;
+}
 
-  const segmentsIn = (track: Track, stretches: Stretch[]) =>
-    stretches.flatMap(stretch => segmentOf(track, stretch, company.piano) ?? []);
+/** Turns the path into notes, each once its whole course is known. */
+export const createScribe = (company: Company, onNote: OnNote) =>
+  scribeOf(company, createReporter(onNote), createLine(), null, null);
 
-  const lastSegmentsOf = (track: Track) =>
-    highestOf(track.led, 0, track.count) > 0 ? segmentsIn(track, stretchesOf(track, true)) : [];
-
-  const take = (segment: Segment) => weigh(segment, queue, company);
-
-  function review(track: Track) {
-    const stretches = stretchesOf(track, false);
-    const sounding = stretches.pop()!;
-    if (stretches.length > 0) {
-      segmentsIn(track, stretches).forEach(take);
-      forget(track, sounding.from);
-      track.opening = sounding.opening;
+function scribeOf(
+  company: Company,
+  reporter: ReturnType<typeof createReporter>,
+  line: Line,
+  lastTrack: Track | null,
+  longNote: LongNote | null,
+): Scribe {
+  function judge(segment: Segment) {
+    const verdict = verdictOn(segment, company);
+    if (verdict === 'note') {
+      reporter.add(segment);
+    }
+    if (verdict !== 'gated' && verdict !== 'short') {
+      hearLikeness(company, likenessToSpeech(segment));
     }
   }
 
+  function onSegment(segment: Segment | null, isPart: boolean) {
+    if (segment !== null && (isPart || longNote !== null)) {
+      longNote = withPart(longNote, segment);
+    }
+    const whole = longNote?.whole ?? segment;
+    if (whole !== null && !isPart) {
+      longNote = null;
+      judge(whole);
+    }
+  }
+
+  function endLine(index: number) {
+    if (isDrone(line, lastTrack!, index)) {
+      longNote = null;
+      skip(line, line.count);
+    }
+    cutLine(line, true, onSegment);
+  }
+
   return {
-    /** Call it every hop, once the tracks have their states. */
-    update(hop: number) {
-      nowMs = hop * HOP_MS;
-      let openFromMs = nowMs - 5 * HOP_MS;
-      for (let t = 0; t < tracks.length; t++) {
-        const track = tracks[t];
-        if (track.ageHops % REVIEW_HOPS === 0 && hasHindsight(track)) {
-          review(track);
-        }
-        if (track.count > 0 && track.ledHops > 0) {
-          openFromMs = Math.min(openFromMs, msAt(track, -1));
+    add(track, index) {
+      const {count, pitch} = line;
+      if (count > 0 && (!track || Math.abs(track.pitch[index] - pitch[count - 1]) > REACH_CENTS)) {
+        endLine(index);
+      }
+      if (track === null) {
+        line.firstHop++;
+      } else {
+        copyHop(track, index, line);
+        if ((line.firstHop + line.count) % REVIEW_HOPS === 0) {
+          cutLine(line, false, onSegment);
         }
       }
-      release(queue, openFromMs, nowMs, onNote);
+      lastTrack = track;
+      reporter.pass(longNote?.whole.startMs ?? msAt(line, -1));
     },
 
-    close: (track: Track) => lastSegmentsOf(track).forEach(take),
-
-    /** Call it when every track is closed. */
-    finish: () => release(queue, Infinity, nowMs, onNote),
-
-    unfinished(): HeardNote[] {
-      const copy = {...queue, waiting: [...queue.waiting]};
-      const notes: HeardNote[] = [];
-      const belief = createCompany();
-      belief.talk = company.talk;
-      tracks.flatMap(lastSegmentsOf).forEach(segment => weigh(segment, copy, belief));
-      release(copy, Infinity, nowMs, note => notes.push(note));
-      return notes;
+    finish() {
+      cutLine(line, true, onSegment);
+      reporter.release((line.firstHop - 1) * HOP_MS);
     },
+
+    fork: onNote =>
+      scribeOf(
+        {...company},
+        createReporter(onNote, {...reporter.state}),
+        copyOf(line),
+        lastTrack,
+        longNote,
+      ),
   };
 }

@@ -1,95 +1,58 @@
-import {highestOf, medianOf, quantileOf, sumOf, type Series} from '../series';
-import {isStruck} from '../tracks/struck';
-import type {Opening, Track} from '../tracks/track';
+import {HOP_MS} from '../limits';
+import {highestOf, medianOf} from '../series';
+import {stiffnessOf} from '../tracks/struck';
+import {hopsIn} from '../units';
 import {contourOf} from './contour';
-import {msAt, spanOf} from './span';
+import {msAt, type Line} from './line';
+import {spanOf} from './span';
 
-/**
- * The attack is left out: a pitch is found some 20 ms into a stroke, and read from 8 ms after that.
- * So are the release, and hops that have sunk 22 dB.
- */
-const ATTACK_MS = 8;
-const RELEASE_MS = 10;
-const SUNK_DB = 22;
-const SINKING_DB = 0.3;
+/** A pitch is found some 20 ms into a stroke. It is read from this much later, to as long before its end. */
+const EDGE_MS = 9;
 
-/** A track that has led for less than this is not worth measuring. */
-const LEAST_HOPS = 2;
+/** Less than this is not worth measuring. */
+const LEAST_HOPS = hopsIn(45);
 
-/** An onset shows within the first 90 ms. */
-const ONSET_HOPS = 8;
+/** An onset shows within this time. */
+const ONSET_HOPS = hopsIn(90);
 
-/** A stretch of one track between two cuts: a sound that may be a note. */
+/** The line between two cuts: a sound that may be a note. */
 export type Segment = NonNullable<ReturnType<typeof segmentOf>>;
 
-export interface Stretch {
-  from: number;
-  to: number;
-  opening: Opening;
-  /** The track goes on after it. */
-  isCut: boolean;
-  /** The note lies this far above the track's pitch. */
-  raisedCents: number;
-}
-
-function readHopsOf(track: Track, {first, last, startMs, endMs}: ReturnType<typeof spanOf>) {
-  const hops = [];
-  for (let i = first, peak = -Infinity; i <= last; i++) {
-    const atMs = msAt(track, i);
-    peak = Math.max(peak - SINKING_DB, track.power[i]);
-    if (
-      atMs > startMs + ATTACK_MS &&
-      atMs < endMs - RELEASE_MS &&
-      track.power[i] > peak - SUNK_DB
-    ) {
-      hops.push(i);
-    }
-  }
-  return hops;
-}
-
-/** Measures a stretch. `piano` is the belief that one is playing. */
-export function segmentOf(
-  track: Track,
-  {from, to, opening, isCut, raisedCents}: Stretch,
-  piano: number,
-) {
-  const ledHops = sumOf(track.led, from, to);
-  if (ledHops < LEAST_HOPS) {
+/** Measures a line's hops before `to`. */
+export function segmentOf(line: Line, to: number) {
+  if (to < LEAST_HOPS) {
     return null;
   }
-  const span = spanOf(track, from, to, opening !== 'entry', isCut);
-  const hops = readHopsOf(track, span);
-  if (hops.length < LEAST_HOPS) {
+  const {first, last, startMs, endMs, isBeep} = spanOf(line, to);
+  const hopAt = (ms: number) => Math.ceil((ms - msAt(line, 0)) / HOP_MS);
+  const readFrom = Math.max(first, hopAt(startMs + EDGE_MS));
+  const readTo = Math.min(last + 1, hopAt(endMs - EDGE_MS));
+  const hops = readTo - readFrom;
+  if (!(hops >= LEAST_HOPS - 1)) {
     return null;
   }
-  const read = (column: Series) => new Float64Array(hops.map(i => column[i]));
-  const typical = (column: Series, share: number) =>
-    quantileOf(read(column), 0, hops.length, share);
-  const contour = contourOf(read(track.pitch).map(pitch => pitch + raisedCents));
-  const intervals = read(track.partner).filter(interval => interval !== 0);
-  const {first, last, ...times} = span;
+  const {centre, landing, wander, glide, travel} = contourOf(line.pitch.subarray(readFrom, readTo));
+  const intervals = line.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
   return {
-    ...times,
-    ...contour,
-    opening,
-    /** The centre of each stretch that the note was put together from, and its length. */
-    parts: [{centre: contour.centre, hops: hops.length}],
-    readFromMs: msAt(track, hops[0]),
-    hops: last + 1 - first,
-    heardHops: sumOf(track.heard, first, last + 1),
-    ledHops,
+    startMs,
+    endMs,
+    isCutBefore: line.isCutBefore,
+    isBeep,
+    /** The hops that its pitch was read on, and the time of the first. */
+    hops,
+    readFromMs: msAt(line, readFrom),
+    centre,
+    landing,
+    wander,
+    glide,
+    travel,
     /** Hops with a second string, and the interval to it. */
     pairedHops: intervals.length,
     interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,
-    peakPower: highestOf(track.power, from, to),
-    power: typical(track.power, 0.75),
-    margin: typical(track.margin, 0.6),
-    confidence: typical(track.confidence, 0.6),
-    onset: highestOf(track.novelty, from, Math.min(to, first + ONSET_HOPS)),
-    /** From its first quarter to its last. */
-    fallDb: track.comb[hops[hops.length >> 2]] - track.comb[hops[(3 * hops.length) >> 2]],
-    isStruck: isStruck(track, first, first, last + 1, piano),
-    misfit: typical(track.misfit, 0.3),
+    /** At its loudest. */
+    power: highestOf(line.power, 0, to),
+    confidence: medianOf(line.confidence, readFrom, readTo),
+    onset: highestOf(line.novelty, 0, Math.min(to, first + ONSET_HOPS)),
+    stiffness: stiffnessOf(line, readFrom, readTo),
   };
 }

@@ -1,66 +1,66 @@
 import {midiOf} from '../cents';
-import {medianOf, MOST_HOPS, quantileOf, rangeOf} from '../series';
-import type {Track} from '../tracks/track';
+import {medianOf, MOST_HOPS, rangeOf} from '../series';
+import {hopsIn} from '../units';
+import type {Line} from './line';
 
 /** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
 const FAR_CENTS = 62;
 const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;
 
-/** A step is looked for between stretches of these lengths, the shortest first. */
-const WIDTHS_HOPS = [6, 12, 18, 32];
-const SHORTEST_HOPS = 5;
+/** A step is looked for between a quick note's length, a cycle of vibrato, and two cycles. */
+const WIDTHS_HOPS = [70, 160, 370].map(hopsIn);
+const SHORTEST_HOPS = hopsIn(70);
 
 /**
  * A pitch that moves m cents a hop, as vibrato does, can by itself put the means of two stretches
  * of w hops up to about 50 m / w cents apart, and twice that in an echo. A step is more.
  */
-const CHANCE_HOPS = 120;
-const MOTION_HOPS = 14;
-
-/** Steps themselves are motion too, so its calmer part counts. */
-const CALM_SHARE = 0.4;
+const CHANCE_HOPS = 96;
+const MOTION_HOPS = hopsIn(210);
 
 const hasClearName = (pitch: number) => Math.abs(pitch - 100 * midiOf(pitch)) < CLEAR_NAME_CENTS;
 
 export function areTwoNotes(a: number, b: number): boolean {
-  const apart = Math.abs(a - b);
   const areRenamed = midiOf(a) !== midiOf(b) && hasClearName(a) && hasClearName(b);
-  return apart > (areRenamed ? NEAR_CENTS : FAR_CENTS);
+  return Math.abs(a - b) > (areRenamed ? NEAR_CENTS : FAR_CENTS);
 }
 
 /** The sum of the pitches before each hop. */
 const sums = new Float64Array(MOST_HOPS + 1);
 
-/** How far apart the means are on each side of `at`; less when a side is cut short. */
-function stepAt(at: number, from: number, to: number, width: number): number {
-  const before = at - from < width ? at - from : width;
+/** How far apart the means are on each side of `at`. */
+function stepAt(at: number, to: number, width: number): number {
+  const before = at < width ? at : width;
   const after = to - at < width ? to - at : width;
   const here = sums[at];
   const step = (sums[at + after] - here) / after - (here - sums[at - before]) / before;
-  const size = step < 0 ? -step : step;
-  const filled = (2 * before * after) / (before + after) / width;
-  return filled < 1 ? size * Math.sqrt(filled) : size;
+  return step < 0 ? -step : step;
 }
 
-function chanceAt({motion}: Track, at: number, from: number, to: number, width: number): number {
+function isStep({pitch, motion}: Line, at: number, to: number, width: number, size: number) {
   const reach = Math.max(MOTION_HOPS, width);
   const restless = Math.max(
-    quantileOf(motion, Math.max(from + 1, at - reach), at - 1, CALM_SHARE),
-    quantileOf(motion, at + 2, Math.min(to, at + 2 + reach), CALM_SHARE),
+    medianOf(motion, Math.max(1, at - reach), at - 1),
+    medianOf(motion, at + 2, Math.min(to, at + 2 + reach)),
   );
-  return (CHANCE_HOPS * restless) / Math.min(width, at - from, to - at);
+  return (
+    size > (CHANCE_HOPS * restless) / Math.min(width, at, to - at) &&
+    areTwoNotes(
+      medianOf(pitch, Math.max(0, at - width), at),
+      medianOf(pitch, at, Math.min(to, at + width)),
+    )
+  );
 }
 
-function largestStep(track: Track, from: number, to: number, width: number): number {
-  let largest = 0.8 * NEAR_CENTS;
+function largestStep(line: Line, to: number, width: number): number {
+  let largest = NEAR_CENTS;
   let largestAt = 0;
-  let last = stepAt(from + SHORTEST_HOPS - 1, from, to, width);
-  let size = stepAt(from + SHORTEST_HOPS, from, to, width);
-  for (let at = from + SHORTEST_HOPS; at <= to - SHORTEST_HOPS; at++) {
-    const next = stepAt(at + 1, from, to, width);
-    const isPeak = size > largest && size >= last && size >= next;
-    if (isPeak && size > chanceAt(track, at, from, to, width)) {
+  let last = stepAt(SHORTEST_HOPS - 1, to, width);
+  let size = stepAt(SHORTEST_HOPS, to, width);
+  for (let at = SHORTEST_HOPS; at <= to - SHORTEST_HOPS; at++) {
+    const next = stepAt(at + 1, to, width);
+    if (size > largest && size >= last && size >= next && isStep(line, at, to, width, size)) {
       largest = size;
       largestAt = at;
     }
@@ -70,43 +70,20 @@ function largestStep(track: Track, from: number, to: number, width: number): num
   return largestAt;
 }
 
-function split(track: Track, from: number, to: number, steps: number[]) {
-  for (let i = 0; i < WIDTHS_HOPS.length && to - from >= 2 * SHORTEST_HOPS; i++) {
-    const at = largestStep(track, from, to, WIDTHS_HOPS[i]);
+/** The first hop before `to` at which the finger goes to another note, or 0. */
+export function firstStepOf(line: Line, to: number): number {
+  const {pitch} = line;
+  if (to < 2 * SHORTEST_HOPS || rangeOf(pitch, 0, to) < NEAR_CENTS) {
+    return 0;
+  }
+  for (let i = 0, sum = 0; i < to; i++) {
+    sums[i + 1] = sum += pitch[i];
+  }
+  for (let i = 0; i < WIDTHS_HOPS.length; i++) {
+    const at = largestStep(line, to, WIDTHS_HOPS[i]);
     if (at > 0) {
-      split(track, from, at, steps);
-      steps.push(at);
-      split(track, at, to, steps);
-      return;
+      return firstStepOf(line, at) || at;
     }
   }
-}
-
-/** Takes back the smallest step that leaves the note the same, until there is none. */
-function withoutCorrections(pitch: Float64Array, edges: number[]): number[] {
-  const centres = edges.slice(1).map((to, i) => medianOf(pitch, edges[i], to));
-  const sizes = centres.map((centre, i) =>
-    i === 0 || areTwoNotes(centre, centres[i - 1]) ? Infinity : Math.abs(centre - centres[i - 1]),
-  );
-  const smallest = sizes.indexOf(Math.min(...sizes));
-  return smallest === 0
-    ? edges
-    : withoutCorrections(
-        pitch,
-        edges.filter((_, i) => i !== smallest),
-      );
-}
-
-/** The hops, within one stroke, at which the finger goes to another note. */
-export function stepsOf(track: Track, from: number, to: number): number[] {
-  const {pitch} = track;
-  const steps: number[] = [];
-  if (rangeOf(pitch, from, to) > NEAR_CENTS) {
-    sums[from] = 0;
-    for (let i = from, sum = 0; i < to; i++) {
-      sums[i + 1] = sum += pitch[i];
-    }
-    split(track, from, to, steps);
-  }
-  return steps.length === 0 ? steps : withoutCorrections(pitch, [from, ...steps, to]).slice(1, -1);
+  return 0;
 }

@@ -1,35 +1,35 @@
-/** A piano is believed after 150 ms of it, and forgotten in about 8 s. */
-const PIANO_RATE = 0.08;
-const PIANO_FORGETTING = 0.9985;
+import {hopsIn} from '../units';
+import {isStrike} from './struck';
+import type {Track} from './tracks';
 
-/** Talk and playing are forgotten in about 3 s. */
-const TALK_FORGETTING = 0.996;
+/** One sound moves a belief by this share of the way. */
+const STRIKE_SHIFT = 0.7;
+const TALK_SHIFT = 0.4;
 
-/** One sound, however long, shifts the belief by no more than this share. */
-const MOST_SHIFT = 0.6;
-const SHIFT_PER_HOP = 0.04;
-
-export type Company = ReturnType<typeof createCompany>;
+/** A pianist's rests are longer than a speaker's. */
+const PIANO_FORGETTING_HOPS = hopsIn(8000);
+const TALK_FORGETTING_HOPS = hopsIn(3000);
 
 /** What has lately been heard in the room. A sound that could be either is judged by its company. */
-export function createCompany() {
-  const company = {
-    /** From 0, to 1 while a piano is playing. */
-    piano: 0,
-    /** From −1 amid playing, to 1 amid talk. */
-    talk: 0,
+export interface Company {
+  /** From 0, to 1 while a piano is playing. */
+  piano: number;
+  /** From −1 amid playing, to 1 amid talk. */
+  talk: number;
+}
 
-    /** Call it every hop. */
-    pass(isPianoHeard: boolean) {
-      company.piano *= PIANO_FORGETTING;
-      company.piano += isPianoHeard ? PIANO_RATE * (1 - company.piano) : 0;
-      company.talk *= TALK_FORGETTING;
-    },
+/** Call it every hop. */
+export function passHop(company: Company, tracks: Track[]) {
+  company.piano -= company.piano / PIANO_FORGETTING_HOPS;
+  company.talk -= company.talk / TALK_FORGETTING_HOPS;
+  for (let t = 0; t < tracks.length; t++) {
+    if (tracks[t].ageHops > 0 && isStrike(tracks[t])) {
+      company.piano += STRIKE_SHIFT * (1 - company.piano);
+    }
+  }
+}
 
-    /** A finished sound, `hops` long, was clearly talk (1) or clearly playing (−1). */
-    lean(towards: 1 | -1, hops: number) {
-      company.talk += Math.min(MOST_SHIFT, SHIFT_PER_HOP * hops) * (towards - company.talk);
-    },
-  };
-  return company;
+/** `likeness` is above 0 for a finished sound that was more like speech than like playing. */
+export function hearLikeness(company: Company, likeness: number) {
+  company.talk += TALK_SHIFT * (Math.max(-1, Math.min(1, likeness)) - company.talk);
 }

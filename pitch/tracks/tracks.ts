@@ -2,151 +2,147 @@ import {pitchOf} from '../cents';
 import {createComb, measureComb} from '../frames/comb';
 import type {Ear} from '../frames/ear';
 import type {Voice} from '../frames/voice';
-import {isInRange, type Voices} from '../frames/voices';
-import {beginTrack, createTrack, type Track} from './track';
+import {isInRange} from '../frames/voices';
+import {MOST_HOPS, rangeOf} from '../series';
+import {dbOf, hopsIn} from '../units';
+import {createHistory, forget} from './history';
 
-const MOST_TRACKS = 6;
+export const MOST_TRACKS = 6;
 
-/** A wide vibrato and its echo can lie a semitone apart, so a track reaches further: 135 cents. */
-const REACH_RATIO = 2 ** (135 / 1200);
+/** A wide vibrato and its echo can lie a semitone apart, so a track reaches further than that. */
+export const REACH_CENTS = 135;
 
-/** Of two tracks in reach, one that has never led seems 50 cents further, and a missed hop 9. */
-const UNLED_RATIO = 0.03;
-const MISSED_RATIO = 0.005;
-
-/** A voice 21 dB under the loudest starts no track. */
-const LEAST_LOUDNESS_SHARE = 0.3;
-
-/** A track waits for its voice for as many hops as it has led, within these limits. */
-const LEAST_PATIENCE_HOPS = 2;
-const MOST_PATIENCE_HOPS = 20;
+/** A track waits for its voice for as long as it has been the loudest, within these limits. */
+const LEAST_PATIENCE_HOPS = hopsIn(25);
+const MOST_PATIENCE_HOPS = hopsIn(230);
 
 /** A peak is forgotten at 13 dB a second, which is faster than a diminuendo. */
-const FORGETTING_DB = 0.15;
-const ONSET_FORGETTING = 0.995;
+export const FORGETTING_DB = 0.15;
 
-/** What an unheard hop counts as, against the loudest voice. */
-const UNHEARD_DB = -40;
-
-const dbOf = (power: number) => 10 * Math.log10(power + 1e-20);
+/** Loudness is a fourth root of power. */
 const levelOf = (loudness: number) => 4 * dbOf(loudness + 1e-4);
 
-/** Follows each voice from hop to hop. `onEnd` has a last look at a track before it is reused. */
-export function createTracks(a4Hz: number, onEnd: (track: Track) => void) {
+/** One voice followed through time. Of its history, the newest `ageHops` are its own. */
+export const createTrack = () => ({
+  ...createHistory(),
+  hz: 0,
+  /** 0 while the track is not in use. */
+  ageHops: 0,
+  loudestHops: 0,
+  /** For how long it has not been heard. */
+  missedHops: 0,
+  /** Its highest power, slowly forgotten. */
+  peakPower: 0,
+});
+export type Track = ReturnType<typeof createTrack>;
+
+/** Whether the track's pitch has been heard, and kept within `cents`, for the newest `hops`. */
+export const hasStayed = ({pitch, power, count, ageHops}: Track, hops: number, cents: number) =>
+  ageHops >= hops && power[count - 2] > -Infinity && rangeOf(pitch, count - hops, count) < cents;
+
+function age(track: Track) {
+  if (track.count === MOST_HOPS) {
+    forget(track, MOST_HOPS / 2);
+  }
+  track.count++;
+  if (track.ageHops > 0) {
+    const patienceHops = Math.min(MOST_PATIENCE_HOPS, LEAST_PATIENCE_HOPS + track.loudestHops);
+    track.ageHops = track.missedHops++ < patienceHops ? track.ageHops + 1 : 0;
+  }
+}
+
+function hear(track: Track, voice: Voice, pitch: number) {
+  const i = track.count - 1;
+  track.hz = voice.hz;
+  track.missedHops = 0;
+  track.pitch[i] = pitch;
+  track.motion[i] = track.ageHops > 1 ? Math.abs(pitch - track.pitch[i - 1]) : 0;
+  track.power[i] = dbOf(voice.power);
+  track.level[i] = levelOf(voice.loudness);
+  track.novelty[i] = voice.novelty;
+  track.purity[i] = voice.purity;
+  track.misfit[i] = voice.misfit;
+  track.peakPower = Math.max(track.peakPower - FORGETTING_DB, track.power[i]);
+}
+
+function miss(track: Track) {
+  const i = track.count - 1;
+  track.pitch[i] = track.pitch[i - 1];
+  track.motion[i] = track.motion[i - 1];
+  track.misfit[i] = track.misfit[i - 1];
+  track.novelty[i] = track.purity[i] = 0;
+  track.power[i] = track.level[i] = -Infinity;
+}
+
+/** Follows each voice from hop to hop. All tracks have the same `count`, so a hop has one index. */
+export function createTracks(a4Hz: number) {
   const all = Array.from({length: MOST_TRACKS}, createTrack);
   const comb = createComb();
 
-  function end(track: Track) {
-    onEnd(track);
-    track.count = 0;
-  }
-
-  function nearestTo(hz: number): Track | null {
+  function nearestTo(pitch: number): Track | null {
     let nearest = null;
-    let least = Infinity;
+    let leastCents = REACH_CENTS;
     for (let t = 0; t < MOST_TRACKS; t++) {
       const track = all[t];
-      const ratio = hz > track.hz ? hz / track.hz : track.hz / hz;
-      if (track.count > 0 && ratio < REACH_RATIO) {
-        const distance =
-          ratio + (track.ledHops > 0 ? 0 : UNLED_RATIO) + MISSED_RATIO * track.missedHops;
-        nearest = distance < least ? track : nearest;
-        least = Math.min(least, distance);
+      if (track.ageHops > 0) {
+        const cents = Math.abs(pitch - track.pitch[track.count - (track.missedHops > 0 ? 2 : 1)]);
+        nearest = cents < leastCents ? track : nearest;
+        leastCents = cents < leastCents ? cents : leastCents;
       }
     }
     return nearest;
   }
 
-  /** A track that is not in use, or else the one that is least likely to be heard again. */
-  function spare(hop: number): Track {
-    let worst = all[0];
+  /** Takes a track that is not in use, or else the one that is least likely to be heard again. */
+  function begin(): Track {
+    let spare = all[0];
     let most = -1;
     for (let t = 0; t < MOST_TRACKS && most < Infinity; t++) {
       const track = all[t];
-      const unheardHops = hop + 1 - track.firstHop - track.count + track.missedHops;
-      const staleness = track.count === 0 ? Infinity : unheardHops / (1 + track.ledHops);
-      const isTaken = track.count > 0 && track.firstHop + track.count > hop;
-      if (!isTaken && staleness > most) {
-        most = staleness;
-        worst = track;
-      }
+      const staleness = track.ageHops === 0 ? Infinity : track.missedHops / (1 + track.loudestHops);
+      spare = staleness > most ? track : spare;
+      most = Math.max(most, staleness);
     }
-    if (worst.count > 0) {
-      end(worst);
+    spare.ageHops = spare.missedHops = 1;
+    spare.loudestHops = 0;
+    spare.peakPower = -Infinity;
+    return spare;
+  }
+
+  function update({voices, partials, window}: Ear) {
+    for (let t = 0; t < MOST_TRACKS; t++) {
+      age(all[t]);
     }
-    beginTrack(worst, hop);
-    return worst;
-  }
-
-  function hear(track: Track, voice: Voice, voices: Voices) {
-    const i = track.count++;
-    const pitch = pitchOf(voice.hz, a4Hz);
-    track.hz = voice.hz;
-    track.missedHops = 0;
-    track.heard[i] = 1;
-    track.pitch[i] = pitch;
-    track.motion[i] = i > 0 ? Math.abs(pitch - track.pitch[i - 1]) : 0;
-    track.power[i] = dbOf(voice.power);
-    track.level[i] = levelOf(voice.loudness);
-    track.margin[i] =
-      voice === voices.loudest ? 0 : levelOf(voice.loudness / voices.loudest.loudness);
-    track.novelty[i] = voice.novelty;
-    track.purity[i] = voice.purity;
-    track.misfit[i] = voice.misfit;
-    track.confidence[i] = voices.confidenceOf(voice);
-    track.peakPower = Math.max(track.peakPower - FORGETTING_DB, track.power[i]);
-    // One novel hop may be a click.
-    const novelty = i > 0 ? Math.min(voice.novelty, track.novelty[i - 1]) : 0;
-    track.onset = Math.max(track.onset * ONSET_FORGETTING, novelty);
-  }
-
-  function miss(track: Track) {
-    const i = track.count++;
-    track.missedHops++;
-    track.heard[i] = track.novelty[i] = 0;
-    track.pitch[i] = track.pitch[i - 1];
-    track.motion[i] = track.motion[i - 1];
-    track.misfit[i] = track.misfit[i - 1];
-    track.power[i] = track.level[i] = -Infinity;
-    track.margin[i] = UNHEARD_DB;
-  }
-
-  function update(hop: number, {voices, partials, window}: Ear) {
     for (let v = 0; v < voices.count; v++) {
       const voice = voices.all[v];
-      if (!isInRange(voice)) {
-        continue;
-      }
-      const track = nearestTo(voice.hz);
-      if (track === null && voice.loudness >= LEAST_LOUDNESS_SHARE * voices.loudest.loudness) {
-        hear(spare(hop), voice, voices);
-      } else if (track !== null && track.firstHop + track.count === hop) {
-        hear(track, voice, voices);
+      if (isInRange(voice)) {
+        const pitch = pitchOf(voice.hz, a4Hz);
+        const track = nearestTo(pitch) ?? begin();
+        if (track.missedHops > 0) {
+          hear(track, voice, pitch);
+          track.loudestHops += voice === voices.loudest ? 1 : 0;
+        }
       }
     }
+    const i = all[0].count - 1;
+    const loudest = voices.count > 0 ? levelOf(voices.loudest.loudness) : -Infinity;
     for (let t = 0; t < MOST_TRACKS; t++) {
       const track = all[t];
-      if (track.count === 0) {
-        continue;
-      }
-      if (track.firstHop + track.count === hop) {
-        miss(track);
-      }
-      const i = track.count - 1;
-      measureComb(partials, track.hz, comb);
-      track.comb[i] = levelOf(comb.loudness);
-      track.evenShare[i] = comb.evenShare;
-      track.thirdShare[i] = comb.thirdShare;
-      track.sound[i] = dbOf(partials.windowPower);
-      track.blank[i] = window.isBlank ? 1 : 0;
-      track.led[i] = track.partner[i] = 0;
-      track.ageHops++;
-      const patience = Math.max(LEAST_PATIENCE_HOPS, Math.min(MOST_PATIENCE_HOPS, track.ledHops));
-      if (track.missedHops > patience) {
-        end(track);
+      if (track.ageHops > 0) {
+        if (track.missedHops > 0) {
+          miss(track);
+        }
+        measureComb(partials, track.hz, comb);
+        track.comb[i] = levelOf(comb.loudness);
+        track.evenShare[i] = comb.evenShare;
+        track.thirdShare[i] = comb.thirdShare;
+        track.loudest[i] = loudest;
+        track.confidence[i] = voices.confidence;
+        track.blank[i] = window.isBlank ? 1 : 0;
+        track.partner[i] = 0;
       }
     }
   }
 
-  return {all, update, endAll: () => all.filter(track => track.count > 0).forEach(end)};
+  return {all, update};
 }

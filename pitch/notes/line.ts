@@ -1,0 +1,15 @@
+import {HOP_MS} from '../limits';
+import {createHistory} from '../tracks/history';
+
+/** The hops of the path since its last rest or leap, less the notes that were taken from them. */
+export const createLine = () => ({
+  ...createHistory(),
+  /** The number of the oldest of them. Hop n's window ends at n × HOP_MS. */
+  firstHop: 1,
+  /** It begins at a stroke or a step, and not after a rest or a leap. */
+  isCutBefore: false,
+});
+export type Line = ReturnType<typeof createLine>;
+
+/** The time of the middle of a hop's window. */
+export const msAt = (line: Line, index: number) => (line.firstHop + index - 2) * HOP_MS;

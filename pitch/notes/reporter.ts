@@ -1,0 +1,77 @@
+import {centsFrom, midiOf, toTenths} from '../cents';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../limits';
+import {PAIRED_HOPS} from '../tracks/doubleStop';
+import type {HeardNote} from '../types';
+import {lengthOf, NEIGHBOUR_MS, SHORT_MS, soleNoteOf} from './neighbours';
+import type {Segment} from './segment';
+
+/** No note is reported as shorter than this. */
+const SHORTEST_MS = 80;
+
+function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
+  const {centre, landing, pairedHops, hops} = segment;
+  const midi = midiOf(centre);
+  return {
+    startMs,
+    durationMs: endMs - startMs,
+    midi,
+    cents: centsFrom(midi, centre),
+    confidence: Math.round(100 * segment.confidence) / 100,
+    ...(landing && {
+      landedCents: toTenths(landing.pitch - 100 * midi),
+      settleMs:
+        landing.settleMs && Math.round(segment.readFromMs - segment.startMs + landing.settleMs),
+    }),
+    ...(pairedHops >= Math.max(PAIRED_HOPS, hops / 2) && {
+      partnerCents: toTenths(segment.interval),
+    }),
+  };
+}
+
+/** Reports notes in order and without overlap. A short one first waits for its neighbour. */
+export function createReporter(
+  onNote: (note: HeardNote) => void,
+  state = {last: null as Segment | null, isWaiting: false, freeFromMs: 0},
+) {
+  /** The note is not stretched past `nowMs`, where the sound ends. */
+  function release(nowMs = Infinity) {
+    const {last} = state;
+    if (last === null || !state.isWaiting) {
+      return;
+    }
+    state.isWaiting = false;
+    const startMs = Math.round(Math.max(last.startMs, state.freeFromMs));
+    const endMs = Math.max(startMs + SHORTEST_MS, Math.round(last.endMs));
+    const note = noteOf(last, startMs, endMs);
+    if (note.midi >= LOWEST_MIDI && note.midi <= HIGHEST_MIDI && endMs <= nowMs) {
+      state.freeFromMs = endMs;
+      onNote(note);
+    }
+  }
+
+  return {
+    state,
+    release,
+
+    add(segment: Segment) {
+      const sole = state.last && soleNoteOf(state.last, segment);
+      if (sole === null) {
+        release();
+      } else if (sole !== segment) {
+        return;
+      }
+      state.last = segment;
+      state.isWaiting = true;
+      if (lengthOf(segment) >= SHORT_MS) {
+        release();
+      }
+    },
+
+    /** No segment that is still to come begins before `ms`. */
+    pass(ms: number) {
+      if (state.isWaiting && ms > state.last!.endMs + NEIGHBOUR_MS) {
+        release();
+      }
+    },
+  };
+}

@@ -1,0 +1,66 @@
+// What the path pays. The unit is a hop spent on a voice that is plainly not the player's.
+import type {Company} from './company';
+import {MOST_TRACKS, type Track} from './tracks';
+
+/** The path's state while nobody plays. The others are the indexes of the tracks. */
+export const REST = MOST_TRACKS;
+
+/** A voice's merit is its level, raised while it is new and lowered for each cent of misfit. */
+const NOVEL_DB = 10;
+const MISFIT_DB = 0.6;
+const PIANO_MISFIT_DB = 1;
+
+/** A rest has the merit of a voice this far under the loudest, which may be no violin at all. */
+const REST_DB = 9;
+
+/** A hop costs in full this far under the best merit. */
+const FULL_COST_DB = 10;
+
+/** A note has a price, which is higher without an onset, and higher in the echo of a louder one. */
+const NOTE_COST = 2;
+const UNANNOUNCED_COST = 12;
+const COST_PER_SOFTER_DB = 0.16;
+
+/** A room's echo begins 6 dB down, and falls by 35 dB a second. */
+const ECHO_DB = 6;
+const ECHO_FALL_DB = 0.4;
+
+const SILENCE_DB = -200;
+
+export type Costs = ReturnType<typeof createCosts>;
+
+/** For each state, in the newest hop: the cost of being in it, and of going to it from another. */
+export function createCosts(tracks: Track[], company: Company) {
+  const ofHop = new Float64Array(REST + 1);
+  const ofEntry = new Float64Array(REST + 1);
+  const merits = new Float64Array(REST + 1);
+  let echoDb = SILENCE_DB;
+
+  function update() {
+    const i = tracks[0].count - 1;
+    const misfitDb = MISFIT_DB + PIANO_MISFIT_DB * company.piano;
+    let best = (merits[REST] = SILENCE_DB);
+    echoDb -= ECHO_FALL_DB;
+    for (let t = 0; t < REST; t++) {
+      const track = tracks[t];
+      merits[t] = -Infinity;
+      ofEntry[t] = Infinity;
+      if (track.ageHops > 0 && track.missedHops === 0) {
+        const level = track.level[i];
+        const novelty = track.novelty[i];
+        const softerDb = echoDb > level ? echoDb - level : 0;
+        ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
+        merits[t] = level + NOVEL_DB * novelty - misfitDb * track.misfit[i];
+        merits[REST] = track.loudest[i] - REST_DB;
+        best = Math.max(best, merits[t], merits[REST]);
+        echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;
+      }
+    }
+    for (let state = 0; state <= REST; state++) {
+      const underDb = best - merits[state];
+      ofHop[state] = underDb < FULL_COST_DB ? underDb / FULL_COST_DB : 1;
+    }
+  }
+
+  return {ofHop, ofEntry, update};
+}

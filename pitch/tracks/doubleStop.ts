@@ -1,0 +1,51 @@
+import {hopsIn} from '../units';
+import {MOST_TRACKS, type Track} from './tracks';
+
+/** A string that is bowed stays near the loudest voice, and near its own peak. */
+const UNDER_LOUDEST_DB = 14;
+const SAG_DB = 5;
+
+/** Two that do so for this long are a double stop, and not a note beside the last one's echo. */
+export const PAIRED_HOPS = hopsIn(140);
+
+/**
+ * Makes a function to call every hop. It writes down the interval between two strings that are
+ * bowed together, and gives the lead's partner once they have lasted.
+ */
+export function createPairing(tracks: Track[]) {
+  const bowedHops = new Float64Array(MOST_TRACKS);
+
+  function isBowed(t: number, i: number): boolean {
+    const track = tracks[t];
+    const isUp =
+      track.ageHops > 0 &&
+      track.level[i] > track.loudest[i] - UNDER_LOUDEST_DB &&
+      track.power[i] > track.peakPower - SAG_DB;
+    // A hop without it is forgiven, at a price.
+    const hops = bowedHops[t] + (isUp ? 1 : -2);
+    bowedHops[t] = hops < 0 ? 0 : hops > 2 * PAIRED_HOPS ? 2 * PAIRED_HOPS : hops;
+    return isUp;
+  }
+
+  return function partnerOf(lead: Track | null): Track | null {
+    const i = tracks[0].count - 1;
+    let partner: Track | null = null;
+    for (let t = 0, first = -1; t < MOST_TRACKS; t++) {
+      if (!isBowed(t, i)) {
+        continue;
+      }
+      if (first < 0) {
+        first = t;
+        continue;
+      }
+      const one = tracks[first];
+      const other = tracks[t];
+      one.partner[i] = other.pitch[i] - one.pitch[i];
+      other.partner[i] = -one.partner[i];
+      if (Math.min(bowedHops[first], bowedHops[t]) >= PAIRED_HOPS) {
+        partner = lead === one ? other : lead === other ? one : partner;
+      }
+    }
+    return partner;
+  };
+}

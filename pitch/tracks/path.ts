@@ -1,0 +1,80 @@
+// A room holds several sounds, but the player makes one note at a time. The path is the cheapest
+// way through the tracks and rests, found with Viterbi's algorithm (1967). Every question of the
+// kind "is this being bowed, or is it an echo, a click or a piano?" is answered by its costs.
+import {hopsIn} from '../units';
+import {REST, type Costs} from './costs';
+import type {Track} from './tracks';
+
+const STATES = REST + 1;
+
+/** A hop is settled once this much later sound has had its say. They are settled a few at a time. */
+const HINDSIGHT_HOPS = hopsIn(230);
+const BATCH_HOPS = 8;
+
+/** Live can't wait for a note to earn its price. For it the newest hop and an onset count extra. */
+const EAGERNESS = 9;
+const HEAD_START = 13;
+
+/** Takes each hop in turn: the track that was played, or null in a rest, and the hop's index. */
+export type OnHop = (track: Track | null, index: number) => void;
+
+export function createPath(
+  tracks: Track[],
+  {ofHop, ofEntry}: Pick<Costs, 'ofHop' | 'ofEntry'>,
+  onSettled: OnHop,
+) {
+  const mostOpenHops = HINDSIGHT_HOPS + BATCH_HOPS;
+  /** The cost of the cheapest way to each state. */
+  const totals = new Float64Array(STATES);
+  /** For each open hop and state, the state that it was reached from. */
+  const origins = new Uint8Array(mostOpenHops * STATES);
+  const states = new Uint8Array(mostOpenHops);
+  let best = REST;
+  let openHops = 0;
+
+  function trace(hops: number, onHop: OnHop) {
+    for (let hop = openHops - 1, state = best; hop >= 0; hop--) {
+      states[hop] = state;
+      state = origins[hop * STATES + state];
+    }
+    for (let hop = 0, oldest = tracks[0].count - openHops; hop < hops; hop++) {
+      onHop(states[hop] === REST ? null : tracks[states[hop]], oldest + hop);
+    }
+  }
+
+  /** Call it every hop. It gives the lead: the track that the path seems to be on, or going to. */
+  function update(): Track | null {
+    const row = openHops++ * STATES;
+    const from = best;
+    const least = totals[from];
+    origins[row + REST] = from;
+    totals[REST] = ofHop[REST];
+    best = REST;
+    let lead = null;
+    let leadCost = (1 + EAGERNESS) * ofHop[REST];
+    for (let t = 0; t < REST; t++) {
+      const track = tracks[t];
+      if (track.ageHops > 0) {
+        const staying = track.ageHops > 1 ? totals[t] - least : Infinity;
+        const isEntered = ofEntry[t] < staying;
+        origins[row + t] = isEntered ? from : t;
+        totals[t] = (isEntered ? ofEntry[t] : staying) + ofHop[t];
+        best = totals[t] < totals[best] ? t : best;
+        const cost = totals[t] + EAGERNESS * ofHop[t] - HEAD_START * track.novelty[track.count - 1];
+        if (cost < leadCost && track.missedHops === 0) {
+          leadCost = cost;
+          lead = track;
+        }
+      }
+    }
+    if (openHops === mostOpenHops) {
+      trace(BATCH_HOPS, onSettled);
+      origins.copyWithin(0, BATCH_HOPS * STATES);
+      openHops = HINDSIGHT_HOPS;
+    }
+    return lead;
+  }
+
+  /** `traceOpenHops` gives those that are not settled yet, as they stand. It changes nothing. */
+  return {update, traceOpenHops: (onHop: OnHop) => trace(openHops, onHop)};
+}
