@@ -20,7 +20,7 @@ export function createListener(options: ListenerOptions): Listener {
   const ear = createEar(options.gainDb ?? 0, onHop);
   const company = {piano: 0, talk: 0};
   const tracks = createTracks(a4Hz);
-  const costs = createCosts(tracks.all, company);
+  const costs = createCosts(tracks.all);
   const scribe = createScribe(company, onNote);
   const path = createPath(tracks.all, costs, scribe.add);
   const partnerOf = createPairing(tracks.all);

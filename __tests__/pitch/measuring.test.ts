@@ -27,14 +27,16 @@ describe('a span', () => {
   });
 });
 
-test('a segment is read without its attack and its release', () => {
-  const line = lineOf(
-    [1, {pitch: 6430}],
-    [4, {pitch: i => 6397 + 2 * i}],
-    [1, {pitch: 6430}],
-    [10],
-  );
-  expect(segmentOf({...line, isCutBefore: true}, 6).centre).toBe(6400);
+describe('a segment is read without', () => {
+  const NOTE = [4, {pitch: i => 6397 + 2 * i}];
+
+  test.each([
+    ['its attack', lineOf([1, {pitch: 6430, db: -25}], NOTE)],
+    ['its release', lineOf(NOTE, [1, {pitch: 6430, db: -25}])],
+    ['the hops in which it was hidden', lineOf(NOTE, [15, {pitch: 6430, db: -Infinity}], NOTE)],
+  ])('%s', (_, line) => {
+    expect(segmentOf(line, line.count).centre).toBeCloseTo(6400);
+  });
 });
 
 const contour = (...runs: number[][]) => contourOf(new Float64Array(runs.flat()));

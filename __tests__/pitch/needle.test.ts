@@ -85,6 +85,23 @@ describe('a new track', () => {
     expect(follow([6400])).toEqual([76]);
   });
 
+  test.each([
+    ['a still note', 65, 6400, -28],
+    ['a vibrato', 64, vibrato(20), -32],
+  ])('a semitone from %s, which YIN half believes, shows %d', (_, midi, before, otherDb) => {
+    const {follow, sound} = following();
+    const pitches = series(42, before);
+    follow(pitches);
+    sound([6500, -20], [7340, otherDb]);
+    expect(follow([6500], {}, pitches)).toEqual([midi]);
+  });
+
+  test('with a wide vibrato is shown after another, though YIN never believes it', () => {
+    const {follow} = following();
+    follow(series(42, vibrato(50)));
+    expect(follow(series(42, vibrato(50, 6900))).at(-1)).toBe(69);
+  });
+
   test('is shown as it comes, and its attack then has no say', () => {
     const {needle, follow} = following();
     follow([6380, 6380, 6390, 6400]);
@@ -119,4 +136,11 @@ test.each([
   const {needle, follow} = following();
   const names = follow(runs.flat());
   expect(needle.ageHops).toBe(names.filter(Boolean).length);
+});
+
+test('a note that follows a wide vibrato may swing as widely from its start', () => {
+  const {needle, follow} = following();
+  follow(series(42, vibrato(50)));
+  const names = follow([...series(8, 6850), ...series(4, 6945)]);
+  expect(needle.ageHops).toBe(names.filter(midi => midi > 67).length);
 });

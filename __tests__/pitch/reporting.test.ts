@@ -21,6 +21,10 @@ test.each([
   expect(reported([segment(6400, 0, ms)], reporter => reporter.pass(atMs))).toHaveLength(count);
 });
 
+test('a double stop waits too, as its other string may outlast it', () => {
+  expect(reported([segment(6400, 0, 600, {pairedHops: 40})], () => {})).toEqual([]);
+});
+
 test('a note begins where the last one ended', () => {
   expect(timesOf(reported([segment(6400, 0, 400), segment(6600, 380, 400)]))).toEqual([
     [0, 400],

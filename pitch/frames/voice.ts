@@ -23,8 +23,8 @@ const SLACK_HZ = 12;
 const SLACK_SHARE = 0.016;
 const MOST_SLACK_OF_SPACING = 0.2;
 
-/** Each partial is weighted by its distance from the harmonic: by a half at 20 cents. */
-const AGREEMENT = 0.012;
+/** Each partial is weighted by its distance from the harmonic: by a half at 30 cents. */
+const AGREEMENT = 0.018;
 
 /** Its weight is also halved at this blur, which a neighbour 8 dB softer can cause. */
 const TOLERATED_BLUR = 0.3;

@@ -9,10 +9,7 @@ export const VIBRATO_HOPS = 22;
 const CYCLE_HOPS = 16;
 
 /** A median follows a moved finger in half of this time, and outvotes a scratch. */
-const MEDIAN_HOPS = hopsIn(115);
-
-/** One cycle of a quick vibrato. */
-const LEAST_VIBRATO_HOPS = hopsIn(130);
+const MEDIAN_HOPS = hopsIn(130);
 
 /** A correction may overshoot, but a vibrato comes back by more than this share of the way. */
 const LEAST_RETURN_SHARE = 0.25;
@@ -47,7 +44,7 @@ export function createCentre() {
       fall = high - each > fall ? high - each : fall;
     }
     const swing = (centre.swing = Math.min(rise, fall));
-    if (count >= LEAST_VIBRATO_HOPS && swing > (high - low) * LEAST_RETURN_SHARE) {
+    if (swing > (high - low) * LEAST_RETURN_SHARE) {
       // A young note has too few hops for the whole filter, so both its parts shrink.
       const cycle = Math.min(count, CYCLE_HOPS - Math.ceil((VIBRATO_HOPS - count) / 4));
       centre.pitch = (meanOf(pitches, 0, cycle) + meanOf(pitches, count - cycle, count)) / 2;

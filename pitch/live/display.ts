@@ -14,7 +14,7 @@ import {createSteadying} from './steadying';
 import {createUnscoredTone} from './unscored';
 
 /** This far under its peak the bow has let go, and the pitch is no longer the player's to correct. */
-const RELEASED_DB = 10;
+const RELEASED_DB = 9;
 
 /** Unless this share of it is new: that is the next stroke. */
 const NEW_NOVELTY = 0.6;
@@ -26,11 +26,11 @@ const AUDIBLE_DB = -80;
 const DYING_DB = 6;
 
 /** From this belief on, a sound must first show that it is not the company's. */
-const IN_COMPANY = 0.15;
+const IN_COMPANY = 0.1;
 
 /** Beside a piano, it shows for this long the exact harmonics that a bow gives. */
 const PROOF_HOPS = hopsIn(35);
-const PROOF_CENTS = 3.6;
+const PROOF_CENTS = 3.2;
 
 /** Amid talk it holds still for a moment, or keeps its place for longer, as a vibrato does. */
 const STILL_HOPS = hopsIn(90);

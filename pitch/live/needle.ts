@@ -10,18 +10,25 @@ import {createCentre, VIBRATO_HOPS} from './centre';
 const JUMP_CENTS = 45;
 const SWING_SHARE = 0.7;
 
+/** A player's vibrato goes on into the next note, so its swing is forgotten only over half a second. */
+const SWING_KEPT = 0.98;
+
 /** Until a vibrato has shown its swing, a pitch that moves no faster than one gets more room. */
-const UNKNOWN_SWING_HOPS = hopsIn(150);
-const UNKNOWN_SWING_CENTS = 40;
+const UNKNOWN_SWING_HOPS = hopsIn(130);
+const UNKNOWN_SWING_CENTS = 35;
 const MOST_VIBRATO_MOTION_CENTS = 32;
 
 /** Until a note fills the window, YIN reads it on the newest samples, and it is shown as it comes. */
 const FILLING_HOPS = hopsIn(45);
 const ATTACK_HOPS = hopsIn(25);
-const YIN_TRUSTED = 0.86;
+
+/** YIN is trusted from this confidence. Less will do for a step from a still note, but not from a vibrato. */
+const YIN_TRUSTED = 0.9;
+const YIN_AFTER_CALM = 0.8;
+const YIN_AFTER_VIBRATO = 0.95;
 
 /** A new note that YIN is unsure of waits until it holds still; longer after a vibrato, whose ends slip. */
-const STILL_CENTS = 8;
+const STILL_CENTS = 5.5;
 const STILL_HOPS = hopsIn(25);
 const STILL_AFTER_VIBRATO_HOPS = hopsIn(60);
 const LEAST_SWING_CENTS = 4;
@@ -40,33 +47,45 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
   const centre = createCentre();
   const yin = {hz: 0, confidence: 0};
   const needle = {midi: 0, pitch: 0, rawPitch: 0, ageHops: 0, isUp, follow};
+  let swingCents = 0;
   let lastHop = -Infinity;
 
   function isUp(hop: number): boolean {
     return hop - lastHop < HOLD_HOPS;
   }
 
-  const isSwinging = () => needle.ageHops > VIBRATO_HOPS && centre.swing > LEAST_SWING_CENTS;
+  const isSwinging = (hop: number) =>
+    isUp(hop) && needle.ageHops > FILLING_HOPS + VIBRATO_HOPS && centre.swing > LEAST_SWING_CENTS;
 
   function isJump(pitch: number, motion: number): boolean {
     const isSwingUnknown =
       needle.ageHops > FILLING_HOPS &&
       motion < MOST_VIBRATO_MOTION_CENTS &&
       centre.count < UNKNOWN_SWING_HOPS;
-    const roomCents = SWING_SHARE * centre.swing + (isSwingUnknown ? UNKNOWN_SWING_CENTS : 0);
+    const roomCents = SWING_SHARE * swingCents + (isSwingUnknown ? UNKNOWN_SWING_CENTS : 0);
     return Math.abs(pitch - needle.pitch) > JUMP_CENTS + roomCents;
   }
 
-  const hasHeldStill = (track: Track) =>
-    hasStayed(track, isSwinging() ? STILL_AFTER_VIBRATO_HOPS : STILL_HOPS, STILL_CENTS);
+  function hasHeldStill(hop: number, track: Track): boolean {
+    const hops = isSwinging(hop) ? STILL_AFTER_VIBRATO_HOPS : STILL_HOPS;
+    return hasStayed(track, hops, (hops - 1) * STILL_CENTS);
+  }
+
+  function trustedConfidence(hop: number, track: Track): number {
+    const isStep = Math.min(track.ageHops, needle.ageHops) > UNKNOWN_SWING_HOPS;
+    return isSwinging(hop) ? YIN_AFTER_VIBRATO : isStep ? YIN_AFTER_CALM : YIN_TRUSTED;
+  }
 
   /** YIN's pitch near a track's, on the newest samples; 0 if it is unsure. */
-  function newestPitch(track: Track): number {
+  function newestPitch(hop: number, track: Track): number {
     measurePeriod(window, track.hz, yin);
-    if (track.ageHops <= ATTACK_HOPS && yin.confidence > YIN_TRUSTED) {
+    if (yin.confidence <= trustedConfidence(hop, track)) {
+      return 0;
+    }
+    if (track.ageHops <= ATTACK_HOPS) {
       preferShorterPeriod(window, yin);
     }
-    return yin.confidence > YIN_TRUSTED ? pitchOf(yin.hz, a4Hz) : 0;
+    return pitchOf(yin.hz, a4Hz);
   }
 
   /** The pitch to show for the lead, or 0 while it is in doubt. */
@@ -74,9 +93,10 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
     const i = track.count - 1;
     const pitch = track.pitch[i];
     const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
-    const isBelieved = track.confidence[i] >= GATE_CONFIDENCE && (!isNew || hasHeldStill(track));
+    const isBelieved =
+      track.confidence[i] >= GATE_CONFIDENCE && (!isNew || hasHeldStill(hop, track));
     const isYinWanted = !isBelieved || isNew || needle.ageHops < FILLING_HOPS;
-    return (isYinWanted && newestPitch(track)) || (isBelieved ? pitch : 0);
+    return (isYinWanted && newestPitch(hop, track)) || (isBelieved ? pitch : 0);
   }
 
   function follow(hop: number, track: Track) {
@@ -91,6 +111,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
       centre.count = 0;
     }
     centre.add(pitch);
+    swingCents = Math.max(centre.swing, swingCents * SWING_KEPT);
     const isFilling = needle.ageHops <= FILLING_HOPS;
     const reachCents = needle.ageHops === VIBRATO_HOPS ? NAMING_REACH_CENTS : NAME_REACH_CENTS;
     needle.rawPitch = pitch;

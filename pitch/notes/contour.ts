@@ -11,19 +11,19 @@ const LONGEST_HALF_HOPS = hopsIn(115);
 const LEAST_PAIRS = 5;
 
 /** It is vibrato when pairing takes away a quarter of the motion. */
-const MOST_MOTION_LEFT = 0.6;
+const MOST_MOTION_LEFT = 0.8;
 
 /** In a shorter note than this, the centre line counts only if the vibrato is so even that little is left. */
 const LONG_HOPS = hopsIn(570);
 const EVEN_MOTION_LEFT = 0.25;
 
 /** A room prolongs one side of a wide vibrato, but leaves its turning points where they are. */
-const WIDE_CENTS = 30;
-const TURN_SHARE = 0.04;
-const SAME_TURNS_CENTS = 8;
+const WIDE_CENTS = 40;
+const TURN_SHARE = 0.03;
+const SAME_TURNS_CENTS = 7;
 
 /** The median of a few hops jumps about, so this share is cut from each end and the rest averaged. */
-const TRIMMED_SHARE = 0.36;
+const TRIMMED_SHARE = 0.35;
 
 /** Pitches at the start that lie this far from the rest are a shift on its way to the note. */
 const SHIFTED_CENTS = 90;
@@ -70,10 +70,7 @@ const betweenTurns = (pitches: Series, from: number, to: number) =>
  */
 function centreOf(pitches: Series, middles: Series): number {
   const {length} = pitches;
-  if (
-    length >= LONG_HOPS &&
-    spreadOf(pitches, 0, length) - spreadOf(middles, 0, middles.length) > WIDE_CENTS
-  ) {
+  if (length >= LONG_HOPS && spreadOf(pitches, 0, length) > WIDE_CENTS) {
     const early = betweenTurns(pitches, 0, length >> 1);
     const late = betweenTurns(pitches, length >> 1, length);
     // A correction also leaves two extremes, but not in both halves.

@@ -1,55 +1,74 @@
-// A short sound that passes for a note alone may still be part of its neighbour.
+// A sound that passes for a note alone may still be part of its neighbour.
 import type {Segment} from './segment';
 
-/** A longer sound is always its own note, and so is one after a longer gap. */
-export const SHORT_MS = 200;
+/** A longer sound is no attack or echo, and nor is one after a longer gap. */
+const SHORT_MS = 200;
 export const NEIGHBOUR_MS = 150;
 
-/** A spread chord goes up by a third or more, from a pair of strings, within this time. */
-const SPREAD_MS = 250;
+/** A sound with a second string through this share of it is a chord's. */
+const PAIRED_SHARE = 0.25;
+
+/** A spread chord goes up by a third or more. */
 const SPREAD_CENTS = 250;
-const SPREAD_PAIRED_SHARE = 0.2;
+
+/** The other string of a double stop is a new note only with an onset as clear as this. */
+const NEW_STRING_ONSET = 0.7;
+
+/** A sound that came to light without growing, and is this much softer, was there before. */
+const LEAST_ONSET = 0.33;
+const LEFT_OVER_DB = 7;
+
+/** A sound's weight is its amplitude times its length, less this much for each cent of stiffness. */
+const ROUGH_DB = 2.5;
 
 /**
- * On its neighbour's own harmonics, a sound is an attack or an echo if its amplitude times its
- * length is this much less. Another pitch must be far weaker, and so must a sound after a gap.
+ * A short sound is an attack or an echo if it weighs this much less than its neighbour, and more
+ * after a gap. On the same pitch it may be an upbeat, and off its harmonics a grace note.
  */
-const KIN_CENTS = [0, 1200, 1902, 2400];
-const KIN_DB = 7;
+const OVERTONE_DB = 7;
+const UNISON_DB = 12;
 const STRANGER_DB = 24;
-const ROUGH_DB = 2.5;
-const UNISON_DB = 5;
 const GAP_DB_PER_MS = 0.05;
 
-export const lengthOf = ({startMs, endMs}: Segment) => endMs - startMs;
+const OVERTONES_CENTS = [2, 3, 4].map(harmonic => 1200 * Math.log2(harmonic));
+
+const lengthOf = ({startMs, endMs}: Segment) => endMs - startMs;
+const isShort = (segment: Segment) => lengthOf(segment) < SHORT_MS;
+const isPaired = ({pairedHops, hops}: Segment) => pairedHops > PAIRED_SHARE * hops;
+const isNear = (a: number, b: number) => Math.abs(a - b) < 50;
 
 const weightDbOf = (segment: Segment) =>
   segment.power + 20 * Math.log10(lengthOf(segment)) - ROUGH_DB * segment.stiffness;
 
-const areKin = (a: Segment, b: Segment) =>
-  KIN_CENTS.some(cents => Math.abs(Math.abs(a.centre - b.centre) - cents) < 50);
+function maskingDbAcross(cents: number): number {
+  const isOvertone = OVERTONES_CENTS.some(overtone => isNear(overtone, Math.abs(cents)));
+  return isOvertone ? OVERTONE_DB : isNear(cents, 0) ? UNISON_DB : STRANGER_DB;
+}
 
-const isSpread = (earlier: Segment, later: Segment) =>
-  lengthOf(earlier) < SHORT_MS &&
-  later.startMs - earlier.startMs < SPREAD_MS &&
-  later.centre - earlier.centre > SPREAD_CENTS &&
-  earlier.pairedHops > SPREAD_PAIRED_SHARE * earlier.hops;
+const isLeftOver = (later: Segment, earlier: Segment) =>
+  !later.isCutBefore && later.onset < LEAST_ONSET && earlier.power - later.power > LEFT_OVER_DB;
 
-const isMasked = (short: Segment, long: Segment, gapMs: number) =>
-  lengthOf(short) < SHORT_MS &&
-  weightDbOf(long) - weightDbOf(short) >
-    (Math.abs(short.centre - long.centre) < 50 ? UNISON_DB : 0) +
-      (areKin(short, long) ? KIN_DB : STRANGER_DB) +
-      GAP_DB_PER_MS * gapMs;
+/** Whether the next sound could still take this one's place. */
+export const mayGiveWay = (segment: Segment) => isShort(segment) || isPaired(segment);
 
 /** The one of two neighbours that is the note, or null if both are. */
 export function soleNoteOf(earlier: Segment, later: Segment): Segment | null {
   const gapMs = Math.max(0, later.startMs - earlier.endMs);
-  if (gapMs > NEIGHBOUR_MS) {
-    return null;
+  const cents = later.centre - earlier.centre;
+  const [light, heavy] =
+    weightDbOf(earlier) < weightDbOf(later) ? [earlier, later] : [later, earlier];
+  if (gapMs <= NEIGHBOUR_MS) {
+    if (isPaired(earlier) && isShort(earlier) && cents > SPREAD_CENTS) {
+      return later;
+    }
+    const isOtherString =
+      isPaired(earlier) && isNear(cents, earlier.interval) && later.onset < NEW_STRING_ONSET;
+    const isMasked =
+      isShort(light) &&
+      weightDbOf(heavy) - weightDbOf(light) > maskingDbAcross(cents) + GAP_DB_PER_MS * gapMs;
+    if (isOtherString || isMasked) {
+      return heavy;
+    }
   }
-  if (isSpread(earlier, later) || isMasked(earlier, later, gapMs)) {
-    return later;
-  }
-  return isMasked(later, earlier, gapMs) ? earlier : null;
+  return isLeftOver(later, earlier) ? earlier : null;
 }

@@ -52,7 +52,7 @@ function overtoneAt({comb}: Line, shares: Float64Array, last: number): number {
 }
 
 function unisonAt({pitch, misfit}: Line, last: number): number {
-  for (let at = LEAST_HOPS; at <= last - LEAST_HOPS; at++) {
+  for (let at = SPOKEN_HOPS; at <= last - LEAST_HOPS; at++) {
     const from = at - BEATING_HOPS;
     const leastCents = BEATING_CENTS + BEATING_GROWTH * meanOf(misfit, from, at - 1);
     if (

@@ -2,7 +2,7 @@ import {centsFrom, midiOf, toTenths} from '../cents';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../limits';
 import {PAIRED_HOPS} from '../tracks/doubleStop';
 import type {HeardNote} from '../types';
-import {lengthOf, NEIGHBOUR_MS, SHORT_MS, soleNoteOf} from './neighbours';
+import {mayGiveWay, NEIGHBOUR_MS, soleNoteOf} from './neighbours';
 import type {Segment} from './segment';
 
 /** No note is reported as shorter than this. */
@@ -28,7 +28,7 @@ function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
   };
 }
 
-/** Reports notes in order and without overlap. A short one first waits for its neighbour. */
+/** Reports notes in order and without overlap. One that may give way first waits for its neighbour. */
 export function createReporter(
   onNote: (note: HeardNote) => void,
   state = {last: null as Segment | null, isWaiting: false, freeFromMs: 0},
@@ -62,7 +62,7 @@ export function createReporter(
       }
       state.last = segment;
       state.isWaiting = true;
-      if (lengthOf(segment) >= SHORT_MS) {
+      if (!mayGiveWay(segment)) {
         release();
       }
     },

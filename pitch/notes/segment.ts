@@ -6,11 +6,12 @@ import {contourOf} from './contour';
 import {msAt, type Line} from './line';
 import {spanOf} from './span';
 
-/** A pitch is found some 20 ms into a stroke. It is read from this much later, to as long before its end. */
-const EDGE_MS = 9;
+/** A pitch is found some 25 ms into a stroke, so little more of the attack needs leaving out. */
+const ATTACK_MS = 3;
+const RELEASE_MS = 9;
 
 /** Less than this is not worth measuring. */
-const LEAST_HOPS = hopsIn(45);
+const LEAST_HOPS = hopsIn(35);
 
 /** An onset shows within this time. */
 const ONSET_HOPS = hopsIn(90);
@@ -25,13 +26,15 @@ export function segmentOf(line: Line, to: number) {
   }
   const {first, last, startMs, endMs, isBeep} = spanOf(line, to);
   const hopAt = (ms: number) => Math.ceil((ms - msAt(line, 0)) / HOP_MS);
-  const readFrom = Math.max(first, hopAt(startMs + EDGE_MS));
-  const readTo = Math.min(last + 1, hopAt(endMs - EDGE_MS));
-  const hops = readTo - readFrom;
-  if (!(hops >= LEAST_HOPS - 1)) {
+  const readFrom = Math.max(first, hopAt(startMs + ATTACK_MS));
+  const readTo = Math.min(last + 1, hopAt(endMs - RELEASE_MS));
+  const pitches = line.pitch
+    .subarray(readFrom, Math.max(readFrom, readTo))
+    .filter((_, i) => line.power[readFrom + i] > -Infinity);
+  if (pitches.length < LEAST_HOPS) {
     return null;
   }
-  const {centre, landing, wander, glide, travel} = contourOf(line.pitch.subarray(readFrom, readTo));
+  const {centre, landing, wander, glide, travel} = contourOf(pitches);
   const intervals = line.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
   return {
     startMs,
@@ -39,7 +42,7 @@ export function segmentOf(line: Line, to: number) {
     isCutBefore: line.isCutBefore,
     isBeep,
     /** The hops that its pitch was read on, and the time of the first. */
-    hops,
+    hops: pitches.length,
     readFromMs: msAt(line, readFrom),
     centre,
     landing,

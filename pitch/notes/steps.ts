@@ -4,7 +4,7 @@ import {hopsIn} from '../units';
 import type {Line} from './line';
 
 /** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
-const FAR_CENTS = 62;
+const FAR_CENTS = 56;
 const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;
 
@@ -16,7 +16,7 @@ const SHORTEST_HOPS = hopsIn(70);
  * A pitch that moves m cents a hop, as vibrato does, can by itself put the means of two stretches
  * of w hops up to about 50 m / w cents apart, and twice that in an echo. A step is more.
  */
-const CHANCE_HOPS = 96;
+const CHANCE_HOPS = 105;
 const MOTION_HOPS = hopsIn(210);
 
 const hasClearName = (pitch: number) => Math.abs(pitch - 100 * midiOf(pitch)) < CLEAR_NAME_CENTS;

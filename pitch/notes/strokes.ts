@@ -13,18 +13,17 @@ const FRESH_SHARE = 0.16;
 const MOST_ECHO_DB = 20;
 
 /** A click can scratch with hardly a dip. */
-const LEAST_DEPTH_DB = 2;
+const LEAST_DEPTH_DB = 3;
 
 /** The evidence for a stroke is its depth, and this much for each cent of misfit at the scratch. */
 const SCRATCH_DB = 0.7;
-const MOST_SCRATCH_CENTS = 15;
 
 /**
  * Vibrato dips and misfits too, as it sweeps the harmonics across the resonances of body and room.
  * So more evidence is needed, the more the pitch moves and misfits around the dip.
  */
-const NEEDED_DB = 4.4;
-const MOTION_DB = 4;
+const NEEDED_DB = 2.6;
+const MOTION_DB = 5;
 const MISFIT_DB = 2.3;
 
 /** Zeros for no longer than this are a buffer that the phone dropped. */
@@ -54,7 +53,7 @@ function isStroke({motion, misfit, blank, count}: Line, at: number): boolean {
   if (depthDb < LEAST_DEPTH_DB || (blankHops > 0 && blankHops <= MOST_DROPPED_HOPS)) {
     return false;
   }
-  const scratchCents = Math.min(MOST_SCRATCH_CENTS, highestOf(misfit, at - 3, at + DIP_HOPS + 1));
+  const scratchCents = highestOf(misfit, at - 3, at + DIP_HOPS + 1);
   const unrestDb =
     MOTION_DB * Math.log1p(medianOf(motion, from, to)) + MISFIT_DB * medianOf(misfit, from, to);
   return depthDb + SCRATCH_DB * scratchCents > NEEDED_DB + unrestDb;

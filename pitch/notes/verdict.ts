@@ -3,14 +3,14 @@ import type {Company} from '../tracks/company';
 import type {Segment} from './segment';
 
 /** What a segment is, judged alone. */
-export type Verdict = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck' | 'ringing';
+export type Verdict = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
 
 /** 80 ms, less what the edges can be out by. A bow's attack also takes a moment to show. */
 const SHORTEST_BEEP_MS = 76;
 const SHORTEST_MS = 68;
 
 /** A finger holds a string at one length, while a voice wanders by this many cents a hop, at C5. */
-const SPEECH_WANDER_CENTS = 2.7;
+const SPEECH_WANDER_CENTS = 3.5;
 const SPEECH_PITCH = 7200;
 
 /** Syllables are low and short. These take from the likeness for each octave, and each hop. */
@@ -18,7 +18,7 @@ const OCTAVE_WEIGHT = 0.8;
 const HOP_WEIGHT = 0.01;
 
 /** In doubt a sound is a note, and the company can move the line between the two this far. */
-const MOST_LIKENESS = 0.8;
+const MOST_LIKENESS = 0.55;
 const TALK_WEIGHT = 1.2;
 
 /** A slide keeps going one way, in cents a hop, so that its two halves lie this far apart. */
@@ -26,11 +26,8 @@ const SLIDE_GLIDE_CENTS = 2.5;
 const SLIDE_TRAVEL_CENTS = 28;
 
 /** No violin string misfits this much. Once a piano is known, far less marks a note as the piano's. */
-const MOST_STIFFNESS_CENTS = 10;
+const MOST_STIFFNESS_CENTS = 9;
 const PIANO_STIFFNESS_CENTS = 1.5;
-
-/** A sound that came to light without growing was there before. */
-const LEAST_ONSET = 0.13;
 
 /** On a logarithmic scale: above 0 for a sound that is more like speech than like playing. */
 export const likenessToSpeech = ({wander, centre, hops}: Segment) =>
@@ -57,8 +54,5 @@ export function verdictOn(segment: Segment, {talk, piano}: Company): Verdict {
   if (isSlide(segment)) {
     return 'sliding';
   }
-  if (segment.stiffness > mostStiffnessCents(piano)) {
-    return 'struck';
-  }
-  return !segment.isCutBefore && segment.onset < LEAST_ONSET ? 'ringing' : 'note';
+  return segment.stiffness > mostStiffnessCents(piano) ? 'struck' : 'note';
 }

@@ -4,7 +4,7 @@ import type {Track} from './tracks';
 
 /** One sound moves a belief by this share of the way. */
 const STRIKE_SHIFT = 0.7;
-const TALK_SHIFT = 0.4;
+const TALK_SHIFT = 0.3;
 
 /** A pianist's rests are longer than a speaker's. */
 const PIANO_FORGETTING_HOPS = hopsIn(8000);

@@ -1,5 +1,4 @@
 // What the path pays. The unit is a hop spent on a voice that is plainly not the player's.
-import type {Company} from './company';
 import {MOST_TRACKS, type Track} from './tracks';
 
 /** The path's state while nobody plays. The others are the indexes of the tracks. */
@@ -8,7 +7,6 @@ export const REST = MOST_TRACKS;
 /** A voice's merit is its level, raised while it is new and lowered for each cent of misfit. */
 const NOVEL_DB = 10;
 const MISFIT_DB = 0.6;
-const PIANO_MISFIT_DB = 1;
 
 /** A rest has the merit of a voice this far under the loudest, which may be no violin at all. */
 const REST_DB = 9;
@@ -30,7 +28,7 @@ const SILENCE_DB = -200;
 export type Costs = ReturnType<typeof createCosts>;
 
 /** For each state, in the newest hop: the cost of being in it, and of going to it from another. */
-export function createCosts(tracks: Track[], company: Company) {
+export function createCosts(tracks: Track[]) {
   const ofHop = new Float64Array(REST + 1);
   const ofEntry = new Float64Array(REST + 1);
   const merits = new Float64Array(REST + 1);
@@ -38,7 +36,6 @@ export function createCosts(tracks: Track[], company: Company) {
 
   function update() {
     const i = tracks[0].count - 1;
-    const misfitDb = MISFIT_DB + PIANO_MISFIT_DB * company.piano;
     let best = (merits[REST] = SILENCE_DB);
     echoDb -= ECHO_FALL_DB;
     for (let t = 0; t < REST; t++) {
@@ -50,7 +47,7 @@ export function createCosts(tracks: Track[], company: Company) {
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
         ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
-        merits[t] = level + NOVEL_DB * novelty - misfitDb * track.misfit[i];
+        merits[t] = level + NOVEL_DB * novelty - MISFIT_DB * track.misfit[i];
         merits[REST] = track.loudest[i] - REST_DB;
         best = Math.max(best, merits[t], merits[REST]);
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;

@@ -9,7 +9,7 @@ import type {Track} from './tracks';
 /** A track is tested once, at this age, on the hops since it filled the window. */
 const STRIKE_HOPS = hopsIn(185);
 const FILLING_HOPS = 3;
-const STRIKE_CENTS = 4.5;
+const STRIKE_CENTS = 4.8;
 
 /** From the first half of those hops to the second, a piano's string falls within these limits. */
 const LEAST_FALL_DB = 0.3;
