@@ -144,3 +144,12 @@ test('a note that follows a wide vibrato may swing as widely from its start', ()
   const names = follow([...series(8, 6850), ...series(4, 6945)]);
   expect(needle.ageHops).toBe(names.filter(midi => midi > 67).length);
 });
+
+test('a narrow semitone in a run comes too quickly for a vibrato, and is a new note', () => {
+  const {needle, follow, sound} = following();
+  const pitches = series(8, 6400);
+  follow(pitches);
+  sound([6470, -20]);
+  follow([6470], {}, pitches);
+  expect(needle.midi).toBe(65);
+});

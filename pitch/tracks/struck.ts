@@ -13,7 +13,7 @@ const STRIKE_CENTS = 4.8;
 
 /** From the first half of those hops to the second, a piano's string falls within these limits. */
 const LEAST_FALL_DB = 0.3;
-const MOST_FALL_DB = 4.5;
+const MOST_FALL_DB = 6;
 
 /** Vibrato in an echo misfits too, so a misfit counts less when the pitch moves this much a hop. */
 const STILL_CENTS = 1;

@@ -7,7 +7,7 @@ import type {Totals} from '../noteTotals';
 import type {MeantTotals} from './types';
 
 /** Raise it when the reading changes, and stored sessions are read again. */
-export const DIGEST_VERSION = 1;
+export const DIGEST_VERSION = 2;
 
 /** The totals of the notes reached by one leap. */
 export interface LeapTotals extends Totals {
