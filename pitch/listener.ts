@@ -1,7 +1,7 @@
 import {createEar} from './frames/ear';
 import {GATE_DB} from './limits';
 import {createDisplay} from './live/display';
-import {createScribe, type Scribe} from './notes/scribe';
+import {createScribe} from './notes/scribe';
 import {passHop} from './tracks/company';
 import {createCosts} from './tracks/costs';
 import {createPairing} from './tracks/doubleStop';
@@ -45,17 +45,17 @@ export function createListener(options: ListenerOptions): Listener {
     onReading(reading);
   }
 
-  function finishWith(writer: Scribe) {
-    path.traceOpenHops(writer.add);
-    writer.finish();
-  }
-
   return {
     push: ear.window.push,
-    finish: () => finishWith(scribe),
+    finish() {
+      path.settleAll();
+      scribe.finish();
+    },
     unfinished() {
       const notes: HeardNote[] = [];
-      finishWith(scribe.fork(note => notes.push(note)));
+      const fork = scribe.fork(note => notes.push(note));
+      path.traceOpenHops(fork.add);
+      fork.finish();
       return notes;
     },
   };

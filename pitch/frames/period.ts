@@ -29,7 +29,10 @@ const MOST_PROMINENCE = 3.2;
  */
 const ROOTLESS_FAVOUR = 0.6;
 
-/** In doubt the voice is the one that was sounding. If that has most of the loudness, no other is tried. */
+/**
+ * In doubt the voice is the one that was sounding. If that has most of the loudness, no other is
+ * tried.
+ */
 const HELD_FAVOUR = 1.1;
 const ENOUGH_SHARE = 0.9;
 

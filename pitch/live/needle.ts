@@ -10,7 +10,10 @@ import {createCentre, VIBRATO_HOPS} from './centre';
 const JUMP_CENTS = 45;
 const SWING_SHARE = 0.7;
 
-/** A player's vibrato goes on into the next note, so its swing is forgotten only over half a second. */
+/**
+ * A player's vibrato goes on into the next note, so its swing is forgotten only over half a
+ * second.
+ */
 const SWING_KEPT = 0.98;
 
 /** Until a vibrato has shown its swing, a pitch that moves no faster than one gets more room. */
@@ -22,12 +25,18 @@ const MOST_VIBRATO_MOTION_CENTS = 32;
 const FILLING_HOPS = hopsIn(45);
 const ATTACK_HOPS = hopsIn(25);
 
-/** YIN is trusted from this confidence. Less will do for a step from a still note, but not from a vibrato. */
+/**
+ * YIN is trusted from this confidence. Less will do for a step from a still note, but not from a
+ * vibrato.
+ */
 const YIN_TRUSTED = 0.9;
 const YIN_AFTER_CALM = 0.8;
 const YIN_AFTER_VIBRATO = 0.95;
 
-/** A new note that YIN is unsure of waits until it holds still; longer after a vibrato, whose ends slip. */
+/**
+ * A new note that YIN is unsure of waits until it holds still; longer after a vibrato, whose ends
+ * slip.
+ */
 const STILL_CENTS = 5.5;
 const STILL_HOPS = hopsIn(25);
 const STILL_AFTER_VIBRATO_HOPS = hopsIn(60);

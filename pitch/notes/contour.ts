@@ -10,10 +10,13 @@ const LONGEST_HALF_HOPS = hopsIn(115);
 /** Fewer pairs than this can look steady by chance. */
 const LEAST_PAIRS = 5;
 
-/** It is vibrato when pairing takes away a quarter of the motion. */
+/** It is vibrato when pairing takes away a fifth of the motion. */
 const MOST_MOTION_LEFT = 0.8;
 
-/** In a shorter note than this, the centre line counts only if the vibrato is so even that little is left. */
+/**
+ * In a shorter note than this, the centre line counts only if the vibrato is so even that little
+ * is left.
+ */
 const LONG_HOPS = hopsIn(570);
 const EVEN_MOTION_LEFT = 0.25;
 

@@ -7,7 +7,10 @@ import {segmentOf, type Segment} from './segment';
 import {firstStepOf} from './steps';
 import {firstStrokeOf} from './strokes';
 
-/** A line that still sounds is looked at this often, and cut only with over a cycle of vibrato to spare. */
+/**
+ * A line that still sounds is looked at this often, and cut only with over a cycle of vibrato to
+ * spare.
+ */
 export const REVIEW_HOPS = hopsIn(185);
 const HINDSIGHT_HOPS = hopsIn(280);
 

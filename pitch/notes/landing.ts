@@ -2,7 +2,10 @@ import {HOP_MS} from '../limits';
 import {meanOf, medianOf, rangeOf, spreadOf, type Series} from '../series';
 import {hopsIn} from '../units';
 
-/** The ear takes over 100 ms to move a finger, so a landing is read before that, in a note that outlasts it. */
+/**
+ * The ear takes over 100 ms to move a finger, so a landing is read before that, in a note that
+ * outlasts it.
+ */
 const LANDING_HOPS = hopsIn(70);
 const LEAST_HOPS = hopsIn(200);
 

@@ -75,6 +75,13 @@ export function createPath(
     return lead;
   }
 
-  /** `traceOpenHops` gives those that are not settled yet, as they stand. It changes nothing. */
-  return {update, traceOpenHops: (onHop: OnHop) => trace(openHops, onHop)};
+  return {
+    update,
+    /** Gives the hops that are not settled yet, as they stand. It changes nothing. */
+    traceOpenHops: (onHop: OnHop) => trace(openHops, onHop),
+    settleAll() {
+      trace(openHops, onSettled);
+      openHops = 0;
+    },
+  };
 }
