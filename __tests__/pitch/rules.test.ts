@@ -176,6 +176,15 @@ describe('where notes begin and end', () => {
     expect(notes.map(note => Math.round(note.durationMs / 100))).toEqual([5, 10]);
   });
 
+  test('a note before a silence is reported within 300 ms, wherever it ends', () => {
+    for (let ms = 400; ms < 500; ms += 12) {
+      const onNote = jest.fn();
+      const listener = createListener({a4Hz: 440, onReading() {}, onNote});
+      listener.push(toPcm(mix(tone(440, ms), silence(200 + ms + 300))));
+      expect(onNote).toHaveBeenCalledTimes(1);
+    }
+  });
+
   test('finishing twice reports nothing twice', () => {
     const onNote = jest.fn();
     const listener = createListener({a4Hz: 440, onReading() {}, onNote});

@@ -42,6 +42,12 @@ export function createPath(
     }
   }
 
+  function settle(hops: number) {
+    trace(hops, onSettled);
+    origins.copyWithin(0, hops * STATES);
+    openHops -= hops;
+  }
+
   /** Call it every hop. It gives the lead: the track that the path seems to be on, or going to. */
   function update(): Track | null {
     const row = openHops++ * STATES;
@@ -50,11 +56,13 @@ export function createPath(
     origins[row + REST] = from;
     totals[REST] = ofHop[REST];
     best = REST;
+    let isSilent = true;
     let lead = null;
     let leadCost = (1 + EAGERNESS) * ofHop[REST];
     for (let t = 0; t < REST; t++) {
       const track = tracks[t];
       if (track.ageHops > 0) {
+        isSilent = false;
         const staying = track.ageHops > 1 ? totals[t] - least : Infinity;
         const isEntered = ofEntry[t] < staying;
         origins[row + t] = isEntered ? from : t;
@@ -67,10 +75,9 @@ export function createPath(
         }
       }
     }
-    if (openHops === mostOpenHops) {
-      trace(BATCH_HOPS, onSettled);
-      origins.copyWithin(0, BATCH_HOPS * STATES);
-      openHops = HINDSIGHT_HOPS;
+    // With no track left, nothing later can change the way here.
+    if (isSilent || openHops === mostOpenHops) {
+      settle(isSilent ? openHops : BATCH_HOPS);
     }
     return lead;
   }
@@ -79,9 +86,6 @@ export function createPath(
     update,
     /** Gives the hops that are not settled yet, as they stand. It changes nothing. */
     traceOpenHops: (onHop: OnHop) => trace(openHops, onHop),
-    settleAll() {
-      trace(openHops, onSettled);
-      openHops = 0;
-    },
+    settleAll: () => settle(openHops),
   };
 }
