@@ -1,6 +1,6 @@
 // A room holds several sounds, but the player makes one note at a time. The path is the cheapest
-// way through the tracks and rests, found with Viterbi's algorithm (1967). Every question of the
-// kind "is this being bowed, or is it an echo, a click or a piano?" is answered by its costs.
+// way through the tracks and rests, found with Viterbi's algorithm (1967). Its costs choose
+// between the bow and whatever sounds beside it: an echo, a click or a piano.
 import {hopsIn} from '../units';
 import {REST, type Costs} from './costs';
 import type {Track} from './tracks';
