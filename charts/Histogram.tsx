@@ -4,8 +4,8 @@ import React from 'react';
 import {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
-import type {CentsBin} from '../practice/distribution';
-import {INTONATIONS, type Intonation} from '../practice/intonation';
+import type {CentsBin} from '../practice/report/distribution';
+import {INTONATIONS, type Intonation} from '../practice/music/intonation';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 
 const AXIS_DP = 20;

@@ -1,8 +1,8 @@
 import React from 'react';
 import styled from 'styled-components/native';
 import type {Tone} from '../controls';
-import {LANDINGS, type Landing} from '../practice/landings';
-import type {LandingCounts} from '../practice/reading';
+import {LANDINGS, type Landing} from '../practice/analysis/landings';
+import type {LandingCounts} from '../practice/analysis';
 
 export const LANDING_TONES: Record<Landing, Tone> = {
   landed: 'inTune',

@@ -4,9 +4,9 @@ import styled from 'styled-components/native';
 import {Compact, Detail, Row, type Tone} from '../controls';
 import {notesInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
-import {accuracyPercent} from '../practice/noteTotals';
-import {roundedMeanCents, verdictOfNote} from '../practice/sessionFigures';
-import {isRare} from '../practice/weakestNotes';
+import {accuracyPercent} from '../practice/statistics/noteTotals';
+import {roundedMeanCents, verdictOfNote} from '../practice/report/sessionFigures';
+import {isRare} from '../practice/report/weakestNotes';
 import {COLUMN_DP, useTextScale} from '../theme';
 import {toneOfVerdict, type NamedTotals} from './noteLook';
 

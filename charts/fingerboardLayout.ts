@@ -1,5 +1,5 @@
 import {OPEN_STRING_MIDIS} from '../pitch';
-import {stringOf} from '../practice/fingerboard';
+import {stringOf} from '../practice/music/fingerboard';
 
 /** The open string, and the six semitones below the next one. */
 export const COLUMNS = 7;

@@ -1,10 +1,10 @@
 import type {Tone} from '../controls';
 import {notesInWords, verdictInWords} from '../format/findings';
 import type {Words} from '../format/words';
-import {INTONATIONS} from '../practice/intonation';
-import type {Spelled} from '../practice/key';
-import {accuracyPercent, type NoteTotals} from '../practice/noteTotals';
-import {roundedMeanCents, verdictOfNote, type NoteVerdict} from '../practice/sessionFigures';
+import {INTONATIONS} from '../practice/music/intonation';
+import type {Spelled} from '../practice/music/key';
+import {accuracyPercent, type NoteTotals} from '../practice/statistics/noteTotals';
+import {roundedMeanCents, verdictOfNote, type NoteVerdict} from '../practice/report/sessionFigures';
 
 /** The totals of a note, with the key's spelling where a key is known. */
 export type NamedTotals = NoteTotals & {spelled?: Spelled | null};

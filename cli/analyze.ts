@@ -24,12 +24,12 @@ const print = (text: string) => new Promise(done => process.stdout.write(`${text
 
 type Options = ReturnType<typeof parseAnalyzeOptions>;
 
-async function analyzeFile(file: string, {terms, json}: Options): Promise<void> {
+async function analyzeFile(file: string, {conditions, json}: Options): Promise<void> {
   const live: LiveEntry[] = [];
   const whyNoNotes = createWhyNoNotes();
   const progress = createProgressLine();
   const sound = readSound(resolve(userFolder(), file), progress.show);
-  const hearing = await hearFile(sound, terms, reading => {
+  const hearing = await hearFile(sound, conditions, reading => {
     whyNoNotes.add(reading);
     if (json && reading.kind === 'pitch') {
       live.push(liveEntryOf(reading));

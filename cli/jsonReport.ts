@@ -1,10 +1,16 @@
 import type {PitchReading} from '../pitch';
 import type {Finding} from '../practice/findings';
-import {landingsOf} from '../practice/landings';
-import {accuracyPercent, meanCents, toHundredths, type NoteTotals} from '../practice/noteTotals';
-import type {Conclusion, Tuning} from '../practice/reading';
-import {sessionAccuracy} from '../practice/session';
-import {worstFirst} from '../practice/weakestNotes';
+import {landingsOf} from '../practice/analysis/landings';
+import {
+  accuracyPercent,
+  meanCents,
+  toHundredths,
+  type NoteTotals,
+} from '../practice/statistics/noteTotals';
+import type {Tuning} from '../practice/analysis';
+import type {Conclusion} from '../practice/sessions/conclude';
+import {sessionAccuracy} from '../practice/sessions/session';
+import {worstFirst} from '../practice/report/weakestNotes';
 import {words} from './words';
 
 export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
@@ -40,7 +46,7 @@ const entryOf = (finding: Finding) => ({
 
 export function jsonReport(
   file: string,
-  {session, reading, findings}: Conclusion,
+  {session, analysis, findings}: Conclusion,
   live: LiveEntry[],
 ): string {
   return JSON.stringify({
@@ -55,12 +61,12 @@ export function jsonReport(
     meanAbsCents: toHundredths(session.meanAbsCents),
     meanSignedCents: toHundredths(session.meanSignedCents),
     noteTable: tableOf(session.noteTotals),
-    key: reading.key && words.keyName(reading.key),
-    ownTuning: ownTuningOf(reading.tuning),
-    meantTable: tableOf(reading.rows),
-    landings: landingsOf(reading),
+    key: analysis.key && words.keyName(analysis.key),
+    ownTuning: ownTuningOf(analysis.tuning),
+    meantTable: tableOf(analysis.rows),
+    landings: landingsOf(analysis),
     findings: findings.map(entryOf),
-    notes: reading.notes.map(({heard, midi}) => ({...heard, meantMidi: midi})),
+    notes: analysis.notes.map(({heard, midi}) => ({...heard, meantMidi: midi})),
     live,
   });
 }

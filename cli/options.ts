@@ -1,13 +1,13 @@
 import * as v from 'valibot';
-import {KEYS, type Key} from '../practice/key';
+import {KEYS, type Key} from '../practice/music/key';
 import {
   A4_HZ,
   a4Schema,
   DEFAULT_SETTINGS,
   TOLERANCE_CENTS,
   toleranceSchema,
-} from '../practice/settings';
-import {TEMPERAMENTS} from '../practice/temperament';
+} from '../practice/sessions/settings';
+import {TEMPERAMENTS} from '../practice/music/temperament';
 import {parseOrRefuse, Refusal} from './refusal';
 import {FORMAT_NAMES, words} from './words';
 
@@ -81,7 +81,7 @@ export function parseAnalyzeOptions(args: string[]) {
   if (files.length === 0 && !values.help) {
     throw new Refusal('name at least one sound file; see analyze --help');
   }
-  const terms = {
+  const conditions = {
     a4Hz: valueOf(
       values.a4,
       typedNumber(/^a4? ?=|hz$/g, a4Schema),
@@ -106,5 +106,5 @@ export function parseAnalyzeOptions(args: string[]) {
             `--key takes a key of up to six sharps or flats, such as ${KEY_EXAMPLES}`,
           ),
   };
-  return {files, terms, json: values.json, help: values.help};
+  return {files, conditions, json: values.json, help: values.help};
 }

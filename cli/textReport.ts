@@ -1,23 +1,24 @@
 import {findingSentences, notesInWords} from '../format/findings';
 import type {Finding} from '../practice/findings';
-import {A4_MIDI} from '../practice/fingerboard';
-import {accuracyPercent} from '../practice/noteTotals';
-import type {Conclusion, SessionReading} from '../practice/reading';
-import {sessionAccuracy, type Session} from '../practice/session';
+import {A4_MIDI} from '../practice/music/fingerboard';
+import {accuracyPercent} from '../practice/statistics/noteTotals';
+import type {Analysis} from '../practice/analysis';
+import type {Conclusion} from '../practice/sessions/conclude';
+import {sessionAccuracy, type Session} from '../practice/sessions/session';
 import {
   fingeredAccuracy,
   tendencyOf,
   roundedMeanCents,
   unscoredPercent,
   wasMostlyFaint,
-} from '../practice/sessionFigures';
-import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/weakestNotes';
+} from '../practice/report/sessionFigures';
+import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/report/weakestNotes';
 import {printable} from './printable';
 import {words} from './words';
 
 const {t, number, percent, signed} = words;
 
-function tuningLines({tuning}: SessionReading): string[] {
+function tuningLines({tuning}: Analysis): string[] {
   const {differs, a4Hz, accuracy, strings} = tuning;
   const own = {a: words.pitchName(A4_MIDI), hz: number(a4Hz), accuracy: percent(accuracy)};
   const levels = strings.map(({midi, cents}) => `${words.pitchName(midi)} ${signed(cents)}`);
@@ -29,7 +30,7 @@ function tuningLines({tuning}: SessionReading): string[] {
   ];
 }
 
-function figureLines(session: Session, reading: SessionReading): string[] {
+function figureLines(session: Session, analysis: Analysis): string[] {
   const fingered = fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
   const aside =
@@ -40,7 +41,7 @@ function figureLines(session: Session, reading: SessionReading): string[] {
     `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
     `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${tendencyOf(session)}`)}`,
     ...(unscored === null ? [] : [t('summary.unscored', {share: percent(unscored, 0)})]),
-    ...tuningLines(reading),
+    ...tuningLines(analysis),
   ];
 }
 
@@ -52,7 +53,7 @@ function findingLines(findings: Finding[]): string[] {
   ];
 }
 
-function tableLines({rows: totals, referenceCents, terms}: SessionReading): string[] {
+function tableLines({rows: totals, referenceCents, conditions}: Analysis): string[] {
   const header = (['note', 'count', 'inTune', 'cents'] as const).map(key =>
     t(`charts.table.${key}`),
   );
@@ -60,7 +61,7 @@ function tableLines({rows: totals, referenceCents, terms}: SessionReading): stri
     words.noteName(row.midi, row.spelled) + (isRare(row) ? ' *' : ''),
     number(row.count),
     percent(accuracyPercent(row.inTuneCount, row.count)),
-    signed(roundedMeanCents(row, terms.toleranceCents)),
+    signed(roundedMeanCents(row, conditions.toleranceCents)),
   ]);
   return [
     t('summary.table.title') + (referenceCents === 0 ? '' : ", at the violin's own tuning"),
@@ -72,18 +73,18 @@ function tableLines({rows: totals, referenceCents, terms}: SessionReading): stri
 }
 
 /** The app's Summary, in its own English words. */
-export function textReport(file: string, {session, reading, findings}: Conclusion): string {
+export function textReport(file: string, {session, analysis, findings}: Conclusion): string {
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
     words.tuning(session),
-    ...(reading.key ? [words.keyName(reading.key)] : []),
+    ...(analysis.key ? [words.keyName(analysis.key)] : []),
   ];
   const sections = [
     [facts.join(' · ')],
-    ...(session.noteCount > 0 ? [figureLines(session, reading)] : []),
+    ...(session.noteCount > 0 ? [figureLines(session, analysis)] : []),
     ...(findings.length > 0 ? [findingLines(findings)] : []),
-    ...(session.noteCount > 0 ? [tableLines(reading)] : []),
+    ...(session.noteCount > 0 ? [tableLines(analysis)] : []),
   ];
   const report = sections.map(lines => `${lines.join('\n')}\n`).join('\n');
   // The app's no-break spaces would only defeat grep here.

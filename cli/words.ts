@@ -1,5 +1,5 @@
 import {createWords} from '../format/words';
-import {DEFAULT_SETTINGS} from '../practice/settings';
+import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
 
 /** The command line speaks English. */
 export const words = createWords('en', DEFAULT_SETTINGS);

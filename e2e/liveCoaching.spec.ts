@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {DEFAULT_SETTINGS} from '../practice/settings';
+import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
 import {versioned} from '../store/storage/upgrades';
 import {join, mix, samplesIn, silence} from '../synth/sound';
 import {playViolin} from '../synth/violin';

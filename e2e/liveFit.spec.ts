@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {createWords} from '../format/words';
-import {DEFAULT_SETTINGS, LANGUAGES, SPELLINGS} from '../practice/settings';
+import {DEFAULT_SETTINGS, LANGUAGES, SPELLINGS} from '../practice/sessions/settings';
 import {versioned} from '../store/storage/upgrades';
 import {hzOf, join, mix, samplesIn, silence} from '../synth/sound';
 import {sineTones} from '../synth/tones';

@@ -14,9 +14,9 @@ import {ru} from 'date-fns/locale/ru';
 import {zhCN} from 'date-fns/locale/zh-CN';
 import {zhTW} from 'date-fns/locale/zh-TW';
 import type {TFunction} from 'i18next';
-import {dateOfDay, localDayOf, type LocalDay} from '../practice/localDay';
-import type {Session} from '../practice/session';
-import type {Language} from '../practice/settings';
+import {dateOfDay, localDayOf, type LocalDay} from '../practice/calendar/localDay';
+import type {Session} from '../practice/sessions/session';
+import type {Language} from '../practice/sessions/settings';
 
 const DATE_LOCALES = {
   en: enUS,

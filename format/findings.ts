@@ -1,7 +1,7 @@
 import {LOWEST_MIDI} from '../pitch';
 import type {Finding} from '../practice/findings';
-import {A4_MIDI, stringOf} from '../practice/fingerboard';
-import type {NoteVerdict} from '../practice/sessionFigures';
+import {A4_MIDI, stringOf} from '../practice/music/fingerboard';
+import type {NoteVerdict} from '../practice/report/sessionFigures';
 import {placeSentences} from './places';
 import type {Words} from './words';
 

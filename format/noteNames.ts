@@ -1,11 +1,18 @@
-import {alterationOf, spellFrom, stepOf, tonicOf, type Key, type Spelled} from '../practice/key';
+import {
+  alterationOf,
+  spellFrom,
+  stepOf,
+  tonicOf,
+  type Key,
+  type Spelled,
+} from '../practice/music/key';
 import {
   SPELLINGS,
   type Language,
   type NoteNaming,
   type Settings,
   type Spelling,
-} from '../practice/settings';
+} from '../practice/sessions/settings';
 
 type HowSpelled = Spelled | Spelling | null;
 

@@ -1,7 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import type {TFunction} from 'i18next';
-import {wholeMinutes} from '../practice/session';
-import type {Language} from '../practice/settings';
+import {wholeMinutes} from '../practice/sessions/session';
+import type {Language} from '../practice/sessions/settings';
 
 export function createNumbers(language: Language, t: TFunction) {
   // Building an Intl format is slow on Hermes, so each is built once, when first needed.

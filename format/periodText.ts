@@ -1,5 +1,5 @@
-import {labelKey} from '../practice/label';
-import {meanAbsCents} from '../practice/noteTotals';
+import {labelKey} from '../practice/sessions/label';
+import {meanAbsCents} from '../practice/statistics/noteTotals';
 import type {Trends} from '../practice/trends';
 import {landedPercent} from '../practice/trends/landingTrend';
 import type {NoteReport} from '../practice/trends/noteReport';

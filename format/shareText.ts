@@ -1,15 +1,15 @@
 import type {Finding} from '../practice/findings';
-import {A4_MIDI} from '../practice/fingerboard';
-import {accuracyPercent} from '../practice/noteTotals';
-import type {MeantTotals, SessionReading, Tuning} from '../practice/reading';
-import {sessionAccuracy, type Session} from '../practice/session';
+import {A4_MIDI} from '../practice/music/fingerboard';
+import {accuracyPercent} from '../practice/statistics/noteTotals';
+import type {MeantTotals, Analysis, Tuning} from '../practice/analysis';
+import {sessionAccuracy, type Session} from '../practice/sessions/session';
 import {
   roundedMeanCents,
   tendencyOf,
   verdictOfNote,
   wasMostlyFaint,
-} from '../practice/sessionFigures';
-import {weakestNotes} from '../practice/weakestNotes';
+} from '../practice/report/sessionFigures';
+import {weakestNotes} from '../practice/report/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
 import type {Words} from './words';
 
@@ -47,15 +47,15 @@ function findingLines(findings: readonly Finding[], words: Words): string[] {
   return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
 }
 
-type Shared = Pick<SessionReading, 'rows' | 'referenceCents' | 'terms' | 'tuning'>;
+type Shared = Pick<Analysis, 'rows' | 'referenceCents' | 'conditions' | 'tuning'>;
 
-function weakestLines({rows, referenceCents, terms}: Shared, words: Words): string[] {
+function weakestLines({rows, referenceCents, conditions}: Shared, words: Words): string[] {
   const {t} = words;
   const line = (row: MeantTotals) =>
     t('share.note', {
       note: words.bothSpellings(row.midi, row.spelled),
-      cents: words.signed(roundedMeanCents(row, terms.toleranceCents)),
-      direction: verdictInWords(verdictOfNote(row, terms.toleranceCents), words),
+      cents: words.signed(roundedMeanCents(row, conditions.toleranceCents)),
+      direction: verdictInWords(verdictOfNote(row, conditions.toleranceCents), words),
       accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
       notes: notesInWords(row.count, words),
     });
@@ -70,12 +70,12 @@ function weakestLines({rows, referenceCents, terms}: Shared, words: Words): stri
  */
 export function shareTextOf(
   session: Session,
-  read: {reading: Shared; findings: readonly Finding[]} | null,
+  read: {analysis: Shared; findings: readonly Finding[]} | null,
   words: Words,
 ): string {
   return [
-    figureLines(session, read?.reading.tuning, words),
-    ...(read ? [findingLines(read.findings, words), weakestLines(read.reading, words)] : []),
+    figureLines(session, read?.analysis.tuning, words),
+    ...(read ? [findingLines(read.findings, words), weakestLines(read.analysis, words)] : []),
   ]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))

@@ -1,9 +1,9 @@
 import {sum} from 'd3-array';
-import {wholeCents} from '../practice/intonation';
-import {localDayOf, type LocalDay} from '../practice/localDay';
-import {meanCents, type Totals} from '../practice/noteTotals';
-import {piecesOf} from '../practice/pieces';
-import type {MeantTotals, Subject} from '../practice/reading';
+import {wholeCents} from '../practice/music/intonation';
+import {localDayOf, type LocalDay} from '../practice/calendar/localDay';
+import {meanCents, type Totals} from '../practice/statistics/noteTotals';
+import {piecesOf} from '../practice/history/labels';
+import type {MeantTotals, Subject} from '../practice/analysis';
 import {staleSince, type Trends} from '../practice/trends';
 import type {Average} from '../practice/trends/attempts';
 import {MIN_PRACTICE_DAYS} from '../practice/trends/likeWithLike';

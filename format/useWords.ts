@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {DEFAULT_SETTINGS} from '../practice/settings';
+import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
 import {createWords} from './words';
 
 export const WordsContext = createContext(createWords('en', DEFAULT_SETTINGS));

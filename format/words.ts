@@ -1,7 +1,7 @@
 import {i18n} from '../locales';
-import {A4_MIDI, type Finger} from '../practice/fingerboard';
-import type {Key, Spelled} from '../practice/key';
-import type {Language, Settings} from '../practice/settings';
+import {A4_MIDI, type Finger} from '../practice/music/fingerboard';
+import type {Key, Spelled} from '../practice/music/key';
+import type {Language, Settings} from '../practice/sessions/settings';
 import {createDates} from './dates';
 import {createNoteNames} from './noteNames';
 import {createNumbers} from './numbers';

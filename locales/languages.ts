@@ -1,4 +1,4 @@
-import {LANGUAGES, type Language, type Settings} from '../practice/settings';
+import {LANGUAGES, type Language, type Settings} from '../practice/sessions/settings';
 
 /** Each in its own words, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {HeardNote} from '../pitch';
-import {concludeSession} from '../practice/reading';
-import type {Session} from '../practice/session';
+import {concludeSession} from '../practice/sessions/conclude';
+import type {Session} from '../practice/sessions/session';
 import {digestFailed, sessionsChanged} from './slices/history';
 import {isMicrophoneOn} from './slices/live';
 import type {RootState, Thunk} from './state';

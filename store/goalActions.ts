@@ -11,11 +11,11 @@ import {
   unarchived,
   type Goal,
   type GoalTerms,
-} from '../practice/goal';
-import {inWeeksOf, settleEach, withoutSession} from '../practice/goalOutcome';
-import {localDayOf} from '../practice/localDay';
-import type {Session} from '../practice/session';
-import type {Stamp} from '../practice/timestamp';
+} from '../practice/goals/goal';
+import {inWeeksOf, settleEach, withoutSession} from '../practice/goals/goalOutcome';
+import {localDayOf} from '../practice/calendar/localDay';
+import type {Session} from '../practice/sessions/session';
+import type {Stamp} from '../practice/calendar/timestamp';
 import {save} from './saving';
 import {goalsReplaced} from './slices/goals';
 import {nextStamp} from './stamps';

@@ -1,7 +1,7 @@
-import {isSameKey, type Key} from '../practice/key';
-import {tidyLabel} from '../practice/label';
-import type {Session} from '../practice/session';
-import {keyOfLabel} from '../practice/sessionKey';
+import {isSameKey, type Key} from '../practice/music/key';
+import {tidyLabel} from '../practice/sessions/label';
+import type {Session} from '../practice/sessions/session';
+import {keyOfLabel} from '../practice/sessions/sessionKey';
 import {concluded} from './digests';
 import {reopenGoalsMetBy, settleGoals} from './goalActions';
 import {saveSession} from './saving';

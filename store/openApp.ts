@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
 import {removeWorkingFiles} from '../device/backupFile';
-import {localDayOf} from '../practice/localDay';
+import {localDayOf} from '../practice/calendar/localDay';
 import {settleGoals} from './goalActions';
 import {load} from './loading';
 import {enterBackground, enterForeground} from './session/background';

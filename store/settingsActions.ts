@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {settingsSchema, type Settings} from '../practice/settings';
+import {settingsSchema, type Settings} from '../practice/sessions/settings';
 import {save} from './saving';
 import {settingsChanged} from './slices/settings';
 import type {Thunk} from './state';

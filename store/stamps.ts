@@ -1,4 +1,4 @@
-import {stampAfter, type Stamp} from '../practice/timestamp';
+import {stampAfter, type Stamp} from '../practice/calendar/timestamp';
 import type {RootState} from './state';
 
 /** A stamp for now, later than that of every session and goal, whatever the clock has done. */

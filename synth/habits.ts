@@ -1,8 +1,9 @@
 import {randomNormal} from 'd3-random';
 import {findingsOf, type Finding} from '../practice/findings';
-import {fingerOf, stringOf} from '../practice/fingerboard';
-import {readSession} from '../practice/reading';
-import {LEAP_SEMITONES} from '../practice/reading/leaps';
+import {fingerOf, stringOf} from '../practice/music/fingerboard';
+import {analyseSession} from '../practice/analysis';
+import {LEAP_SEMITONES} from '../practice/analysis/leaps';
+import {finish} from '../practice/steps';
 import {G_MAJOR_MIDIS, PLAIN_TERMS, simulateNotes, type NoteInContext, type Player} from './player';
 import {createRandom, type Random} from './random';
 
@@ -159,9 +160,9 @@ export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: num
   let named = 0;
   let extra = 0;
   for (let session = 0; session < sessionCount; session++) {
-    const tags = findingsOf(readSession(PLAIN_TERMS, simulateNotes(random, play(random)))).map(
-      tagOf,
-    );
+    const tags = finish(
+      findingsOf(finish(analyseSession(PLAIN_TERMS, simulateNotes(random, play(random))))),
+    ).map(tagOf);
     named += Number(expected.every(tag => tags.includes(tag)));
     extra += Number(tags.some(tag => !expected.includes(tag)));
   }

@@ -1,8 +1,9 @@
 import {range} from 'd3-array';
 import {randomInt, randomNormal, randomUniform} from 'd3-random';
 import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
-import {fingerOf, isOpenString, stringOf} from '../practice/fingerboard';
-import {readSession} from '../practice/reading';
+import {fingerOf, isOpenString, stringOf} from '../practice/music/fingerboard';
+import {analyseSession} from '../practice/analysis';
+import {finish} from '../practice/steps';
 import {PLAIN_TERMS} from './player';
 import {createRandom, type Random} from './random';
 
@@ -12,7 +13,7 @@ export interface Intended {
   offCents: number;
 }
 
-/** A simulated player whose meant notes are known, built to mislead the reading. */
+/** A simulated player whose meant notes are known, built to mislead the analysis. */
 export interface Intender {
   name: string;
   play: (random: Random) => Intended[];
@@ -187,7 +188,7 @@ export function namingRatesOf({play}: Intender, sessionCount: number, seed: numb
   const random = createRandom(seed);
   const notes = range(sessionCount).flatMap(() => {
     const heard = asHeard(play(random));
-    return readSession(PLAIN_TERMS, heard).notes.map(({midi, isSure}, i) => ({
+    return finish(analyseSession(PLAIN_TERMS, heard)).notes.map(({midi, isSure}, i) => ({
       isRight: midi === heard[i].meantMidi,
       wasRight: heard[i].midi === heard[i].meantMidi,
       isSure,

@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
-import {addTotals, NO_TOTALS} from '../practice/noteTotals';
+import {addTotals, NO_TOTALS} from '../practice/statistics/noteTotals';
 import type {TrendPoint} from '../practice/trends/points';
 import {leanVerdictOf, type Outcome} from '../practice/trends/subjectVerdict';
 import {playedSession} from './playedSession';

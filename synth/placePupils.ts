@@ -2,9 +2,10 @@ import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import type {HeardNote} from '../pitch';
 import {placeFindings, type PlaceFinding} from '../practice/findings/placeFindings';
-import {isOpenString} from '../practice/fingerboard';
-import {readSession} from '../practice/reading';
-import {LEAP_SEMITONES} from '../practice/reading/leaps';
+import {isOpenString} from '../practice/music/fingerboard';
+import {analyseSession} from '../practice/analysis';
+import {LEAP_SEMITONES} from '../practice/analysis/leaps';
+import {finish} from '../practice/steps';
 import {GAP_MS, heardNote, PLAIN_TERMS} from './player';
 import {MESSY, simulatePractice, type Practiser} from './practiser';
 import {between, createRandom, type Random} from './random';
@@ -155,7 +156,7 @@ export const PUPILS_WITH_PLACE: PlacePupil[] = [
 export function placeRatesOf({play, isRight}: PlacePupil, sessions: number, firstSeed: number) {
   let [named, extra] = [0, 0];
   for (let seed = firstSeed; seed < firstSeed + sessions; seed++) {
-    const findings = placeFindings(readSession(PLAIN_TERMS, play(createRandom(seed))));
+    const findings = placeFindings(finish(analyseSession(PLAIN_TERMS, play(createRandom(seed)))));
     named += Number(findings.some(finding => isRight?.(finding)));
     extra += Number(findings.some(finding => !isRight?.(finding)));
   }

@@ -1,8 +1,8 @@
 import type {HeardNote} from '../pitch';
-import type {Key} from '../practice/key';
-import {newSession, withNotes, type Session} from '../practice/session';
-import {DEFAULT_SETTINGS} from '../practice/settings';
-import type {Temperament} from '../practice/temperament';
+import type {Key} from '../practice/music/key';
+import {newSession, withNotes, type Session} from '../practice/sessions/session';
+import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
+import type {Temperament} from '../practice/music/temperament';
 
 export interface Occasion {
   id?: string;

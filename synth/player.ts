@@ -1,11 +1,11 @@
 import {randomInt, randomNormal} from 'd3-random';
 import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
-import type {Terms} from '../practice/reading';
-import {DEFAULT_SETTINGS} from '../practice/settings';
+import type {Conditions} from '../practice/analysis';
+import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
 import type {Random} from './random';
 
 /** The default settings, with no key chosen. */
-export const PLAIN_TERMS: Terms = {...DEFAULT_SETTINGS, key: null};
+export const PLAIN_TERMS: Conditions = {...DEFAULT_SETTINGS, key: null};
 
 /** What a habit may depend on. */
 export interface NoteInContext {

@@ -1,6 +1,6 @@
 import {randomGamma, randomNormal} from 'd3-random';
-import {concludeSession} from '../practice/reading';
-import type {Session} from '../practice/session';
+import {concludeSession} from '../practice/sessions/conclude';
+import type {Session} from '../practice/sessions/session';
 import {comparableOf} from '../practice/trends/likeWithLike';
 import {fingerPointsOf, onCalendar, type TrendPoint} from '../practice/trends/points';
 import {verdictOf, type VerdictKind} from '../practice/trends/verdict';

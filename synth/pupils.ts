@@ -1,6 +1,6 @@
 import {mean, range, sum} from 'd3-array';
 import {randomNormal} from 'd3-random';
-import {clamp} from '../practice/clamp';
+import {clamp} from '../practice/statistics/clamp';
 import type {Plan} from './progress';
 import {between, createRandom, type Random} from './random';
 import {scatterFor, type Story} from './stories';

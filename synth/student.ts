@@ -1,8 +1,8 @@
 import {randomInt, randomNormal} from 'd3-random';
-import {isOpenString} from '../practice/fingerboard';
-import {dateOfDay, localDayOf} from '../practice/localDay';
-import {concludeSession} from '../practice/reading';
-import type {Session} from '../practice/session';
+import {isOpenString} from '../practice/music/fingerboard';
+import {dateOfDay, localDayOf} from '../practice/calendar/localDay';
+import {concludeSession} from '../practice/sessions/conclude';
+import type {Session} from '../practice/sessions/session';
 import {playedSession} from './playedSession';
 import {G_MAJOR_MIDIS, simulateNotes, type NoteInContext} from './player';
 import {createRandom, type Random} from './random';

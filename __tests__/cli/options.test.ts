@@ -2,7 +2,7 @@ import {parseAnalyzeOptions} from '../../cli/options';
 import {createProgressLine} from '../../cli/progress';
 
 const termsOf = (option: string, typed: string) =>
-  parseAnalyzeOptions([option, typed, 'take.wav']).terms;
+  parseAnalyzeOptions([option, typed, 'take.wav']).conditions;
 
 test.each([
   ['442Hz', 442],

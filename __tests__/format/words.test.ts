@@ -1,7 +1,7 @@
 import {createWords} from '../../format/words';
-import {localDayOf} from '../../practice/localDay';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
-import {newSession} from '../../practice/session';
+import {localDayOf} from '../../practice/calendar/localDay';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {newSession} from '../../practice/sessions/session';
 
 const wordsOf = (language, settings = {}) =>
   createWords(language, {...DEFAULT_SETTINGS, ...settings});

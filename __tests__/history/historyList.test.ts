@@ -1,10 +1,10 @@
 import {getISOWeek} from 'date-fns/getISOWeek';
 import fc from 'fast-check';
-import {historyItems, SORT_ORDERS} from '../../practice/historyList';
-import {dateOfDay, localDayOf} from '../../practice/localDay';
-import {sessionsInRange} from '../../practice/range';
-import {sessionAccuracy} from '../../practice/session';
-import {groupByWeek} from '../../practice/weeks';
+import {historyItems, SORT_ORDERS} from '../../practice/history/historyList';
+import {dateOfDay, localDayOf} from '../../practice/calendar/localDay';
+import {sessionsInRange} from '../../practice/history/range';
+import {sessionAccuracy} from '../../practice/sessions/session';
+import {groupByWeek} from '../../practice/history/weeks';
 import {simulateStudent} from '../../synth/student';
 import {sessionOn} from '../support/sessionOn';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {piecesOf, sessionsOfPiece} from '../../practice/pieces';
-import {searchByLabel} from '../../practice/search';
+import {piecesOf, sessionsOfPiece} from '../../practice/history/labels';
+import {searchByLabel} from '../../practice/history/search';
 import {sessionOn} from '../support/sessionOn';
 
 const labelled = labels => labels.map(label => sessionOn('2027-01-04T10:00', {label}));

@@ -1,4 +1,4 @@
-import {createFollower} from '../../practice/reading';
+import {createFollower} from '../../practice/analysis';
 import {createCoach} from '../../screens/live/coach';
 
 const G_MAJOR = {signature: 1, mode: 'major'};

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {createWords} from '../../format/words';
-import {intonationOf} from '../../practice/intonation';
-import {KEYS} from '../../practice/key';
-import {createFollower} from '../../practice/reading';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
-import {TEMPERAMENTS} from '../../practice/temperament';
+import {intonationOf} from '../../practice/music/intonation';
+import {KEYS} from '../../practice/music/key';
+import {createFollower} from '../../practice/analysis';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {TEMPERAMENTS} from '../../practice/music/temperament';
 import {displayOf} from '../../screens/live/display';
 import {remarkOn, toneOf, wordFor} from '../../screens/live/wording';
 
@@ -59,14 +59,14 @@ test.each([
 });
 
 test('the number lies in the band exactly when the note is green, in every key and temperament', () => {
-  const terms = fc.record({
+  const conditions = fc.record({
     key: fc.constantFrom(null, ...KEYS),
     temperament: fc.constantFrom(...TEMPERAMENTS),
     toleranceCents: fc.integer({min: 5, max: 25}),
   });
   fc.assert(
     fc.property(
-      terms,
+      conditions,
       fc.integer({min: 55, max: 100}),
       fc.integer({min: -500, max: 500}),
       (chosen, midi, tenths) => {

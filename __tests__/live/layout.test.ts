@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createWords} from '../../format/words';
-import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/settings';
+import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
 import {fitLine, fitParagraph} from '../../screens/live/fit';
 import {layOut} from '../../screens/live/layout';
 import {layOutStage} from '../../screens/live/stageLayout';

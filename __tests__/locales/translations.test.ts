@@ -1,7 +1,7 @@
 import {createWords} from '../../format/words';
 import {i18n} from '../../locales';
-import {newSession} from '../../practice/session';
-import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/settings';
+import {newSession} from '../../practice/sessions/session';
+import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
 
 const PLURAL_ENDING = /_(zero|one|two|few|many|other)$/;
 

@@ -1,5 +1,5 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
-import {LANGUAGES} from '../../practice/settings';
+import {LANGUAGES} from '../../practice/sessions/settings';
 import {FONTS} from '../../theme';
 
 // No compiler here would notice a language or a font that the native projects lack.

@@ -2,7 +2,7 @@ import {cutLine} from '../../pitch/notes/cutter';
 import {entryOverOpenString} from '../../pitch/notes/openStrings';
 import {areTwoNotes, firstStepOf} from '../../pitch/notes/steps';
 import {firstStrokeOf} from '../../pitch/notes/strokes';
-import {clamp} from '../../practice/clamp';
+import {clamp} from '../../practice/statistics/clamp';
 import {lineOf, vibrato} from './made';
 
 const SWAY = {pitch: vibrato(20)};

@@ -1,5 +1,5 @@
-import {readGoalForm} from '../../practice/goalForm';
-import {localDayOf} from '../../practice/localDay';
+import {readGoalForm} from '../../practice/goals/goalForm';
+import {localDayOf} from '../../practice/calendar/localDay';
 
 const TODAY = localDayOf(new Date(2027, 2, 10));
 const read = fields =>

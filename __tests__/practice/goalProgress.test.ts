@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {noteOf, sessionOf} from '../support/storedSessions';
-import {newGoal} from '../../practice/goal';
-import {settleEach} from '../../practice/goalOutcome';
-import {progressOfEach} from '../../practice/goalProgress';
-import {localDayOf} from '../../practice/localDay';
-import {accuracyPercent} from '../../practice/noteTotals';
+import {newGoal} from '../../practice/goals/goal';
+import {settleEach} from '../../practice/goals/goalOutcome';
+import {progressOfEach} from '../../practice/goals/goalProgress';
+import {localDayOf} from '../../practice/calendar/localDay';
+import {accuracyPercent} from '../../practice/statistics/noteTotals';
 
 // Monday 28 December 2026 begins an ISO week that runs into the new year.
 const at = (dayOfWeek: number, hour = 18, minute = 0) =>

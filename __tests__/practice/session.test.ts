@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {labelKey, tidyLabel} from '../../practice/label';
-import {dateOfDay, localDayOf, weekStartOf} from '../../practice/localDay';
-import {newSession, sessionAccuracy, withNotes} from '../../practice/session';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {labelKey, tidyLabel} from '../../practice/sessions/label';
+import {dateOfDay, localDayOf, weekStartOf} from '../../practice/calendar/localDay';
+import {newSession, sessionAccuracy, withNotes} from '../../practice/sessions/session';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 
 const sessionOf = notes =>
   notes.reduce(

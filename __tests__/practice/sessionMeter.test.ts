@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {noteOf} from '../support/storedSessions';
-import {remeasure} from '../../practice/remeasure';
-import {newSession} from '../../practice/session';
-import {SessionMeter} from '../../practice/SessionMeter';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
-import {targetCents} from '../../practice/temperament';
+import {remeasure} from '../../practice/sessions/remeasure';
+import {newSession} from '../../practice/sessions/session';
+import {SessionMeter} from '../../practice/sessions/SessionMeter';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {targetCents} from '../../practice/music/temperament';
 import {hzOf, join, silence, toPcm} from '../../synth/sound';
 import {sineTones} from '../../synth/tones';
 

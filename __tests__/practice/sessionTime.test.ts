@@ -1,5 +1,5 @@
 import {createWords} from '../../format/words';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 
 const {moment} = createWords('en', DEFAULT_SETTINGS);
 const JANUARY_4 = Date.UTC(2027, 0, 4) / 86_400_000;

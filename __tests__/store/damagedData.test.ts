@@ -1,7 +1,7 @@
 import {launch} from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {shortHistory} from '../support/storedSessions';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {addGoal, changeSettings, loadNotes} from '../../store';
 import {writeHistory} from '../../store/storage/writeHistory';
 

@@ -1,7 +1,7 @@
 import {play, practise} from '../support/scriptedSessions';
 import {launch, settle} from '../support/storeHarness';
 import {storageWith} from '../support/storedSessions';
-import {DIGEST_VERSION} from '../../practice/reading';
+import {DIGEST_VERSION} from '../../practice/analysis';
 import {
   changeSettings,
   chooseKey,

@@ -11,7 +11,7 @@ import {
   silence,
 } from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
-import {MAX_LISTENED_MS} from '../../practice/session';
+import {MAX_LISTENED_MS} from '../../practice/sessions/session';
 import {
   changeSettings,
   deleteAllData,

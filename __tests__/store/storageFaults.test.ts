@@ -2,7 +2,7 @@ import {historyIds, play, practise} from '../support/scriptedSessions';
 import {launch, MINUTE_MS, settle, startLaunch} from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {shortHistory, storageWith} from '../support/storedSessions';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {
   addGoal,
   changeSettings,

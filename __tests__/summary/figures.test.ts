@@ -1,7 +1,7 @@
 import {sum} from 'd3-array';
 import fc from 'fast-check';
 import {placeOf, rowCountFor} from '../../charts/fingerboardLayout';
-import {histogramOf, timeSlicesOf} from '../../practice/distribution';
+import {histogramOf, timeSlicesOf} from '../../practice/report/distribution';
 import {
   fingeredAccuracy,
   leanOf,
@@ -9,10 +9,14 @@ import {
   tendencyOf,
   unscoredPercent,
   verdictOfNote,
-} from '../../practice/sessionFigures';
-import {concludeSession} from '../../practice/reading';
-import {chanceOfEstimate, chanceOfHits, chanceOfVarianceRatio} from '../../practice/significance';
-import {weakestNotes, worstFirst} from '../../practice/weakestNotes';
+} from '../../practice/report/sessionFigures';
+import {concludeSession} from '../../practice/sessions/conclude';
+import {
+  chanceOfEstimate,
+  chanceOfHits,
+  chanceOfVarianceRatio,
+} from '../../practice/statistics/significance';
+import {weakestNotes, worstFirst} from '../../practice/report/weakestNotes';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';

@@ -1,4 +1,4 @@
-import {changeSinceLast} from '../../practice/sessionChange';
+import {changeSinceLast} from '../../practice/trends/sessionChange';
 import {simulateSessions} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
 import {C_SHARP_5, leaning, off} from '../support/practiceHistories';

@@ -1,15 +1,16 @@
 import {shareTextOf} from '../../format/shareText';
 import {findingsOf} from '../../practice/findings';
-import {readSession} from '../../practice/reading';
+import {analyseSession} from '../../practice/analysis';
+import {finish} from '../../practice/steps';
 import {playedSession} from '../../synth/playedSession';
 import {english, G_MAJOR_FIRST_POSITION, heardFrom} from '../support/advice';
 import {notesAt, times} from '../support/melodies';
 
 function shared(notes, occasion = {}, withFindings = true) {
   const session = playedSession(notes, occasion);
-  const reading = readSession(session, notes);
-  const findings = withFindings ? findingsOf(reading) : [];
-  return shareTextOf(session, {reading, findings}, english).replace(/\u00a0/g, ' ');
+  const analysis = finish(analyseSession(session, notes));
+  const findings = withFindings ? finish(findingsOf(analysis)) : [];
+  return shareTextOf(session, {analysis, findings}, english).replace(/\u00a0/g, ' ');
 }
 
 test('tells a teacher all that is needed to read it, and leaves out the label', () => {

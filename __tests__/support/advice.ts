@@ -1,8 +1,9 @@
 import {findingSentences} from '../../format/findings';
 import {createWords} from '../../format/words';
 import {findingsOf} from '../../practice/findings';
-import {readSession} from '../../practice/reading';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {analyseSession} from '../../practice/analysis';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {finish} from '../../practice/steps';
 import {tagOf} from '../../synth/habits';
 import {asHeard, played} from '../../synth/intentions';
 import {PLAIN_TERMS} from '../../synth/player';
@@ -10,15 +11,16 @@ import {createRandom} from '../../synth/random';
 
 export const english = createWords('en', DEFAULT_SETTINGS);
 
-export const read = (notes, terms = {}) => readSession({...PLAIN_TERMS, ...terms}, notes);
-export const found = (notes, terms = {}) => findingsOf(read(notes, terms));
-export const tags = (notes, terms = {}) => found(notes, terms).map(tagOf);
+export const read = (notes, conditions = {}) =>
+  finish(analyseSession({...PLAIN_TERMS, ...conditions}, notes));
+export const found = (notes, conditions = {}) => finish(findingsOf(read(notes, conditions)));
+export const tags = (notes, conditions = {}) => found(notes, conditions).map(tagOf);
 
 export const inWords = finding => {
   const {observation, advice} = findingSentences(finding, english);
   return `${observation} ${advice}`.replace(/\u00a0/g, ' ');
 };
-export const said = (notes, terms = {}) => found(notes, terms).map(inWords);
+export const said = (notes, conditions = {}) => found(notes, conditions).map(inWords);
 
 /** Up and down again, without the top and bottom notes twice. */
 export const upAndDown = midis => [...midis, ...midis.slice(1, -1).reverse()];

@@ -1,6 +1,6 @@
 import {createWords} from '../../format/words';
-import {isOpenString} from '../../practice/fingerboard';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {isOpenString} from '../../practice/music/fingerboard';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {countedSessions, trendsOf} from '../../practice/trends';
 import {simulateSessions} from '../../synth/progress';
 import {createRandom} from '../../synth/random';

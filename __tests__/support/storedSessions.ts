@@ -1,7 +1,7 @@
 import {writeHistory} from '../../store/storage/writeHistory';
 import {createMemoryStorage} from './memoryStorage';
-import {newSession, withNotes} from '../../practice/session';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import {newSession, withNotes} from '../../practice/sessions/session';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 
 export const noteOf = (midi: number, cents: number, startMs = 0) => ({
   startMs,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {spreadCents, sumTotals} from '../../practice/noteTotals';
-import {MAX_LISTENED_MS, newSession, withNotes} from '../../practice/session';
+import {spreadCents, sumTotals} from '../../practice/statistics/noteTotals';
+import {MAX_LISTENED_MS, newSession, withNotes} from '../../practice/sessions/session';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';

@@ -1,6 +1,6 @@
 import {periodTextOf} from '../../format/periodText';
 import {createWords} from '../../format/words';
-import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/settings';
+import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
 import {noteReportOf} from '../../practice/trends/noteReport';
 import {times} from '../../synth/stories';
 import {C_SHARP_5, english, leaning, off, played, trendsOver} from '../support/practiceHistories';

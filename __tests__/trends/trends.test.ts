@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
-import {localDayOf} from '../../practice/localDay';
-import {meanCents, sumTotals} from '../../practice/noteTotals';
+import {localDayOf} from '../../practice/calendar/localDay';
+import {meanCents, sumTotals} from '../../practice/statistics/noteTotals';
 import {countedSessions, rangeWithATrend, trendsOf} from '../../practice/trends';
 import {noteReportOf} from '../../practice/trends/noteReport';
 import {simulateStudent} from '../../synth/student';

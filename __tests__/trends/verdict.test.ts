@@ -1,7 +1,7 @@
 import {sum} from 'd3-array';
 import fc from 'fast-check';
 import {trendVerdictInWords} from '../../format/trends';
-import {meanAbsCents} from '../../practice/noteTotals';
+import {meanAbsCents} from '../../practice/statistics/noteTotals';
 import {staleSince} from '../../practice/trends';
 import {between, createRandom} from '../../synth/random';
 import {scatterFor, times} from '../../synth/stories';
@@ -9,7 +9,7 @@ import {english, off, played, trendsOver} from '../support/practiceHistories';
 
 const trendsFor = (plans, seed?) => trendsOver(played(plans, seed));
 const verdictFor = (plans, seed?) => trendsFor(plans, seed).verdict;
-const figuresOf = ({averages}) => averages.map(({totals}) => +meanAbsCents(totals).toFixed(1));
+const measuresOf = ({averages}) => averages.map(({totals}) => +meanAbsCents(totals).toFixed(1));
 const at = (accuracy, more = {}) => ({scatterCents: scatterFor(accuracy), ...more});
 
 test.each([0, 1, 2, 4])('%i days are too few, however large the gain', days => {
@@ -52,7 +52,7 @@ describe('the figures', () => {
   test('of a clean slope are those of its first and last day', () => {
     const verdict = verdictFor(times(11, day => off(12 - 0.6 * day)));
     expect(verdict.kind).toBe('improving');
-    expect(figuresOf(verdict)).toEqual([12, 6]);
+    expect(measuresOf(verdict)).toEqual([12, 6]);
   });
 
   test('of two plateaus are two weeks of each, and are named with their days', () => {
@@ -70,7 +70,7 @@ describe('the figures', () => {
   test.each([0, 0.5, 7, 18, 24])('of equal sessions, %f cents off, are just that', cents => {
     const verdict = verdictFor(times(10, () => off(cents)));
     expect(verdict.kind).toBe('steady');
-    expect(figuresOf(verdict)).toEqual([cents]);
+    expect(measuresOf(verdict)).toEqual([cents]);
   });
 
   test("are one piece's where the pieces got harder, so that all together show no gain", () => {
@@ -78,7 +78,7 @@ describe('the figures', () => {
       times(20, day => (day < 10 ? off(9 - 0.3 * day) : off(20 - 0.5 * day, {label: 'Bruch'}))),
     );
     expect(verdict).toMatchObject({kind: 'improving', pieceLabel: 'Scales'});
-    expect(figuresOf(verdict)).toEqual([9, 6.3]);
+    expect(measuresOf(verdict)).toEqual([9, 6.3]);
   });
 });
 
@@ -93,7 +93,7 @@ test('a five-note session at the end does not decide the verdict', () => {
 
 test('one label in two spellings is one piece', () => {
   const plans = times(6, day => off(20 - 2 * day, {label: day < 3 ? 'sevcik' : 'Ševčík'}));
-  expect(figuresOf(verdictFor(plans))).toEqual([20, 10]);
+  expect(measuresOf(verdictFor(plans))).toEqual([20, 10]);
 });
 
 test('a violin that is tuned better and better is no progress, though the accuracy rises', () => {
@@ -102,7 +102,7 @@ test('a violin that is tuned better and better is no progress, though the accura
   );
   expect(accuracy.points.at(-1).value - accuracy.points[0].value).toBeGreaterThan(80);
   expect(verdict.kind).toBe('steady');
-  expect(figuresOf(verdict)).toEqual([6]);
+  expect(measuresOf(verdict)).toEqual([6]);
 });
 
 test('sessions that are left out have no bearing on anything', () => {
@@ -187,7 +187,7 @@ describe('for any history', () => {
       const [own, alike] = [plans, plans.map(plan => ({...plan, toleranceCents: 10}))].map(each =>
         verdictFor(each, seed),
       );
-      expect([own.kind, figuresOf(own)]).toEqual([alike.kind, figuresOf(alike)]);
+      expect([own.kind, measuresOf(own)]).toEqual([alike.kind, measuresOf(alike)]);
     }));
 
   test("each figure is the average of the chart's dots on its days, and agrees with the word", () =>

@@ -1,6 +1,6 @@
 import {findingSentences} from '../../format/findings';
 import {subjectInWords, trendVerdictInWords} from '../../format/trends';
-import {meanCents} from '../../practice/noteTotals';
+import {meanCents} from '../../practice/statistics/noteTotals';
 import {landedPercent} from '../../practice/trends/landingTrend';
 import {noteReportOf} from '../../practice/trends/noteReport';
 import {verdictOfSubject} from '../../practice/trends/subjectVerdict';

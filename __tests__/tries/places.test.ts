@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import {placeSentences} from '../../format/places';
 import {createWords} from '../../format/words';
 import {placeFindings} from '../../practice/findings/placeFindings';
-import {landingPercents, landingsOf} from '../../practice/landings';
-import {readSession} from '../../practice/reading';
-import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/settings';
+import {landingPercents, landingsOf} from '../../practice/analysis/landings';
+import {analyseSession} from '../../practice/analysis';
+import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
+import {finish} from '../../practice/steps';
 import {
   placeRatesOf,
   playShiftTries,
@@ -17,7 +18,7 @@ import {played} from '../support/takes';
 
 function sentencesOf(notes, language = 'en') {
   const words = createWords(language, DEFAULT_SETTINGS);
-  return placeFindings(readSession(PLAIN_TERMS, notes)).map(finding => {
+  return placeFindings(finish(analyseSession(PLAIN_TERMS, notes))).map(finding => {
     const {observation, advice} = placeSentences(finding, words, words.bothSpellings);
     return `${observation} ${advice}`.replace(/\u00a0/g, ' ');
   });
@@ -64,12 +65,12 @@ describe('a weak place', () => {
 describe('landings', () => {
   test('split the fingered notes that were long enough to tell', () => {
     const notes = played('71<+4 73<-30 74+2<-25 78-22<-24 79 69<-30 81+14<+3');
-    expect(landingsOf(readSession(PLAIN_TERMS, notes))).toEqual({
+    expect(landingsOf(finish(analyseSession(PLAIN_TERMS, notes)))).toEqual({
       landed: 2,
       corrected: 2,
       stayedOff: 1,
     });
-    expect(landingsOf(readSession(PLAIN_TERMS, played('71 73 74')))).toBeNull();
+    expect(landingsOf(finish(analyseSession(PLAIN_TERMS, played('71 73 74'))))).toBeNull();
   });
 
   test('have percentages that add up', () => {

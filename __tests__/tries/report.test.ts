@@ -1,6 +1,8 @@
-import {concludeSession, digestSchema, packDigest, readSession} from '../../practice/reading';
+import {digestSchema, packDigest, analyseSession} from '../../practice/analysis';
+import {concludeSession} from '../../practice/sessions/conclude';
 import {reportOf} from '../../practice/report';
 import {MOST_NOTES_READ_ON_OPENING, unpackReport} from '../../practice/report/stored';
+import {finish} from '../../practice/steps';
 import {playedSession} from '../../synth/playedSession';
 import {playShiftTries} from '../../synth/placePupils';
 import {simulateNotes} from '../../synth/player';
@@ -21,7 +23,7 @@ describe('a long session', () => {
 
   test('stores the report that its notes give, in a few kilobytes', () => {
     const {report} = v.parse(digestSchema, JSON.parse(JSON.stringify(packDigest(session.digest))));
-    const fresh = reportOf(session, readSession(session, notes));
+    const fresh = reportOf(session, finish(analyseSession(session, notes)));
     expect(fresh.outline.tries.map(({number}) => number)).toEqual([1, 2, 3, 4]);
     expect(fresh.findings).not.toEqual([]);
     expect(unpackReport(report)).toEqual(JSON.parse(JSON.stringify(fresh)));
@@ -42,6 +44,9 @@ test('a shorter one stores none', () => {
 test.each([0, 1])('a session of which %i notes could be loaded has a report', count => {
   const notes = simulateNotes(createRandom(1), {noteCount: 20});
   const session = playedSession(notes);
-  const {noteCount, outline} = reportOf(session, readSession(session, notes.slice(0, count)));
+  const {noteCount, outline} = reportOf(
+    session,
+    finish(analyseSession(session, notes.slice(0, count))),
+  );
   expect([noteCount, outline.endMs, outline.tries]).toEqual([count, session.listenedMs, []]);
 });

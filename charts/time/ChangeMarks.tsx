@@ -3,7 +3,7 @@ import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import {A4_MIDI} from '../../practice/fingerboard';
+import {A4_MIDI} from '../../practice/music/fingerboard';
 import {MOST_BREAKS, type SettingChange} from '../../practice/trends/series';
 import {ChartLabel} from '../ChartFrame';
 import {keptInside, labelWidthDp} from './axes';

@@ -4,8 +4,8 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {wholeMinutes} from '../../practice/session';
-import type {Week} from '../../practice/weeks';
+import {wholeMinutes} from '../../practice/sessions/session';
+import type {Week} from '../../practice/history/weeks';
 import {ChartFrame, ChartLabel} from '../ChartFrame';
 import {DateAxis, labelWidthDp, MARGIN_DP, ValueAxis} from './axes';
 

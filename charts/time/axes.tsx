@@ -3,7 +3,7 @@ import type {ScaleLinear} from 'd3-scale';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {clamp} from '../../practice/clamp';
+import {clamp} from '../../practice/statistics/clamp';
 import {needsYear} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import {ChartLabel} from '../ChartFrame';

@@ -1,6 +1,6 @@
 import {extent} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
-import {clamp} from '../../practice/clamp';
+import {clamp} from '../../practice/statistics/clamp';
 import type {Measure, Series} from '../../practice/trends/series';
 import {MARGIN_DP} from './axes';
 

@@ -2,8 +2,8 @@ import {line} from 'd3-shape';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import type {TimeSlice} from '../../practice/distribution';
-import {INTONATIONS, type Intonation} from '../../practice/intonation';
+import type {TimeSlice} from '../../practice/report/distribution';
+import {INTONATIONS, type Intonation} from '../../practice/music/intonation';
 import {BARS} from '../../practice/report/outline';
 import type {Scales} from './layout';
 

@@ -3,10 +3,10 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {clamp} from '../../practice/clamp';
-import {intonationOf, INTONATIONS} from '../../practice/intonation';
-import {landingOf} from '../../practice/landings';
-import type {ReadNote} from '../../practice/reading';
+import {clamp} from '../../practice/statistics/clamp';
+import {intonationOf, INTONATIONS} from '../../practice/music/intonation';
+import {landingOf} from '../../practice/analysis/landings';
+import type {MeantNote} from '../../practice/analysis';
 import {ChartLabel} from '../ChartFrame';
 import {LEFT_DP, LETTER_DP, MARGIN_DP, PLOT_DP, type Scales} from './layout';
 
@@ -17,11 +17,11 @@ const DOT_DP = 9;
 const SLIDE_DP = 9;
 const NAME_DP = {above: -10, below: 19, height: 12};
 
-export const toneOfNote = ({isSure, cents}: ReadNote, toleranceCents: number) =>
+export const toneOfNote = ({isSure, cents}: MeantNote, toleranceCents: number) =>
   isSure ? intonationOf(cents, toleranceCents) : 'detail';
 
 interface DotsProps extends Scales {
-  notes: readonly ReadNote[];
+  notes: readonly MeantNote[];
   toleranceCents: number;
 }
 
@@ -69,9 +69,9 @@ export function Dots(props: DotsProps) {
   const theme = useTheme();
   const dotDp = scaleLinear([20, 400], [DOT_DP, 3.2]).clamp(true)(notes.length);
   const isDetailed = notes.length * DETAILED_DP <= x.range()[1] - x.range()[0];
-  const dotOf = ({heard, cents}: ReadNote) =>
+  const dotOf = ({heard, cents}: MeantNote) =>
     `M${x(heard.startMs).toFixed(1)} ${y(cents).toFixed(1)}`;
-  const slideOf = (note: ReadNote) =>
+  const slideOf = (note: MeantNote) =>
     note.landedCents !== null && landingOf(note, toleranceCents) === 'corrected'
       ? `${dotOf(note)}L${x(note.heard.startMs) - SLIDE_DP} ${y(note.landedCents)}`
       : '';

@@ -5,9 +5,9 @@ import {Compact, Detail, IconButton, Row, Stack} from '../../controls';
 import {moveInWords} from '../../format/places';
 import {useWords} from '../../format/useWords';
 import {isMove, nameOf} from '../../practice/findings/namedNote';
-import {wholeCents} from '../../practice/intonation';
-import {landingOf} from '../../practice/landings';
-import type {ReadNote} from '../../practice/reading';
+import {wholeCents} from '../../practice/music/intonation';
+import {landingOf} from '../../practice/analysis/landings';
+import type {MeantNote} from '../../practice/analysis';
 import {useTextScale} from '../../theme';
 import {toneOfNote} from './Dots';
 
@@ -26,7 +26,7 @@ const Middle = styled(Stack)`
 `;
 
 interface ChosenProps {
-  notes: readonly ReadNote[];
+  notes: readonly MeantNote[];
   toleranceCents: number;
 }
 

@@ -3,10 +3,10 @@ import React, {memo} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {timeSlicesOf} from '../../practice/distribution';
-import type {SessionReading} from '../../practice/reading';
+import {timeSlicesOf} from '../../practice/report/distribution';
+import type {Analysis} from '../../practice/analysis';
 import {BARS, MOST_DOTS, tryMarksIn, type Outline} from '../../practice/report/outline';
-import {triesOfReading} from '../../practice/tries/ofReading';
+import {triesOfAnalysis} from '../../practice/tries/ofAnalysis';
 import {ChartLabel} from '../ChartFrame';
 import {Bars} from './Bars';
 import {Dots} from './Dots';
@@ -16,23 +16,23 @@ import {notesIn, spanOf, type View} from './view';
 
 interface PlotProps {
   outline: Outline;
-  reading: SessionReading | null;
+  analysis: Analysis | null;
   toleranceCents: number;
   view: View;
   widthDp: number;
 }
 
 /** The outline has the whole of a long session, and all else comes from the notes. */
-function contentsOf({outline, reading, view}: PlotProps) {
-  if (!reading || (outline.bars && spanOf(view) >= outline.endMs)) {
+function contentsOf({outline, analysis, view}: PlotProps) {
+  if (!analysis || (outline.bars && spanOf(view) >= outline.endMs)) {
     return {bars: outline.bars, dots: [], tries: outline.tries};
   }
-  const {played} = triesOfReading(reading);
+  const {played} = triesOfAnalysis(analysis);
   const [from, to] = notesIn(played, view);
-  const tries = tryMarksIn(reading, view.fromMs, view.toMs);
+  const tries = tryMarksIn(analysis, view.fromMs, view.toMs);
   return to - from > MOST_DOTS
     ? {bars: timeSlicesOf(played.slice(from, to), view.toMs, BARS, view.fromMs), dots: [], tries}
-    : {bars: null, dots: reading.notes.slice(from, to), tries};
+    : {bars: null, dots: analysis.notes.slice(from, to), tries};
 }
 
 /** All that stays as it is while a finger scrubs. */

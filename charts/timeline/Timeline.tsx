@@ -4,10 +4,10 @@ import {useTheme} from 'styled-components/native';
 import {Stack, useWidth} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import {clamp} from '../../practice/clamp';
-import type {SessionReading} from '../../practice/reading';
+import {clamp} from '../../practice/statistics/clamp';
+import type {Analysis} from '../../practice/analysis';
 import {SPOKEN_PARTS, type Outline} from '../../practice/report/outline';
-import {triesOfReading} from '../../practice/tries/ofReading';
+import {triesOfAnalysis} from '../../practice/tries/ofAnalysis';
 import {ChartFrame, columnWidthDp} from '../ChartFrame';
 import {Scrubber} from '../time/Scrubber';
 import {centsScale, heightOf, PLOT_DP, timeScale} from './layout';
@@ -51,19 +51,19 @@ function describe({parts, tries, endMs}: Outline, {t, signed, clock}: Words) {
 interface TimelineProps {
   outline: Outline;
   /** Until it is there, the outline is only a picture. */
-  reading: SessionReading | null;
+  analysis: Analysis | null;
   toleranceCents: number;
   /** Each new one makes the view close in on the note that began then. */
   shown: {atMs: number} | null;
 }
 
 /** The meant notes through a session. A finger names them, and two fingers or the buttons zoom. */
-export function Timeline({outline, reading, toleranceCents, shown}: TimelineProps) {
+export function Timeline({outline, analysis, toleranceCents, shown}: TimelineProps) {
   const {endMs} = outline;
   const theme = useTheme();
   const words = useWords();
-  const notes = reading?.notes ?? [];
-  const {played, places} = reading ? triesOfReading(reading) : NOT_LOADED;
+  const notes = analysis?.notes ?? [];
+  const {played, places} = analysis ? triesOfAnalysis(analysis) : NOT_LOADED;
   const isReady = played.length > 0;
   const description = useMemo(() => describe(outline, words), [outline, words]);
   const [view, setView] = useState<View>({fromMs: 0, toMs: endMs});
@@ -118,7 +118,7 @@ export function Timeline({outline, reading, toleranceCents, shown}: TimelineProp
     const [x, y] = [timeScale(view, widthDp), centsScale(outline)];
     return (
       <>
-        <Plot {...{outline, reading, toleranceCents, view, widthDp}} />
+        <Plot {...{outline, analysis, toleranceCents, view, widthDp}} />
         {isInView(chosenMs, view) && (
           <Path d={`M${x(chosenMs)} 0V${PLOT_DP}`} stroke={theme.text} />
         )}

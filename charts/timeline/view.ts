@@ -1,5 +1,5 @@
 import {bisector} from 'd3-array';
-import {clamp} from '../../practice/clamp';
+import {clamp} from '../../practice/statistics/clamp';
 import {REST_MS, type TrackedNote} from '../../practice/tries';
 
 /** The part of the session that is in sight. */

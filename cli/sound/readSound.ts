@@ -1,7 +1,7 @@
 import type {AudioData} from '@audio/decode';
 import {millisecondsInHour} from 'date-fns/constants';
 import {FULL_SCALE, SAMPLE_RATE_HZ} from '../../pitch';
-import {MAX_LISTENED_MS} from '../../practice/session';
+import {MAX_LISTENED_MS} from '../../practice/sessions/session';
 import {Refusal} from '../refusal';
 import {decode} from './decode';
 import {followLoudestChannel} from './loudestChannel';

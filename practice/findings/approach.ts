@@ -1,4 +1,4 @@
-import {chanceOfEstimate} from '../significance';
+import {chanceOfEstimate} from '../statistics/significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
 import type {Table} from './shownTable';

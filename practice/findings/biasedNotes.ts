@@ -1,6 +1,6 @@
-import {fingerOf} from '../fingerboard';
-import {nearerZero} from '../reading/level';
-import {chanceOfEstimate} from '../significance';
+import {fingerOf} from '../music/fingerboard';
+import {nearerZero} from '../analysis/level';
+import {chanceOfEstimate} from '../statistics/significance';
 import type {Finding} from './finding';
 import type {Circumstances} from './handFaults';
 import {squaredErrorOf, type Aim, type NoteEstimate} from './noteEstimates';

@@ -1,5 +1,5 @@
 import {sum} from 'd3-array';
-import {chanceOfEstimate} from '../significance';
+import {chanceOfEstimate} from '../statistics/significance';
 import {correlationOf, runDependence} from './correlation';
 import {LEAST_PLACINGS} from './thresholds';
 import type {Context, Placing} from './placings';

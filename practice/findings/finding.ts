@@ -1,6 +1,6 @@
-import type {Finger} from '../fingerboard';
-import type {Spelled} from '../key';
-import type {Subject} from '../reading/digest';
+import type {Finger} from '../music/fingerboard';
+import type {Spelled} from '../music/key';
+import type {Subject} from '../analysis/digest';
 import type {PlaceFinding} from './placeFindings';
 
 export interface SpelledNote {

@@ -1,8 +1,8 @@
 import {greatest, sort} from 'd3-array';
-import type {Finger} from '../fingerboard';
-import {meanCents, sumTotals} from '../noteTotals';
-import {nearerZero} from '../reading/level';
-import {chanceOfEstimate} from '../significance';
+import type {Finger} from '../music/fingerboard';
+import {meanCents, sumTotals} from '../statistics/noteTotals';
+import {nearerZero} from '../analysis/level';
+import {chanceOfEstimate} from '../statistics/significance';
 import type {Finding} from './finding';
 import {
   placingCountOf,

@@ -1,10 +1,10 @@
-import {isOpenString} from '../fingerboard';
-import {meanCents} from '../noteTotals';
-import {carriedCents} from '../reading/allowances';
-import type {Digest} from '../reading/digest';
-import {levelsOf} from '../reading/noteLevels';
-import {mergeRows} from '../reading/rows';
-import {styleCentsOf} from '../reading/style';
+import {isOpenString} from '../music/fingerboard';
+import {meanCents} from '../statistics/noteTotals';
+import {carriedCents} from '../analysis/allowances';
+import type {Digest} from '../analysis/digest';
+import {levelsOf} from '../analysis/noteLevels';
+import {mergeRows} from '../analysis/rows';
+import {styleCentsOf} from '../analysis/style';
 import {oneForEachNote, shortlist, type Finding} from './finding';
 import {estimatesOf} from './noteEstimates';
 import {noteFaultsOf, styleFindings} from './noteFaults';

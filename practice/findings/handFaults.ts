@@ -1,9 +1,9 @@
 import {group, max, min, sum, variance} from 'd3-array';
-import {fingerOf} from '../fingerboard';
-import {sharedLevel} from '../reading/level';
-import {SLACK_CENTS} from '../reading/noteLevels';
-import {leanOf} from '../sessionFigures';
-import {CHANCE_LEVEL, chanceOfEstimate} from '../significance';
+import {fingerOf} from '../music/fingerboard';
+import {sharedLevel} from '../analysis/level';
+import {SLACK_CENTS} from '../analysis/noteLevels';
+import {leanOf} from '../report/sessionFigures';
+import {CHANCE_LEVEL, chanceOfEstimate} from '../statistics/significance';
 import type {Finding} from './finding';
 import {fingerFinding} from './fingerFaults';
 import {

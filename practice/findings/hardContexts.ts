@@ -1,5 +1,5 @@
 import {sum} from 'd3-array';
-import {isOpenString} from '../fingerboard';
+import {isOpenString} from '../music/fingerboard';
 import {contrastOf} from './contrast';
 import type {Finding} from './finding';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';

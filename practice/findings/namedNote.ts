@@ -1,5 +1,5 @@
-import {intervalTo} from '../reading/leaps';
-import type {ReadNote} from '../reading/types';
+import {intervalTo} from '../analysis/leaps';
+import type {MeantNote} from '../analysis/types';
 import type {SpelledNote} from './finding';
 
 /** A note, or the move to it from another. */
@@ -10,10 +10,10 @@ export interface NamedNote extends SpelledNote {
 /** From a third on, a note is found by a reach or a shift, so the move is worth naming. */
 const LEAST_MOVE_SEMITONES = 3;
 
-export const isMove = (note: ReadNote, before: ReadNote | undefined): before is ReadNote =>
+export const isMove = (note: MeantNote, before: MeantNote | undefined): before is MeantNote =>
   Math.abs(intervalTo(note, before) ?? 0) >= LEAST_MOVE_SEMITONES;
 
-export const nameOf = ({midi, spelled}: ReadNote, from?: ReadNote): NamedNote => ({
+export const nameOf = ({midi, spelled}: MeantNote, from?: MeantNote): NamedNote => ({
   midi,
   spelled,
   from: from ? {midi: from.midi, spelled: from.spelled} : null,

@@ -1,6 +1,6 @@
 import {min, sum} from 'd3-array';
-import {isOpenString} from '../fingerboard';
-import {chanceOfVarianceRatio} from '../significance';
+import {isOpenString} from '../music/fingerboard';
+import {chanceOfVarianceRatio} from '../statistics/significance';
 import type {NoteSample} from './noteSamples';
 
 /** A note's sample, set against the scatter of the player's other fingered notes. */

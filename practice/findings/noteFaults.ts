@@ -1,4 +1,4 @@
-import {isOpenString} from '../fingerboard';
+import {isOpenString} from '../music/fingerboard';
 import {biasedNotesOf} from './biasedNotes';
 import {byCost, midisOf, type Finding} from './finding';
 import {handFindingsOf, type Circumstances} from './handFaults';

@@ -1,6 +1,6 @@
-import {spreadCents} from '../noteTotals';
-import type {MeantTotals} from '../reading/types';
-import {TOTALS_DEPENDENCE} from '../significance';
+import {spreadCents} from '../statistics/noteTotals';
+import type {MeantTotals} from '../analysis/types';
+import {TOTALS_DEPENDENCE} from '../statistics/significance';
 import {dependenceAt, correlationOf, runDependence} from './correlation';
 import type {Placing} from './placings';
 

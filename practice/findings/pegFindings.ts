@@ -1,8 +1,8 @@
 import {max, sum} from 'd3-array';
-import {stringOf} from '../fingerboard';
-import {meanCents} from '../noteTotals';
-import {usualA4Of} from '../reading/tuningOffer';
-import type {SessionReading} from '../reading/types';
+import {stringOf} from '../music/fingerboard';
+import {meanCents} from '../statistics/noteTotals';
+import {usualA4Of} from '../analysis/tuningOffer';
+import type {Analysis} from '../analysis/types';
 import type {Finding} from './finding';
 import type {Table} from './shownTable';
 import {LEAST_CENTS} from './thresholds';
@@ -20,8 +20,8 @@ const tiltCents = (faults: readonly Finding[]) =>
     fault.kind === 'drift' || fault.kind === 'descending' ? Math.abs(fault.cents) : 0,
   ) ?? 0;
 
-function violinFindings(reading: SessionReading, faults: readonly Finding[]): Finding[] {
-  const {tuning, notes, fingered} = reading;
+function violinFindings(analysis: Analysis, faults: readonly Finding[]): Finding[] {
+  const {tuning, notes, fingered} = analysis;
   const {cents} = tuning;
   const isExplained =
     Math.abs(cents) < (faults.some(blamesFingers) ? SLIGHT_CENTS : 0) ||
@@ -44,7 +44,7 @@ function violinFindings(reading: SessionReading, faults: readonly Finding[]): Fi
 }
 
 function stringFindings(
-  {tuning, rows, referenceCents}: SessionReading,
+  {tuning, rows, referenceCents}: Analysis,
   faults: readonly Finding[],
   table: Table,
 ): Finding[] {
@@ -66,14 +66,14 @@ function stringFindings(
 
 /** What is to be said of the pegs, beside these `faults` of the fingers. */
 export function pegFindingsOf(
-  reading: SessionReading,
+  analysis: Analysis,
   faults: readonly Finding[],
   table: Table,
 ): Finding[] {
-  const {retunedAtMs} = reading.tuning;
+  const {retunedAtMs} = analysis.tuning;
   return [
-    ...violinFindings(reading, faults),
-    ...stringFindings(reading, faults, table),
+    ...violinFindings(analysis, faults),
+    ...stringFindings(analysis, faults, table),
     ...(retunedAtMs === null ? [] : [{kind: 'retuned', retunedAtMs, cost: 0} as const]),
   ];
 }

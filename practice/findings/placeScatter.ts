@@ -1,7 +1,7 @@
-import {clamp} from '../clamp';
-import {isOpenString} from '../fingerboard';
-import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
-import type {ReadNote} from '../reading/types';
+import {clamp} from '../statistics/clamp';
+import {isOpenString} from '../music/fingerboard';
+import {intervalTo, LEAP_SEMITONES} from '../analysis/leaps';
+import type {MeantNote} from '../analysis/types';
 
 /** The hand's own level is the median of so many notes, too many for one bad place to move. */
 const LEVEL_NOTES = 64;
@@ -11,7 +11,7 @@ const LEAST_SCATTER_CENTS = 3;
 const PRIOR_NOTES = 3;
 
 /** Each fingered note's error from the hand's level around it. NaN for a note that can't tell. */
-export function residualsOf(notes: readonly ReadNote[]): Float64Array {
+export function residualsOf(notes: readonly MeantNote[]): Float64Array {
   const residuals = new Float64Array(notes.length);
   notes.forEach(({isSure, midi, fingerCents}, index) => {
     residuals[index] = isSure && !isOpenString(midi) ? fingerCents : NaN;
@@ -41,7 +41,7 @@ export interface Scatter {
 
 export function scatterAwayFrom(
   place: ReadonlySet<number>,
-  notes: readonly ReadNote[],
+  notes: readonly MeantNote[],
   residuals: Float64Array,
 ): Scatter {
   const sums = new Float64Array(128);

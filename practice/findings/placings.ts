@@ -1,6 +1,6 @@
 import {mean, variance} from 'd3-array';
-import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
-import type {ReadNote} from '../reading/types';
+import {intervalTo, LEAP_SEMITONES} from '../analysis/leaps';
+import type {MeantNote} from '../analysis/types';
 
 /** One placing of a finger, with what led up to it. */
 export interface Placing {
@@ -27,7 +27,7 @@ const QUICK_MS = 250;
 const HELD_MS = 400;
 
 /** Strokes on a finger that stays down repeat one error, and are one piece of evidence. */
-function repeatsShareAFinger(notes: readonly ReadNote[]): boolean {
+function repeatsShareAFinger(notes: readonly MeantNote[]): boolean {
   const repeatVariance = mean(notes, (note, index) =>
     intervalTo(note, notes[index - 1]) === 0
       ? (note.cents - notes[index - 1].cents) ** 2 / 2
@@ -40,7 +40,7 @@ function repeatsShareAFinger(notes: readonly ReadNote[]): boolean {
 
 const endOf = (isOne: boolean, isZero: boolean) => (isOne ? 1 : isZero ? 0 : null);
 
-export function placingsOf(notes: readonly ReadNote[]): Placing[] {
+export function placingsOf(notes: readonly MeantNote[]): Placing[] {
   const joinsRepeats = repeatsShareAFinger(notes);
   const firstMs = notes[0]?.heard.startMs;
   const spanMs = Math.max(1, notes[notes.length - 1]?.heard.startMs - firstMs);

@@ -1,5 +1,6 @@
 import {sort, sum} from 'd3-array';
-import type {SessionReading} from '../reading/types';
+import type {Analysis} from '../analysis/types';
+import type {Steps} from '../steps';
 import {approachesOf} from './approach';
 import {oneForEachNote, shortlist, type Finding} from './finding';
 import {wholeHand, type Circumstances} from './handFaults';
@@ -20,8 +21,8 @@ const CLEAN_SHARE = 0.97;
 /** Fewer notes that all lie between two names may be one slide. */
 const LEAST_UNCLEAR_NOTES = 12;
 
-function circumstancesOf(reading: SessionReading, table: Table, dependence: number): Circumstances {
-  const {tuning, referenceCents, inFirstPosition} = reading;
+function circumstancesOf(analysis: Analysis, table: Table, dependence: number): Circumstances {
+  const {tuning, referenceCents, inFirstPosition} = analysis;
   return {
     table,
     inFirstPosition,
@@ -33,11 +34,11 @@ function circumstancesOf(reading: SessionReading, table: Table, dependence: numb
 }
 
 /** Each step takes out what it explains, so that one cause gives one finding. */
-function faultsOf(placings: readonly Placing[], reading: SessionReading, table: Table) {
+function faultsOf(placings: readonly Placing[], analysis: Analysis, table: Table) {
   const directed = placings.filter(placing => placing.hasDirection);
   const tilts = takeOutTilts(directed);
   const samples = samplesOfPlacings(directed, () => 1);
-  const circumstances = circumstancesOf(reading, table, samples.dependence);
+  const circumstances = circumstancesOf(analysis, table, samples.dependence);
   const plainNotes = estimatesOf(samples.notes);
   const {aim} = wholeHand(fingeredOf(plainNotes), circumstances);
 
@@ -60,8 +61,8 @@ function faultsOf(placings: readonly Placing[], reading: SessionReading, table: 
 }
 
 /** A place that is off to one side is left out if the table has its note off to the other. */
-const placesOf = (reading: SessionReading, table: Table): PlaceFinding[] =>
-  placeFindings(reading).filter(
+const placesOf = (analysis: Analysis, table: Table): PlaceFinding[] =>
+  placeFindings(analysis).filter(
     finding => finding.kind !== 'place' || !table.agrees(finding.midi, -finding.cents),
   );
 
@@ -84,31 +85,32 @@ function rankOf(finding: Finding, table: Table): number {
 }
 
 /** What a teacher would notice in a session: at most three findings, the costliest first. */
-export function findingsOf(reading: SessionReading): Finding[] {
-  const {notes, rows, fingered, terms} = reading;
+export function* findingsOf(analysis: Analysis): Steps<Finding[]> {
+  const {notes, rows, fingered, conditions} = analysis;
   const unsureCount = sum(rows, row => row.unsureCount);
   if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {
     return [{kind: 'tuningUnclear', cost: sum(rows, row => row.sumSquaredCents)}];
   }
-  const table = tableOf(rows, terms.toleranceCents, reading);
+  const table = tableOf(rows, conditions.toleranceCents, analysis);
   const placings = placingsOf(notes.filter(note => !note.isTuning));
   if (placings.length < LEAST_PLACINGS) {
-    return shortlist(pegFindingsOf(reading, [], table));
+    return shortlist(pegFindingsOf(analysis, [], table));
   }
 
-  const {ofHand, ofNotes, ofContext, general} = faultsOf(placings, reading, table);
+  const {ofHand, ofNotes, ofContext, general} = faultsOf(placings, analysis, table);
+  yield;
   const isClean = fingered.inTuneCount >= CLEAN_SHARE * fingered.count;
   const candidates = [
     ...ofHand,
     ...(isClean ? [] : general),
     ...ofContext,
     ...ofNotes,
-    ...placesOf(reading, table),
+    ...placesOf(analysis, table),
   ];
   const faults = oneForEachNote(sort(candidates, finding => rankOf(finding, table)));
   return shortlist([
     ...faults,
-    ...pegFindingsOf(reading, faults, table),
-    ...styleFindings(reading.styleCents, faults),
+    ...pegFindingsOf(analysis, faults, table),
+    ...styleFindings(analysis.styleCents, faults),
   ]);
 }

@@ -1,7 +1,12 @@
 import type {HeardNote} from '../../pitch';
-import {intonationOf} from '../intonation';
-import type {MeantTotals} from '../reading/types';
-import {isMostlyInTune, roundedMeanCents, verdictOfNote, type NoteVerdict} from '../sessionFigures';
+import {intonationOf} from '../music/intonation';
+import type {MeantTotals} from '../analysis/types';
+import {
+  isMostlyInTune,
+  roundedMeanCents,
+  verdictOfNote,
+  type NoteVerdict,
+} from '../report/sessionFigures';
 
 /** What the player sees of each note beside the findings, which none of them may contradict. */
 export interface Table {

@@ -1,6 +1,6 @@
 import {rollups, sum} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../../pitch';
-import {chanceOfHits} from '../significance';
+import {chanceOfHits} from '../statistics/significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
 import type {Table} from './shownTable';

@@ -1,8 +1,8 @@
 import {mean, mode, range, sum} from 'd3-array';
 import {chisquare, studentt} from 'jstat';
-import {intervalTo, LEAP_SEMITONES} from '../reading/leaps';
-import type {ReadNote, SessionReading} from '../reading/types';
-import {triesOfReading} from '../tries/ofReading';
+import {intervalTo, LEAP_SEMITONES} from '../analysis/leaps';
+import type {MeantNote, Analysis} from '../analysis/types';
+import {triesOfAnalysis} from '../tries/ofAnalysis';
 import {isMove, nameOf, type NamedNote} from './namedNote';
 import {residualsOf, scatterAwayFrom} from './placeScatter';
 import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
@@ -44,7 +44,7 @@ interface Run {
 }
 
 /** The run from this place that stands out most, on the side to which its first note errs. */
-function runFrom(starts: number[], notes: readonly ReadNote[], residuals: Float64Array): Run {
+function runFrom(starts: number[], notes: readonly MeantNote[], residuals: Float64Array): Run {
   const goesOn = (index: number) =>
     index < notes.length && intervalTo(notes[index], notes[index - 1]) !== null;
   const totalAt = (ahead: number) =>
@@ -65,7 +65,7 @@ function runFrom(starts: number[], notes: readonly ReadNote[], residuals: Float6
 const indexesOf = ({starts, length}: Run) => starts.map(start => range(start, start + length));
 
 /** How often chance alone puts all the tries this far to one side, by Fisher's combined test. */
-function chanceOf(run: Run, notes: readonly ReadNote[], residuals: Float64Array): number {
+function chanceOf(run: Run, notes: readonly MeantNote[], residuals: Float64Array): number {
   const tries = indexesOf(run);
   const scatter = scatterAwayFrom(new Set(tries.flat()), notes, residuals);
   if (scatter.count < LEAST_OTHER_NOTES) {
@@ -88,8 +88,8 @@ function chanceOf(run: Run, notes: readonly ReadNote[], residuals: Float64Array)
 }
 
 /** What the player is told of a run, if it missed often and far enough. */
-function placeOf(run: Run, {notes, terms}: SessionReading, residuals: Float64Array) {
-  const {toleranceCents} = terms;
+function placeOf(run: Run, {notes, conditions}: Analysis, residuals: Float64Array) {
+  const {toleranceCents} = conditions;
   const tries = indexesOf(run).map(indexes => {
     const known = indexes.filter(index => !Number.isNaN(residuals[index])).map(at => notes[at]);
     const [first, before] = [notes[indexes[0]], notes[indexes[0] - 1]];
@@ -127,9 +127,9 @@ function placeOf(run: Run, {notes, terms}: SessionReading, residuals: Float64Arr
   return place;
 }
 
-export function weakPlacesOf(reading: SessionReading): WeakPlace[] {
-  const {notes} = reading;
-  const {places} = triesOfReading(reading);
+export function weakPlacesOf(analysis: Analysis): WeakPlace[] {
+  const {notes} = analysis;
+  const {places} = triesOfAnalysis(analysis);
   if (places.length === 0) {
     return [];
   }
@@ -156,7 +156,7 @@ export function weakPlacesOf(reading: SessionReading): WeakPlace[] {
     const indexes = indexesOf(run).flat();
     const place = indexes.some(index => taken.has(index))
       ? undefined
-      : placeOf(run, reading, residuals);
+      : placeOf(run, analysis, residuals);
     if (place && chanceOf(run, notes, residuals) < level) {
       found.push(place);
       indexes.forEach(index => taken.add(index));

@@ -1,13 +1,14 @@
-import {histogramOf, type CentsBin} from '../distribution';
+import {histogramOf, type CentsBin} from './distribution';
 import {findingsOf, type Finding} from '../findings';
-import {landingsOf} from '../landings';
-import type {LandingCounts} from '../reading/digest';
-import type {SessionReading} from '../reading/types';
-import {MAX_STORED_NOTES, type Session} from '../session';
+import {landingsOf} from '../analysis/landings';
+import type {LandingCounts} from '../analysis/digest';
+import type {Analysis} from '../analysis/types';
+import {MAX_STORED_NOTES, type Session} from '../sessions/session';
+import {finish} from '../steps';
 import {outlineOf, type Outline} from './outline';
 
 /** All that the Summary draws from a session's notes, but for the rows of its digest. */
-export interface Report extends Pick<SessionReading, 'key' | 'tuning' | 'referenceCents'> {
+export interface Report extends Pick<Analysis, 'key' | 'tuning' | 'referenceCents'> {
   noteCount: number;
   findings: Finding[];
   landings: LandingCounts | null;
@@ -20,19 +21,19 @@ export interface Report extends Pick<SessionReading, 'key' | 'tuning' | 'referen
 
 export function reportOf(
   {noteCount, listenedMs}: Pick<Session, 'noteCount' | 'listenedMs'>,
-  reading: SessionReading,
-  findings = findingsOf(reading),
+  analysis: Analysis,
+  findings = finish(findingsOf(analysis)),
 ): Report {
-  const {key, tuning, referenceCents, notes, scored, terms} = reading;
+  const {key, tuning, referenceCents, notes, scored, conditions} = analysis;
   return {
     key,
     tuning,
     referenceCents,
     noteCount: notes.length,
     findings,
-    landings: landingsOf(reading),
-    histogram: histogramOf(scored, terms.toleranceCents),
+    landings: landingsOf(analysis),
+    histogram: histogramOf(scored, conditions.toleranceCents),
     hasRenamed: notes.some(({midi, heard}) => midi !== heard.midi),
-    outline: outlineOf(reading, noteCount > MAX_STORED_NOTES ? 0 : listenedMs),
+    outline: outlineOf(analysis, noteCount > MAX_STORED_NOTES ? 0 : listenedMs),
   };
 }

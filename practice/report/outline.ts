@@ -1,8 +1,8 @@
 import {toTenths} from '../../pitch';
-import {timeSlicesOf, type TimeSlice, type TimedCents} from '../distribution';
-import type {SessionReading} from '../reading/types';
+import {timeSlicesOf, type TimeSlice, type TimedCents} from './distribution';
+import type {Analysis} from '../analysis/types';
 import type {Try} from '../tries';
-import {triesOfReading} from '../tries/ofReading';
+import {triesOfAnalysis} from '../tries/ofAnalysis';
 
 /** More dots than this merge into a smear, so the timeline draws bars. */
 export const MOST_DOTS = 1200;
@@ -59,8 +59,8 @@ export function outerTries(passages: readonly Try[][]): Try[] {
 }
 
 /** The tries to mark in a view from one time to another. */
-export function tryMarksIn(reading: SessionReading, fromMs: number, toMs: number): TryMark[] {
-  const {played, passages} = triesOfReading(reading);
+export function tryMarksIn(analysis: Analysis, fromMs: number, toMs: number): TryMark[] {
+  const {played, passages} = triesOfAnalysis(analysis);
   return outerTries(passages)
     .map(({number, centsOff, isInTune, fromNote, toNote}) => ({
       number,
@@ -77,8 +77,8 @@ export function tryMarksIn(reading: SessionReading, fromMs: number, toMs: number
 }
 
 /** `listenedMs` may reach past the last note. */
-export function outlineOf(reading: SessionReading, listenedMs: number): Outline {
-  const {played, passages} = triesOfReading(reading);
+export function outlineOf(analysis: Analysis, listenedMs: number): Outline {
+  const {played, passages} = triesOfAnalysis(analysis);
   const last = played[played.length - 1];
   const endMs = Math.max(1, listenedMs, last ? last.startMs + last.durationMs : 0);
   const slices = (count: number) =>
@@ -90,11 +90,11 @@ export function outlineOf(reading: SessionReading, listenedMs: number): Outline 
     }));
   return {
     endMs,
-    lowCents: reachOn(-1, played, reading.terms.toleranceCents),
-    highCents: reachOn(1, played, reading.terms.toleranceCents),
+    lowCents: reachOn(-1, played, analysis.conditions.toleranceCents),
+    highCents: reachOn(1, played, analysis.conditions.toleranceCents),
     parts: slices(SPOKEN_PARTS),
     bars: played.length > MOST_DOTS ? slices(BARS) : null,
     hasTries: passages.length > 0,
-    tries: tryMarksIn(reading, 0, endMs),
+    tries: tryMarksIn(analysis, 0, endMs),
   };
 }

@@ -1,7 +1,7 @@
 import {habitsOf, subjectsOf, type Finding} from '../findings';
-import type {LocalDay} from '../localDay';
-import {meanCents, sumTotals} from '../noteTotals';
-import type {Digest} from '../reading';
+import type {LocalDay} from '../calendar/localDay';
+import {meanCents, sumTotals} from '../statistics/noteTotals';
+import type {Digest} from '../analysis';
 import {firstRecentDay} from './likeWithLike';
 import {practiceDaysOf, type Dated} from './points';
 import {totalsOfSubject} from './subjects';

@@ -1,5 +1,5 @@
-import type {LocalDay} from '../localDay';
-import {addTotals, NO_TOTALS, sumTotals, type Totals} from '../noteTotals';
+import type {LocalDay} from '../calendar/localDay';
+import {addTotals, NO_TOTALS, sumTotals, type Totals} from '../statistics/noteTotals';
 import {practiceDaysOf, type TrendPoint} from './points';
 
 /** All the notes of some named days. Its averages are real ones, which a chart can show. */

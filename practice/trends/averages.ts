@@ -1,5 +1,5 @@
 import {median, minIndex, range, sum} from 'd3-array';
-import {clamp} from '../clamp';
+import {clamp} from '../statistics/clamp';
 import {averageOf, type Attempt, type Average} from './attempts';
 import {MEDIAN_SQUARE} from './observations';
 import {heightOf, type FittedRamp} from './regression';

@@ -1,4 +1,4 @@
-import {meanAbsCents, meanCents, type Totals} from '../noteTotals';
+import {meanAbsCents, meanCents, type Totals} from '../statistics/noteTotals';
 
 /** A way to turn some notes into one figure, whose changes can be fitted. */
 export interface CentsMeasure {

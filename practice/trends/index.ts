@@ -1,8 +1,8 @@
-import {weekStartOf, type LocalDay} from '../localDay';
-import {sessionsOfPiece} from '../pieces';
-import {firstDayOf, RANGES, sessionsInRange, type Range} from '../range';
-import type {Session} from '../session';
-import {emptyWeek, groupByWeek, type Week} from '../weeks';
+import {weekStartOf, type LocalDay} from '../calendar/localDay';
+import {sessionsOfPiece} from '../history/labels';
+import {firstDayOf, RANGES, sessionsInRange, type Range} from '../history/range';
+import type {Session} from '../sessions/session';
+import {emptyWeek, groupByWeek, type Week} from '../history/weeks';
 import {comparableOf, RECENT_DAYS, type Comparable} from './likeWithLike';
 import {fingerPointsOf, onCalendar, type Dated} from './points';
 import {meantSeriesOf, scoredSeriesOf, type Series} from './series';

@@ -1,6 +1,6 @@
 import {sum} from 'd3-array';
-import type {LocalDay} from '../localDay';
-import type {LandingCounts} from '../reading';
+import type {LocalDay} from '../calendar/localDay';
+import type {LandingCounts} from '../analysis';
 import {endLength} from './averages';
 import {practiceDaysOf, type Dated} from './points';
 

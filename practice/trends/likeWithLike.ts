@@ -1,4 +1,4 @@
-import type {LocalDay} from '../localDay';
+import type {LocalDay} from '../calendar/localDay';
 import {practiceDaysOf, type Dated} from './points';
 
 /** With fewer days of practice, one good day would pass for progress. */

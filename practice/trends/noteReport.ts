@@ -1,5 +1,5 @@
 import type {Finding} from '../findings';
-import {mergeRows, type MeantTotals} from '../reading';
+import {mergeRows, type MeantTotals} from '../analysis';
 import {adviceOf, digestsOf} from './advice';
 import {landingTrendOf, type LandingAverage} from './landingTrend';
 import type {Dated} from './points';

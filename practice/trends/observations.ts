@@ -1,5 +1,5 @@
 import {mean, median, pairs} from 'd3-array';
-import {clamp} from '../clamp';
+import {clamp} from '../statistics/clamp';
 import type {Attempt} from './attempts';
 import type {Observation} from './regression';
 import type {CentsMeasure} from './centsMeasures';

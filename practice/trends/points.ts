@@ -1,8 +1,8 @@
-import type {LocalDay} from '../localDay';
-import type {Totals} from '../noteTotals';
-import {cachedLabelKey} from '../pieces';
-import type {Subject} from '../reading';
-import type {Session} from '../session';
+import type {LocalDay} from '../calendar/localDay';
+import type {Totals} from '../statistics/noteTotals';
+import {cachedLabelKey} from '../history/labels';
+import type {Subject} from '../analysis';
+import type {Session} from '../sessions/session';
 import {subjectKey, visitSubjects} from './subjects';
 
 /** A session's place on a calendar axis. */

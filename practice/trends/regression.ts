@@ -1,5 +1,5 @@
 import {range} from 'd3-array';
-import {clamp} from '../clamp';
+import {clamp} from '../statistics/clamp';
 
 /** One attempt at a piece: `x` is its slot. */
 export interface Observation {

@@ -1,7 +1,7 @@
 import {groups} from 'd3-array';
-import {accuracyPercent, meanAbsCents, meanCents} from '../noteTotals';
-import type {Session} from '../session';
-import type {Temperament} from '../temperament';
+import {accuracyPercent, meanAbsCents, meanCents} from '../statistics/noteTotals';
+import type {Session} from '../sessions/session';
+import type {Temperament} from '../music/temperament';
 import type {Average} from './attempts';
 import type {Dated, TrendPoint} from './points';
 import {smooth, type CountedSample, type Sample} from './smoothing';

@@ -1,6 +1,6 @@
 import {smooth as loess} from 'commons-math-interpolation/Loess.js';
 import {extent, sum} from 'd3-array';
-import {clamp} from '../clamp';
+import {clamp} from '../statistics/clamp';
 
 export interface Sample {
   time: number;

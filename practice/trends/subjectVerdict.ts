@@ -1,7 +1,7 @@
-import {meanCents, NO_TOTALS, spreadCents, type Totals} from '../noteTotals';
-import type {Subject} from '../reading/digest';
-import {verdictOfNote} from '../sessionFigures';
-import {chanceOfEstimate, TOTALS_DEPENDENCE} from '../significance';
+import {meanCents, NO_TOTALS, spreadCents, type Totals} from '../statistics/noteTotals';
+import type {Subject} from '../analysis/digest';
+import {verdictOfNote} from '../report/sessionFigures';
+import {chanceOfEstimate, TOTALS_DEPENDENCE} from '../statistics/significance';
 import type {Attempt} from './attempts';
 import {changeOf, type Change} from './change';
 import {comparableOf} from './likeWithLike';

@@ -1,7 +1,7 @@
-import {FINGERS, fingerOf} from '../fingerboard';
-import {addTotals, NO_TOTALS, type Totals} from '../noteTotals';
-import type {Digest, Subject} from '../reading/digest';
-import type {MeantTotals} from '../reading/types';
+import {FINGERS, fingerOf} from '../music/fingerboard';
+import {addTotals, NO_TOTALS, type Totals} from '../statistics/noteTotals';
+import type {Digest, Subject} from '../analysis/digest';
+import type {MeantTotals} from '../analysis/types';
 
 /** If more of a note's tries may have been meant as a neighbour, its mean has no direction. */
 const MOST_UNSURE_SHARE = 1 / 3;

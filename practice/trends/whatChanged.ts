@@ -1,7 +1,7 @@
 import {rollups, sort, sum} from 'd3-array';
-import {FINGERS, fingerOf} from '../fingerboard';
-import {meanCents} from '../noteTotals';
-import {fingeredRows, type MeantTotals, type Subject} from '../reading';
+import {FINGERS, fingerOf} from '../music/fingerboard';
+import {meanCents} from '../statistics/noteTotals';
+import {fingeredRows, type MeantTotals, type Subject} from '../analysis';
 import type {Average} from './attempts';
 import {comparableOf, firstRecentDay} from './likeWithLike';
 import {pointsOf, type Dated} from './points';

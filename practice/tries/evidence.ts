@@ -1,4 +1,4 @@
-import {isOpenString} from '../fingerboard';
+import {isOpenString} from '../music/fingerboard';
 import {BREAK_MS, type Alignment} from './alignment';
 import type {Line} from './melodicLine';
 

@@ -1,4 +1,4 @@
-import {intonationOf} from '../intonation';
+import {intonationOf} from '../music/intonation';
 import type {TrackedNote} from './melodicLine';
 import type {Span} from './evidence';
 import {Matcher} from './Matcher';

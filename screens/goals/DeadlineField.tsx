@@ -5,9 +5,9 @@ import {useTheme} from 'styled-components/native';
 import {Button, Stack, Toggle} from '../../controls';
 import {DatePicker} from '../../device/DatePicker';
 import {useWords} from '../../format/useWords';
-import {deadlineOn, lastDayOf} from '../../practice/goalDeadline';
-import type {GoalFormErrors} from '../../practice/goalForm';
-import {dateOfDay} from '../../practice/localDay';
+import {deadlineOn, lastDayOf} from '../../practice/goals/goalDeadline';
+import type {GoalFormErrors} from '../../practice/goals/goalForm';
+import {dateOfDay} from '../../practice/calendar/localDay';
 import {useAppSelector} from '../../store';
 import {FieldError} from './FieldError';
 

@@ -3,9 +3,9 @@ import {shallowEqual} from 'react-redux';
 import styled from 'styled-components/native';
 import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {isOpen, type Goal} from '../../practice/goal';
-import {lastDayOf} from '../../practice/goalDeadline';
-import type {GoalProgress} from '../../practice/goalProgress';
+import {isOpen, type Goal} from '../../practice/goals/goal';
+import {lastDayOf} from '../../practice/goals/goalDeadline';
+import type {GoalProgress} from '../../practice/goals/goalProgress';
 import {archiveGoal, deleteGoal, reopenGoal, unarchiveGoal, useAppDispatch} from '../../store';
 import {aimInWords, outcomeInWords, progressInWords, scopeInWords} from './goalWords';
 

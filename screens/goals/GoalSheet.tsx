@@ -8,8 +8,8 @@ import {Button, ConfirmDialog, countsAsTap, Heading, Row, Stack} from '../../con
 import {nameDialogAround} from '../../device/dialogName';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import type {Goal} from '../../practice/goal';
-import {readGoalForm, takesScope, type GoalDraft} from '../../practice/goalForm';
+import type {Goal} from '../../practice/goals/goal';
+import {readGoalForm, takesScope, type GoalDraft} from '../../practice/goals/goalForm';
 import {addGoal, editGoal, useAppDispatch, useAppSelector} from '../../store';
 import {COLUMN_DP, GUTTER_DP} from '../../theme';
 import {DeadlineField} from './DeadlineField';

@@ -4,8 +4,8 @@ import styled from 'styled-components/native';
 import {Detail, Dropdown, Field, Row, Stack, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
-import {MIN_SCOPED_NOTES, type NoteScope} from '../../practice/goal';
-import type {GoalFormErrors} from '../../practice/goalForm';
+import {MIN_SCOPED_NOTES, type NoteScope} from '../../practice/goals/goal';
+import type {GoalFormErrors} from '../../practice/goals/goalForm';
 import {FieldError} from './FieldError';
 
 /** A5 to E6: third and fourth position on the E string. */

@@ -1,8 +1,8 @@
 import React from 'react';
 import {Choice, Field, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {GOAL_METRICS, type GoalMetric} from '../../practice/goal';
-import {TARGET_LIMITS, type GoalDraft, type GoalFormErrors} from '../../practice/goalForm';
+import {GOAL_METRICS, type GoalMetric} from '../../practice/goals/goal';
+import {TARGET_LIMITS, type GoalDraft, type GoalFormErrors} from '../../practice/goals/goalForm';
 import {FieldError} from './FieldError';
 import {exactly} from './goalWords';
 

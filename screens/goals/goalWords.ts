@@ -1,7 +1,7 @@
 import type {Words} from '../../format/words';
-import {MIN_SCOPED_NOTES, type Goal, type NoteScope} from '../../practice/goal';
-import type {GoalProgress} from '../../practice/goalProgress';
-import {localDayOf} from '../../practice/localDay';
+import {MIN_SCOPED_NOTES, type Goal, type NoteScope} from '../../practice/goals/goal';
+import type {GoalProgress} from '../../practice/goals/goalProgress';
+import {localDayOf} from '../../practice/calendar/localDay';
 
 const decimalsOf = (value: number) => String(value).split('.')[1]?.length ?? 0;
 

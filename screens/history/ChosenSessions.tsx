@@ -1,11 +1,11 @@
 import React, {useDeferredValue, useMemo} from 'react';
 import {Button, EmptyState, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {historyItems, type SortOrder} from '../../practice/historyList';
-import type {LocalDay} from '../../practice/localDay';
-import {sessionsInRange, type Range} from '../../practice/range';
-import {searchByLabel} from '../../practice/search';
-import type {Session} from '../../practice/session';
+import {historyItems, type SortOrder} from '../../practice/history/historyList';
+import type {LocalDay} from '../../practice/calendar/localDay';
+import {sessionsInRange, type Range} from '../../practice/history/range';
+import {searchByLabel} from '../../practice/history/search';
+import type {Session} from '../../practice/sessions/session';
 import {SessionList} from './SessionList';
 
 /** More than a screenful, and than any week's. */

@@ -2,7 +2,7 @@ import React, {type PropsWithChildren} from 'react';
 import styled from 'styled-components/native';
 import {Choice, Dropdown, Row} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {RANGES, type Range} from '../../practice/range';
+import {RANGES, type Range} from '../../practice/history/range';
 import {useHasLargeText} from './useHasLargeText';
 
 // Side by side on a wide screen, which in landscape leaves the page some height.

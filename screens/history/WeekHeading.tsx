@@ -2,9 +2,9 @@ import React from 'react';
 import styled from 'styled-components/native';
 import {Detail, Row} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {weekStartOf, type LocalDay} from '../../practice/localDay';
-import {sessionAccuracy} from '../../practice/session';
-import type {Week} from '../../practice/weeks';
+import {weekStartOf, type LocalDay} from '../../practice/calendar/localDay';
+import {sessionAccuracy} from '../../practice/sessions/session';
+import type {Week} from '../../practice/history/weeks';
 import {GUTTER_DP} from '../../theme';
 
 const Line = styled(Row)`

@@ -2,7 +2,7 @@ import {lruMemoize} from '@reduxjs/toolkit';
 import React, {memo} from 'react';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {sessionAccuracy, type Session} from '../../practice/session';
+import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {FONTS, useTextScale} from '../../theme';
 import {columnsOf, inside, rowsOf, type Box} from './box';
 import type {Feed} from './direct/feed';

@@ -2,9 +2,9 @@ import React, {useMemo, useState} from 'react';
 import styled from 'styled-components/native';
 import {Button, Detail, Dialog, Dropdown, Icon, Prose, Stack, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {isSameKey, KEYS, type Key} from '../../practice/key';
-import {piecesOf} from '../../practice/pieces';
-import {keyOfLabel} from '../../practice/sessionKey';
+import {isSameKey, KEYS, type Key} from '../../practice/music/key';
+import {piecesOf} from '../../practice/history/labels';
+import {keyOfLabel} from '../../practice/sessions/sessionKey';
 import {chooseKey, runningFollower, useAppDispatch, useAppSelector} from '../../store';
 import {openScreen} from '../shell/routes';
 

@@ -5,7 +5,7 @@ import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {wholeCents} from '../../practice/intonation';
+import {wholeCents} from '../../practice/music/intonation';
 import {RECENT_NOTE_COUNT} from '../../store';
 import type {RecentNote} from '../../store/slices/live';
 import {FONTS, useTextScale} from '../../theme';

@@ -2,7 +2,7 @@ import React, {memo} from 'react';
 import {useTheme} from 'styled-components/native';
 import {Icon} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {INTONATIONS} from '../../practice/intonation';
+import {INTONATIONS} from '../../practice/music/intonation';
 import {FONTS} from '../../theme';
 import {inside, type Box} from './box';
 import type {Feed} from './direct/feed';

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedProps} from 'react-native-reanimated';
 import Svg, {G, Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {INTONATIONS} from '../../practice/intonation';
+import {INTONATIONS} from '../../practice/music/intonation';
 import {FONTS} from '../../theme';
 import type {Feed, Following} from './direct/feed';
 import {DirectText, DirectView, useSharedLook} from './direct/views';

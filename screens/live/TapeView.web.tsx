@@ -1,6 +1,6 @@
 import React, {useLayoutEffect, useRef} from 'react';
 import {useTheme} from 'styled-components/native';
-import {INTONATIONS} from '../../practice/intonation';
+import {INTONATIONS} from '../../practice/music/intonation';
 import {FONTS, type Theme} from '../../theme';
 import type {Feed} from './direct/feed';
 import {NAME_BOX_EM, STROKE_DP, type Tape, type Tile} from './tape';

@@ -1,7 +1,7 @@
 // What Live says in a rest: how the last try went, and one offer.
 import type {HeardNote} from '../../pitch';
-import {isSameKey, type Key} from '../../practice/key';
-import type {TuningOffer} from '../../practice/reading';
+import {isSameKey, type Key} from '../../practice/music/key';
+import type {TuningOffer} from '../../practice/analysis';
 import {createTryTracker, type TryResult} from '../../practice/tries';
 import type {Judge} from './display';
 

@@ -1,10 +1,10 @@
 // What Live makes of one reading. It remembers nothing: all smoothing and holding is the engine's.
 import {toTenths, type Hint, type PitchReading, type Reading} from '../../pitch';
-import type {Finger} from '../../practice/fingerboard';
-import {intonationOf, wholeCents, type Intonation} from '../../practice/intonation';
-import type {Spelled} from '../../practice/key';
-import type {Follower} from '../../practice/reading';
-import {pureIntervalCents} from '../../practice/temperament';
+import type {Finger} from '../../practice/music/fingerboard';
+import {intonationOf, wholeCents, type Intonation} from '../../practice/music/intonation';
+import type {Spelled} from '../../practice/music/key';
+import type {Follower} from '../../practice/analysis';
+import {pureIntervalCents} from '../../practice/music/temperament';
 
 /** Nearer than this to pure, a double stop beats too slowly to be heard on a note of usual length. */
 const PURE_WITHIN_CENTS = 4;

@@ -1,5 +1,5 @@
 import type {Words} from '../../format/words';
-import {A4_MIDI} from '../../practice/fingerboard';
+import {A4_MIDI} from '../../practice/music/fingerboard';
 import type {TryResult} from '../../practice/tries';
 import type {Offer, RestNews} from './coach';
 

@@ -1,6 +1,6 @@
 import {max} from 'd3-array';
 import type {Words} from '../../format/words';
-import {clamp} from '../../practice/clamp';
+import {clamp} from '../../practice/statistics/clamp';
 import {rowsOf, type Box} from './box';
 import {LINE_EM, widthEm} from './fit';
 import {EVERY_NAME} from './wording';

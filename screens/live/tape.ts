@@ -1,8 +1,8 @@
 // The trace is a tape of tiles that slides to the left. Only the newest tile is drawn on, so a
 // reading costs the same however much is on the screen.
 import {range} from 'd3-array';
-import {clamp} from '../../practice/clamp';
-import type {Intonation} from '../../practice/intonation';
+import {clamp} from '../../practice/statistics/clamp';
+import type {Intonation} from '../../practice/music/intonation';
 import {widthEm} from './fit';
 
 const TILE_MS = 1000;

@@ -4,8 +4,8 @@ import {range} from 'd3-array';
 import type {Tone} from '../../controls/Text';
 import type {Words} from '../../format/words';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
-import type {Intonation} from '../../practice/intonation';
-import type {Key} from '../../practice/key';
+import type {Intonation} from '../../practice/music/intonation';
+import type {Key} from '../../practice/music/key';
 import type {Display, DoubleStop, SpelledNote, ShownPitch} from './display';
 
 /** Live needs the same few words many times a second, and translating one costs more than drawing it. */

@@ -2,7 +2,7 @@ import React from 'react';
 import styled from 'styled-components/native';
 import {Body, Button, Detail, Dialog, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {localDayOf} from '../../practice/localDay';
+import {localDayOf} from '../../practice/calendar/localDay';
 import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
 import type {BackupContents} from '../../store/backup/readBackup';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import {Button, Detail, MessageBox, Prose, Row, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {localDayOf} from '../../practice/localDay';
+import {localDayOf} from '../../practice/calendar/localDay';
 import {openBackup, saveBackup, useAppDispatch, useAppSelector} from '../../store';
 import {useAnnouncement} from '../shell/announce';
 import {BackupDialog} from './BackupDialog';

@@ -2,8 +2,8 @@ import React from 'react';
 import {Choice, Field, MessageBox, NumberSlider, Prose, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
-import {A4_HZ, TOLERANCE_CENTS} from '../../practice/settings';
-import {TEMPERAMENTS} from '../../practice/temperament';
+import {A4_HZ, TOLERANCE_CENTS} from '../../practice/sessions/settings';
+import {TEMPERAMENTS} from '../../practice/music/temperament';
 import {useAppSelector} from '../../store';
 import {useSetting} from './useSetting';
 

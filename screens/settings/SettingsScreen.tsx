@@ -1,7 +1,7 @@
 import React from 'react';
 import {Choice, Field, Rule, ScrollColumn, Section, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {THEMES} from '../../practice/settings';
+import {THEMES} from '../../practice/sessions/settings';
 import {Screen} from '../shell/Screen';
 import {BackupSection} from './BackupSection';
 import {DeleteAllData} from './DeleteAllData';

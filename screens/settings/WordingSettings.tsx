@@ -2,7 +2,7 @@ import React from 'react';
 import {Choice, Dropdown, Field, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {LANGUAGE_NAMES} from '../../locales/languages';
-import {LANGUAGES, NOTE_NAMINGS, SPELLINGS} from '../../practice/settings';
+import {LANGUAGES, NOTE_NAMINGS, SPELLINGS} from '../../practice/sessions/settings';
 import {useSetting} from './useSetting';
 
 /** F♯ or G♭ */

@@ -1,4 +1,4 @@
-import type {Settings} from '../../practice/settings';
+import type {Settings} from '../../practice/sessions/settings';
 import {changeSettings, useAppDispatch, useAppSelector} from '../../store';
 
 /** One setting, as the props of the control that changes it. */

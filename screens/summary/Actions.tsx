@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {Button, ConfirmDialog, Row, Stack, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import {deleteSession, leaveOut, useAppDispatch} from '../../store';
 import {openScreen} from '../shell/routes';
 

@@ -1,8 +1,8 @@
 import React from 'react';
 import {Detail} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Tuning} from '../../practice/reading';
-import {sessionAccuracy, type Session} from '../../practice/session';
+import type {Tuning} from '../../practice/analysis';
+import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {useAppSelector} from '../../store';
 
 const FIRST_SESSIONS = 5;

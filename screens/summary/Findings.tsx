@@ -2,7 +2,7 @@ import React from 'react';
 import {FindingList} from '../../charts/FindingList';
 import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import {BeginnerTip} from './BeginnerTip';
 import type {Reported} from './useReport';
 

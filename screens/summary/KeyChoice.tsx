@@ -1,8 +1,8 @@
 import React from 'react';
 import {Dropdown} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {isSameKey, KEYS, type Key} from '../../practice/key';
-import type {Session} from '../../practice/session';
+import {isSameKey, KEYS, type Key} from '../../practice/music/key';
+import type {Session} from '../../practice/sessions/session';
 import {setSessionKey, useAppDispatch} from '../../store';
 
 /** The key that names the notes. `readKey` is the one that was heard, unless the player chose one. */

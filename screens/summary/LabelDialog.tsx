@@ -1,8 +1,8 @@
 import React, {useMemo, useState} from 'react';
 import {Button, Detail, Dialog, Field, Row, Stack, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {labelKey, MAX_LABEL_CHARACTERS} from '../../practice/label';
-import {piecesOf} from '../../practice/pieces';
+import {labelKey, MAX_LABEL_CHARACTERS} from '../../practice/sessions/label';
+import {piecesOf} from '../../practice/history/labels';
 import {useAppSelector} from '../../store';
 
 const MOST_OFFERED = 5;

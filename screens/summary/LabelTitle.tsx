@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {HeaderLarge, HeaderStrong, Icon, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import {labelSession, useAppDispatch} from '../../store';
 import {LabelDialog} from './LabelDialog';
 

@@ -3,7 +3,7 @@ import React from 'react';
 import {LANDING_TONES, LandingBar} from '../../charts/LandingBar';
 import {Figure, Figures, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {LANDINGS, landingPercents} from '../../practice/landings';
+import {LANDINGS, landingPercents} from '../../practice/analysis/landings';
 import type {Report} from '../../practice/report';
 
 /** Shares of fewer notes say nothing. */

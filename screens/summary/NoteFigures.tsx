@@ -4,11 +4,11 @@ import {Histogram} from '../../charts/Histogram';
 import {NoteTable} from '../../charts/NoteTable';
 import {Detail, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Key} from '../../practice/key';
-import type {MeantTotals} from '../../practice/reading';
+import type {Key} from '../../practice/music/key';
+import type {MeantTotals} from '../../practice/analysis';
 import type {Report} from '../../practice/report';
-import type {Session} from '../../practice/session';
-import {worstFirst} from '../../practice/weakestNotes';
+import type {Session} from '../../practice/sessions/session';
+import {worstFirst} from '../../practice/report/weakestNotes';
 import {atA} from './atA';
 import {KeyChoice} from './KeyChoice';
 import {NoteSpread} from './NoteSpread';
@@ -61,7 +61,11 @@ export function NoteFigures({session, reported, rows, readKey}: NoteFiguresProps
           rows={ranked}
           toleranceCents={toleranceCents}
           renderDetail={row => (
-            <NoteSpread row={row} toleranceCents={toleranceCents} notes={reported.reading?.notes} />
+            <NoteSpread
+              row={row}
+              toleranceCents={toleranceCents}
+              notes={reported.analysis?.notes}
+            />
           )}
         />
       </Section>

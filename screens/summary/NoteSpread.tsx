@@ -2,15 +2,20 @@ import React, {useMemo} from 'react';
 import {Histogram} from '../../charts/Histogram';
 import {Figure, Figures, MessageBox} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {histogramOf} from '../../practice/distribution';
-import {meanAbsCents, meanCents, spreadCents, type NoteTotals} from '../../practice/noteTotals';
-import type {ReadNote} from '../../practice/reading';
+import {histogramOf} from '../../practice/report/distribution';
+import {
+  meanAbsCents,
+  meanCents,
+  spreadCents,
+  type NoteTotals,
+} from '../../practice/statistics/noteTotals';
+import type {MeantNote} from '../../practice/analysis';
 
 interface NoteSpreadProps {
   row: NoteTotals;
   toleranceCents: number;
   /** Those of the whole session, once they are loaded. */
-  notes?: readonly ReadNote[];
+  notes?: readonly MeantNote[];
 }
 
 /** What an expanded row shows: that note's own histogram and spread. */

@@ -3,10 +3,10 @@ import styled from 'styled-components/native';
 import {Detail, Large, Row, Section, Stack, type Tone} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
-import {intonationOf, wholeCents} from '../../practice/intonation';
-import type {MeantTotals, OpenString, Tuning} from '../../practice/reading';
-import type {Session} from '../../practice/session';
-import {verdictOfNote} from '../../practice/sessionFigures';
+import {intonationOf, wholeCents} from '../../practice/music/intonation';
+import type {MeantTotals, OpenString, Tuning} from '../../practice/analysis';
+import type {Session} from '../../practice/sessions/session';
+import {verdictOfNote} from '../../practice/report/sessionFigures';
 import {atA} from './atA';
 
 /** A string that is not clearly off is green only if the fingerboard shows its note green too. */

@@ -4,8 +4,8 @@ import {Timeline} from '../../charts/timeline/Timeline';
 import {Detail, Section, Stack} from '../../controls';
 import {notesInWords} from '../../format/findings';
 import {useWords} from '../../format/useWords';
-import type {MeantTotals} from '../../practice/reading';
-import {MAX_STORED_NOTES, type Session} from '../../practice/session';
+import type {MeantTotals} from '../../practice/analysis';
+import {MAX_STORED_NOTES, type Session} from '../../practice/sessions/session';
 import {GoalsMet} from '../goals/GoalsMet';
 import {Findings} from './Findings';
 import {Landings} from './Landings';
@@ -66,7 +66,7 @@ export const Overview = memo(function SessionOverview(props: OverviewProps) {
               <Reference report={report} />
               <Timeline
                 outline={report.outline}
-                reading={reported.reading}
+                analysis={reported.analysis}
                 toleranceCents={toleranceCents}
                 shown={shown}
               />

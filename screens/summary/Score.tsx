@@ -2,14 +2,14 @@ import React from 'react';
 import styled from 'styled-components/native';
 import {Detail, Figure, Figures, MessageBox, Prose, Stack, Strong, Title} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Tuning} from '../../practice/reading';
-import {sessionAccuracy, type Session} from '../../practice/session';
+import type {Tuning} from '../../practice/analysis';
+import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {
   fingeredAccuracy,
   tendencyOf,
   unscoredPercent,
   wasMostlyFaint,
-} from '../../practice/sessionFigures';
+} from '../../practice/report/sessionFigures';
 import {SinceLastTime} from '../trends/SinceLastTime';
 import {atA} from './atA';
 

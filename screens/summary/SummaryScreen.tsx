@@ -13,9 +13,9 @@ import {
 } from '../../controls';
 import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
-import type {Key} from '../../practice/key';
-import type {MeantTotals} from '../../practice/reading';
-import type {Session} from '../../practice/session';
+import type {Key} from '../../practice/music/key';
+import type {MeantTotals} from '../../practice/analysis';
+import type {Session} from '../../practice/sessions/session';
 import {selectSession, useAppSelector} from '../../store';
 import {openScreen, type StackRoutes} from '../shell/routes';
 import {Screen} from '../shell/Screen';
@@ -54,14 +54,14 @@ function Facts({session, readKey}: {session: Session; readKey: Key | null}) {
 
 const NO_ROWS: MeantTotals[] = [];
 
-/** The stored reading needs no notes. Where some are lost and there is none, the totals are whole. */
-function rowsOf({digest, noteTotals}: Session, {reading, damaged}: Reported): MeantTotals[] {
+/** The stored analysis needs no notes. Where some are lost and there is none, the totals are whole. */
+function rowsOf({digest, noteTotals}: Session, {analysis, damaged}: Reported): MeantTotals[] {
   if (digest) {
     return digest.rows;
   }
   return damaged
     ? noteTotals.map(row => ({...row, spelled: null, unsureCount: 0}))
-    : (reading?.rows ?? NO_ROWS);
+    : (analysis?.rows ?? NO_ROWS);
 }
 
 function Summary({session}: {session: Session}) {
@@ -74,7 +74,7 @@ function Summary({session}: {session: Session}) {
   const share = useShareText(() =>
     shareTextOf(
       session,
-      report && {reading: {...report, rows, terms: session}, findings: report.findings},
+      report && {analysis: {...report, rows, conditions: session}, findings: report.findings},
       words,
     ),
   );

@@ -1,5 +1,5 @@
 import type {Words} from '../../format/words';
-import {A4_MIDI} from '../../practice/fingerboard';
+import {A4_MIDI} from '../../practice/music/fingerboard';
 
 /** What a sentence needs to say "A = 443". */
 export const atA = (a4Hz: number, {pitchName, hertz}: Words) => ({

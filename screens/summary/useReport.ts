@@ -1,9 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import type {HeardNote} from '../../pitch';
-import {readSession, type SessionReading} from '../../practice/reading';
+import {analyseSession, type Analysis} from '../../practice/analysis';
 import {reportOf, type Report} from '../../practice/report';
 import {unpackReport} from '../../practice/report/stored';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
+import {finish} from '../../practice/steps';
 import {loadNotes, useAppDispatch} from '../../store';
 
 /** With a stored report only zooming needs the notes, so they wait until the screen is in place. */
@@ -12,7 +13,7 @@ const LOAD_AFTER_MS = 1000;
 /** Each part is null until it is known. The session's own figures wait for neither. */
 export interface Reported {
   report: Report | null;
-  reading: SessionReading | null;
+  analysis: Analysis | null;
   /** Some of the notes could not be loaded. */
   damaged: boolean;
 }
@@ -29,14 +30,14 @@ export function useReport(session: Session): Reported {
     return () => clearTimeout(timer);
   }, [dispatch, id, waitMs]);
 
-  const reading = useMemo(
-    () => loaded && readSession({a4Hz, toleranceCents, temperament, key}, loaded.notes),
+  const analysis = useMemo(
+    () => loaded && finish(analyseSession({a4Hz, toleranceCents, temperament, key}, loaded.notes)),
     [loaded, a4Hz, toleranceCents, temperament, key],
   );
   const damaged = loaded?.damaged ?? false;
   const report = useMemo(
-    () => (stored && !damaged ? stored : reading && reportOf({noteCount, listenedMs}, reading)),
-    [stored, damaged, reading, noteCount, listenedMs],
+    () => (stored && !damaged ? stored : analysis && reportOf({noteCount, listenedMs}, analysis)),
+    [stored, damaged, analysis, noteCount, listenedMs],
   );
-  return useMemo(() => ({report, reading, damaged}), [report, reading, damaged]);
+  return useMemo(() => ({report, analysis, damaged}), [report, analysis, damaged]);
 }

@@ -2,8 +2,8 @@ import {max} from 'd3-array';
 import React from 'react';
 import {Button, EmptyState} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {Range} from '../../practice/range';
-import type {Session} from '../../practice/session';
+import type {Range} from '../../practice/history/range';
+import type {Session} from '../../practice/sessions/session';
 import {openScreen} from '../shell/routes';
 
 interface NoTrendProps {

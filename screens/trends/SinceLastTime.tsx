@@ -3,9 +3,9 @@ import {Compact, Detail, Stack} from '../../controls';
 import {leansInWords, subjectInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
-import {meanAbsCents} from '../../practice/noteTotals';
-import type {Session} from '../../practice/session';
-import {changeSinceLast, type FingerChange, type Gain} from '../../practice/sessionChange';
+import {meanAbsCents} from '../../practice/statistics/noteTotals';
+import type {Session} from '../../practice/sessions/session';
+import {changeSinceLast, type FingerChange, type Gain} from '../../practice/trends/sessionChange';
 import {subjectKey} from '../../practice/trends/subjects';
 import {useAppSelector} from '../../store';
 

@@ -5,7 +5,7 @@ import {SeriesChart} from '../../charts/time/SeriesChart';
 import {Button, Detail, Dialog, Stack} from '../../controls';
 import {subjectInWords, type NameOf} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import type {Subject} from '../../practice/reading';
+import type {Subject} from '../../practice/analysis';
 import type {Trends} from '../../practice/trends';
 import type {NoteReport} from '../../practice/trends/noteReport';
 import {meantSeriesOf} from '../../practice/trends/series';

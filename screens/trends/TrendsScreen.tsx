@@ -3,8 +3,8 @@ import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {Column, Detail, Dropdown, Footer, Loading, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {piecesOf} from '../../practice/pieces';
-import type {Range} from '../../practice/range';
+import {piecesOf} from '../../practice/history/labels';
+import type {Range} from '../../practice/history/range';
 import {
   countedSessions,
   MIN_TREND_SESSIONS,

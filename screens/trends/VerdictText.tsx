@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import {Detail, Heading, Prose, Row, Stack, Strong} from '../../controls';
 import {trendVerdictInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import type {LocalDay} from '../../practice/localDay';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import {staleSince} from '../../practice/trends';
 import type {SubjectVerdict} from '../../practice/trends/subjectVerdict';
 

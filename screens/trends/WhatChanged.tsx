@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Compact, Detail, Prose, Section, Touchable, type Tone} from '../../controls';
 import {daysInWords, outcomeInWords, leansInWords, subjectInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
-import type {Subject} from '../../practice/reading';
+import type {Subject} from '../../practice/analysis';
 import type {NoteReport} from '../../practice/trends/noteReport';
 import {subjectKey} from '../../practice/trends/subjects';
 import {isGoodNews, type SubjectChange} from '../../practice/trends/whatChanged';

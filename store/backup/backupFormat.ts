@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {timestampSchema} from '../../practice/timestamp';
+import {timestampSchema} from '../../practice/calendar/timestamp';
 
 // A backup is gzipped lines of JSON: the header, the settings, each goal, and then each session
 // followed by its blocks of notes. Records are as the database keeps them (docs/storage.md).

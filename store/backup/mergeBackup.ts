@@ -1,6 +1,6 @@
 import type {IncomingFile} from '../../device/backupFileTypes';
-import type {Session} from '../../practice/session';
-import {DEFAULT_SETTINGS} from '../../practice/settings';
+import type {Session} from '../../practice/sessions/session';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {passOverSessionsAhead, settleGoals} from '../goalActions';
 import {save} from '../saving';
 import {goalsReplaced} from '../slices/goals';

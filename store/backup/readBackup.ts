@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import type {IncomingFile} from '../../device/backupFileTypes';
-import type {Goal} from '../../practice/goal';
-import type {LocalDay} from '../../practice/localDay';
-import type {Session} from '../../practice/session';
-import type {Settings} from '../../practice/settings';
+import type {Goal} from '../../practice/goals/goal';
+import type {LocalDay} from '../../practice/calendar/localDay';
+import type {Session} from '../../practice/sessions/session';
+import type {Settings} from '../../practice/sessions/settings';
 import {parseJson} from '../storage/JsonStore';
 import {blockCountOf, rowsOfBlock, type NoteBlocks} from '../storage/NoteStore';
 import {goalFormat} from '../storage/recordFormat';

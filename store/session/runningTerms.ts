@@ -1,7 +1,7 @@
 import type {HeardNote} from '../../pitch';
-import type {Key} from '../../practice/key';
-import {tidyLabel} from '../../practice/label';
-import type {Follower} from '../../practice/reading';
+import type {Key} from '../../practice/music/key';
+import {tidyLabel} from '../../practice/sessions/label';
+import type {Follower} from '../../practice/analysis';
 import {changeSettings} from '../settingsActions';
 import {liveChanged} from '../slices/live';
 import type {Thunk} from '../state';

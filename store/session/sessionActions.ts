@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
-import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/session';
+import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/sessions/session';
 import {concluded} from '../digests';
 import {notify, type CompletionCause} from '../events';
 import {addSessions} from '../historyActions';

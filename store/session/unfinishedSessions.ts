@@ -1,4 +1,4 @@
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import type {CompletionCause} from '../events';
 import {liveChanged} from '../slices/live';
 import type {Thunk} from '../state';

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {localDayOf, type LocalDay} from '../../practice/localDay';
+import {localDayOf, type LocalDay} from '../../practice/calendar/localDay';
 import type {StorageProblem} from '../storage/Database';
 import {allDeleted} from './shared';
 

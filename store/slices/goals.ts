@@ -1,5 +1,5 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
-import type {Goal} from '../../practice/goal';
+import type {Goal} from '../../practice/goals/goal';
 import {allDeleted, recordsLoaded, withNewIds} from './shared';
 
 export const goalsReplaced = createAction<Goal[]>('goals/goalsReplaced');

@@ -1,6 +1,6 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
 import {ascending} from 'd3-array';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import type {Deletion} from '../storage/DeletedNotes';
 import {allDeleted, recordsLoaded, withNewIds} from './shared';
 

@@ -2,8 +2,8 @@ import {createAction, type Action} from '@reduxjs/toolkit';
 import type {Interruption} from '../../device/microphone';
 import type {MicrophoneAccess} from '../../device/permission';
 import type {HeardNote} from '../../pitch';
-import type {Key} from '../../practice/key';
-import type {Session} from '../../practice/session';
+import type {Key} from '../../practice/music/key';
+import type {Session} from '../../practice/sessions/session';
 import {allDeleted} from './shared';
 
 export const RECENT_NOTE_COUNT = 12;

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {DEFAULT_SETTINGS, type Settings} from '../../practice/settings';
+import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
 import {allDeleted, recordsLoaded} from './shared';
 
 export const {

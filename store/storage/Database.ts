@@ -1,6 +1,6 @@
-import type {Goal} from '../../practice/goal';
-import type {Session} from '../../practice/session';
-import {DEFAULT_SETTINGS, type Settings} from '../../practice/settings';
+import type {Goal} from '../../practice/goals/goal';
+import type {Session} from '../../practice/sessions/session';
+import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
 import {DeletedNotes, type Deletion} from './DeletedNotes';
 import {JsonStore} from './JsonStore';
 import {isNotesKey, NoteStore} from './NoteStore';

@@ -1,4 +1,4 @@
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import {noteKeysOf, type NoteBlocks, type NoteOwner, type NoteStore} from './NoteStore';
 import type {PagedList} from './PagedList';
 import type {WriteQueue} from './WriteQueue';

@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 import type {HeardNote} from '../../pitch';
-import {MAX_STORED_NOTES, type Session} from '../../practice/session';
+import {MAX_STORED_NOTES, type Session} from '../../practice/sessions/session';
 import {numberedKey, parseJson} from './JsonStore';
 import {arePackedNotes, packNote, unpackNote} from './noteFormat';
 import type {WriteQueue} from './WriteQueue';

@@ -1,4 +1,4 @@
-import {DEFAULT_SETTINGS, type Settings} from '../../practice/settings';
+import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
 import {numberedKey, numbersOf, UNREAD, type JsonStore} from './JsonStore';
 import {changedSettings, unpackSettings, type StoredSettings} from './settingsFormat';
 import {isFromNewerVersion, isStored, SCHEMA_VERSION, versioned} from './upgrades';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {goalSchema} from '../../practice/goal';
+import {goalSchema} from '../../practice/goals/goal';
 import {upgrade, versioned, type RecordKind, type Stored} from './upgrades';
 
 /** How one kind of record is kept, in the database and in a backup. */

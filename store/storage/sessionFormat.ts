@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
-import {keySchema} from '../../practice/key';
-import type {NoteTotals} from '../../practice/noteTotals';
-import {DIGEST_VERSION, digestSchema, packDigest} from '../../practice/reading/digest';
-import {figuresOf, type Session} from '../../practice/session';
-import {a4Schema, toleranceSchema} from '../../practice/settings';
-import {TEMPERAMENTS} from '../../practice/temperament';
-import {stampSchema, timestampSchema} from '../../practice/timestamp';
+import {keySchema} from '../../practice/music/key';
+import type {NoteTotals} from '../../practice/statistics/noteTotals';
+import {DIGEST_VERSION, digestSchema, packDigest} from '../../practice/analysis/digest';
+import {measuresOf, type Session} from '../../practice/sessions/session';
+import {a4Schema, toleranceSchema} from '../../practice/sessions/settings';
+import {TEMPERAMENTS} from '../../practice/music/temperament';
+import {stampSchema, timestampSchema} from '../../practice/calendar/timestamp';
 import {isWholeWithin} from './isWholeWithin';
 import {recordFormat} from './recordFormat';
 
@@ -96,7 +96,8 @@ const sessionSchema = v.pipe(
   v.transform((stored): Session => ({
     ...stored,
     state: 'completed',
-    ...figuresOf(stored.noteTotals),
+    pieces: null,
+    ...measuresOf(stored.noteTotals),
   })),
   v.check(({sharpCount, noteCount, inTuneCount}) =>
     isWholeWithin(sharpCount, 0, noteCount - inTuneCount),

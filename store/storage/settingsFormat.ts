@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {settingsSchema, type Settings} from '../../practice/settings';
+import {settingsSchema, type Settings} from '../../practice/sessions/settings';
 import {isFromNewerVersion, upgrade} from './upgrades';
 
 export interface StoredSettings {

@@ -1,5 +1,5 @@
 import type {HeardNote} from '../../pitch';
-import type {Session} from '../../practice/session';
+import type {Session} from '../../practice/sessions/session';
 import {Database} from './Database';
 import type {KeyValueStorage} from './WriteQueue';
 

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import {createWords} from '../../format/words';
+import {fingerOf} from '../../practice/music/fingerboard';
+import {isInKey, isSpellingOf, KEYS, spell} from '../../practice/music/key';
+import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {pureIntervalCents, targetCents} from '../../practice/music/temperament';
+import {english} from '../support/advice';
+
+const major = signature => ({signature, mode: 'major'});
+const minor = signature => ({signature, mode: 'minor'});
+const named = (midis, key, words = english) =>
+  midis.map(midi => words.noteName(midi, spell(midi, key))).join(' ');
+
+test.each([
+  [major(-4), [68, 70, 72, 73, 75, 77, 79], 'A♭4 B♭4 C5 D♭5 E♭5 F5 G5'],
+  [major(4), [64, 66, 68, 69, 71, 73, 75], 'E4 F♯4 G♯4 A4 B4 C♯5 D♯5'],
+  [minor(-2), [67, 69, 70, 72, 74, 75, 78], 'G4 A4 B♭4 C5 D5 E♭5 F♯5'],
+  [minor(4), [60, 61], 'B♯3 C♯4'],
+  [major(-6), [70, 71], 'B♭4 C♭5'],
+  [minor(5), [67, 68], 'G4 G♯4'],
+])('%j spells %j as %s', (key, midis, names) => {
+  expect(named(midis, key)).toBe(names);
+});
+
+test('keys and notes have their names in each language', () => {
+  const german = createWords('de', DEFAULT_SETTINGS);
+  expect([major(-2), minor(2), minor(3)].map(german.keyName)).toEqual([
+    'B-Dur',
+    'h-Moll',
+    'fis-Moll',
+  ]);
+  expect(named([63, 68, 70], major(-3), german)).toBe('Es4 As4 B4');
+  expect(createWords('fr', DEFAULT_SETTINGS).keyName(major(2))).toBe('Ré majeur');
+  expect(english.list(['G', 'D', 'A'])).toBe('G, D and A');
+});
+
+test('every note has a writable name in every key', () => {
+  fc.assert(
+    fc.property(fc.integer({min: 55, max: 100}), fc.constantFrom(...KEYS), (midi, key) => {
+      expect(isSpellingOf(midi, spell(midi, key))).toBe(true);
+      expect(named([midi], key)).toMatch(/^[A-G][♯♭]?[3-7]$/);
+    }),
+    {seed: 1, numRuns: 500},
+  );
+});
+
+test('a minor key holds both its sixths and sevenths', () => {
+  expect([65, 66, 67, 68, 70, 73].map(midi => isInKey(midi, minor(0)))).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('a finger goes with the letter', () => {
+  expect([55, 57, 59, 60, 83, 84].map(midi => fingerOf(midi))).toEqual([null, 1, 2, 3, 4, null]);
+  expect([major(3), major(-3)].map(key => fingerOf(68, spell(68, key)))).toEqual([3, 4]);
+});
+
+test('pure fifths are built on A, and part G♯ from A♭ by a comma', () => {
+  const at = (midi, key) => targetCents(midi, 'pythagorean', key);
+  expect(at(69, major(-1))).toBe(0);
+  expect(at(55, null)).toBeCloseTo(-3.91, 2);
+  expect(at(68, major(3)) - at(68, major(-4))).toBeCloseTo(23.46, 2);
+  expect(targetCents(68, 'equal', major(3))).toBe(0);
+});
+
+test('consonances have a pure size, in any octave', () => {
+  expect([400, -300, 1900, 200].map(pureIntervalCents)).toEqual([
+    expect.closeTo(386.3, 1),
+    expect.closeTo(315.6, 1),
+    expect.closeTo(1902, 1),
+    null,
+  ]);
+});

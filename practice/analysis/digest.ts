@@ -1,0 +1,177 @@
+import * as v from 'valibot';
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {FINGERS, type Finger} from '../music/fingerboard';
+import {midiSchema} from '../goals/goal';
+import {isSpellingOf, keySchema, type Key} from '../music/key';
+import type {Totals} from '../statistics/noteTotals';
+import type {LeapTotals} from './leaps';
+import type {Estimate, MeantTotals} from './types';
+
+/** Raise it when the analysis changes, and stored sessions are read again. */
+export const DIGEST_VERSION = 3;
+
+/** What a finding asked the player to work on. */
+export type Subject =
+  | {kind: 'note'; midi: number}
+  | {kind: 'finger'; finger: Finger}
+  | {kind: 'leap'; fromMidi: number; midi: number}
+  | {kind: 'hand'};
+
+export type Term = Extract<Subject, {kind: 'note' | 'finger'}> & Estimate;
+
+export interface LandingCounts {
+  landed: number;
+  corrected: number;
+  stayedOff: number;
+}
+
+/** What is stored of an analysis, so that Trends and comparisons load no notes. */
+export interface Digest {
+  version: number;
+  key: Key | null;
+  /** What `rows` and `leaps` are counted from: the violin's tuning, from the session's A, or 0. */
+  referenceCents: number;
+  /** The fingered notes against the violin's tuning. */
+  fingered: Totals;
+  /** The hand's centre, from the open strings. Null if the two could not be told apart. */
+  hand: Estimate | null;
+  /** Where each finger and each stopped note lay, from the hand's centre. */
+  terms: Term[];
+  /** As the Summary's table shows them. */
+  rows: MeantTotals[];
+  inFirstPosition: boolean;
+  /** The most played ones. */
+  leaps: LeapTotals[];
+  /** Null if no note was measured for it. */
+  landings: LandingCounts | null;
+  named: Subject[];
+  /** Only a long session has one: what its Summary shows, as `packReport` wrote it. */
+  report?: string;
+}
+
+const packTotals = (totals: Totals) => [
+  totals.count,
+  totals.inTuneCount,
+  totals.sumCents,
+  totals.sumAbsCents,
+  totals.sumSquaredCents,
+];
+
+/** A row is three numbers and its totals, and a leap two. */
+const ROW_LENGTH = 8;
+const LEAP_LENGTH = 7;
+const UNSPELLED = 99;
+
+export const packDigest = (digest: Digest) => ({
+  ...digest,
+  fingered: packTotals(digest.fingered),
+  terms: digest.terms.flatMap(term => [
+    term.kind === 'finger' ? term.finger : term.midi,
+    term.cents,
+    term.standardError,
+  ]),
+  rows: digest.rows.flatMap(row => [
+    row.midi,
+    row.spelled ?? UNSPELLED,
+    row.unsureCount,
+    ...packTotals(row),
+  ]),
+  leaps: digest.leaps.flatMap(leap => [leap.fromMidi, leap.midi, ...packTotals(leap)]),
+});
+
+const totalsAt = (flat: number[], at: number): Totals => ({
+  count: flat[at],
+  inTuneCount: flat[at + 1],
+  sumCents: flat[at + 2],
+  sumAbsCents: flat[at + 3],
+  sumSquaredCents: flat[at + 4],
+});
+
+// Written out field by field, since a spread is slow and a long history holds 100,000 rows.
+const rowAt = (flat: number[], at: number): MeantTotals => ({
+  midi: flat[at],
+  spelled: flat[at + 1] === UNSPELLED ? null : flat[at + 1],
+  unsureCount: flat[at + 2],
+  count: flat[at + 3],
+  inTuneCount: flat[at + 4],
+  sumCents: flat[at + 5],
+  sumAbsCents: flat[at + 6],
+  sumSquaredCents: flat[at + 7],
+});
+
+const leapAt = (flat: number[], at: number): LeapTotals => ({
+  fromMidi: flat[at],
+  midi: flat[at + 1],
+  ...totalsAt(flat, at + 2),
+});
+
+function termAt(flat: number[], at: number): Term {
+  const finger = FINGERS.find(one => one === flat[at]);
+  const [cents, standardError] = [flat[at + 1], flat[at + 2]];
+  return finger
+    ? {kind: 'finger', finger, cents, standardError}
+    : {kind: 'note', midi: flat[at], cents, standardError};
+}
+
+const numbersSchema = (inGroupsOf: number) =>
+  v.custom<number[]>(
+    flat => Array.isArray(flat) && flat.length % inGroupsOf === 0 && flat.every(Number.isFinite),
+  );
+
+const listSchema = <Item>(
+  length: number,
+  itemAt: (flat: number[], at: number) => Item,
+  isPossible: (item: Item) => boolean,
+) =>
+  v.pipe(
+    numbersSchema(length),
+    v.transform(flat => {
+      const items: Item[] = [];
+      for (let at = 0; at < flat.length; at += length) {
+        items.push(itemAt(flat, at));
+      }
+      return items;
+    }),
+    v.check(items => items.every(isPossible)),
+  );
+
+const isNote = (midi: number) =>
+  Number.isInteger(midi) && midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI;
+const isPossibleRow = ({midi, spelled, count}: MeantTotals) =>
+  isNote(midi) && count > 0 && (spelled === null || isSpellingOf(midi, spelled));
+
+const ESTIMATE = {cents: v.number(), standardError: v.number()};
+const countSchema = v.pipe(v.number(), v.minValue(0));
+
+/** Reads what `packDigest` wrote. */
+export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
+  version: v.number(),
+  key: v.nullable(keySchema),
+  referenceCents: v.pipe(v.number(), v.finite()),
+  fingered: v.pipe(
+    numbersSchema(1),
+    v.length(5),
+    v.transform(flat => totalsAt(flat, 0)),
+  ),
+  hand: v.nullable(v.object(ESTIMATE)),
+  terms: listSchema(3, termAt, term => term.kind === 'finger' || isNote(term.midi)),
+  rows: listSchema(ROW_LENGTH, rowAt, isPossibleRow),
+  inFirstPosition: v.boolean(),
+  leaps: listSchema(
+    LEAP_LENGTH,
+    leapAt,
+    leap => isNote(leap.fromMidi) && isNote(leap.midi) && leap.count > 0,
+  ),
+  landings: v.nullable(
+    v.object({landed: countSchema, corrected: countSchema, stayedOff: countSchema}),
+  ),
+  report: v.optional(v.string()),
+  named: v.array(
+    v.variant('kind', [
+      v.object({kind: v.literal('note'), midi: midiSchema}),
+      v.object({kind: v.literal('finger'), finger: v.picklist(FINGERS)}),
+      v.object({kind: v.literal('leap'), fromMidi: midiSchema, midi: midiSchema}),
+      v.object({kind: v.literal('hand')}),
+    ]),
+  ),
+});

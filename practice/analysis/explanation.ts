@@ -1,0 +1,152 @@
+import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {clamp} from '../statistics/clamp';
+import type {Key} from '../music/key';
+import {chanceOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
+import {chanceInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
+import {moveWeight, type Melody} from './melody';
+
+/** One way to explain a melody: the meant notes, their keys and the hand that played them. */
+export interface Explanation {
+  midis: Uint8Array;
+  /** For each note, the chance that it was meant so, if the rest of the explanation is right. */
+  certainties: Float64Array;
+  hand: Hand;
+  keys: KeyPath;
+  accidentalShare: number;
+}
+
+export interface Assumptions {
+  states: readonly KeyState[];
+  leastScatterCents: number;
+}
+
+/** A player who has named the key is taken at their word: even a precise one may then miss widely. */
+const SCATTER_IN_CHOSEN_KEY_CENTS = 18;
+
+export const assumptionsFor = (chosenKey: Key | null): Assumptions => ({
+  states: statesFor(chosenKey),
+  leastScatterCents: chosenKey ? SCATTER_IN_CHOSEN_KEY_CENTS : LEAST_SCATTER_CENTS,
+});
+
+/** Even a strict tune has a wrong note now and then. Past the upper end it is in no key. */
+const ACCIDENTAL_SHARE = {least: 0.01, assumed: 0.03, most: 0.2};
+const ASSUMED_NOTES = 10;
+
+/** Another round would change next to nothing. */
+const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
+
+/** Further than this from where the hand would put a note, a pitch is another note. */
+const REACH_CENTS = {inKey: 84, accidental: 55};
+
+const PLAIN_CENTS = {own: 22, neighbour: 65};
+
+// An import is a call on Hermes, and this is asked of every note many times.
+const [LOWEST, HIGHEST] = [LOWEST_MIDI, HIGHEST_MIDI];
+
+export const inRange = (midi: number): number =>
+  midi < LOWEST ? LOWEST : midi > HIGHEST ? HIGHEST : midi;
+
+/** The note just below the pitch, at the violin's tuning. It and the next one up are the candidates. */
+export const noteBelow = (pitch: number, {tuningCents}: Hand): number =>
+  Math.floor((pitch - tuningCents) / 100);
+
+/** A far-off note is pulled into its key, and hardly out of it: an accidental must lie near where this hand would put it. */
+export const isCandidate = (pitch: number, midi: number, hand: Hand, {shares}: KeyState): boolean =>
+  midi === inRange(midi) &&
+  Math.abs(pitch - 100 * midi - hand.expectedCents[midi]) <=
+    REACH_CENTS[shares[midi % 12] > 0 ? 'inKey' : 'accidental'];
+
+function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
+  const {length} = midis;
+  let accidentals = ASSUMED_NOTES * ACCIDENTAL_SHARE.assumed;
+  for (let i = 0; i < length; i++) {
+    accidentals += states[i].shares[midis[i] % 12] === 0 ? 1 : 0;
+  }
+  const share = accidentals / (midis.length + ASSUMED_NOTES);
+  return clamp(share, ACCIDENTAL_SHARE.least, ACCIDENTAL_SHARE.most);
+}
+
+/** Names each note again from the explanation, and gives how many names changed. */
+function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
+  const {midis, certainties, hand, keys, accidentalShare} = explanation;
+  const chanceOf = (i: number, midi: number) =>
+    isCandidate(pitches[i], midi, hand, keys.states[i])
+      ? chanceOfPitch(hand, pitches[i], midi, midi === midis[i]) *
+        chanceInKey(midi, keys.states[i], accidentalShare) *
+        (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
+        (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]))
+      : 0;
+  const {expectedCents} = hand;
+  const {abs} = Math;
+  // Most notes lie in their key, on their name, and far from where any neighbour is expected.
+  const isPlain = (i: number) => {
+    const midi = midis[i];
+    const cents = pitches[i] - 100 * midi;
+    const neighbour = cents > expectedCents[midi] ? 1 : -1;
+    return (
+      keys.states[i].shares[midi % 12] > 0 &&
+      abs(cents - expectedCents[midi]) < PLAIN_CENTS.own &&
+      abs(cents - 100 * neighbour - expectedCents[midi + neighbour]) > PLAIN_CENTS.neighbour
+    );
+  };
+  let changes = 0;
+  for (let i = 0, {length} = pitches; i < length; i++) {
+    if (isPinned[i] || isPlain(i)) {
+      certainties[i] = 1;
+      continue;
+    }
+    const below = noteBelow(pitches[i], hand);
+    const low = chanceOf(i, below);
+    const high = chanceOf(i, below + 1);
+    const midi = inRange(low > high ? below : below + 1);
+    certainties[i] = (low > high ? low : high) / (low + high) || 0;
+    changes += midi === midis[i] ? 0 : 1;
+    midis[i] = midi;
+  }
+  return changes;
+}
+
+/** How well the explanation explains the melody. */
+export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Explanation): number {
+  let total = keys.logChance - hand.cost;
+  for (let i = 0, {length} = pitches; i < length; i++) {
+    const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
+    total += Math.log(move * chanceOfPitch(hand, pitches[i], midis[i], true));
+  }
+  return total;
+}
+
+/**
+ * From a first guess at the names, fits the keys and the hand to the names and the names to them,
+ * in turn, until nothing changes or `rounds` are up (hard expectation-maximisation).
+ */
+export function explanationOf(
+  melody: Melody,
+  midis: Uint8Array,
+  {states, leastScatterCents}: Assumptions,
+  rounds: number,
+  assumedAccidentalShare = ACCIDENTAL_SHARE.assumed,
+): Explanation {
+  melody.isPinned.forEach(
+    (isPinned, i) => isPinned && (midis[i] = Math.round(melody.pitches[i] / 100)),
+  );
+  const certainties = new Float64Array(midis.length);
+  let accidentalShare = assumedAccidentalShare;
+  for (let round = 1; ; round++) {
+    const keys = keyPathOf({midis, breaks: melody.breaks}, states, accidentalShare);
+    const fittedShare = accidentalShare;
+    accidentalShare = accidentalShareOf(midis, keys);
+    const hand = handOf(melody.pitches, midis, leastScatterCents);
+    const explanation = {midis, certainties, hand, keys, accidentalShare};
+    const changes = rename(melody, explanation);
+    const isSettled =
+      changes <= SETTLED.changedShare * midis.length &&
+      Math.abs(accidentalShare - fittedShare) < SETTLED.accidentalShare;
+    if (isSettled || round === rounds) {
+      // The hand must count each note under the name that it ends with.
+      return changes === 0
+        ? explanation
+        : {...explanation, hand: handOf(melody.pitches, midis, leastScatterCents)};
+    }
+  }
+}

@@ -1,0 +1,136 @@
+import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
+import {OPEN_STRING_MIDIS} from '../../pitch';
+import {isOpenString} from '../music/fingerboard';
+import {inRange, type Explanation} from './explanation';
+import {FINGER} from './hand';
+
+/** First guesses at the meant notes. Each is improved by itself, so one of them has to be roughly right. */
+
+const RADIANS_A_CENT = (2 * Math.PI) / 100;
+const wrapped = (cents: number) => cents - 100 * Math.round(cents / 100);
+
+/** A level this far from a semitone could as well belong to the next one. */
+const FAR_CENTS = 25;
+
+/** A beginner's finger in the wrong place lies about this far off. */
+const WRONG_FINGER_CENTS = 60;
+
+/** The nearest notes, for a player who puts each note `offsetOf` it. */
+export function nearestNotes(
+  pitches: Float64Array,
+  offsetOf: (midi: number) => number,
+): Uint8Array {
+  const places = range(128).map(midi => 100 * midi + offsetOf(inRange(midi)));
+  const midis = new Uint8Array(pitches.length);
+  for (let i = 0, {length} = pitches; i < length; i++) {
+    const pitch = pitches[i];
+    let midi = Math.round(pitch / 100);
+    while (pitch < (places[midi - 1] + places[midi]) / 2) {
+      midi -= 1;
+    }
+    while (pitch > (places[midi] + places[midi + 1]) / 2) {
+      midi += 1;
+    }
+    midis[i] = inRange(midi);
+  }
+  return midis;
+}
+
+/** Cents wrap round at ±50, so this is a circular mean. */
+const gatheringCents = (pitches: Float64Array) =>
+  Math.atan2(
+    sum(pitches, pitch => Math.sin(pitch * RADIANS_A_CENT)),
+    sum(pitches, pitch => Math.cos(pitch * RADIANS_A_CENT)),
+  ) / RADIANS_A_CENT;
+
+const STRING_REACH_CENTS = 70;
+const STRING_WIDTH_CENTS = 12;
+
+/** The offset at which most strings have notes close together. */
+function stringsCents(pitches: Float64Array): number | undefined {
+  const offsets = OPEN_STRING_MIDIS.map(midi =>
+    pitches.map(pitch => pitch - 100 * midi).filter(cents => Math.abs(cents) < STRING_REACH_CENTS),
+  );
+  const support = (level: number) =>
+    sum(offsets, own =>
+      Math.sqrt(own.filter(cents => Math.abs(cents - level) < STRING_WIDTH_CENTS).length),
+    );
+  const level =
+    greatest(range(-60, 61, 10), (cents: number) => support(cents) - Math.abs(cents) / 100) ?? 0;
+  return support(level) > 0 ? level : undefined;
+}
+
+const bothSides = (cents: number) =>
+  Math.abs(cents) < FAR_CENTS ? [cents] : [cents, cents - 100 * Math.sign(cents)];
+
+/** The whole violin, or the whole hand against the strings, is off by one amount. */
+export function evenGuesses(pitches: Float64Array): Uint8Array[] {
+  const all = gatheringCents(pitches);
+  const strings = stringsCents(pitches) ?? all;
+  const hands = Math.abs(all - strings) < FAR_CENTS / 2 ? [] : bothSides(wrapped(all - strings));
+  return [
+    ...bothSides(all).map(cents => nearestNotes(pitches, () => cents)),
+    ...hands.map(cents =>
+      nearestNotes(pitches, midi => strings + (isOpenString(midi) ? 0 : cents)),
+    ),
+  ];
+}
+
+const offsetAt = (pitches: Float64Array, {midis, hand}: Explanation, i: number) =>
+  pitches[i] - 100 * midis[i] - hand.tuningCents;
+
+const LEAST_FAR_NOTES = 3;
+
+/** One finger is in the wrong place on every string, wherever enough far-off notes could be its. */
+export function fingerGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
+  const suspects = range(pitches.length).flatMap(i => {
+    const cents = offsetAt(pitches, explanation, i);
+    const side = Math.sign(cents);
+    // A finger and its side, as one signed number.
+    return Math.abs(cents) < FAR_CENTS ? [] : -side * FINGER[inRange(explanation.midis[i] + side)];
+  });
+  return rollups(
+    suspects,
+    same => same.length,
+    suspect => suspect,
+  )
+    .filter(
+      ([suspect, count]) =>
+        suspect !== 0 && count >= Math.max(LEAST_FAR_NOTES, pitches.length / 25),
+    )
+    .map(([suspect]) =>
+      nearestNotes(
+        pitches,
+        midi =>
+          explanation.hand.tuningCents +
+          (FINGER[midi] === Math.abs(suspect) ? Math.sign(suspect) * WRONG_FINGER_CENTS : 0),
+      ),
+    );
+}
+
+const MOST_NOTE_GUESSES = 3;
+/** So many of a name's notes must be far off to one side. */
+const LEAST_FAR_SHARE = 1 / 3;
+
+/** A name's far-off notes, in every octave, were meant as its neighbour. */
+export function noteGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
+  const {midis, hand} = explanation;
+  const offsetOf = (i: number) => offsetAt(pitches, explanation, i);
+  const far = range(pitches.length).filter(i => Math.abs(offsetOf(i)) >= FAR_CENTS);
+  const isHabit = (same: number[]) =>
+    same.length >=
+    Math.max(
+      LEAST_FAR_NOTES,
+      LEAST_FAR_SHARE * sum(new Set(same.map(i => midis[i])), midi => hand.counts[midi]),
+    );
+  const habits = groups(far, i => Math.sign(offsetOf(i)) * (1 + (midis[i] % 12)))
+    .map(([, same]) => same)
+    .filter(isHabit);
+  return sort(habits, same => -Math.abs(mean(same, offsetOf) ?? 0))
+    .slice(0, MOST_NOTE_GUESSES)
+    .map(same => {
+      const guess = midis.slice();
+      same.forEach(i => (guess[i] = inRange(midis[i] + Math.sign(offsetOf(i)))));
+      return guess;
+    });
+}

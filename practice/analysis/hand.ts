@@ -1,0 +1,145 @@
+import {median, range, sum} from 'd3-array';
+import {HIGHEST_MIDI, LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
+import {fingerOf, FINGERS, isOpenString, stringOf} from '../music/fingerboard';
+
+/**
+ * Where a player puts each note. Its offset is the sum of the violin's tuning, part of its string's
+ * own, a shift of the whole hand, its finger's bias and a bias of its own.
+ */
+export interface Hand {
+  tuningCents: number;
+  /** By MIDI number: the offset that the rest of the playing predicts, and the note's own count and sum. */
+  expectedCents: Float64Array;
+  counts: Float64Array;
+  sumsCents: Float64Array;
+  variances: number[];
+  /** How unusual such a player is, in log odds. */
+  cost: number;
+}
+
+/** How large each part usually is, in cents. */
+const USUAL = {tuning: 24, string: 8, hand: 14, finger: 22, note: 10};
+
+/** In log odds, by Student's t with three degrees of freedom: a large part is rare, but possible. */
+const costOf = (cents: number, usualCents: number) => 2 * Math.log1p((cents / usualCents) ** 2 / 3);
+
+/** The scatter that is assumed before any note, and how many notes that assumption is worth. */
+const ASSUMED = {fingeredCents: 14, openCents: 6, notes: 5};
+export const LEAST_SCATTER_CENTS = 5;
+/** How many notes its kind's scatter is worth to one note. */
+const KIND_NOTES = 12;
+/** A slip counts as no more than 40 cents. */
+const SLIP_SQUARE = 40 ** 2;
+
+/** The ear makes up for about half of a string that is off. */
+const CARRIED_PART = 0.5;
+
+const FINGERED_MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1).filter(midi => !isOpenString(midi));
+const byMidi = <Value>(valueOf: (midi: number) => Value) => range(HIGHEST_MIDI + 1).map(valueOf);
+const STRING = byMidi(stringOf);
+/** 0 for an open string, and above first position. */
+export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
+
+/** Each part is the median of what the parts before leave, with one vote for zero. One note alone shows none. */
+const levelOf = (offsets: number[]) => (offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0));
+
+/** By MIDI number. A note's own scatter is drawn towards that of its kind: fingered, or open. */
+function variancesOf(
+  pitches: Float64Array,
+  midis: Uint8Array,
+  {counts, sumsCents}: Pick<Hand, 'counts' | 'sumsCents'>,
+  leastFingeredCents: number,
+): number[] {
+  const squares = byMidi(() => 0);
+  for (let i = 0, {length} = pitches; i < length; i++) {
+    const midi = midis[i];
+    const off = pitches[i] - 100 * midi - sumsCents[midi] / counts[midi];
+    squares[midi] += off * off < SLIP_SQUARE ? off * off : SLIP_SQUARE;
+  }
+  const freedomOf = (midi: number) => Math.max(0, counts[midi] - 1);
+  const drawn = (own: readonly number[], towards: number, weight: number) =>
+    (sum(own, midi => squares[midi]) + weight * towards) / (sum(own, freedomOf) + weight);
+  const fingered = Math.max(
+    leastFingeredCents ** 2,
+    drawn(FINGERED_MIDIS, ASSUMED.fingeredCents ** 2, ASSUMED.notes),
+  );
+  const open = Math.max(
+    LEAST_SCATTER_CENTS ** 2,
+    drawn(OPEN_STRING_MIDIS, ASSUMED.openCents ** 2, ASSUMED.notes),
+  );
+  return byMidi(midi => {
+    const usual = isOpenString(midi) ? open : fingered;
+    return counts[midi] < 2 ? usual : Math.max(usual, drawn([midi], usual, KIND_NOTES));
+  });
+}
+
+/** The hand that played these pitches, if they were meant as these notes. */
+export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCents: number): Hand {
+  const counts = new Float64Array(HIGHEST_MIDI + 1);
+  const sumsCents = new Float64Array(counts.length);
+  for (let i = 0, {length} = pitches; i < length; i++) {
+    counts[midis[i]] += 1;
+    sumsCents[midis[i]] += pitches[i] - 100 * midis[i];
+  }
+  const meanOf = (midi: number) => sumsCents[midi] / counts[midi];
+  const open = OPEN_STRING_MIDIS.filter(midi => counts[midi] > 0);
+  const fingered = FINGERED_MIDIS.filter(midi => counts[midi] > 0);
+
+  // The fingers together, and the setting, each vote like one more string.
+  const ofFingers = fingered.length < 2 ? [] : [levelOf(fingered.map(meanOf))];
+  const tuningCents = median([0, ...open.map(meanOf), ...ofFingers]) ?? 0;
+  const expectedCents = new Float64Array(counts.length).fill(tuningCents);
+  const left = (midi: number) => meanOf(midi) - expectedCents[midi];
+  const shift = (cents: number, applies: (midi: number) => boolean) =>
+    FINGERED_MIDIS.forEach(midi => (expectedCents[midi] += applies(midi) ? cents : 0));
+
+  // A violin is never left a semitone off, so this cost has no heavy tail.
+  let cost = (tuningCents / USUAL.tuning) ** 2 / 2;
+  for (const string of open) {
+    cost += costOf(left(string), USUAL.string);
+    shift(CARRIED_PART * left(string), midi => STRING[midi] === string);
+  }
+  const handCents = levelOf(fingered.map(left));
+  shift(handCents, () => true);
+  cost += costOf(handCents, USUAL.hand);
+  for (const finger of FINGERS) {
+    const fingerCents = levelOf(fingered.filter(midi => FINGER[midi] === finger).map(left));
+    shift(fingerCents, midi => FINGER[midi] === finger);
+    cost += costOf(fingerCents, USUAL.finger);
+  }
+  // A note played once has paid for its offset in `chanceOfPitch` already.
+  cost += sum(fingered, midi => (1 - 1 / counts[midi]) * costOf(left(midi), USUAL.note));
+
+  const own = {counts, sumsCents};
+  return {
+    tuningCents,
+    expectedCents,
+    cost,
+    ...own,
+    variances: variancesOf(pitches, midis, own, leastScatterCents),
+  };
+}
+
+/** Where the hand puts the note: its mean, or where it is expected if it was hardly played. */
+export const centreOf = ({counts, sumsCents, expectedCents}: Hand, midi: number): number =>
+  (sumsCents[midi] + expectedCents[midi]) / (counts[midi] + 1);
+
+/**
+ * How likely this hand is to give this pitch for that note: Student's t with seven degrees of
+ * freedom, since slips are common. A pitch that the hand already counts as that note is left out
+ * of its own evidence.
+ */
+export function chanceOfPitch(hand: Hand, pitch: number, midi: number, isCounted: boolean): number {
+  const offCents = pitch - 100 * midi;
+  const variance = hand.variances[midi];
+  const expectedWeight = variance / (USUAL.note * USUAL.note);
+  const weight = hand.counts[midi] - (isCounted ? 1 : 0) + expectedWeight;
+  const centre =
+    (hand.sumsCents[midi] -
+      (isCounted ? offCents : 0) +
+      expectedWeight * hand.expectedCents[midi]) /
+    weight;
+  const spread = variance + variance / weight;
+  const height = 1 / (1 + ((offCents - centre) * (offCents - centre)) / (7 * spread));
+  return (height * height * height * height) / Math.sqrt(spread);
+}

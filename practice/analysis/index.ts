@@ -1,0 +1,11 @@
+export {DIGEST_VERSION, digestSchema, packDigest} from './digest';
+export type {Digest, LandingCounts, Subject, Term} from './digest';
+export {figuresOf} from './figures';
+export type {Figures} from './figures';
+export type {LeapTotals} from './leaps';
+export {createFollower} from './follower';
+export type {Follower, Meaning} from './follower';
+export {analyseSession} from './analyseSession';
+export {fingeredRows, mergeRows, totalsByFinger} from './rows';
+export type {TuningOffer} from './tuningOffer';
+export type * from './types';

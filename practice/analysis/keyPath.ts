@@ -1,0 +1,195 @@
+/* eslint-disable no-bitwise */
+import {range, sum} from 'd3-array';
+import {degreeOf, KEYS, type Key} from '../music/key';
+
+/**
+ * How often a key uses each degree, from the tonic up. They are nearly level, so that a melody's
+ * taste for one note never outweighs the signature. A minor key shares out its sixth and seventh.
+ */
+const DEGREE_WEIGHTS = {
+  major: [1.2, 0, 0.95, 0, 1.05, 0.9, 0, 1.1, 0, 0.9, 0, 0.9],
+  minor: [1.2, 0, 0.95, 1.05, 0, 0.9, 0, 1.1, 0.65, 0.25, 0.35, 0.55],
+};
+
+// Costs and gains are natural logarithms of odds.
+/** Violinists start in G and D, and each accidental further is rarer. */
+const HOME_SIGNATURE = 1;
+const COST_AN_ACCIDENTAL = 0.45;
+const MINOR_COST = 0.5;
+const NO_KEY_COST = 1;
+const CHANGE_COST = 8;
+/** A phrase tends to begin and end on the tonic. */
+const TONIC_END_GAIN = 0.8;
+
+/** The key is judged for so many notes at a time, or up to the end of a phrase. */
+const BAR_NOTES = 8;
+
+export interface KeyState {
+  /** Null for music in no key, in which all twelve notes are alike. */
+  key: Key | null;
+  cost: number;
+  /** Each pitch class's share of the notes within the key; 0 for an accidental. */
+  shares: number[];
+  accidentalCount: number;
+  tonicClass: number;
+}
+
+function stateOf(key: Key): KeyState {
+  const weights = range(12).map(pitchClass => DEGREE_WEIGHTS[key.mode][degreeOf(pitchClass, key)]);
+  const total = sum(weights);
+  return {
+    key,
+    cost:
+      COST_AN_ACCIDENTAL * Math.abs(key.signature - HOME_SIGNATURE) +
+      (key.mode === 'minor' ? MINOR_COST : 0),
+    shares: weights.map(weight => weight / total),
+    accidentalCount: weights.filter(weight => weight === 0).length,
+    tonicClass: (12 - degreeOf(0, key)) % 12,
+  };
+}
+
+const NO_KEY: KeyState = {
+  key: null,
+  cost: NO_KEY_COST,
+  shares: range(12).map(() => 1 / 12),
+  accidentalCount: 0,
+  tonicClass: -1,
+};
+
+/** Six flats sound as six sharps. */
+const ALL_STATES = [NO_KEY, ...KEYS.filter(({signature}) => signature > -6).map(stateOf)];
+
+export const statesFor = (chosen: Key | null): KeyState[] =>
+  chosen ? [stateOf(chosen)] : ALL_STATES;
+
+/** How likely the note is in that key, when `accidentalShare` of all notes lie outside theirs. */
+export function chanceInKey(midi: number, state: KeyState, accidentalShare: number): number {
+  const share = state.shares[midi % 12];
+  if (state.key === null) {
+    return share;
+  }
+  return share > 0 ? (1 - accidentalShare) * share : accidentalShare / state.accidentalCount;
+}
+
+const tables = new WeakMap<readonly KeyState[], number[][][]>();
+
+/** For each pitch class, its log chance in each state. The search asks often, so it is kept for each whole percentage. */
+function logChances(states: readonly KeyState[], accidentalShare: number): number[][] {
+  const percent = Math.round(100 * accidentalShare);
+  const byPercent = tables.get(states) ?? [];
+  tables.set(states, byPercent);
+  return (byPercent[percent] ??= range(12).map(midi =>
+    states.map(state => Math.log(chanceInKey(midi, state, percent / 100))),
+  ));
+}
+
+export interface KeyPath {
+  /** The state in force at each note. */
+  states: KeyState[];
+  logChance: number;
+}
+
+interface Named {
+  midis: Uint8Array;
+  breaks: Uint8Array;
+}
+
+const NO_EVIDENCE = ALL_STATES.map(() => 0);
+
+/** Adds to each state's score the log chance of the notes from `from` up to `to`. */
+function addEvidence(
+  scores: number[],
+  states: readonly KeyState[],
+  table: number[][],
+  {midis, breaks}: Named,
+  from: number,
+  to: number,
+) {
+  // Four notes at a time, since on Hermes this loop is much of the whole analysis.
+  for (let i = from; i < to; i += 4) {
+    const a = table[midis[i] % 12];
+    const b = i + 1 < to ? table[midis[i + 1] % 12] : NO_EVIDENCE;
+    const c = i + 2 < to ? table[midis[i + 2] % 12] : NO_EVIDENCE;
+    const d = i + 3 < to ? table[midis[i + 3] % 12] : NO_EVIDENCE;
+    for (let s = 0, {length} = states; s < length; s++) {
+      scores[s] += a[s] + b[s] + c[s] + d[s];
+    }
+  }
+  for (let i = from; i < to; i++) {
+    for (let s = 0; (breaks[i] || breaks[i + 1]) && s < states.length; s++) {
+      scores[s] += states[s].tonicClass === midis[i] % 12 ? TONIC_END_GAIN : 0;
+    }
+  }
+}
+
+function bestOf(scores: number[]): number {
+  let best = 0;
+  for (let s = 1, most = scores[0], {length} = scores; s < length; s++) {
+    if (scores[s] > most) {
+      most = scores[s];
+      best = s;
+    }
+  }
+  return best;
+}
+
+/** The likeliest run of keys under these notes (Viterbi's algorithm). */
+export function keyPathOf(
+  notes: Named,
+  states: readonly KeyState[],
+  accidentalShare: number,
+): KeyPath {
+  const {length} = notes.midis;
+  const table = logChances(states, accidentalShare);
+  const scores = states.map(state => -state.cost);
+  // A change always comes from the best state so far, so a bar needs only that, and a bit for each state that changed.
+  const bars: {from: number; best: number; changed: number}[] = [];
+  const costs = states.map(state => state.cost);
+  for (let from = 0, to = 1; from < length; from = to++) {
+    while (to - from < BAR_NOTES && !notes.breaks[to]) {
+      to += 1;
+    }
+    const best = bestOf(scores);
+    const afterChange = scores[best] - CHANGE_COST;
+    let changed = 0;
+    for (let s = 0, count = costs.length; s < count; s++) {
+      if (afterChange - costs[s] > scores[s]) {
+        scores[s] = afterChange - costs[s];
+        changed |= 1 << s;
+      }
+    }
+    bars.push({from, best, changed});
+    addEvidence(scores, states, table, notes, from, to);
+  }
+
+  let state = bestOf(scores);
+  const path = {states: new Array<KeyState>(length), logChance: scores[state]};
+  bars.reduceRight((to, {from, best, changed}) => {
+    path.states.fill(states[state], from, to);
+    state = changed & (1 << state) ? best : state;
+    return from;
+  }, length);
+  return path;
+}
+
+/** So many notes settle a key, however long the session. */
+const TELLING_NOTES = 200;
+
+/** By how much, in log odds, the notes that the path puts in `state` prefer it to any other. */
+export function marginOf(
+  state: KeyState,
+  path: KeyPath,
+  notes: Named,
+  accidentalShare: number,
+): number {
+  const table = logChances(ALL_STATES, accidentalShare);
+  const scores = ALL_STATES.map(other => -other.cost);
+  const last = path.states.lastIndexOf(state);
+  for (let i = Math.max(0, last - TELLING_NOTES); i <= last; i++) {
+    if (path.states[i] === state) {
+      addEvidence(scores, ALL_STATES, table, notes, i, i + 1);
+    }
+  }
+  const own = ALL_STATES.indexOf(state);
+  return scores[own] - Math.max(...scores.filter((_, s) => s !== own));
+}

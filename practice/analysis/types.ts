@@ -1,0 +1,98 @@
+import type {HeardNote} from '../../pitch';
+import type {Key, Spelled} from '../music/key';
+import type {NoteTotals, Totals} from '../statistics/noteTotals';
+import type {Temperament} from '../music/temperament';
+
+/** What a session was played under. */
+export interface Conditions {
+  a4Hz: number;
+  toleranceCents: number;
+  temperament: Temperament;
+  /** The key that the player chose. */
+  key: Key | null;
+}
+
+/** A term of the fit. */
+export interface Estimate {
+  cents: number;
+  standardError: number;
+}
+
+/** A note as the player meant it. */
+export interface MeantNote {
+  heard: HeardNote;
+  midi: number;
+  /** Null where no key is known. */
+  spelled: Spelled | null;
+  /** From the meant note's target, counted from the analysis's reference. It may pass ±50. */
+  cents: number;
+  /** Where the finger came down, counted in the same way. Null if that was not measured. */
+  landedCents: number | null;
+  /** What is left of `cents` for the finger to answer for, once a string that is off and high leading notes are allowed for. */
+  fingerCents: number;
+  /** False if a neighbour may have been meant. It then keeps the nearest name, and has no direction. */
+  isSure: boolean;
+  /** It was likelier an open string than a stopped note. */
+  isOpen: boolean;
+  /** It lies in a run of open strings alone, as when tuning. */
+  isTuning: boolean;
+}
+
+/** The totals of one meant note. */
+export interface MeantTotals extends NoteTotals {
+  spelled: Spelled | null;
+  unsureCount: number;
+}
+
+export interface OpenString {
+  midi: number;
+  count: number;
+  /** From its target at the violin's own A, or at the session's if the two don't differ. */
+  cents: number;
+  /** Clearly, and audibly, away from the other strings, whether fifths are tuned equal or pure. */
+  isOff: boolean;
+}
+
+/** How the violin itself was tuned. */
+export interface Tuning {
+  /** `notes`: no open string was heard, so it may be the hand. `setting`: too little was played to tell. */
+  source: 'strings' | 'notes' | 'setting';
+  /** From the session's A. */
+  cents: number;
+  a4Hz: number;
+  /** The percentage of notes in tune at that A. */
+  accuracy: number;
+  /** It is clearly, and audibly, not the session's A. */
+  differs: boolean;
+  /** When a string was last retuned. All else here is of the tuning since then. */
+  retunedAtMs: number | null;
+  /** Those that were heard, lowest first. */
+  strings: OpenString[];
+}
+
+/** One analysis of a session, from which all advice is derived. The session's own figures never change with it. */
+export interface Analysis {
+  conditions: Conditions;
+  /** The chosen key, or else the one that most of the playing was clearly in. */
+  key: Key | null;
+  tuning: Tuning;
+  /** The hand's centre, from the open strings. Null if the two could not be told apart. */
+  hand: Estimate | null;
+  /** What `notes` and `rows` are counted from: the violin's tuning if the player followed that, or 0 for the session's A. */
+  referenceCents: number;
+  /** Fingers can be named only then. */
+  inFirstPosition: boolean;
+  /**
+   * By MIDI number, how far pure fifths move each note. Empty unless the fingers clearly follow them
+   * in a session that is scored in equal temperament.
+   */
+  styleCents: readonly number[];
+  /** One for each heard note, in order. */
+  notes: MeantNote[];
+  /** The notes as the session's own figures count them: by nearest name, from the temperament's targets. */
+  scored: readonly HeardNote[];
+  /** Lowest first. */
+  rows: MeantTotals[];
+  /** The fingered notes against the violin's own tuning. Retuning the violin does not move these. */
+  fingered: Totals;
+}

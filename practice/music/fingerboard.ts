@@ -1,0 +1,42 @@
+import {OPEN_STRING_MIDIS} from '../../pitch';
+import {spellFrom, stepOf, type Spelled} from './key';
+
+export const A4_MIDI = 69;
+
+/** B5, under the fourth finger on the E string. */
+const TOP_OF_FIRST_POSITION_MIDI = 83;
+
+export const FINGERS = [1, 2, 3, 4] as const;
+export type Finger = (typeof FINGERS)[number];
+
+// A table, since it is asked of every note several times.
+const IS_OPEN = Array.from({length: 128}, (_, midi) => OPEN_STRING_MIDIS.includes(midi));
+
+export const isOpenString = (midi: number): boolean => IS_OPEN[midi];
+
+/** The string is not heard, so a note is placed at its lowest position: on the nearest string below. */
+export const stringOf = (midi: number): number =>
+  OPEN_STRING_MIDIS.reduce((below, open) => (open <= midi ? open : below));
+
+/**
+ * The finger that stops the note in first position. Each has a letter, so G♯4 is a high third and
+ * A♭4 a low fourth. Null for an open string, and above first position.
+ */
+export function fingerOf(midi: number, spelled: Spelled | null = null): Finger | null {
+  if (isOpenString(midi) || midi > TOP_OF_FIRST_POSITION_MIDI) {
+    return null;
+  }
+  const open = stringOf(midi);
+  const place =
+    spelled === null
+      ? Math.ceil((midi - open) / 2)
+      : (stepOf(spelled) - stepOf(spellFrom(open, 0)) + 7) % 7;
+  return FINGERS[Math.min(FINGERS.length, Math.max(1, place)) - 1];
+}
+
+/** An extension, a harmonic or a squeak now and then is no change of position. */
+const STRAY_SHARE = 0.03;
+
+/** The position is not heard, so playing that fits into the first is taken to be in it. */
+export const staysInFirstPosition = (midis: Uint8Array): boolean =>
+  midis.filter(midi => midi > TOP_OF_FIRST_POSITION_MIDI).length <= STRAY_SHARE * midis.length;

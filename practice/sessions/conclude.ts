@@ -1,0 +1,60 @@
+import type {HeardNote} from '../../pitch';
+import {findingsOf, subjectsOf, type Finding} from '../findings';
+import {landingsOf} from '../analysis/landings';
+import {toHundredths} from '../statistics/noteTotals';
+import {reportOf} from '../report';
+import {MOST_NOTES_READ_ON_OPENING, packReport} from '../report/stored';
+import {finish, type Steps} from '../steps';
+import {figuresOf} from '../analysis/figures';
+import {recounted, type Session} from './session';
+import {DIGEST_VERSION, type Digest} from '../analysis/digest';
+import {leapsOf} from '../analysis/leaps';
+import {analyseSession} from '../analysis/analyseSession';
+import type {Analysis} from '../analysis/types';
+
+function digestOf(session: Session, analysis: Analysis, findings: Finding[]): Digest {
+  const isLong = analysis.notes.length > MOST_NOTES_READ_ON_OPENING;
+  return {
+    version: DIGEST_VERSION,
+    key: analysis.key,
+    referenceCents: toHundredths(analysis.referenceCents),
+    fingered: analysis.fingered,
+    hand: analysis.hand,
+    terms: figuresOf(analysis, analysis.notes).notes.map(row => ({
+      kind: 'note',
+      midi: row.midi,
+      cents: toHundredths(row.sumCents / row.count),
+      standardError: toHundredths(10 / Math.sqrt(row.count)),
+    })),
+    rows: analysis.rows,
+    inFirstPosition: analysis.inFirstPosition,
+    leaps: leapsOf(analysis.notes, analysis.conditions.toleranceCents),
+    landings: landingsOf(analysis),
+    named: findings.flatMap(subjectsOf),
+    ...(isLong && {report: packReport(reportOf(session, analysis, findings))}),
+  };
+}
+
+/** A finished session, with the analysis and the findings that its digest was made from. */
+export interface Conclusion {
+  session: Session & {digest: Digest};
+  analysis: Analysis;
+  findings: Finding[];
+}
+
+/**
+ * Gives a session its digest. Pure fifths depend on the key, which is known best at the end, so
+ * such a session is counted again if all its notes are at hand.
+ */
+export function* conclusionOf(session: Session, notes: readonly HeardNote[]): Steps<Conclusion> {
+  const analysis = yield* analyseSession(session, notes);
+  const findings = yield* findingsOf(analysis);
+  const counted =
+    session.temperament === 'pythagorean' && notes.length === session.noteCount
+      ? recounted(session, analysis.scored)
+      : session;
+  return {session: {...counted, digest: digestOf(session, analysis, findings)}, analysis, findings};
+}
+
+export const concludeSession = (session: Session, notes: readonly HeardNote[]) =>
+  finish(conclusionOf(session, notes)).session;
