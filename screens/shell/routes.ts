@@ -10,7 +10,8 @@ export type DrawerRoutes = Record<MainScreen, undefined>;
 
 export type StackRoutes = {
   Main: NavigatorScreenParams<DrawerRoutes>;
-  Summary: {sessionId: string};
+  /** With `atMs`, it opens at the note that began then. */
+  Summary: {sessionId: string; atMs?: number};
   Permission: undefined;
 };
 
@@ -21,7 +22,8 @@ export const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 export const openScreen = (screen: MainScreen) =>
   navigation.dispatch(StackActions.popTo('Main', {screen}));
 
-export const openSummary = (sessionId: string) => navigation.navigate('Summary', {sessionId});
+export const openSummary = (sessionId: string, atMs?: number) =>
+  navigation.navigate('Summary', {sessionId, atMs});
 
 /** Closes a screen that lies over the drawer. A second tap finds nothing to close. */
 export function closeScreen(): void {

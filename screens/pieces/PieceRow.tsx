@@ -1,0 +1,83 @@
+import React from 'react';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
+import {Opening} from '../../charts/Opening';
+import {Body, Detail, Icon, Row, Touchable, type Glyph, type Tone} from '../../controls';
+import {useHasLargeText} from '../history/useHasLargeText';
+
+const Line = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 6px 0;
+`;
+
+const Words = styled.View`
+  flex: 1;
+`;
+
+const Name = styled(Row)`
+  flex-shrink: 1;
+`;
+
+const Value = styled(Body)`
+  flex-shrink: 0;
+`;
+
+const Track = styled.View`
+  height: 3px;
+  margin-top: 4px;
+  background-color: ${({theme}) => theme.line};
+`;
+
+const InTune = styled.View`
+  height: 100%;
+  background-color: ${({theme}) => theme.inTune};
+`;
+
+interface PieceRowProps {
+  name: string;
+  opening: readonly number[];
+  /** Under the name: "12 min". */
+  detail: string;
+  /** After the detail, and may be coloured: "closer than last time". */
+  remark?: {text: string; tone: Tone};
+  /** At the end of the name's line: "66 %". */
+  figure: string;
+  /** From 0 to 1: how much of the bar is green. */
+  inTuneShare: number;
+  /** After the name, to show what a tap does. */
+  glyph?: Glyph;
+  /** For a row that opens in place. */
+  expanded?: boolean;
+  onPress: () => void;
+}
+
+export function PieceRow(props: PieceRowProps) {
+  const {name, opening, detail, remark, figure, inTuneShare, glyph, expanded, onPress} = props;
+  const hasLargeText = useHasLargeText();
+  return (
+    <Line testID="piece-row" aria-expanded={expanded} onPress={onPress}>
+      <View>
+        <Opening midis={opening} />
+      </View>
+      <Words>
+        <Row $spread $wrap={hasLargeText}>
+          <Name $gap={6}>
+            <Body numberOfLines={3}>{name}</Body>
+            {glyph && <Icon glyph={glyph} sizeDp={18} tone="accent" />}
+          </Name>
+          <Value>{figure}</Value>
+        </Row>
+        <Detail>
+          {detail}
+          {remark && ' · '}
+          {remark && <Detail $tone={remark.tone}>{remark.text}</Detail>}
+        </Detail>
+        <Track>
+          <InTune style={{width: `${100 * inTuneShare}%`}} />
+        </Track>
+      </Words>
+    </Line>
+  );
+}
