@@ -45,8 +45,6 @@ export interface Digest {
   /** Null if no note was measured for it. */
   landings: LandingCounts | null;
   named: Subject[];
-  /** Only a long session has one: what its Summary shows, as `packReport` wrote it. */
-  report?: string;
 }
 
 const packTotals = (totals: Totals) => [
@@ -165,7 +163,6 @@ export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   landings: v.nullable(
     v.object({landed: countSchema, corrected: countSchema, stayedOff: countSchema}),
   ),
-  report: v.optional(v.string()),
   named: v.array(
     v.variant('kind', [
       v.object({kind: v.literal('note'), midi: midiSchema}),

@@ -2,8 +2,6 @@ import type {HeardNote} from '../../pitch';
 import {findingsOf, subjectsOf, type Finding} from '../findings';
 import {landingsOf} from '../analysis/landings';
 import {toHundredths} from '../statistics/noteTotals';
-import {reportOf} from '../report';
-import {MOST_NOTES_READ_ON_OPENING, packReport} from '../report/stored';
 import {finish, type Steps} from '../steps';
 import {figuresOf} from '../analysis/figures';
 import {recounted, type Session} from './session';
@@ -12,8 +10,7 @@ import {leapsOf} from '../analysis/leaps';
 import {analyseSession} from '../analysis/analyseSession';
 import type {Analysis} from '../analysis/types';
 
-function digestOf(session: Session, analysis: Analysis, findings: Finding[]): Digest {
-  const isLong = analysis.notes.length > MOST_NOTES_READ_ON_OPENING;
+function digestOf(analysis: Analysis, findings: Finding[]): Digest {
   return {
     version: DIGEST_VERSION,
     key: analysis.key,
@@ -31,7 +28,6 @@ function digestOf(session: Session, analysis: Analysis, findings: Finding[]): Di
     leaps: leapsOf(analysis.notes, analysis.conditions.toleranceCents),
     landings: landingsOf(analysis),
     named: findings.flatMap(subjectsOf),
-    ...(isLong && {report: packReport(reportOf(session, analysis, findings))}),
   };
 }
 
@@ -53,7 +49,7 @@ export function* conclusionOf(session: Session, notes: readonly HeardNote[]): St
     session.temperament === 'pythagorean' && notes.length === session.noteCount
       ? recounted(session, analysis.scored)
       : session;
-  return {session: {...counted, digest: digestOf(session, analysis, findings)}, analysis, findings};
+  return {session: {...counted, digest: digestOf(analysis, findings)}, analysis, findings};
 }
 
 export const concludeSession = (session: Session, notes: readonly HeardNote[]) =>

@@ -8,10 +8,15 @@ import {
 export type MainScreen = 'Live' | 'History' | 'Trends' | 'Goals' | 'Settings';
 export type DrawerRoutes = Record<MainScreen, undefined>;
 
+/** A place in a piece, on which the Summary's timeline opens. */
+export interface PlaceToShow {
+  pieceId: string | null;
+  midis: readonly number[];
+}
+
 export type StackRoutes = {
   Main: NavigatorScreenParams<DrawerRoutes>;
-  /** With `atMs`, it opens at the note that began then. */
-  Summary: {sessionId: string; atMs?: number};
+  Summary: {sessionId: string; place?: PlaceToShow};
   Permission: undefined;
 };
 
@@ -22,8 +27,8 @@ export const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 export const openScreen = (screen: MainScreen) =>
   navigation.dispatch(StackActions.popTo('Main', {screen}));
 
-export const openSummary = (sessionId: string, atMs?: number) =>
-  navigation.navigate('Summary', {sessionId, atMs});
+export const openSummary = (sessionId: string, place?: PlaceToShow) =>
+  navigation.navigate('Summary', {sessionId, place});
 
 /** Closes a screen that lies over the drawer. A second tap finds nothing to close. */
 export function closeScreen(): void {
