@@ -12,7 +12,7 @@ import {
 } from '../../practice/report/sessionFigures';
 import {concludeSession} from '../../practice/sessions/conclude';
 import {
-  chanceOfEstimate,
+  pValueOf,
   chanceOfHits,
   chanceOfVarianceRatio,
 } from '../../practice/statistics/significance';
@@ -26,12 +26,10 @@ import {notesAt, times} from '../support/melodies';
 const totalsOf = notes => playedSession(notes).noteTotals;
 
 test('tail probabilities agree with the tables', () => {
-  expect(chanceOfEstimate(-2.228, 1, 10)).toBeCloseTo(0.05, 3);
+  expect(pValueOf(-2.228, 1, 10)).toBeCloseTo(0.05, 3);
   expect(chanceOfVarianceRatio(3.326, 5, 10)).toBeCloseTo(0.05, 3);
   expect(chanceOfHits(9, 10, 0.5)).toBeCloseTo(11 / 1024, 6);
-  expect([chanceOfEstimate(3, 1, 0), chanceOfEstimate(0, 0, 5), chanceOfEstimate(3, 0, 5)]).toEqual(
-    [1, 1, 0],
-  );
+  expect([pValueOf(3, 1, 0), pValueOf(0, 0, 5), pValueOf(3, 0, 5)]).toEqual([1, 1, 0]);
 });
 
 test('notes are ordered by how sure it is that they are weak, and then by distance', () => {

@@ -1,7 +1,7 @@
 import {greatest, mean, sum} from 'd3-array';
 import {LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
 import {clamp} from '../statistics/clamp';
-import {chanceOfEstimate} from '../statistics/significance';
+import {pValueOf} from '../statistics/significance';
 import {middleOf, nearerZero, sharedError, sharedLevel, type Estimate} from './level';
 import {SETTLED_STROKES, type Offsets} from './retuning';
 
@@ -126,8 +126,7 @@ function apartCents(
     Math.max(APART_CENTS.least, cents / 2, 2 * error);
   const isClear =
     cents >= Math.max(APART_CENTS.plain, 3 * error) ||
-    chanceOfEstimate(cents, error, string.freedom) <
-      APART_CHANCE[isFollowed ? 'followed' : 'alone'];
+    pValueOf(cents, error, string.freedom) < APART_CHANCE[isFollowed ? 'followed' : 'alone'];
   const least = others.length === 1 ? APART_CENTS.leastOfTwo : APART_CENTS.least;
   return string.isSurelyOpen && isClear && cents >= least ? cents : 0;
 }

@@ -1,4 +1,4 @@
-import {chanceOfEstimate} from '../statistics/significance';
+import {pValueOf} from '../statistics/significance';
 import type {Finding} from './finding';
 import type {NoteEstimate} from './noteEstimates';
 import type {Table} from './shownTable';
@@ -40,7 +40,7 @@ export function approachesOf(
       note.usualVariance,
       (note.squares - weight * gap ** 2) / (note.placings - 2),
     );
-    const chance = chanceOfEstimate(
+    const chance = pValueOf(
       gap,
       Math.sqrt(variance / weight),
       note.usualFreedom + note.placings - 2,

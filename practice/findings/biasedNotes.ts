@@ -1,6 +1,6 @@
 import {fingerOf} from '../music/fingerboard';
 import {nearerZero} from '../analysis/level';
-import {chanceOfEstimate} from '../statistics/significance';
+import {pValueOf} from '../statistics/significance';
 import type {Finding} from './finding';
 import type {Circumstances} from './handFaults';
 import {squaredErrorOf, type Aim, type NoteEstimate} from './noteEstimates';
@@ -21,7 +21,7 @@ export function biasedNotesOf(
     const isBiased =
       Math.abs(off) >= LEAST_CENTS.note &&
       table.agrees(midi, off) &&
-      chanceOfEstimate(off, error, note.freedom) < FALSE_ALARM_SHARE.biasedNote / judged.length;
+      pValueOf(off, error, note.freedom) < FALSE_ALARM_SHARE.biasedNote / judged.length;
     const {spelled, count} = table.rowOf(midi);
     const finger = inFirstPosition ? fingerOf(midi, spelled) : null;
     const cost = note.placings * off ** 2;

@@ -1,5 +1,5 @@
 import {sum} from 'd3-array';
-import {chanceOfEstimate} from '../statistics/significance';
+import {pValueOf} from '../statistics/significance';
 import {correlationOf, runDependence} from './correlation';
 import {LEAST_PLACINGS} from './thresholds';
 import type {Context, Placing} from './placings';
@@ -110,7 +110,7 @@ export function contrastOf(
   const clusterError = Math.sqrt(
     sum(xx, (own, cluster) => ((xy[cluster] - rise * own) / (weight - own)) ** 2),
   );
-  const chance = chanceOfEstimate(
+  const chance = pValueOf(
     rise,
     Math.max(plainError, clusterError),
     Math.min(freedom, clusters - 1),

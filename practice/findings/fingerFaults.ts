@@ -2,7 +2,7 @@ import {greatest, sort} from 'd3-array';
 import type {Finger} from '../music/fingerboard';
 import {meanCents, sumTotals} from '../statistics/noteTotals';
 import {nearerZero} from '../analysis/level';
-import {chanceOfEstimate} from '../statistics/significance';
+import {pValueOf} from '../statistics/significance';
 import type {Finding} from './finding';
 import {
   placingCountOf,
@@ -26,7 +26,7 @@ function offsetOf(notes: readonly NoteEstimate[], aim: Aim, table: Table) {
   const cents = nearerZero(meanOfNotes - aim.cents, meanCents(totalsOf(notes, table)));
   return {
     cents,
-    chance: chanceOfEstimate(cents, Math.sqrt(squaredError + aim.squaredError), freedom),
+    chance: pValueOf(cents, Math.sqrt(squaredError + aim.squaredError), freedom),
   };
 }
 

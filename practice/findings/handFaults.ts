@@ -3,7 +3,7 @@ import {fingerOf} from '../music/fingerboard';
 import {sharedLevel} from '../analysis/level';
 import {SLACK_CENTS} from '../analysis/noteLevels';
 import {leanOf} from '../report/sessionFigures';
-import {CHANCE_LEVEL, chanceOfEstimate} from '../statistics/significance';
+import {SIGNIFICANCE_LEVEL, pValueOf} from '../statistics/significance';
 import type {Finding} from './finding';
 import {fingerFinding} from './fingerFaults';
 import {
@@ -67,7 +67,7 @@ export function wholeHand(notes: readonly NoteEstimate[], circumstances: Circums
   }
   const cents = levelOf(notes);
   const {squaredError, freedom} = errorOfLevel(notes, circumstances.dependence);
-  const chance = chanceOfEstimate(cents, Math.sqrt(squaredError), freedom);
+  const chance = pValueOf(cents, Math.sqrt(squaredError), freedom);
   const parts = [...notesByFinger(notes, circumstances).values()]
     .filter(own => placingCountOf(own) > 2)
     .map(own => weightedMeanOf(own).cents / cents);
@@ -77,7 +77,7 @@ export function wholeHand(notes: readonly NoteEstimate[], circumstances: Circums
   const isSmall = Math.abs(cents) < LEAST_CENTS.note;
   const seen = notes.filter(note => circumstances.table.agrees(note.midi, cents));
   return {
-    aim: chance < CHANCE_LEVEL && (isSmall || isShared) ? {cents, squaredError} : NO_AIM,
+    aim: chance < SIGNIFICANCE_LEVEL && (isSmall || isShared) ? {cents, squaredError} : NO_AIM,
     isOff:
       isShared &&
       !isSmall &&

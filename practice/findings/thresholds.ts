@@ -1,7 +1,7 @@
 /**
  * The share of sessions in which each test may fire on chance alone. One that runs on every note
  * name splits its share between the names. Each test also asks for an audible size, so together
- * they fire in under CHANCE_LEVEL of sessions.
+ * they fire in under SIGNIFICANCE_LEVEL of sessions.
  */
 export const FALSE_ALARM_SHARE = {
   biasedNote: 0.018,

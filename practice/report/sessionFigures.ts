@@ -11,7 +11,7 @@ import {
   type Totals,
 } from '../statistics/noteTotals';
 import type {Session} from '../sessions/session';
-import {CHANCE_LEVEL, chanceOfEstimate, TOTALS_DEPENDENCE} from '../statistics/significance';
+import {SIGNIFICANCE_LEVEL, pValueOf, TOTALS_DEPENDENCE} from '../statistics/significance';
 
 /** Null when no open string was played, or nothing else was. */
 export function fingeredAccuracy({noteTotals, noteCount}: Session): number | null {
@@ -45,7 +45,7 @@ export function leanOf(rows: readonly Totals[]): Lean {
   const cents = meanCents(directed);
   const squaredError = (TOTALS_DEPENDENCE * spreadCents(directed) ** 2) / directed.count;
   const error = Math.sqrt(squaredError + TUNING_ERROR_CENTS ** 2);
-  const isClear = chanceOfEstimate(cents, error, directed.count - 1) < CHANCE_LEVEL;
+  const isClear = pValueOf(cents, error, directed.count - 1) < SIGNIFICANCE_LEVEL;
   // The word stands under the mean of all the notes, and must not contradict it.
   if (!isClear || cents * meanCents(sumTotals(rows)) <= 0) {
     return 'none';

@@ -1,13 +1,13 @@
 import {binomial, centralF, studentt} from 'jstat';
 
 /** Something is said only if chance alone would give it less often than this. */
-export const CHANCE_LEVEL = 0.05;
+export const SIGNIFICANCE_LEVEL = 0.05;
 
 /**
  * How often chance alone puts an estimate this far from zero, on either side (Student's t).
  * It is 1 when there are too few data to tell.
  */
-export function chanceOfEstimate(
+export function pValueOf(
   estimate: number,
   standardError: number,
   degreesOfFreedom: number,

@@ -4,7 +4,7 @@ import {cachedLabelKey} from '../history/labels';
 import type {Digest, Subject} from '../analysis';
 import type {Session} from '../sessions/session';
 import {verdictOfNote} from '../report/sessionFigures';
-import {CHANCE_LEVEL, chanceOfEstimate, TOTALS_DEPENDENCE} from '../statistics/significance';
+import {SIGNIFICANCE_LEVEL, pValueOf, TOTALS_DEPENDENCE} from '../statistics/significance';
 import type {MeantMeasure} from './series';
 import {subjectKey, totalsOfSubject} from './subjects';
 
@@ -45,7 +45,7 @@ const LEAST_TRIES = 3;
 /** About ten points of accuracy. Players see such a difference, and need to know why it isn't named. */
 const PLAIN_TO_SEE = 0.2;
 /** What was named was picked for being off, so it tends to look better next time by chance alone. */
-const GAIN_CHANCE = CHANCE_LEVEL / 2;
+const GAIN_CHANCE = SIGNIFICANCE_LEVEL / 2;
 const LEAST_GAIN_CENTS = 5;
 
 /** The log of the mean absolute cents, with its squared error from the number of notes. */
@@ -76,7 +76,7 @@ function compare({before, now}: Pair, ofDays: number, dependence: number) {
     ((dependence * from.squaredError) ** 2 / (before.count - 1) +
       (dependence * to.squaredError) ** 2 / (now.count - 1) +
       (2 * ofDays) ** 2 / (before.count + now.count));
-  const chance = chanceOfEstimate(gain, Math.sqrt(ofNotes + 2 * ofDays), freedom);
+  const chance = pValueOf(gain, Math.sqrt(ofNotes + 2 * ofDays), freedom);
   return {gain, chance, lacksNotes: ofNotes > 2 * ofDays};
 }
 
@@ -85,7 +85,7 @@ function fingerVerdictOf(pair: Pair, ofDays: number): FingerChange['verdict'] {
     return 'tooFew';
   }
   const {gain, chance, lacksNotes} = compare(pair, ofDays, TOTALS_DEPENDENCE);
-  if (chance < CHANCE_LEVEL) {
+  if (chance < SIGNIFICANCE_LEVEL) {
     return gain > 0 ? 'better' : 'worse';
   }
   return lacksNotes && Math.abs(gain) >= PLAIN_TO_SEE ? 'tooFew' : 'unclear';

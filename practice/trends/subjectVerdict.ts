@@ -1,7 +1,7 @@
 import {meanCents, NO_TOTALS, spreadCents, type Totals} from '../statistics/noteTotals';
 import type {Subject} from '../analysis/digest';
 import {verdictOfNote} from '../report/sessionFigures';
-import {chanceOfEstimate, TOTALS_DEPENDENCE} from '../statistics/significance';
+import {pValueOf, TOTALS_DEPENDENCE} from '../statistics/significance';
 import type {Attempt} from './attempts';
 import {changeOf, type Change} from './change';
 import {comparableOf} from './likeWithLike';
@@ -23,7 +23,7 @@ const LEAN_CHANCE = 0.005;
 function leansClearly(totals: Totals, side: number): boolean {
   const cents = meanCents(totals);
   const error = spreadCents(totals) * Math.sqrt(TOTALS_DEPENDENCE / totals.count);
-  return cents * side > 0 && chanceOfEstimate(cents, error, totals.count - 1) < LEAN_CHANCE;
+  return cents * side > 0 && pValueOf(cents, error, totals.count - 1) < LEAN_CHANCE;
 }
 
 /** A level rests on so many attempts at the least. */
