@@ -78,7 +78,7 @@ test('every setting takes effect at once, and is kept', async ({openApp}) => {
       noteNaming: 'german',
       temperament: 'pythagorean',
       lastBackupAt: null,
-      schemaVersion: 2,
+      schemaVersion: 3,
     });
   await page.reload();
   await expect(shown(page, 'A = 442 · ±5')).toBeVisible();

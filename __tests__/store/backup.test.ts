@@ -174,7 +174,7 @@ describe('a file that is refused changes nothing', () => {
     ['cutOff', 'nothing', () => Buffer.alloc(0)],
     ['cutOff', 'all but the last byte', file => file.subarray(0, -1)],
     ['cutOff', 'all but the last line', file => fileOf(linesOf(file).slice(0, -1))],
-    ['newer', 'a later version', inHeader({schemaVersion: 3, sessionCount: 'many'})],
+    ['newer', 'a later version', inHeader({schemaVersion: 4, sessionCount: 'many'})],
     ['oversized', 'too many sessions', inHeader({sessionCount: 50_001})],
     ['oversized', 'an endless line', file => withLine(file, 4, () => '1'.repeat(20_000_000))],
     ['oversized', '3 GB', () => ({length: 3e9})],
@@ -271,7 +271,7 @@ describe('a restore that does not finish', () => {
 
 test('data of a newer version is neither saved as a backup nor restored into', async () => {
   const {file} = await oldPhone();
-  const app = await launch(createMemoryStorage({settings: '{"schemaVersion":3}'}));
+  const app = await launch(createMemoryStorage({settings: '{"schemaVersion":4}'}));
   await app.dispatch(saveBackup());
   expect(app.getState().backup.outcome).toEqual({kind: 'storageClosed'});
   expect(await restore(app, file)).toEqual({kind: 'storageClosed'});

@@ -174,7 +174,7 @@ test.each([
   [
     'newerVersion',
     storage =>
-      storage.values.set('settings', JSON.stringify({...DEFAULT_SETTINGS, schemaVersion: 3})),
+      storage.values.set('settings', JSON.stringify({...DEFAULT_SETTINGS, schemaVersion: 4})),
   ],
   ['newerVersion', storage => storage.values.set('settings', '{"schemaVersion":7}')],
   ['unavailable', storage => (storage.isListable = false)],

@@ -4,7 +4,8 @@ import {launch, MINUTE_MS} from '../support/storeHarness';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {noteOf, sessionOf, shortHistory} from '../support/storedSessions';
 import example from '../fixtures/format-1.json';
-import currentExample from '../fixtures/format-2.json';
+import formatTwo from '../fixtures/format-2.json';
+import currentExample from '../fixtures/format-3.json';
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import {concludeSession} from '../../practice/sessions/conclude';
 import {MAX_LISTENED_MS, MAX_STORED_NOTES} from '../../practice/sessions/session';
@@ -27,7 +28,8 @@ async function opened(storage) {
 describe('the stored example', () => {
   test.each([
     [1, example],
-    [2, currentExample],
+    [2, formatTwo],
+    [3, currentExample],
   ])('of format %d opens', async (_, values) => {
     jest.setSystemTime(new Date('2027-03-10T18:10:00Z'));
     const app = await launch(exampleStorage(values));
@@ -53,7 +55,7 @@ describe('the stored example', () => {
     expect([...app.storage.values.keys()]).not.toContain(`notes:${example.deleted[0].id}`);
   });
 
-  test('of format 2 is what the app writes', async () => {
+  test('of format 3 is what the app writes', async () => {
     const {database: source, records} = await opened(exampleStorage(currentExample));
     const storage = createMemoryStorage();
     const {database: copy} = await opened(storage);

@@ -51,6 +51,7 @@ test('every figure is unchanged, and nothing is claimed that was never measured'
     expect(session).toMatchObject({
       utcOffsetMinutes: null,
       faintMs: null,
+      maskedMs: null,
       digest: {landings: null},
     });
   }
@@ -61,7 +62,7 @@ test('after a kill at any write, it opens whole, and release 1.0.0 would leave i
   await finishUpgrade(await launch(storage));
   expect(snapshots.length).toBeGreaterThan(2);
   for (const snapshot of snapshots) {
-    expect(JSON.parse(snapshot.settings).schemaVersion).toBe(2);
+    expect(JSON.parse(snapshot.settings).schemaVersion).toBe(3);
     const app = await launch(createMemoryStorage(snapshot));
     await expectShownAsBefore(app);
     await finishUpgrade(app);

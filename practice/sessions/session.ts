@@ -1,3 +1,4 @@
+import {ascending} from 'd3-array';
 import {millisecondsInMinute} from 'date-fns/constants';
 import type {HeardNote} from '../../pitch';
 import type {Key} from '../music/key';
@@ -39,6 +40,8 @@ export interface Session {
   soundingMs: number;
   /** The part in which a pitch was too faint to score. Null if that was not measured. */
   faintMs: number | null;
+  /** The part in which something louder hid the playing. Null if that was not measured. */
+  maskedMs: number | null;
   /** The part that lies within scored notes. */
   scoredMs: number;
   label: string;
@@ -83,6 +86,7 @@ export function newSession(
     activeMs: 0,
     soundingMs: 0,
     faintMs: 0,
+    maskedMs: 0,
     scoredMs: 0,
     label: '',
     state: 'recording',
@@ -97,6 +101,8 @@ export function newSession(
     pieces: null,
   };
 }
+
+export const oldestFirst = (a: Session, b: Session): number => ascending(a.startedAt, b.startedAt);
 
 /** The fields of a session that follow from its totals. */
 export function measuresOf(noteTotals: NoteTotals[]) {

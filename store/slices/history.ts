@@ -1,6 +1,5 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
-import {ascending} from 'd3-array';
-import type {Session} from '../../practice/sessions/session';
+import {oldestFirst, type Session} from '../../practice/sessions/session';
 import type {Deletion} from '../storage/DeletedNotes';
 import {allDeleted, recordsLoaded, withNewIds} from './shared';
 
@@ -41,7 +40,7 @@ function without<T extends {id: string}>(list: T[], gone: readonly {id: string}[
 
 function merged(own: Session[], more: readonly Session[]): Session[] {
   const all = withNewIds(own, more);
-  return all === own ? own : all.sort((a, b) => ascending(a.startedAt, b.startedAt));
+  return all === own ? own : all.sort(oldestFirst);
 }
 
 /** Not a `createSlice`: Immer would walk and freeze every total of thousands of sessions. */

@@ -38,6 +38,7 @@ const UPGRADES: readonly Upgrade[] = [
             ],
     }),
   },
+  {session: stored => ({...stored, maskedMs: null, digest: null, pieces: null})},
 ];
 
 export const SCHEMA_VERSION = UPGRADES.length + 1;
