@@ -22,7 +22,7 @@ const MAY_IMPORT = {
     'charts',
   ],
   web: ['pitch', 'practice', 'synth', 'locales', 'device', 'store', 'screens'],
-  cli: ['pitch', 'practice', 'format'],
+  cli: ['pitch', 'practice', 'format', 'device', 'store'],
 };
 const TOOLS = ['bench', 'e2e', 'scripts', '__tests__'];
 const FREE_OF_REACT = ['pitch', 'practice', 'synth', 'cli'];

@@ -1,26 +1,13 @@
-import {resolve} from 'node:path';
 import {hearFile} from './hearFile';
-import {jsonReport, liveEntryOf, type LiveEntry} from './jsonReport';
+import {liveEntryOf, summaryJson, type LiveEntry} from './jsonReport';
 import {ANALYZE_USAGE, parseAnalyzeOptions} from './options';
 import {printable} from './printable';
 import {createProgressLine} from './progress';
-import {reportRefusal} from './refusal';
+import {reportFileRefusal} from './refusal';
 import {readSound} from './sound/readSound';
+import {print, userPath} from './terminal';
 import {textReport} from './textReport';
 import {createWhyNoNotes} from './whyNoNotes';
-
-const BAD_FILE_EXIT_CODE = 1;
-
-/** `npm run analyze` moves to the project's root first, and keeps the user's folder in INIT_CWD. */
-function userFolder(): string {
-  const {INIT_CWD, npm_package_json, npm_lifecycle_event} = process.env;
-  const isOwnScript =
-    npm_lifecycle_event === 'analyze' && npm_package_json === resolve(__dirname, '../package.json');
-  return (isOwnScript && INIT_CWD) || process.cwd();
-}
-
-/** Waits for the reader, so that reports don't pile up in memory behind a slow one. */
-const print = (text: string) => new Promise(done => process.stdout.write(`${text}\n`, done));
 
 type Options = ReturnType<typeof parseAnalyzeOptions>;
 
@@ -28,7 +15,7 @@ async function analyzeFile(file: string, {conditions, json}: Options): Promise<v
   const live: LiveEntry[] = [];
   const whyNoNotes = createWhyNoNotes();
   const progress = createProgressLine();
-  const sound = readSound(resolve(userFolder(), file), progress.show);
+  const sound = readSound(userPath(file), progress.show);
   const hearing = await hearFile(sound, conditions, reading => {
     whyNoNotes.add(reading);
     if (json && reading.kind === 'pitch') {
@@ -36,7 +23,9 @@ async function analyzeFile(file: string, {conditions, json}: Options): Promise<v
     }
   }).finally(progress.clear);
 
-  const report = json ? jsonReport(file, hearing, live) : textReport(file, hearing);
+  const report = json
+    ? JSON.stringify({file, ...summaryJson(hearing), live})
+    : textReport(file, hearing);
   if (hearing.session.noteCount > 0) {
     await print(report);
   } else if (json) {
@@ -57,8 +46,7 @@ export async function analyze(args: string[]): Promise<void> {
     try {
       await analyzeFile(file, options);
     } catch (error) {
-      reportRefusal(file, error);
-      process.exitCode = BAD_FILE_EXIT_CODE;
+      reportFileRefusal(file, error);
     }
   }
 }

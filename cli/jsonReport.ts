@@ -44,13 +44,8 @@ const entryOf = (finding: Finding) => ({
   cents: 'cents' in finding ? toHundredths(finding.cents) : undefined,
 });
 
-export function jsonReport(
-  file: string,
-  {session, analysis, findings}: Conclusion,
-  live: LiveEntry[],
-): string {
-  return JSON.stringify({
-    file,
+export function summaryJson({session, analysis, findings}: Conclusion) {
+  return {
     a4Hz: session.a4Hz,
     toleranceCents: session.toleranceCents,
     temperament: session.temperament,
@@ -67,6 +62,19 @@ export function jsonReport(
     landings: landingsOf(analysis),
     findings: findings.map(entryOf),
     notes: analysis.notes.map(({heard, midi}) => ({...heard, meantMidi: midi})),
-    live,
-  });
+  };
 }
+
+export const piecesJson = ({session}: Conclusion) =>
+  (session.pieces ?? [])
+    .flatMap(({pieceId, spans}) => spans.map(span => ({piece: pieceId, ...span})))
+    .sort((a, b) => a.fromMs - b.fromMs);
+
+/** Each place is given where it first went wrong. */
+export const placesJson = ({analysis: {notes}, findings}: Conclusion) =>
+  findings
+    .filter(finding => finding.kind === 'place')
+    .map(({atMs: [fromMs], midis}) => {
+      const first = notes.findIndex(({heard}) => heard.startMs === fromMs);
+      return {fromMs, toMs: notes[first + midis.length - 1].heard.startMs};
+    });

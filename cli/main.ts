@@ -3,6 +3,7 @@ import {Refusal, reportRefusal} from './refusal';
 const USAGE = `Usage: violin-intonation COMMAND
 
   analyze [OPTIONS] FILE...  score the violin playing in sound files (see analyze --help)
+  review [--json] FILE       print what Trends and the Summaries say of a backup
   web [--port N]             serve the app to a browser on this computer`;
 
 const USAGE_EXIT_CODE = 2;
@@ -12,6 +13,8 @@ async function run([command, ...args]: string[]): Promise<void> {
   switch (command) {
     case 'analyze':
       return (require('./analyze') as typeof import('./analyze')).analyze(args);
+    case 'review':
+      return (require('./review') as typeof import('./review')).review(args);
     case 'web':
       return (require('./serve') as typeof import('./serve')).serve(args);
     case '--help':
@@ -21,7 +24,7 @@ async function run([command, ...args]: string[]): Promise<void> {
       process.exitCode = USAGE_EXIT_CODE;
       return console.error(USAGE);
     default:
-      throw new Refusal(`unknown command '${command}'; the commands are analyze and web`);
+      throw new Refusal(`unknown command '${command}'; the commands are analyze, review and web`);
   }
 }
 

@@ -12,6 +12,13 @@ export function reportRefusal(subject: string, error: unknown): void {
   console.error(printable(`${subject}: ${error.message}`));
 }
 
+const BAD_FILE_EXIT_CODE = 1;
+
+export function reportFileRefusal(file: string, error: unknown): void {
+  reportRefusal(file, error);
+  process.exitCode = BAD_FILE_EXIT_CODE;
+}
+
 export function parseOrRefuse<Config extends ParseArgsConfig>(config: Config) {
   try {
     return parseArgs(config);

@@ -72,8 +72,16 @@ function tableLines({rows: totals, referenceCents, conditions}: Analysis): strin
   ];
 }
 
+/** The app's text for a terminal, where its no-break spaces would only defeat grep. */
+export const plainText = (text: string): string =>
+  text
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .split('\n')
+    .map(printable)
+    .join('\n');
+
 /** The app's Summary, in its own English words. */
-export function textReport(file: string, {session, analysis, findings}: Conclusion): string {
+export function textReport(title: string, {session, analysis, findings}: Conclusion): string {
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
@@ -87,6 +95,5 @@ export function textReport(file: string, {session, analysis, findings}: Conclusi
     ...(session.noteCount > 0 ? [tableLines(analysis)] : []),
   ];
   const report = sections.map(lines => `${lines.join('\n')}\n`).join('\n');
-  // The app's no-break spaces would only defeat grep here.
-  return `${printable(file)}\n${report.replace(/[\u00a0\u202f]/g, ' ')}`;
+  return `${printable(title)}\n${plainText(report)}`;
 }

@@ -1,31 +1,12 @@
 import audioType from 'audio-type';
 import {CustomSource} from 'mediabunny';
-import {access, constants, open, stat} from 'node:fs/promises';
-import {getSystemErrorMap} from 'node:util';
+import {open} from 'node:fs/promises';
 import {Refusal} from '../refusal';
+import {sizeOfUsableFile} from '../usableFile';
 
 /** Enough to tell every format by its first bytes. */
 const START_BYTES = 4096;
 const RIFF_SIZE_FIELD = {start: 4, end: 8};
-
-async function sizeOfUsableFile(path: string): Promise<number> {
-  const file = await access(path, constants.R_OK)
-    .then(() => stat(path))
-    .catch(({errno = 0, message}: NodeJS.ErrnoException) => {
-      throw new Refusal(getSystemErrorMap().get(errno)?.[1] ?? message);
-    });
-  if (!file.isFile()) {
-    throw new Refusal(
-      file.isDirectory()
-        ? 'is a folder, not a sound file'
-        : 'is a pipe or a device; save the sound as a file first',
-    );
-  }
-  if (file.size === 0) {
-    throw new Refusal('is empty');
-  }
-  return file.size;
-}
 
 /** Where an AIFF's COMM chunk gives the bits of a sample. */
 const AIFF_SAMPLE_BITS_AT = 14;
@@ -47,7 +28,7 @@ export type SoundFile = Awaited<ReturnType<typeof openSoundFile>>;
 
 /** Its `format` goes by its content, whatever its name says. */
 export async function openSoundFile(path: string) {
-  const size = await sizeOfUsableFile(path);
+  const size = await sizeOfUsableFile(path, 'sound');
   const file = await open(path);
 
   async function readBytes(start: number, end: number): Promise<Buffer> {

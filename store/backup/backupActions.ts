@@ -94,9 +94,14 @@ export const openBackup = (): Thunk<Promise<void>> => async (dispatch, getState,
     const onProgress = dispatch(begin('checking'));
     await dispatch(openStorage());
     const ownIds = new Set(getState().history.sessions.map(({id}) => id));
-    const contents = await checkBackup(file, ownIds, onProgress);
+    let newSessionCount = 0;
+    const checked = await checkBackup(
+      file,
+      ({id}) => (newSessionCount += ownIds.has(id) ? 0 : 1),
+      onProgress,
+    );
     onProgress(1);
-    dispatch(backupMoved({step: 'confirming', contents}));
+    dispatch(backupMoved({step: 'confirming', contents: {...checked, newSessionCount}}));
   } catch (error) {
     await dispatch(endRestore(faultOf(error, 'unreadable')));
   }

@@ -108,9 +108,9 @@ export interface BackupContents {
 /** Checks all of a backup, down to each note, and keeps none of it. */
 export async function checkBackup(
   file: IncomingFile,
-  ownIds: ReadonlySet<string>,
+  onSession: (session: Session, blocks: NoteBlocks) => void,
   onProgress: OnProgress,
-): Promise<BackupContents> {
+): Promise<Omit<BackupContents, 'newSessionCount'>> {
   const ids = new Set<string>();
   const days = {first: Infinity, last: -Infinity};
   const {savedAt, goals} = await readBackup(
@@ -119,6 +119,7 @@ export async function checkBackup(
       sound(!ids.has(session.id));
       sound(blocks.every((text, block) => text === null || rowsOfBlock(text, block, session)));
       ids.add(session.id);
+      onSession(session, blocks);
       days.first = Math.min(days.first, session.localDay);
       days.last = Math.max(days.last, session.localDay);
     },
@@ -127,7 +128,6 @@ export async function checkBackup(
   return {
     savedAt,
     sessionCount: ids.size,
-    newSessionCount: [...ids].filter(id => !ownIds.has(id)).length,
     goalCount: goals.length,
     days: ids.size > 0 ? days : null,
   };

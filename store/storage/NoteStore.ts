@@ -38,6 +38,13 @@ export function rowsOfBlock(text: string | null, block: number, {noteCount}: Not
   return arePackedNotes(rows) && rows.length === expected ? rows : null;
 }
 
+export function notesOfBlocks(blocks: NoteBlocks, owner: NoteOwner): LoadedNotes {
+  const notes = blocks.flatMap(
+    (text, block) => rowsOfBlock(text, block, owner)?.map(unpackNote) ?? [],
+  );
+  return {notes, damaged: notes.length !== storedCount(owner.noteCount)};
+}
+
 /** Each session's notes, packed as integers in blocks. */
 export class NoteStore {
   constructor(private readonly queue: WriteQueue) {}
@@ -61,11 +68,7 @@ export class NoteStore {
   }
 
   async read(owner: NoteOwner): Promise<LoadedNotes> {
-    const blocks = await this.readBlocks(owner);
-    const notes = blocks.flatMap(
-      (text, block) => rowsOfBlock(text, block, owner)?.map(unpackNote) ?? [],
-    );
-    return {notes, damaged: notes.length !== storedCount(owner.noteCount)};
+    return notesOfBlocks(await this.readBlocks(owner), owner);
   }
 
   readBlocks(owner: NoteOwner): Promise<NoteBlocks> {

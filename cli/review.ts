@@ -1,0 +1,94 @@
+import {periodTextOf} from '../format/periodText';
+import {localDayOf} from '../practice/calendar/localDay';
+import {conclusionOf, type Conclusion} from '../practice/sessions/conclude';
+import type {Session} from '../practice/sessions/session';
+import {finish} from '../practice/steps';
+import {countedSessions, rangeWithATrend, trendsOf} from '../practice/trends';
+import {noteReportOf} from '../practice/trends/noteReport';
+import {piecesJson, placesJson, summaryJson} from './jsonReport';
+import {loadBackup, type LoadedBackup} from './loadBackup';
+import {parseOrRefuse, Refusal, reportFileRefusal} from './refusal';
+import {print, userPath, write} from './terminal';
+import {plainText, textReport} from './textReport';
+import {words} from './words';
+
+const USAGE = `Usage: violin-intonation review [--json] FILE.backup
+
+Prints what Trends says of a whole backup, and then each session's Summary, newest first.
+
+  --json      one line of JSON, with every note, piece and weak place
+  -h, --help  this text`;
+
+/** Goes through the sessions, oldest first, and gives the history as the app would hold it. */
+async function analyseHistory(
+  backup: LoadedBackup,
+  onSession: (conclusion: Conclusion) => unknown,
+): Promise<Session[]> {
+  const history: Session[] = [];
+  for (const stored of backup.sessions) {
+    const {notes, damaged} = backup.notesOf(stored);
+    const conclusion = finish(conclusionOf(stored, notes));
+    history.push(damaged ? stored : conclusion.session);
+    await onSession(conclusion);
+  }
+  return history;
+}
+
+/** Null if too few sessions count. */
+function wholeTrendsOf(history: readonly Session[]) {
+  const today = localDayOf(new Date());
+  const sessions = countedSessions(history, null);
+  return rangeWithATrend(sessions, 'all', today) ? trendsOf(sessions, 'all', today) : null;
+}
+
+/** Each session is printed as it is done, so that years of notes never lie in one string. */
+async function printJson(backup: LoadedBackup) {
+  let count = 0;
+  await write('{"sessions":[');
+  const history = await analyseHistory(backup, conclusion => {
+    const {id, startedAt, label, leftOut} = conclusion.session;
+    const entry = {
+      ...{id, startedAt, label, leftOut},
+      ...summaryJson(conclusion),
+      pieces: piecesJson(conclusion),
+      places: placesJson(conclusion),
+    };
+    return write((count++ > 0 ? ',' : '') + JSON.stringify(entry));
+  });
+  const verdict = wholeTrendsOf(history)?.verdict.kind ?? 'tooEarly';
+  await print(`],"verdict":${JSON.stringify(verdict)}}`);
+}
+
+async function printText(backup: LoadedBackup) {
+  const summaries: string[] = [];
+  const history = await analyseHistory(backup, conclusion => {
+    const {session} = conclusion;
+    const title = [words.moment(session, true), session.label, session.leftOut && 'not in Trends'];
+    summaries.push(textReport(title.filter(Boolean).join(' · '), conclusion));
+  });
+  const trends = wholeTrendsOf(history);
+  const period = trends
+    ? plainText(periodTextOf(trends, noteReportOf(trends.dated), true, words))
+    : 'Too few sessions for a trend.';
+  await write([`${period}\n`, ...summaries.reverse()].join('\n────────\n\n'));
+}
+
+export async function review(args: string[]): Promise<void> {
+  const {values, positionals: files} = parseOrRefuse({
+    args,
+    allowPositionals: true,
+    options: {json: {type: 'boolean'}, help: {type: 'boolean', short: 'h'}},
+  });
+  if (values.help) {
+    await print(USAGE);
+    return;
+  }
+  if (files.length !== 1) {
+    throw new Refusal('name one backup file; see review --help');
+  }
+  try {
+    await (values.json ? printJson : printText)(await loadBackup(userPath(files[0])));
+  } catch (error) {
+    reportFileRefusal(files[0], error);
+  }
+}
