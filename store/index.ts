@@ -23,3 +23,4 @@ export {pauseSession, stopSession} from './session/sessionActions';
 export {changeSettings} from './settingsActions';
 export {dismissStorageNotice, selectStorageNotice} from './slices/app';
 export {RECENT_NOTE_COUNT, selectIsAsking} from './slices/live';
+export {selectPieces} from './slices/pieces';

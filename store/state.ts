@@ -11,10 +11,11 @@ import {backup} from './slices/backup';
 import {goals} from './slices/goals';
 import {history} from './slices/history';
 import {live} from './slices/live';
+import {pieces} from './slices/pieces';
 import {settings} from './slices/settings';
 import type {Database, Records} from './storage/Database';
 
-export const reducer = combineReducers({app, settings, history, goals, live, backup});
+export const reducer = combineReducers({app, settings, history, pieces, goals, live, backup});
 
 /** What the thunks work with that is not data, and so is kept out of Redux. */
 export interface Services {
