@@ -1,4 +1,4 @@
-// These ship ES modules or Flow, so Babel has to read them.
+// These ship ES modules or Flow, so they have to be compiled.
 const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -17,24 +17,38 @@ const untranspiled = [
 ];
 
 const shared = {
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/build'],
+  // Looking up a global through Jest's sandbox is slow, and numerical code does it constantly.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Array', 'Float64Array'],
+};
+
+const ON_BOTH_PHONES = '**/__tests__/{app,device}/*.test.{ts,tsx}';
+const ON_ONE_PHONE = '**/__tests__/*/{onPhone.test.ts,projects.test.ts,*.test.tsx}';
+
+/** The platform decides which of React Native's files are loaded, as it does in Metro. */
+const phone = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  testMatch,
   preset: '@react-native/jest-preset',
   transform: {'\\.mjs$': 'babel-jest'},
   resolver: 'react-native-reanimated/jest/resolver',
-  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
-  modulePathIgnorePatterns: ['<rootDir>/build'],
-  // Looking up a global through Jest's sandbox is slow, and the simulations call Math constantly.
-  sandboxInjectedGlobals: ['Math'],
-};
-
-/** The platform decides which of React Native's files are loaded, as it does in Metro. */
-const project = (platform, folders) => ({
-  ...shared,
-  displayName: platform,
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
-  testMatch: [`<rootDir>/__tests__/${folders}/*.test.{ts,tsx}`],
 });
 
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/__tests__/*/*.test.ts', `!${ON_BOTH_PHONES}`, `!${ON_ONE_PHONE}`],
+  transform: {'\\.(m?js|tsx?)$': '<rootDir>/scripts/jestTransform.js'},
+};
+
 module.exports = {
-  projects: [project('ios', '**'), project('android', '{app,device}')],
+  projects: [
+    node,
+    phone('ios', [ON_BOTH_PHONES, ON_ONE_PHONE]),
+    phone('android', [ON_BOTH_PHONES]),
+  ],
   testTimeout: 120_000,
 };

@@ -20,6 +20,7 @@ const mockPhone = {
 };
 export const phone = mockPhone;
 
+jest.mock('react-native', () => ({AppState: {}}));
 jest.mock('../../device/storage', () => ({
   askToKeepStorage: () => (mockPhone.askedToKeepStorage = true),
 }));
