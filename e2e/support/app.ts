@@ -5,7 +5,7 @@ import {openBrowser, type AppOptions} from './browser';
 
 export {expect};
 
-/** `openApp` gives a page with empty storage. An uncaught error in it fails the test. */
+/** `openApp` gives a page with empty storage. An uncaught or logged error fails the test. */
 export const test = base.extend<{openApp: (options?: AppOptions) => Promise<Page>}>({
   openApp: async ({}, provide) => {
     const opened = [];

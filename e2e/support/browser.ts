@@ -51,8 +51,9 @@ export async function openBrowser(address: string, options: AppOptions = {}) {
     await context.grantPermissions(microphone === 'granted' ? ['microphone'] : []);
   }
   const page = await context.newPage();
-  const errors: Error[] = [];
-  page.on('pageerror', error => errors.push(error));
+  const errors: string[] = [];
+  context.on('weberror', thrown => errors.push(String(thrown.error().stack)));
+  context.on('console', message => message.type() === 'error' && errors.push(message.text()));
   await page.goto(address + query);
   await page.getByTestId('live-state').waitFor({timeout: 90_000});
 
