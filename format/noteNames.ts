@@ -84,9 +84,10 @@ export function createNoteNames(
   const noteName = (midi: number, spelled: HowSpelled = null): string =>
     pitchName(midi, spelled) + noteParts(midi, spelled).octave;
 
-  /** As the key spells it. With no key "A♯4/B♭4", since the piece may need either. */
+  /** As the key spells it. With no key "A♯4/B♭4", unless the player chose flats. */
   function bothSpellings(midi: number, spelled: Spelled | null = null): string {
-    return [...new Set(SPELLINGS.map(plain => noteName(midi, spelled ?? plain)))].join('/');
+    const spellings = spelling === 'flats' ? [spelling] : SPELLINGS;
+    return [...new Set(spellings.map(plain => noteName(midi, spelled ?? plain)))].join('/');
   }
 
   /** "F♯". German writes the tonic of a minor key in lower case. */

@@ -1,7 +1,6 @@
 import {isSameKey, type Key} from '../practice/music/key';
 import {tidyLabel} from '../practice/sessions/label';
 import type {Session} from '../practice/sessions/session';
-import {keyOfLabel} from '../practice/sessions/sessionKey';
 import {concluded} from './digests';
 import {reopenGoalsMetBy, settleGoals} from './goalActions';
 import {saveSession} from './saving';
@@ -46,16 +45,15 @@ export const setSessionKey =
     }
   };
 
-/** A session with no key takes the one that was last chosen for its new label. */
+/** A label brings no key: "Scales" are in many, and a key can change the score. */
 export const labelSession =
   (id: string, typed: string): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     const session = selectSession(getState(), id);
     const label = tidyLabel(typed);
     if (session && session.label !== label) {
-      const key = session.key ? null : keyOfLabel(getState().history.sessions, label);
       dispatch(sessionsChanged([{...session, label}]));
-      await dispatch(key ? setSessionKey(id, key) : saveSession());
+      await dispatch(saveSession());
     }
   };
 

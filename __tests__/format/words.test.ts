@@ -25,6 +25,8 @@ test.each([
 
 test('a black key has two spellings, and a spoken name', () => {
   expect([70, 71].map(midi => english.bothSpellings(midi))).toEqual(['A♯4/B♭4', 'B4']);
+  const inFlats = createWords('en', {noteNaming: 'language', spelling: 'flats'});
+  expect(inFlats.bothSpellings(70)).toBe('B♭4');
   expect([70, 71].map(midi => english.spokenNote(midi))).toEqual(['A sharp 4', 'B 4']);
 });
 

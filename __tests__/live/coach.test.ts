@@ -8,14 +8,14 @@ const PASSAGE = [69, 73, 76, 81, 83, 86, 85, 83, 81];
 function rehearse(knows = {}) {
   const notes = [];
   const coach = createCoach(() => notes);
-  const judgeWith = (more = {}, keyIsChosen = false) => ({
+  const judgeWith = (more = {}, key = null) => ({
     follower: {
       ...createFollower({a4Hz: 440, toleranceCents: 10, temperament: 'equal', key: null}),
       ...knows,
       ...more,
     },
     toleranceCents: 10,
-    keyIsChosen,
+    key,
   });
   const usualJudge = judgeWith();
   let nowMs = 0;
@@ -103,6 +103,6 @@ describe('an offer', () => {
 
   test('of the key is not made when one is chosen', () => {
     const {rest, judgeWith} = rehearse({key: () => G_MAJOR});
-    expect(rest(5000, judgeWith({}, true))).toBeNull();
+    expect(rest(5000, judgeWith({}, G_MAJOR))).toBeNull();
   });
 });

@@ -15,7 +15,7 @@ const [G_SHARP_3, A3, D4, F4, F_SHARP_4, A4] = [56, 57, 62, 65, 66, 69];
 
 function judgeOf({key = null, temperament = 'equal', toleranceCents = 10} = {}) {
   const follower = createFollower({a4Hz: 440, toleranceCents, temperament, key});
-  return {follower, toleranceCents, keyIsChosen: key !== null};
+  return {follower, toleranceCents, key};
 }
 
 /** As after a beginner's scales: whatever lies at G♯3 is a flat A under the first finger. */

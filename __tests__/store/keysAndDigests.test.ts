@@ -10,7 +10,7 @@ import {
   loadNotes,
   pauseSession,
   retuneRunning,
-  runningNotes,
+  runningMeter,
   selectPendingDigests,
   selectSession,
   setSessionKey,
@@ -36,26 +36,31 @@ test('a key and label chosen before Start survive a kill, and end with the sessi
   });
 });
 
-test('a label gives its latest key to a session that has none', async () => {
+test('a label brings no key, so it changes no score', async () => {
   const app = await launch();
-  const ids = [];
-  for (const key of [D_MINOR, A_MAJOR, null]) {
-    ids.push(await practise(app, [0]));
-    await app.dispatch(setSessionKey(ids.at(-1), key));
-    await app.dispatch(labelSession(ids.at(-1), key ? 'Kreutzer 2' : 'kreutzer  2'));
-  }
-  const {sessions} = (await launch(app.storage)).getState().history;
-  expect(sessions.map(({key}) => key)).toEqual([D_MINOR, A_MAJOR, A_MAJOR]);
-  expect(sessions[2].digest.key).toEqual(A_MAJOR);
+  await app.dispatch(changeSettings({temperament: 'pythagorean'}));
+  const [first, second] = [await practise(app, [0]), await practise(app, [0])];
+  await app.dispatch(setSessionKey(first, {signature: -6, mode: 'major'}));
+  await app.dispatch(labelSession(first, 'Scales'));
+  const before = selectSession(app.getState(), second);
+  await app.dispatch(labelSession(second, 'Scales'));
+  expect(selectSession(app.getState(), second)).toEqual({...before, label: 'Scales'});
+});
+
+test('Stop in silence keeps the key and the piece that were chosen', async () => {
+  const app = await launch();
+  await app.dispatch(chooseKey(A_MAJOR, 'Scale'));
+  await practise(app, []);
+  expect(app.getState().live).toMatchObject({session: null, key: A_MAJOR, label: 'Scale'});
 });
 
 test('another A measures the running session again, on disk too', async () => {
   const first = await launch();
   await first.dispatch(startSession());
   await play(Array(1200).fill(11.8), 4000);
-  const before = first.dispatch(runningNotes());
+  const before = first.dispatch(runningMeter()).notes;
   await first.dispatch(retuneRunning(443));
-  expect(first.dispatch(runningNotes())).not.toBe(before);
+  expect(first.dispatch(runningMeter()).notes).not.toBe(before);
   const measured = {a4Hz: 443, noteCount: 1200, inTuneCount: 1200, sharpCount: 0, listenedMs: 4000};
   expect(first.getState().live).toMatchObject({phase: 'listening', session: measured});
 

@@ -5,7 +5,14 @@ import {useWords} from '../../format/useWords';
 import {isSameKey, KEYS, type Key} from '../../practice/music/key';
 import {piecesOf} from '../../practice/history/labels';
 import {keyOfLabel} from '../../practice/sessions/sessionKey';
-import {chooseKey, runningFollower, useAppDispatch, useAppSelector} from '../../store';
+import {
+  acceptKey,
+  chooseKey,
+  runningMeter,
+  selectLiveKey,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
 import {openScreen} from '../shell/routes';
 
 const RECENT_PIECES = 5;
@@ -72,10 +79,10 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
 export function KeyPicker({tuningText, onClose}: {tuningText: string; onClose: () => void}) {
   const {t, keyName} = useWords();
   const dispatch = useAppDispatch();
-  const chosen = useAppSelector(({live}) => live.key);
-  const [heard] = useState(() => (chosen ? null : dispatch(runningFollower())?.key()));
+  const chosen = useAppSelector(selectLiveKey);
+  const [heard] = useState(() => (chosen ? null : dispatch(runningMeter())?.follower.key()));
 
-  function chooseAndClose(key: Key | null, label?: string) {
+  function chooseAndClose(key: Key | null, label: string) {
     dispatch(chooseKey(key, label));
     onClose();
   }
@@ -97,7 +104,10 @@ export function KeyPicker({tuningText, onClose}: {tuningText: string; onClose: (
         <Button
           icon="ear-hearing"
           label={t('live.offer.useKey', {key: keyName(heard)})}
-          onPress={() => chooseAndClose(heard)}
+          onPress={() => {
+            dispatch(acceptKey(heard));
+            onClose();
+          }}
         />
       )}
       <RecentPieces onChoose={chooseAndClose} />

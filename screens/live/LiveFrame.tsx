@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {useAppSelector} from '../../store';
+import {selectLiveKey, useAppSelector} from '../../store';
 import {TOUCH_DP, useTextScale} from '../../theme';
 import {Screen} from '../shell/Screen';
 import {inside, rowsOf} from './box';
@@ -30,7 +30,7 @@ export function LiveFrame({children}: PropsWithChildren) {
   const a4Hz = useAppSelector(({live, settings}) => (live.session ?? settings).a4Hz);
   const toleranceCents = useAppSelector(selectTolerance);
   const tuningText = tuning({a4Hz, toleranceCents});
-  const key = useAppSelector(({live}) => live.key);
+  const key = useAppSelector(selectLiveKey);
   const keyText = key ? keyName(key) : t('live.key.any');
 
   const title = t('screens.Live');

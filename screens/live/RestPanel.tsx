@@ -1,6 +1,6 @@
 import React from 'react';
 import {useWords} from '../../format/useWords';
-import {chooseKey, retuneRunning, useAppDispatch} from '../../store';
+import {acceptKey, retuneRunning, useAppDispatch} from '../../store';
 import {useTextScale} from '../../theme';
 import {rowsOf, type Box} from './box';
 import type {Offer, RestNews} from './coach';
@@ -17,7 +17,7 @@ function OfferMessage({box, offer}: {box: Box; offer: Offer}) {
   const {text, label} = wordOffer(offer, useWords());
   function onPress() {
     if (offer.kind === 'key') {
-      dispatch(chooseKey(offer.key));
+      dispatch(acceptKey(offer.key));
     } else if (offer.kind === 'a4') {
       dispatch(retuneRunning(offer.a4Hz));
     }

@@ -2,7 +2,7 @@ import React, {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import {useAppSelector} from '../../store';
+import {selectLiveKey, useAppSelector} from '../../store';
 import {FONTS, useTextScale} from '../../theme';
 import {useAnnouncement} from '../shell/announce';
 import {inside, type Box} from './box';
@@ -49,7 +49,7 @@ export function Stage({box, feed, news}: StageProps) {
   const {t} = words;
   const theme = useTheme();
   const textScale = useTextScale();
-  const key = useAppSelector(({live}) => live.key);
+  const key = useAppSelector(selectLiveKey);
   const paused = useAppSelector(({live}) => live.session?.state === 'paused');
   const reason = useAppSelector(({live}) => live.pauseReason);
   const isSlowToOpen = useIsSlowToOpen();

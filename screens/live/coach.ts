@@ -53,8 +53,8 @@ export function createCoach(notesSoFar: () => readonly HeardNote[]) {
     return tries.tracker.atRest();
   }
 
-  function nextOffer({follower, keyIsChosen}: Judge): Offer | null {
-    const key = keyIsChosen ? null : follower.key();
+  function nextOffer({follower, key: keyInUse}: Judge): Offer | null {
+    const key = keyInUse ? null : follower.key();
     const offers: (Offer | null)[] = [follower.tuningOffer(), key && {kind: 'key', key}];
     return offers.find(offer => offer && !said.has(subjectOf(offer))) ?? null;
   }

@@ -2,7 +2,7 @@
 import {toTenths, type Hint, type PitchReading, type Reading} from '../../pitch';
 import type {Finger} from '../../practice/music/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../../practice/music/intonation';
-import type {Spelled} from '../../practice/music/key';
+import {isInKey, spell, type Key, type Spelled} from '../../practice/music/key';
 import type {Follower} from '../../practice/analysis';
 import {pureIntervalCents} from '../../practice/music/temperament';
 
@@ -13,7 +13,8 @@ const PURE_WITHIN_CENTS = 4;
 export interface Judge {
   follower: Follower;
   toleranceCents: number;
-  keyIsChosen: boolean;
+  /** Chosen by the player, or accepted from an offer. */
+  key: Key | null;
 }
 
 export interface SpelledNote {
@@ -59,11 +60,17 @@ export const BLANK_DISPLAY: Display = {pitch: null, hint: null};
 
 type Pitch = Pick<PitchReading, 'midi' | 'cents'>;
 
-/** It is spelled like the large note: as Settings says, until the player chooses a key. */
+/** Without a key, Settings spells the note. */
+const namedIn = (key: Key | null, midi: number) => ({
+  midi,
+  spelled: key && spell(midi, key),
+  isInKey: !key || isInKey(midi, key),
+});
+
 export function meantNoteOf(pitch: Pitch, judge: Judge): MeantNote {
-  const {midi, spelled, cents, isInKey} = judge.follower.meaningOf(pitch.midi, pitch.cents);
+  const {midi, cents} = judge.follower.meaningOf(pitch.midi, pitch.cents);
   const intonation = intonationOf(toTenths(cents), judge.toleranceCents);
-  return {midi, spelled: judge.keyIsChosen ? spelled : null, cents, isInKey, intonation};
+  return {...namedIn(judge.key, midi), cents, intonation};
 }
 
 function doubleStopOf(first: Pitch, second: Pitch, judge: Judge): DoubleStop {
@@ -95,12 +102,12 @@ export function displayOf(reading: Reading, judge: Judge): Display {
   if (reading.kind !== 'pitch') {
     return {pitch: null, hint: hintOf(reading, judge)};
   }
-  const {follower, toleranceCents, keyIsChosen} = judge;
+  const {follower, toleranceCents, key} = judge;
   const {second} = reading;
   const meant = follower.meaningOf(reading.midi, reading.cents);
   const isFarOff = meant.midi !== reading.midi;
 
-  const midi = keyIsChosen ? meant.midi : reading.midi;
+  const midi = key ? meant.midi : reading.midi;
   const targetCents = follower.targetCents(midi);
   // Rounded, so that a sum of tenths cannot stray over the band's edge.
   const offCents = toTenths(reading.cents + 100 * (reading.midi - midi) - targetCents);
@@ -109,12 +116,10 @@ export function displayOf(reading: Reading, judge: Judge): Display {
 
   return {
     pitch: {
-      midi,
-      spelled: keyIsChosen ? meant.spelled : null,
+      ...namedIn(key, midi),
       cents: Math.round(targetCents) + wholeCents(offCents, toleranceCents),
       targetCents: Math.round(targetCents),
       intonation,
-      isInKey: meant.isInKey,
       farOff: isFarOff
         ? {
             midi: meant.midi,

@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {REST_MS} from '../../practice/tries';
 import {
-  runningNotes,
+  runningMeter,
   subscribeToNotes,
   subscribeToReadings,
   useAppDispatch,
@@ -16,7 +16,7 @@ export function useRestNews(judge: Judge | null, isInView: boolean): RestNews | 
   const sessionId = useAppSelector(({live}) => live.session?.id);
   const paused = useAppSelector(({live}) => live.session?.state === 'paused');
   const coach = useMemo(
-    () => (sessionId ? createCoach(() => dispatch(runningNotes())) : null),
+    () => (sessionId ? createCoach(() => dispatch(runningMeter())?.notes ?? []) : null),
     [dispatch, sessionId],
   );
   const [news, setNews] = useState<RestNews | null>(null);

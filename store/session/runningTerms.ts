@@ -1,25 +1,16 @@
-import type {HeardNote} from '../../pitch';
 import type {Key} from '../../practice/music/key';
 import {tidyLabel} from '../../practice/sessions/label';
-import type {Follower} from '../../practice/analysis';
+import type {SessionMeter} from '../../practice/sessions/SessionMeter';
 import {changeSettings} from '../settingsActions';
 import {liveChanged} from '../slices/live';
 import type {Thunk} from '../state';
 import {checkpoint} from './sessionActions';
 
-const NO_NOTES: readonly HeardNote[] = [];
-
-/** One growing array, until the session ends or is measured at another A. */
-export const runningNotes =
-  (): Thunk<readonly HeardNote[]> =>
+/** Its notes and follower are always up to date. Another key or A replaces them. */
+export const runningMeter =
+  (): Thunk<Readonly<Pick<SessionMeter, 'notes' | 'follower'>> | null> =>
   (_, __, {running}) =>
-    running?.meter.notes ?? NO_NOTES;
-
-/** It has been given every note so far. Another key or A makes another follower. */
-export const runningFollower =
-  (): Thunk<Follower | null> =>
-  (_, __, {running}) =>
-    running?.meter.follower ?? null;
+    running?.meter ?? null;
 
 /** For the running session, or else the next. A label given here becomes that session's. */
 export const chooseKey =
@@ -27,9 +18,12 @@ export const chooseKey =
   (dispatch, getState, {running}) => {
     const label = tidyLabel(typedLabel ?? getState().live.label);
     running?.meter.nameAs(key, label);
-    dispatch(liveChanged({key, label, ...running?.measured}));
+    dispatch(liveChanged({key, label, acceptedKey: null, ...running?.measured}));
     return dispatch(checkpoint());
   };
+
+/** Takes up a key that the app offered, until the music leaves it. */
+export const acceptKey = (acceptedKey: Key) => liveChanged({acceptedKey});
 
 /** Sets the A, and measures the running session again from its first note. */
 export const retuneRunning =

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
 import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/sessions/session';
+import {keyStillPlayed} from '../../practice/sessions/sessionKey';
 import {concluded} from '../digests';
 import {notify, type CompletionCause} from '../events';
 import {addSessions} from '../historyActions';
@@ -64,6 +65,7 @@ export const completeSession =
     const session = endedAt(running.writeNotes(database.notes), atMs);
     if (session.noteCount === 0) {
       dispatch(checkpointDropped(session.id));
+      dispatch(liveChanged({key: session.key, label: session.label}));
       notify({kind: 'nothingHeard'});
     } else {
       const storedNotes = running.meter.notes.slice(0, MAX_STORED_NOTES);
@@ -98,7 +100,10 @@ export const beginListening = (): Thunk => (dispatch, getState, services) => {
   }));
   dispatch(liveChanged({...running.measured, phase: 'opening', pauseReason: null}));
   running.listen({
-    onProgress: () => dispatch(liveChanged({...running.measured, phase: 'listening'})),
+    onProgress: () => {
+      const acceptedKey = keyStillPlayed(getState().live.acceptedKey, running.meter);
+      dispatch(liveChanged({...running.measured, acceptedKey, phase: 'listening'}));
+    },
     onCheckpointDue: () => dispatch(checkpoint()),
     onTimeLimit: () => dispatch(completeSession('timeLimit')),
     onInterrupted: reason => {

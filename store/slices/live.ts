@@ -42,6 +42,8 @@ interface LiveState {
   access: MicrophoneAccess | null;
   /** Chosen for the running session, or for the next. */
   key: Key | null;
+  /** A key that the app heard and offered. It names the notes on Live, and is not stored. */
+  acceptedKey: Key | null;
   label: string;
 }
 
@@ -52,6 +54,7 @@ const initialState: LiveState = {
   pauseReason: null,
   access: null,
   key: null,
+  acceptedKey: null,
   label: '',
 };
 
@@ -64,6 +67,9 @@ export const isMicrophoneOn = (phase: Phase): boolean =>
 /** The permission screen is wanted. */
 export const selectIsAsking = ({live: {phase}}: {live: LiveState}): boolean =>
   phase === 'prompting' || phase === 'asking';
+
+export const selectLiveKey = (state: {live: LiveState}): Key | null =>
+  state.live.key ?? state.live.acceptedKey;
 
 export function live(state = initialState, action: Action): LiveState {
   if (liveChanged.match(action)) {
