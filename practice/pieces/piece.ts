@@ -24,4 +24,8 @@ export interface PlayedPiece {
   /** In order. Another piece, or tuning, lies between two spans. */
   spans: TimeSpan[];
   figures: Figures;
+  /** How many times most of it was played. */
+  tries: number;
+  /** Its notes in brief, as `packTrace` wrote them, so that places are followed without loading notes. */
+  trace: string;
 }

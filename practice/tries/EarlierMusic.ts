@@ -1,7 +1,5 @@
-import type {Line} from './melodicLine';
+import {SEED_STEPS, type Line} from './melodicLine';
 
-/** So many steps in a row find an earlier playing, however long ago it was. */
-export const SEED_STEPS = 4;
 /** What lies this near is likely to be played again, or to have a part of it drilled. */
 export const FRESH_STEPS = 64;
 /** Both bound the work for a note. */
@@ -26,15 +24,6 @@ export class EarlierMusic {
 
   constructor(private readonly line: Line) {}
 
-  private seedAt(step: number): number {
-    const {midis} = this.line;
-    let seed = 0;
-    for (let ahead = 0; ahead < SEED_STEPS; ahead++) {
-      seed = 128 * seed + midis[step + ahead];
-    }
-    return seed;
-  }
-
   /** Takes the steps in order. */
   remember(step: number): void {
     if (this.line.restsMs[step] > 0) {
@@ -42,7 +31,7 @@ export class EarlierMusic {
     }
     const first = step - SEED_STEPS + 1;
     if (first >= 0) {
-      const seed = this.seedAt(first);
+      const seed = this.line.seedAt(first);
       const places = this.placesBySeed.get(seed);
       if (places) {
         keepLatest(places, first, PLACES_A_SEED);
@@ -50,6 +39,11 @@ export class EarlierMusic {
         this.placesBySeed.set(seed, [first]);
       }
     }
+  }
+
+  /** Where these few notes were played, oldest first. */
+  placesOf(seed: number): readonly number[] {
+    return this.placesBySeed.get(seed) ?? NONE;
   }
 
   private hasTellingRun(step: number, place: number): boolean {
@@ -81,7 +75,7 @@ export class EarlierMusic {
   /** Newest first. `stepsIn` counts from the last rest or try. Plain loops, as this runs for every note. */
   candidatesFor(step: number, stepsIn: number): readonly number[] {
     const {line} = this;
-    const places = this.placesBySeed.get(this.seedAt(step)) ?? NONE;
+    const places = this.placesOf(line.seedAt(step));
     const found = stepsIn === 0 ? this.starts.filter(start => this.opensAlike(step, start)) : [];
     for (let index = 0; index < places.length; index++) {
       const place = places[index];

@@ -1,8 +1,8 @@
 import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
-import {Line, REST_MS, type TrackedNote} from './melodicLine';
+import {Line, pairOf, REST_MS, SEED_STEPS, type TrackedNote} from './melodicLine';
 import {matchOf, NEEDED_BITS, type Match} from './evidence';
 import {Passages} from './passages';
-import {FRESH_STEPS, SEED_STEPS, EarlierMusic} from './EarlierMusic';
+import {FRESH_STEPS, EarlierMusic} from './EarlierMusic';
 
 /** Playing with no rest is read in lots of this many steps, so that no one note pays for it all. */
 const LOT_STEPS = 128;
@@ -21,6 +21,7 @@ export class Matcher {
   readonly passages = new Passages();
   /** The last try, while the player may still be only halting in it. */
   open: Match | undefined;
+  private readonly lines = pairOf(this.line, this.line);
   private readonly earlierMusic = new EarlierMusic(this.line);
   private readonly tryEdges = new Set<number>();
   /** For a step that begins a try, where the try before it at that passage began. */
@@ -55,7 +56,7 @@ export class Matcher {
 
   private extend(alignment: Alignment, own: number, source: number, isResting: boolean) {
     const {line, floor, isTryEdge, isFresh} = this;
-    extendForward(line, alignment, own, source, this.isLoopEnd);
+    extendForward(this.lines, alignment, own, source, this.isLoopEnd);
     return alignment.own.length > 0
       ? matchOf(alignment, {line, floor, isResting, isTryEdge, isFresh})
       : undefined;
@@ -76,7 +77,7 @@ export class Matcher {
     const places = this.earlierMusic.candidatesFor(step, step - this.openingAt);
     for (let index = 0; index < places.length; index++) {
       const place = places[index];
-      const before = alignBackward(this.line, step, place, this.floor);
+      const before = alignBackward(this.lines, step, place, this.floor);
       const match = this.extend(before, step, place, isResting);
       const isGood = match && match.own.to > step && match.evidenceBits >= NEEDED_BITS;
       if (isGood && match.evidenceBits > (best?.evidenceBits ?? 0)) {

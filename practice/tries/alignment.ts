@@ -1,8 +1,8 @@
 import {cross, range} from 'd3-array';
-import type {Line} from './melodicLine';
+import type {LinePair} from './melodicLine';
 
 /**
- * Steps of the line paired with earlier ones, its source, as in a seed-and-extend search of a
+ * Steps of a line paired with those of its source, as in a seed-and-extend search of a
  * sequence: a pair that agrees earns its surprise in bits, and a fault costs some.
  */
 export interface Alignment {
@@ -48,12 +48,11 @@ export const BREAK_MS = 2000;
 const LONGEST_HALT_MS = 4000;
 
 /** How many steps agree from these two on. A run that ends at a rest on both sides is complete. */
-function runFrom(line: Line, own: number, source: number, sourceEnd: number): number {
-  const {restsMs} = line;
+function runFrom(lines: LinePair, own: number, source: number, sourceEnd: number): number {
   let run = 0;
-  while (run < LOOKAHEAD && source + run < sourceEnd && line.agree(own + run, source + run)) {
+  while (run < LOOKAHEAD && source + run < sourceEnd && lines.agree(own + run, source + run)) {
     run += 1;
-    if (restsMs[own + run] !== 0 && restsMs[source + run] !== 0) {
+    if (lines.own.restsMs[own + run] !== 0 && lines.source.restsMs[source + run] !== 0) {
       return Math.max(run, SURE_RUN);
     }
   }
@@ -67,17 +66,17 @@ interface Reach {
 }
 
 /** The best way on from a pair that disagrees. */
-function recover(line: Line, own: number, source: number, {origin, end}: Reach) {
+function recover(lines: LinePair, own: number, source: number, {origin, end}: Reach) {
   let best: Move | undefined;
   let bestWorth = -Infinity;
   // What follows a rest may be other music, so more must agree, and no fault reaches over one.
-  const leastRun = line.restsMs[own] > 0 && source > origin ? SURE_RUN : 1;
+  const leastRun = lines.own.restsMs[own] > 0 && source > origin ? SURE_RUN : 1;
   let room = 0;
-  while (room < LOOKAHEAD && line.restsMs[own + room + 1] === 0) {
+  while (room < LOOKAHEAD && lines.own.restsMs[own + room + 1] === 0) {
     room += 1;
   }
   const consider = (ownSteps: number, sourceSteps: number, costBits: number, needed: number) => {
-    const run = ownSteps > room ? 0 : runFrom(line, own + ownSteps, source + sourceSteps, end);
+    const run = ownSteps > room ? 0 : runFrom(lines, own + ownSteps, source + sourceSteps, end);
     if (run >= needed && run >= leastRun && RUN_STEP_BITS * run - costBits > bestWorth) {
       bestWorth = RUN_STEP_BITS * run - costBits;
       best = {own: ownSteps, source: sourceSteps, costBits, run};
@@ -86,7 +85,7 @@ function recover(line: Line, own: number, source: number, {origin, end}: Reach) 
   // Most moves fail on their first pair, which is cheaper to see than a run.
   for (let index = 0; index < SLIPS.length; index++) {
     const move = SLIPS[index];
-    if (line.agree(own + move.own, source + move.source)) {
+    if (lines.agree(own + move.own, source + move.source)) {
       consider(move.own, move.source, move.costBits, move.run);
       if (best?.run === LOOKAHEAD) {
         return best;
@@ -95,7 +94,7 @@ function recover(line: Line, own: number, source: number, {origin, end}: Reach) 
   }
   for (let stumbled = 0; source >= origin + 2 && stumbled <= 1; stumbled++) {
     for (let jump = Math.max(-LONGEST_JUMP, origin - source); jump <= LONGEST_JUMP; jump++) {
-      if (line.agree(own + stumbled, source + jump)) {
+      if (lines.agree(own + stumbled, source + jump)) {
         consider(stumbled, jump, JUMP_BITS + stumbled, SURE_RUN);
       }
     }
@@ -105,13 +104,13 @@ function recover(line: Line, own: number, source: number, {origin, end}: Reach) 
 }
 
 /** Whether a rest before `own` ends the try: it is long, or the player starts again after it. */
-function endsAtRest(line: Line, own: number, source: number, {origin, end}: Reach): boolean {
-  const restMs = line.restsMs[own];
-  if (restMs >= LONGEST_HALT_MS || (restMs >= BREAK_MS && line.restsMs[source] > 0)) {
+function endsAtRest(lines: LinePair, own: number, source: number, {origin, end}: Reach): boolean {
+  const restMs = lines.own.restsMs[own];
+  if (restMs >= LONGEST_HALT_MS || (restMs >= BREAK_MS && lines.source.restsMs[source] > 0)) {
     return true;
   }
-  const needed = Math.max(SURE_RUN, runFrom(line, own, source, end) + 1);
-  return OPENINGS.some(skip => runFrom(line, own + skip.own, origin + skip.source, end) >= needed);
+  const needed = Math.max(SURE_RUN, runFrom(lines, own, source, end) + 1);
+  return OPENINGS.some(skip => runFrom(lines, own + skip.own, origin + skip.source, end) >= needed);
 }
 
 /**
@@ -119,13 +118,14 @@ function endsAtRest(line: Line, own: number, source: number, {origin, end}: Reac
  * source only goes on to repeat itself.
  */
 export function extendForward(
-  line: Line,
+  lines: LinePair,
   alignment: Alignment,
   own: number,
   source: number,
-  isLoopEnd: (origin: number, step: number) => boolean,
+  isLoopEnd?: (origin: number, step: number) => boolean,
 ): void {
-  const reach = {origin: alignment.source[0] ?? source, end: alignment.own[0] ?? own};
+  const end = lines.source === lines.own ? (alignment.own[0] ?? own) : lines.source.length;
+  const reach = {origin: alignment.source[0] ?? source, end};
   let {bits, faults} = alignment;
   let kept = alignment.own.length;
   let keptWorth = bits;
@@ -135,22 +135,22 @@ export function extendForward(
     alignment.own.push(own);
     alignment.source.push((furthest = source));
   };
-  while (own < line.length && bits > keptWorth - GIVE_UP_BITS) {
+  while (own < lines.own.length && bits > keptWorth - GIVE_UP_BITS) {
     while (scouted < reach.end && scouted <= source + LONGEST_JUMP) {
       scouted += 1;
-      if (line.restsMs[scouted] >= BREAK_MS || isLoopEnd(reach.origin, scouted)) {
+      if (lines.source.restsMs[scouted] >= BREAK_MS || isLoopEnd?.(reach.origin, scouted)) {
         reach.end = scouted;
       }
     }
-    const hasRested = line.restsMs[own] > 0 && alignment.own.length > 0;
-    if (source >= reach.end || (hasRested && endsAtRest(line, own, source, reach))) {
+    const hasRested = lines.own.restsMs[own] > 0 && alignment.own.length > 0;
+    if (source >= reach.end || (hasRested && endsAtRest(lines, own, source, reach))) {
       break;
     }
-    if (hasRested ? runFrom(line, own, source, reach.end) > 1 : line.agree(own, source)) {
+    if (hasRested ? runFrom(lines, own, source, reach.end) > 1 : lines.agree(own, source)) {
       if (source > furthest) {
         pair();
-        bits += line.bits[own];
-        const worth = bits + (line.restsMs[own + 1] === 0 ? 0 : REST_BITS);
+        bits += lines.own.bits[own];
+        const worth = bits + (lines.own.restsMs[own + 1] === 0 ? 0 : REST_BITS);
         if (worth > keptWorth || bits > alignment.bits) {
           kept = alignment.own.length;
           keptWorth = worth;
@@ -163,7 +163,7 @@ export function extendForward(
       continue;
     }
     const isHopeless = 2 * faults > alignment.own.length + 1;
-    const move = isHopeless ? undefined : recover(line, own, source, reach);
+    const move = isHopeless ? undefined : recover(lines, own, source, reach);
     if (!move) {
       break;
     }
@@ -180,25 +180,36 @@ export function extendForward(
 }
 
 /** Pairs the steps before `own` and `source`, back to `floor` at most, past short slips. */
-export function alignBackward(line: Line, own: number, source: number, floor: number): Alignment {
+export function alignBackward(
+  lines: LinePair,
+  own: number,
+  source: number,
+  floor: number,
+): Alignment {
   const alignment: Alignment = {own: [], source: [], bits: 0, faults: 0};
-  const first = Math.max(floor, source + 1);
+  const first = lines.source === lines.own ? Math.max(floor, source + 1) : floor;
   let [bits, faults, kept] = [0, 0, 0];
   const agreesAfter = (move: Move) => {
     let run = 0;
-    while (run < move.run && line.agree(own - move.own - run - 1, source - move.source - run - 1)) {
+    while (
+      run < move.run &&
+      lines.agree(own - move.own - run - 1, source - move.source - run - 1)
+    ) {
       run += 1;
     }
     return run === move.run && own - move.own - run >= first;
   };
   while (own > first && source > 0 && bits > alignment.bits - GIVE_UP_BITS) {
-    if (line.restsMs[own] > 0 && (line.restsMs[source] > 0 || line.restsMs[own] >= BREAK_MS)) {
+    if (
+      lines.own.restsMs[own] > 0 &&
+      (lines.source.restsMs[source] > 0 || lines.own.restsMs[own] >= BREAK_MS)
+    ) {
       break;
     }
-    if (line.agree(own - 1, source - 1)) {
+    if (lines.agree(own - 1, source - 1)) {
       alignment.own.push(--own);
       alignment.source.push(--source);
-      bits += line.bits[own];
+      bits += lines.own.bits[own];
       if (bits > alignment.bits) {
         kept = alignment.own.length;
         alignment.bits = bits;

@@ -1,12 +1,7 @@
 import {isOpenString} from '../music/fingerboard';
 import {BREAK_MS, type Alignment} from './alignment';
 import type {Line} from './melodicLine';
-
-/** Steps from `from` up to, but not including, `to`. */
-export interface Span {
-  from: number;
-  to: number;
-}
+import type {Span} from './spans';
 
 export interface Match {
   alignment: Alignment;

@@ -1,6 +1,6 @@
 import {intonationOf} from '../music/intonation';
 import type {TrackedNote} from './melodicLine';
-import type {Span} from './evidence';
+import type {Span} from './spans';
 import {Matcher} from './Matcher';
 import {TRIES_COMPARED} from './passages';
 

@@ -9,6 +9,8 @@ const BREATH_MS = 350;
 const OVER_USUAL_GAP = 1.5;
 /** A beginner's tries at one note lie up to this far apart, and a wrong note further. */
 const SAME_NOTE_SEMITONES = 0.7;
+/** So many steps in a row find an earlier playing, however long ago it was. */
+export const SEED_STEPS = 4;
 
 const {abs} = Math;
 
@@ -74,6 +76,12 @@ export class Line {
     this.noteCount += 1;
   }
 
+  /** The names of `SEED_STEPS` steps from this one on, as one number. NaN at the end of the line. */
+  seedAt(step: number): number {
+    const {midis} = this;
+    return ((midis[step] * 128 + midis[step + 1]) * 128 + midis[step + 2]) * 128 + midis[step + 3];
+  }
+
   agree(step: number, other: number): boolean {
     const semitones = this.pitches[step] - this.pitches[other];
     return semitones <= SAME_NOTE_SEMITONES && semitones >= -SAME_NOTE_SEMITONES;
@@ -83,4 +91,38 @@ export class Line {
   noteAt(step: number): number {
     return this.firstNotes[step] ?? this.noteCount;
   }
+}
+
+/** Stored music, added to a line. It has no times: only a long rest before each phrase. */
+export function lineOfPhrases(phrases: readonly (readonly number[])[], line = new Line()): Line {
+  const {pitches, midis, bits, restsMs, opensPhrase} = line;
+  for (const phrase of phrases) {
+    for (let at = 0, before = 0; at < phrase.length; at++) {
+      const semitones = at === 0 ? Infinity : phrase[at] - phrase[at - 1];
+      const step = line.length++;
+      pitches[step] = phrase[at];
+      midis[step] = Math.round(phrase[at]);
+      bits[step] = surpriseOf(semitones, before);
+      restsMs[step] = at === 0 ? Infinity : 0;
+      opensPhrase[step] = at === 0;
+      before = semitones;
+    }
+  }
+  return line;
+}
+
+/** A line, and the one in which its source is sought. They are the same for tries within a session. */
+export interface LinePair {
+  own: Line;
+  source: Line;
+  agree: (ownStep: number, sourceStep: number) => boolean;
+}
+
+export function pairOf(own: Line, source: Line): LinePair {
+  const [ownPitches, sourcePitches] = [own.pitches, source.pitches];
+  function agree(ownStep: number, sourceStep: number): boolean {
+    const semitones = ownPitches[ownStep] - sourcePitches[sourceStep];
+    return semitones <= SAME_NOTE_SEMITONES && semitones >= -SAME_NOTE_SEMITONES;
+  }
+  return {own, source, agree};
 }

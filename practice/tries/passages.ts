@@ -1,4 +1,5 @@
-import type {Match, Span} from './evidence';
+import type {Match} from './evidence';
+import type {Span} from './spans';
 import {keepLatest} from './EarlierMusic';
 
 export interface Passage {
