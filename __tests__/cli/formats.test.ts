@@ -81,7 +81,7 @@ describe('an encoded file', () => {
   const analysis = run(['analyze', '--json', ...renamed]);
 
   test('is read without a word', () => {
-    expect(files).toHaveLength(8);
+    expect(files).toHaveLength(14);
     expect(analysis).toMatchObject({status: 0, stderr: ''});
   });
 

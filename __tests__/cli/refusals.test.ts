@@ -10,6 +10,8 @@ const tone = sineTones([{hz: 440, ms: 300, restMs: 100}]);
 const good = wavFile([tone]);
 write('good.wav', good);
 const encoded = (name: string) => readFileSync(join(__dirname, 'encoded', name));
+const altered = (name: string, from: string, to: string) =>
+  Buffer.from(encoded(name).toString('latin1').replace(from, to), 'latin1');
 
 describe('a file that cannot be analysed', () => {
   const compressed = Buffer.from(good);
@@ -33,6 +35,11 @@ describe('a file that cannot be analysed', () => {
     [write('old.aiff', encoded('../../fixtures/8-bit.aiff')), 'is an 8-bit AIFF'],
     [write('slow.wav', wavFile([tone], {rateHz: 10})), 'sample rate of 10 Hz'],
     [write('cut.m4a', encoded('memo.m4a').subarray(0, 4000)), 'invalid or incomplete'],
+    [write('dolby.mp4', encoded('../../fixtures/ac-3.mp4')), 'has AC3 sound; convert it'],
+    [write('bad.m4a', altered('lossless.m4a', '$alac', '$junk')), 'damaged Apple Lossless header'],
+    [write('lossless.caf', altered('take.caf', 'lpcm', 'alac')), 'is a CAF with ALAC sound'],
+    [write('padded.caf', altered('take.caf', '\0\0\0\x10', '\0\0\0\x0c')), 'with padded samples'],
+    [write('cut.caf', encoded('take.caf').subarray(0, 24)), 'holds no sound'],
     [write('cut.ogg', encoded('take.ogg').subarray(0, 50)), 'holds no sound'],
     ['long.wav', 'is longer than 3 hours'],
   ];

@@ -1,8 +1,8 @@
-import type {AudioData} from '@audio/decode';
 import {millisecondsInHour} from 'date-fns/constants';
 import {FULL_SCALE, SAMPLE_RATE_HZ} from '../../pitch';
 import {MAX_LISTENED_MS} from '../../practice/sessions/session';
 import {Refusal} from '../refusal';
+import type {SoundBlock} from './codecs';
 import {decode} from './decode';
 import {followLoudestChannel} from './loudestChannel';
 import {resample} from './resample';
@@ -26,7 +26,7 @@ function refuseAsUnreadable(error: Error): never {
 }
 
 /** Leaves out empty blocks, and puts a decoder's failure down to the file. */
-async function* soundIn(blocks: AsyncIterable<AudioData>): AsyncGenerator<AudioData> {
+async function* soundIn(blocks: AsyncIterable<SoundBlock>): AsyncGenerator<SoundBlock> {
   try {
     for await (const block of blocks) {
       if (block.channelData[0]?.length) {

@@ -6,22 +6,39 @@ import {sizeOfUsableFile} from '../usableFile';
 
 /** Enough to tell every format by its first bytes. */
 const START_BYTES = 4096;
+const CHUNK_BYTES = 65_536;
 const RIFF_SIZE_FIELD = {start: 4, end: 8};
 
 /** Where an AIFF's COMM chunk gives the bits of a sample. */
 const AIFF_SAMPLE_BITS_AT = 14;
 
-/** The decoders take these, but read their samples the wrong way round, or with the wrong sign. */
-function misreadKindOf(
-  firstBytes: Buffer,
-  magic: string,
-  format: string | undefined,
-): string | null {
+/** Where a CAF's first chunk describes its sound. */
+const CAF_AT = {codec: 28, packetBytes: 36, channels: 44, sampleBits: 48};
+const CAF_CODECS = ['lpcm', 'alaw', 'ulaw', 'ima4'];
+
+export const CONVERT_FIRST = 'convert it to an ordinary WAV file first';
+
+function unreadKindOfCaf(header: Buffer): string | null {
+  const codec = header.toString('latin1', CAF_AT.codec, CAF_AT.codec + 4);
+  if (!CAF_CODECS.includes(codec)) {
+    const name = codec.replace(/\W/g, '').toUpperCase();
+    return name ? `a CAF with ${name} sound` : null;
+  }
+  const frameBits = header.readUInt32BE(CAF_AT.channels) * header.readUInt32BE(CAF_AT.sampleBits);
+  const isPadded = codec === 'lpcm' && frameBits !== 8 * header.readUInt32BE(CAF_AT.packetBytes);
+  return isPadded ? 'a CAF with padded samples' : null;
+}
+
+/** The decoders take most of these without a word, and make noise of them. */
+function unreadKindOf(header: Buffer, magic: string, format: string | undefined): string | null {
   if (magic === 'RIFX') {
     return 'big-endian (RIFX)';
   }
-  const common = format === 'aiff' ? firstBytes.indexOf('COMM') : -1;
-  return common >= 0 && firstBytes[common + AIFF_SAMPLE_BITS_AT + 1] === 8 ? 'an 8-bit AIFF' : null;
+  if (format === 'caf') {
+    return unreadKindOfCaf(header);
+  }
+  const common = format === 'aiff' ? header.indexOf('COMM') : -1;
+  return common >= 0 && header[common + AIFF_SAMPLE_BITS_AT + 1] === 8 ? 'an 8-bit AIFF' : null;
 }
 
 export type SoundFile = Awaited<ReturnType<typeof openSoundFile>>;
@@ -40,10 +57,10 @@ export async function openSoundFile(path: string) {
   const firstBytes = await readBytes(0, START_BYTES);
   const magic = firstBytes.toString('latin1', 0, RIFF_SIZE_FIELD.start);
   const format = magic === 'RF64' ? 'wav' : audioType(firstBytes);
-  const misread = misreadKindOf(firstBytes, magic, format);
-  if (misread) {
+  const unreadKind = unreadKindOf(firstBytes, magic, format);
+  if (unreadKind) {
     await file.close();
-    throw new Refusal(`is ${misread}; convert it to an ordinary WAV file first`);
+    throw new Refusal(`is ${unreadKind}; ${CONVERT_FIRST}`);
   }
 
   async function read(start: number, end: number): Promise<Uint8Array> {
@@ -55,12 +72,22 @@ export async function openSoundFile(path: string) {
     return bytes;
   }
 
+  async function bytesAfter(marker: Buffer, length: number): Promise<Buffer | null> {
+    for (let start = 0; start < size; start += CHUNK_BYTES) {
+      const at = (await readBytes(start, start + CHUNK_BYTES + marker.length)).indexOf(marker);
+      if (at >= 0) {
+        const from = start + at + marker.length;
+        return readBytes(from, from + length);
+      }
+    }
+    return null;
+  }
+
   return {
     format,
-    size,
+    bytesAfter,
     source: new CustomSource({getSize: () => size, read, prefetchProfile: 'fileSystem'}),
-    stream: (chunkBytes: number) =>
-      file.createReadStream({start: 0, highWaterMark: chunkBytes, autoClose: false}),
+    stream: () => file.createReadStream({start: 0, highWaterMark: CHUNK_BYTES, autoClose: false}),
     close: () => file.close(),
   };
 }
