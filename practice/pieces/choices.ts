@@ -11,7 +11,6 @@ import {recognise, type Recognition} from './recognise';
 import {
   findPiece,
   freshId,
-  joined,
   melodyOf,
   newPiece,
   OPENING_STEPS,
@@ -27,15 +26,6 @@ export function renamePiece(repertoire: Repertoire, id: string, typed: string): 
   return repertoire.map(piece =>
     piece === renamed ? {...piece, name: tidyLabel(typed), isNamedByPlayer: true} : piece,
   );
-}
-
-export function joinPieces(repertoire: Repertoire, keptId: string, otherId: string): Repertoire {
-  const [kept, other] = [findPiece(repertoire, keptId), findPiece(repertoire, otherId)];
-  return !kept || !other || kept === other
-    ? repertoire
-    : repertoire
-        .filter(piece => piece !== other)
-        .map(piece => (piece === kept ? joined(kept, other) : piece));
 }
 
 /** Parts are cut at the longest silences, down to a breath. */

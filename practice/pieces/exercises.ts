@@ -1,14 +1,15 @@
-import {greatest, least, sum} from 'd3-array';
+import {greatest, least, range, sum} from 'd3-array';
 import {degreeOf, KEYS, type Key} from '../music/key';
 import type {Steps} from '../steps';
 import type {Line} from '../tries/melodicLine';
 import {sizeOf, type Span} from '../tries/spans';
-import {legsOf, type Leg} from './legs';
+import {legsOf, LONGEST_HALT_MS, type Leg} from './legs';
 import type {Piece} from './piece';
 
-/** A scale or an arpeggio, played once or several times on end. */
+/** A scale or an arpeggio, played once: one way, or there and back. */
 export interface Exercise extends Span, Pick<Piece, 'id' | 'kind' | 'key'> {
-  tries: number;
+  /** Of the notes played and the notes wanted, the share that are both. */
+  fit: number;
 }
 
 interface Pattern {
@@ -38,12 +39,18 @@ const PATTERNS: Pattern[] = [
 /** An octave with a note lost at one end. */
 const LEAST_LEG_SEMITONES = 8;
 const LEAST_STEPS = 7;
-/** Of the notes played and the notes wanted, so many are both. */
-const LEAST_FIT = 0.8;
+const LEAST_FIT = 0.83;
+/** One octave may lack a note, and a longer exercise may have a few slips. */
+const CLEAR_FIT = {short: 0.92, long: 0.87};
+const LONG_STEPS = 24;
 /** A false start, or a turn at the end. */
 const MOST_LOOSE_STEPS = 2;
-/** Two octaves up and down. So long a scale needs a breath on one side only. */
-const PLAIN_STEPS = 26;
+/** One octave of a scale, or two of an arpeggio, there and back. */
+const WHOLE_STEPS = 13;
+
+/** Whether it could hardly be a few bars of other music. */
+export const isClear = (exercise: Exercise): boolean =>
+  exercise.fit >= CLEAR_FIT[sizeOf(exercise) < LONG_STEPS ? 'short' : 'long'];
 
 /** How many notes of the form, from tonic to tonic, the leg wants and how many of them it has. */
 function countIn({midis, low, high}: Leg, tonic: number, form: number[]) {
@@ -87,65 +94,70 @@ function exerciseOf(legs: Leg[]): Exercise | undefined {
     (one: Key) => -one.signature,
   );
   const id = key ? `${kind}:${key.signature}:${mode}` : 'scale:chromatic';
-  return {id, kind, key: key ?? null, from: legs[0].from, to: legs[legs.length - 1].to, tries: 1};
+  return {id, kind, key: key ?? null, from: legs[0].from, to: legs[legs.length - 1].to, fit: share};
 }
 
 /** The nearest breath or end of the line, at most a few steps from `step` in that direction. */
 function breathNear(line: Line, step: number, direction: 1 | -1): number | undefined {
-  for (let loose = 0; loose <= MOST_LOOSE_STEPS; loose++) {
-    const at = step + direction * loose;
-    if (at === line.length || line.opensPhrase[at]) {
-      return at;
-    }
-  }
-  return undefined;
+  const near = range(MOST_LOOSE_STEPS + 1).map(loose => step + direction * loose);
+  return near.find(at => isBreak(line, at)) ?? near.find(at => line.opensPhrase[at]);
 }
 
-/** The exercises in a chain of long legs. Music is full of runs, so they must stand between breaths. */
-function* exercisesIn(line: Line, chain: Leg[]): Steps<Exercise[]> {
-  const found: Exercise[] = [];
-  let run: Exercise[] = [];
-  for (let at = 0; at < chain.length; at++) {
-    const from = run[run.length - 1]?.to ?? breathNear(line, chain[at].from, -1);
-    if (from === undefined) {
-      continue;
-    }
-    yield;
-    const [leg, next] = [chain[at], chain[at + 1]];
-    const comesBack = next && next.isRising !== leg.isRising;
+const isBreak = (line: Line, step: number) =>
+  step === line.length || line.restsMs[step] > LONGEST_HALT_MS;
+
+const tonicClassOf = (exercise?: Exercise) => exercise?.key && degreeOf(0, exercise.key);
+
+/** The exercises that follow each other from a breath on, up to the last that ends at one. */
+function* runFrom(line: Line, legs: Leg[], first: number, start: number): Steps<Exercise[]> {
+  const run: Exercise[] = [];
+  let endedCount = 0;
+  for (let at = first, from = start; legs[at]?.from <= from + MOST_LOOSE_STEPS; at++) {
+    const [leg, next] = [legs[at], legs[at + 1]];
+    const comesBack = next?.from <= leg.to + MOST_LOOSE_STEPS && next.isRising !== leg.isRising;
     const pair = comesBack ? exerciseOf([leg, next]) : undefined;
     const exercise = pair ?? exerciseOf([leg]);
-    if (!exercise) {
-      run = [];
-      continue;
+    yield;
+    const isSequence =
+      !line.opensPhrase[from] && tonicClassOf(exercise) !== tonicClassOf(run[run.length - 1]);
+    if (!exercise || isSequence) {
+      break;
     }
     at += pair ? 1 : 0;
     const end = breathNear(line, exercise.to, 1);
-    const floor = found[found.length - 1]?.to ?? 0;
-    run.push({...exercise, from: Math.max(from, floor), to: end ?? exercise.to});
-    const isPlain = exercise.kind === 'scale' && exercise.key && sizeOf(exercise) >= PLAIN_STEPS;
-    if (isPlain || (end !== undefined && exercise.to - run[0].from >= LEAST_STEPS)) {
-      found.push(...run.filter(one => one.from >= floor));
+    const to = Math.max(from, end ?? exercise.to);
+    const looseShare = Math.max(0, 1 - sizeOf(exercise) / (to - from));
+    run.push({...exercise, from, to, fit: exercise.fit - looseShare / 2});
+    from = to;
+    endedCount = end === undefined ? endedCount : run.length;
+    if (isBreak(line, from)) {
+      break;
     }
-    run = end === undefined ? run.slice(isPlain ? -1 : 0) : [];
   }
-  return found;
+  return run.slice(0, endedCount);
+}
+
+/** Music is full of runs. An exercise stands between two breaks, or is whole and begins or ends at one. */
+function standsAlone(line: Line, run: Exercise[]): boolean {
+  const [{from}, {to}] = [run[0], run[run.length - 1]];
+  const breakCount = Number(isBreak(line, from)) + Number(isBreak(line, to));
+  const isWhole = run.some(exercise => isClear(exercise) && sizeOf(exercise) >= WHOLE_STEPS);
+  return to - from >= LEAST_STEPS && breakCount >= (isWhole ? 1 : 2);
 }
 
 /** The scales and arpeggios of a line, in order. */
 export function* exercisesOf(line: Line): Steps<Exercise[]> {
-  const chains: Leg[][] = [];
-  let end = -Infinity;
-  for (const leg of yield* legsOf(line, LEAST_LEG_SEMITONES)) {
-    if (leg.from > end + MOST_LOOSE_STEPS) {
-      chains.push([]);
-    }
-    chains[chains.length - 1].push(leg);
-    end = leg.to;
-  }
+  const legs = yield* legsOf(line, LEAST_LEG_SEMITONES);
   const found: Exercise[] = [];
-  for (const chain of chains) {
-    found.push(...(yield* exercisesIn(line, chain)));
+  for (let at = 0, floor = 0; at < legs.length; at++) {
+    const start = legs[at].to > floor ? breathNear(line, legs[at].from, -1) : undefined;
+    const run = start === undefined ? [] : yield* runFrom(line, legs, at, Math.max(floor, start));
+    if (run.length > 0 && standsAlone(line, run)) {
+      found.push(...run);
+      floor = run[run.length - 1].to;
+    }
   }
-  return found;
+  // A poor try counts beside a clear one.
+  const clearIds = new Set(found.filter(isClear).map(({id}) => id));
+  return found.filter(({id}) => clearIds.has(id));
 }

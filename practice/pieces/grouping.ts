@@ -72,8 +72,11 @@ function* linkByCover(groups: Groups, links: readonly Link[]): Steps<void> {
     const freshSteps = own.stepCount - (bySource.get(own)?.stepCount ?? 0);
     bySource.delete(own);
     const best = greatest(bySource.values(), (a, b) => a.bits - b.bits);
+    const isPractised = best && groups.of(best.link.source).stepCount > 2 * freshSteps;
     const leastShare =
-      best && best.bits >= LEAST_COVER.bits ? LEAST_COVER.share : LEAST_COVER.shareOfShort;
+      isPractised || (best && best.bits >= LEAST_COVER.bits)
+        ? LEAST_COVER.share
+        : LEAST_COVER.shareOfShort;
     return best && best.stepCount >= leastShare * freshSteps ? [best.link] : [];
   });
   for (const {segment, source} of chosen) {
@@ -126,6 +129,7 @@ function goesOn(line: SessionLine, groups: Groups, before: Segment, after: Segme
   return (
     isRestart(line, after.from) ||
     (terms !== undefined &&
+      (terms === NEIGHBOURS[0] || a.pieces.length + b.pieces.length === 0) &&
       !(gapMs >= REST_MS && endsOnFinal(line, before, a)) &&
       styleDistance(styleOfGroup(line, a), styleOfGroup(line, b)) <= terms.mostDistance)
   );

@@ -15,7 +15,7 @@ const TURN_SEMITONES = 5;
 /** An arpeggio with a note lost leaps a sixth. */
 const WIDEST_SEMITONES = 9;
 /** A shorter silence may be a slow note that was lost. */
-const LONGEST_HALT_MS = 1900;
+export const LONGEST_HALT_MS = 1900;
 const STEPS_A_PAUSE = 2048;
 
 /** The legs of a line that cover at least so many semitones. */

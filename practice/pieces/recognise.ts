@@ -9,7 +9,18 @@ import type {Group} from './Groups';
 import {learnt, triesIn} from './learning';
 import type {PlayedPiece} from './piece';
 import {quotesOf, type Quote} from './quotes';
-import {freshId, joined, newPiece, type KnownPiece, type Repertoire} from './repertoire';
+import {rejoined} from './rejoined';
+import {
+  findPiece,
+  freshId,
+  joined,
+  joinPieces,
+  mayJoin,
+  newPiece,
+  type KnownPiece,
+  type Repertoire,
+} from './repertoire';
+import {sameMusicAs} from './sameMusic';
 import {segmentsOf} from './segments';
 import {packTrace} from './trace';
 
@@ -86,8 +97,8 @@ export function* recognise(
     const piece = learnt(others.reduce(joined, first), line, spans, within);
     known = withPiece(known, piece, others);
     yield;
-    const ownExercises = exercises.filter(({id}) => id === piece.id);
-    const tries = sum(ownExercises, one => one.tries) || triesIn(line, spans, within);
+    const tries =
+      exercises.filter(({id}) => id === piece.id).length || triesIn(line, spans, within);
     yield;
     const trace = packTrace(line, spans, (MOST_TRACE_CHARACTERS * sum(spans, sizeOf)) / stepCount);
     yield;
@@ -100,7 +111,29 @@ export function* recognise(
       trace,
     });
   }
-  return {played, repertoire: known, staleIds: []};
+  for (const {id} of known.filter(piece => piece !== findPiece(repertoire, piece.id))) {
+    known = yield* withFragmentsOf(id, known);
+  }
+  return {played: rejoined(played, known), repertoire: known, staleIds: []};
+}
+
+/** A drill that was heard before the rest of its piece was taken for a piece, not long ago. */
+const RECENT_PIECES = 24;
+
+/** Joins to a piece that has grown the fragments that it now turns out to hold. */
+function* withFragmentsOf(id: string, repertoire: Repertoire): Steps<Repertoire> {
+  const piece = findPiece(repertoire, id);
+  if (!piece) {
+    return repertoire;
+  }
+  const smaller = repertoire
+    .slice(-RECENT_PIECES)
+    .filter(other => 2 * other.melody.length < piece.melody.length && !other.isNamedByPlayer);
+  return (yield* sameMusicAs(piece, smaller)).reduce(
+    (all, fragment) =>
+      mayJoin(findPiece(all, id) ?? piece, fragment) ? joinPieces(all, id, fragment.id) : all,
+    repertoire,
+  );
 }
 
 /** The repertoire with a piece added or brought up to date, and without those that it took in. */

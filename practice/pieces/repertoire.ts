@@ -123,3 +123,12 @@ export function joined(kept: KnownPiece, other: KnownPiece): KnownPiece {
     pins: [...kept.pins, ...other.pins.filter(isNewPin)],
   };
 }
+
+export function joinPieces(repertoire: Repertoire, keptId: string, otherId: string): Repertoire {
+  const [kept, other] = [findPiece(repertoire, keptId), findPiece(repertoire, otherId)];
+  return !kept || !other || kept === other
+    ? repertoire
+    : repertoire
+        .filter(piece => piece !== other)
+        .map(piece => (piece === kept ? joined(kept, other) : piece));
+}

@@ -1,8 +1,9 @@
+import {bisector} from 'd3-array';
 import {isOpenString} from '../music/fingerboard';
 import type {Steps} from '../steps';
 import type {SessionLine} from '../tries/SessionLine';
 import {cutSpan, overlapOf, sizeOf, type Span} from '../tries/spans';
-import {exercisesOf, type Exercise} from './exercises';
+import {exercisesOf, isClear, type Exercise} from './exercises';
 import type {Quote} from './quotes';
 import {findPiece, newPiece, type KnownPiece, type Repertoire} from './repertoire';
 
@@ -17,15 +18,20 @@ const SEAM_STEPS = 8;
 /** Twinkle begins on open strings too, but not for so long. */
 const LEAST_TUNING_MS = 5000;
 
-/** A run that a piece goes on from, or that the player split from the scale, is that piece's. */
-const isPartOfPiece = (exercise: Exercise, quotes: readonly Quote[]) =>
-  quotes.some(
-    ({own, piece, isSure}) =>
-      piece &&
-      2 * overlapOf(own, exercise) > sizeOf(exercise) &&
-      (piece.apartFrom.includes(exercise.id) ||
-        (isSure && sizeOf(own) > sizeOf(exercise) + SEAM_STEPS)),
-  );
+const byEnd = bisector((quote: Quote) => quote.own.to);
+
+/**
+ * A run belongs to a piece if the piece goes on from it, if the player split it from the scale, or
+ * if it is not quite a scale and is found in a piece that is being practised.
+ */
+const isPartOfPiece = (exercise: Exercise, quote: Quote, practised: Set<KnownPiece | null>) =>
+  quote.piece !== null &&
+  2 * overlapOf(quote.own, exercise) > sizeOf(exercise) &&
+  ((quote.isSure && sizeOf(quote.own) > sizeOf(exercise) + SEAM_STEPS) ||
+    quote.piece.apartFrom.includes(exercise.id) ||
+    (!isClear(exercise) &&
+      sizeOf(quote.own) >= sizeOf(exercise) - 2 &&
+      practised.has(quote.piece)));
 
 /** Open strings alone, from rest to rest or for a long time. */
 function tuningsOf(line: SessionLine): Span[] {
@@ -62,12 +68,13 @@ export function* segmentsOf(
 ): Steps<{segments: Segment[]; exercises: Exercise[]}> {
   const owners = new Array<KnownPiece | 'tuning' | null>(line.length).fill(null);
   tuningsOf(line).forEach(({from, to}) => owners.fill('tuning', from, to));
-  const ofPieces = quotes.filter(({piece, isSure}) => piece && (isSure || piece.apartFrom.length));
+  const practised = new Set(quotes.filter(quote => quote.isSure).map(quote => quote.piece));
   const exercises: Exercise[] = [];
   const met = new Map<string, KnownPiece>();
   for (const exercise of yield* exercisesOf(line)) {
     const {id, kind, key, from, to} = exercise;
-    if (!isPartOfPiece(exercise, ofPieces)) {
+    const near = quotes.slice(byEnd.right(quotes, from), byEnd.left(quotes, to) + 1);
+    if (!near.some(quote => isPartOfPiece(exercise, quote, practised))) {
       const piece = findPiece(repertoire, id) ?? met.get(id) ?? newPiece({id, kind, key});
       met.set(id, piece);
       owners.fill(piece, from, to);

@@ -2,35 +2,15 @@ import {greatest, rollups, sum} from 'd3-array';
 import {labelKey} from '../sessions/label';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
-import {lineOfPhrases} from '../tries/melodicLine';
-import {sizeOf} from '../tries/spans';
-import {joinPieces} from './choices';
-import {quotesOf} from './quotes';
 import {
   findPiece,
   joined,
+  joinPieces,
   mayJoin,
-  stretchesOf,
-  unpackMidis,
   type KnownPiece,
   type Repertoire,
 } from './repertoire';
-
-/** Two melodies are the same music if they share this much of the shorter. */
-const SAME_SHARE = 0.6;
-
-function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<KnownPiece | undefined> {
-  const line = lineOfPhrases(stretchesOf(piece.melody).map(unpackMidis));
-  const shared = rollups(
-    yield* quotesOf(line, others),
-    quotes => sum(quotes, quote => sizeOf(quote.own)),
-    quote => (quote.isSure || sizeOf(quote.own) >= SAME_SHARE * line.length ? quote.piece : null),
-  );
-  const [other, stepCount = 0] = greatest(shared, ([one, count]) => (one ? count : 0)) ?? [];
-  return other && stepCount >= SAME_SHARE * Math.min(line.length, other.melody.length)
-    ? other
-    : undefined;
-}
+import {sameMusicAs} from './sameMusic';
 
 /** The device's pieces with those of a backup. Where the two disagree, the device's choice stays. */
 export function* mergeRepertoires(own: Repertoire, restored: Repertoire): Steps<Repertoire> {
@@ -41,7 +21,7 @@ export function* mergeRepertoires(own: Repertoire, restored: Repertoire): Steps<
     const [same, ...joinedThere] = [piece.id, ...piece.formerIds].flatMap(
       id => findPiece(merged, id) ?? [],
     );
-    const alike = same || unmatched.length === 0 ? undefined : yield* sameMusicAs(piece, unmatched);
+    const [alike] = same ? [] : yield* sameMusicAs(piece, unmatched);
     const twin = alike && findPiece(merged, alike.id);
     const kept = same ?? (twin && mayJoin(twin, piece) ? twin : undefined);
     if (kept) {

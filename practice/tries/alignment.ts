@@ -200,10 +200,9 @@ export function alignBackward(
     return run === move.run && own - move.own - run >= first;
   };
   while (own > first && source > 0 && bits > alignment.bits - GIVE_UP_BITS) {
-    if (
-      lines.own.restsMs[own] > 0 &&
-      (lines.source.restsMs[source] > 0 || lines.own.restsMs[own] >= BREAK_MS)
-    ) {
+    const ownRestMs = lines.own.restsMs[own];
+    const sourceRestMs = lines.source.restsMs[source];
+    if ((ownRestMs > 0 && sourceRestMs > 0) || ownRestMs >= BREAK_MS || sourceRestMs >= BREAK_MS) {
       break;
     }
     if (lines.agree(own - 1, source - 1)) {
