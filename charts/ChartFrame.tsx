@@ -13,13 +13,22 @@ interface ChartFrameProps {
   children: (widthDp: number) => ReactNode;
 }
 
+/** Wider than any chart's margins, so that no shape gets a negative size in a window that is squeezed. */
+const LEAST_WIDTH_DP = 160;
+
 /** Most charts fill the column, and need not wait a layout to be drawn. */
 export const columnWidthDp = (): number =>
   Math.min(COLUMN_DP, Dimensions.get('window').width) - 2 * GUTTER_DP;
 
+/** The width to draw at, in the view that is given `onLayout`. */
+export function useChartWidth() {
+  const {widthDp, onLayout} = useWidth(columnWidthDp());
+  return {widthDp: Math.max(LEAST_WIDTH_DP, widthDp), onLayout};
+}
+
 /** A drawing as wide as its column. */
 export function ChartFrame({heightDp, description, testID, children}: ChartFrameProps) {
-  const {widthDp, onLayout} = useWidth(columnWidthDp());
+  const {widthDp, onLayout} = useChartWidth();
   return (
     <View
       accessible

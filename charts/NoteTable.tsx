@@ -1,10 +1,14 @@
 import React, {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {Icon, Row, Touchable} from '../controls';
+import {Button, Icon, Row, Touchable} from '../controls';
 import {useWords} from '../format/useWords';
 import {CHEVRON_DP, NoteCells, NoteTableHead} from './NoteCells';
 import {describeNote, type NamedTotals} from './noteLook';
+
+/** A longer table opens on so many rows, unless only a few more follow. */
+const FIRST_ROWS = 8;
+const FEW_MORE_ROWS = 2;
 
 const Detailed = styled.View`
   padding-bottom: 12px;
@@ -57,10 +61,13 @@ interface NoteTableProps {
 /** A row for each note, of which one at a time expands. */
 export function NoteTable({rows, toleranceCents, renderDetail}: NoteTableProps) {
   const [expandedMidi, setExpandedMidi] = useState<number | null>(null);
+  const [showsAll, setShowsAll] = useState(false);
+  const {t} = useWords();
+  const isCut = !showsAll && rows.length > FIRST_ROWS + FEW_MORE_ROWS;
   return (
     <View>
       <NoteTableHead />
-      {rows.map(row => {
+      {(isCut ? rows.slice(0, FIRST_ROWS) : rows).map(row => {
         const expanded = row.midi === expandedMidi;
         return (
           <NoteRow
@@ -74,6 +81,13 @@ export function NoteTable({rows, toleranceCents, renderDetail}: NoteTableProps) 
           </NoteRow>
         );
       })}
+      {isCut && (
+        <Button
+          label={t('charts.table.all', {total: rows.length})}
+          icon="chevron-down"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import {findingSentences, notesInWords} from '../format/findings';
+import {atA, ownTuningLines} from '../format/tuning';
 import type {Finding} from '../practice/findings';
-import {A4_MIDI} from '../practice/music/fingerboard';
+import {adviceOf, ownTuningOf} from '../practice/report/advice';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
 import type {Analysis} from '../practice/analysis';
 import type {Conclusion} from '../practice/sessions/conclude';
-import {sessionAccuracy, type Session} from '../practice/sessions/session';
+import {sessionAccuracy} from '../practice/sessions/session';
 import {
   fingeredAccuracy,
   tendencyOf,
@@ -18,34 +19,33 @@ import {words} from './words';
 
 const {t, number, percent, signed} = words;
 
-function tuningLines({tuning}: Analysis): string[] {
-  const {differs, a4Hz, accuracy, strings} = tuning;
-  const own = {a: words.pitchName(A4_MIDI), hz: number(a4Hz), accuracy: percent(accuracy)};
+function stringLines({tuning: {differs, strings}}: Analysis): string[] {
   const levels = strings.map(({midi, cents}) => `${words.pitchName(midi)} ${signed(cents)}`);
-  return [
-    ...(differs ? [t('share.ownTuning', own)] : []),
-    ...(levels.length > 0
-      ? [`Open strings, in cents${differs ? ' from that' : ''}: ${levels.join(', ')}`]
-      : []),
-  ];
+  const unit = differs ? "cents from the violin's own tuning" : 'cents';
+  return levels.length > 0 ? [`Open strings, in ${unit}: ${levels.join(', ')}`] : [];
 }
 
-function figureLines(session: Session, analysis: Analysis): string[] {
-  const fingered = fingeredAccuracy(session);
+function figureLines({session, ...advised}: Conclusion): string[] {
+  const own = ownTuningOf(advised.analysis);
+  const fingered = own ? null : fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
+  const lean = tendencyOf(session, advised);
+  const inTune = own ? t('summary.inTuneAt', atA(session.a4Hz, words)) : t('intonation.inTune');
   const aside =
     fingered === null ? '' : ` (${t('summary.fingered', {accuracy: percent(fingered)})})`;
+  const mean = `${signed(session.meanSignedCents, 1)} cents on average`;
   return [
     ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
-    `${percent(sessionAccuracy(session))} ${t('intonation.inTune')}${aside}`,
+    ...ownTuningLines(own, words),
+    `${percent(sessionAccuracy(session))} ${inTune}${aside}`,
     `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
-    `${signed(session.meanSignedCents, 1)} cents on average: ${t(`summary.lean.${tendencyOf(session)}`)}`,
+    lean === 'none' ? mean : `${mean}: ${t(`summary.lean.${lean}`)}`,
     ...(unscored === null ? [] : [t('summary.unscored', {share: percent(unscored, 0)})]),
-    ...tuningLines(analysis),
+    ...stringLines(advised.analysis),
   ];
 }
 
-function findingLines(findings: Finding[]): string[] {
+function findingLines(findings: readonly Finding[]): string[] {
   const sentences = findings.map(finding => findingSentences(finding, words));
   return [
     t('summary.findings.title'),
@@ -81,7 +81,9 @@ export const plainText = (text: string): string =>
     .join('\n');
 
 /** The app's Summary, in its own English words. */
-export function textReport(title: string, {session, analysis, findings}: Conclusion): string {
+export function textReport(title: string, conclusion: Conclusion): string {
+  const {session, analysis} = conclusion;
+  const findings = adviceOf(conclusion);
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
@@ -90,7 +92,7 @@ export function textReport(title: string, {session, analysis, findings}: Conclus
   ];
   const sections = [
     [facts.join(' · ')],
-    ...(session.noteCount > 0 ? [figureLines(session, analysis)] : []),
+    ...(session.noteCount > 0 ? [figureLines(conclusion)] : []),
     ...(findings.length > 0 ? [findingLines(findings)] : []),
     ...(session.noteCount > 0 ? [tableLines(analysis)] : []),
   ];

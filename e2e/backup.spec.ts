@@ -57,7 +57,7 @@ test('a backup moves to another browser, under any name, and a cut one is refuse
 test('History’s search and period do not survive "Delete all data"', async ({openApp}) => {
   const page = await openApp({query: '?demo&history=3'});
   await openScreen(page, 'History');
-  await page.getByLabel('Search labels').fill('paganini');
+  await page.getByLabel('Search').fill('paganini');
   await page.getByRole('radio', {name: '7 days'}).click();
   await expect(shown(page, 'No sessions match')).toBeVisible();
 
@@ -74,7 +74,7 @@ test('History’s search and period do not survive "Delete all data"', async ({o
   await expect(shown(page, 'Sessions added: 3.')).toBeVisible();
 
   await openScreen(page, 'History');
-  await expect(page.getByLabel('Search labels')).toHaveValue('');
+  await expect(page.getByLabel('Search')).toHaveValue('');
   await expect(page.getByRole('radio', {name: 'All'})).toBeChecked();
   await expect(page.getByTestId('history-row')).toHaveCount(3);
 });

@@ -160,7 +160,7 @@ test('History opens on a screenful of rows, and the keyboard goes through the re
 test('search, sort and ranges', async ({openApp}) => {
   // Tall enough to hold every row at once.
   const page = await openHistory(openApp, 30, {viewport: {width: 360, height: 3200}});
-  const search = page.getByLabel('Search labels');
+  const search = page.getByLabel('Search');
   const sort = page.getByLabel('Sort');
   await expect(rows(page)).toHaveCount(30);
   const newestFirst = await names(page);
@@ -220,14 +220,14 @@ test('an old search does not hide the session just played', async ({openApp}) =>
   await playSession(page, 2);
   await button(page, 'Back').click();
   await openScreen(page, 'History');
-  await page.getByLabel('Search labels').fill('paganini');
+  await page.getByLabel('Search').fill('paganini');
   await expect(shown(page, 'No sessions match')).toBeVisible();
   await openScreen(page, 'Live');
   await playSession(page, 2);
   await button(page, 'Back').click();
   await openScreen(page, 'History');
   await expect(rows(page)).toHaveCount(2);
-  await expect(page.getByLabel('Search labels')).toHaveValue('');
+  await expect(page.getByLabel('Search')).toHaveValue('');
 });
 
 test("the browser's Back closes a Summary", async ({openApp}) => {

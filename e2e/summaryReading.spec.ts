@@ -78,7 +78,9 @@ test('fingers scrub, pinch and move the timeline', async ({openApp}) => {
   await expect(view).toHaveAccessibleName(/^Showing 0:00 to 0:2[56]/);
 });
 
-test('a violin that is tuned high has a second accuracy, and its strings', async ({openApp}) => {
+test('a violin that is tuned high is scored at its own A first, and offers that A', async ({
+  openApp,
+}) => {
   const page = await openApp();
   const scales = [...G_MAJOR, ...G_MAJOR, ...G_MAJOR];
   await summaryOf(
@@ -86,12 +88,22 @@ test('a violin that is tuned high has a second accuracy, and its strings', async
     melody(scales, () => ({cents: 16})),
   );
   await expect(page.getByTestId('summary-accuracy')).toHaveText('0.0 %');
-  await expect(page.getByTestId('summary-own-tuning')).toHaveText(
-    /^100\s% at your violin's .*444$/,
+  await expect(page.getByTestId('summary-own-accuracy')).toHaveText('100.0 %');
+  const [own, scored] = await Promise.all(
+    ['summary-own-accuracy', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
   );
+  expect([own.x < scored.x, own.height]).toEqual([true, scored.height]);
+  await expect(page.getByTestId('summary-tuning')).toContainText('tuned to A = 444.');
+  await expect(page.getByTestId('finding')).toHaveCount(0);
   await expect(page.getByTestId('open-strings')).toHaveText(/^([GDAE][+−]?[01]){4}$/);
   await expect(page.getByTestId('fingerboard')).not.toHaveAccessibleName(/, sharp\./);
   await expect(shown(page, 'Counted from your own A = 444')).toHaveCount(3);
+
+  await button(page, 'Use 444').click();
+  await expect(page.getByTestId('summary-tuning')).toContainText('444 from now on');
+  await expect(page.getByTestId('summary-accuracy')).toHaveText('0.0 %');
+  await button(page, 'Back').click();
+  await expect(shown(page, 'A = 444 · ±10')).toBeVisible();
 });
 
 test('the key spells the notes, and a chosen one is kept', async ({openApp}) => {

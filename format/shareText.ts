@@ -1,7 +1,7 @@
 import type {Finding} from '../practice/findings';
-import {A4_MIDI} from '../practice/music/fingerboard';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
-import type {MeantTotals, Analysis, Tuning} from '../practice/analysis';
+import type {MeantTotals, Analysis} from '../practice/analysis';
+import {adviceOf, ownTuningOf, type Advised} from '../practice/report/advice';
 import {sessionAccuracy, type Session} from '../practice/sessions/session';
 import {
   roundedMeanCents,
@@ -11,32 +11,30 @@ import {
 } from '../practice/report/sessionFigures';
 import {weakestNotes} from '../practice/report/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
+import {atA, ownTuningLines} from './tuning';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
 
-function figureLines(session: Session, tuning: Tuning | undefined, words: Words): string[] {
-  const {t, number, percent, hertz} = words;
-  const a = words.pitchName(A4_MIDI);
+function figureLines(session: Session, advised: Advised, words: Words): string[] {
+  const {t, number, percent} = words;
+  const cents = words.signed(session.meanSignedCents, 1);
+  const lean = tendencyOf(session, advised);
   return [
     t('share.heading', {date: words.moment(session, true)}),
     ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
     t('share.duration', {duration: words.duration(session.activeMs)}),
     t('share.notes', {notes: number(session.noteCount)}),
+    ...ownTuningLines(ownTuningOf(advised.analysis), words),
     t('share.accuracy', {
       accuracy: percent(sessionAccuracy(session)),
       tolerance: centsInWords(session.toleranceCents, words),
-      a,
-      hz: hertz(session.a4Hz),
+      ...atA(session.a4Hz, words),
     }),
-    ...(tuning?.differs
-      ? [t('share.ownTuning', {a, hz: number(tuning.a4Hz), accuracy: percent(tuning.accuracy)})]
-      : []),
     t('share.meanCents', {cents: number(session.meanAbsCents, 1)}),
-    t('share.lean', {
-      cents: words.signed(session.meanSignedCents, 1),
-      lean: t(`summary.lean.${tendencyOf(session)}`),
-    }),
+    lean === 'none'
+      ? t('share.tendency', {cents})
+      : t('share.lean', {cents, lean: t(`summary.lean.${lean}`)}),
   ];
 }
 
@@ -47,9 +45,7 @@ function findingLines(findings: readonly Finding[], words: Words): string[] {
   return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
 }
 
-type Shared = Pick<Analysis, 'rows' | 'referenceCents' | 'conditions' | 'tuning'>;
-
-function weakestLines({rows, referenceCents, conditions}: Shared, words: Words): string[] {
+function weakestLines({rows, referenceCents, conditions}: Analysis, words: Words): string[] {
   const {t} = words;
   const line = (row: MeantTotals) =>
     t('share.note', {
@@ -66,16 +62,13 @@ function weakestLines({rows, referenceCents, conditions}: Shared, words: Words):
 
 /**
  * A session as a teacher can read it, with the same findings as its screen. The label is the
- * player's own text, and is left out. `read` is null while the notes load.
+ * player's own text, and is left out.
  */
-export function shareTextOf(
-  session: Session,
-  read: {analysis: Shared; findings: readonly Finding[]} | null,
-  words: Words,
-): string {
+export function shareTextOf(session: Session, advised: Advised, words: Words): string {
   return [
-    figureLines(session, read?.analysis.tuning, words),
-    ...(read ? [findingLines(read.findings, words), weakestLines(read.analysis, words)] : []),
+    figureLines(session, advised, words),
+    findingLines(adviceOf(advised), words),
+    weakestLines(advised.analysis, words),
   ]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))

@@ -10,7 +10,8 @@ import {
   unscoredPercent,
   verdictOfNote,
 } from '../../practice/report/sessionFigures';
-import {concludeSession} from '../../practice/sessions/conclude';
+import {analyseSession} from '../../practice/analysis';
+import {finish} from '../../practice/steps';
 import {
   pValueOf,
   chanceOfHits,
@@ -114,7 +115,18 @@ test('flat notes that are measured as sharp neighbours do not lean sharp', () =>
     biasOf: midi => (midi === 57 || midi === 64 ? -65 : 0),
   });
   const session = playedSession(notes);
-  expect([session, concludeSession(session, notes)].map(tendencyOf)).toEqual(['sharp', 'none']);
+  const analysis = finish(analyseSession(session, notes));
+  expect(leanOf(session.noteTotals)).toBe('sharp');
+  expect(tendencyOf(session, {analysis, findings: []})).toBe('none');
+});
+
+test('no lean is named against what the advice says of the whole hand', () => {
+  const notes = heardFrom(times(6, G_MAJOR_OCTAVE), {tuningCents: 15});
+  const session = playedSession(notes);
+  const analysis = finish(analyseSession(session, notes));
+  const beside = cents =>
+    tendencyOf(session, {analysis, findings: [{kind: 'handPosition', cents}]});
+  expect([9, -9].map(beside)).toEqual(['sharp', 'none']);
 });
 
 test('each note has a place of its own on the fingerboard, at its lowest position', () => {
@@ -165,8 +177,20 @@ test('a note on the edge of the tolerance falls in a bin inside the band', () =>
 
 test('the timeline leaves a silent stretch empty', () => {
   const early = Array.from({length: 11}, (_, i) => ({startMs: i, cents: 10 - 2 * i}));
-  expect(timeSlicesOf([...early, {startMs: 900, cents: 7}], 900, 3)).toEqual([
+  expect(timeSlicesOf([...early, {startMs: 900, cents: 7}], {fromMs: 0, toMs: 900}, 3)).toEqual([
     {index: 0, lowCents: -8, middleCents: 0, highCents: 8},
     {index: 2, lowCents: 7, middleCents: 7, highCents: 7},
   ]);
 });
+
+test.each([2, 3, 4, 5, 8])(
+  'a bar of a long drill of %i notes shows the one that is off',
+  length => {
+    const notes = Array.from({length: 1200 * length}, (_, i) => ({
+      startMs: i,
+      cents: i % length === 1 ? -30 : 0,
+    }));
+    const [bar] = timeSlicesOf(notes, {fromMs: 0, toMs: notes.length}, 1);
+    expect([bar.lowCents, bar.highCents]).toEqual([-30, 0]);
+  },
+);

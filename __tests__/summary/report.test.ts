@@ -1,5 +1,6 @@
 import {analyseSession} from '../../practice/analysis';
 import {reportOf} from '../../practice/report';
+import {timelineOf} from '../../practice/report/timeline';
 import {finish} from '../../practice/steps';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
@@ -8,9 +9,19 @@ import {createRandom} from '../../synth/random';
 test.each([0, 1])('a session of which %i notes could be loaded has a report', count => {
   const notes = simulateNotes(createRandom(1), {noteCount: 20});
   const session = playedSession(notes);
-  const {noteCount, outline} = reportOf(
-    session,
-    finish(analyseSession(session, notes.slice(0, count))),
-  );
-  expect([noteCount, outline.endMs, outline.tries]).toEqual([count, session.listenedMs, []]);
+  const analysis = finish(analyseSession(session, notes.slice(0, count)));
+  const {played, endMs, tries} = finish(reportOf(session, analysis)).timeline;
+  expect([played.length, endMs, tries]).toEqual([count, session.listenedMs, []]);
+});
+
+test.each([
+  [{cents: 3}, [-25, 25]],
+  [{cents: 32}, [-25, 50]],
+  [{cents: 0, landedCents: -60}, [-75, 25]],
+])("the timeline's scale reaches notes at %j", (how, reach) => {
+  const heard = simulateNotes(createRandom(1), {noteCount: 20});
+  const analysis = finish(analyseSession(playedSession(heard), heard));
+  const notes = analysis.notes.map(note => ({...note, landedCents: null, ...how}));
+  const {lowCents, highCents} = finish(timelineOf({...analysis, notes}, 0));
+  expect([lowCents, highCents]).toEqual(reach);
 });

@@ -4,8 +4,9 @@ import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {TimeSlice} from '../../practice/report/distribution';
 import {INTONATIONS, type Intonation} from '../../practice/music/intonation';
-import {BARS} from '../../practice/report/outline';
 import type {Scales} from './layout';
+
+export const BARS = 48;
 
 interface BarsProps extends Scales {
   slices: readonly TimeSlice[];

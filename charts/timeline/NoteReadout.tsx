@@ -6,7 +6,7 @@ import {moveInWords} from '../../format/places';
 import {useWords} from '../../format/useWords';
 import {isMove, nameOf} from '../../practice/findings/namedNote';
 import {wholeCents} from '../../practice/music/intonation';
-import {landingOf} from '../../practice/analysis/landings';
+import {tailCentsOf} from '../../practice/report/timeline';
 import type {MeantNote} from '../../practice/analysis';
 import {useTextScale} from '../../theme';
 import {toneOfNote} from './Dots';
@@ -32,6 +32,8 @@ interface ChosenProps {
 
 interface NoteStepperProps extends ChosenProps {
   index: number | null;
+  /** Stands in the note's place until one is chosen. */
+  hint: string;
   onStep: (by: 1 | -1) => void;
 }
 
@@ -53,7 +55,7 @@ function ChosenNote({notes, index, toleranceCents}: ChosenProps & {index: number
 }
 
 /** The note under the crosshair, and a way to neighbours too close to tap. */
-export function NoteStepper({index, onStep, ...chosen}: NoteStepperProps) {
+export function NoteStepper({index, hint, onStep, ...chosen}: NoteStepperProps) {
   const {t} = useWords();
   const scale = useTextScale();
   return (
@@ -67,7 +69,7 @@ export function NoteStepper({index, onStep, ...chosen}: NoteStepperProps) {
       />
       <Middle style={{minHeight: TWO_LINES_DP * scale}} aria-live="polite" testID="timeline-note">
         {index === null ? (
-          <Detail $centred>{t('charts.timeline.hint')}</Detail>
+          <Detail $centred>{hint}</Detail>
         ) : (
           <ChosenNote index={index} {...chosen} />
         )}
@@ -93,6 +95,7 @@ interface NoteDetailsProps extends ChosenProps {
 export function NoteDetails({notes, index, place, toleranceCents}: NoteDetailsProps) {
   const {t, signed} = useWords();
   const note = notes[index];
+  const tailCents = tailCentsOf(note, toleranceCents);
   const shown = (cents: number) => signed(wholeCents(cents, toleranceCents));
   const firstListed = Math.max(0, place.indexOf(index) + 1 - MOST_TRIES_LISTED);
   const listed = place.slice(firstListed, firstListed + MOST_TRIES_LISTED);
@@ -104,8 +107,8 @@ export function NoteDetails({notes, index, place, toleranceCents}: NoteDetailsPr
   return (
     <Stack $gap={0} testID="timeline-details">
       {!note.isSure && <Detail $centred>{t('intonation.between')}</Detail>}
-      {note.landedCents !== null && landingOf(note, toleranceCents) === 'corrected' && (
-        <Detail $centred>{t('charts.timeline.landed', {cents: shown(note.landedCents)})}</Detail>
+      {tailCents !== null && (
+        <Detail $centred>{t('charts.timeline.landed', {cents: shown(tailCents)})}</Detail>
       )}
       {place.length > 1 && (
         <Detail $centred>{t('charts.timeline.tries', {cents: figures.join(' · ')})}</Detail>

@@ -4,45 +4,46 @@ import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import {timeSlicesOf} from '../../practice/report/distribution';
-import type {Analysis} from '../../practice/analysis';
-import {BARS, MOST_DOTS, tryMarksIn, type Outline} from '../../practice/report/outline';
-import {triesOfAnalysis} from '../../practice/tries/ofAnalysis';
+import type {TimelineData} from '../../practice/report/timeline';
 import {ChartLabel} from '../ChartFrame';
-import {Bars} from './Bars';
+import {BARS, Bars} from './Bars';
 import {Dots} from './Dots';
-import {centsScale, GRID_CENTS, heightOf, LEFT_DP, timeScale} from './layout';
+import {GRID_CENTS, heightOf, LEFT_DP, MARGIN_DP, type Scales} from './layout';
 import {TryMarks} from './TryMarks';
 import {notesIn, spanOf, type View} from './view';
 
-interface PlotProps {
-  outline: Outline;
-  analysis: Analysis | null;
-  toleranceCents: number;
-  view: View;
-  widthDp: number;
+/** More dots than this merge into a smear, so bars are drawn. */
+const MOST_DOTS = 1200;
+/** A try that is shorter than this share of the view would be only a speck. */
+const LEAST_SEEN_SHARE = 1 / 80;
+/** With less room, every other grid line goes. */
+const LEAST_GRID_DP = 16;
+
+export function showsBars({played}: TimelineData, view: View): boolean {
+  const [from, to] = notesIn(played, view);
+  return to - from > MOST_DOTS;
 }
 
-/** The outline has the whole of a long session, and all else comes from the notes. */
-function contentsOf({outline, analysis, view}: PlotProps) {
-  if (!analysis || (outline.bars && spanOf(view) >= outline.endMs)) {
-    return {bars: outline.bars, dots: [], tries: outline.tries};
-  }
-  const {played} = triesOfAnalysis(analysis);
-  const [from, to] = notesIn(played, view);
-  const tries = tryMarksIn(analysis, view.fromMs, view.toMs);
-  return to - from > MOST_DOTS
-    ? {bars: timeSlicesOf(played.slice(from, to), view.toMs, BARS, view.fromMs), dots: [], tries}
-    : {bars: null, dots: analysis.notes.slice(from, to), tries};
+interface PlotProps {
+  data: TimelineData;
+  view: View;
+  scales: Scales;
 }
 
 /** All that stays as it is while a finger scrubs. */
-export const Plot = memo(function NotesInView(props: PlotProps) {
-  const {outline, toleranceCents, view, widthDp} = props;
+export const Plot = memo(function NotesInView({data, view, scales}: PlotProps) {
   const theme = useTheme();
   const {signed, clock} = useWords();
-  const [x, y] = [timeScale(view, widthDp), centsScale(outline)];
-  const {bars, dots, tries} = contentsOf(props);
-  const footDp = heightOf(outline) - 4;
+  const {notes, played, toleranceCents, lowCents, highCents} = data;
+  const {x, y, plotDp} = scales;
+  const widthDp = x.range()[1] + MARGIN_DP;
+  const footDp = heightOf(data, plotDp) - 4;
+  const gridCents = GRID_CENTS * (y(0) - y(GRID_CENTS) < LEAST_GRID_DP ? 2 : 1);
+  const grid = range(lowCents, highCents + 1, GRID_CENTS).filter(cents => cents % gridCents === 0);
+  const tries = data.tries.filter(
+    ({fromMs, toMs}) =>
+      Math.min(toMs, view.toMs) - Math.max(fromMs, view.fromMs) >= LEAST_SEEN_SHARE * spanOf(view),
+  );
   return (
     <>
       <Rect
@@ -52,7 +53,7 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
         height={y(-toleranceCents) - y(toleranceCents)}
         fill={theme.band}
       />
-      {range(outline.lowCents, outline.highCents + 1, GRID_CENTS).map(cents => (
+      {grid.map(cents => (
         <G key={cents}>
           <Path d={`M${LEFT_DP} ${y(cents)}H${widthDp}`} stroke={theme.line} strokeWidth={0.5} />
           <ChartLabel x={LEFT_DP - 3} y={y(cents) + 4} textAnchor="end">
@@ -60,12 +61,20 @@ export const Plot = memo(function NotesInView(props: PlotProps) {
           </ChartLabel>
         </G>
       ))}
-      {bars ? (
-        <Bars slices={bars} toleranceCents={toleranceCents} x={x} y={y} />
+      {showsBars(data, view) ? (
+        <Bars
+          slices={timeSlicesOf(played, view, BARS)}
+          toleranceCents={toleranceCents}
+          {...scales}
+        />
       ) : (
-        <Dots notes={dots} toleranceCents={toleranceCents} x={x} y={y} />
+        <Dots
+          notes={notes.slice(...notesIn(played, view))}
+          toleranceCents={toleranceCents}
+          {...scales}
+        />
       )}
-      <TryMarks tries={tries} x={x} />
+      <TryMarks tries={tries} {...scales} />
       <ChartLabel x={LEFT_DP} y={footDp} textAnchor="start">
         {clock(view.fromMs)}
       </ChartLabel>

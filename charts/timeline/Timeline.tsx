@@ -1,18 +1,18 @@
 import React, {useEffect, useMemo, useState} from 'react';
-import {Circle, Path} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
-import {Stack, useWidth} from '../../controls';
+import {useWindowDimensions} from 'react-native';
+import {Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
 import {clamp} from '../../practice/statistics/clamp';
-import type {Analysis} from '../../practice/analysis';
-import {SPOKEN_PARTS, type Outline} from '../../practice/report/outline';
-import {triesOfAnalysis} from '../../practice/tries/ofAnalysis';
-import {ChartFrame, columnWidthDp} from '../ChartFrame';
+import type {TimeSpan} from '../../practice/pieces/piece';
+import {timeSlicesOf} from '../../practice/report/distribution';
+import type {TimelineData} from '../../practice/report/timeline';
+import {ChartFrame, useChartWidth} from '../ChartFrame';
 import {Scrubber} from '../time/Scrubber';
-import {centsScale, heightOf, PLOT_DP, timeScale} from './layout';
+import {centsScale, heightOf, plotHeightIn, timeScale} from './layout';
 import {NoteDetails, NoteStepper} from './NoteReadout';
-import {Plot} from './Plot';
+import {NoteMarks} from './NoteMarks';
+import {Plot, showsBars} from './Plot';
 import {
   isInView,
   noteNearest,
@@ -26,10 +26,10 @@ import {
 import {ZoomBar} from './ZoomBar';
 
 const SPOKEN_TRIES = 8;
-const RING_DP = 7.5;
-const NOT_LOADED = {played: [], places: []};
+const SPOKEN_PARTS = 3;
 
-function describe({parts, tries, endMs}: Outline, {t, signed, clock}: Words) {
+function describe({played, tries, endMs}: TimelineData, {t, signed, clock}: Words) {
+  const parts = timeSlicesOf(played, {fromMs: 0, toMs: endMs}, SPOKEN_PARTS);
   const slices = parts.map(({index, lowCents, middleCents, highCents}) =>
     t('charts.timeline.part', {
       time: clock((index * endMs) / SPOKEN_PARTS),
@@ -49,23 +49,17 @@ function describe({parts, tries, endMs}: Outline, {t, signed, clock}: Words) {
 }
 
 interface TimelineProps {
-  outline: Outline;
-  /** Until it is there, the outline is only a picture. */
-  analysis: Analysis | null;
-  toleranceCents: number;
-  /** Each new one makes the view close in on the note that began then. */
-  shown: {atMs: number} | null;
+  /** Of at least one note. */
+  data: TimelineData;
+  /** Each new one makes the view close in on those notes. */
+  shown: TimeSpan | null;
 }
 
 /** The meant notes through a session. A finger names them, and two fingers or the buttons zoom. */
-export function Timeline({outline, analysis, toleranceCents, shown}: TimelineProps) {
-  const {endMs} = outline;
-  const theme = useTheme();
+export function Timeline({data, shown}: TimelineProps) {
+  const {notes, played, places, toleranceCents, endMs} = data;
   const words = useWords();
-  const notes = analysis?.notes ?? [];
-  const {played, places} = analysis ? triesOfAnalysis(analysis) : NOT_LOADED;
-  const isReady = played.length > 0;
-  const description = useMemo(() => describe(outline, words), [outline, words]);
+  const description = useMemo(() => describe(data, words), [data, words]);
   const [view, setView] = useState<View>({fromMs: 0, toMs: endMs});
   const [chosen, setChosen] = useState<number | null>(null);
   const chosenMs = chosen === null ? NaN : played[chosen].startMs;
@@ -73,25 +67,27 @@ export function Timeline({outline, analysis, toleranceCents, shown}: TimelinePro
     () => (chosen === null ? [] : (places.find(at => at.includes(chosen)) ?? [chosen])),
     [places, chosen],
   );
-  const size = useWidth(columnWidthDp());
+  const size = useChartWidth();
+  const plotDp = plotHeightIn(useWindowDimensions().height);
+  const scales = useMemo(
+    () => ({x: timeScale(view, size.widthDp), y: centsScale(data, plotDp), plotDp}),
+    [view, size.widthDp, data, plotDp],
+  );
   const timeAt = (within: View, acrossDp: number) =>
     timeScale(within, size.widthDp).clamp(true).invert(acrossDp);
 
   useEffect(() => {
-    if (shown && played.length > 0) {
-      const index = noteNearest(played, shown.atMs);
-      setChosen(index);
-      setView(viewAround(played, index, endMs));
+    if (shown) {
+      setChosen(noteNearest(played, shown.fromMs));
+      setView(viewAround(played, shown, endMs));
     }
   }, [shown, played, endMs]);
 
   function step(by: number) {
-    if (isReady) {
-      const index = chosen === null ? noteNearest(played, view.fromMs) : chosen + by;
-      const {startMs} = played[index];
-      setChosen(index);
-      setView(isInView(startMs, view) ? view : viewAt(startMs, 0.5, spanOf(view), endMs));
-    }
+    const index = chosen === null ? noteNearest(played, view.fromMs) : chosen + by;
+    const {startMs} = played[index];
+    setChosen(index);
+    setView(isInView(startMs, view) ? view : viewAt(startMs, 0.5, spanOf(view), endMs));
   }
 
   function point(acrossDp: number) {
@@ -109,38 +105,13 @@ export function Timeline({outline, analysis, toleranceCents, shown}: TimelinePro
   }
 
   function pinch(factor: number, acrossDp: number) {
-    if (isReady) {
-      setView(old => zoomed(old, factor, timeAt(old, acrossDp), endMs));
-    }
+    setView(old => zoomed(old, factor, timeAt(old, acrossDp), endMs));
   }
 
-  function draw(widthDp: number) {
-    const [x, y] = [timeScale(view, widthDp), centsScale(outline)];
-    return (
-      <>
-        <Plot {...{outline, analysis, toleranceCents, view, widthDp}} />
-        {isInView(chosenMs, view) && (
-          <Path d={`M${x(chosenMs)} 0V${PLOT_DP}`} stroke={theme.text} />
-        )}
-        {place
-          .filter(index => isInView(played[index].startMs, view))
-          .map(index => (
-            <Circle
-              key={index}
-              cx={x(played[index].startMs)}
-              cy={y(played[index].cents)}
-              r={RING_DP}
-              fill="none"
-              stroke={theme.text}
-            />
-          ))}
-      </>
-    );
-  }
-
+  const hint = words.t(`charts.timeline.${showsBars(data, view) ? 'hintBars' : 'hint'}`);
   return (
     <Stack $gap={0}>
-      <NoteStepper {...{notes, toleranceCents}} index={chosen} onStep={step} />
+      <NoteStepper {...{notes, toleranceCents, hint}} index={chosen} onStep={step} />
       <Scrubber
         label={description}
         onLayout={size.onLayout}
@@ -148,12 +119,17 @@ export function Timeline({outline, analysis, toleranceCents, shown}: TimelinePro
         onPress={() => step(0)}
         onPinch={pinch}
       >
-        <ChartFrame testID="timeline" heightDp={heightOf(outline)} description={description}>
-          {draw}
+        <ChartFrame testID="timeline" heightDp={heightOf(data, plotDp)} description={description}>
+          {() => (
+            <>
+              <Plot {...{data, view, scales}} />
+              <NoteMarks {...{data, view, scales, chosen, place}} />
+            </>
+          )}
         </ChartFrame>
       </Scrubber>
-      <ZoomBar view={view} endMs={endMs} isReady={isReady} onZoom={zoom} onMove={setView} />
       {chosen !== null && <NoteDetails {...{notes, place, toleranceCents}} index={chosen} />}
+      <ZoomBar view={view} endMs={endMs} onZoom={zoom} onMove={setView} />
     </Stack>
   );
 }

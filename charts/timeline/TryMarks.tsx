@@ -2,20 +2,20 @@ import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
-import type {TryMark} from '../../practice/report/outline';
+import type {TryMark} from '../../practice/report/timeline';
 import {ChartLabel} from '../ChartFrame';
-import {LETTER_DP, PLOT_DP, type Scale} from './layout';
+import {labelWidthDp, LETTER_DP, type Scales} from './layout';
 
 const TICK_DP = 5;
-const BRACKET_DP = PLOT_DP + TICK_DP + 1;
 /** A bracket reaches a little past its dots, but not as far as the next one. */
 const OVERHANG_DP = 2;
 
 /** A bracket under each try, with as much of its number and its cents as there is room for. */
-export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
+export function TryMarks({tries, x, plotDp}: Scales & {tries: readonly TryMark[]}) {
   const theme = useTheme();
   const {t} = useWords();
   const [leftDp, rightDp] = x.range();
+  const bracketDp = plotDp + TICK_DP + 1;
   let freeFromDp = 0;
   const marks = tries.map(mark => {
     const fromDp = Math.max(leftDp, x(mark.fromMs)) - OVERHANG_DP;
@@ -24,13 +24,13 @@ export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
     const roomDp = Math.min(toDp - fromDp + LETTER_DP / 2, 2 * (middleDp - freeFromDp));
     const cents = `${mark.centsOff}¢`;
     const text = [`${t('live.try.title', {number: mark.number})} · ${cents}`, cents].find(
-      words => LETTER_DP * words.length <= roomDp,
+      words => labelWidthDp(words) <= roomDp,
     );
-    freeFromDp = text ? middleDp + (LETTER_DP * (text.length + 1.5)) / 2 : freeFromDp;
+    freeFromDp = text ? middleDp + labelWidthDp(text) / 2 + LETTER_DP : freeFromDp;
     return {...mark, fromDp, toDp, middleDp, text};
   });
   const brackets = marks.map(
-    ({fromDp, toDp}) => `M${fromDp} ${BRACKET_DP - TICK_DP}v${TICK_DP}H${toDp}v${-TICK_DP}`,
+    ({fromDp, toDp}) => `M${fromDp} ${bracketDp - TICK_DP}v${TICK_DP}H${toDp}v${-TICK_DP}`,
   );
   return (
     <>
@@ -41,7 +41,7 @@ export function TryMarks({tries, x}: {tries: readonly TryMark[]; x: Scale}) {
             <ChartLabel
               key={fromMs}
               x={middleDp}
-              y={BRACKET_DP + 15}
+              y={bracketDp + 15}
               fill={isInTune ? theme.inTune : theme.text}
             >
               {text}

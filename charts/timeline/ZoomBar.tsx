@@ -34,13 +34,12 @@ const Thumb = styled.View`
 interface ZoomBarProps {
   view: View;
   endMs: number;
-  isReady: boolean;
   onZoom: (factor: number) => void;
   onMove: (view: View) => void;
 }
 
 /** Where the view lies in the whole session. Dragging moves it. */
-export function ZoomBar({view, endMs, isReady, onZoom, onMove}: ZoomBarProps) {
+export function ZoomBar({view, endMs, onZoom, onMove}: ZoomBarProps) {
   const {t, clock} = useWords();
   const {widthDp, onLayout} = useWidth();
   const spanMs = spanOf(view);
@@ -76,7 +75,7 @@ export function ZoomBar({view, endMs, isReady, onZoom, onMove}: ZoomBarProps) {
         repeats
         label={t('charts.timeline.zoomIn')}
         icon="magnify-plus-outline"
-        disabled={!isReady || !canZoomIn(view)}
+        disabled={!canZoomIn(view)}
         onPress={() => onZoom(ZOOM_STEP)}
       />
     </Line>

@@ -10,7 +10,7 @@ export interface View {
 
 /** At this width even the quickest notes have room for their names. */
 const NARROWEST_MS = 1500;
-/** So many notes on each side show how a place was reached and left. */
+/** So many notes on each side show how a note was reached and left. A run gets fewer. */
 const NOTES_AROUND = 6;
 
 const byStart = bisector((note: TrackedNote) => note.startMs);
@@ -42,17 +42,19 @@ export const notesIn = (notes: readonly TrackedNote[], view: View): [number, num
 export const noteNearest = (notes: readonly TrackedNote[], atMs: number): number =>
   byStart.center(notes, atMs);
 
-/** A note with its neighbours, as far as the rests on each side. */
-export function viewAround(notes: readonly TrackedNote[], index: number, endMs: number): View {
+/** All the notes of a span, with their neighbours as far as the rests on each side. */
+export function viewAround(notes: readonly TrackedNote[], span: View, endMs: number): View {
   const follows = (at: number) =>
     at > 0 &&
     at < notes.length &&
     notes[at].startMs - notes[at - 1].startMs - notes[at - 1].durationMs < REST_MS;
-  let [first, last] = [index, index];
-  while (first > index - NOTES_AROUND && follows(first)) {
+  const [from, to] = [noteNearest(notes, span.fromMs), noteNearest(notes, span.toMs)];
+  const around = Math.max(1, NOTES_AROUND - Math.floor((to - from) / 2));
+  let [first, last] = [from, to];
+  while (first > from - around && follows(first)) {
     first -= 1;
   }
-  while (last < index + NOTES_AROUND && follows(last + 1)) {
+  while (last < to + around && follows(last + 1)) {
     last += 1;
   }
   const [fromMs, toMs] = [notes[first].startMs, notes[last].startMs];

@@ -1,5 +1,6 @@
-import {quantileSorted, range} from 'd3-array';
+import {bisector, quantileSorted, range} from 'd3-array';
 import {intonationOf, type Intonation} from '../music/intonation';
+import type {TimeSpan} from '../pieces/piece';
 
 const BINS_A_SIDE = 10;
 const BIN_CENTS = 5;
@@ -31,7 +32,7 @@ export function histogramOf(
   return bins;
 }
 
-export interface TimedCents {
+interface TimedCents {
   startMs: number;
   cents: number;
 }
@@ -44,23 +45,33 @@ export interface TimeSlice {
   highCents: number;
 }
 
-/** Cuts the time up to `endMs` into equal slices. Those without a note are left out. */
+/** So many notes fix a slice's quantiles to about a cent, and keep zooming quick in any session. */
+const MOST_SAMPLED = 100;
+/** Its multiples spread evenly over a slice, and fall in step with no drill. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+const byStart = bisector((note: TimedCents) => note.startMs);
+
+/** Cuts a stretch of time into equal slices. Those without a note are left out. */
 export function timeSlicesOf(
   notes: readonly TimedCents[],
-  endMs: number,
+  {fromMs, toMs}: TimeSpan,
   count: number,
-  fromMs = 0,
 ): TimeSlice[] {
-  const slices = range(count).map((): number[] => []);
-  for (const {startMs, cents} of notes) {
-    const index = Math.floor((count * (startMs - fromMs)) / (endMs - fromMs));
-    slices[Math.min(count - 1, index)].push(cents);
-  }
-  return slices.flatMap((cents, index) => {
-    const sorted = Array.from(new Float64Array(cents).sort());
+  const firstOf = (index: number) =>
+    index < count
+      ? byStart.left(notes, fromMs + (index * (toMs - fromMs)) / count)
+      : byStart.right(notes, toMs);
+  return range(count).flatMap(index => {
+    const first = firstOf(index);
+    const length = firstOf(index + 1) - first;
+    const sample = new Float64Array(Math.min(length, MOST_SAMPLED));
+    for (let i = 0; i < sample.length; i++) {
+      const offset = length > MOST_SAMPLED ? Math.floor(((i * GOLDEN_RATIO) % 1) * length) : i;
+      sample[i] = notes[first + offset].cents;
+    }
+    const sorted = Array.from(sample.sort());
     const at = (share: number) => quantileSorted(sorted, share) ?? 0;
-    return cents.length === 0
-      ? []
-      : {index, lowCents: at(0.1), middleCents: at(0.5), highCents: at(0.9)};
+    return length === 0 ? [] : {index, lowCents: at(0.1), middleCents: at(0.5), highCents: at(0.9)};
   });
 }

@@ -1,4 +1,5 @@
 import {AMBIGUOUS_CENTS} from '../../pitch';
+import type {Finding} from '../findings';
 import {isOpenString} from '../music/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../music/intonation';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../statistics/noteTotals';
 import type {Session} from '../sessions/session';
 import {SIGNIFICANCE_LEVEL, pValueOf, TOTALS_DEPENDENCE} from '../statistics/significance';
+import {adviceOf, type Advised} from './advice';
 
 /** Null when no open string was played, or nothing else was. */
 export function fingeredAccuracy({noteTotals, noteCount}: Session): number | null {
@@ -53,14 +55,21 @@ export function leanOf(rows: readonly Totals[]): Lean {
   return cents > 0 ? 'sharp' : 'flat';
 }
 
+/** These findings speak of most of the notes at once. */
+const GENERAL_KINDS: readonly Finding['kind'][] = ['tuningOffset', 'openStrings', 'handPosition'];
+
 /**
  * The word for the session's signed mean. A note over 50 cents flat is measured as a sharp
- * neighbour, so there is none if the notes as they were meant lie to the other side.
+ * neighbour, so there is none if the notes as they were meant, or the advice, lie to the other side.
  */
-export function tendencyOf({noteTotals, digest}: Session): Lean {
+export function tendencyOf({noteTotals}: Session, advised: Advised): Lean {
   const lean = leanOf(noteTotals);
-  const meantCents = digest ? meanCents(sumTotals(digest.rows)) + digest.referenceCents : null;
-  return meantCents === null || meantCents > 0 === (lean === 'sharp') ? lean : 'none';
+  const {rows, referenceCents} = advised.analysis;
+  const toldCents = adviceOf(advised).flatMap(finding =>
+    GENERAL_KINDS.includes(finding.kind) && 'cents' in finding ? finding.cents : [],
+  );
+  const agrees = (cents: number) => cents > 0 === (lean === 'sharp');
+  return [meanCents(sumTotals(rows)) + referenceCents, ...toldCents].every(agrees) ? lean : 'none';
 }
 
 /** `unsteady` is in tune on average, but seldom on any one try. `between` has no direction. */

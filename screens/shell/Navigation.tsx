@@ -18,6 +18,9 @@ import {ScreenGuard} from './ScreenGuard';
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** From iOS 26 a swipe anywhere goes back, which would race a drag along the timeline. */
+const BACK_FROM_EDGE_ONLY = {fullScreenGestureEnabled: false};
+
 const guarded = ({children}: {children: ReactElement}) => <ScreenGuard>{children}</ScreenGuard>;
 const menu: React.ComponentProps<typeof Drawer.Navigator>['drawerContent'] = props => (
   <Menu {...props} />
@@ -71,7 +74,7 @@ export function Navigation({onReady}: {onReady: () => void}) {
       >
         <Stack.Screen name="Main" component={MainScreens} />
         <Stack.Group screenLayout={guarded}>
-          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} options={BACK_FROM_EDGE_ONLY} />
           <Stack.Screen name="Permission" component={PermissionScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,10 +1,15 @@
-import React from 'react';
+import React, {useEffect} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import {Button, Column, MessageBox, Prose} from '../../controls';
-import {GUTTER_DP} from '../../theme';
+import {GUTTER_DP, TOUCH_DP} from '../../theme';
 import {announce} from './announce';
+import {navigation} from './routes';
 
 interface ToastAction {
   label: string;
@@ -16,14 +21,30 @@ interface ToastAction {
 const PLAIN_MS = 4000;
 const ACTION_TOAST_MS = 8000;
 
-/** Toasts float above Live's buttons, which must stay within reach. */
+/** Toasts float clear of a screen's header and main buttons, which must stay within reach. */
 const ABOVE_BUTTONS_DP = 80;
+const BELOW_HEADER_DP = TOUCH_DP + 12;
 
+let showing: ToastShowParams | undefined;
 let offered: ToastAction | undefined;
 
 function endOffer() {
   offered?.onEnd();
   offered = undefined;
+}
+
+/** The foot of Live holds its counters. */
+const freePosition = () => (navigation.getCurrentRoute()?.name === 'Live' ? 'top' : 'bottom');
+
+function present(toast: ToastShowParams) {
+  showing = {...toast, position: freePosition()};
+  Toast.show(showing);
+}
+
+function followScreen() {
+  if (showing && showing.position !== freePosition()) {
+    present(showing);
+  }
 }
 
 /** It replaces the toast that is showing. A new action takes over the offer of the last. */
@@ -33,8 +54,13 @@ export function showToast(message: string, action?: ToastAction): void {
   }
   offered = action;
   announce(action ? `${message}. ${action.label}` : message);
-  Toast.show({
-    onHide: endOffer,
+  present({
+    onHide() {
+      showing = undefined;
+      endOffer();
+    },
+    // A drag that was meant for the list under it must not throw an Undo away.
+    swipeable: !action,
     type: 'message',
     text1: message,
     props: {action},
@@ -81,12 +107,13 @@ function Message({
 const config: ToastConfig = {message: Message};
 
 export function Toasts() {
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  useEffect(() => navigation.addListener('state', followScreen), []);
   return (
     <Toast
       config={config}
       type="message"
-      position="bottom"
+      topOffset={top + BELOW_HEADER_DP}
       bottomOffset={bottom + GUTTER_DP + ABOVE_BUTTONS_DP}
     />
   );

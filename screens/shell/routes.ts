@@ -22,6 +22,12 @@ export type StackRoutes = {
 
 export const navigation = createNavigationContainerRef<StackRoutes>();
 
+/** The drawer's screen, even while another lies over it. */
+export function mainScreen(): MainScreen {
+  const drawer = navigation.getRootState()?.routes[0].state;
+  return (drawer?.routes[drawer.index ?? 0].name as MainScreen | undefined) ?? 'Live';
+}
+
 export const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 
 export const openScreen = (screen: MainScreen) =>

@@ -9,7 +9,7 @@ export function useNotices(canShow: boolean): void {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
 
-  // A toast from before would cover Live's counters.
+  // A toast from before would cover Live's note.
   const isRunning = useAppSelector(({live}) => live.session !== null);
   useEffect(() => {
     if (isRunning) {

@@ -1,18 +1,20 @@
-import React, {useState} from 'react';
+import React, {useState, type PropsWithChildren} from 'react';
 import {Button, ConfirmDialog, Row, Stack, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/sessions/session';
 import {deleteSession, leaveOut, useAppDispatch} from '../../store';
-import {openScreen} from '../shell/routes';
+import {mainScreen, openScreen} from '../shell/routes';
 
-export function Actions({session, onShare}: {session: Session; onShare: () => void}) {
+export function Actions({session, children}: PropsWithChildren<{session: Session}>) {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const [confirming, setConfirming] = useState(false);
 
   function remove() {
     setConfirming(false);
-    openScreen('History');
+    // Back to the list or chart that led here. After Stop there is none.
+    const origin = mainScreen();
+    openScreen(origin === 'Live' ? 'History' : origin);
     dispatch(deleteSession(session.id));
   }
 
@@ -24,7 +26,7 @@ export function Actions({session, onShare}: {session: Session; onShare: () => vo
         value={session.leftOut}
         onChange={leftOut => dispatch(leaveOut(session.id, leftOut))}
       />
-      <Button label={t('summary.share')} icon="share-variant" onPress={onShare} />
+      {children}
       <Row $wrap>
         <Button
           grow

@@ -2,6 +2,8 @@ import React from 'react';
 import {FindingList} from '../../charts/FindingList';
 import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
+import type {TimeSpan} from '../../practice/pieces/piece';
+import {adviceOf} from '../../practice/report/advice';
 import type {Session} from '../../practice/sessions/session';
 import {BeginnerTip} from './BeginnerTip';
 import type {Reported} from './useReport';
@@ -9,19 +11,19 @@ import type {Reported} from './useReport';
 /** In a shorter session, finding nothing says little about the playing. */
 const TELLING_NOTE_COUNT = 60;
 
-interface FindingsProps {
+interface FindingsProps extends Reported {
   session: Session;
-  reported: Reported;
-  onShow: (atMs: number) => void;
+  onShow: (span: TimeSpan) => void;
 }
 
-function Found({session, reported: {report, damaged}, onShow}: FindingsProps) {
+function Found({session, report, damaged, onShow}: FindingsProps) {
   const {t} = useWords();
   if (!report) {
     return <Loading />;
   }
-  const {noteCount, findings, tuning} = report;
-  const nothing = noteCount < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
+  const {notes, tuning} = report.analysis;
+  const findings = adviceOf(report);
+  const nothing = notes.length < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
   return (
     <>
       {findings.length > 0 && <FindingList findings={findings} onShow={onShow} />}

@@ -5,11 +5,11 @@ import {isSameKey, KEYS, type Key} from '../../practice/music/key';
 import type {Session} from '../../practice/sessions/session';
 import {setSessionKey, useAppDispatch} from '../../store';
 
-/** The key that names the notes. `readKey` is the one that was heard, unless the player chose one. */
-export function KeyChoice({session, readKey}: {session: Session; readKey: Key | null}) {
+/** The key that names the notes: the one that was heard, unless the player chooses another. */
+export function KeyChoice({session, heardKey}: {session: Session; heardKey: Key | null}) {
   const {t, keyName} = useWords();
   const dispatch = useAppDispatch();
-  const heard = readKey ? t('summary.key.heard', {key: keyName(readKey)}) : t('summary.key.none');
+  const heard = heardKey ? t('summary.key.heard', {key: keyName(heardKey)}) : t('summary.key.none');
   return (
     <Dropdown
       label={t('summary.key.label')}

@@ -1,27 +1,23 @@
 import React, {useState} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {HeaderLarge, HeaderStrong, Icon, Touchable} from '../../controls';
+import {HeaderDetail, HeaderStrong, Icon, Row, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Session} from '../../practice/sessions/session';
 import {labelSession, useAppDispatch} from '../../store';
 import {LabelDialog} from './LabelDialog';
 
-/** A longer label is set smaller, so that more of it fits. */
-const LONG_LABEL = 20;
-
-const Edit = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 8px;
+const Label = styled(Row)`
+  justify-content: center;
 `;
 
-/** The session's label as the screen's title. A tap edits it. */
-export function LabelTitle({session: {id, label}}: {session: Session}) {
-  const {t} = useWords();
+/** The screen's title: the session's day and length, over its label. A tap edits the label. */
+export function LabelTitle({session}: {session: Session}) {
+  const {id, label, localDay, activeMs} = session;
+  const {t, day, duration} = useWords();
   const dispatch = useAppDispatch();
   const [editing, setEditing] = useState(false);
-  const Name = label.length > LONG_LABEL ? HeaderStrong : HeaderLarge;
+  const when = t('history.row.when', {date: day(localDay), duration: duration(activeMs)});
 
   function save(typed: string) {
     setEditing(false);
@@ -31,16 +27,19 @@ export function LabelTitle({session: {id, label}}: {session: Session}) {
   return (
     <>
       <View role="heading">
-        <Edit
+        <Touchable
           testID="summary-label"
-          aria-label={label ? t('summary.label.edit', {label}) : t('summary.label.add')}
+          aria-label={`${when}. ${label ? t('summary.label.edit', {label}) : t('summary.label.add')}`}
           onPress={() => setEditing(true)}
         >
-          <Name $centred $tone={label ? 'text' : 'detail'} numberOfLines={2}>
-            {label || t('summary.label.add')}
-          </Name>
-          <Icon glyph="pencil-outline" sizeDp={20} tone="accent" />
-        </Edit>
+          <HeaderStrong $centred>{when}</HeaderStrong>
+          <Label $gap={4}>
+            <HeaderDetail $tone={label ? 'text' : 'detail'} numberOfLines={2}>
+              {label || t('summary.label.add')}
+            </HeaderDetail>
+            <Icon glyph="pencil-outline" sizeDp={16} tone="accent" />
+          </Label>
+        </Touchable>
       </View>
       {editing && <LabelDialog label={label} onSave={save} onCancel={() => setEditing(false)} />}
     </>

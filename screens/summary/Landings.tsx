@@ -9,7 +9,7 @@ import type {Report} from '../../practice/report';
 /** Shares of fewer notes say nothing. */
 const LEAST_NOTES = 5;
 
-export function Landings({report: {landings: counts, noteCount}}: {report: Report}) {
+export function Landings({report: {landings: counts, analysis}}: {report: Report}) {
   const {t, percent, number} = useWords();
   const count = sum(LANDINGS, landing => counts?.[landing]);
   if (!counts || count < LEAST_NOTES) {
@@ -19,7 +19,10 @@ export function Landings({report: {landings: counts, noteCount}}: {report: Repor
   return (
     <Section
       title={t('summary.landings.title')}
-      help={t('summary.landings.help', {measured: number(count), of: number(noteCount)})}
+      help={t('summary.landings.help', {
+        measured: number(count),
+        of: number(analysis.notes.length),
+      })}
     >
       <LandingBar counts={counts} />
       <Figures testID="landings">

@@ -22,11 +22,13 @@ interface NoteSpreadProps {
 export function NoteSpread({row, toleranceCents, notes}: NoteSpreadProps) {
   const {t, number, signed} = useWords();
   const bins = useMemo(() => {
-    const own = notes?.filter(({midi}) => midi === row.midi) ?? [];
+    const named = notes?.filter(({midi}) => midi === row.midi) ?? [];
+    // The row leaves out strokes played while tuning, unless nothing else was played.
+    const own = named.length > row.count ? named.filter(({isTuning}) => !isTuning) : named;
     // A meant note can lie nearer to its neighbour.
     const reachCents = own.some(({cents}) => Math.abs(cents) > 50) ? 100 : 50;
     return own.length > 0 && histogramOf(own, toleranceCents, reachCents);
-  }, [notes, row.midi, toleranceCents]);
+  }, [notes, row, toleranceCents]);
   return (
     <MessageBox $tone="detail">
       {bins && <Histogram bins={bins} toleranceCents={toleranceCents} heightDp={110} />}

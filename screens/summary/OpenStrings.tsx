@@ -4,10 +4,10 @@ import {Detail, Large, Row, Section, Stack, type Tone} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {intonationOf, wholeCents} from '../../practice/music/intonation';
-import type {MeantTotals, OpenString, Tuning} from '../../practice/analysis';
-import type {Session} from '../../practice/sessions/session';
+import type {MeantTotals, OpenString, Analysis} from '../../practice/analysis';
+import {ownTuningOf} from '../../practice/report/advice';
 import {verdictOfNote} from '../../practice/report/sessionFigures';
-import {atA} from './atA';
+import {atA} from '../../format/tuning';
 
 /** A string that is not clearly off is green only if the fingerboard shows its note green too. */
 function toneOf(string: OpenString, rows: readonly MeantTotals[], toleranceCents: number): Tone {
@@ -22,8 +22,7 @@ function toneOf(string: OpenString, rows: readonly MeantTotals[], toleranceCents
 }
 
 interface OpenStringsProps {
-  session: Session;
-  tuning: Tuning;
+  analysis: Analysis;
   rows: readonly MeantTotals[];
 }
 
@@ -31,19 +30,29 @@ const Strings = styled(Row)`
   justify-content: space-around;
 `;
 
-export function OpenStrings({session, tuning, rows}: OpenStringsProps) {
+/** From the violin's own A if that is ordinary. Strings that need retuning show how far they have to go. */
+export function OpenStrings({analysis, rows}: OpenStringsProps) {
   const words = useWords();
   const {t, pitchName, signed} = words;
-  const {toleranceCents} = session;
-  const a4Hz = tuning.differs ? Math.round(tuning.a4Hz) : session.a4Hz;
-  if (tuning.strings.length === 0) {
+  const {tuning, conditions} = analysis;
+  const {toleranceCents} = conditions;
+  const own = ownTuningOf(analysis);
+  const {a4Hz} = own?.isOrdinary ? own : conditions;
+  const strings =
+    own && !own.isOrdinary
+      ? tuning.strings.map(string => {
+          const cents = string.cents + tuning.cents;
+          return {...string, cents, isOff: Math.abs(cents) > toleranceCents};
+        })
+      : tuning.strings;
+  if (strings.length === 0) {
     return null;
   }
   return (
     <Section title={t('summary.strings.title')} help={t('summary.strings.help')}>
       <Strings $wrap testID="open-strings">
         {OPEN_STRING_MIDIS.map(midi => {
-          const string = tuning.strings.find(heard => heard.midi === midi);
+          const string = strings.find(heard => heard.midi === midi);
           return (
             <Stack key={midi} $gap={0} accessible>
               <Detail $centred>{pitchName(midi)}</Detail>

@@ -1,22 +1,21 @@
 import React from 'react';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
-import {Detail, Figure, Figures, MessageBox, Prose, Stack, Strong, Title} from '../../controls';
+import {Body, Detail, Fill, MessageBox, Row, Stack, Strong} from '../../controls';
+import {atA} from '../../format/tuning';
 import {useWords} from '../../format/useWords';
-import type {Tuning} from '../../practice/analysis';
+import type {Analysis} from '../../practice/analysis';
+import {ownTuningOf} from '../../practice/report/advice';
+import {wasMostlyFaint} from '../../practice/report/sessionFigures';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
-import {
-  fingeredAccuracy,
-  tendencyOf,
-  unscoredPercent,
-  wasMostlyFaint,
-} from '../../practice/report/sessionFigures';
-import {SinceLastTime} from '../trends/SinceLastTime';
-import {atA} from './atA';
+import {TuningLine} from './TuningLine';
 
-// Large enough as it is: it does not grow with the user's text size.
-const Accuracy = styled(Title)`
-  font-size: 56px;
-  line-height: 64px;
+const SCORE_DP = 60;
+/** At this share of the window's width, "100.0 %" fits twice with room to spare. */
+const PAIRED_SCORE_SHARE = 0.105;
+
+const Scores = styled(Row)`
+  align-items: flex-start;
 `;
 
 function TooFaint() {
@@ -29,68 +28,67 @@ function TooFaint() {
   );
 }
 
-function OwnTuning({tuning: {source, accuracy, a4Hz}}: {tuning: Tuning}) {
-  const words = useWords();
+interface AccuracyProps {
+  percent: number;
+  caption: string;
+  sizeDp: number;
+  isDimmed: boolean;
+  testID: string;
+}
+
+/** Large enough as it is: the figure does not grow with the user's text size. */
+function Accuracy({percent, caption, sizeDp, isDimmed, testID}: AccuracyProps) {
+  const tone = isDimmed ? 'detail' : 'text';
   return (
-    <Prose $centred testID="summary-own-tuning">
-      {words.t(`summary.ownTuning.${source === 'strings' ? 'strings' : 'notes'}`, {
-        accuracy: words.percent(accuracy, 0),
-        ...atA(Math.round(a4Hz), words),
-      })}
-    </Prose>
+    <Fill accessible>
+      <Body
+        $centred
+        $tone={tone}
+        allowFontScaling={false}
+        style={{fontSize: sizeDp}}
+        testID={testID}
+      >
+        {useWords().percent(percent)}
+      </Body>
+      <Detail $centred $tone={tone}>
+        {caption}
+      </Detail>
+    </Fill>
   );
 }
 
-/** The accuracy with its small print, and the three figures under it. `tuning` is absent while the notes load. */
-export function Score({session, tuning}: {session: Session; tuning?: Tuning}) {
+/** The accuracy, after that at the violin's own tuning. It is grey until the tuning is known. */
+export function Score({session, analysis}: {session: Session; analysis?: Analysis}) {
   const words = useWords();
-  const {t, percent, number, signed} = words;
+  const {t} = words;
+  const {width} = useWindowDimensions();
   const isFaint = wasMostlyFaint(session);
-  const fingered = fingeredAccuracy(session);
-  const unscored = unscoredPercent(session);
-  const lean = tendencyOf(session);
+  const own = analysis && ownTuningOf(analysis);
+  const accuracy = sessionAccuracy(session);
+  const sizeDp = own ? Math.min(SCORE_DP, Math.floor(PAIRED_SCORE_SHARE * width)) : SCORE_DP;
   return (
-    <Stack $gap={16}>
+    <Stack>
       {isFaint && <TooFaint />}
-      <Stack $gap={2}>
-        <Stack $gap={0} accessible>
+      <Scores>
+        {own && (
           <Accuracy
-            $centred
-            $tone={isFaint ? 'detail' : 'text'}
-            allowFontScaling={false}
-            testID="summary-accuracy"
-          >
-            {percent(sessionAccuracy(session))}
-          </Accuracy>
-          <Prose $centred>
-            {tuning?.differs
-              ? t('summary.inTuneAt', atA(session.a4Hz, words))
-              : t('intonation.inTune')}
-          </Prose>
-        </Stack>
-        {tuning?.differs && <OwnTuning tuning={tuning} />}
-        {fingered !== null && !tuning?.differs && (
-          <Detail $centred>{t('summary.fingered', {accuracy: percent(fingered)})}</Detail>
+            testID="summary-own-accuracy"
+            percent={own.accuracy}
+            caption={t(`summary.tuning.caption.${own.source}`)}
+            sizeDp={sizeDp}
+            isDimmed={isFaint}
+          />
         )}
-        {unscored !== null && !isFaint && (
-          <Detail $centred>{t('summary.unscored', {share: percent(unscored, 0)})}</Detail>
-        )}
-        {session.leftOut && <Detail $centred>{t('summary.leaveOut.done')}</Detail>}
-        {!isFaint && <SinceLastTime session={session} />}
-      </Stack>
-      <Figures>
-        <Figure
-          testID="summary-notes"
-          value={number(session.noteCount)}
-          caption={t('live.notes', {count: session.noteCount})}
+        <Accuracy
+          testID="summary-accuracy"
+          percent={accuracy}
+          caption={own ? t('summary.inTuneAt', atA(session.a4Hz, words)) : t('intonation.inTune')}
+          sizeDp={sizeDp}
+          isDimmed={isFaint || !analysis || accuracy < (own?.accuracy ?? 0)}
         />
-        <Figure value={number(session.meanAbsCents, 1)} caption={t('summary.centsOff')} />
-        <Figure
-          value={signed(session.meanSignedCents, 1)}
-          caption={t(`summary.lean.${lean}`)}
-          tone={lean === 'none' ? 'text' : lean}
-        />
-      </Figures>
+      </Scores>
+      {session.leftOut && <Detail $centred>{t('summary.leaveOut.done')}</Detail>}
+      {own?.isOrdinary && <TuningLine tuning={own} />}
     </Stack>
   );
 }

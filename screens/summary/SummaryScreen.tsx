@@ -1,20 +1,9 @@
 import type {RouteProp} from '@react-navigation/native';
-import React, {useCallback, useRef} from 'react';
+import React, {useDeferredValue, useRef} from 'react';
 import type {ScrollView} from 'react-native';
-import styled from 'styled-components/native';
-import {
-  Button,
-  HeaderDetail,
-  EmptyState,
-  IconButton,
-  Loading,
-  Row,
-  ScrollColumn,
-} from '../../controls';
+import {Button, EmptyState, IconButton, Loading, ScrollColumn} from '../../controls';
 import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
-import type {Key} from '../../practice/music/key';
-import type {MeantTotals} from '../../practice/analysis';
 import type {Session} from '../../practice/sessions/session';
 import {selectSession, useAppSelector} from '../../store';
 import {openScreen, type StackRoutes} from '../shell/routes';
@@ -22,76 +11,27 @@ import {Screen} from '../shell/Screen';
 import {useShareText} from '../trends/useShareText';
 import {Actions} from './Actions';
 import {LabelTitle} from './LabelTitle';
-import {NoteFigures} from './NoteFigures';
-import {Overview} from './Overview';
-import {useReport, type Reported} from './useReport';
-
-const FactRow = styled(Row)`
-  justify-content: center;
-  row-gap: 0px;
-  column-gap: 14px;
-`;
-
-function Facts({session, readKey}: {session: Session; readKey: Key | null}) {
-  const {t, moment, duration, tuning, keyName} = useWords();
-  const facts = [
-    moment(session),
-    duration(session.activeMs),
-    tuning(session),
-    ...(session.temperament === 'pythagorean' ? [t('summary.pureFifths')] : []),
-    ...(readKey ? [keyName(readKey)] : []),
-  ];
-  return (
-    <FactRow $wrap>
-      {facts.map(fact => (
-        <HeaderDetail key={fact} $centred>
-          {fact}
-        </HeaderDetail>
-      ))}
-    </FactRow>
-  );
-}
-
-const NO_ROWS: MeantTotals[] = [];
-
-/** The stored analysis needs no notes. Where some are lost and there is none, the totals are whole. */
-function rowsOf({digest, noteTotals}: Session, {analysis, damaged}: Reported): MeantTotals[] {
-  if (digest) {
-    return digest.rows;
-  }
-  return damaged
-    ? noteTotals.map(row => ({...row, spelled: null, unsureCount: 0}))
-    : (analysis?.rows ?? NO_ROWS);
-}
+import {Sections} from './Sections';
+import {useReport} from './useReport';
 
 function Summary({session}: {session: Session}) {
   const words = useWords();
-  const {t} = words;
-  const reported = useReport(session);
-  const {report} = reported;
-  const rows = rowsOf(session, reported);
-  const readKey = session.key ?? (report ?? session.digest)?.key ?? null;
-  const share = useShareText(() =>
-    shareTextOf(
-      session,
-      report && {analysis: {...report, rows, conditions: session}, findings: report.findings},
-      words,
-    ),
-  );
+  const {report, damaged} = useReport(session);
+  const share = useShareText(() => (report ? shareTextOf(session, report, words) : ''));
+  // Shared any sooner, the text would lack its advice.
+  const sharing = {icon: 'share-variant', disabled: !report, onPress: share} as const;
   const page = useRef<ScrollView>(null);
-  const scrollTo = useCallback((y: number) => page.current?.scrollTo({y}), []);
   return (
     <Screen
       back
       title={<LabelTitle session={session} />}
-      corner={<IconButton label={t('summary.shareSummary')} icon="share-variant" onPress={share} />}
-      tools={<Facts session={session} readKey={readKey} />}
+      corner={<IconButton label={words.t('summary.shareSummary')} {...sharing} />}
     >
       <ScrollColumn ref={page}>
-        <Overview {...{session, reported, rows}} onScrollTo={scrollTo} />
-
-        <NoteFigures {...{session, reported, rows, readKey}} />
-        <Actions session={session} onShare={share} />
+        <Sections session={useDeferredValue(session)} {...{report, damaged, page}} />
+        <Actions session={session}>
+          <Button label={words.t('summary.share')} {...sharing} />
+        </Actions>
       </ScrollColumn>
     </Screen>
   );

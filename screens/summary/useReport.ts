@@ -1,15 +1,14 @@
 import {useEffect, useMemo, useState} from 'react';
 import type {HeardNote} from '../../pitch';
-import {analyseSession, type Analysis} from '../../practice/analysis';
+import {analyseSession} from '../../practice/analysis';
 import {reportOf, type Report} from '../../practice/report';
 import type {Session} from '../../practice/sessions/session';
-import {finish} from '../../practice/steps';
 import {loadNotes, useAppDispatch} from '../../store';
+import {useInSlices} from '../shell/useInSlices';
 
-/** Each part is null until it is known. The session's own figures wait for neither. */
 export interface Reported {
+  /** Null until the notes are loaded and analysed. The session's own figures don't wait for it. */
   report: Report | null;
-  analysis: Analysis | null;
   /** Some of the notes could not be loaded. */
   damaged: boolean;
 }
@@ -22,14 +21,18 @@ export function useReport(session: Session): Reported {
     dispatch(loadNotes(id)).then(setLoaded);
   }, [dispatch, id]);
 
-  const analysis = useMemo(
-    () => loaded && finish(analyseSession({a4Hz, toleranceCents, temperament, key}, loaded.notes)),
-    [loaded, a4Hz, toleranceCents, temperament, key],
+  const analysis = useInSlices(
+    useMemo(
+      () =>
+        loaded && (() => analyseSession({a4Hz, toleranceCents, temperament, key}, loaded.notes)),
+      [loaded, a4Hz, toleranceCents, temperament, key],
+    ),
   );
-  const damaged = loaded?.damaged ?? false;
-  const report = useMemo(
-    () => analysis && reportOf({noteCount, listenedMs}, analysis),
-    [analysis, noteCount, listenedMs],
+  const report = useInSlices(
+    useMemo(
+      () => analysis && (() => reportOf({noteCount, listenedMs}, analysis)),
+      [analysis, noteCount, listenedMs],
+    ),
   );
-  return useMemo(() => ({report, analysis, damaged}), [report, analysis, damaged]);
+  return {report, damaged: loaded?.damaged ?? false};
 }

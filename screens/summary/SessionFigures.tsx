@@ -1,0 +1,49 @@
+import React from 'react';
+import {Detail, Figure, Figures, Stack} from '../../controls';
+import {notesInWords} from '../../format/findings';
+import {useWords} from '../../format/useWords';
+import type {Report} from '../../practice/report';
+import {fingeredAccuracy, tendencyOf, unscoredPercent} from '../../practice/report/sessionFigures';
+import {MAX_STORED_NOTES, type Session} from '../../practice/sessions/session';
+
+/** The count and the two means, over the small print: when and how the session was scored. */
+export function SessionFigures({session, report}: {session: Session; report: Report | null}) {
+  const words = useWords();
+  const {t, percent, number, signed} = words;
+  const lean = report ? tendencyOf(session, report) : 'none';
+  const key = session.key ?? (report?.analysis ?? session.digest)?.key;
+  const fingered = report?.analysis.tuning.differs ? null : fingeredAccuracy(session);
+  const unscored = unscoredPercent(session);
+  const facts = [
+    words.moment(session),
+    words.tuning(session),
+    session.temperament === 'pythagorean' && t('summary.pureFifths'),
+    key && words.keyName(key),
+  ];
+  const lines = [
+    facts.filter(Boolean).join(' · '),
+    fingered === null ? [] : t('summary.fingered', {accuracy: percent(fingered)}),
+    unscored === null ? [] : t('summary.unscored', {share: percent(unscored, 0)}),
+    session.noteCount > MAX_STORED_NOTES
+      ? t('summary.firstNotesOnly', {notes: notesInWords(MAX_STORED_NOTES, words)})
+      : [],
+  ];
+  return (
+    <Stack>
+      <Figures>
+        <Figure
+          testID="summary-notes"
+          value={number(session.noteCount)}
+          caption={t('live.notes', {count: session.noteCount})}
+        />
+        <Figure value={number(session.meanAbsCents, 1)} caption={t('summary.centsOff')} />
+        <Figure
+          value={signed(session.meanSignedCents, 1)}
+          caption={t(`summary.lean.${lean}`)}
+          tone={lean === 'none' ? 'text' : lean}
+        />
+      </Figures>
+      <Detail $centred>{lines.flat().join('\n')}</Detail>
+    </Stack>
+  );
+}
