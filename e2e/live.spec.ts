@@ -3,7 +3,7 @@ import {hzOf, join, silence} from '../synth/sound';
 import {sineTones} from '../synth/tones';
 import {playViolin} from '../synth/violin';
 import {themes} from '../theme/colours';
-import {button, expect, openScreen, shown, test} from './support/app';
+import {button, expect, openScreen, pauseBetweenTaps, shown, test} from './support/app';
 import {LEAD_IN_MS} from './support/browser';
 import {doubleTap} from './support/touch';
 
@@ -30,7 +30,7 @@ async function film(page: Page) {
           colour: getComputedStyle(part('cents')).color,
           needleColour: getComputedStyle(part('needle')).backgroundColor,
           needleCents:
-            (100 * (needle.x + needle.width / 2 - dial.x - dial.width / 2)) / (dial.width - 28),
+            (100 * (needle.x + needle.width / 2 - dial.x - dial.width / 2)) / (dial.width - 8),
         });
       }
       requestAnimationFrame(shoot);
@@ -167,6 +167,30 @@ test('double taps are harmless, and the note sounding at Pause counts', async ({
   await expect(page.getByTestId('live-count')).toHaveText('1');
   await doubleTap(button(page, 'Stop'));
   await expect(page.getByTestId('summary-notes')).toHaveText('1');
+});
+
+test('a slow second tap on Start lands on neither Pause nor Stop', async ({openApp}) => {
+  const page = await openApp();
+  for (const share of [0.25, 0.75]) {
+    await button(page, 'Start').click({trial: true});
+    const {x, y, width} = await button(page, 'Start').boundingBox();
+    await page.mouse.click(x + share * width, y + 20);
+    await pauseBetweenTaps(page);
+    await page.mouse.click(x + share * width, y + 20);
+    await expect(page.getByTestId('live-time')).toHaveText(/0:0[2-9]/);
+    await button(page, 'Stop').click();
+  }
+});
+
+test('the key picker gives way to the Microphone screen', async ({openApp}) => {
+  const page = await openApp();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-time')).not.toHaveText('0:00');
+  await page.getByTestId('live-key').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.context().clearPermissions();
+  await expect(shown(page, 'Let the app hear your violin')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a session that is killed comes back paused', async ({openApp}) => {

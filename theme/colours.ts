@@ -17,6 +17,9 @@ export interface Theme {
   flat: string;
   /** The shaded in-tune band. */
   band: string;
+  /** Live's glow at its brightest. Text lies on it. */
+  sharpGlow: string;
+  flatGlow: string;
   /** Dims the screen behind a dialog. */
   scrim: string;
 }
@@ -36,6 +39,8 @@ export const themes: Record<'dark' | 'light', Theme> = {
     sharp: '#ffb020',
     flat: '#58a6ff',
     band: '#3ecf6e38',
+    sharpGlow: '#4a3000',
+    flatGlow: '#0c3569',
     scrim: '#000000b3',
   },
   light: {
@@ -52,6 +57,8 @@ export const themes: Record<'dark' | 'light', Theme> = {
     sharp: '#8a4b00',
     flat: '#0b57b8',
     band: '#12a04440',
+    sharpGlow: '#ffd27f',
+    flatGlow: '#badaff',
     scrim: '#00000080',
   },
 };

@@ -44,7 +44,7 @@ function shown(pitch, judge = judgeOf(), key = null) {
     band: display.pitch.targetCents,
     tone: toneOf(display.pitch),
     word: wordFor(display.pitch, words),
-    remark: remarkOn(display, key, words).text.replace(/\s/g, ' '),
+    remark: remarkOn(display, key, words).replace(/\s/g, ' '),
   };
 }
 
@@ -88,7 +88,7 @@ test.each([
   [{midi: 77, cents: 45, hint: null}, ''],
   [{midi: 78, cents: -36, hint: 77}, 'between F and F♯'],
 ])('the hint is the engine’s, at once and no longer: %j', (reading, text) => {
-  expect(remarkOn(displayOf(readingOf(reading), judgeOf()), null, words).text).toBe(text);
+  expect(remarkOn(displayOf(readingOf(reading), judgeOf()), null, words)).toBe(text);
 });
 
 describe('a flat A that is nearer to G♯', () => {

@@ -1,4 +1,5 @@
 import {samplesIn} from '../../synth/sound';
+import {sineTones} from '../../synth/tones';
 import {playViolin} from '../../synth/violin';
 import {launchApp} from '../support/phoneApp';
 
@@ -47,4 +48,22 @@ test('a screen reader is told of a pause, and of its cause', async () => {
   await tap('Resume');
   await after(() => phone.microphone.interrupt('call'));
   expect(announced()).toEqual(['paused', 'Paused for a call.']);
+});
+
+test('five inputs show the reading, and a screen reader meets them as one line', async () => {
+  const {screen, tap, play} = await launchApp();
+  await tap('Start');
+  await play(sineTones([{hz: 449, ms: 900}]).subarray(0, samplesIn(700)));
+  const inputs = screen()
+    .getByTestId('live-page')
+    .findAll(view => view.type === 'TextInput');
+  expect(inputs.map(({props}) => [props.accessible, props.importantForAccessibility])).toEqual(
+    Array(5).fill([false, 'no']),
+  );
+  expect(screen().getByTestId('live-readout').props.jestAnimatedProps.value).toEqual({
+    accessibilityLabel: 'A 4, +35, sharp',
+  });
+  const opacityOf = side =>
+    screen().getByTestId(`live-glow-${side}`).props.jestAnimatedStyle.value.opacity;
+  expect(['sharp', 'flat'].map(opacityOf)).toEqual([1, 0]);
 });

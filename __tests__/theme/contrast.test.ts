@@ -23,4 +23,10 @@ describe.each(Object.entries(themes))('the %s theme', (_, theme) => {
       }
     },
   );
+
+  test.each(['text', 'detail', 'inTune', 'sharp', 'flat'])('%s can be read on the glow', tone => {
+    for (const ground of [theme.sharpGlow, theme.flatGlow]) {
+      expect(contrast(theme[tone], ground)).toBeGreaterThanOrEqual(4.5);
+    }
+  });
 });

@@ -6,13 +6,13 @@ import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {FONTS, useTextScale} from '../../theme';
 import {columnsOf, inside, rowsOf, type Box} from './box';
 import type {Feed} from './direct/feed';
-import {DirectLabel, DirectText} from './direct/views';
+import {DirectLabel, DirectLine} from './direct/views';
 import {fitLine} from './fit';
 import type {LiveState} from './useLiveState';
 
-const VALUE_DP = 24;
+const VALUE_DP = 28;
 const CAPTION_DP = 14;
-const VALUE_SHARE = 0.62;
+const VALUE_SHARE = 0.64;
 
 type Wording = (session: Session | null) => string;
 
@@ -33,24 +33,26 @@ function Counter({feed, box, figureOf, captionOf, testID}: CounterProps) {
   ]);
   // Sized for the widest value of all three, so that none changes size as it runs.
   const valueDp = fitLine(useWords().percent(100), upper, VALUE_DP * textScale);
-  const line = {feed, font: FONTS.regular, align: 'center'} as const;
+  const captionDp = Math.min(CAPTION_DP * textScale, valueDp - 2);
   return (
     <DirectLabel
       feed={feed}
       look={({session}) => `${figureOf(session)} ${captionOf(session)}`}
       box={box}
     >
-      <DirectText
-        {...line}
+      <DirectLine
+        feed={feed}
+        font={FONTS.light}
         testID={testID}
         look={({session}) => ({text: figureOf(session), colour: theme.text, sizeDp: valueDp})}
         box={upper}
       />
-      <DirectText
-        {...line}
+      <DirectLine
+        feed={feed}
+        font={FONTS.regular}
         look={({session}) => {
           const text = captionOf(session);
-          return {text, colour: theme.detail, sizeDp: fitLine(text, lower, CAPTION_DP * textScale)};
+          return {text, colour: theme.detail, sizeDp: fitLine(text, lower, captionDp)};
         }}
         box={lower}
       />

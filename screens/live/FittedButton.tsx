@@ -24,7 +24,7 @@ interface FittedButtonProps {
 export function FittedButton({box, label, icon, onPress}: FittedButtonProps) {
   const height = box.height - 2 * BORDER_DP;
   const room = {left: PADDING_DP, top: 0, width: box.width - 2 * (BORDER_DP + PADDING_DP), height};
-  const wantedDp = LABEL_DP * useTextScale();
+  const wantedDp = Math.min(LABEL_DP * useTextScale(), box.height / 2);
   const labelDp = fitLine(label, room, wantedDp);
   const iconDp = ICON_EM * labelDp;
   const spareDp = room.width - labelDp * (widthEm(label) + ICON_AND_GAP_EM);

@@ -14,6 +14,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {openScreen} from '../shell/routes';
+import {selectA4Hz, selectTolerance} from './useJudge';
 
 const RECENT_PIECES = 5;
 const ANY_KEY = -1;
@@ -76,8 +77,12 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
 }
 
 /** Chooses the key of the running session, or of the next. A piece brings its key and its label. */
-export function KeyPicker({tuningText, onClose}: {tuningText: string; onClose: () => void}) {
-  const {t, keyName} = useWords();
+export function KeyPicker({onClose}: {onClose: () => void}) {
+  const {t, keyName, tuning} = useWords();
+  const tuningText = tuning({
+    a4Hz: useAppSelector(selectA4Hz),
+    toleranceCents: useAppSelector(selectTolerance),
+  });
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(selectLiveKey);
   const [heard] = useState(() => (chosen ? null : dispatch(runningMeter())?.follower.key()));

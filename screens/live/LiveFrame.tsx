@@ -1,4 +1,4 @@
-import React, {useState, type PropsWithChildren} from 'react';
+import React, {type PropsWithChildren} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Touchable} from '../../controls';
@@ -9,8 +9,7 @@ import {Screen} from '../shell/Screen';
 import {inside, rowsOf} from './box';
 import {fitLine, widthEm} from './fit';
 import {FittedText} from './FittedText';
-import {KeyPicker} from './KeyPicker';
-import {selectTolerance} from './useJudge';
+import {selectA4Hz, selectTolerance} from './useJudge';
 
 const TITLE_DP = 30;
 const DETAIL_DP = 15;
@@ -19,15 +18,13 @@ const PADDING_DP = 4;
 const ARROW_DP = 18;
 
 /** The header keeps to one row at any text size. Its corner says what notes are judged by, and opens the key picker. */
-export function LiveFrame({children}: PropsWithChildren) {
+export function LiveFrame({onPickKey, children}: PropsWithChildren<{onPickKey: () => void}>) {
   const {t, tuning, keyName} = useWords();
   const textScale = useTextScale();
   const {left, right} = useSafeAreaInsets();
   const rowDp = useWindowDimensions().width - left - right - 2 * PADDING_DP;
-  const [picking, setPicking] = useState(false);
 
-  // A running session keeps the tolerance and the A that it began with.
-  const a4Hz = useAppSelector(({live, settings}) => (live.session ?? settings).a4Hz);
+  const a4Hz = useAppSelector(selectA4Hz);
   const toleranceCents = useAppSelector(selectTolerance);
   const tuningText = tuning({a4Hz, toleranceCents});
   const key = useAppSelector(selectLiveKey);
@@ -54,7 +51,7 @@ export function LiveFrame({children}: PropsWithChildren) {
       corner={
         <Touchable
           aria-label={t('live.key.open', {tuning: tuningText, key: keyText})}
-          onPress={() => setPicking(true)}
+          onPress={onPickKey}
           style={{width: cornerDp}}
         >
           <FittedText
@@ -80,7 +77,6 @@ export function LiveFrame({children}: PropsWithChildren) {
       }
     >
       {children}
-      {picking && <KeyPicker tuningText={tuningText} onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

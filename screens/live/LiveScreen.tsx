@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useEffect, useMemo} from 'react';
+import React, {useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Fill, useSize} from '../../controls';
@@ -8,52 +8,50 @@ import {selectIsAsking, useAppSelector} from '../../store';
 import {useTextScale} from '../../theme';
 import {navigation} from '../shell/routes';
 import {Counters} from './Counters';
+import {Glow} from './Glow';
+import {KeyPicker} from './KeyPicker';
 import {layOut, type Layout} from './layout';
 import {LiveFrame} from './LiveFrame';
 import {Needle} from './Needle';
 import {RecentNotes} from './RecentNotes';
 import {SessionButtons} from './SessionButtons';
 import {Stage} from './Stage';
+import {Today} from './Today';
 import {Trace} from './Trace';
 import {useDisplay} from './useDisplay';
 import {selectTolerance, useJudge} from './useJudge';
 import {useLiveState} from './useLiveState';
-import {useRestNews} from './useRestNews';
-import {Welcome} from './Welcome';
+import {useRest} from './useRest';
 import {memoizeWords} from './wording';
 
-function Parts({layout}: {layout: Layout}) {
-  const sessionId = useAppSelector(({live}) => live.session?.id);
+function Parts({layout, isCovered}: {layout: Layout; isCovered: boolean}) {
   const toleranceCents = useAppSelector(selectTolerance);
-  const isInView = useIsFocused();
+  const isListening = useAppSelector(({live}) => live.session?.state === 'recording');
+  const isFocused = useIsFocused();
   const judge = useJudge();
-  const judgeInView = isInView ? judge : null;
-  const feed = useDisplay(judgeInView);
+  const judgeOfReadings = isFocused && isListening ? judge : null;
+  const {displays, glows} = useDisplay(judgeOfReadings);
   const liveFeed = useLiveState();
-  const news = useRestNews(judge, isInView);
+  const {isResting, news} = useRest(judge, isFocused && !isCovered);
 
   return (
     <>
-      {sessionId ? (
-        <Stage box={layout.stage} feed={feed} news={news} />
+      {judge ? (
+        <>
+          <Glow box={layout.glow} feed={glows} />
+          <Stage box={layout.stage} feed={displays} news={news} />
+          <Needle box={layout.needle} feed={displays} toleranceCents={toleranceCents} />
+          {layout.trace && (
+            <Trace box={layout.trace} judge={judgeOfReadings} toleranceCents={toleranceCents} />
+          )}
+          <RecentNotes box={layout.strip} feed={liveFeed} judge={judge} isResting={isResting} />
+        </>
       ) : (
-        <Welcome box={layout.stage} />
+        <>
+          <Today box={layout.beforeStart.today} />
+          <Needle box={layout.beforeStart.needle} feed={displays} toleranceCents={toleranceCents} />
+        </>
       )}
-      <Needle box={layout.needle} feed={feed} toleranceCents={toleranceCents} />
-      {layout.trace && (
-        <Trace
-          key={sessionId}
-          box={layout.trace}
-          judge={judgeInView}
-          toleranceCents={toleranceCents}
-        />
-      )}
-      <RecentNotes
-        feed={liveFeed}
-        box={layout.strip}
-        judge={judge}
-        toleranceCents={toleranceCents}
-      />
       <Counters feed={liveFeed} box={layout.counters} />
       <SessionButtons box={layout.buttons} />
     </>
@@ -81,11 +79,21 @@ export function LiveScreen() {
     }
   }, [asking]);
 
+  // A dialog lies over every screen, so it must go when another comes up by itself.
+  const isFocused = useIsFocused();
+  const [isPicking, setPicking] = useState(false);
+  if (isPicking && !isFocused) {
+    setPicking(false);
+  }
+
   return (
-    <LiveFrame>
+    <LiveFrame onPickKey={() => setPicking(true)}>
       <Fill testID="live-page" onLayout={onLayout}>
-        <WordsContext value={quickWords}>{heightDp > 0 && <Parts layout={layout} />}</WordsContext>
+        <WordsContext value={quickWords}>
+          {heightDp > bottom && <Parts layout={layout} isCovered={isPicking} />}
+        </WordsContext>
       </Fill>
+      {isPicking && <KeyPicker onClose={() => setPicking(false)} />}
     </LiveFrame>
   );
 }

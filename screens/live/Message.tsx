@@ -7,7 +7,7 @@ import {fitParagraph} from './fit';
 import {FittedButton} from './FittedButton';
 import {FittedText} from './FittedText';
 
-const TEXT_DP = 20;
+const TEXT_DP = 24;
 const BORDER_DP = 1;
 const PADDING_DP = 8;
 const BUTTON_SHARE = 0.38;

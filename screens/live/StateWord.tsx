@@ -9,7 +9,7 @@ import type {Feed} from './direct/feed';
 import {DirectText, DirectView} from './direct/views';
 import type {Display} from './display';
 import {fitLine, LINE_EM, widthEm} from './fit';
-import {verdictOf, wordFor} from './wording';
+import {feedbackOf, wordFor} from './wording';
 
 const SIGNS = {sharp: 'triangle', flat: 'triangle-down', inTune: 'check-bold'} as const;
 const SIGN_EM = 0.75;
@@ -21,7 +21,7 @@ interface StateWordProps {
   withoutPitch: string;
 }
 
-/** The verdict in a sign and a word, for those who can't tell the colours apart. */
+/** The feedback in a sign and a word, for those who can't tell the colours apart. */
 export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: StateWordProps) {
   const words = useWords();
   const theme = useTheme();
@@ -37,7 +37,7 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
           key={intonation}
           feed={feed}
           look={({pitch}) => {
-            if (!pitch || verdictOf(pitch) !== intonation) {
+            if (!pitch || feedbackOf(pitch) !== intonation) {
               return {hidden: true};
             }
             const word = wordFor(pitch, words);
@@ -56,7 +56,7 @@ export const StateWord = memo(function ShownWord({feed, box, withoutPitch}: Stat
           const text = pitch ? wordFor(pitch, words) : withoutPitch;
           return {
             text,
-            colour: theme[pitch ? verdictOf(pitch) : 'detail'],
+            colour: theme[pitch ? feedbackOf(pitch) : 'detail'],
             sizeDp: fitLine(text, besideSign, wantedDp),
             shiftDp: pitch ? indentDp : indentDp / 2,
           };

@@ -1,15 +1,12 @@
-import {range} from 'd3-array';
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedProps} from 'react-native-reanimated';
 import Svg, {G, Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {INTONATIONS} from '../../practice/music/intonation';
-import {FONTS} from '../../theme';
 import type {Feed, Following} from './direct/feed';
-import {DirectText, DirectView, useSharedLook} from './direct/views';
-import {LINE_EM} from './fit';
-import {NAME_BOX_EM, NAMES_PER_TILE, STROKE_DP, type Tape} from './tape';
+import {DirectView, useSharedLook} from './direct/views';
+import {STROKE_DP, type Tape} from './tape';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -29,8 +26,7 @@ function TapePath({colour, ...following}: Following<Tape, string> & {colour: str
 
 function TileView({feed, slot}: {feed: Feed<Tape>; slot: number}) {
   const theme = useTheme();
-  const {tileDp, overlapDp, heightDp, nameDp} = feed.current();
-  const nameBox = {left: 0, top: 0, width: NAME_BOX_EM * nameDp, height: LINE_EM * nameDp};
+  const {tileDp, overlapDp, heightDp} = feed.current();
   return (
     <DirectView
       feed={feed}
@@ -53,24 +49,6 @@ function TileView({feed, slot}: {feed: Feed<Tape>; slot: number}) {
           ))}
         </G>
       </Svg>
-      {range(NAMES_PER_TILE).map(index => (
-        <DirectText
-          key={index}
-          feed={feed}
-          look={({tiles}) => {
-            const name = tiles[slot].names[index];
-            return {
-              text: name?.text ?? '',
-              shiftDp: name?.leftDp,
-              colour: theme.detail,
-              sizeDp: nameDp,
-            };
-          }}
-          box={nameBox}
-          font={FONTS.regular}
-          align="left"
-        />
-      ))}
     </DirectView>
   );
 }

@@ -1,36 +1,28 @@
 import React, {useLayoutEffect, useRef} from 'react';
 import {useTheme} from 'styled-components/native';
 import {INTONATIONS} from '../../practice/music/intonation';
-import {FONTS, type Theme} from '../../theme';
+import type {Theme} from '../../theme';
 import type {Feed} from './direct/feed';
-import {NAME_BOX_EM, STROKE_DP, type Tape, type Tile} from './tape';
-
-/** Without a GPU, a canvas drawn in every frame is a third of all that Live costs. */
-const DRAW_EVERY_MS = 40;
+import {STROKE_DP, type Tape, type Tile} from './tape';
 
 /** Keeps the picture of a tile, and adds to it only what the tile has gained. */
-function createTilePicture(
-  {tileDp, overlapDp, heightDp, nameDp}: Tape,
-  theme: Theme,
-  density: number,
-) {
+function createTilePicture({tileDp, overlapDp, heightDp}: Tape, theme: Theme, density: number) {
   const picture = new OffscreenCanvas(
-    Math.ceil(density * (overlapDp + tileDp + NAME_BOX_EM * nameDp)),
+    Math.ceil(density * (tileDp + 2 * overlapDp)),
     Math.ceil(density * heightDp),
   );
   const pen = picture.getContext('2d');
-  let drawn: {tile: Tile; names: number} & Record<(typeof INTONATIONS)[number], number>;
+  let drawn: {tile: Tile} & Record<(typeof INTONATIONS)[number], number>;
 
   return (tile: Tile): OffscreenCanvas => {
     if (!pen) {
       return picture;
     }
     if (drawn?.tile !== tile) {
-      drawn = {tile, names: 0, flat: 0, inTune: 0, sharp: 0};
+      drawn = {tile, flat: 0, inTune: 0, sharp: 0};
       pen.reset();
       pen.setTransform(density, 0, 0, density, density * overlapDp, 0);
       Object.assign(pen, {lineWidth: STROKE_DP, lineCap: 'round', lineJoin: 'round'});
-      Object.assign(pen, {font: `${nameDp}px ${FONTS.regular}`, fillStyle: theme.detail});
     }
     for (const intonation of INTONATIONS) {
       const path = tile.paths[intonation];
@@ -41,10 +33,6 @@ function createTilePicture(
         pen.stroke(new Path2D(`M${path.slice(from + 1)}`));
         drawn[intonation] = path.length;
       }
-    }
-    for (; drawn.names < tile.names.length; drawn.names++) {
-      const {text, leftDp} = tile.names[drawn.names];
-      pen.fillText(text, leftDp, nameDp);
     }
     return picture;
   };
@@ -62,12 +50,7 @@ export function TapeView({feed}: {feed: Feed<Tape>}) {
     const tape = feed.current();
     const pen = canvas.current?.getContext('2d');
     const pictures = tape.tiles.map(() => createTilePicture(tape, theme, density));
-    let drawnMs = -Infinity;
     function draw() {
-      if (tape.playedMs() - drawnMs < DRAW_EVERY_MS) {
-        return;
-      }
-      drawnMs = tape.playedMs();
       pen?.clearRect(0, 0, width, height);
       tape.tiles.forEach((tile, slot) =>
         pen?.drawImage(

@@ -4,17 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import {subscribeToReadings} from '../../store';
-import {useTextScale} from '../../theme';
 import type {Box} from './box';
 import {createFeed} from './direct/feed';
 import {meantNoteOf, type Judge} from './display';
-import {LINE_EM} from './fit';
 import {createTape, STROKE_DP, TRACE_RANGE_CENTS} from './tape';
 import {TapeView} from './TapeView';
-import {nameOf} from './wording';
-
-const NAME_DP = 12;
-const NAME_MOST_SCALE = 1.4;
 
 interface TraceProps {
   box: Box;
@@ -25,19 +19,18 @@ interface TraceProps {
 
 /** The unsmoothed pitch of the last seconds of playing, against the band of the note that was meant. */
 export const Trace = memo(function PitchTrace({box, toleranceCents, judge}: TraceProps) {
-  const words = useWords();
+  const {t} = useWords();
   const theme = useTheme();
-  const nameDp = Math.round(NAME_DP * Math.min(useTextScale(), NAME_MOST_SCALE));
   const {feed, yOf} = useMemo(() => {
     const y = scaleLinear(
       [TRACE_RANGE_CENTS, -TRACE_RANGE_CENTS],
-      [LINE_EM * nameDp, box.height - STROKE_DP],
+      [STROKE_DP, box.height - STROKE_DP],
     ).clamp(true);
     return {
       yOf: y,
-      feed: createFeed(createTape({viewDp: box.width, heightDp: box.height, yOf: y, nameDp})),
+      feed: createFeed(createTape({viewDp: box.width, heightDp: box.height, yOf: y})),
     };
-  }, [box.width, box.height, nameDp]);
+  }, [box.width, box.height]);
 
   useEffect(() => {
     if (!judge) {
@@ -49,13 +42,13 @@ export const Trace = memo(function PitchTrace({box, toleranceCents, judge}: Trac
       if (reading.kind === 'pitch') {
         const meant = meantNoteOf(reading, judge);
         const cents = meant.cents + reading.rawCents - reading.cents;
-        point = {name: nameOf(meant, words), cents, intonation: meant.intonation};
+        point = {midi: meant.midi, cents, intonation: meant.intonation};
       }
       if (tape.add(reading.atMs, point)) {
         feed.show(tape);
       }
     });
-  }, [feed, judge, words]);
+  }, [feed, judge]);
 
   const band = {top: yOf(toleranceCents), height: yOf(-toleranceCents) - yOf(toleranceCents)};
   return (
@@ -63,7 +56,7 @@ export const Trace = memo(function PitchTrace({box, toleranceCents, judge}: Trac
       testID="live-trace"
       accessible
       role="img"
-      aria-label={words.t('live.trace')}
+      aria-label={t('live.trace')}
       style={[styles.window, box]}
     >
       <View style={[styles.band, band, {backgroundColor: theme.band}]} />

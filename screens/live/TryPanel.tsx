@@ -18,7 +18,7 @@ const WORDS_FROM_HEIGHT_DP = 150;
 
 /** This try in large type, over the earlier ones of the same passage. */
 export function TryPanel({box, result}: {box: Box; result: TryResult}) {
-  const {title, figure, unit, verdict, history} = wordTry(result, useWords());
+  const {title, figure, unit, change, history} = wordTry(result, useWords());
   const lineDp = LINE_DP * useTextScale();
   const tone = result.isInTune ? 'inTune' : 'text';
 
@@ -62,7 +62,7 @@ export function TryPanel({box, result}: {box: Box; result: TryResult}) {
         tone={tone}
         align="left"
       />
-      {hasWords && <FittedText text={verdict} box={below} wantedDp={lineDp} weight="light" />}
+      {hasWords && <FittedText text={change} box={below} wantedDp={lineDp} weight="light" />}
       <FittedText text={history} box={bottom} wantedDp={lineDp} />
     </View>
   );

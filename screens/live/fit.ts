@@ -1,5 +1,5 @@
 // Text is fitted by arithmetic, since measuring it on a phone takes a render and a layout.
-import {sum} from 'd3-array';
+import {greatest, max, sum} from 'd3-array';
 import type {Size} from './box';
 
 export const LINE_EM = 1.22;
@@ -30,8 +30,11 @@ const OTHER_GLYPH_EM = 1;
 const glyphEm = (glyph: string) =>
   WIDTHS_EM.get(glyph) ?? WIDTHS_EM.get(glyph.normalize('NFD')[0]) ?? OTHER_GLYPH_EM;
 
-/** Never less than the true width. */
-export const widthEm = (text: string): number => sum([...text], glyphEm);
+/** Android rounds a font's size up to whole pixels, and a fallback font may be wider than ours. */
+const WIDTH_ALLOWANCE = 1.05;
+
+/** The room that a text needs on any platform. */
+export const widthEm = (text: string): number => WIDTH_ALLOWANCE * sum([...text], glyphEm);
 
 /** A word, or a Chinese or Japanese character with the marks that may not begin a line. */
 const UNBREAKABLE =
@@ -42,11 +45,8 @@ function lineCount(words: string[], lineEm: number): number {
   let usedEm = 0;
   for (const word of words) {
     const wordEm = widthEm(word);
-    if (wordEm > lineEm) {
-      return Infinity;
-    }
     usedEm += wordEm;
-    if (usedEm > lineEm && word !== ' ') {
+    if (usedEm > Math.max(lineEm, wordEm) && word !== ' ') {
       lines += 1;
       usedEm = wordEm;
     }
@@ -58,12 +58,35 @@ function lineCount(words: string[], lineEm: number): number {
 export const fitLine = (text: string, {width, height}: Size, wantedDp: number): number =>
   Math.max(1, Math.floor(Math.min(wantedDp, height / LINE_EM, width / widthEm(text))));
 
-/** The same for text that may wrap, though never inside a word. */
-export function fitParagraph(text: string, {width, height}: Size, wantedDp: number): number {
-  const words = text.match(UNBREAKABLE) ?? [];
-  let sizeDp = Math.floor(Math.min(wantedDp, height / LINE_EM));
-  while (sizeDp > 1 && lineCount(words, width / sizeDp) * LINE_EM * sizeDp > height) {
-    sizeDp -= 1;
-  }
-  return Math.max(1, sizeDp);
+interface Paragraph {
+  text: string;
+  wantedDp: number;
+  /** It stays this large while another paragraph can still shrink. */
+  leastDp: number;
 }
+
+/** The largest type in which paragraphs fit a box together. They wrap, though never inside a word. */
+export function fitParagraphs(paragraphs: readonly Paragraph[], {width, height}: Size): number[] {
+  const fits = paragraphs.map(({text, wantedDp, leastDp}) => {
+    const words = text.match(UNBREAKABLE) ?? [];
+    const mostDp = Math.min(wantedDp, height / LINE_EM, width / (max(words, widthEm) ?? 0));
+    return {words, wantedDp, leastDp, sizeDp: Math.max(1, Math.floor(mostDp))};
+  });
+  const heightDp = () =>
+    sum(fits, ({words, sizeDp}) => lineCount(words, width / sizeDp) * LINE_EM * sizeDp);
+
+  while (heightDp() > height) {
+    const ample = fits.filter(fit => fit.sizeDp > fit.leastDp);
+    const next =
+      greatest(ample, fit => fit.sizeDp / fit.wantedDp) ??
+      greatest(fits, fit => fit.sizeDp / fit.leastDp);
+    if (!next || next.sizeDp === 1) {
+      break;
+    }
+    next.sizeDp -= 1;
+  }
+  return fits.map(fit => fit.sizeDp);
+}
+
+export const fitParagraph = (text: string, room: Size, wantedDp: number): number =>
+  fitParagraphs([{text, wantedDp, leastDp: 1}], room)[0];

@@ -32,7 +32,7 @@ export const wordTry = (result: TryResult, {t, number}: Words) => ({
   title: t('live.try.title', {number: result.number}),
   figure: number(result.centsOff),
   unit: t('live.try.centsOff'),
-  verdict: t(`live.try.${result.change}`),
+  change: t(`live.try.${result.change}`),
   history: [...result.earlierCentsOff, result.centsOff].map(cents => number(cents)).join(' → '),
 });
 
@@ -40,7 +40,7 @@ export const wordTry = (result: TryResult, {t, number}: Words) => ({
 export function spokenNews({lastTry, offer}: RestNews, words: Words): string {
   const said = lastTry && wordTry(lastTry, words);
   return [
-    said && `${said.title}: ${said.figure} ${said.unit}, ${said.verdict}.`,
+    said && `${said.title}: ${said.figure} ${said.unit}, ${said.change}.`,
     offer && wordOffer(offer, words).text,
   ]
     .filter(Boolean)

@@ -3,17 +3,16 @@
 import {range} from 'd3-array';
 import {clamp} from '../../practice/statistics/clamp';
 import type {Intonation} from '../../practice/music/intonation';
-import {widthEm} from './fit';
 
 const TILE_MS = 1000;
 const TILES_IN_VIEW = 4;
-
-/** Notes that are shorter than their share of a tile are named by the dots alone. */
-export const NAMES_PER_TILE = 4;
 const TILE_COUNT = TILES_IN_VIEW + 1;
 
 /** The tape stops this far into a rest, so that the phrase can still be read after it. */
 const REST_SHOWN_MS = 200;
+
+/** Each showing costs Android a new bitmap of the newest tile, and a browser a copy of the canvas. */
+const SHOW_EVERY_MS = 45;
 
 /** A longer step between two readings is a gap in the sound. */
 const LONGEST_STEP_MS = 80;
@@ -22,12 +21,10 @@ const LONGEST_STEP_MS = 80;
 const OVERLAP_SHARE = 0.15;
 
 export const TRACE_RANGE_CENTS = 70;
-export const STROKE_DP = 2.5;
-export const NAME_BOX_EM = 5;
-const NAME_GAP_DP = 5;
+export const STROKE_DP = 3;
 
-export interface TracePoint {
-  name: string;
+interface TracePoint {
+  midi: number;
   /** From the middle of the band. */
   cents: number;
   intonation: Intonation;
@@ -38,25 +35,22 @@ export interface Tile {
   ordinal: number;
   /** An SVG path for each colour, in dp from the tile's left edge. */
   paths: Record<Intonation, string>;
-  names: {text: string; leftDp: number}[];
 }
 
 interface TapeSize {
   viewDp: number;
   heightDp: number;
   yOf: (cents: number) => number;
-  nameDp: number;
 }
 
 const blankTile = (ordinal: number): Tile => ({
   ordinal,
   paths: {flat: '', inTune: '', sharp: ''},
-  names: [],
 });
 
 export type Tape = ReturnType<typeof createTape>;
 
-export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
+export function createTape({viewDp, heightDp, yOf}: TapeSize) {
   const widthDp = viewDp - STROKE_DP;
   const tileDp = widthDp / TILES_IN_VIEW;
   const dpPerMs = tileDp / TILE_MS;
@@ -66,7 +60,7 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
   let lastReadingMs = 0;
   let last: (TracePoint & {atMs: number; tile: Tile}) | null = null;
   let lastPitchMs = -Infinity;
-  let unnamedSinceMs: number | null = null;
+  let shownMs = 0;
 
   function tileAt(atMs: number): Tile {
     const ordinal = Math.floor(atMs / TILE_MS);
@@ -81,30 +75,14 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
   const placeIn = (tile: Tile, atMs: number, cents: number) =>
     `${leftIn(tile, atMs).toFixed(1)} ${yOf(cents).toFixed(1)}`;
 
-  /** A note is named once it is as long as its name, so that names never meet. */
-  function nameOnceItFits(text: string, sinceMs: number) {
-    const neededMs = (nameDp * widthEm(text) + NAME_GAP_DP) / dpPerMs;
-    if (nowMs - sinceMs >= Math.max(neededMs, TILE_MS / NAMES_PER_TILE)) {
-      const tile = tileAt(sinceMs);
-      tile.names.push({text, leftDp: leftIn(tile, sinceMs)});
-      unnamedSinceMs = null;
-    }
-  }
-
   function draw(point: TracePoint) {
     const tile = tileAt(nowMs);
-    const from = last?.name === point.name && nowMs - last.atMs <= LONGEST_STEP_MS ? last : null;
-    if (!from) {
-      unnamedSinceMs = nowMs;
-    }
+    const from = last?.midi === point.midi && nowMs - last.atMs <= LONGEST_STEP_MS ? last : null;
     if (from?.tile !== tile || from.intonation !== point.intonation) {
       tile.paths[point.intonation] +=
         `M${placeIn(tile, from?.atMs ?? nowMs, (from ?? point).cents)}`;
     }
     tile.paths[point.intonation] += `L${placeIn(tile, nowMs, point.cents)}`;
-    if (unnamedSinceMs !== null) {
-      nameOnceItFits(point.name, unnamedSinceMs);
-    }
     last = {...point, atMs: nowMs, tile};
     lastPitchMs = nowMs;
   }
@@ -112,17 +90,14 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
   return {
     viewDp,
     heightDp,
-    nameDp,
     tileDp,
     overlapDp: OVERLAP_SHARE * tileDp,
     tiles,
 
-    playedMs: (): number => nowMs,
-
     /** Where a tile's left edge is in the view, whose right edge is the present. */
     leftOf: (tile: Tile): number => widthDp - leftIn(tile, nowMs),
 
-    /** Takes every reading, with null for no pitch. Says whether there is anything new to show. */
+    /** Takes every reading, with null for no pitch. Says whether it is time to show the tape again. */
     add(atMs: number, point: TracePoint | null): boolean {
       // After a pause, readings count their time from zero again.
       const stepMs = clamp(atMs - lastReadingMs, 0, REST_SHOWN_MS);
@@ -136,7 +111,9 @@ export function createTape({viewDp, heightDp, yOf, nameDp}: TapeSize) {
       } else {
         last = null;
       }
-      return true;
+      const isDue = nowMs - shownMs >= SHOW_EVERY_MS;
+      shownMs = isDue ? nowMs : shownMs;
+      return isDue;
     },
   };
 }

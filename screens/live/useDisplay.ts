@@ -1,16 +1,20 @@
 import {useEffect, useState} from 'react';
 import {subscribeToReadings} from '../../store';
-import {createFeed, type Feed} from './direct/feed';
-import {BLANK_DISPLAY, displayOf, type Display, type Judge} from './display';
+import {createFeed} from './direct/feed';
+import {BLANK_DISPLAY, displayOf, type Judge} from './display';
+import {createGlowTimer, type Side} from './glowTimer';
+import {feedbackOf} from './wording';
 
-/** Readings reach the screen through this feed, past both Redux and React. It is blank without a judge. */
-export function useDisplay(judge: Judge | null): Feed<Display> {
-  const [feed] = useState(() => createFeed(BLANK_DISPLAY));
+/** Readings reach the screen through these feeds, past both Redux and React. They are blank without a judge. */
+export function useDisplay(judge: Judge | null) {
+  const [displays] = useState(() => createFeed(BLANK_DISPLAY));
+  const [glows] = useState(() => createFeed<Side | null>(null));
 
   useEffect(() => {
     if (!judge) {
       return;
     }
+    const glowAt = createGlowTimer();
     let shown = '';
     const unsubscribe = subscribeToReadings(reading => {
       const display = displayOf(reading, judge);
@@ -18,14 +22,20 @@ export function useDisplay(judge: Judge | null): Feed<Display> {
       const fingerprint = JSON.stringify(display);
       if (fingerprint !== shown) {
         shown = fingerprint;
-        feed.show(display);
+        displays.show(display);
+      }
+      const {pitch} = display;
+      const side = glowAt(reading.atMs, pitch && {midi: pitch.midi, intonation: feedbackOf(pitch)});
+      if (side !== glows.current()) {
+        glows.show(side);
       }
     });
     return () => {
       unsubscribe();
-      feed.show(BLANK_DISPLAY);
+      displays.show(BLANK_DISPLAY);
+      glows.show(null);
     };
-  }, [feed, judge]);
+  }, [displays, glows, judge]);
 
-  return feed;
+  return {displays, glows};
 }

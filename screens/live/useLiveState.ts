@@ -5,7 +5,7 @@ import {createFeed, type Feed} from './direct/feed';
 
 export type LiveState = RootState['live'];
 
-/** The session as a feed. In a fast run it changes ten times a second, which is also too often to render. */
+/** The session as a feed. In a fast run it changes ten times a second, which is too often to render all of Live. */
 export function useLiveState(): Feed<LiveState> {
   const store = useStore<RootState>();
   const [feed] = useState(() => createFeed(store.getState().live));

@@ -26,7 +26,7 @@ export const nameOf = ({midi, spelled}: SpelledNote, {noteName}: Words): string 
   noteName(midi, spelled);
 
 /** What the player should take from the note. */
-export const verdictOf = ({farOff, isTunedPure, intonation}: ShownPitch): Intonation =>
+export const feedbackOf = ({farOff, isTunedPure, intonation}: ShownPitch): Intonation =>
   farOff?.direction ?? (isTunedPure ? 'inTune' : intonation);
 
 /** For the note, the number and the needle. They lose a colour that would send the finger the wrong way. */
@@ -35,7 +35,7 @@ export function toneOf(pitch: ShownPitch | null): Tone {
     return 'detail';
   }
   const {intonation} = pitch;
-  return intonation === 'inTune' || intonation === verdictOf(pitch) ? intonation : 'text';
+  return intonation === 'inTune' || intonation === feedbackOf(pitch) ? intonation : 'text';
 }
 
 /** The word under the number. */
@@ -59,33 +59,23 @@ function describe({lower, upper, widerThanPureCents: wider}: DoubleStop, words: 
   return words.t(`live.doubleStop.${width}`, {notes, cents: Math.abs(wider)});
 }
 
-export interface Remark {
-  text: string;
-  tone: Tone;
-}
-
 /** The line under the word. */
-export function remarkOn({pitch, hint}: Display, key: Key | null, words: Words): Remark {
-  const {t, noteName, pitchName, keyName} = words;
+export function remarkOn({pitch, hint}: Display, key: Key | null, words: Words): string {
+  const {t, noteName, pitchName, keyName, fingerName} = words;
   if (typeof hint === 'string') {
-    const scored = {lowest: noteName(LOWEST_MIDI), highest: noteName(HIGHEST_MIDI)};
-    return {text: t(`live.hint.${hint}`, scored), tone: 'detail'};
+    return t(`live.hint.${hint}`, {lowest: noteName(LOWEST_MIDI), highest: noteName(HIGHEST_MIDI)});
   }
   if (pitch?.doubleStop) {
-    return {text: describe(pitch.doubleStop, words), tone: 'text'};
+    return describe(pitch.doubleStop, words);
   }
   if (hint !== null) {
-    const between = {lower: pitchName(hint), upper: pitchName(hint + 1)};
-    return {text: t('live.hint.between', between), tone: 'detail'};
+    return t('live.hint.between', {lower: pitchName(hint), upper: pitchName(hint + 1)});
   }
   if (key && pitch?.isInKey === false) {
-    return {text: t('live.key.outside', {key: keyName(key)}), tone: 'text'};
+    return t('live.key.outside', {key: keyName(key)});
   }
   const farOff = pitch?.farOff;
-  return {
-    text: farOff?.finger
-      ? t(`live.aim.${farOff.direction}`, {finger: words.fingerName(farOff.finger)})
-      : '',
-    tone: 'detail',
-  };
+  return farOff?.finger
+    ? t(`live.aim.${farOff.direction}`, {finger: fingerName(farOff.finger)})
+    : '';
 }

@@ -68,6 +68,10 @@ export const isMicrophoneOn = (phase: Phase): boolean =>
 export const selectIsAsking = ({live: {phase}}: {live: LiveState}): boolean =>
   phase === 'prompting' || phase === 'asking';
 
+/** Why the session paused by itself. */
+export const selectInterruption = ({live: {pauseReason}}: {live: LiveState}) =>
+  pauseReason === 'user' ? null : pauseReason;
+
 export const selectLiveKey = (state: {live: LiveState}): Key | null =>
   state.live.key ?? state.live.acceptedKey;
 

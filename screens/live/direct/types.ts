@@ -13,7 +13,7 @@ export interface Offset {
   dropDp?: number;
 }
 
-export interface TextLook extends Offset {
+export interface TextLook extends Pick<Offset, 'shiftDp'> {
   text: string;
   colour: string;
   sizeDp: number;
@@ -35,6 +35,17 @@ export interface ViewLook extends Offset {
 export type DirectViewProps<Value> = PropsWithChildren<
   Placed & Following<Value, ViewLook> & {radiusDp?: number; outlineDp?: number}
 >;
+
+/** One centred line that changes with each note or second, and not with each reading. */
+export interface DirectLineProps<Value> extends Placed, Following<Value, TextLook> {
+  font: string;
+}
+
+/** Soft enough not to startle, and quick enough to be seen while the note lasts. */
+export const FADE_MS = 160;
+
+/** The look says whether the children show. */
+export type DirectFadeProps<Value> = PropsWithChildren<Placed & Following<Value, boolean>>;
 
 /** Screen readers hear the look in place of the children. */
 export type DirectLabelProps<Value> = PropsWithChildren<Placed & Following<Value, string>>;

@@ -2,13 +2,16 @@
 import React, {useMemo, useRef, type CSSProperties} from 'react';
 import {LINE_EM} from '../fit';
 import {usePainter, type Following} from './feed';
-import type {
-  DirectLabelProps,
-  DirectTextProps,
-  DirectViewProps,
-  Offset,
-  TextLook,
-  ViewLook,
+import {
+  FADE_MS,
+  type DirectFadeProps,
+  type DirectLabelProps,
+  type DirectLineProps,
+  type DirectTextProps,
+  type DirectViewProps,
+  type Offset,
+  type TextLook,
+  type ViewLook,
 } from './types';
 
 /**
@@ -78,6 +81,25 @@ export function DirectText<Value>(props: DirectTextProps<Value>) {
     whiteSpace: wraps ? 'normal' : 'pre',
   };
   return <div ref={useElement(props, textWriting)} data-testid={testID} style={style} />;
+}
+
+export const DirectLine = <Value,>(props: DirectLineProps<Value>) => (
+  <DirectText {...props} align="center" />
+);
+
+const fadeWriting = (shows: boolean): Writing => ({
+  opacity: shows ? '1' : '0',
+  visibility: shows ? 'inherit' : 'hidden',
+});
+
+export function DirectFade<Value>(props: DirectFadeProps<Value>) {
+  const {box, testID, children} = props;
+  const style = {...PLACED, ...box, transition: `opacity ${FADE_MS}ms, visibility ${FADE_MS}ms`};
+  return (
+    <div ref={useElement(props, fadeWriting)} aria-hidden data-testid={testID} style={style}>
+      {children}
+    </div>
+  );
 }
 
 const viewWriting = (look: ViewLook): Writing => ({

@@ -7,11 +7,15 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+import {selectInterruption} from '../../store/slices/live';
 import {createCoach, type RestNews} from './coach';
 import type {Judge} from './display';
 
-/** What there is to say while the player rests or has paused. It renders only as such a rest begins and ends. */
-export function useRestNews(judge: Judge | null, isInView: boolean): RestNews | null {
+/**
+ * Whether the player rests or has paused, and what there is to say then. It renders only as a rest
+ * begins and ends. Nothing is said, or counts as said, while the stage can't be seen.
+ */
+export function useRest(judge: Judge | null, isInView: boolean) {
   const dispatch = useAppDispatch();
   const sessionId = useAppSelector(({live}) => live.session?.id);
   const paused = useAppSelector(({live}) => live.session?.state === 'paused');
@@ -19,12 +23,13 @@ export function useRestNews(judge: Judge | null, isInView: boolean): RestNews | 
     () => (sessionId ? createCoach(() => dispatch(runningMeter())?.notes ?? []) : null),
     [dispatch, sessionId],
   );
-  const [news, setNews] = useState<RestNews | null>(null);
+  const hasBanner = useAppSelector(selectInterruption) !== null;
+  const [current, setCurrent] = useState<{news: RestNews | null} | null>(null);
 
   useEffect(() => (coach ? subscribeToNotes(coach.hear) : undefined), [coach]);
 
   useEffect(() => {
-    if (!coach || !judge || !isInView) {
+    if (!coach || !judge || !isInView || hasBanner) {
       return;
     }
     let resting = false;
@@ -33,7 +38,7 @@ export function useRestNews(judge: Judge | null, isInView: boolean): RestNews | 
       if (isResting !== resting) {
         resting = isResting;
         coach.endRest(Date.now());
-        setNews(resting ? coach.beginRest(judge, Date.now()) : null);
+        setCurrent(resting ? {news: coach.beginRest(judge, Date.now())} : null);
       }
     };
 
@@ -54,7 +59,7 @@ export function useRestNews(judge: Judge | null, isInView: boolean): RestNews | 
       unsubscribe();
       rest(false);
     };
-  }, [coach, judge, paused, isInView]);
+  }, [coach, judge, paused, isInView, hasBanner]);
 
-  return news;
+  return {isResting: paused || current !== null, news: current?.news ?? null};
 }

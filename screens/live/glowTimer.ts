@@ -1,0 +1,36 @@
+import type {Intonation} from '../../practice/music/intonation';
+
+/** Each lighting takes this long, so the glow can't flash more than three times a second (WCAG 2.3.1). */
+const LIGHTS_AFTER_MS = 1000 / 3;
+
+/** It stays lit through a change of bow, and from one note to the next that is off the same way. */
+const GOES_OUT_AFTER_MS = 150;
+
+export type Side = Exclude<Intonation, 'inTune'>;
+
+interface Sounding {
+  midi: number;
+  intonation: Intonation;
+}
+
+/** Takes every reading, with null for no pitch, and gives the side that glows. */
+export function createGlowTimer() {
+  let held: (Sounding & {sinceMs: number}) | null = null;
+  let lit: {side: Side; confirmedMs: number} | null = null;
+
+  return (atMs: number, note: Sounding | null): Side | null => {
+    if (note?.midi !== held?.midi || note?.intonation !== held?.intonation) {
+      held = note && {...note, sinceMs: atMs};
+    }
+    if (
+      held &&
+      held.intonation !== 'inTune' &&
+      (held.intonation === lit?.side || atMs - held.sinceMs >= LIGHTS_AFTER_MS)
+    ) {
+      lit = {side: held.intonation, confirmedMs: atMs};
+    } else if (lit && atMs - lit.confirmedMs >= GOES_OUT_AFTER_MS) {
+      lit = null;
+    }
+    return lit?.side ?? null;
+  };
+}
