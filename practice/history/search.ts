@@ -1,6 +1,5 @@
 import Fuse from 'fuse.js';
 import {labelKey} from '../sessions/label';
-import {cachedLabelKey, piecesOf} from './labels';
 import type {Session} from '../sessions/session';
 
 /** A number, a run of Latin, Greek or Cyrillic letters with its ♯, or a run of any other script. */
@@ -14,39 +13,86 @@ const TYPO_THRESHOLD = 0.34;
 
 const wordsOf = (key: string) => (key.match(WORD) ?? []).map(word => word.replace(/^0+\B/, ''));
 
+const beginningWith = (word: string, known: string[]) =>
+  known.filter(other => other.startsWith(word));
+
 const withSlip = (word: string, known: string[]) =>
   new Fuse(known, {threshold: TYPO_THRESHOLD, ignoreLocation: true})
     .search(word)
     .map(hit => hit.item);
 
-/** The labels' words that a typed word stands for. A looser match counts only when no closer one exists. */
+/** The known words that a finished word stands for. A looser match counts only when no closer one exists. */
 function meaningsOf(word: string, known: string[]): string[] {
-  const holding = known.filter(other => other.includes(word));
   if (/^\d/.test(word)) {
     return [word];
   }
   if (ALPHABETIC.test(word) && word.length <= SHORT_WORD_LETTERS) {
-    const isWhole = word.length === 1 || known.includes(word);
-    return isWhole ? [word] : holding.filter(other => other.startsWith(word));
+    return word.length === 1 || known.includes(word) ? [word] : beginningWith(word, known);
   }
+  const holding = known.filter(other => other.includes(word));
   return holding.length > 0 ? holding : withSlip(word, known);
 }
 
-/** The sessions whose label holds every word. Numbers and single letters must match whole. */
-export function searchByLabel(sessions: readonly Session[], typed: string): readonly Session[] {
-  const query = labelKey(typed);
-  if (query === '') {
-    return sessions;
+function indexOf(names: readonly string[]) {
+  const entries = [...new Set(names)].map(name => {
+    const key = labelKey(name);
+    return {name, key, words: wordsOf(key)};
+  });
+  return {entries, known: [...new Set(entries.flatMap(({words}) => words))]};
+}
+
+function matchesIn({entries, known}: ReturnType<typeof indexOf>, typed: string) {
+  const typedWords = wordsOf(labelKey(typed));
+  const last = typedWords.pop();
+  if (last === undefined) {
+    return entries.filter(({key}) => key.includes(labelKey(typed)));
   }
-  const labels = piecesOf(sessions).map(({key}) => ({key, words: wordsOf(key)}));
-  const known = [...new Set(labels.flatMap(({words}) => words))];
-  const wanted = wordsOf(query).map(word => new Set(meaningsOf(word, known)));
-  const matches = labels.filter(({key, words}) =>
-    wanted.length === 0
-      ? key.includes(query)
-      : wanted.every(meanings => words.some(word => meanings.has(word))),
+  function holding(some: typeof entries, meanings: string[]) {
+    const wanted = new Set(meanings);
+    return some.filter(({words}) => words.some(word => wanted.has(word)));
+  }
+  const withOthers = typedWords.reduce(
+    (some, word) => holding(some, meaningsOf(word, known)),
+    entries,
   );
-  const found = new Set(matches.map(({key}) => key));
-  const keyOf = cachedLabelKey();
-  return sessions.filter(session => found.has(keyOf(session.label)));
+  const meanings = meaningsOf(last, known);
+  const whole = holding(withOthers, meanings);
+  // "K" may be the start of "Kreutzer", but "Kreutzer 2" is not that of "Kreutzer 23" if both exist.
+  const isFinished = /\s$/.test(typed) || (typedWords.length > 0 && whole.length > 0);
+  return isFinished ? whole : holding(withOthers, [...meanings, ...beginningWith(last, known)]);
+}
+
+/**
+ * Gives the names that hold every typed word, or null if nothing is typed. Numbers and single
+ * letters match whole, unless they are still being typed. The names are asked for when first needed.
+ */
+export function nameSearch(namesOf: () => readonly string[]) {
+  let index: ReturnType<typeof indexOf> | undefined;
+  return (typed: string): Set<string> | null =>
+    labelKey(typed) === ''
+      ? null
+      : new Set(matchesIn((index ??= indexOf(namesOf())), typed).map(({name}) => name));
+}
+
+/** Finds sessions by their label, or by the name of a piece that they hold. */
+export function sessionSearch(sessions: readonly Session[], pieceName: (id: string) => string) {
+  const pieceNames = new Map<string, string>();
+  const search = nameSearch(() => {
+    for (const {pieces} of sessions) {
+      pieces?.forEach(
+        ({pieceId}) => pieceNames.has(pieceId) || pieceNames.set(pieceId, pieceName(pieceId)),
+      );
+    }
+    return [...sessions.map(({label}) => label), ...pieceNames.values()];
+  });
+  return (typed: string): readonly Session[] => {
+    const found = search(typed);
+    return found
+      ? sessions.filter(
+          ({label, pieces}) =>
+            found.has(label) ||
+            pieces?.some(({pieceId}) => found.has(pieceNames.get(pieceId) ?? '')),
+        )
+      : sessions;
+  };
 }

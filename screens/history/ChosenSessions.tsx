@@ -4,8 +4,9 @@ import {useWords} from '../../format/useWords';
 import {historyItems, type SortOrder} from '../../practice/history/historyList';
 import type {LocalDay} from '../../practice/calendar/localDay';
 import {sessionsInRange, type Range} from '../../practice/history/range';
-import {searchByLabel} from '../../practice/history/search';
+import {sessionSearch} from '../../practice/history/search';
 import type {Session} from '../../practice/sessions/session';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {SessionList} from './SessionList';
 
 /** More than a screenful, and than any week's. */
@@ -37,10 +38,13 @@ export function ChosenSessions({
     () => (isOpening ? sessions.slice(-FIRST_SESSIONS) : sessions),
     [isOpening, sessions],
   );
-  // The search comes first, so that a label outside the range is not swapped for one like it.
+  const pieceName = usePieceNamer();
+  const search = useMemo(() => sessionSearch(listed, pieceName), [listed, pieceName]);
+  const found = useMemo(() => search(query), [search, query]);
+  // The search comes first, so that a name outside the range is not swapped for one like it.
   const items = useMemo(
-    () => historyItems(sessionsInRange(searchByLabel(listed, query), range, today), order),
-    [listed, query, range, today, order],
+    () => historyItems(sessionsInRange(found, range, today), order),
+    [found, range, today, order],
   );
 
   return items.length > 0 ? (

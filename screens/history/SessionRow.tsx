@@ -8,6 +8,7 @@ import {accuracyPercent} from '../../practice/statistics/noteTotals';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {deleteSession, useAppDispatch} from '../../store';
 import {GUTTER_DP} from '../../theme';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {openSummary} from '../shell/routes';
 import {SwipeToDelete} from './SwipeToDelete';
 import {useHasLargeText} from './useHasLargeText';
@@ -47,7 +48,7 @@ export const SessionRow = memo(function HistoryRow({
   const theme = useTheme();
   const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
-  const {id, noteCount, inTuneCount, sharpCount, toleranceCents, leftOut} = session;
+  const {id, label, noteCount, inTuneCount, sharpCount, toleranceCents, leftOut} = session;
   const remove = useCallback(() => {
     dispatch(deleteSession(id));
   }, [dispatch, id]);
@@ -57,8 +58,11 @@ export const SessionRow = memo(function HistoryRow({
     inTune: inTuneCount,
     sharp: sharpCount,
   };
+  const pieceName = usePieceNamer();
+  const pieces = session.pieces?.map(({pieceId}) => pieceName(pieceId)).join(t('format.comma'));
+  const names = [...new Set([label, pieces])].filter(Boolean);
   const facts = {
-    label: session.label || t('common.noLabel'),
+    label: names.join(t('format.comma')) || t('common.noLabel'),
     date: moment(session),
     duration: duration(session.activeMs),
     accuracy: percent(sessionAccuracy(session)),
@@ -66,7 +70,12 @@ export const SessionRow = memo(function HistoryRow({
     sharp: percent(accuracyPercent(counts.sharp, noteCount), 0),
     tolerance: toleranceCents,
   };
-  const usual = toleranceCents === usualToleranceCents;
+  const details = [
+    ...(label ? [facts.date] : []),
+    facts.duration,
+    ...(toleranceCents === usualToleranceCents ? [] : [`±${toleranceCents}`]),
+    ...(pieces && pieces !== label ? [pieces] : []),
+  ];
 
   return (
     <SwipeToDelete itemId={id} onDelete={remove}>
@@ -82,12 +91,12 @@ export const SessionRow = memo(function HistoryRow({
             onPress={() => isAtRest() && openSummary(id)}
           >
             <Row $spread $wrap={hasLargeText}>
-              <Body numberOfLines={2} $tone={session.label && !leftOut ? 'text' : 'detail'}>
-                {facts.label}
+              <Body numberOfLines={2} $tone={leftOut ? 'detail' : 'text'}>
+                {label || facts.date}
               </Body>
               <Accuracy $tone={leftOut ? 'detail' : 'text'}>{facts.accuracy}</Accuracy>
             </Row>
-            <Detail>{t(usual ? 'history.row.when' : 'history.row.whenAndTolerance', facts)}</Detail>
+            <Detail numberOfLines={hasLargeText ? 5 : 3}>{details.join(' · ')}</Detail>
             {leftOut && (
               <Row $gap={4}>
                 <Icon glyph="eye-off-outline" sizeDp={18} tone="detail" />

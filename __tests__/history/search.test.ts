@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {piecesOf, sessionsOfPiece} from '../../practice/history/labels';
-import {searchByLabel} from '../../practice/history/search';
+import {sessionSearch} from '../../practice/history/search';
 import {sessionOn} from '../support/sessionOn';
 
+const searched = (sessions, typed) => sessionSearch(sessions, id => id)(typed);
 const labelled = labels => labels.map(label => sessionOn('2027-01-04T10:00', {label}));
 
 test('labels that differ in case or width are one piece, named as it was last spelled', () => {
@@ -57,15 +58,43 @@ describe('letters and numbers in a search match whole', () => {
     ['viv', ['Vivaldi']],
     ['leiter 3', ['Tonleiter 03']],
     ['G minor', []],
+    ['K', ['Kreutzer 2', 'Kreutzer no.2', 'Kreutzer 12', 'Kreutzer 23']],
+    ['Kreutzer 1', ['Kreutzer 12']],
+    ['Kreutzer 1 ', []],
+    ['B ', ['B major scale']],
   ])('"%s"', (typed, expected) => {
-    expect(searchByLabel(labelled(all), typed).map(session => session.label)).toEqual(expected);
+    expect(searched(labelled(all), typed).map(session => session.label)).toEqual(expected);
+  });
+
+  test.each(['Kreutzer 12', 'Bach BWV 1001', 'A minor scale', 'Гамма до мажор', 'G大调音阶'])(
+    '"%s" is found after each letter',
+    label => {
+      const sessions = labelled(all);
+      const typings = [...label].map((_, at) => label.slice(0, at + 1));
+      expect(
+        typings.filter(typed => !searched(sessions, typed).some(one => one.label === label)),
+      ).toEqual([]);
+    },
+  );
+
+  test('a session is found by any one of its pieces, but not by words from two', () => {
+    const sessions = [
+      ['A minor scale', 'Piece in G major'],
+      ['A major scale', 'Kreutzer 2'],
+      null,
+    ].map(names => ({label: '', pieces: names && names.map(pieceId => ({pieceId}))}));
+    expect(['A major', 'kreu', 'scale'].map(typed => searched(sessions, typed))).toEqual([
+      [sessions[1]],
+      [sessions[1]],
+      sessions.slice(0, 2),
+    ]);
   });
 
   test('every label finds itself', () =>
     fc.assert(
       fc.property(fc.string({unit: 'grapheme', maxLength: 20}), label => {
         const sessions = labelled([...all, label]);
-        expect(searchByLabel(sessions, label)).toContain(sessions.at(-1));
+        expect(searched(sessions, label)).toContain(sessions.at(-1));
       }),
       {seed: 1},
     ));
@@ -99,6 +128,6 @@ describe('search', () => {
     ['paganini', []],
     ['.*', []],
   ])('"%s"', (typed, expected) => {
-    expect(searchByLabel(labelled(all), typed).map(session => session.label)).toEqual(expected);
+    expect(searched(labelled(all), typed).map(session => session.label)).toEqual(expected);
   });
 });
