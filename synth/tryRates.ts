@@ -1,4 +1,5 @@
 import {groups} from 'd3-array';
+import {finish} from '../practice/steps';
 import {triesOf, type Try} from '../practice/tries';
 import {simulatePractice, type PractisedNote, type Practiser} from './practiser';
 import {createRandom} from './random';
@@ -17,7 +18,7 @@ const shareIn = <Item>(part: Set<Item>, whole: Set<Item>) =>
 /** Holds the tries that are found against what the player set out to play. */
 function judgeTries(notes: readonly PractisedNote[]) {
   const notesOf = ({fromNote, toNote}: Try) => notes.slice(fromNote, toNote);
-  const matches = triesOf(notes, 10).passages.flatMap(tries =>
+  const matches = finish(triesOf(notes, 10)).passages.flatMap(tries =>
     tries.slice(1).map((attempt, index) => {
       const music = musicOf(notesOf(attempt));
       const isTrue = shareIn(music, musicOf(notesOf(tries[index]))) >= MOST;

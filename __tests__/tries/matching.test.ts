@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {finish} from '../../practice/steps';
 import {createTryTracker, REST_MS, triesOf} from '../../practice/tries';
 import {MESSY, PRACTISERS, simulatePractice} from '../../synth/practiser';
 import {simulateNotes} from '../../synth/player';
@@ -11,7 +12,7 @@ const OTHER = '67 69 71 67 74 73 74 78 76 72 71 69';
 const SCALE = '55 57 59 60 62 64 66 67';
 
 const spansOf = notes =>
-  triesOf(notes, 10)
+  finish(triesOf(notes, 10))
     .passages.map(tries => tries.map(({fromNote, toNote}) => `${fromNote}-${toNote}`).join(' '))
     .join(', ');
 
@@ -114,7 +115,7 @@ describe('in each rest', () => {
     fc.assert(
       fc.property(fc.nat(), seed => {
         const {notes} = simulatePractice(createRandom(seed), {...MESSY, passageCount: 2});
-        const last = triesOf(notes, 10)
+        const last = finish(triesOf(notes, 10))
           .passages.flat()
           .find(({toNote}) => toNote === notes.length);
         const result = resultsOf(notes).at(-1);
@@ -133,7 +134,7 @@ test('any notes give tries in order, and places that hold each note once', () =>
   fc.assert(
     fc.property(fc.array(word, {minLength: 1, maxLength: 200, size: 'max'}), words => {
       const notes = played(words.join(' '));
-      const {passages, places} = triesOf(notes, 10);
+      const {passages, places} = finish(triesOf(notes, 10));
       const isSound = ({fromNote, toNote, centsOff}, index, tries) =>
         fromNote >= (tries[index - 1]?.toNote ?? 0) &&
         fromNote < toNote &&

@@ -1,4 +1,5 @@
 import {intonationOf} from '../music/intonation';
+import type {Steps} from '../steps';
 import type {TrackedNote} from './melodicLine';
 import type {Span} from './spans';
 import {Matcher} from './Matcher';
@@ -44,6 +45,7 @@ export interface SessionTries {
 const IN_TUNE_SHARE = 0.9;
 /** Rounding alone makes a difference of one cent. */
 const LEAST_CHANGE_CENTS = 2;
+const NOTES_A_PAUSE = 128;
 
 /** A matcher with running sums, from which any span is scored at once. */
 function createScoredMatcher(toleranceCents: number) {
@@ -96,9 +98,15 @@ export function createTryTracker(toleranceCents: number): TryTracker {
 }
 
 /** The tries of a whole session, as a tracker finds them while it is played. */
-export function triesOf(notes: readonly TrackedNote[], toleranceCents: number): SessionTries {
+export function* triesOf(
+  notes: readonly TrackedNote[],
+  toleranceCents: number,
+): Steps<SessionTries> {
   const {matcher, add, scoreOf} = createScoredMatcher(toleranceCents);
-  notes.forEach(add);
+  for (let from = 0; from < notes.length; from += NOTES_A_PAUSE) {
+    notes.slice(from, from + NOTES_A_PAUSE).forEach(add);
+    yield;
+  }
   matcher.read(true);
   matcher.close();
   const {line, passages} = matcher;
@@ -110,6 +118,9 @@ export function triesOf(notes: readonly TrackedNote[], toleranceCents: number): 
       const played = notesByPlace.get(place) ?? [line.noteAt(place)];
       played.push(line.noteAt(step));
       notesByPlace.set(place, played);
+    }
+    if (step % (16 * NOTES_A_PAUSE) === 0) {
+      yield;
     }
   }
   return {

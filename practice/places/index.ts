@@ -1,0 +1,103 @@
+import {greatest, groups, sort} from 'd3-array';
+import type {Analysis} from '../analysis/types';
+import type {PlayedPiece} from '../pieces/piece';
+import type {Steps} from '../steps';
+import {SessionLine} from '../tries/SessionLine';
+import {placesOverDays} from './overDays';
+import {placesOverTries} from './overTries';
+import {MOST_PLACES, type Places, type WeakPlace} from './place';
+import {takeOfPiece, takeOfSession, takeOfTrace, type PlayedSession} from './takes';
+
+export type {Places, WeakPlace};
+
+/** A piece is judged by the last so many days on which it was played, within four weeks. */
+const COMPARED_DAYS = 7;
+const LOOK_BACK_DAYS = 28;
+/** Without a session to look at, these are the pieces that are being played. */
+const CURRENT = {days: 7, mostPieces: 6};
+
+interface Occasion {
+  session: PlayedSession;
+  piece: PlayedPiece;
+}
+
+/** Oldest first. */
+function recentOccasionsOf(sessions: readonly PlayedSession[], today: number): Occasion[] {
+  let first = sessions.length;
+  while (first > 0 && sessions[first - 1].localDay > today - LOOK_BACK_DAYS) {
+    first -= 1;
+  }
+  return sessions
+    .slice(first)
+    .filter(session => !session.leftOut)
+    .flatMap(session => (session.pieces ?? []).map(piece => ({session, piece})));
+}
+
+/** For each day on which the piece was played, the session that has most of it. */
+const daysOf = (pieceId: string, occasions: Occasion[]): Occasion[] =>
+  groups(
+    occasions.filter(({piece}) => piece.pieceId === pieceId),
+    ({session}) => session.localDay,
+  ).flatMap(([, ofDay]) => greatest(ofDay, ({piece}: Occasion) => piece.trace.length) ?? []);
+
+const tracesBefore = ({session, piece}: Occasion, occasions: Occasion[]) =>
+  daysOf(piece.pieceId, occasions)
+    .filter(earlier => earlier.session.localDay < session.localDay)
+    .slice(1 - COMPARED_DAYS)
+    .map(earlier => earlier.piece.trace);
+
+const worst = (places: WeakPlace[]) => sort(places, place => -place.cost).slice(0, MOST_PLACES);
+
+const overlap = (a: WeakPlace, b: WeakPlace) =>
+  a.spans.some(one => b.spans.some(other => one.fromMs <= other.toMs && other.fromMs <= one.toMs));
+
+function* placesOfSession(
+  analysis: Analysis,
+  session: PlayedSession | undefined,
+  occasions: Occasion[],
+): Steps<Places[]> {
+  const line = yield* SessionLine.of(analysis.notes);
+  const whole = takeOfSession(line, analysis.conditions.toleranceCents, session);
+  const overDays: Places[] = [];
+  for (const occasion of session?.pieces?.map(piece => ({session, piece})) ?? []) {
+    yield;
+    const take = takeOfPiece(whole, line, occasion.piece);
+    overDays.push(yield* placesOverDays(take, tracesBefore(occasion, occasions)));
+  }
+  const lasting = overDays.flatMap(places => places.weak);
+  const weak: WeakPlace[] = [];
+  for (const place of yield* placesOverTries(whole, analysis)) {
+    const same = lasting.find(other => overlap(place, other));
+    if (same) {
+      Object.assign(same, {spans: place.spans, cost: Math.max(same.cost, place.cost)});
+    } else {
+      weak.push(place);
+    }
+  }
+  return [...overDays, {weak, fixed: []}];
+}
+
+/**
+ * The places that go wrong, and those that just stopped doing so. `sessions` are oldest first.
+ * With the analysis of the last one, they are that session's places, judged by its tries and by the
+ * days before it. Without, they are those of all the pieces that are being played.
+ */
+export function* placesOf(sessions: readonly PlayedSession[], analysis?: Analysis): Steps<Places> {
+  const last: PlayedSession | undefined = sessions[sessions.length - 1];
+  const today = last?.localDay ?? 0;
+  const occasions = recentOccasionsOf(sessions, today);
+  const found = analysis ? yield* placesOfSession(analysis, last, occasions) : [];
+  if (!analysis) {
+    const current = occasions.filter(({session}) => session.localDay > today - CURRENT.days);
+    const ids = new Set(current.reverse().map(({piece}) => piece.pieceId));
+    for (const id of Array.from(ids).slice(0, CURRENT.mostPieces)) {
+      const [latest] = daysOf(id, occasions).slice(-1);
+      const take = takeOfTrace(latest.session, latest.piece);
+      found.push(yield* placesOverDays(take, tracesBefore(latest, occasions)));
+    }
+  }
+  return {
+    weak: worst(found.flatMap(places => places.weak)),
+    fixed: worst(found.flatMap(places => places.fixed)),
+  };
+}

@@ -1,0 +1,38 @@
+import type {NamedNote} from '../findings/namedNote';
+import type {TimeSpan} from '../pieces/piece';
+
+/** A place in the music that goes wrong in the same way, try after try or day after day. */
+export interface WeakPlace extends NamedNote {
+  kind: 'place';
+  /** The notes that go wrong together, from the named one on. */
+  midis: number[];
+  /** The named note lies above first position, and those before it don't. */
+  isShift: boolean;
+  /** Their mean in the playings that missed. Above zero is sharp. */
+  cents: number;
+  /** What was compared: one session's tries, or one playing from each day. */
+  over: 'tries' | 'days';
+  /** Of so many tries or days, `missCount` missed. */
+  count: number;
+  missCount: number;
+  /** On how many of the last days in a row it missed. Days on which it wasn't played are passed over. */
+  daysRunning: number;
+  lastWasInTune: boolean;
+  pieceId: string | null;
+  /** The session in which it was last played. */
+  sessionId: string | null;
+  /** Where it missed in that session. Empty unless that session's analysis was given. */
+  spans: TimeSpan[];
+  /** The squared cents that it put into all its misses. */
+  cost: number;
+}
+
+export interface Places {
+  /** The worst first. */
+  weak: WeakPlace[];
+  /** As they were up to the day before. */
+  fixed: WeakPlace[];
+}
+
+/** Nobody works on more at once. */
+export const MOST_PLACES = 3;
