@@ -1,5 +1,4 @@
 import {sort} from 'd3-array';
-import type {MeantNote} from '../analysis/types';
 import {clamp} from '../statistics/clamp';
 import {BREAK_MS} from '../tries/alignment';
 import {lineOfPhrases, type Line} from '../tries/melodicLine';
