@@ -1,8 +1,8 @@
-import {createEar} from './frames/ear';
+import {createFrame} from './frames/frame';
 import {GATE_DB} from './limits';
 import {createDisplay} from './live/display';
-import {createScribe} from './notes/scribe';
-import {passHop} from './tracks/company';
+import {createTranscriber} from './notes/transcriber';
+import {updatePriors} from './tracks/priors';
 import {createCosts} from './tracks/costs';
 import {createPairing} from './tracks/doubleStop';
 import {createPath} from './tracks/path';
@@ -17,28 +17,28 @@ export function createListener(options: ListenerOptions): Listener {
   if (!Number.isFinite(a4Hz) || a4Hz <= 0) {
     throw new RangeError(`A4 must be a frequency in hertz, not ${a4Hz}.`);
   }
-  const ear = createEar(options.gainDb ?? 0, onHop);
-  const company = {piano: 0, talk: 0};
+  const frame = createFrame(options.gainDb ?? 0, onHop);
+  const priors = {piano: 0, speech: 0};
   const tracks = createTracks(a4Hz);
   const costs = createCosts(tracks.all);
-  const scribe = createScribe(company, onNote);
-  const path = createPath(tracks.all, costs, scribe.add);
+  const transcriber = createTranscriber(priors, onNote);
+  const path = createPath(tracks.all, costs, transcriber.add);
   const partnerOf = createPairing(tracks.all);
-  const display = createDisplay(ear, company, a4Hz, toleranceCents);
+  const display = createDisplay(frame, priors, a4Hz, toleranceCents);
   let hop = 0;
 
   function onHop() {
     hop++;
-    ear.update();
-    tracks.update(ear);
-    passHop(company, tracks.all);
+    frame.update();
+    tracks.update(frame);
+    updatePriors(priors, tracks.all);
     costs.update();
     const lead = path.update();
     const second = partnerOf(lead);
     const reading = display.read(hop, lead, second);
     const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
-    ear.floor.learn(
-      ear.partials.spectrum,
+    frame.floor.learn(
+      frame.partials.spectrum,
       isPlayed ? lead.hz : display.unscored.hz,
       second?.hz ?? 0,
     );
@@ -46,14 +46,14 @@ export function createListener(options: ListenerOptions): Listener {
   }
 
   return {
-    push: ear.window.push,
+    push: frame.window.push,
     finish() {
       path.settleAll();
-      scribe.finish();
+      transcriber.finish();
     },
     unfinished() {
       const notes: HeardNote[] = [];
-      const fork = scribe.fork(note => notes.push(note));
+      const fork = transcriber.fork(note => notes.push(note));
       path.traceOpenHops(fork.add);
       fork.finish();
       return notes;

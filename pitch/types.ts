@@ -2,7 +2,7 @@
  * What to tell the player, already delayed and held so that it never flashes. A number is the
  * lower of the two notes that the pitch lies between.
  */
-export type Hint = 'faint' | 'outOfRange' | number;
+export type Hint = 'faint' | 'outOfRange' | 'masked' | number;
 
 /** A pitch, ready to show: already smoothed, and held through brief gaps. */
 export interface PitchReading {
@@ -23,9 +23,10 @@ export interface PitchReading {
 export interface NoPitchReading {
   /**
    * silent: nothing above the room's own noise. faint: a pitch under the level gate.
-   * outOfRange: a pitch no violin plays. unclear: a clear sound with no pitch to trust.
+   * outOfRange: a pitch no violin plays. masked: a louder sound hides the playing.
+   * unclear: any other sound with no pitch to trust.
    */
-  kind: 'silent' | 'faint' | 'outOfRange' | 'unclear';
+  kind: 'silent' | 'faint' | 'outOfRange' | 'masked' | 'unclear';
   atMs: number;
   hint: Hint | null;
 }
@@ -44,7 +45,9 @@ export interface HeardNote {
   confidence: number;
   /** Where the finger came down, from `midi`. It may pass ±50. Absent if the note is too short. */
   landedCents?: number;
-  /** From the start until the pitch had reached `cents`; 0 if it landed there. */
+  /** Where it was before the note's release, counted in the same way. */
+  endedCents?: number;
+  /** From the start until the pitch had reached `endedCents`; 0 if it landed there. */
   settleMs?: number;
   /** In a double stop, the signed interval to the other note: +386 is a pure major third above. */
   partnerCents?: number;

@@ -1,14 +1,14 @@
-import {createEar} from '../../pitch/frames/ear';
+import {createFrame} from '../../pitch/frames/frame';
 import {createDisplay} from '../../pitch/live/display';
 import {createSecondNote} from '../../pitch/live/secondNote';
 import {series, trackOf, vibrato} from './made';
 
 /** `show` holds a lead for some hops, and gives the kind of the last reading. */
-function showing(beliefs = {}, voice = {}, confidence = 1) {
-  const ear = createEar(0, () => {});
-  Object.assign(ear.voices, {count: 1, confidence});
-  Object.assign(ear.voices.loudest, {hz: 330, power: 0.001}, voice);
-  const display = createDisplay(ear, {piano: 0, talk: 0, ...beliefs}, 440, 10);
+function showing(beliefs = {}, candidate = {}, confidence = 1) {
+  const frame = createFrame(0, () => {});
+  Object.assign(frame.candidates, {count: 1, confidence});
+  Object.assign(frame.candidates.loudest, {hz: 330, power: 0.001}, candidate);
+  const display = createDisplay(frame, {piano: 0, speech: 0, ...beliefs}, 440, 10);
   let hop = 0;
   return function show(hops: number, lead) {
     return series(hops, () => display.read(++hop, lead, null).kind).at(-1);
@@ -23,10 +23,10 @@ test.each([
   ['a distant note', 'silent', trackOf([20, {db: -85}]), {}],
   ['a soft noise', 'silent', trackOf([20, {db: -55, confidence: 0.5}]), {}],
   ['a soft note dying away', 'silent', trackOf([10, {db: -52}], [10, {db: -66}]), {}],
-  ['a moving pitch amid talk', 'silent', trackOf([20, {pitch: i => 6000 + 5 * i}]), {talk: 1}],
-  ['a still pitch amid talk', 'pitch', trackOf([20]), {talk: 1}],
-  ['a long vibrato amid talk', 'pitch', trackOf([40, {pitch: vibrato(15)}]), {talk: 1}],
-  ['a stretched string beside a piano', 'silent', trackOf([20, {misfit: 4.5}]), {piano: 1}],
+  ['a moving pitch amid talk', 'silent', trackOf([20, {pitch: i => 6000 + 5 * i}]), {speech: 1}],
+  ['a still pitch amid talk', 'pitch', trackOf([20]), {speech: 1}],
+  ['a long vibrato amid talk', 'pitch', trackOf([40, {pitch: vibrato(15)}]), {speech: 1}],
+  ['a stretched string beside a piano', 'silent', trackOf([20, {inharmonicity: 4.5}]), {piano: 1}],
   ['a bowed note beside a piano', 'pitch', trackOf([20]), {piano: 1}],
 ])('%s reads as %s', (_, kind, lead, beliefs) => {
   expect(showing(beliefs)(15, lead)).toBe(kind);
@@ -42,12 +42,12 @@ test.each([
   ['a low tone', 'outOfRange', 15, {hz: 135}, 1],
   ['a passing one', 'silent', 8, {hz: 135}, 1],
   ['a soft one', 'silent', 15, {hz: 135, power: 1e-6}, 1],
-  ['a piano’s', 'silent', 15, {hz: 135, misfit: 7}, 1],
+  ['a piano’s', 'silent', 15, {hz: 135, inharmonicity: 7}, 1],
   ['a noisy one', 'silent', 15, {hz: 135}, 0.5],
   ['mains hum', 'silent', 15, {hz: 150}, 1],
   ['a tone too loud for hum', 'outOfRange', 15, {hz: 150, power: 0.03}, 1],
-])('without a lead, %s reads as %s', (_, kind, hops, voice, confidence) => {
-  expect(showing({}, voice, confidence)(hops, null)).toBe(kind);
+])('without a lead, %s reads as %s', (_, kind, hops, candidate, confidence) => {
+  expect(showing({}, candidate, confidence)(hops, null)).toBe(kind);
 });
 
 test('a reason is remembered through a change of note', () => {

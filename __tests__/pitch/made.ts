@@ -1,12 +1,19 @@
 // Tracks, lines and segments written out by hand, so that a stage is tested without those before it.
-import {createLine} from '../../pitch/notes/line';
+import {createContour} from '../../pitch/notes/contour';
 import {highestOf} from '../../pitch/series';
 import {createTrack} from '../../pitch/tracks/tracks';
 import {hzOf} from '../../synth/sound';
 
 type Run = [hops: number, changes?: object];
 
-const BOWED_HOP = {pitch: 6400, novelty: 0, purity: 0.5, misfit: 1, confidence: 1, partner: 0};
+const BOWED_HOP = {
+  pitch: 6400,
+  novelty: 0,
+  purity: 0.5,
+  inharmonicity: 1,
+  confidence: 1,
+  partner: 0,
+};
 
 /**
  * Adds a plain bowed E4, changed in each run of hops. A change is a number, or a function of the
@@ -27,7 +34,7 @@ export function write(history, ...runs: Run[]) {
   return history;
 }
 
-export const lineOf = (...runs: Run[]) => write(createLine(), ...runs);
+export const contourOf = (...runs: Run[]) => write(createContour(), ...runs);
 
 export function trackOf(...runs: Run[]) {
   const track = write(createTrack(), ...runs);

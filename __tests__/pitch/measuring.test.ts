@@ -1,29 +1,29 @@
-import {contourOf} from '../../pitch/notes/contour';
+import {measurePitches} from '../../pitch/notes/centre';
 import {segmentOf} from '../../pitch/notes/segment';
-import {msAt} from '../../pitch/notes/line';
+import {msAt} from '../../pitch/notes/contour';
 import {spanOf} from '../../pitch/notes/span';
-import {lineOf, series, vibrato} from './made';
+import {contourOf, series, vibrato} from './made';
 
 describe('a span', () => {
   test.each([
-    ['leaves out a faint start', [30, 49], lineOf([30, {db: -48}], [20])],
-    ['takes in a soft end', [0, 29], lineOf([20], [10, {db: -35}])],
-    ['leaves out a faint end', [0, 19], lineOf([20], [10, {db: -45}])],
-    ['leaves out the echo of a beep', [0, 4], lineOf([5, {purity: 1}], [10, {db: -32}])],
-    ['follows a diminuendo', [0, 199], lineOf([200, {db: i => -10 - 0.15 * i}])],
-    ['follows a crescendo', [0, 199], lineOf([200, {db: i => -40 + 0.15 * i}])],
-  ])('%s', (_, hops, line) => {
-    const {first, last} = spanOf(line, line.count);
+    ['leaves out a faint start', [30, 49], contourOf([30, {db: -48}], [20])],
+    ['takes in a soft end', [0, 29], contourOf([20], [10, {db: -35}])],
+    ['leaves out a faint end', [0, 19], contourOf([20], [10, {db: -45}])],
+    ['leaves out the echo of a beep', [0, 4], contourOf([5, {purity: 1}], [10, {db: -32}])],
+    ['follows a diminuendo', [0, 199], contourOf([200, {db: i => -10 - 0.15 * i}])],
+    ['follows a crescendo', [0, 199], contourOf([200, {db: i => -40 + 0.15 * i}])],
+  ])('%s', (_, hops, contour) => {
+    const {first, last} = spanOf(contour, contour.count);
     expect([first, last]).toEqual(hops);
   });
 
   test('has its edges where the sound entered the window, or at a cut', () => {
-    const line = lineOf([1, {db: -26}], [20]);
-    const free = spanOf(line, 21);
-    expect(free.startMs).toBeCloseTo(msAt(line, 0), 0);
-    expect(Math.abs(free.endMs - msAt(line, 20) - 15)).toBeLessThan(3);
-    const cut = spanOf({...line, isCutBefore: true}, 20);
-    expect([cut.startMs, cut.endMs]).toEqual([msAt(line, -0.5), msAt(line, 19.5)]);
+    const contour = contourOf([1, {db: -26}], [20]);
+    const free = spanOf(contour, 21);
+    expect(free.startMs).toBeCloseTo(msAt(contour, 0), 0);
+    expect(Math.abs(free.endMs - msAt(contour, 20) - 15)).toBeLessThan(3);
+    const cut = spanOf({...contour, isCutBefore: true}, 20);
+    expect([cut.startMs, cut.endMs]).toEqual([msAt(contour, -0.5), msAt(contour, 19.5)]);
   });
 });
 
@@ -31,15 +31,15 @@ describe('a segment is read without', () => {
   const NOTE = [4, {pitch: i => 6397 + 2 * i}];
 
   test.each([
-    ['its attack', lineOf([1, {pitch: 6430, db: -25}], NOTE)],
-    ['its release', lineOf(NOTE, [1, {pitch: 6430, db: -25}])],
-    ['the hops in which it was hidden', lineOf(NOTE, [15, {pitch: 6430, db: -Infinity}], NOTE)],
-  ])('%s', (_, line) => {
-    expect(segmentOf(line, line.count).centre).toBeCloseTo(6400);
+    ['its attack', contourOf([1, {pitch: 6430, db: -25}], NOTE)],
+    ['its release', contourOf(NOTE, [1, {pitch: 6430, db: -25}])],
+    ['the hops in which it was hidden', contourOf(NOTE, [15, {pitch: 6430, db: -Infinity}], NOTE)],
+  ])('%s', (_, contour) => {
+    expect(segmentOf(contour, contour.count).centre).toBeCloseTo(6400);
   });
 });
 
-const contour = (...runs: number[][]) => contourOf(new Float64Array(runs.flat()));
+const contour = (...runs: number[][]) => measurePitches(new Float64Array(runs.flat()));
 
 describe('the centre', () => {
   const lopsided = i => vibrato(40)(i) + 12 * Math.cos((2 * Math.PI * i) / 14) ** 2;

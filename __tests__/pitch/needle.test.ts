@@ -1,12 +1,12 @@
 import {WINDOW_SAMPLES} from '../../pitch/frames/window';
-import {createCentre} from '../../pitch/live/centre';
+import {createRunningCentre} from '../../pitch/live/runningCentre';
 import {createNeedle} from '../../pitch/live/needle';
 import {hzOf, mix} from '../../synth/sound';
 import {sineTones} from '../../synth/tones';
 import {series, trackOf, vibrato} from './made';
 
 function centresOf(...runs: number[][]) {
-  const centre = createCentre();
+  const centre = createRunningCentre();
   return runs.flat().map(pitch => {
     centre.add(pitch);
     return centre.pitch;

@@ -7,10 +7,10 @@ import {series, write} from './made';
 const NAMES = 'abcdef';
 
 /**
- * Each run is a number of hops and the voices in them, by the name of their track. It gives the
+ * Each run is a number of hops and the candidates in them, by the name of their track. It gives the
  * settled path and Live's leads, one letter a hop and a dot for a rest.
  */
-function follow(runs: [hops: number, voices?: object][]) {
+function follow(runs: [hops: number, candidates?: object][]) {
   const tracks = Array.from({length: MOST_TRACKS}, createTrack);
   const nameOf = track => NAMES[tracks.indexOf(track)] ?? '.';
   const costs = createCosts(tracks);
@@ -18,14 +18,14 @@ function follow(runs: [hops: number, voices?: object][]) {
   let leads = '';
   const settle = track => (settled += nameOf(track));
   const path = createPath(tracks, costs, settle);
-  for (const [hops, voices = {}] of runs) {
-    const loudest = Math.max(...Object.values(voices).map(({db = -20}) => db));
+  for (const [hops, candidates = {}] of runs) {
+    const loudest = Math.max(...Object.values(candidates).map(({db = -20}) => db));
     for (let hop = 0; hop < hops; hop++) {
       tracks.forEach((track, t) => {
-        const voice = voices[NAMES[t]];
-        write(track, [1, {loudest, ...(voice ?? {db: -Infinity})}]);
-        track.ageHops += voice || track.ageHops > 0 ? 1 : 0;
-        track.missedHops = voice ? 0 : 1;
+        const candidate = candidates[NAMES[t]];
+        write(track, [1, {loudest, ...(candidate ?? {db: -Infinity})}]);
+        track.ageHops += candidate || track.ageHops > 0 ? 1 : 0;
+        track.missedHops = candidate ? 0 : 1;
       });
       costs.update();
       leads += nameOf(path.update());
@@ -72,8 +72,8 @@ test('a note begins at its onset, before it is the loudest', () => {
 test.each([
   ['a little louder', -18, 'a'],
   ['clearly louder', -14, 'b'],
-])('of two voices, one that misfits and is %s gives the path', (_, db, path) => {
-  const b = {db, misfit: 7};
+])('of two candidates, one that misfits and is %s gives the path', (_, db, path) => {
+  const b = {db, inharmonicity: 7};
   const runs: [number, object][] = [
     [4, {a: NEW, b: {...b, ...NEW}}],
     [30, {a: {}, b}],
@@ -81,7 +81,7 @@ test.each([
   expect(inShort(follow(runs).settled)).toBe(path);
 });
 
-test('a voice far under a sound that is no violin is a rest', () => {
+test('a candidate far under a sound that is no violin is a rest', () => {
   expect(inShort(follow([[30, {a: {novelty: 0.5, db: -40, loudest: -20}}]]).settled)).toBe('.');
 });
 
@@ -90,7 +90,7 @@ describe('the lead', () => {
     expect(follow([...NOTE, [1, {a: {}, b: {db: -34, ...NEW}}]]).leads.at(-1)).toBe('b');
   });
 
-  test('is a voice with no onset long before the path would take it', () => {
+  test('is a candidate with no onset long before the path would take it', () => {
     expect(follow([...NOTE, [8, {a: {db: -35}, b: {}}]]).leads.at(-1)).toBe('b');
   });
 

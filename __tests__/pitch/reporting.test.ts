@@ -1,6 +1,6 @@
 import {withPart} from '../../pitch/notes/longNote';
 import {createReporter} from '../../pitch/notes/reporter';
-import {createScribe} from '../../pitch/notes/scribe';
+import {createTranscriber} from '../../pitch/notes/transcriber';
 import {onset, segment, series, trackOf} from './made';
 
 function reported(segments, then = reporter => reporter.release()) {
@@ -65,13 +65,15 @@ test.each([
 
 /** Writes down a path: each track from its first hop to its last, and a number as a rest. */
 function written(...path) {
-  const company = {piano: 0, talk: 0};
+  const priors = {piano: 0, speech: 0};
   const midis = [];
-  const scribe = createScribe(company, note => midis.push(note.midi));
-  path.forEach(each => series(each.count ?? each, i => scribe.add(each.count ? each : null, i)));
+  const transcriber = createTranscriber(priors, note => midis.push(note.midi));
+  path.forEach(each =>
+    series(each.count ?? each, i => transcriber.add(each.count ? each : null, i)),
+  );
   const midisSoFar = [...midis];
-  scribe.finish();
-  return {company, midis, midisSoFar};
+  transcriber.finish();
+  return {priors, midis, midisSoFar};
 }
 
 const stroke = (hops: number, pitch) => trackOf([hops, {pitch, novelty: onset}]);
@@ -95,5 +97,5 @@ test.each([
   ['a steady note', -1, trackOf([16])],
   ['a glide under the gate', 0, trackOf([16, {pitch: i => 6000 + 10 * i, db: -60}])],
 ])('%s moves the belief in talk by the sign %d', (_, sign, track) => {
-  expect(Math.sign(written(track).company.talk)).toBe(sign);
+  expect(Math.sign(written(track).priors.speech)).toBe(sign);
 });

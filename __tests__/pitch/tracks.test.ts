@@ -1,23 +1,23 @@
-import {createEar} from '../../pitch/frames/ear';
-import {createVoice} from '../../pitch/frames/voice';
+import {createFrame} from '../../pitch/frames/frame';
+import {createCandidate} from '../../pitch/frames/candidate';
 import {createPairing} from '../../pitch/tracks/doubleStop';
 import {createTrack, createTracks, MOST_TRACKS} from '../../pitch/tracks/tracks';
 import {hzOf} from '../../synth/sound';
 import {series, trackOf} from './made';
 
-describe('following voices', () => {
-  /** `hear` takes each voice as a pitch, or as a pitch with changes. The first is the loudest. */
+describe('following candidates', () => {
+  /** `hear` takes each candidate as a pitch, or as a pitch with changes. The first is the loudest. */
   function following() {
-    const ear = createEar(0, () => {});
+    const frame = createFrame(0, () => {});
     const tracks = createTracks(440);
     function hear(hops: number, ...heard) {
       heard.forEach((each, i) => {
         const {pitch = each, ...changes} = each;
         const plain = {hz: hzOf(0, pitch), power: 0.01, loudness: 1};
-        Object.assign(ear.voices.all[i], createVoice(), plain, changes);
+        Object.assign(frame.candidates.all[i], createCandidate(), plain, changes);
       });
-      ear.voices.count = heard.length;
-      series(hops, () => tracks.update(ear));
+      frame.candidates.count = heard.length;
+      series(hops, () => tracks.update(frame));
     }
     const pitches = () =>
       tracks.all
@@ -30,7 +30,7 @@ describe('following voices', () => {
     ['a semitone away continues a track', 6510, [6510]],
     ['further away starts another', 6560, [6400, 6560]],
     ['out of range starts none', 5000, [6400]],
-  ])('a voice %s', (_, pitch, expected) => {
+  ])('a candidate %s', (_, pitch, expected) => {
     const {hear, pitches} = following();
     hear(3, 6400);
     hear(1, pitch);

@@ -12,7 +12,7 @@ export const createComb = () => ({loudness: 0, evenShare: 0, thirdShare: 0});
 type Comb = ReturnType<typeof createComb>;
 
 /**
- * The loudness of whatever sounds at the harmonics of `hz`. It needs no peaks and no voice, so it
+ * The loudness of whatever sounds at the harmonics of `hz`. It needs no peaks and no candidate, so it
  * runs smoothly through hops in which the pitch is lost.
  */
 export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {

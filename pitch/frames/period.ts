@@ -30,7 +30,7 @@ const MOST_PROMINENCE = 3.2;
 const ROOTLESS_FAVOUR = 0.6;
 
 /**
- * In doubt the voice is the one that was sounding. If that has most of the loudness, no other is
+ * In doubt the candidate is the one that was sounding. If that has most of the loudness, no other is
  * tried.
  */
 const HELD_FAVOUR = 1.1;
@@ -40,7 +40,7 @@ const ENOUGH_SHARE = 0.9;
  * The search for the period. An autocorrelation is a sum of one cosine for each partial (Wiener
  * and Khinchin), so it can be had at a few lags without computing the rest: those at which the
  * strongest partial comes round. Each cosine is narrowed to its crest, so that a second string adds
- * nothing to the first one's peak. `unclaimed` is the loudness that no voice has taken yet.
+ * nothing to the first one's peak. `unclaimed` is the loudness that no candidate has taken yet.
  */
 export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) {
   /** By harmonic: the loudness that sounds there, and the part of it that is unclaimed. */

@@ -1,16 +1,16 @@
 import {centsFrom, toTenths} from '../cents';
-import type {Ear} from '../frames/ear';
-import {isInRange} from '../frames/voices';
+import type {Frame} from '../frames/frame';
+import {isInRange} from '../frames/candidates';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
 import {medianOf} from '../series';
-import type {Company} from '../tracks/company';
+import type {Priors} from '../tracks/priors';
 import {hasStayed, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
 import {fromDb, hopsIn} from '../units';
 import {createHints} from './hints';
 import {createNeedle} from './needle';
 import {createSecondNote} from './secondNote';
-import {createSteadying} from './steadying';
+import {createHysteresis} from './hysteresis';
 import {createUnscoredTone} from './unscored';
 
 /** This far under its peak the bow has let go, and the pitch is no longer the player's to correct. */
@@ -25,8 +25,8 @@ const AUDIBLE_DB = -80;
 /** A pitch under the gate that has fallen this far from its peak is a note dying away. */
 const DYING_DB = 6;
 
-/** From this belief on, a sound must first show that it is not the company's. */
-const IN_COMPANY = 0.1;
+/** From this belief on, a sound must first show that it is not the priors's. */
+const LEAST_PRIOR = 0.1;
 
 /** Beside a piano, it shows for this long the exact harmonics that a bow gives. */
 const PROOF_HOPS = hopsIn(35);
@@ -38,27 +38,27 @@ const STILL_CENTS = 12;
 const PLACE_HOPS = hopsIn(350);
 const PLACE_CENTS = 120;
 
-const mayBeTalk = (track: Track) =>
+const mayBeSpeech = (track: Track) =>
   !hasStayed(track, STILL_HOPS, STILL_CENTS) && !hasStayed(track, PLACE_HOPS, PLACE_CENTS);
 
-const mayBePiano = ({misfit, count, ageHops}: Track) =>
-  ageHops < PROOF_HOPS || medianOf(misfit, count - PROOF_HOPS, count) > PROOF_CENTS;
+const mayBePiano = ({inharmonicity, count, ageHops}: Track) =>
+  ageHops < PROOF_HOPS || medianOf(inharmonicity, count - PROOF_HOPS, count) > PROOF_CENTS;
 
 const isReleased = ({power, peakPower, novelty, count}: Track) =>
   power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < NEW_NOVELTY;
 
 /** Decides what Live shows. */
-export function createDisplay(ear: Ear, company: Company, a4Hz: number, toleranceCents: number) {
-  const needle = createNeedle(ear.window, a4Hz);
-  const steady = createSteadying(toleranceCents);
+export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, toleranceCents: number) {
+  const needle = createNeedle(frame.window, a4Hz);
+  const steady = createHysteresis(toleranceCents);
   const unscored = createUnscoredTone();
   const secondNote = createSecondNote();
   const hintFor = createHints();
   let shownAtHop = -Infinity;
 
   const isBelievable = (track: Track) =>
-    !(company.talk > IN_COMPANY && mayBeTalk(track)) &&
-    !(company.piano > IN_COMPANY && mayBePiano(track));
+    !(priors.speech > LEAST_PRIOR && mayBeSpeech(track)) &&
+    !(priors.piano > LEAST_PRIOR && mayBePiano(track));
 
   function isFaint(hop: number, {power, peakPower, count, ageHops}: Track): boolean {
     const now = power[count - 1];
@@ -71,21 +71,21 @@ export function createDisplay(ear: Ear, company: Company, a4Hz: number, toleranc
   }
 
   function isOutOfRange(): boolean {
-    const {voices, isTooHigh} = ear;
-    const {loudest} = voices;
+    const {candidates, isTooHigh} = frame;
+    const {loudest} = candidates;
     return (
-      voices.count > 0 &&
+      candidates.count > 0 &&
       !isInRange(loudest) &&
       (isTooHigh || loudest.power > fromDb(GATE_DB)) &&
-      loudest.misfit < PROOF_CENTS &&
-      voices.confidence >= GATE_CONFIDENCE
+      loudest.inharmonicity < PROOF_CENTS &&
+      candidates.confidence >= GATE_CONFIDENCE
     );
   }
 
   function readingAt(hop: number, second: Track | null): Reading {
     const atMs = hop * HOP_MS;
     if (!needle.isUp(hop)) {
-      return {kind: unscored.kind ?? (ear.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
+      return {kind: unscored.kind ?? (frame.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
     }
     const {midi, pitch, rawPitch, ageHops} = needle;
     return {
@@ -118,7 +118,7 @@ export function createDisplay(ear: Ear, company: Company, a4Hz: number, toleranc
         track.confidence[track.count - 1] >= GATE_CONFIDENCE &&
         isFaint(hop, track);
       const missedGate = isTooSoft ? 'faint' : !isLoud && isOutOfRange() ? 'outOfRange' : null;
-      unscored.hear(missedGate, ear.voices.loudest);
+      unscored.hear(missedGate, frame.candidates.loudest);
       const reading = readingAt(hop, second);
       reading.hint = hintFor(reading);
       return reading;

@@ -15,7 +15,7 @@ const SETTLED_CENTS = 30;
 
 function causeIn(reading: Reading): Hint | null {
   if (reading.kind !== 'pitch') {
-    return reading.kind === 'faint' || reading.kind === 'outOfRange' ? reading.kind : null;
+    return reading.kind === 'silent' || reading.kind === 'unclear' ? null : reading.kind;
   }
   if (reading.midi < LOWEST_MIDI || reading.midi > HIGHEST_MIDI) {
     return 'outOfRange';

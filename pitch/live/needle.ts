@@ -4,7 +4,7 @@ import {measurePeriod, preferShorterPeriod} from '../frames/yin';
 import {GATE_CONFIDENCE} from '../limits';
 import {hasStayed, type Track} from '../tracks/tracks';
 import {hopsIn} from '../units';
-import {createCentre, VIBRATO_HOPS} from './centre';
+import {createRunningCentre, VIBRATO_HOPS} from './runningCentre';
 
 /** A pitch this far from the centre, and beyond its swing, is another note. */
 const JUMP_CENTS = 45;
@@ -53,7 +53,7 @@ const HOLD_HOPS = hopsIn(100);
 
 /** Follows the lead's pitch, as promptly as the sound allows. */
 export function createNeedle(window: SoundWindow, a4Hz: number) {
-  const centre = createCentre();
+  const centre = createRunningCentre();
   const yin = {hz: 0, confidence: 0};
   const needle = {midi: 0, pitch: 0, rawPitch: 0, ageHops: 0, isUp, follow};
   let swingCents = 0;

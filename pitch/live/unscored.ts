@@ -1,4 +1,4 @@
-import type {Voice} from '../frames/voice';
+import type {Candidate} from '../frames/candidate';
 import {fromDb, hopsIn} from '../units';
 
 const MAINS_HZ = [50, 60];
@@ -25,7 +25,7 @@ type Kind = keyof typeof STEADY_SHARE;
 const isNearMultiple = (hz: number, mainsHz: number) =>
   Math.abs(Math.round(hz / mainsHz) * mainsHz - hz) < MAINS_SLACK * hz;
 
-const isMainsHum = ({hz, power}: Voice) =>
+const isMainsHum = ({hz, power}: Candidate) =>
   power < LOUDEST_HUM_POWER &&
   hz < HIGHEST_HUM_HZ &&
   (isNearMultiple(hz, MAINS_HZ[0]) || isNearMultiple(hz, MAINS_HZ[1]));
@@ -43,16 +43,16 @@ export function createUnscoredTone() {
   let runHops = 0;
   let idleHops = 0;
 
-  /** Call it every hop, with the gate that `voice` missed, if any. */
-  function hear(kind: Kind | null, voice: Voice) {
+  /** Call it every hop, with the gate that `candidate` missed, if any. */
+  function hear(kind: Kind | null, candidate: Candidate) {
     tone.hz = 0;
     idleHops++;
-    if (kind !== null && !isMainsHum(voice)) {
-      if (Math.abs(voice.hz / runHz - 1) > STEADY_SHARE[kind]) {
-        runHz = voice.hz;
+    if (kind !== null && !isMainsHum(candidate)) {
+      if (Math.abs(candidate.hz / runHz - 1) > STEADY_SHARE[kind]) {
+        runHz = candidate.hz;
         runHops = 0;
       }
-      tone.hz = ++runHops < PATIENCE_HOPS ? voice.hz : 0;
+      tone.hz = ++runHops < PATIENCE_HOPS ? candidate.hz : 0;
       if (runHops >= LEAST_HOPS[kind]) {
         tone.kind = kind;
         idleHops = 0;

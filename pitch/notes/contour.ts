@@ -1,110 +1,15 @@
-// A finished note's pitches, one for each hop, give its centre, its landing and its steadiness.
-import {meanOf, medianOf, quantileOf, spreadOf, type Series} from '../series';
-import {hopsIn} from '../units';
-import {landingOf} from './landing';
+import {HOP_MS} from '../limits';
+import {createHistory} from '../tracks/history';
 
-/** Half a cycle of vibrato, from 8.6 Hz down to 4.3 Hz. */
-const SHORTEST_HALF_HOPS = hopsIn(60);
-const LONGEST_HALF_HOPS = hopsIn(115);
+/** The hops of the path since its last rest or leap, less the notes that were taken from them. */
+export const createContour = () => ({
+  ...createHistory(),
+  /** The number of the oldest of them. Hop n's window ends at n × HOP_MS. */
+  firstHop: 1,
+  /** It begins at a stroke or a step, and not after a rest or a leap. */
+  isCutBefore: false,
+});
+export type Contour = ReturnType<typeof createContour>;
 
-/** Fewer pairs than this can look steady by chance. */
-const LEAST_PAIRS = 5;
-
-/** It is vibrato when pairing takes away a fifth of the motion. */
-const MOST_MOTION_LEFT = 0.8;
-
-/**
- * In a shorter note than this, the centre line counts only if the vibrato is so even that little
- * is left.
- */
-const LONG_HOPS = hopsIn(570);
-const EVEN_MOTION_LEFT = 0.25;
-
-/** A room prolongs one side of a wide vibrato, but leaves its turning points where they are. */
-const WIDE_CENTS = 40;
-const TURN_SHARE = 0.03;
-const SAME_TURNS_CENTS = 7;
-
-/** The median of a few hops jumps about, so this share is cut from each end and the rest averaged. */
-const TRIMMED_SHARE = 0.35;
-
-/** Pitches at the start that lie this far from the rest are a shift on its way to the note. */
-const SHIFTED_CENTS = 90;
-
-const median = (values: Series) => medianOf(values, 0, values.length);
-
-/** The mean move from hop to hop, of the midpoint of two pitches that are `apart` hops apart. */
-function motionOf(pitches: Series, apart: number): number {
-  let sum = 0;
-  for (let i = apart + 1; i < pitches.length; i++) {
-    const move = pitches[i] - pitches[i - 1] + pitches[i - apart] - pitches[i - apart - 1];
-    sum += move < 0 ? -move : move;
-  }
-  return sum / 2 / (pitches.length - apart - 1);
-}
-
-/** In hops; 0 without vibrato. */
-function halfCycleOf(pitches: Series): number {
-  const longest = Math.min(LONGEST_HALF_HOPS, pitches.length - LEAST_PAIRS);
-  let leastMotion = MOST_MOTION_LEFT * motionOf(pitches, 0);
-  let halfCycle = 0;
-  for (let apart = SHORTEST_HALF_HOPS; apart <= longest; apart++) {
-    const motion = motionOf(pitches, apart);
-    if (motion < leastMotion) {
-      leastMotion = motion;
-      halfCycle = apart;
-    }
-  }
-  return halfCycle;
-}
-
-/** Two pitches half a cycle apart lie on either side of the centre, so one cycle is enough. */
-const paired = (pitches: Series, halfCycle: number) =>
-  halfCycle === 0
-    ? pitches
-    : pitches.subarray(halfCycle).map((pitch, i) => (pitch + pitches[i]) / 2);
-
-const betweenTurns = (pitches: Series, from: number, to: number) =>
-  (quantileOf(pitches, from, to, TURN_SHARE) + quantileOf(pitches, from, to, 1 - TURN_SHARE)) / 2;
-
-/**
- * Both the pitches and their centre line vote. The line holds the centre in the middle of an even
- * vibrato, and the pitches draw it to where an uneven one dwells.
- */
-function centreOf(pitches: Series, middles: Series): number {
-  const {length} = pitches;
-  if (length >= LONG_HOPS && spreadOf(pitches, 0, length) > WIDE_CENTS) {
-    const early = betweenTurns(pitches, 0, length >> 1);
-    const late = betweenTurns(pitches, length >> 1, length);
-    // A correction also leaves two extremes, but not in both halves.
-    if (Math.abs(early - late) < SAME_TURNS_CENTS) {
-      return (early + late) / 2;
-    }
-  }
-  const votes = new Float64Array(length + middles.length);
-  votes.set(pitches);
-  votes.set(middles, length);
-  const trimmed = Math.floor(TRIMMED_SHARE * votes.length);
-  return meanOf(votes.sort(), trimmed, votes.length - trimmed);
-}
-
-export function contourOf(pitches: Series) {
-  const middles = paired(pitches, halfCycleOf(pitches));
-  const isEven =
-    pitches.length >= LONG_HOPS || motionOf(middles, 0) < EVEN_MOTION_LEFT * motionOf(pitches, 0);
-  const usual = median(pitches);
-  const shiftHops = pitches.findIndex(pitch => Math.abs(pitch - usual) < SHIFTED_CENTS);
-  const from = Math.max(0, Math.min(shiftHops, middles.length - 1));
-  const centre = centreOf(pitches.subarray(from), (isEven ? middles : pitches).subarray(from));
-  const moves = middles.subarray(1).map((pitch, i) => pitch - middles[i]);
-  const half = middles.length >> 1;
-  return {
-    centre,
-    landing: landingOf(pitches, middles, centre, from > 0),
-    /** The centre line's usual move from hop to hop, in cents: its size, and with its sign. */
-    wander: median(moves.map(Math.abs)),
-    glide: median(moves),
-    /** From the first half of the line to the second. */
-    travel: medianOf(middles, half, middles.length) - medianOf(middles, 0, half),
-  };
-}
+/** The time of the middle of a hop's window. */
+export const msAt = (contour: Contour, index: number) => (contour.firstHop + index - 2) * HOP_MS;

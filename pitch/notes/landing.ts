@@ -12,10 +12,21 @@ const LEAST_HOPS = hopsIn(200);
 /** A pitch that moves faster than this from hop to hop has not landed yet. */
 const SHIFT_CENTS = 4;
 
-/** A note has settled once it is this near to its centre. */
-const SETTLED_CENTS = 6;
+/** A note has settled once it is this near to where it ends. */
+export const SETTLED_CENTS = 6;
 
-/** Where the finger came down, and how long after the first pitch it had settled. */
+/** The median of the last stretch, which outvotes the bow's release. */
+function endOf(middles: Series, centre: number, swingCents: number): number {
+  const {length} = middles;
+  const end = medianOf(middles, Math.max(length >> 1, length - LEAST_HOPS), length);
+  // The whole note measures a vibrato's centre better than its last cycle does.
+  return Math.abs(end - centre) > swingCents / 3 ? end : centre;
+}
+
+/**
+ * Where the finger came down, where it ended, and how long after the first pitch it got there.
+ * `middles` is the pitches without their vibrato, and is shorter by half its cycle.
+ */
 export function landingOf(pitches: Series, middles: Series, centre: number, isShifted: boolean) {
   const {length} = pitches;
   const halfCycle = length - middles.length;
@@ -32,12 +43,14 @@ export function landingOf(pitches: Series, middles: Series, centre: number, isSh
   const swingCents = spreadOf(pitches, length >> 1, length);
   const isSwinging = halfCycle > 0 && rangeOf(pitches, at, at + LANDING_HOPS + 1) > swingCents / 3;
   const pitch = isSwinging ? meanOf(middles, at, at + 3) : medianOf(pitches, at, at + LANDING_HOPS);
-  if (Math.abs(pitch - centre) <= SETTLED_CENTS) {
-    return {pitch, settleMs: 0};
+  const lastSwingCents = halfCycle > 0 ? spreadOf(pitches, length - LEAST_HOPS, length) : 0;
+  const endPitch = endOf(middles, centre, lastSwingCents);
+  if (Math.abs(pitch - endPitch) <= SETTLED_CENTS) {
+    return {pitch, endPitch, settleMs: 0};
   }
-  const side = Math.sign(pitch - centre);
-  while (at < middles.length && side * (middles[at] - centre) > SETTLED_CENTS) {
+  const side = Math.sign(pitch - endPitch);
+  while (at < middles.length && side * (middles[at] - endPitch) > SETTLED_CENTS) {
     at++;
   }
-  return {pitch, settleMs: (at + halfCycle / 2) * HOP_MS};
+  return {pitch, endPitch, settleMs: (at + halfCycle / 2) * HOP_MS};
 }

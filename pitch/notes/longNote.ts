@@ -1,5 +1,6 @@
-// A note that outlasts the line's memory is measured in parts.
+// A note that outlasts the contour's memory is measured in parts.
 import {toTenths} from '../cents';
+import {SETTLED_CENTS} from './landing';
 import type {Segment} from './segment';
 
 export interface LongNote {
@@ -14,6 +15,16 @@ function medianCentreOf(hopsByCentre: LongNote['hopsByCentre'], hops: number): n
   return [...hopsByCentre]
     .sort(([a], [b]) => a - b)
     .find(([, own]) => (seen += own) >= hops / 2)![0];
+}
+
+/** The first part tells where the finger landed, and the last where it ended. */
+function joinedLanding({landing, startMs}: Segment, part: Segment): Segment['landing'] {
+  if (!landing || !part.landing) {
+    return landing;
+  }
+  const {endPitch, settleMs} = part.landing;
+  const hasMoved = Math.abs(endPitch - landing.endPitch) > SETTLED_CENTS;
+  return {...landing, endPitch, ...(hasMoved && {settleMs: part.startMs - startMs + settleMs})};
 }
 
 /** The note so far, if there is one, with its next part. */
@@ -32,6 +43,7 @@ export function withPart(note: LongNote | null, part: Segment): LongNote {
       endMs: part.endMs,
       hops,
       centre: medianCentreOf(hopsByCentre, hops),
+      landing: joinedLanding(whole, part),
       power: Math.max(whole.power, part.power),
       pairedHops: whole.pairedHops + part.pairedHops,
       interval: whole.pairedHops > part.pairedHops ? whole.interval : part.interval,

@@ -4,7 +4,7 @@ import {midiOf} from '../cents';
 import {OPEN_STRING_MIDIS} from '../limits';
 import {meanOf, medianOf, rangeOf} from '../series';
 import {hopsIn} from '../units';
-import type {Line} from './line';
+import type {Contour} from './contour';
 
 /** Each of the two notes lasts at least this long. */
 const LEAST_HOPS = hopsIn(160);
@@ -20,7 +20,7 @@ const TOP_DB = 1.5;
 const DIED_DB = 8.5;
 const HELD_DB = 3.5;
 
-/** Two strings on nearly one pitch beat, so the misfit leaps, and the pitch is drawn away. */
+/** Two strings on nearly one pitch beat, so the inharmonicity leaps, and the pitch is drawn away. */
 const BEATING_HOPS = hopsIn(130);
 const BEATING_CENTS = 1.5;
 const BEATING_GROWTH = 3;
@@ -28,12 +28,12 @@ const DRAWN_CENTS = 2.5;
 
 export interface Entry {
   at: number;
-  /** From the line's pitch up to the note that is bowed. */
+  /** From the contour's pitch up to the note that is bowed. */
   raisedCents: number;
 }
 
-/** `shares` is the part of the line's comb that the overtone has in common with it. */
-function overtoneAt({comb}: Line, shares: Float64Array, last: number): number {
+/** `shares` is the part of the contour's comb that the overtone has in common with it. */
+function overtoneAt({comb}: Contour, shares: Float64Array, last: number): number {
   const sharedDb = (i: number) => comb[i] + 40 * Math.log10(shares[i]);
   const ownDb = (i: number) => comb[i] + 40 * Math.log10(1 - shares[i]);
   let topDb = -Infinity;
@@ -51,13 +51,13 @@ function overtoneAt({comb}: Line, shares: Float64Array, last: number): number {
   return isBowedOver ? at - RELEASE_HOPS : 0;
 }
 
-function unisonAt({pitch, misfit}: Line, last: number): number {
+function unisonAt({pitch, inharmonicity}: Contour, last: number): number {
   for (let at = SPOKEN_HOPS; at <= last - LEAST_HOPS; at++) {
     const from = at - BEATING_HOPS;
-    const leastCents = BEATING_CENTS + BEATING_GROWTH * meanOf(misfit, from, at - 1);
+    const leastCents = BEATING_CENTS + BEATING_GROWTH * meanOf(inharmonicity, from, at - 1);
     if (
-      misfit[at + 1] > leastCents &&
-      medianOf(misfit, at, at + BEATING_HOPS) > leastCents &&
+      inharmonicity[at + 1] > leastCents &&
+      medianOf(inharmonicity, at, at + BEATING_HOPS) > leastCents &&
       Math.abs(medianOf(pitch, at, at + LEAST_HOPS) - pitch[at - 2]) >
         DRAWN_CENTS + rangeOf(pitch, from, at - 1)
     ) {
@@ -68,15 +68,15 @@ function unisonAt({pitch, misfit}: Line, last: number): number {
 }
 
 /** The note, if any, that was bowed over an open string in the hops before `to`. */
-export function entryOverOpenString(line: Line, to: number): Entry | null {
+export function entryOverOpenString(contour: Contour, to: number): Entry | null {
   const last = to - 1 - RELEASE_HOPS;
-  if (last < 2 * LEAST_HOPS || !OPEN_STRING_MIDIS.includes(midiOf(line.pitch[LEAST_HOPS]))) {
+  if (last < 2 * LEAST_HOPS || !OPEN_STRING_MIDIS.includes(midiOf(contour.pitch[LEAST_HOPS]))) {
     return null;
   }
   const entries = [
-    {at: overtoneAt(line, line.evenShare, last), raisedCents: 1200},
-    {at: overtoneAt(line, line.thirdShare, last), raisedCents: 1200 * Math.log2(3)},
-    {at: unisonAt(line, last), raisedCents: 0},
+    {at: overtoneAt(contour, contour.evenShare, last), raisedCents: 1200},
+    {at: overtoneAt(contour, contour.thirdShare, last), raisedCents: 1200 * Math.log2(3)},
+    {at: unisonAt(contour, last), raisedCents: 0},
   ];
   return entries.find(({at}) => at > 0) ?? null;
 }

@@ -19,8 +19,8 @@ function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
     confidence: Math.round(100 * segment.confidence) / 100,
     ...(landing && {
       landedCents: toTenths(landing.pitch - 100 * midi),
-      settleMs:
-        landing.settleMs && Math.round(segment.readFromMs - segment.startMs + landing.settleMs),
+      endedCents: toTenths(landing.endPitch - 100 * midi),
+      settleMs: Math.round(landing.settleMs),
     }),
     ...(pairedHops >= Math.max(PAIRED_HOPS, hops / 2) && {
       partnerCents: toTenths(segment.interval),

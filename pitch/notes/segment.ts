@@ -2,8 +2,8 @@ import {HOP_MS} from '../limits';
 import {highestOf, medianOf} from '../series';
 import {stiffnessOf} from '../tracks/struck';
 import {hopsIn} from '../units';
-import {contourOf} from './contour';
-import {msAt, type Line} from './line';
+import {measurePitches} from './centre';
+import {msAt, type Contour} from './contour';
 import {spanOf} from './span';
 
 /** A pitch is found some 25 ms into a stroke, so little more of the attack needs leaving out. */
@@ -16,36 +16,38 @@ const LEAST_HOPS = hopsIn(35);
 /** An onset shows within this time. */
 const ONSET_HOPS = hopsIn(90);
 
-/** The line between two cuts: a sound that may be a note. */
+/** The contour between two cuts: a sound that may be a note. */
 export type Segment = NonNullable<ReturnType<typeof segmentOf>>;
 
-/** Measures a line's hops before `to`. */
-export function segmentOf(line: Line, to: number) {
+/** Measures a contour's hops before `to`. */
+export function segmentOf(contour: Contour, to: number) {
   if (to < LEAST_HOPS) {
     return null;
   }
-  const {first, last, startMs, endMs, isBeep} = spanOf(line, to);
-  const hopAt = (ms: number) => Math.ceil((ms - msAt(line, 0)) / HOP_MS);
+  const {first, last, startMs, endMs, isBeep} = spanOf(contour, to);
+  const hopAt = (ms: number) => Math.ceil((ms - msAt(contour, 0)) / HOP_MS);
   const readFrom = Math.max(first, hopAt(startMs + ATTACK_MS));
   const readTo = Math.min(last + 1, hopAt(endMs - RELEASE_MS));
-  const pitches = line.pitch
+  const pitches = contour.pitch
     .subarray(readFrom, Math.max(readFrom, readTo))
-    .filter((_, i) => line.power[readFrom + i] > -Infinity);
+    .filter((_, i) => contour.power[readFrom + i] > -Infinity);
   if (pitches.length < LEAST_HOPS) {
     return null;
   }
-  const {centre, landing, wander, glide, travel} = contourOf(pitches);
-  const intervals = line.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
+  const {centre, landing, wander, glide, travel} = measurePitches(pitches);
+  const intervals = contour.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
   return {
     startMs,
     endMs,
-    isCutBefore: line.isCutBefore,
+    isCutBefore: contour.isCutBefore,
     isBeep,
-    /** The hops that its pitch was read on, and the time of the first. */
+    /** The hops that its pitch was read on. */
     hops: pitches.length,
-    readFromMs: msAt(line, readFrom),
     centre,
-    landing,
+    landing: landing && {
+      ...landing,
+      settleMs: landing.settleMs && msAt(contour, readFrom) - startMs + landing.settleMs,
+    },
     wander,
     glide,
     travel,
@@ -53,9 +55,9 @@ export function segmentOf(line: Line, to: number) {
     pairedHops: intervals.length,
     interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,
     /** At its loudest. */
-    power: highestOf(line.power, 0, to),
-    confidence: medianOf(line.confidence, readFrom, readTo),
-    onset: highestOf(line.novelty, 0, Math.min(to, first + ONSET_HOPS)),
-    stiffness: stiffnessOf(line, readFrom, readTo),
+    power: highestOf(contour.power, 0, to),
+    confidence: medianOf(contour.confidence, readFrom, readTo),
+    onset: highestOf(contour.novelty, 0, Math.min(to, first + ONSET_HOPS)),
+    stiffness: stiffnessOf(contour, readFrom, readTo),
   };
 }

@@ -4,7 +4,7 @@
 import {highestOf, type Series} from '../series';
 import {FORGETTING_DB} from '../tracks/tracks';
 import {hopsIn} from '../units';
-import {msAt, type Line} from './line';
+import {msAt, type Contour} from './contour';
 
 /** The straight line that best fits that passage takes this long. */
 const PASSAGE_MS = 30;
@@ -31,9 +31,9 @@ function edgeOf(power: Series, from: number, to: number, overDb: number): number
   return edge;
 }
 
-/** Where the sound lies in a line's hops before `to`. An edge that was cut lies at the cut. */
-export function spanOf(line: Line, to: number) {
-  const {power, purity} = line;
+/** Where the sound lies in a contour's hops before `to`. An edge that was cut lies at the cut. */
+export function spanOf(contour: Contour, to: number) {
+  const {power, purity} = contour;
   const top = power.indexOf(highestOf(power, 0, to));
   const isBeep = Math.min(purity[top], purity[Math.max(0, top - 1)]) > BEEP_PURITY;
   const first = edgeOf(power, top, -1, OVER_DB);
@@ -46,12 +46,12 @@ export function spanOf(line: Line, to: number) {
     last,
     isBeep,
     startMs:
-      line.isCutBefore && first === 0
-        ? msAt(line, -0.5)
-        : msAt(line, first) - overhangMs(firstUnderDb),
+      contour.isCutBefore && first === 0
+        ? msAt(contour, -0.5)
+        : msAt(contour, first) - overhangMs(firstUnderDb),
     endMs:
-      to < line.count && last === to - 1
-        ? msAt(line, to - 0.5)
-        : msAt(line, last) + overhangMs(lastUnderDb),
+      to < contour.count && last === to - 1
+        ? msAt(contour, to - 0.5)
+        : msAt(contour, last) + overhangMs(lastUnderDb),
   };
 }

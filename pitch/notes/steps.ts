@@ -1,7 +1,7 @@
 import {midiOf} from '../cents';
 import {medianOf, MOST_HOPS, rangeOf} from '../series';
 import {hopsIn} from '../units';
-import type {Line} from './line';
+import type {Contour} from './contour';
 
 /** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
 const FAR_CENTS = 56;
@@ -38,7 +38,7 @@ function stepAt(at: number, to: number, width: number): number {
   return step < 0 ? -step : step;
 }
 
-function isStep({pitch, motion}: Line, at: number, to: number, width: number, size: number) {
+function isStep({pitch, motion}: Contour, at: number, to: number, width: number, size: number) {
   const reach = Math.max(MOTION_HOPS, width);
   const restless = Math.max(
     medianOf(motion, Math.max(1, at - reach), at - 1),
@@ -53,14 +53,14 @@ function isStep({pitch, motion}: Line, at: number, to: number, width: number, si
   );
 }
 
-function largestStep(line: Line, to: number, width: number): number {
+function largestStep(contour: Contour, to: number, width: number): number {
   let largest = NEAR_CENTS;
   let largestAt = 0;
   let last = stepAt(SHORTEST_HOPS - 1, to, width);
   let size = stepAt(SHORTEST_HOPS, to, width);
   for (let at = SHORTEST_HOPS; at <= to - SHORTEST_HOPS; at++) {
     const next = stepAt(at + 1, to, width);
-    if (size > largest && size >= last && size >= next && isStep(line, at, to, width, size)) {
+    if (size > largest && size >= last && size >= next && isStep(contour, at, to, width, size)) {
       largest = size;
       largestAt = at;
     }
@@ -71,8 +71,8 @@ function largestStep(line: Line, to: number, width: number): number {
 }
 
 /** The first hop before `to` at which the finger goes to another note, or 0. */
-export function firstStepOf(line: Line, to: number): number {
-  const {pitch} = line;
+export function firstStepOf(contour: Contour, to: number): number {
+  const {pitch} = contour;
   if (to < 2 * SHORTEST_HOPS || rangeOf(pitch, 0, to) < NEAR_CENTS) {
     return 0;
   }
@@ -80,9 +80,9 @@ export function firstStepOf(line: Line, to: number): number {
     sums[i + 1] = sum += pitch[i];
   }
   for (let i = 0; i < WIDTHS_HOPS.length; i++) {
-    const at = largestStep(line, to, WIDTHS_HOPS[i]);
+    const at = largestStep(contour, to, WIDTHS_HOPS[i]);
     if (at > 0) {
-      return firstStepOf(line, at) || at;
+      return firstStepOf(contour, at) || at;
     }
   }
   return 0;

@@ -2,7 +2,7 @@
 // and its partials scatter as it starts again.
 import {highestOf, lowestOf, medianOf, MOST_HOPS, sumOf} from '../series';
 import {hopsIn} from '../units';
-import type {Line} from './line';
+import type {Contour} from './contour';
 
 /** A dip is the lowest point this far on each side, and is measured against the level this far. */
 const DIP_HOPS = hopsIn(45);
@@ -15,7 +15,7 @@ const MOST_ECHO_DB = 20;
 /** A click can scratch with hardly a dip. */
 const LEAST_DEPTH_DB = 3;
 
-/** The evidence for a stroke is its depth, and this much for each cent of misfit at the scratch. */
+/** The evidence for a stroke is its depth, and this much for each cent of inharmonicity at the scratch. */
 const SCRATCH_DB = 0.7;
 
 /**
@@ -24,25 +24,25 @@ const SCRATCH_DB = 0.7;
  */
 const NEEDED_DB = 2.6;
 const MOTION_DB = 5;
-const MISFIT_DB = 2.3;
+const INHARMONICITY_DB = 2.3;
 
 /** Zeros for no longer than this are a buffer that the phone dropped. */
 const MOST_DROPPED_HOPS = hopsIn(35);
 
 const curve = new Float64Array(MOST_HOPS);
 
-function drawCurve({comb, level, loudest, count}: Line) {
+function drawCurve({comb, level, loudest, count}: Contour) {
   for (let i = 0; i < count; i++) {
-    // A single hop without the voice is a slip of the search.
+    // A single hop without the candidate is a slip of the search.
     const fresh = i > 0 && level[i - 1] > level[i] ? level[i - 1] : level[i];
     const echo = comb[i] - fresh;
     const own = comb[i] - FRESH_SHARE * (echo < MOST_ECHO_DB ? echo : MOST_ECHO_DB);
-    // While another voice is as loud, the bow has not stopped.
+    // While another candidate is as loud, the bow has not stopped.
     curve[i] = own > loudest[i] ? own : loudest[i];
   }
 }
 
-function isStroke({motion, misfit, blank, count}: Line, at: number): boolean {
+function isStroke({motion, inharmonicity, blank, count}: Contour, at: number): boolean {
   const from = Math.max(0, at - SIDE_HOPS);
   const to = Math.min(count, at + SIDE_HOPS);
   if (highestOf(curve, from, to) - curve[at] < LEAST_DEPTH_DB) {
@@ -53,22 +53,23 @@ function isStroke({motion, misfit, blank, count}: Line, at: number): boolean {
   if (depthDb < LEAST_DEPTH_DB || (blankHops > 0 && blankHops <= MOST_DROPPED_HOPS)) {
     return false;
   }
-  const scratchCents = highestOf(misfit, at - 3, at + DIP_HOPS + 1);
+  const scratchCents = highestOf(inharmonicity, at - 3, at + DIP_HOPS + 1);
   const unrestDb =
-    MOTION_DB * Math.log1p(medianOf(motion, from, to)) + MISFIT_DB * medianOf(misfit, from, to);
+    MOTION_DB * Math.log1p(medianOf(motion, from, to)) +
+    INHARMONICITY_DB * medianOf(inharmonicity, from, to);
   return depthDb + SCRATCH_DB * scratchCents > NEEDED_DB + unrestDb;
 }
 
 /** The first hop at which the bow begins a new stroke, or 0. */
-export function firstStrokeOf(line: Line): number {
-  drawCurve(line);
-  for (let at = DIP_HOPS + 1, end = line.count - DIP_HOPS; at < end; at++) {
+export function firstStrokeOf(contour: Contour): number {
+  drawCurve(contour);
+  for (let at = DIP_HOPS + 1, end = contour.count - DIP_HOPS; at < end; at++) {
     const level = curve[at];
     const isBottom =
       level < curve[at + 1] &&
       level <= curve[at - 1] &&
       level <= lowestOf(curve, at - DIP_HOPS, at + DIP_HOPS + 1);
-    if (isBottom && isStroke(line, at)) {
+    if (isBottom && isStroke(contour, at)) {
       return at;
     }
   }

@@ -1,14 +1,14 @@
-// What the path pays. The unit is a hop spent on a voice that is plainly not the player's.
+// What the path pays. The unit is a hop spent on a candidate that is plainly not the player's.
 import {MOST_TRACKS, type Track} from './tracks';
 
 /** The path's state while nobody plays. The others are the indexes of the tracks. */
 export const REST = MOST_TRACKS;
 
-/** A voice's merit is its level, raised while it is new and lowered for each cent of misfit. */
+/** A candidate's merit is its level, raised while it is new and lowered for each cent of inharmonicity. */
 const NOVEL_DB = 10;
-const MISFIT_DB = 0.6;
+const INHARMONICITY_DB = 0.6;
 
-/** A rest has the merit of a voice this far under the loudest, which may be no violin at all. */
+/** A rest has the merit of a candidate this far under the loudest, which may be no violin at all. */
 const REST_DB = 9;
 
 /** A hop costs in full this far under the best merit. */
@@ -47,7 +47,7 @@ export function createCosts(tracks: Track[]) {
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
         ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
-        merits[t] = level + NOVEL_DB * novelty - MISFIT_DB * track.misfit[i];
+        merits[t] = level + NOVEL_DB * novelty - INHARMONICITY_DB * track.inharmonicity[i];
         merits[REST] = track.loudest[i] - REST_DB;
         best = Math.max(best, merits[t], merits[REST]);
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;

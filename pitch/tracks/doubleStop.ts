@@ -1,7 +1,7 @@
 import {hopsIn} from '../units';
 import {MOST_TRACKS, type Track} from './tracks';
 
-/** A string that is bowed stays near the loudest voice, and near its own peak. */
+/** A string that is bowed stays near the loudest candidate, and near its own peak. */
 const UNDER_LOUDEST_DB = 14;
 const SAG_DB = 5;
 

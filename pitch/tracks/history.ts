@@ -1,18 +1,18 @@
 import {MOST_HOPS} from '../series';
 
-/** What is remembered of a voice: one value for each hop, oldest first. Levels are in dB. */
+/** What is remembered of a candidate: one value for each hop, oldest first. Levels are in dB. */
 export function createHistory() {
   const column = () => new Float64Array(MOST_HOPS);
   const columns = {
-    /** In a hop without the voice, the last one heard. */
+    /** In a hop without the candidate, the last one heard. */
     pitch: column(),
     /** The size of the pitch's move since the hop before. */
     motion: column(),
-    /** From full scale; −Infinity in a hop without the voice. */
+    /** From full scale; −Infinity in a hop without the candidate. */
     power: column(),
-    /** The voice's loudness, without the room's echo. */
+    /** The candidate's loudness, without the room's echo. */
     level: column(),
-    /** The level of that hop's loudest voice. */
+    /** The level of that hop's loudest candidate. */
     loudest: column(),
     /** The loudness of all that sounds at its harmonics. */
     comb: column(),
@@ -20,7 +20,7 @@ export function createHistory() {
     thirdShare: column(),
     novelty: column(),
     purity: column(),
-    misfit: column(),
+    inharmonicity: column(),
     confidence: column(),
     /** 1 if the microphone gave zeros. */
     blank: column(),

@@ -15,12 +15,12 @@ const STRIKE_CENTS = 4.8;
 const LEAST_FALL_DB = 0.3;
 const MOST_FALL_DB = 6;
 
-/** Vibrato in an echo misfits too, so a misfit counts less when the pitch moves this much a hop. */
+/** Vibrato in an echo misfits too, so a inharmonicity counts less when the pitch moves this much a hop. */
 const STILL_CENTS = 1;
 
-/** How much the hops look like a stiff string's, in cents of misfit. */
-export const stiffnessOf = ({misfit, motion}: History, from: number, to: number) =>
-  medianOf(misfit, from, to) / Math.sqrt(1 + medianOf(motion, from, to) / STILL_CENTS);
+/** How much the hops look like a stiff string's, in cents of inharmonicity. */
+export const stiffnessOf = ({inharmonicity, motion}: History, from: number, to: number) =>
+  medianOf(inharmonicity, from, to) / Math.sqrt(1 + medianOf(motion, from, to) / STILL_CENTS);
 
 /** Whether a track has just shown itself to be a piano's. */
 export function isStrike(track: Track): boolean {

@@ -1,8 +1,8 @@
 import {pitchOf} from '../cents';
 import {createComb, measureComb} from '../frames/comb';
-import type {Ear} from '../frames/ear';
-import type {Voice} from '../frames/voice';
-import {isInRange} from '../frames/voices';
+import type {Frame} from '../frames/frame';
+import type {Candidate} from '../frames/candidate';
+import {isInRange} from '../frames/candidates';
 import {MOST_HOPS, rangeOf} from '../series';
 import {dbOf, hopsIn} from '../units';
 import {createHistory, forget} from './history';
@@ -12,7 +12,7 @@ export const MOST_TRACKS = 6;
 /** A wide vibrato and its echo can lie a semitone apart, so a track reaches further than that. */
 export const REACH_CENTS = 135;
 
-/** A track waits for its voice for as long as it has been the loudest, within these limits. */
+/** A track waits for its candidate for as long as it has been the loudest, within these limits. */
 const LEAST_PATIENCE_HOPS = hopsIn(25);
 const MOST_PATIENCE_HOPS = hopsIn(230);
 
@@ -20,9 +20,9 @@ const MOST_PATIENCE_HOPS = hopsIn(230);
 export const FORGETTING_DB = 0.15;
 
 /** Loudness is a fourth root of power. */
-const levelOf = (loudness: number) => 4 * dbOf(loudness + 1e-4);
+const loudnessToDb = (loudness: number) => 4 * dbOf(loudness + 1e-4);
 
-/** One voice followed through time. Of its history, the newest `ageHops` are its own. */
+/** One candidate followed through time. Of its history, the newest `ageHops` are its own. */
 export const createTrack = () => ({
   ...createHistory(),
   hz: 0,
@@ -51,17 +51,17 @@ function age(track: Track) {
   }
 }
 
-function hear(track: Track, voice: Voice, pitch: number) {
+function hear(track: Track, candidate: Candidate, pitch: number) {
   const i = track.count - 1;
-  track.hz = voice.hz;
+  track.hz = candidate.hz;
   track.missedHops = 0;
   track.pitch[i] = pitch;
   track.motion[i] = track.ageHops > 1 ? Math.abs(pitch - track.pitch[i - 1]) : 0;
-  track.power[i] = dbOf(voice.power);
-  track.level[i] = levelOf(voice.loudness);
-  track.novelty[i] = voice.novelty;
-  track.purity[i] = voice.purity;
-  track.misfit[i] = voice.misfit;
+  track.power[i] = dbOf(candidate.power);
+  track.level[i] = loudnessToDb(candidate.loudness);
+  track.novelty[i] = candidate.novelty;
+  track.purity[i] = candidate.purity;
+  track.inharmonicity[i] = candidate.inharmonicity;
   track.peakPower = Math.max(track.peakPower - FORGETTING_DB, track.power[i]);
 }
 
@@ -69,12 +69,12 @@ function miss(track: Track) {
   const i = track.count - 1;
   track.pitch[i] = track.pitch[i - 1];
   track.motion[i] = track.motion[i - 1];
-  track.misfit[i] = track.misfit[i - 1];
+  track.inharmonicity[i] = track.inharmonicity[i - 1];
   track.novelty[i] = track.purity[i] = 0;
   track.power[i] = track.level[i] = -Infinity;
 }
 
-/** Follows each voice from hop to hop. All tracks have the same `count`, so a hop has one index. */
+/** Follows each candidate from hop to hop. All tracks have the same `count`, so a hop has one index. */
 export function createTracks(a4Hz: number) {
   const all = Array.from({length: MOST_TRACKS}, createTrack);
   const comb = createComb();
@@ -109,23 +109,23 @@ export function createTracks(a4Hz: number) {
     return spare;
   }
 
-  function update({voices, partials, window}: Ear) {
+  function update({candidates, partials, window}: Frame) {
     for (let t = 0; t < MOST_TRACKS; t++) {
       age(all[t]);
     }
-    for (let v = 0; v < voices.count; v++) {
-      const voice = voices.all[v];
-      if (isInRange(voice)) {
-        const pitch = pitchOf(voice.hz, a4Hz);
+    for (let v = 0; v < candidates.count; v++) {
+      const candidate = candidates.all[v];
+      if (isInRange(candidate)) {
+        const pitch = pitchOf(candidate.hz, a4Hz);
         const track = nearestTo(pitch) ?? begin();
         if (track.missedHops > 0) {
-          hear(track, voice, pitch);
-          track.loudestHops += voice === voices.loudest ? 1 : 0;
+          hear(track, candidate, pitch);
+          track.loudestHops += candidate === candidates.loudest ? 1 : 0;
         }
       }
     }
     const i = all[0].count - 1;
-    const loudest = voices.count > 0 ? levelOf(voices.loudest.loudness) : -Infinity;
+    const loudest = candidates.count > 0 ? loudnessToDb(candidates.loudest.loudness) : -Infinity;
     for (let t = 0; t < MOST_TRACKS; t++) {
       const track = all[t];
       if (track.ageHops > 0) {
@@ -133,11 +133,11 @@ export function createTracks(a4Hz: number) {
           miss(track);
         }
         measureComb(partials, track.hz, comb);
-        track.comb[i] = levelOf(comb.loudness);
+        track.comb[i] = loudnessToDb(comb.loudness);
         track.evenShare[i] = comb.evenShare;
         track.thirdShare[i] = comb.thirdShare;
         track.loudest[i] = loudest;
-        track.confidence[i] = voices.confidence;
+        track.confidence[i] = candidates.confidence;
         track.blank[i] = window.isBlank ? 1 : 0;
         track.partner[i] = 0;
       }

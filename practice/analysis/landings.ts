@@ -6,6 +6,10 @@ import type {MeantNote, Analysis} from './types';
 export const LANDINGS = ['landed', 'corrected', 'stayedOff'] as const;
 export type Landing = (typeof LANDINGS)[number];
 
+/** Where the finger ended, counted like `cents`. A note stored without that ended at its centre. */
+export const endedCentsOf = ({cents, heard}: MeantNote): number =>
+  heard.endedCents === undefined ? cents : cents + heard.endedCents - heard.cents;
+
 /** How a note began. Null for one too short to tell, and for an open string, where no finger lands. */
 export function landingOf(note: MeantNote, toleranceCents: number): Landing | null {
   if (note.landedCents === null || isOpenString(note.midi)) {
@@ -14,7 +18,7 @@ export function landingOf(note: MeantNote, toleranceCents: number): Landing | nu
   if (intonationOf(note.landedCents, toleranceCents) === 'inTune') {
     return 'landed';
   }
-  return intonationOf(note.cents, toleranceCents) === 'inTune' ? 'corrected' : 'stayedOff';
+  return intonationOf(endedCentsOf(note), toleranceCents) === 'inTune' ? 'corrected' : 'stayedOff';
 }
 
 /** Null if no note's landing was measured. */

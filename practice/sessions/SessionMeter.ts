@@ -18,6 +18,10 @@ const LONGEST_REST_MS = 5 * 60_000;
 /** A wait for the next note is practice, unless it is so long that the player had stopped. */
 const idlePartOf = (waitMs: number) => (waitMs > LONGEST_REST_MS ? waitMs : 0);
 
+/** A time that was not measured from the session's start stays unknown. */
+const withHops = (ms: number | null, hops: number) =>
+  ms === null ? null : ms + Math.round(hops * HOP_MS);
+
 /** How far the notes reach, and how much of the time before that was idle. */
 interface Playing {
   endMs: number;
@@ -49,6 +53,7 @@ export class SessionMeter {
   private sampleCount = 0;
   private soundingHops = 0;
   private faintHops = 0;
+  private maskedHops = 0;
 
   /** To resume a session, give its notes so far. */
   constructor(
@@ -135,6 +140,7 @@ export class SessionMeter {
       onReading: reading => {
         this.soundingHops += reading.kind === 'silent' ? 0 : 1;
         this.faintHops += reading.kind === 'faint' ? 1 : 0;
+        this.maskedHops += reading.kind === 'masked' ? 1 : 0;
         this.options.onReading?.(reading);
       },
     });
@@ -173,8 +179,8 @@ export class SessionMeter {
       listenedMs,
       activeMs: listenedMs - idleMs - idlePartOf(listenedMs - endMs),
       soundingMs: counted.soundingMs + Math.round(this.soundingHops * HOP_MS),
-      faintMs:
-        counted.faintMs === null ? null : counted.faintMs + Math.round(this.faintHops * HOP_MS),
+      faintMs: withHops(counted.faintMs, this.faintHops),
+      maskedMs: withHops(counted.maskedMs, this.maskedHops),
     };
   }
 }

@@ -12,6 +12,7 @@ export function remeasure(notes: readonly HeardNote[], fromHz: number, toHz: num
         midi: note.midi + semitones,
         cents: moved(note.cents),
         ...(note.landedCents !== undefined && {landedCents: moved(note.landedCents)}),
+        ...(note.endedCents !== undefined && {endedCents: moved(note.endedCents)}),
       };
     })
     .filter(({midi}) => midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI);

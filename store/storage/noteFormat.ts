@@ -11,10 +11,11 @@ export type PackedNote = [
   landedTenthsOfCents?: number | null,
   settleMs?: number | null,
   partnerTenthsOfCents?: number | null,
+  endedTenthsOfCents?: number | null,
 ];
 
 const REQUIRED_LENGTH = 5;
-const FULL_LENGTH = 8;
+const FULL_LENGTH = 9;
 
 const isMeasure = (value: unknown) => value == null || Number.isInteger(value);
 
@@ -28,7 +29,8 @@ const isPackedNote = (row: unknown): boolean =>
   isWholeWithin(row[4], 0, 100) &&
   isMeasure(row[5]) &&
   isMeasure(row[6]) &&
-  isMeasure(row[7]);
+  isMeasure(row[7]) &&
+  isMeasure(row[8]);
 
 // A long session holds 100,000 numbers: too many to run a schema on each.
 export const arePackedNotes = (rows: unknown): rows is PackedNote[] =>
@@ -51,6 +53,9 @@ export function unpackNote(row: PackedNote): HeardNote {
   if (row[7] != null) {
     note.partnerCents = row[7] / 10;
   }
+  if (row[8] != null) {
+    note.endedCents = row[8] / 10;
+  }
   return note;
 }
 
@@ -67,6 +72,7 @@ export function packNote(note: HeardNote): PackedNote {
     whole(note.landedCents, 10),
     whole(note.settleMs, 1),
     whole(note.partnerCents, 10),
+    whole(note.endedCents, 10),
   ];
   while (row.length > REQUIRED_LENGTH && row[row.length - 1] === null) {
     row.pop();

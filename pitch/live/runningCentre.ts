@@ -15,7 +15,7 @@ const MEDIAN_HOPS = hopsIn(130);
 const LEAST_RETURN_SHARE = 0.25;
 
 /** Where the ear hears a note that is still sounding. It can't wait for hindsight. */
-export function createCentre() {
+export function createRunningCentre() {
   const pitches = new Float64Array(VIBRATO_HOPS);
   const centre = {
     pitch: 0,

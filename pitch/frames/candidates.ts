@@ -1,27 +1,27 @@
 import {HIGHEST_HZ, LOWEST_HZ} from '../limits';
 import type {Partials} from './partials';
 import {createPeriodSearch} from './period';
-import {createVoice, createVoiceTaker, type Voice} from './voice';
+import {createCandidate, createHarmonicFit, type Candidate} from './candidate';
 
 const MOST_VOICES = 3;
 
-/** What is left when voices explain all but 2 % is bow noise, and not worth a search. */
+/** What is left when candidates explain all but 2 % is bow noise, and not worth a search. */
 const LEAST_LEFT_SHARE = 0.02;
 
 /** A search starts from the loudest partial, with those under 800 Hz marked down as rumble or bass. */
 const BASS_HZ = 800;
 
-export const isInRange = ({hz}: Voice) => hz >= LOWEST_HZ && hz <= HIGHEST_HZ;
+export const isInRange = ({hz}: Candidate) => hz >= LOWEST_HZ && hz <= HIGHEST_HZ;
 
-export type Voices = ReturnType<typeof createVoices>;
+export type Candidates = ReturnType<typeof createCandidates>;
 
-/** Sorts the partials into the strongest voices. */
-export function createVoices(partials: Partials) {
+/** Sorts the partials into the strongest candidates. */
+export function createCandidates(partials: Partials) {
   const unclaimed = new Float64Array(partials.hz.length);
   const findFundamentalHz = createPeriodSearch(partials, unclaimed);
-  const take = createVoiceTaker(partials, unclaimed);
-  const all = Array.from({length: MOST_VOICES}, createVoice);
-  const voices = {
+  const take = createHarmonicFit(partials, unclaimed);
+  const all = Array.from({length: MOST_VOICES}, createCandidate);
+  const candidates = {
     all,
     count: 0,
     loudest: all[0],
@@ -50,28 +50,29 @@ export function createVoices(partials: Partials) {
   }
 
   function update() {
-    const heldHz = voices.count > 0 ? all[0].hz : 0;
+    const heldHz = candidates.count > 0 ? all[0].hz : 0;
     const leastLeft = LEAST_LEFT_SHARE * partials.totalPower;
     let left = partials.totalPower;
     let noisePower = partials.novelPower;
     let count = 0;
     unclaimed.set(partials.loudness);
-    voices.loudest = all[0];
+    candidates.loudest = all[0];
     while (count < MOST_VOICES && left > leastLeft) {
-      const voice = all[count];
+      const candidate = all[count];
       const fromHz = topHz();
       const roughHz = fromHz && findFundamentalHz(fromHz, count === 0 ? heldHz : 0);
-      if (roughHz === 0 || !take(voice, roughHz)) {
+      if (roughHz === 0 || !take(candidate, roughHz)) {
         break;
       }
-      voices.loudest = voice.loudness > voices.loudest.loudness ? voice : voices.loudest;
-      left -= voice.power;
-      noisePower -= count < 2 && isInRange(voice) ? voice.novelPower : 0;
+      candidates.loudest =
+        candidate.loudness > candidates.loudest.loudness ? candidate : candidates.loudest;
+      left -= candidate.power;
+      noisePower -= count < 2 && isInRange(candidate) ? candidate.novelPower : 0;
       count++;
     }
-    voices.count = count;
-    voices.confidence = count > 0 ? Math.min(1, 1 - noisePower / partials.totalPower) : 0;
+    candidates.count = count;
+    candidates.confidence = count > 0 ? Math.min(1, 1 - noisePower / partials.totalPower) : 0;
   }
 
-  return voices;
+  return candidates;
 }

@@ -4,32 +4,32 @@ import type {Track} from './tracks';
 
 /** One sound moves a belief by this share of the way. */
 const STRIKE_SHIFT = 0.7;
-const TALK_SHIFT = 0.3;
+const SPEECH_SHIFT = 0.3;
 
 /** A pianist's rests are longer than a speaker's. */
 const PIANO_FORGETTING_HOPS = hopsIn(8000);
-const TALK_FORGETTING_HOPS = hopsIn(3000);
+const SPEECH_FORGETTING_HOPS = hopsIn(3000);
 
-/** What has lately been heard in the room. A sound that could be either is judged by its company. */
-export interface Company {
+/** What has lately been heard in the room. A sound that could be either is judged by its priors. */
+export interface Priors {
   /** From 0, to 1 while a piano is playing. */
   piano: number;
   /** From −1 amid playing, to 1 amid talk. */
-  talk: number;
+  speech: number;
 }
 
 /** Call it every hop. */
-export function passHop(company: Company, tracks: Track[]) {
-  company.piano -= company.piano / PIANO_FORGETTING_HOPS;
-  company.talk -= company.talk / TALK_FORGETTING_HOPS;
+export function updatePriors(priors: Priors, tracks: Track[]) {
+  priors.piano -= priors.piano / PIANO_FORGETTING_HOPS;
+  priors.speech -= priors.speech / SPEECH_FORGETTING_HOPS;
   for (let t = 0; t < tracks.length; t++) {
     if (tracks[t].ageHops > 0 && isStrike(tracks[t])) {
-      company.piano += STRIKE_SHIFT * (1 - company.piano);
+      priors.piano += STRIKE_SHIFT * (1 - priors.piano);
     }
   }
 }
 
 /** `likeness` is above 0 for a finished sound that was more like speech than like playing. */
-export function hearLikeness(company: Company, likeness: number) {
-  company.talk += TALK_SHIFT * (Math.max(-1, Math.min(1, likeness)) - company.talk);
+export function updateSpeechPrior(priors: Priors, likeness: number) {
+  priors.speech += SPEECH_SHIFT * (Math.max(-1, Math.min(1, likeness)) - priors.speech);
 }

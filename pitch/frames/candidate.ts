@@ -1,7 +1,7 @@
 import type {Partials} from './partials';
 
 /** One harmonic series in one window: a string, a beep, a speaker. */
-export const createVoice = () => ({
+export const createCandidate = () => ({
   hz: 0,
   /** As a share of full scale. */
   power: 0,
@@ -14,11 +14,11 @@ export const createVoice = () => ({
   /** The share of its power in its strongest partial: 1 for a beep. */
   purity: 0,
   /** How far its partials lie from exact harmonics, in cents. */
-  misfit: 0,
+  inharmonicity: 0,
 });
-export type Voice = ReturnType<typeof createVoice>;
+export type Candidate = ReturnType<typeof createCandidate>;
 
-/** A partial belongs to a voice within half a bin and 28 cents of a harmonic. */
+/** A partial belongs to a candidate within half a bin and 28 cents of a harmonic. */
 const SLACK_HZ = 12;
 const SLACK_SHARE = 0.016;
 const MOST_SLACK_OF_SPACING = 0.2;
@@ -36,16 +36,16 @@ const STRETCH_HARMONIC = 5;
 
 const CENTS_PER_SHARE = 1200 / Math.LN2;
 
-/** Makes a function that claims the partials of a fundamental, and measures them as one voice. */
-export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
+/** Makes a function that claims the partials of a fundamental, and measures them as one candidate. */
+export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
   const {hz, power, loudness, novelty, blur} = partials;
-  /** For each partial of the voice: its harmonic, the fundamental it votes for, and its weight. */
+  /** For each partial of the candidate: its harmonic, the fundamental it votes for, and its weight. */
   const harmonics = new Float64Array(hz.length);
   const votesHz = new Float64Array(hz.length);
   const voteWeights = new Float64Array(hz.length);
   let voteCount = 0;
 
-  function claim(voice: Voice, roughHz: number) {
+  function claim(candidate: Candidate, roughHz: number) {
     const mostSlackHz = MOST_SLACK_OF_SPACING * roughHz;
     let count = 0;
     let topPower = 0;
@@ -76,11 +76,11 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
       }
     }
     voteCount = count;
-    voice.power = sumPower;
-    voice.novelPower = novelPower;
-    voice.loudness = sumLoudness;
-    voice.novelty = novelLoudness / sumLoudness;
-    voice.purity = topPower / sumPower;
+    candidate.power = sumPower;
+    candidate.novelPower = novelPower;
+    candidate.loudness = sumLoudness;
+    candidate.novelty = novelLoudness / sumLoudness;
+    candidate.purity = topPower / sumPower;
   }
 
   function tuned(roughHz: number): number {
@@ -97,7 +97,7 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
   }
 
   /** The mean miss, and a share of the slope of the misses over the squared harmonic number. */
-  function misfitAt(voiceHz: number): number {
+  function inharmonicityAt(candidateHz: number): number {
     let weights = 0;
     let sizes = 0;
     let xs = 0;
@@ -108,7 +108,7 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
       const weight = voteWeights[i];
       const place = harmonics[i] / STRETCH_HARMONIC;
       const x = place * place;
-      const y = CENTS_PER_SHARE * (votesHz[i] / voiceHz - 1);
+      const y = CENTS_PER_SHARE * (votesHz[i] / candidateHz - 1);
       weights += weight;
       sizes += weight * (y < 0 ? -y : y);
       xs += weight * x;
@@ -122,11 +122,11 @@ export function createVoiceTaker(partials: Partials, unclaimed: Float64Array) {
   }
 
   /** Says whether there was anything to take. */
-  return function take(voice: Voice, roughHz: number): boolean {
-    claim(voice, roughHz);
+  return function take(candidate: Candidate, roughHz: number): boolean {
+    claim(candidate, roughHz);
     if (voteCount > 0) {
-      voice.hz = tuned(roughHz);
-      voice.misfit = misfitAt(voice.hz);
+      candidate.hz = tuned(roughHz);
+      candidate.inharmonicity = inharmonicityAt(candidate.hz);
     }
     return voteCount > 0;
   };

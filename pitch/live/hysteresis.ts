@@ -10,7 +10,7 @@ const TREMBLE_CENTS = 1;
 const TREMBLE_EVERY_MS = 120;
 
 /** Makes a function that keeps a note's number and its colour from flickering. */
-export function createSteadying(toleranceCents: number) {
+export function createHysteresis(toleranceCents: number) {
   let shownCents = 0;
   let shownSinceMs = 0;
   let colourSinceMs = 0;

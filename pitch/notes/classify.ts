@@ -1,9 +1,9 @@
 import {GATE_CONFIDENCE, GATE_DB} from '../limits';
-import type {Company} from '../tracks/company';
+import type {Priors} from '../tracks/priors';
 import type {Segment} from './segment';
 
 /** What a segment is, judged alone. */
-export type Verdict = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
+export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
 
 /** 80 ms, less what the edges can be out by. A bow's attack also takes a moment to show. */
 const SHORTEST_BEEP_MS = 76;
@@ -17,9 +17,9 @@ const SPEECH_PITCH = 7200;
 const OCTAVE_WEIGHT = 0.8;
 const HOP_WEIGHT = 0.01;
 
-/** In doubt a sound is a note, and the company can move the line between the two this far. */
-const MOST_LIKENESS = 0.55;
-const TALK_WEIGHT = 1.2;
+/** In doubt a sound is a note, and the priors can move the line between the two this far. */
+const MOST_SPEECH_SCORE = 0.55;
+const SPEECH_WEIGHT = 1.2;
 
 /** A slide keeps going one way, in cents a hop, so that its two halves lie this far apart. */
 const SLIDE_GLIDE_CENTS = 2.5;
@@ -30,7 +30,7 @@ const MOST_STIFFNESS_CENTS = 9;
 const PIANO_STIFFNESS_CENTS = 1.5;
 
 /** On a logarithmic scale: above 0 for a sound that is more like speech than like playing. */
-export const likenessToSpeech = ({wander, centre, hops}: Segment) =>
+export const speechScore = ({wander, centre, hops}: Segment) =>
   Math.log(wander / SPEECH_WANDER_CENTS) -
   (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
   HOP_WEIGHT * hops;
@@ -41,14 +41,14 @@ const isSlide = ({isCutBefore, glide, travel}: Segment) =>
 const mostStiffnessCents = (piano: number) =>
   MOST_STIFFNESS_CENTS * (PIANO_STIFFNESS_CENTS / MOST_STIFFNESS_CENTS) ** piano;
 
-export function verdictOn(segment: Segment, {talk, piano}: Company): Verdict {
+export function classify(segment: Segment, {speech, piano}: Priors): SegmentClass {
   if (segment.power < GATE_DB || segment.confidence < GATE_CONFIDENCE) {
     return 'gated';
   }
   if (segment.endMs - segment.startMs < (segment.isBeep ? SHORTEST_BEEP_MS : SHORTEST_MS)) {
     return 'short';
   }
-  if (likenessToSpeech(segment) + TALK_WEIGHT * talk > MOST_LIKENESS) {
+  if (speechScore(segment) + SPEECH_WEIGHT * speech > MOST_SPEECH_SCORE) {
     return 'spoken';
   }
   if (isSlide(segment)) {

@@ -1,5 +1,5 @@
 import {createPeriodSearch} from '../../pitch/frames/period';
-import {createVoice, createVoiceTaker} from '../../pitch/frames/voice';
+import {createCandidate, createHarmonicFit} from '../../pitch/frames/candidate';
 
 function partialsOf(...peaks: {hz: number; loudness?: number; blur?: number}[]) {
   const column = valueOf => Float64Array.from(peaks, valueOf);
@@ -18,7 +18,7 @@ function partialsOf(...peaks: {hz: number; loudness?: number; blur?: number}[]) 
 test.each([
   [0, 440],
   [880, 880],
-])('a trace of the octave below, after a voice at %d Hz, is heard at %d Hz', (heldHz, hz) => {
+])('a trace of the octave below, after a candidate at %d Hz, is heard at %d Hz', (heldHz, hz) => {
   const findFundamentalHz = createPeriodSearch(
     ...partialsOf(
       {hz: 440, loudness: 0.28},
@@ -31,8 +31,8 @@ test.each([
   expect(findFundamentalHz(880, heldHz)).toBeCloseTo(hz);
 });
 
-test('a partial that another overlaps hardly moves its voice', () => {
-  const voice = createVoice();
-  createVoiceTaker(...partialsOf({hz: 440}, {hz: 880}, {hz: 1326, blur: 1}))(voice, 440);
-  expect(voice.hz).toBeLessThan(440.3);
+test('a partial that another overlaps hardly moves its candidate', () => {
+  const candidate = createCandidate();
+  createHarmonicFit(...partialsOf({hz: 440}, {hz: 880}, {hz: 1326, blur: 1}))(candidate, 440);
+  expect(candidate.hz).toBeLessThan(440.3);
 });

@@ -1,6 +1,6 @@
 import {HOP_MS} from '../../pitch';
 import {createHints} from '../../pitch/live/hints';
-import {createSteadying} from '../../pitch/live/steadying';
+import {createHysteresis} from '../../pitch/live/hysteresis';
 
 /** Holds each value for its number of milliseconds, and gives the result after each. */
 function after(steps, feed) {
@@ -15,7 +15,7 @@ function after(steps, feed) {
 }
 
 function numbers(...steps) {
-  const steady = createSteadying(10);
+  const steady = createHysteresis(10);
   return after(steps, (cents, hop) => steady(hop * HOP_MS, 69, cents, hop));
 }
 
@@ -37,7 +37,7 @@ test('hovering at the edge keeps the colour, but staying there or a correction c
 });
 
 test('a new note has its own colour at once', () => {
-  const steady = createSteadying(10);
+  const steady = createHysteresis(10);
   expect([steady(10, 69, 20, 1), steady(20, 69, 20, 2), steady(30, 71, 0, 1)]).toEqual([20, 20, 0]);
 });
 

@@ -16,6 +16,17 @@ describe.each([0, 25])('under ±%d cents of vibrato', reachCents => {
     expect(Math.abs(note.settleMs - 230)).toBeLessThan(70);
   });
 
+  test.each([
+    [800, 450],
+    [5000, 3300],
+  ])('a note of %d ms that is corrected only at %d ms ends in tune', (ms, atMs) => {
+    const note = lastNoteOf(phrase([71], {ms, cents: -35, vibrato, correction: {atMs, cents: 0}}));
+    expect(Math.abs(note.landedCents + 35)).toBeLessThan(7);
+    expect(note.cents).toBeLessThan(-10);
+    expect(Math.abs(note.endedCents)).toBeLessThan(4);
+    expect(Math.abs(note.settleMs - atMs - 30)).toBeLessThan(70);
+  });
+
   test.each([0, 120, 300])('a clean landing after a shift of %d ms', slideMs => {
     const note = lastNoteOf([
       {midi: 71, ms: 400, restMs: 200},

@@ -16,7 +16,7 @@ const PARTIAL_BINS = 2.5;
 const PARTIAL_SWAY = 0.02;
 
 /** What the room sounds like without the notes being played: noise, hum, a drone. */
-export function createFloor() {
+export function createNoiseFloor() {
   const floor = {powers: new Float64Array(BINS), power: 0, learn};
   const spared = new Uint8Array(BINS);
   let hops = 0;

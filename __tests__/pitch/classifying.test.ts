@@ -1,7 +1,7 @@
 import {isDrone} from '../../pitch/notes/drone';
 import {soleNoteOf} from '../../pitch/notes/neighbours';
-import {verdictOn} from '../../pitch/notes/verdict';
-import {lineOf, segment, trackOf} from './made';
+import {classify} from '../../pitch/notes/classify';
+import {contourOf, segment, trackOf} from './made';
 
 test.each([
   ['note', {}, {}],
@@ -11,9 +11,9 @@ test.each([
   ['note', {endMs: 74}, {}],
   ['short', {endMs: 74, isBeep: true}, {}],
   ['spoken', {wander: 8}, {}],
-  ['note', {wander: 8}, {talk: -1}],
+  ['note', {wander: 8}, {speech: -1}],
   ['note', {wander: 2.5}, {}],
-  ['spoken', {wander: 2.5}, {talk: 1}],
+  ['spoken', {wander: 2.5}, {speech: 1}],
   ['note', {wander: 8, centre: 8800}, {}],
   ['note', {wander: 8, hops: 170}, {}],
   ['sliding', {glide: 4, travel: 45, isCutBefore: true}, {}],
@@ -23,8 +23,8 @@ test.each([
   ['struck', {stiffness: 14}, {}],
   ['note', {stiffness: 4}, {}],
   ['struck', {stiffness: 4}, {piano: 1}],
-])('a segment is judged "%s" with %j, in the company %j', (verdict, changes, company) => {
-  expect(verdictOn(segment(6400, 0, 300, changes), {talk: 0, piano: 0, ...company})).toBe(verdict);
+])('a segment is judged "%s" with %j, in the priors %j', (kind, changes, priors) => {
+  expect(classify(segment(6400, 0, 300, changes), {speech: 0, piano: 0, ...priors})).toBe(kind);
 });
 
 const BRUSHED = {pairedHops: 15, interval: -500};
@@ -62,5 +62,5 @@ test.each([
   ['has ended, so that its place is another’s', false, {loudest: -5}, 10],
 ])('a sound that %s is a drone: %s', (_, expected, then, ageHops) => {
   const track = Object.assign(trackOf([40], [20, then]), {ageHops});
-  expect(isDrone(lineOf([40]), track, 40)).toBe(expected);
+  expect(isDrone(contourOf([40]), track, 40)).toBe(expected);
 });

@@ -1,8 +1,8 @@
 import {GATE_DB, HIGHEST_HZ} from '../limits';
 import {fromDb} from '../units';
-import {createFloor} from './floor';
+import {createNoiseFloor} from './noiseFloor';
 import {createPartials} from './partials';
-import {createVoices} from './voices';
+import {createCandidates} from './candidates';
 import {createWindow} from './window';
 
 const GATE_POWER = fromDb(GATE_DB);
@@ -13,28 +13,28 @@ const ABOVE_FLOOR_SHARE = 0.5;
 /** When the coarse signal holds under 1 % of the power, it is the alias of a sound above 6 kHz. */
 const ALIAS_SHARE = 0.01;
 
-export type Ear = ReturnType<typeof createEar>;
+export type Frame = ReturnType<typeof createFrame>;
 
-/** From samples to the voices in each window. It knows nothing of notes. */
-export function createEar(gainDb: number, onHop: () => void) {
+/** From samples to the candidates in each window. It knows nothing of notes. */
+export function createFrame(gainDb: number, onHop: () => void) {
   const window = createWindow(10 ** (gainDb / 20), onHop);
-  const floor = createFloor();
+  const floor = createNoiseFloor();
   const partials = createPartials(window.coarse, floor.powers);
-  const voices = createVoices(partials);
-  const ear = {window, floor, partials, voices, isTooHigh: false, update, standsOut};
+  const candidates = createCandidates(partials);
+  const frame = {window, floor, partials, candidates, isTooHigh: false, update, standsOut};
 
   function update() {
     partials.update();
-    voices.update();
+    candidates.update();
     if (partials.totalPower < ABOVE_FLOOR_SHARE * floor.power) {
-      voices.count = 0;
+      candidates.count = 0;
     }
-    ear.isTooHigh =
+    frame.isTooHigh =
       partials.windowPower < ALIAS_SHARE * window.hopPower && window.hopPower > GATE_POWER;
-    if (ear.isTooHigh && voices.count > 0) {
-      voices.count = 1;
-      voices.loudest = voices.all[0];
-      voices.loudest.hz = 2 * HIGHEST_HZ;
+    if (frame.isTooHigh && candidates.count > 0) {
+      candidates.count = 1;
+      candidates.loudest = candidates.all[0];
+      candidates.loudest.hz = 2 * HIGHEST_HZ;
     }
   }
 
@@ -43,5 +43,5 @@ export function createEar(gainDb: number, onHop: () => void) {
     return partials.windowPower >= GATE_POWER && partials.totalPower > floor.power;
   }
 
-  return ear;
+  return frame;
 }

@@ -1,0 +1,64 @@
+import {MOST_HOPS} from '../series';
+import {forget} from '../tracks/history';
+import {hopsIn} from '../units';
+import type {Contour} from './contour';
+import {entryOverOpenString} from './openStrings';
+import {segmentOf, type Segment} from './segment';
+import {firstStepOf} from './steps';
+import {firstStrokeOf} from './strokes';
+
+/**
+ * A contour that still sounds is looked at this often, and cut only with over a cycle of vibrato to
+ * spare.
+ */
+export const REVIEW_HOPS = hopsIn(185);
+const HINDSIGHT_HOPS = hopsIn(280);
+
+/** A note that is about to outlast the memory is measured in parts of this length. */
+const PART_HOPS = hopsIn(2000);
+
+/** `isPart` is true when the note goes on in the next segment. One too short to measure is null. */
+type OnSegment = (segment: Segment | null, isPart: boolean) => void;
+
+/** Drops the contour's hops before `to`. */
+export function skip(contour: Contour, to: number) {
+  contour.isCutBefore = to < contour.count;
+  contour.firstHop += to;
+  forget(contour, to);
+}
+
+function take(contour: Contour, to: number, onSegment: OnSegment, isPart = false) {
+  onSegment(segmentOf(contour, to), isPart);
+  skip(contour, to);
+}
+
+function takeStretch(contour: Contour, to: number, onSegment: OnSegment) {
+  const entry = entryOverOpenString(contour, to);
+  if (entry !== null) {
+    take(contour, entry.at, onSegment);
+    for (let i = 0; i < to - entry.at; i++) {
+      contour.pitch[i] += entry.raisedCents;
+    }
+  }
+  take(contour, to - (entry?.at ?? 0), onSegment);
+}
+
+function firstCutOf(contour: Contour): number {
+  const stroke = firstStrokeOf(contour);
+  return firstStepOf(contour, stroke || contour.count) || stroke;
+}
+
+/** Takes from the contour each segment that a stroke or a step has ended; all of them if it is over. */
+export function cutContour(contour: Contour, isOver: boolean, onSegment: OnSegment) {
+  const sparedHops = isOver ? 0 : HINDSIGHT_HOPS;
+  while (contour.count > sparedHops) {
+    const to = firstCutOf(contour) || contour.count;
+    if (to <= contour.count - sparedHops) {
+      takeStretch(contour, to, onSegment);
+    } else if (contour.count >= MOST_HOPS - REVIEW_HOPS) {
+      take(contour, PART_HOPS, onSegment, true);
+    } else {
+      return;
+    }
+  }
+}
