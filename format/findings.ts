@@ -1,7 +1,7 @@
-import {LOWEST_MIDI} from '../pitch';
 import type {Finding} from '../practice/findings';
-import {A4_MIDI, stringOf} from '../practice/music/fingerboard';
+import {A4_MIDI} from '../practice/music/fingerboard';
 import type {NoteVerdict} from '../practice/report/sessionFigures';
+import {fingerWords} from './fingers';
 import {placeSentences} from './places';
 import type {Words} from './words';
 
@@ -12,6 +12,8 @@ interface FindingSentences {
   observation: string;
   /** What to do about it. */
   advice: string;
+  /** The same in a few words, for a fault that can be a day's task. */
+  instruction?: string;
 }
 
 /** "16 cents", whichever the sign. */
@@ -36,60 +38,72 @@ export function findingSentences(
   if (finding.kind === 'place' || finding.kind === 'landing') {
     return placeSentences(finding, words, nameOf);
   }
-  const subject =
-    finding.kind === 'finger'
-      ? words.fingerName(finding.finger)
-      : 'midi' in finding
-        ? nameOf(finding.midi, finding.spelled)
-        : '';
-  return {subject, ...sentencesAbout(subject, finding, words, nameOf)};
+  return {subject: '', ...sentencesOf(finding, words, nameOf)};
 }
 
-function sentencesAbout(
-  note: string,
+function sentencesOf(
   finding: Exclude<Finding, {kind: 'place' | 'landing'}>,
   words: Words,
   nameOf: Words['bothSpellings'],
-): Omit<FindingSentences, 'subject'> {
-  const {t, pitchName, hertz, signed, list} = words;
+): Omit<FindingSentences, 'subject'> & {subject?: string} {
+  const {t, pitchName, hertz, list} = words;
   const a = pitchName(A4_MIDI);
   const side = 'cents' in finding && finding.cents > 0 ? 'sharp' : 'flat';
   const cents = 'cents' in finding ? centsInWords(finding.cents, words) : '';
-  const notes = 'count' in finding ? notesInWords(finding.count, words) : '';
-  const allowing = 'allowsForTuning' in finding && finding.allowsForTuning ? 'Allowing' : '';
+  const notes = 'notes' in finding ? finding.notes : 'midi' in finding ? [finding] : [];
+  const names = notes.map(({midi, spelled}) => nameOf(midi, spelled));
+  const note = list(names);
 
   switch (finding.kind) {
     case 'tuningOffset':
-    case 'openStrings': {
-      const advice =
-        finding.kind === 'openStrings' || finding.heardStrings
-          ? (`findings.${finding.kind}.advice` as const)
-          : 'findings.tuningOffset.adviceUnsure';
+    case 'openStrings':
       return {
         observation: t(`findings.${finding.kind}.${side}`, {cents}),
         advice:
-          finding.suggestedA4Hz === null
-            ? t(`${advice}Retune`)
-            : t(advice, {a, hz: hertz(finding.suggestedA4Hz)}),
+          finding.kind === 'tuningOffset' && !finding.heardStrings
+            ? t('findings.remedy.pegsOrHand')
+            : finding.suggestedA4Hz === null
+              ? t('findings.remedy.retune')
+              : t('findings.remedy.setA', {a, hz: hertz(finding.suggestedA4Hz)}),
       };
-    }
+    case 'openString':
+      return {
+        observation: t(`findings.string.${side}`, {string: pitchName(finding.midi), cents}),
+        advice: t('findings.openString.advice'),
+      };
     case 'retuned':
       return {
         observation: t('findings.retuned.observation', {time: words.clock(finding.retunedAtMs)}),
         advice: t('findings.retuned.advice'),
       };
-    case 'finger': {
-      const strings = new Set(finding.notes.map(({midi}) => pitchName(stringOf(midi))));
-      const names = list(finding.notes.map(({midi, spelled}) => nameOf(midi, spelled)));
-      return {
-        observation: t(`findings.finger.${side}`, {finger: note, strings: list([...strings])}),
-        advice: t(`findings.finger.${side}Advice`, {names, cents, notes}),
-      };
-    }
     case 'handPosition':
       return {
-        observation: t(`findings.handPosition.${side}${allowing}`, {cents}),
-        advice: t('findings.handPosition.advice'),
+        observation: t(`findings.hand.${side}`, {cents}),
+        advice: t(
+          finding.inFirstPosition ? `findings.remedy.${side}Hand` : 'findings.remedy.hand',
+          {a},
+        ),
+        instruction: t(`findings.hand.${side}Task`),
+      };
+    case 'notesOnString':
+      return {
+        observation: t(`findings.notesOnString.${side}`, {
+          from: names[0],
+          to: names[names.length - 1],
+          cents,
+        }),
+        advice: t(`findings.remedy.${finding.heardString ? 'fromString' : 'pegOrFingers'}`, {
+          string: pitchName(finding.string),
+        }),
+      };
+    case 'finger':
+    case 'biasedNote':
+      return fingerWords({...finding, notes}, names, cents, words);
+    case 'approach':
+      return {
+        subject: note,
+        observation: t(`findings.reached.${finding.from}.${side}`, {note, cents}),
+        advice: t('findings.approach.advice'),
       };
     case 'descending':
     case 'drift':
@@ -97,61 +111,16 @@ function sentencesAbout(
         observation: t(`findings.${finding.kind}.${side}`, {cents}),
         advice: t(`findings.${finding.kind}.advice`),
       };
-    case 'openString':
-      return {
-        observation: t(`findings.openString.${side}${allowing}`, {note, cents, notes}),
-        // Only the G can't also be stopped on the string below.
-        advice: t(
-          `findings.openString.${finding.midi === LOWEST_MIDI ? 'advice' : 'adviceOrFinger'}`,
-        ),
-      };
-    case 'biasedNote': {
-      const advice = t(`findings.biasedNote.${side}Advice`);
-      const string = pitchName(stringOf(finding.midi));
-      return {
-        observation: t(`findings.biasedNote.${side}${allowing}`, {note, cents, notes}),
-        advice:
-          finding.finger === null
-            ? advice
-            : t('findings.biasedNote.onFinger', {
-                finger: words.fingerName(finding.finger),
-                string,
-                advice,
-              }),
-      };
-    }
-    case 'scatteredNote':
-      return {
-        observation: t('findings.scatteredNote.observation', {
-          note,
-          spread: centsInWords(finding.spreadCents, words),
-          usual: words.number(finding.usualSpreadCents),
-        }),
-        advice: t('findings.scatteredNote.advice'),
-      };
-    case 'approach':
-      return {
-        observation: t(`findings.approach.${finding.from}${side === 'sharp' ? 'Sharp' : 'Flat'}`, {
-          note,
-          cents,
-          other: signed(finding.otherCents),
-        }),
-        advice: t('findings.approach.advice'),
-      };
     case 'leaps':
     case 'quickNotes':
     case 'tiring':
-      return {
-        observation: t(`findings.${finding.kind}.observation`, {
-          cents: centsInWords(finding.furtherCents, words),
-        }),
-        advice: t(`findings.${finding.kind}.advice`),
-      };
+    case 'scatteredNote':
     case 'betweenNotes':
     case 'tuningUnclear':
     case 'pythagorean':
       return {
-        observation: t(`findings.${finding.kind}.observation`, {note, notes}),
+        subject: note,
+        observation: t(`findings.${finding.kind}.heard`, {note}),
         advice: t(`findings.${finding.kind}.advice`, {a}),
       };
   }

@@ -13,3 +13,28 @@ export function finish<Result>(steps: Steps<Result>): Result {
     }
   }
 }
+
+/** A plain loop over so many items takes a few milliseconds on Hermes. */
+const ITEMS_A_STEP = 1000;
+
+export function* eachInSteps<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+): Steps<void> {
+  for (let from = 0; from < items.length; from += ITEMS_A_STEP) {
+    visitRange(items, from, Math.min(items.length, from + ITEMS_A_STEP), visit);
+    yield;
+  }
+}
+
+// Hermes runs a loop slower inside a generator.
+function visitRange<Item>(
+  items: readonly Item[],
+  from: number,
+  to: number,
+  visit: (item: Item, index: number) => void,
+) {
+  for (let index = from; index < to; index++) {
+    visit(items[index], index);
+  }
+}

@@ -1,6 +1,6 @@
 import {randomNormal} from 'd3-random';
 import {findingsOf, type Finding} from '../practice/findings';
-import {fingerOf, stringOf} from '../practice/music/fingerboard';
+import {fingerOf, isOpenString, stringOf} from '../practice/music/fingerboard';
 import {analyseSession} from '../practice/analysis';
 import {LEAP_SEMITONES} from '../practice/analysis/leaps';
 import {finish} from '../practice/steps';
@@ -62,6 +62,7 @@ export const PUPILS_WITHOUT_HABIT: Pupil[] = [
     name: 'one note in ten is 3 times as wild',
     play: (random: Random) => wider(3, () => random() < 0.1)(),
   },
+  {name: 'open strings as unsteady as the fingers', play: () => ({openScatterCents: Infinity})},
   {name: 'a wandering hand', play: wandering},
   {name: 'no habit, in first position', play: () => FIRST_POSITION},
   {name: 'no habit, 60 notes in first position', play: () => ({...FIRST_POSITION, noteCount: 60})},
@@ -103,7 +104,7 @@ export const PUPILS_WITH_HABIT: Pupil[] = [
   {name: 'a drift of 15 cents', play: offsetBy(note => 15 * note.progress), expected: ['drift']},
   {
     name: '10 cents flat coming down',
-    play: offsetBy(note => (note.previousMidi > note.midi ? -10 : 0)),
+    play: offsetBy(note => (note.previousMidi > note.midi && !isOpenString(note.midi) ? -10 : 0)),
     expected: ['descending'],
   },
   {name: 'tuned 8 cents sharp', play: offsetBy(() => 8), expected: ['tuningOffset']},
@@ -161,7 +162,14 @@ export function ratesOf({play, expected}: Pupil, sessionCount: number, seed: num
   let extra = 0;
   for (let session = 0; session < sessionCount; session++) {
     const tags = finish(
-      findingsOf(finish(analyseSession(PLAIN_TERMS, simulateNotes(random, play(random))))),
+      findingsOf(
+        finish(
+          analyseSession(
+            PLAIN_TERMS,
+            simulateNotes(random, {openScatterCents: 2.5, ...play(random)}),
+          ),
+        ),
+      ),
     ).map(tagOf);
     named += Number(expected.every(tag => tags.includes(tag)));
     extra += Number(tags.some(tag => !expected.includes(tag)));

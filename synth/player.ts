@@ -1,6 +1,7 @@
 import {randomInt, randomNormal} from 'd3-random';
 import {HIGHEST_MIDI, LOWEST_MIDI, toTenths, type HeardNote} from '../pitch';
 import type {Conditions} from '../practice/analysis';
+import {isOpenString} from '../practice/music/fingerboard';
 import {DEFAULT_SETTINGS} from '../practice/sessions/settings';
 import type {Random} from './random';
 
@@ -27,6 +28,8 @@ export interface Player {
   featured?: {midi: number; times: number};
   /** Standard deviation of a note's error. */
   scatterCents: number;
+  /** The same for an open string, if that is steadier. */
+  openScatterCents: number;
   /** Standard deviation of the scatter from one session to the next, as a share of it. */
   dayToDayVariation: number;
   /** The cents at which a note is played, such as `n => n.errorCents + (n.midi === 78 ? 12 : 0)`. */
@@ -42,6 +45,7 @@ const PLAIN_PLAYER: Player = {
   noteCount: 300,
   midis: G_MAJOR_MIDIS,
   scatterCents: 8,
+  openScatterCents: Infinity,
   dayToDayVariation: 0.05,
   habit: note => note.errorCents,
 };
@@ -113,7 +117,9 @@ export function simulateNotes(random: Random, options: Partial<Player> = {}): He
       previousMidi: melody[Math.max(0, index - 1)],
       durationMs,
       progress: index / melody.length,
-      errorCents: scatterCents * normal(),
+      errorCents:
+        (isOpenString(midi) ? Math.min(player.openScatterCents, scatterCents) : scatterCents) *
+        normal(),
     });
     return heardNote(midi, cents, startMs, durationMs);
   });

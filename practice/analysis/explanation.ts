@@ -1,14 +1,14 @@
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import {clamp} from '../statistics/clamp';
 import type {Key} from '../music/key';
-import {chanceOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
-import {chanceInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
+import {likelihoodOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
+import {probabilityInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
 import {moveWeight, type Melody} from './melody';
 
 /** One way to explain a melody: the meant notes, their keys and the hand that played them. */
 export interface Explanation {
   midis: Uint8Array;
-  /** For each note, the chance that it was meant so, if the rest of the explanation is right. */
+  /** For each note, the probability that it was meant so, if the rest of the explanation is right. */
   certainties: Float64Array;
   hand: Hand;
   keys: KeyPath;
@@ -71,8 +71,8 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
   const {midis, certainties, hand, keys, accidentalShare} = explanation;
   const chanceOf = (i: number, midi: number) =>
     isCandidate(pitches[i], midi, hand, keys.states[i])
-      ? chanceOfPitch(hand, pitches[i], midi, midi === midis[i]) *
-        chanceInKey(midi, keys.states[i], accidentalShare) *
+      ? likelihoodOfPitch(hand, pitches[i], midi, midi === midis[i]) *
+        probabilityInKey(midi, keys.states[i], accidentalShare) *
         (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
         (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]))
       : 0;
@@ -107,11 +107,14 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
 }
 
 /** How well the explanation explains the melody. */
-export function logChanceOf({pitches, breaks}: Melody, {midis, hand, keys}: Explanation): number {
-  let total = keys.logChance - hand.cost;
+export function logLikelihoodOf(
+  {pitches, breaks}: Melody,
+  {midis, hand, keys}: Explanation,
+): number {
+  let total = keys.logLikelihood - hand.cost;
   for (let i = 0, {length} = pitches; i < length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
-    total += Math.log(move * chanceOfPitch(hand, pitches[i], midis[i], true));
+    total += Math.log(move * likelihoodOfPitch(hand, pitches[i], midis[i], true));
   }
   return total;
 }

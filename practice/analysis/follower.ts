@@ -1,16 +1,16 @@
-import type {HeardNote} from '../../pitch';
+import {LOWEST_MIDI, type HeardNote} from '../../pitch';
 import {fingerOf, staysInFirstPosition, type Finger} from '../music/fingerboard';
-import {isInKey, spell, type Key, type Spelled} from '../music/key';
+import {spell, type Key, type Spelled} from '../music/key';
 import {targetCents} from '../music/temperament';
-import {finish} from '../steps';
-import {assumptionsFor, isCandidate, noteBelow} from './explanation';
-import {chanceOfPitch} from './hand';
-import {chanceInKey} from './keyPath';
-import {clearKeyOf, LEAST_TELLING_NOTES, meaningsOf, SURE_CHANCE} from './meaning';
-import {melodyOf} from './melody';
+import {finish, type Steps} from '../steps';
 import {analyseSession} from './analyseSession';
+import {assumptionsFor, isCandidate, noteBelow} from './explanation';
+import {likelihoodOfPitch} from './hand';
+import {keysOnPath, probabilityInKey} from './keyPath';
+import {LEAST_TELLING_NOTES, meaningsOf, SURE_PROBABILITY} from './meaning';
+import {melodyOf} from './melody';
 import {tuningOfferOf, type TuningOffer} from './tuningOffer';
-import type {Conditions} from './types';
+import type {Analysis, Conditions} from './types';
 
 /** What a sounding pitch was meant as. */
 export interface Meaning {
@@ -21,8 +21,6 @@ export interface Meaning {
   cents: number;
   /** False if it could as well be a neighbour: give no direction beyond the measure. */
   isSure: boolean;
-  /** False only with a chosen key. */
-  isInKey: boolean;
   /** While the playing stays in first position. */
   finger: Finger | null;
 }
@@ -37,23 +35,35 @@ const KEY_NOTES = 32;
 const STALE_SHARE = 1 / 8;
 
 /** With no key chosen, a note is given another name only on this much evidence. */
-const STRONG_CHANCE = 0.9;
+const STRONG_PROBABILITY = 0.9;
+
+/** In a rest it fits this many of the latest notes, and the last strokes of tuning before them. */
+const FITTED = {notes: 600, strokes: 16};
 
 function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
-  const melody = melodyOf(recent);
-  const meanings = meaningsOf(melody, chosenKey);
-  const {states} = meanings.explanation.keys;
+  const melody = finish(melodyOf(recent));
+  const meanings = finish(meaningsOf(melody, chosenKey));
+  const {midis, states, accidentalShare} = meanings;
+  const keyState = states[states.length - 1] ?? assumptionsFor(chosenKey).states[0];
+  const latest = states.slice(-KEY_NOTES);
+  const heardKey = () =>
+    keysOnPath(states, {midis, breaks: melody.breaks}, accidentalShare).find(
+      ({state, isClear}) =>
+        isClear && 2 * latest.filter(one => one === state).length >= latest.length,
+    )?.state.key;
   return {
     ...meanings,
-    keyState: states[states.length - 1] ?? assumptionsFor(chosenKey).states[0],
-    clearKey: chosenKey ?? clearKeyOf(meanings, melody, Math.max(0, recent.length - KEY_NOTES)),
-    inFirstPosition: staysInFirstPosition(meanings.midis),
+    keyState,
+    clearKey: chosenKey ?? heardKey() ?? null,
+    inFirstPosition: staysInFirstPosition(Array.from(midis, midi => ({midi, count: 1}))),
   };
 }
 
 /** The analysis of a session while it runs. It reads the latest notes only, so its cost never grows. */
 export function createFollower(conditions: Conditions) {
+  const notes: HeardNote[] = [];
   const recent: HeardNote[] = [];
+  let strokes: HeardNote[] = [];
   let understood = understand(recent, conditions.key);
   let newCount = 0;
   let offer: TuningOffer | null | undefined;
@@ -66,17 +76,31 @@ export function createFollower(conditions: Conditions) {
     return understood;
   }
 
-  /** The likelier of the two notes that the pitch lies between, and its chance. */
+  /** The likelier of the two notes that the pitch lies between, and its probability. */
   function likeliestNote(pitch: number) {
-    const {explanation, keyState} = current();
-    const below = noteBelow(pitch, explanation.hand);
+    const {hand, accidentalShare, keyState} = current();
+    const below = noteBelow(pitch, hand);
     const [low, high] = [below, below + 1].map(midi =>
-      isCandidate(pitch, midi, explanation.hand, keyState)
-        ? chanceOfPitch(explanation.hand, pitch, midi, false) *
-          chanceInKey(midi, keyState, explanation.accidentalShare)
+      isCandidate(pitch, midi, hand, keyState)
+        ? likelihoodOfPitch(hand, pitch, midi, false) *
+          probabilityInKey(midi, keyState, accidentalShare)
         : 0,
     );
-    return {midi: low > high ? below : below + 1, chance: Math.max(low, high) / (low + high) || 0};
+    return {
+      midi: low > high ? below : below + 1,
+      probability: Math.max(low, high) / (low + high) || 0,
+    };
+  }
+
+  function* analyse(): Steps<Analysis> {
+    const latest = notes.slice(-FITTED.notes);
+    const earlier = strokes.filter(({startMs}) => startMs < latest[0].startMs);
+    const analysis = yield* analyseSession(conditions, [...earlier, ...latest]);
+    strokes = analysis.notes
+      .filter(note => note.isTuning)
+      .slice(-FITTED.strokes)
+      .map(note => note.heard);
+    return analysis;
   }
 
   const target = (midi: number) =>
@@ -86,6 +110,7 @@ export function createFollower(conditions: Conditions) {
 
   return {
     add(note: HeardNote): void {
+      notes.push(note);
       if (recent.push(note) > RECENT_NOTES) {
         recent.shift();
       }
@@ -104,27 +129,29 @@ export function createFollower(conditions: Conditions) {
       const likeliest = likeliestNote(pitch);
       const {disputed, clearKey, inFirstPosition} = current();
       const isSure = conditions.key
-        ? likeliest.chance > 0
-        : likeliest.chance >= SURE_CHANCE && !disputed.has(likeliest.midi);
+        ? likeliest.probability > 0
+        : likeliest.probability >= SURE_PROBABILITY && !disputed.has(likeliest.midi);
       const isStrong =
         conditions.key ||
-        (recent.length >= LEAST_TELLING_NOTES && likeliest.chance >= STRONG_CHANCE);
-      const midi = isSure && isStrong ? likeliest.midi : nearestMidi;
+        (recent.length >= LEAST_TELLING_NOTES && likeliest.probability >= STRONG_PROBABILITY);
+      // Below the open G there is no other note to mean.
+      const midi = Math.max(LOWEST_MIDI, isSure && isStrong ? likeliest.midi : nearestMidi);
       const spelled = clearKey && spell(midi, clearKey);
       return {
         midi,
         spelled,
         cents: pitch - 100 * midi - target(midi),
         isSure: isSure && midi === likeliest.midi,
-        isInKey: !conditions.key || isInKey(midi, conditions.key),
         finger: inFirstPosition ? fingerOf(midi, spelled) : null,
       };
     },
 
+    /** What the Summary would make of the notes so far. */
+    analyse,
+
     /** What could be said about the pegs now. Ask in a rest, and say each once. */
     tuningOffer(): TuningOffer | null {
-      offer =
-        offer === undefined ? tuningOfferOf(finish(analyseSession(conditions, recent))) : offer;
+      offer = offer === undefined ? tuningOfferOf(finish(analyse())) : offer;
       return offer;
     },
   };

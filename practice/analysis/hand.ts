@@ -20,6 +20,10 @@ export interface Hand {
 /** How large each part usually is, in cents. */
 const USUAL = {tuning: 24, string: 8, hand: 14, finger: 22, note: 10};
 
+/** Further off than this, the same playing is better heard a semitone away, in another key. */
+const FURTHEST_CENTS = {violin: 50, hand: 56};
+const wallCost = (cents: number, furthestCents: number) => (cents / furthestCents) ** 12;
+
 /** In log odds, by Student's t with three degrees of freedom: a large part is rare, but possible. */
 const costOf = (cents: number, usualCents: number) => 2 * Math.log1p((cents / usualCents) ** 2 / 3);
 
@@ -41,7 +45,8 @@ const STRING = byMidi(stringOf);
 export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
 
 /** Each part is the median of what the parts before leave, with one vote for zero. One note alone shows none. */
-const levelOf = (offsets: number[]) => (offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0));
+const sharedCents = (offsets: number[]) =>
+  offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0);
 
 /** By MIDI number. A note's own scatter is drawn towards that of its kind: fingered, or open. */
 function variancesOf(
@@ -86,7 +91,7 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
   const fingered = FINGERED_MIDIS.filter(midi => counts[midi] > 0);
 
   // The fingers together, and the setting, each vote like one more string.
-  const ofFingers = fingered.length < 2 ? [] : [levelOf(fingered.map(meanOf))];
+  const ofFingers = fingered.length < 2 ? [] : [sharedCents(fingered.map(meanOf))];
   const tuningCents = median([0, ...open.map(meanOf), ...ofFingers]) ?? 0;
   const expectedCents = new Float64Array(counts.length).fill(tuningCents);
   const left = (midi: number) => meanOf(midi) - expectedCents[midi];
@@ -94,20 +99,20 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
     FINGERED_MIDIS.forEach(midi => (expectedCents[midi] += applies(midi) ? cents : 0));
 
   // A violin is never left a semitone off, so this cost has no heavy tail.
-  let cost = (tuningCents / USUAL.tuning) ** 2 / 2;
+  let cost = (tuningCents / USUAL.tuning) ** 2 / 2 + wallCost(tuningCents, FURTHEST_CENTS.violin);
   for (const string of open) {
     cost += costOf(left(string), USUAL.string);
     shift(CARRIED_PART * left(string), midi => STRING[midi] === string);
   }
-  const handCents = levelOf(fingered.map(left));
+  const handCents = sharedCents(fingered.map(left));
   shift(handCents, () => true);
-  cost += costOf(handCents, USUAL.hand);
+  cost += costOf(handCents, USUAL.hand) + wallCost(tuningCents + handCents, FURTHEST_CENTS.hand);
   for (const finger of FINGERS) {
-    const fingerCents = levelOf(fingered.filter(midi => FINGER[midi] === finger).map(left));
+    const fingerCents = sharedCents(fingered.filter(midi => FINGER[midi] === finger).map(left));
     shift(fingerCents, midi => FINGER[midi] === finger);
     cost += costOf(fingerCents, USUAL.finger);
   }
-  // A note played once has paid for its offset in `chanceOfPitch` already.
+  // A note played once has paid for its offset in `likelihoodOfPitch` already.
   cost += sum(fingered, midi => (1 - 1 / counts[midi]) * costOf(left(midi), USUAL.note));
 
   const own = {counts, sumsCents};
@@ -129,7 +134,12 @@ export const centreOf = ({counts, sumsCents, expectedCents}: Hand, midi: number)
  * freedom, since slips are common. A pitch that the hand already counts as that note is left out
  * of its own evidence.
  */
-export function chanceOfPitch(hand: Hand, pitch: number, midi: number, isCounted: boolean): number {
+export function likelihoodOfPitch(
+  hand: Hand,
+  pitch: number,
+  midi: number,
+  isCounted: boolean,
+): number {
   const offCents = pitch - 100 * midi;
   const variance = hand.variances[midi];
   const expectedWeight = variance / (USUAL.note * USUAL.note);

@@ -63,7 +63,7 @@ export const statesFor = (chosen: Key | null): KeyState[] =>
   chosen ? [stateOf(chosen)] : ALL_STATES;
 
 /** How likely the note is in that key, when `accidentalShare` of all notes lie outside theirs. */
-export function chanceInKey(midi: number, state: KeyState, accidentalShare: number): number {
+export function probabilityInKey(midi: number, state: KeyState, accidentalShare: number): number {
   const share = state.shares[midi % 12];
   if (state.key === null) {
     return share;
@@ -73,20 +73,20 @@ export function chanceInKey(midi: number, state: KeyState, accidentalShare: numb
 
 const tables = new WeakMap<readonly KeyState[], number[][][]>();
 
-/** For each pitch class, its log chance in each state. The search asks often, so it is kept for each whole percentage. */
-function logChances(states: readonly KeyState[], accidentalShare: number): number[][] {
+/** For each pitch class, its log probability in each state. The search asks often, so it is kept for each whole percentage. */
+function logProbabilities(states: readonly KeyState[], accidentalShare: number): number[][] {
   const percent = Math.round(100 * accidentalShare);
   const byPercent = tables.get(states) ?? [];
   tables.set(states, byPercent);
   return (byPercent[percent] ??= range(12).map(midi =>
-    states.map(state => Math.log(chanceInKey(midi, state, percent / 100))),
+    states.map(state => Math.log(probabilityInKey(midi, state, percent / 100))),
   ));
 }
 
 export interface KeyPath {
   /** The state in force at each note. */
   states: KeyState[];
-  logChance: number;
+  logLikelihood: number;
 }
 
 interface Named {
@@ -96,7 +96,7 @@ interface Named {
 
 const NO_EVIDENCE = ALL_STATES.map(() => 0);
 
-/** Adds to each state's score the log chance of the notes from `from` up to `to`. */
+/** Adds to each state's score the log probability of the notes from `from` up to `to`. */
 function addEvidence(
   scores: number[],
   states: readonly KeyState[],
@@ -140,7 +140,7 @@ export function keyPathOf(
   accidentalShare: number,
 ): KeyPath {
   const {length} = notes.midis;
-  const table = logChances(states, accidentalShare);
+  const table = logProbabilities(states, accidentalShare);
   const scores = states.map(state => -state.cost);
   // A change always comes from the best state so far, so a bar needs only that, and a bit for each state that changed.
   const bars: {from: number; best: number; changed: number}[] = [];
@@ -163,7 +163,7 @@ export function keyPathOf(
   }
 
   let state = bestOf(scores);
-  const path = {states: new Array<KeyState>(length), logChance: scores[state]};
+  const path = {states: new Array<KeyState>(length), logLikelihood: scores[state]};
   bars.reduceRight((to, {from, best, changed}) => {
     path.states.fill(states[state], from, to);
     state = changed & (1 << state) ? best : state;
@@ -172,24 +172,38 @@ export function keyPathOf(
   return path;
 }
 
-/** So many notes settle a key, however long the session. */
-const TELLING_NOTES = 200;
+/** A key is clear from so many notes on, if no other is nearly as likely. The last ones settle it. */
+const CLEAR_KEY = {leastNotes: 12, mostNotes: 200, logOdds: 2.5};
 
-/** By how much, in log odds, the notes that the path puts in `state` prefer it to any other. */
-export function marginOf(
-  state: KeyState,
-  path: KeyPath,
-  notes: Named,
-  accidentalShare: number,
-): number {
-  const table = logChances(ALL_STATES, accidentalShare);
-  const scores = ALL_STATES.map(other => -other.cost);
-  const last = path.states.lastIndexOf(state);
-  for (let i = Math.max(0, last - TELLING_NOTES); i <= last; i++) {
-    if (path.states[i] === state) {
-      addEvidence(scores, ALL_STATES, table, notes, i, i + 1);
+/** Each key on the path, and how clear it is from its own notes, the most played first. */
+export function keysOnPath(path: readonly KeyState[], notes: Named, accidentalShare: number) {
+  const table = logProbabilities(ALL_STATES, accidentalShare);
+  const tallies = new Map<KeyState, {count: number; scores: number[]}>();
+  for (let to = path.length, from = to - 1; to > 0; to = from--) {
+    while (path[from - 1] === path[from]) {
+      from -= 1;
     }
+    const tally = tallies.get(path[from]) ?? {count: 0, scores: ALL_STATES.map(one => -one.cost)};
+    const first = Math.max(from, to - CLEAR_KEY.mostNotes + tally.count);
+    addEvidence(tally.scores, ALL_STATES, table, notes, first, to);
+    tally.count += to - from;
+    tallies.set(path[from], tally);
   }
-  const own = ALL_STATES.indexOf(state);
-  return scores[own] - Math.max(...scores.filter((_, s) => s !== own));
+  return [...tallies]
+    .map(([state, {count, scores}]) => {
+      const beats = (isRival: (other: KeyState) => boolean) =>
+        count >= CLEAR_KEY.leastNotes &&
+        scores[ALL_STATES.indexOf(state)] -
+          Math.max(...scores.filter((_, s) => isRival(ALL_STATES[s]))) >=
+          CLEAR_KEY.logOdds;
+      const side = ({key}: KeyState) => key && key.signature < 0;
+      return {
+        state,
+        count,
+        isClear: beats(other => other !== state),
+        /** It is at least clear whether it has sharps or flats. */
+        isSpelled: beats(other => side(other) !== side(state)),
+      };
+    })
+    .sort((a, b) => b.count - a.count);
 }

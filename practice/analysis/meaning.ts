@@ -1,30 +1,37 @@
-import {greatest} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../../pitch';
 import type {Key} from '../music/key';
+import type {Steps} from '../steps';
 import {
   explanationOf,
   assumptionsFor,
   inRange,
-  logChanceOf,
+  logLikelihoodOf,
   type Explanation,
   type Assumptions,
 } from './explanation';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
-import {centreOf} from './hand';
-import {marginOf, type KeyState} from './keyPath';
-import {excerptsOf, type Melody} from './melody';
+import {centreOf, type Hand} from './hand';
+import {keysOnPath, type KeyState} from './keyPath';
+import {excerptsOf, partOf, type Melody} from './melody';
 
 /** What the player meant by each note. */
 export interface Meanings {
-  explanation: Explanation;
-  /** Notes that a nearly as good explanation names otherwise. */
-  disputed: ReadonlySet<number>;
   midis: Uint8Array;
   isSure: Uint8Array;
+  /** The likeliest key at each note. */
+  states: KeyState[];
+  /** Those of them that are sure enough to spell their notes. */
+  spelling: ReadonlySet<KeyState>;
+  /** The chosen key, or else the one that most notes are clearly in. */
+  key: Key | null;
+  hand: Hand;
+  accidentalShare: number;
+  /** Notes that a nearly as good explanation names otherwise. */
+  disputed: ReadonlySet<number>;
 }
 
 /** A name is taken when it is four times as likely as its neighbour. */
-export const SURE_CHANCE = 0.8;
+export const SURE_PROBABILITY = 0.8;
 
 /**
  * Whole explanations are compared on many notes that are not independent, so they need longer odds.
@@ -38,32 +45,35 @@ export const LEAST_TELLING_NOTES = 8;
 const SEARCH_ROUNDS = 3;
 /** The whole melody starts from the best explanation, so one round settles it. */
 const FINAL_ROUNDS = 1;
+/** It is named in parts of at most so many notes, each a step. */
+const PART_NOTES = 800;
 
-type Scored = Explanation & {logChance: number};
+type Scored = Explanation & {logLikelihood: number};
 
-const byChance = (a: Scored, b: Scored) => b.logChance - a.logChance;
+const byLikelihood = (a: Scored, b: Scored) => b.logLikelihood - a.logLikelihood;
 
 /** Explanations of the melody, the likeliest first. */
-function search(melody: Melody, assumptions: Assumptions): Scored[] {
+function* search(melody: Melody, assumptions: Assumptions): Steps<Scored[]> {
   const {pitches} = melody;
   const tried = new Set<string>();
-  const improve = (guess: Uint8Array): Scored[] => {
-    const id = guess.join();
-    if (tried.has(id)) {
-      return [];
+  const found: Scored[] = [];
+  function* improve(guesses: Uint8Array[]): Steps<void> {
+    for (const guess of guesses) {
+      const id = guess.join();
+      if (!tried.has(id)) {
+        const explanation = explanationOf(melody, guess, assumptions, SEARCH_ROUNDS);
+        tried.add(id).add(explanation.midis.join());
+        found.push({...explanation, logLikelihood: logLikelihoodOf(melody, explanation)});
+        yield;
+      }
     }
-    const explanation = explanationOf(melody, guess, assumptions, SEARCH_ROUNDS);
-    tried.add(id).add(explanation.midis.join());
-    return [{...explanation, logChance: logChanceOf(melody, explanation)}];
-  };
-  const even = evenGuesses(pitches).flatMap(improve);
+  }
+  yield* improve(evenGuesses(pitches));
   // A wrong finger can pass for the open strings, so the plainest guess is followed up too.
-  const leads = new Set([even[0], even.sort(byChance)[0]]);
-  const withFingers = [...leads].flatMap(lead => fingerGuesses(pitches, lead)).flatMap(improve);
-  const explanations = [...even, ...withFingers].sort(byChance);
-  return [...explanations, ...noteGuesses(pitches, explanations[0]).flatMap(improve)].sort(
-    byChance,
-  );
+  const leads = new Set([found[0], found.sort(byLikelihood)[0]]);
+  yield* improve([...leads].flatMap(lead => fingerGuesses(pitches, lead)));
+  yield* improve(noteGuesses(pitches, found.sort(byLikelihood)[0]));
+  return found.sort(byLikelihood);
 }
 
 function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
@@ -75,7 +85,7 @@ function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
     differing.forEach((count, midi) => {
       const isNearest = Math.abs(sumsCents[midi] / counts[midi] - tuningCents) < 50;
       const least = DISPUTE_LOG_ODDS[isNearest ? 'nearest' : 'renamed'];
-      if (2 * count > counts[midi] && best.logChance - rival.logChance < least) {
+      if (2 * count > counts[midi] && best.logLikelihood - rival.logLikelihood < least) {
         disputed.add(midi);
       }
     });
@@ -84,53 +94,56 @@ function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
 }
 
 /** Infers the keys, the violin's tuning and the hand's habits together. docs/advice.md has the model. */
-export function meaningsOf(melody: Melody, chosenKey: Key | null): Meanings {
-  const {pitches} = melody;
+export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanings> {
+  const {length} = melody.pitches;
   const assumptions = assumptionsFor(chosenKey);
   const excerpts = excerptsOf(melody);
-  const explanations = search(excerpts, assumptions);
+  const explanations = yield* search(excerpts, assumptions);
   const [best] = explanations;
-  const explanation =
-    excerpts === melody
-      ? best
-      : explanationOf(
-          melody,
-          nearestNotes(pitches, midi => centreOf(best.hand, midi)),
-          assumptions,
-          FINAL_ROUNDS,
-          best.accidentalShare,
-        );
-
+  const {hand, accidentalShare} = best;
   const disputed = disputedNotes(explanations);
-  if (!chosenKey && pitches.length < LEAST_TELLING_NOTES) {
-    const midis = nearestNotes(pitches, () => 0);
-    const isSure = midis.map((midi, i) =>
-      Math.abs(pitches[i] - 100 * midi) < AMBIGUOUS_CENTS ? 1 : 0,
-    );
-    return {explanation, disputed, midis, isSure};
+  const isTelling = chosenKey !== null || length >= LEAST_TELLING_NOTES;
+  const [midis, isSure] = [new Uint8Array(length), new Uint8Array(length)];
+  const states: KeyState[] = [];
+
+  function namePart(from: number, to: number) {
+    const part = partOf(melody, from, to);
+    const explanation =
+      excerpts === melody
+        ? best
+        : explanationOf(
+            part,
+            nearestNotes(part.pitches, midi => centreOf(hand, midi)),
+            assumptions,
+            FINAL_ROUNDS,
+            accidentalShare,
+          );
+    part.pitches.forEach((pitch, i) => {
+      const midi = explanation.midis[i];
+      if (isTelling && explanation.certainties[i] >= SURE_PROBABILITY && !disputed.has(midi)) {
+        midis[from + i] = midi;
+        isSure[from + i] = 1;
+      } else {
+        const nearest = inRange(
+          Math.round((pitch - (isTelling ? explanation.hand.tuningCents : 0)) / 100),
+        );
+        midis[from + i] = nearest;
+        isSure[from + i] = !isTelling && Math.abs(pitch - 100 * nearest) < AMBIGUOUS_CENTS ? 1 : 0;
+      }
+    });
+    states.push(...explanation.keys.states);
   }
-  const isSure = explanation.midis.map((midi, i) =>
-    explanation.certainties[i] >= SURE_CHANCE && !disputed.has(midi) ? 1 : 0,
-  );
-  const midis = explanation.midis.map((midi, i) =>
-    isSure[i] ? midi : inRange(Math.round((pitches[i] - explanation.hand.tuningCents) / 100)),
-  );
-  return {explanation, disputed, midis, isSure};
-}
+  const partNotes = Math.ceil(length / Math.ceil(length / PART_NOTES));
+  for (let from = 0; from < length; from += partNotes) {
+    namePart(from, from + partNotes);
+    yield;
+  }
 
-const CLEAR_KEY = {logOdds: 2.5, notes: 12};
-
-/** The key that most of these notes are in, if no other is nearly as likely. */
-export function clearKeyOf({explanation}: Meanings, {breaks}: Melody, fromIndex = 0): Key | null {
-  const {midis, keys, accidentalShare} = explanation;
-  const states = keys.states.slice(fromIndex);
-  const counted = new Map<KeyState, number>();
-  states.forEach(one => counted.set(one, (counted.get(one) ?? 0) + 1));
-  const [state, count] = greatest(counted, ([, length]: [KeyState, number]) => length) ?? [];
-  const isClear =
-    state?.key &&
-    count !== undefined &&
-    count >= Math.max(CLEAR_KEY.notes, states.length / 2) &&
-    marginOf(state, keys, {midis, breaks}, accidentalShare) >= CLEAR_KEY.logOdds;
-  return isClear ? state.key : null;
+  const keys = chosenKey ? [] : keysOnPath(states, {midis, breaks: melody.breaks}, accidentalShare);
+  const spelling = new Set(
+    chosenKey ? assumptions.states : keys.flatMap(one => (one.isSpelled ? one.state : [])),
+  );
+  const key =
+    chosenKey ?? (keys[0]?.isClear && 2 * keys[0].count >= length ? keys[0].state.key : null);
+  return {midis, isSure, states, spelling, key, hand, accidentalShare, disputed};
 }

@@ -1,6 +1,7 @@
 import {range} from 'd3-array';
 import type {HeardNote} from '../../pitch';
-import {follows, tuningRunsOf} from './phrases';
+import {eachInSteps, type Steps} from '../steps';
+import {follows, tuningStrokesOf} from './phrases';
 
 /** Notes as bare pitches, in typed arrays, since the search goes over them many times. */
 export interface Melody {
@@ -15,19 +16,23 @@ export interface Melody {
 /** A note further from an open string may be its neighbour under a wrong finger. */
 const PLAINLY_OPEN_CENTS = 30;
 
-export function melodyOf(heard: readonly HeardNote[]): Melody {
+export function* melodyOf(heard: readonly HeardNote[]): Steps<Melody> {
   const pitches = new Float64Array(heard.length);
   const breaks = new Uint8Array(heard.length + 1).fill(1);
-  for (let i = 0; i < heard.length; i++) {
-    pitches[i] = 100 * heard[i].midi + heard[i].cents;
-    breaks[i] = i > 0 && follows(heard[i], heard[i - 1]) ? 0 : 1;
-  }
-  const plainMidis = heard.map(({midi, cents}) =>
-    Math.abs(cents) < PLAINLY_OPEN_CENTS ? midi : 0,
-  );
-  const isPinned = tuningRunsOf(heard, plainMidis);
-  return {pitches, breaks, isPinned};
+  const plainMidis = new Uint8Array(heard.length);
+  yield* eachInSteps(heard, (note, i) => {
+    pitches[i] = 100 * note.midi + note.cents;
+    breaks[i] = i > 0 && follows(note, heard[i - 1]) ? 0 : 1;
+    plainMidis[i] = Math.abs(note.cents) < PLAINLY_OPEN_CENTS ? note.midi : 0;
+  });
+  return {pitches, breaks, isPinned: tuningStrokesOf(heard, plainMidis)};
 }
+
+export const partOf = ({pitches, breaks, isPinned}: Melody, from: number, to: number): Melody => ({
+  pitches: pitches.subarray(from, to),
+  breaks: breaks.slice(from, to + 1).fill(1, -1),
+  isPinned: isPinned.subarray(from, to),
+});
 
 const EXCERPT_NOTES = 24;
 const EXCERPTS = 8;

@@ -1,31 +1,40 @@
-import type {HeardNote} from '../../pitch';
+import {sum} from 'd3-array';
+import {OPEN_STRING_MIDIS, type HeardNote} from '../../pitch';
 import {isOpenString} from '../music/fingerboard';
 
 /** After a longer silence the hand starts afresh. */
 const PHRASE_GAP_MS = 1500;
 
-/** A melody seldom stays on open strings for so many notes, or so long. */
-const TUNING_NOTES = 4;
-const TUNING_MS = 4000;
-
 export const follows = (note: HeardNote, before: HeardNote): boolean =>
   note.startMs - before.startMs - before.durationMs <= PHRASE_GAP_MS;
 
-/** 1 for each note in a run of open strings alone, as when the player tunes. */
-export function tuningRunsOf(heard: readonly HeardNote[], midis: ArrayLike<number>): Uint8Array {
-  const isTuning = new Uint8Array(heard.length);
-  let from = 0;
-  let openMs = 0;
-  for (let i = 0; i <= heard.length; i++) {
-    if (i < heard.length && isOpenString(midis[i])) {
-      openMs += heard[i].durationMs;
-      continue;
+/** Music has runs of D, A and E too, perhaps stopped, but seldom so long and so slow. */
+const TUNING_MS = {run: 4000, stroke: 600};
+
+/**
+ * 1 for each stroke of tuning: open strings alone, as phrases of their own or in long bows on
+ * several strings, or all four in a row.
+ */
+export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array): Uint8Array {
+  const {length} = heard;
+  const isTuning = new Uint8Array(length);
+  const beginsPhrase = (i: number) => i === 0 || i === length || !follows(heard[i], heard[i - 1]);
+  function soundsLikeTuning(from: number, to: number) {
+    const ms = sum(heard.slice(from, to), note => note.durationMs);
+    const isSlow = ms >= Math.max(TUNING_MS.run, (to - from) * TUNING_MS.stroke);
+    return new Set(midis.subarray(from, to)).size >= (isSlow ? 2 : OPEN_STRING_MIDIS.length);
+  }
+  for (let from = 0, to = 1; from < length; from = to++) {
+    if (isOpenString(midis[from])) {
+      while (isOpenString(midis[to]) && !beginsPhrase(to)) {
+        to += 1;
+      }
+      // One note between rests may be a stopped long tone, unless more open strings stand beside it.
+      const isAlone = to - from === 1 && !isOpenString(midis[from - 1]) && !isOpenString(midis[to]);
+      if (!isAlone && ((beginsPhrase(from) && beginsPhrase(to)) || soundsLikeTuning(from, to))) {
+        isTuning.fill(1, from, to);
+      }
     }
-    if (i - from >= TUNING_NOTES || openMs >= TUNING_MS) {
-      isTuning.fill(1, from, i);
-    }
-    from = i + 1;
-    openMs = 0;
   }
   return isTuning;
 }

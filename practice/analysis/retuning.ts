@@ -1,85 +1,94 @@
-import {mean} from 'd3-array';
-import {OPEN_STRING_MIDIS} from '../../pitch';
-import {stringOf} from '../music/fingerboard';
-import {middleOf, nearerZero} from './level';
+import {mean, sum} from 'd3-array';
+import {centralF} from 'jstat';
+import {LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
+import {isOpenString, stringOf} from '../music/fingerboard';
+import {nearerZero} from '../statistics/clamp';
+import type {Steps} from '../steps';
+import {pooledScatter, sampleOf, USUAL_SCATTER_CENTS, type Sample} from './samples';
+import type {MeantNote} from './types';
 
-/** The meant notes, and how far each lay from its target at the session's A. */
-export interface Offsets {
-  midis: Uint8Array;
-  cents: Float64Array;
-  isSure: Uint8Array;
-  isTuning: Uint8Array;
-}
-
-/** While a peg is turned, only the last strokes tell where it was left. */
-export const SETTLED_STROKES = 2;
-
-/** A string is compared over so many notes on each side of a run of tuning. */
+/** A peg that moves a string by less was not turned. */
+const LEAST_TURN_CENTS = 10;
+/** A string is compared over so many notes on each side of the tuning. */
 const NEARBY_NOTES = 120;
-const LEAST_CHANGE = {cents: 10, spreads: 2.5, notes: 2};
+const STEADIER_P_VALUE = 0.002;
 
-/** The cents of the notes from `from` up to `to` that `counts`. */
-function centsWhere(
-  {cents, midis, isSure}: Offsets,
-  from: number,
-  to: number,
-  counts: (midi: number, i: number) => boolean,
-) {
-  const found: number[] = [];
-  for (let i = Math.max(0, from); i < Math.min(cents.length, to); i++) {
-    if (isSure[i] && counts(midis[i], i)) {
-      found.push(cents[i]);
-    }
-  }
-  return found;
-}
+/** While a peg is turned, only the strokes like the last one tell where it was left. */
+const settled = (strokes: readonly number[]) =>
+  strokes.filter(cents => Math.abs(cents - strokes[strokes.length - 1]) < LEAST_TURN_CENTS / 2);
 
-/** How far the run from `from` up to `to` moved the string, and with it the notes stopped on it. */
-function changeOf(offsets: Offsets, open: number, from: number, to: number) {
-  const around = (counts: (midi: number, i: number) => boolean) => [
-    centsWhere(offsets, from - NEARBY_NOTES, from, counts),
-    centsWhere(offsets, to, to + NEARBY_NOTES, counts),
-  ];
-  const [before, inMusic] = around((midi, i) => midi === open && !offsets.isTuning[i]);
-  const inRun = centsWhere(offsets, from, to, midi => midi === open);
-  const after = [...inRun.slice(-SETTLED_STROKES), ...inMusic];
-  if (inRun.length === 0 || Math.min(before.length, after.length) < LEAST_CHANGE.notes) {
-    return null;
-  }
-  const [old, now] = [before, after].map(middleOf);
-  const openCents = now.cents - old.cents;
-  const least = LEAST_CHANGE.spreads * Math.max(old.spreadCents, now.spreadCents);
-  if (Math.abs(openCents) < Math.max(LEAST_CHANGE.cents, least)) {
-    return null;
-  }
-  // Fingers that made up for the old tuning did not move with the peg.
-  const [stoppedBefore, stoppedAfter] = around(midi => midi !== open && stringOf(midi) === open);
-  const moved = (mean(stoppedAfter) ?? NaN) - (mean(stoppedBefore) ?? NaN);
-  return {
-    open,
-    openCents,
-    stoppedCents: Number.isNaN(moved) ? openCents : nearerZero(moved, openCents),
-  };
+/** Notes that are far steadier than the stopped ones around them were open strings (Fisher's F). */
+function wereOpen(samples: readonly Sample[], centsByMidi: readonly number[][]) {
+  const stopped = centsByMidi.filter((_, midi) => !isOpenString(midi)).map(sampleOf);
+  const [freedom, stoppedFreedom] = [samples, stopped].map(some => sum(some, one => one.count - 1));
+  const ratio = pooledScatter(stopped, 0) / pooledScatter(samples, USUAL_SCATTER_CENTS.open);
+  return (
+    ratio > 2 && freedom > 0 && centralF.sf(ratio ** 2, stoppedFreedom, freedom) < STEADIER_P_VALUE
+  );
 }
 
 /**
- * Moves the notes from before each retuning to where they would lie on the violin as it was left,
- * so that one tuning describes the session. Gives the first note after the last retuning, or 0.
+ * Moves the `offsets` from before each turn of a peg to where they would lie on the violin as it
+ * was left, so that one fit describes the session. Gives the time of the last turn, and by MIDI
+ * number the strokes with which each string was last tuned.
  */
-export function undoRetunings(offsets: Offsets): number {
-  const {midis, cents, isTuning} = offsets;
-  let latest = 0;
-  for (let from = isTuning.indexOf(1); from >= 0;) {
-    const end = isTuning.indexOf(0, from);
-    const to = end < 0 ? isTuning.length : end;
-    const changes = OPEN_STRING_MIDIS.flatMap(open => changeOf(offsets, open, from, to) ?? []);
-    for (const {open, openCents, stoppedCents} of changes) {
-      for (let i = 0; i < from; i++) {
-        cents[i] += midis[i] === open ? openCents : stringOf(midis[i]) === open ? stoppedCents : 0;
+export function* undoRetunings(
+  notes: readonly MeantNote[],
+  offsets: Float64Array,
+): Steps<{retunedAtMs: number | null; strokes: number[][]}> {
+  function centsByMidi(from: number, to: number, isTuning: boolean) {
+    const found: number[][] = [];
+    for (let i = Math.max(0, from); i < Math.min(notes.length, to); i++) {
+      if (notes[i].isTuning === isTuning) {
+        (found[notes[i].midi] ??= []).push(offsets[i]);
       }
-      latest = from;
     }
-    from = isTuning.indexOf(1, to);
+    return found;
   }
-  return latest;
+  const strokes: number[][] = [];
+
+  function undoTurns(from: number, to: number): boolean {
+    const run = centsByMidi(from, to, true);
+    const before = centsByMidi(from - NEARBY_NOTES, from, false);
+    const moved = OPEN_STRING_MIDIS.filter(string => run[string]).flatMap(string => {
+      const earlierStrokes = [...(strokes[string] ?? []), run[string][0]];
+      strokes[string] = settled(run[string]);
+      const inMusic = before[string]?.length > 1 ? sampleOf(before[string]) : null;
+      const oldCents = inMusic?.cents ?? run[string][0];
+      const cents = sampleOf(strokes[string]).cents - oldCents;
+      const isProven =
+        (string === LOWEST_MIDI && (inMusic?.scatterCents ?? 0) < Math.abs(cents) / 3) ||
+        earlierStrokes.some(stroke => Math.abs(stroke - oldCents) < Math.abs(cents) / 3);
+      return Math.abs(cents) < LEAST_TURN_CENTS ? [] : {string, cents, inMusic, isProven};
+    });
+    const unproven = moved.flatMap(({inMusic, isProven}) => (isProven ? [] : (inMusic ?? [])));
+    const turned = moved.filter(({isProven}) => isProven || wereOpen(unproven, before));
+    for (const {string, cents} of turned) {
+      const isStoppedOnIt = (midi: number) => midi !== string && stringOf(midi) === string;
+      const [old, now] = [before, centsByMidi(to, to + NEARBY_NOTES, false)].map(side =>
+        mean(side.filter((_, midi) => isStoppedOnIt(midi)).flat()),
+      );
+      // Fingers that made up for the old tuning did not move with the peg.
+      const carried = old === undefined || now === undefined ? cents : nearerZero(now - old, cents);
+      const shifts = Array.from({length: 128}, (_, midi) =>
+        midi === string ? cents : isStoppedOnIt(midi) ? carried : 0,
+      );
+      for (let i = 0; i < from; i++) {
+        offsets[i] += shifts[notes[i].midi];
+      }
+    }
+    return turned.length > 0 && before.length > 0;
+  }
+
+  let retunedAtMs: number | null = null;
+  for (let from = 0, to = 1; from < notes.length; from = to++) {
+    if (notes[from].isTuning) {
+      while (notes[to]?.isTuning) {
+        to += 1;
+      }
+      retunedAtMs = undoTurns(from, to) ? notes[from].heard.startMs : retunedAtMs;
+      yield;
+    }
+  }
+  return {retunedAtMs, strokes};
 }

@@ -1,13 +1,6 @@
 import {greatest, rollups, sum} from 'd3-array';
-import {FINGERS, fingerOf, isOpenString, type Finger} from '../music/fingerboard';
-import {
-  addTotals,
-  countNote,
-  NO_TOTALS,
-  roundSums,
-  sumTotals,
-  type Totals,
-} from '../statistics/noteTotals';
+import {isOpenString} from '../music/fingerboard';
+import {addTotals, countNote, NO_TOTALS, roundSums, sumTotals} from '../statistics/noteTotals';
 import type {MeantTotals, MeantNote} from './types';
 
 /** A pitch has two usual names, twelve fifths apart. This keeps their rows apart too. */
@@ -52,10 +45,3 @@ export const mergeRows = (tables: readonly (readonly MeantTotals[])[]): MeantTot
 
 export const fingeredRows = (rows: readonly MeantTotals[]): MeantTotals[] =>
   rows.filter(({midi}) => !isOpenString(midi));
-
-/** It holds only for playing in first position. */
-export const totalsByFinger = (rows: readonly MeantTotals[]): (Totals & {finger: Finger})[] =>
-  FINGERS.map(finger => ({
-    finger,
-    ...sumTotals(rows.filter(({midi, spelled}) => fingerOf(midi, spelled) === finger)),
-  }));

@@ -1,4 +1,4 @@
-import {greatest, sum} from 'd3-array';
+import {greatest} from 'd3-array';
 import type {OpenString, Analysis, Tuning} from './types';
 
 export type TuningOffer =
@@ -17,9 +17,6 @@ const AGREEING_CENTS = 10;
 /** Less is not worth stopping for. */
 const RETUNE_CENTS = 12;
 
-/** Fewer may all have been stopped notes. */
-const LEAST_OPEN_NOTES = 4;
-
 const isUsual = (hz: number) =>
   Math.round(hz) >= USUAL_A4_HZ.min && Math.round(hz) <= USUAL_A4_HZ.max;
 
@@ -29,16 +26,19 @@ export function usualA4Of({a4Hz, differs, strings}: Tuning): number | null {
   return differs && agree && isUsual(a4Hz) ? Math.round(a4Hz) : null;
 }
 
-export function tuningOfferOf({tuning, notes}: Analysis): TuningOffer | null {
+export function tuningOfferOf({tuning, notes, referenceCents}: Analysis): TuningOffer | null {
   const {strings, cents, differs} = tuning;
-  const wereOpen =
-    notes.some(note => note.isTuning) || sum(strings, string => string.count) >= LEAST_OPEN_NOTES;
-  if (strings.length < 2 || !wereOpen) {
+  if (strings.length < 2 || tuning.source !== 'strings') {
     return null;
   }
   const fromOthers = (string: OpenString) => string.cents - (differs ? 0 : cents);
+  // Its peg may have been turned since, with a stroke too few for the fit to tell.
+  function isStillOff(string: OpenString) {
+    const [last] = notes.filter(({midi}) => midi === string.midi).slice(-1);
+    return (last.cents + referenceCents - cents) / fromOthers(string) > 1 / 2;
+  }
   const off = strings.filter(
-    string => string.isOff && Math.abs(fromOthers(string)) >= RETUNE_CENTS,
+    string => string.isOff && Math.abs(fromOthers(string)) >= RETUNE_CENTS && isStillOff(string),
   );
   const worst = greatest(off, (string: OpenString) => Math.abs(string.cents));
   const a4Hz = usualA4Of(tuning);

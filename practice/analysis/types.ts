@@ -1,6 +1,8 @@
 import type {HeardNote} from '../../pitch';
 import type {Key, Spelled} from '../music/key';
 import type {NoteTotals, Totals} from '../statistics/noteTotals';
+import type {Estimate} from '../statistics/RobustFit';
+import type {Fit} from './fit';
 import type {Temperament} from '../music/temperament';
 
 /** What a session was played under. */
@@ -12,23 +14,19 @@ export interface Conditions {
   key: Key | null;
 }
 
-/** A term of the fit. */
-export interface Estimate {
-  cents: number;
-  standardError: number;
-}
+export type {Estimate};
 
 /** A note as the player meant it. */
 export interface MeantNote {
   heard: HeardNote;
   midi: number;
-  /** Null where no key is known. */
+  /** Null where no key is clear. */
   spelled: Spelled | null;
   /** From the meant note's target, counted from the analysis's reference. It may pass ±50. */
   cents: number;
   /** Where the finger came down, counted in the same way. Null if that was not measured. */
   landedCents: number | null;
-  /** What is left of `cents` for the finger to answer for, once a string that is off and high leading notes are allowed for. */
+  /** What the left hand answers for: the offset without the tuning, the string and the style. No setting moves it. */
   fingerCents: number;
   /** False if a neighbour may have been meant. It then keeps the nearest name, and has no direction. */
   isSure: boolean;
@@ -55,7 +53,7 @@ export interface OpenString {
 
 /** How the violin itself was tuned. */
 export interface Tuning {
-  /** `notes`: no open string was heard, so it may be the hand. `setting`: too little was played to tell. */
+  /** `notes`: no string was surely heard open, so it may be the hand. `setting`: too little was played to tell. */
   source: 'strings' | 'notes' | 'setting';
   /** From the session's A. */
   cents: number;
@@ -82,11 +80,7 @@ export interface Analysis {
   referenceCents: number;
   /** Fingers can be named only then. */
   inFirstPosition: boolean;
-  /**
-   * By MIDI number, how far pure fifths move each note. Empty unless the fingers clearly follow them
-   * in a session that is scored in equal temperament.
-   */
-  styleCents: readonly number[];
+  fit: Fit;
   /** One for each heard note, in order. */
   notes: MeantNote[];
   /** The notes as the session's own figures count them: by nearest name, from the temperament's targets. */

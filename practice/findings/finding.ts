@@ -23,26 +23,33 @@ interface Mistuning extends OffBy {
   suggestedA4Hz: number | null;
 }
 
-interface Allowing {
-  /** The cents are counted from the violin's own tuning, and not from the session's A. */
-  allowsForTuning: boolean;
+interface Spacing {
+  /** The finger a semitone away, on the side to which this one must move. */
+  touches: Finger | null;
 }
 
-type Observation =
+interface OfNotes extends OffBy {
+  notes: SpelledNote[];
+  count: number;
+}
+
+type FitFinding =
   /** Everything is off by one amount. With no open string heard, it may be the hand. */
   | ({kind: 'tuningOffset'; heardStrings: boolean} & Mistuning)
   /** The strings are off, and the fingers don't simply go with them. */
   | ({kind: 'openStrings'} & Mistuning)
-  | ({kind: 'openString'} & OfNote & OffBy & Allowing)
+  | ({kind: 'openString'} & OfNote & OffBy)
   | {kind: 'retuned'; retunedAtMs: number}
   /** Most notes lie about halfway between two semitones. */
   | {kind: 'tuningUnclear'}
   | {kind: 'pythagorean'}
   /** The fingered notes are all off by one amount, which the open strings don't share. */
-  | ({kind: 'handPosition'} & OffBy & Allowing)
+  | ({kind: 'handPosition'; inFirstPosition: boolean} & OffBy)
   /** One finger is off on several notes, in first position. */
-  | ({kind: 'finger'; finger: Finger; notes: SpelledNote[]; count: number} & OffBy)
-  | ({kind: 'biasedNote'; finger: Finger | null} & OfNote & OffBy & Allowing)
+  | ({kind: 'finger'; finger: Finger} & OfNotes & Spacing)
+  /** The notes from one open string up to the next are off. If that was not heard, it may be the peg. */
+  | ({kind: 'notesOnString'; string: number; heardString: boolean} & OfNotes)
+  | ({kind: 'biasedNote'; finger: Finger | null} & OfNote & OffBy & Spacing)
   | ({kind: 'scatteredNote'; spreadCents: number; usualSpreadCents: number} & OfNote)
   /** The note often lies about halfway to a neighbour. */
   | ({kind: 'betweenNotes'} & OfNote)
@@ -55,12 +62,15 @@ type Observation =
 
 export type Finding =
   | PlaceFinding
-  | (Observation & {
+  | (FitFinding & {
       /** The squared cents of error that it accounts for, over all its notes. */
       cost: number;
     });
 
 const MAX_FINDINGS = 3;
+
+/** No habit of one note is read from fewer placings than this. */
+export const LEAST_PLACINGS = 5;
 
 /** The other findings, and the table, are counted from these, and can't be read without them. */
 const REFERENCE_KINDS: readonly Finding['kind'][] = [
@@ -77,7 +87,7 @@ export const byCost = (a: Finding, b: Finding): number => b.cost - a.cost;
 
 /** The notes that a finding names. */
 export function midisOf(finding: Finding): number[] {
-  if (finding.kind === 'finger') {
+  if ('notes' in finding) {
     return finding.notes.map(note => note.midi);
   }
   return finding.kind === 'place' ? finding.midis : 'midi' in finding ? [finding.midi] : [];
@@ -94,13 +104,16 @@ export function oneForEachNote(findings: readonly Finding[]): Finding[] {
   });
 }
 
-/** The three findings to show, costliest first. The costliest fault always has a place. */
+/** A violin at an A that people tune to needs no advice, only a setting. */
+export const isOrdinaryTuning = (finding: Finding): boolean =>
+  'suggestedA4Hz' in finding && finding.suggestedA4Hz !== null;
+
+/** Three pieces of advice, costliest first, and an ordinary tuning. The costliest fault always has a place. */
 export function shortlist(findings: readonly Finding[]): Finding[] {
-  const [worst, ...faults] = findings.filter(finding => !isReference(finding)).sort(byCost);
-  return [worst ?? [], findings.filter(isReference).sort(byCost), faults]
-    .flat()
-    .slice(0, MAX_FINDINGS)
-    .sort(byCost);
+  const advice = findings.filter(finding => !isOrdinaryTuning(finding)).sort(byCost);
+  const [worst, ...faults] = advice.filter(finding => !isReference(finding));
+  const chosen = [worst ?? [], advice.filter(isReference), faults].flat().slice(0, MAX_FINDINGS);
+  return [...chosen, ...findings.filter(isOrdinaryTuning)].sort(byCost);
 }
 
 /** What the finding asks the player to work on, if a later session can show that it was mended. */

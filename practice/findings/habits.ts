@@ -1,47 +1,57 @@
-import {isOpenString} from '../music/fingerboard';
-import {meanCents} from '../statistics/noteTotals';
-import {carriedCents} from '../analysis/allowances';
+import {groups, sum} from 'd3-array';
 import type {Digest} from '../analysis/digest';
-import {levelsOf} from '../analysis/noteLevels';
+import {fitTerms} from '../analysis/model';
 import {mergeRows} from '../analysis/rows';
-import {styleCentsOf} from '../analysis/style';
+import {pooled} from '../analysis/storedTerms';
+import {stoppingFingerOf} from '../music/fingerboard';
+import {spreadCents} from '../statistics/noteTotals';
+import type {Estimate} from '../statistics/RobustFit';
+import {finish} from '../steps';
 import {oneForEachNote, shortlist, type Finding} from './finding';
-import {estimatesOf} from './noteEstimates';
-import {noteFaultsOf, styleFindings} from './noteFaults';
-import {samplesOfTotals} from './noteSamples';
+import {handFindings, leanFindings, scatterFindings} from './noteFindings';
 import {tableOf} from './shownTable';
-import {LEAST_CENTS} from './thresholds';
 
 /** Playing is in first position when this share of its sessions was. */
 const FIRST_POSITION_SHARE = 0.8;
+/** However many notes show it, a term differs by about this from day to day. */
+const DAY_TO_DAY_CENTS = 2;
+
+const overDays = (estimates: readonly Estimate[]) =>
+  pooled(
+    estimates.map(({cents, standardError}) => ({
+      cents,
+      standardError: Math.hypot(standardError, DAY_TO_DAY_CENTS),
+    })),
+  );
 
 /**
- * The habits of the fingers over many sessions, which agree with the table of their merged rows at
- * that tolerance. Nothing is said of the pegs, since those have been turned since.
+ * The habits of the left hand over many sessions: the same fit, on their stored terms. They agree
+ * with the table of the merged rows at that tolerance. The pegs have been turned since.
  */
 export function habitsOf(digests: readonly Digest[], toleranceCents: number): Finding[] {
-  const rows = mergeRows(digests.map(digest => digest.rows));
+  const table = tableOf(mergeRows(digests.map(digest => digest.rows)), toleranceCents);
   const inFirstPosition =
-    digests.filter(digest => digest.inFirstPosition).length >=
-    FIRST_POSITION_SHARE * digests.length;
-  const levels = levelsOf(rows);
-  const styleCents = styleCentsOf(levels);
-  const offStrings = levels.filter(
-    ({midi, cents}) => isOpenString(midi) && Math.abs(cents) >= LEAST_CENTS.finger,
-  );
-  const carried = carriedCents(levels, offStrings);
-  const samples = samplesOfTotals(
-    rows,
-    row => meanCents(row) - (styleCents[row.midi] ?? 0) - (carried[row.midi] ?? 0),
-  );
-  const {ofHand, ofNotes} = noteFaultsOf(estimatesOf(samples.notes), {
-    table: tableOf(rows, toleranceCents),
-    inFirstPosition,
-    allowsForTuning: false,
-    stringCents: 0,
-    stringsAreOff: true,
-    dependence: samples.dependence,
-  });
-  const faults = oneForEachNote([...ofHand, ...ofNotes]);
-  return shortlist([...faults, ...styleFindings(styleCents, faults)]);
+    sum(digests, digest => Number(digest.inFirstPosition)) >= FIRST_POSITION_SHARE * digests.length;
+  const ofNotes = digests.flatMap(({terms}) => terms.filter(term => term.kind === 'note'));
+  const stopped = groups(ofNotes, term => term.midi)
+    .map(([midi, days]) => {
+      const row = table.rowOf(midi);
+      return {
+        midi,
+        count: row.count,
+        scatterCents: spreadCents(row),
+        finger: inFirstPosition ? stoppingFingerOf(midi, row.spelled) : null,
+        pureFifthsCents: 0,
+        ...overDays(days),
+      };
+    })
+    .sort((a, b) => a.midi - b.midi);
+  const hands = digests.flatMap(({hand}) => hand ?? []);
+  return shortlist([
+    ...(hands.length > 0 ? handFindings(overDays(hands), {stopped, inFirstPosition}, table) : []),
+    ...oneForEachNote([
+      ...leanFindings(finish(fitTerms([], stopped)), table),
+      ...scatterFindings(stopped, table),
+    ]),
+  ]);
 }

@@ -1,79 +1,64 @@
 import {max, sum} from 'd3-array';
-import {stringOf} from '../music/fingerboard';
-import {meanCents} from '../statistics/noteTotals';
 import {usualA4Of} from '../analysis/tuningOffer';
 import type {Analysis} from '../analysis/types';
+import {stringOf} from '../music/fingerboard';
 import type {Finding} from './finding';
+import {handFindings} from './noteFindings';
 import type {Table} from './shownTable';
-import {LEAST_CENTS} from './thresholds';
 
-/** Beside a fault of the hand, a violin this near the session's A is not worth a sentence. */
-const SLIGHT_CENTS = 8;
 /** Once the whole violin is to be retuned, a string is singled out only if it is this far from the rest. */
 const APART_FROM_MISTUNED_CENTS = 15;
 
-const blamesFingers = ({kind}: Finding) => kind === 'handPosition' || kind === 'finger';
-
-/** A drift, or a hand that is flat coming down, moves the notes that the strings are read from by up to its own size. */
-const tiltCents = (faults: readonly Finding[]) =>
+/** A drift, or a hand that is flat coming down, moves the mean of all notes by a little over half its size. */
+const slopeCents = (faults: readonly Finding[]) =>
   max(faults, fault =>
-    fault.kind === 'drift' || fault.kind === 'descending' ? Math.abs(fault.cents) : 0,
+    fault.kind === 'drift' || fault.kind === 'descending' ? 0.65 * Math.abs(fault.cents) : 0,
   ) ?? 0;
 
-function violinFindings(analysis: Analysis, faults: readonly Finding[]): Finding[] {
-  const {tuning, notes, fingered} = analysis;
-  const {cents} = tuning;
-  const isExplained =
-    Math.abs(cents) < (faults.some(blamesFingers) ? SLIGHT_CENTS : 0) ||
-    Math.abs(cents) < Math.min(tiltCents(faults), APART_FROM_MISTUNED_CENTS);
-  if (!tuning.differs || isExplained) {
-    return [];
-  }
-  const mistuning = {cents, suggestedA4Hz: usualA4Of(tuning), cost: notes.length * cents ** 2};
-  const heardStrings = tuning.source === 'strings';
-  const fingersGoAlong =
-    fingered.count > 0 &&
-    Math.abs(meanCents(fingered)) < LEAST_CENTS.note &&
-    !faults.some(blamesFingers) &&
-    !tuning.strings.some(string => string.isOff);
-  return [
-    heardStrings && !fingersGoAlong
-      ? {kind: 'openStrings', ...mistuning}
-      : {kind: 'tuningOffset', heardStrings, ...mistuning},
-  ];
-}
-
-function stringFindings(
-  {tuning, rows, referenceCents}: Analysis,
-  faults: readonly Finding[],
-  table: Table,
-): Finding[] {
-  const least = Math.max(tiltCents(faults), tuning.differs ? APART_FROM_MISTUNED_CENTS : 0);
-  return tuning.strings
-    .filter(
-      ({midi, cents, isOff}) => isOff && Math.abs(cents) >= least && table.agrees(midi, cents),
-    )
-    .map(({midi, cents, count}) => ({
-      kind: 'openString',
-      midi,
-      spelled: null,
-      count,
-      cents,
-      allowsForTuning: referenceCents !== 0 || tuning.differs,
-      cost: cents ** 2 * sum(rows, row => (stringOf(row.midi) === midi ? row.count : 0)),
-    }));
-}
-
-/** What is to be said of the pegs, beside these `faults` of the fingers. */
-export function pegFindingsOf(
+/** What is to be said of the pegs and the whole hand, beside these other `faults`. */
+export function pegAndHandFindings(
   analysis: Analysis,
   faults: readonly Finding[],
   table: Table,
 ): Finding[] {
-  const {retunedAtMs} = analysis.tuning;
-  return [
-    ...violinFindings(analysis, faults),
-    ...stringFindings(analysis, faults, table),
-    ...(retunedAtMs === null ? [] : [{kind: 'retuned', retunedAtMs, cost: 0} as const]),
+  const {tuning, hand, notes, rows, referenceCents} = analysis;
+  const {cents, differs, retunedAtMs} = tuning;
+  const explainedCents = slopeCents(faults);
+  const findings = [
+    ...(hand && Math.abs(hand.cents) > explainedCents
+      ? handFindings(hand, analysis.fit, table)
+      : []),
+    ...tuning.strings
+      .filter(
+        string =>
+          string.isOff &&
+          Math.abs(string.cents) >= (differs ? APART_FROM_MISTUNED_CENTS : explainedCents),
+      )
+      .map((string): Finding => ({
+        kind: 'openString',
+        midi: string.midi,
+        spelled: null,
+        count: string.count,
+        cents: string.cents,
+        cost:
+          string.cents ** 2 *
+          sum(rows, row => (stringOf(row.midi) === string.midi ? row.count : 0)),
+      })),
   ];
+  if (differs && Math.abs(cents) > explainedCents) {
+    const mistuning = {cents, suggestedA4Hz: usualA4Of(tuning), cost: notes.length * cents ** 2};
+    const heardStrings = tuning.source === 'strings';
+    const fingersGoAlong =
+      hand !== null &&
+      referenceCents !== 0 &&
+      findings.length === 0 &&
+      2 * Math.abs(hand.cents) < Math.abs(cents) &&
+      faults.every(({kind}) => kind !== 'finger');
+    findings.push(
+      heardStrings && !fingersGoAlong
+        ? {kind: 'openStrings', ...mistuning}
+        : {kind: 'tuningOffset', heardStrings, ...mistuning},
+    );
+  }
+  return retunedAtMs === null ? findings : [...findings, {kind: 'retuned', retunedAtMs, cost: 0}];
 }

@@ -1,63 +1,46 @@
 import {sort, sum} from 'd3-array';
 import type {Analysis} from '../analysis/types';
 import type {Steps} from '../steps';
-import {approachesOf} from './approach';
-import {oneForEachNote, shortlist, type Finding} from './finding';
-import {wholeHand, type Circumstances} from './handFaults';
-import {hardContextsOf, widthAmong} from './hardContexts';
-import {estimatesOf} from './noteEstimates';
-import {fingeredOf, noteFaultsOf, styleFindings} from './noteFaults';
-import {samplesOfPlacings} from './noteSamples';
-import {pegFindingsOf} from './pegFindings';
+import {contextFindings} from './contexts';
+import {midisOf, oneForEachNote, shortlist, type Finding} from './finding';
+import {betweenFindings, leanFindings, scatterFindings} from './noteFindings';
+import {pegAndHandFindings} from './pegFindings';
 import {placeFindings, type PlaceFinding} from './placeFindings';
-import {placingsOf, type Placing} from './placings';
 import {tableOf, type Table} from './shownTable';
-import {LEAST_PLACINGS} from './thresholds';
-import {takeOutTilts} from './tilts';
-import {betweenNotesOf} from './unsteadyNotes';
 
 /** With this share of its fingered notes in tune, a session has no general weakness to work on. */
 const CLEAN_SHARE = 0.97;
 /** Fewer notes that all lie between two names may be one slide. */
 const LEAST_UNCLEAR_NOTES = 12;
 
-function circumstancesOf(analysis: Analysis, table: Table, dependence: number): Circumstances {
-  const {tuning, referenceCents, inFirstPosition} = analysis;
-  return {
-    table,
-    inFirstPosition,
-    allowsForTuning: referenceCents !== 0,
-    stringCents: tuning.cents - referenceCents,
-    stringsAreOff: tuning.differs || tuning.strings.some(string => string.isOff),
-    dependence,
-  };
+/** Less is no style. It is no fault either, so it needs less proof than one. */
+const PURE_FIFTHS = {leastStrength: 0.7, errors: 3};
+
+/** The terms as the session's temperament judges them: with pure fifths chosen, a weaker style is a fault. */
+function judgedTerms({fit, conditions}: Analysis) {
+  const lacking = conditions.temperament === 'equal' ? 0 : Math.max(0, 1 - fit.style.strength);
+  const notes = fit.notes.map(note => ({
+    ...note,
+    cents: note.cents - lacking * note.pureFifthsCents,
+  }));
+  return {...fit, notes};
 }
 
-/** Each step takes out what it explains, so that one cause gives one finding. */
-function faultsOf(placings: readonly Placing[], analysis: Analysis, table: Table) {
-  const directed = placings.filter(placing => placing.hasDirection);
-  const tilts = takeOutTilts(directed);
-  const samples = samplesOfPlacings(directed, () => 1);
-  const circumstances = circumstancesOf(analysis, table, samples.dependence);
-  const plainNotes = estimatesOf(samples.notes);
-  const {aim} = wholeHand(fingeredOf(plainNotes), circumstances);
-
-  const centres = new Float64Array(128);
-  plainNotes.forEach(({midi, cents}) => (centres[midi] = cents));
-  const hard = hardContextsOf(placings, ({playedCents, lateness}) =>
-    Math.abs(playedCents - aim.cents - tilts.driftAt(lateness)),
+/** "That is no fault" is left unsaid beside a note that is blamed for going the same way. */
+function styleFindings({fit, conditions}: Analysis, faults: readonly Finding[]): Finding[] {
+  const {strength, standardError} = fit.style;
+  const isClear =
+    strength >= Math.max(PURE_FIFTHS.leastStrength, PURE_FIFTHS.errors * standardError);
+  const isBlamed = faults.some(
+    fault =>
+      'cents' in fault &&
+      fit.notes.some(
+        note => midisOf(fault).includes(note.midi) && note.pureFifthsCents * fault.cents > 0,
+      ),
   );
-  const widthOf = widthAmong(directed, hard, ({midi, cents}) => cents - centres[midi]);
-  const notes = hard.length ? estimatesOf(samplesOfPlacings(directed, widthOf).notes) : plainNotes;
-  return {
-    ...noteFaultsOf(notes, circumstances),
-    general: [...tilts.findings, ...hard.map(({finding}) => finding)],
-    // These two explain a note better than its mean or its spread does.
-    ofContext: [
-      ...betweenNotesOf(placings, notes, table),
-      ...approachesOf(directed, fingeredOf(notes), aim.cents, table),
-    ],
-  };
+  return conditions.temperament === 'equal' && isClear && !isBlamed
+    ? [{kind: 'pythagorean', cost: 0}]
+    : [];
 }
 
 /** A place that is off to one side is left out if the table has its note off to the other. */
@@ -69,7 +52,12 @@ const placesOf = (analysis: Analysis, table: Table): PlaceFinding[] =>
 /** Elsewhere, a note that is at fault only in one place is off by less than this part of its miss there. */
 const ELSEWHERE_PART = 0.4;
 
-const RANKS: Partial<Record<Finding['kind'], number>> = {finger: 0, biasedNote: 4, landing: 5};
+const RANKS: Partial<Record<Finding['kind'], number>> = {
+  finger: 0,
+  notesOnString: 0,
+  biasedNote: 4,
+  landing: 5,
+};
 
 /** Of several findings on one note, the one that explains it best is kept. That is the lowest here. */
 function rankOf(finding: Finding, table: Table): number {
@@ -92,25 +80,19 @@ export function* findingsOf(analysis: Analysis): Steps<Finding[]> {
     return [{kind: 'tuningUnclear', cost: sum(rows, row => row.sumSquaredCents)}];
   }
   const table = tableOf(rows, conditions.toleranceCents, analysis);
-  const placings = placingsOf(notes.filter(note => !note.isTuning));
-  if (placings.length < LEAST_PLACINGS) {
-    return shortlist(pegFindingsOf(analysis, [], table));
-  }
-
-  const {ofHand, ofNotes, ofContext, general} = faultsOf(placings, analysis, table);
-  yield;
   const isClean = fingered.inTuneCount >= CLEAN_SHARE * fingered.count;
+  const ofContexts = yield* contextFindings(analysis, table);
   const candidates = [
-    ...ofHand,
-    ...(isClean ? [] : general),
-    ...ofContext,
-    ...ofNotes,
+    ...leanFindings(judgedTerms(analysis), table),
+    ...betweenFindings(rows),
+    ...ofContexts.filter(finding => !isClean || 'midi' in finding),
+    ...scatterFindings(analysis.fit.stopped, table),
     ...placesOf(analysis, table),
   ];
   const faults = oneForEachNote(sort(candidates, finding => rankOf(finding, table)));
   return shortlist([
     ...faults,
-    ...pegFindingsOf(analysis, faults, table),
-    ...styleFindings(analysis.styleCents, faults),
+    ...pegAndHandFindings(analysis, faults, table),
+    ...styleFindings(analysis, faults),
   ]);
 }

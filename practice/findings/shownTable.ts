@@ -11,8 +11,9 @@ import {
 /** What the player sees of each note beside the findings, which none of them may contradict. */
 export interface Table {
   rowOf(midi: number): MeantTotals;
+  nameOf(midi: number): Pick<MeantTotals, 'midi' | 'spelled'>;
   /** A note that Live always showed green is in tune, whatever it is counted from here. */
-  verdictOf(midi: number): NoteVerdict;
+  ratingOf(midi: number): NoteVerdict;
   /** It was in tune so often that there is nothing to practise. */
   isFine(midi: number): boolean;
   /** The row's mean, as it is shown. */
@@ -39,13 +40,14 @@ export function tableOf(
       missed[midi] = 1;
     }
   });
-  const verdictOf = (midi: number) =>
+  const ratingOf = (midi: number) =>
     missed[midi] ? verdictOfNote(rowsByMidi[midi], toleranceCents) : 'inTune';
   return {
     rowOf: midi => rowsByMidi[midi],
-    verdictOf,
+    nameOf: midi => ({midi, spelled: rowsByMidi[midi].spelled}),
+    ratingOf,
     isFine: midi => !missed[midi] || isMostlyInTune(rowsByMidi[midi]),
     centsOf: midi => roundedMeanCents(rowsByMidi[midi], toleranceCents),
-    agrees: (midi, cents) => verdictOf(midi) === (cents > 0 ? 'sharp' : 'flat'),
+    agrees: (midi, cents) => ratingOf(midi) === (cents > 0 ? 'sharp' : 'flat'),
   };
 }

@@ -1,3 +1,4 @@
+import {sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {spellFrom, stepOf, type Spelled} from './key';
 
@@ -18,6 +19,9 @@ export const isOpenString = (midi: number): boolean => IS_OPEN[midi];
 export const stringOf = (midi: number): number =>
   OPEN_STRING_MIDIS.reduce((below, open) => (open <= midi ? open : below));
 
+/** The same for a note that was stopped: a stopped D4 lies on the G string. */
+export const stoppedStringOf = (midi: number): number => stringOf(midi - 1);
+
 /**
  * The finger that stops the note in first position. Each has a letter, so G♯4 is a high third and
  * A♭4 a low fourth. Null for an open string, and above first position.
@@ -34,9 +38,14 @@ export function fingerOf(midi: number, spelled: Spelled | null = null): Finger |
   return FINGERS[Math.min(FINGERS.length, Math.max(1, place)) - 1];
 }
 
+/** The same for a note that was stopped, as the fourth finger stops D4, A4 and E5. */
+export const stoppingFingerOf = (midi: number, spelled: Spelled | null): Finger | null =>
+  isOpenString(midi) ? 4 : fingerOf(midi, spelled);
+
 /** An extension, a harmonic or a squeak now and then is no change of position. */
 const STRAY_SHARE = 0.03;
 
 /** The position is not heard, so playing that fits into the first is taken to be in it. */
-export const staysInFirstPosition = (midis: Uint8Array): boolean =>
-  midis.filter(midi => midi > TOP_OF_FIRST_POSITION_MIDI).length <= STRAY_SHARE * midis.length;
+export const staysInFirstPosition = (rows: readonly {midi: number; count: number}[]): boolean =>
+  sum(rows, ({midi, count}) => (midi > TOP_OF_FIRST_POSITION_MIDI ? count : 0)) <=
+  STRAY_SHARE * sum(rows, ({count}) => count);

@@ -1,3 +1,4 @@
+import {nearerZero} from '../statistics/clamp';
 import {spell, type Key, type Spelled} from './key';
 
 export const TEMPERAMENTS = ['equal', 'pythagorean'] as const;
@@ -35,4 +36,21 @@ export function pureIntervalCents(intervalCents: number): number | null {
   const semitones = Math.round(Math.abs(intervalCents) / 100);
   const ratio = PURE_RATIOS[semitones % 12];
   return ratio === undefined ? null : centsOfRatio(ratio) + 1200 * Math.floor(semitones / 12);
+}
+
+/** A natural harmonic at the fifth partial lies this far from its equal-tempered note. */
+export const FIFTH_PARTIAL_CENTS = centsOfRatio(5) - 2800;
+
+/** A double stop this near to pure was meant so. Equal thirds and sixths lie 14 to 16 cents away. */
+const MEANT_PURE_CENTS = 10;
+
+/** How much of a note's offset it needed to make its double stop pure, if that was pure. */
+export function pureIntervalPart(cents: number, partnerCents: number): number {
+  const size = Math.abs(partnerCents);
+  const pure = pureIntervalCents(size);
+  if (pure === null || Math.abs(size - pure) > MEANT_PURE_CENTS) {
+    return 0;
+  }
+  const widening = pure - 100 * Math.round(size / 100);
+  return nearerZero(cents, partnerCents < 0 ? widening : -widening);
 }

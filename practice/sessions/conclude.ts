@@ -3,7 +3,7 @@ import {findingsOf, subjectsOf, type Finding} from '../findings';
 import {landingsOf} from '../analysis/landings';
 import {toHundredths} from '../statistics/noteTotals';
 import {finish, type Steps} from '../steps';
-import {figuresOf} from '../analysis/figures';
+import {termsOf} from '../analysis/storedTerms';
 import {recounted, type Session} from './session';
 import {DIGEST_VERSION, type Digest} from '../analysis/digest';
 import {leapsOf} from '../analysis/leaps';
@@ -16,13 +16,7 @@ function digestOf(analysis: Analysis, findings: Finding[]): Digest {
     key: analysis.key,
     referenceCents: toHundredths(analysis.referenceCents),
     fingered: analysis.fingered,
-    hand: analysis.hand,
-    terms: figuresOf(analysis, analysis.notes).notes.map(row => ({
-      kind: 'note',
-      midi: row.midi,
-      cents: toHundredths(row.sumCents / row.count),
-      standardError: toHundredths(10 / Math.sqrt(row.count)),
-    })),
+    ...termsOf(analysis),
     rows: analysis.rows,
     inFirstPosition: analysis.inFirstPosition,
     leaps: leapsOf(analysis.notes, analysis.conditions.toleranceCents),

@@ -1,0 +1,184 @@
+import {LOWEST_MIDI} from '../../pitch';
+import {isOpenString, staysInFirstPosition, stoppingFingerOf} from '../music/fingerboard';
+import {pythagoreanCents} from '../music/temperament';
+import {eachInSteps, type Steps} from '../steps';
+import {fitTerms, type OpenMean, type StoppedMean, type Terms} from './model';
+import {placingsOf, type Placing} from './placings';
+import {undoRetunings} from './retuning';
+import {pooledScatter, sampleOf, USUAL_SCATTER_CENTS, type Sample} from './samples';
+import type {MeantNote} from './types';
+import {UNSTOPPED_NOTES, weighUnstopped} from './unstopped';
+
+/** The terms of a session, and what they were fitted to. */
+export interface Fit extends Terms {
+  placings: Placing[];
+  open: OpenMean[];
+  stopped: (StoppedMean & Sample & {isSurelyStopped: boolean})[];
+  /** Fingers can be named only then. */
+  inFirstPosition: boolean;
+  retunedAtMs: number | null;
+}
+
+/** The placings of one note name. */
+interface Name {
+  midi: number;
+  /** One of its notes, with a spelling if any has. */
+  note: MeantNote;
+  cents: number[];
+  pureFifthsCents: number;
+}
+
+/** Before any note is heard, in log odds. Harmonics are rare in first position. */
+const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicInFirstPosition: -5};
+/** From 20 to 1 on, a note counts as evidence of its string. */
+const SURELY_OPEN_LOG_ODDS = 3;
+/** Third position reaches no lower. */
+const C4_MIDI = 60;
+
+/** A double stop is tuned to its partner, and only a key tells a sharp from a flat. */
+export const pureFifthsCentsOf = ({midi, spelled, heard}: MeantNote): number =>
+  spelled === null || heard.partnerCents !== undefined ? 0 : pythagoreanCents(midi, spelled);
+
+function* namesOf(placings: readonly Placing[]): Steps<Name[]> {
+  const names: Name[] = [];
+  yield* eachInSteps(placings, ({note, midi, cents}) => {
+    const name = (names[midi] ??= {midi, note, cents: [], pureFifthsCents: 0});
+    name.note = note.spelled === null ? name.note : note;
+    name.pureFifthsCents +=
+      (pureFifthsCentsOf(note) - name.pureFifthsCents) / name.cents.push(cents);
+  });
+  return names.filter(Boolean);
+}
+
+/** Neighbouring notes err together when the hand wanders, and a mean is so many times less certain. */
+function* dependenceOf(placings: readonly Placing[], samples: readonly Sample[]): Steps<number> {
+  let [last, products, squares] = [0, 0, 1];
+  yield* eachInSteps(placings, ({midi, cents}) => {
+    const residual = cents - samples[midi].cents;
+    products += residual * last;
+    squares += residual * residual;
+    last = residual;
+  });
+  return 1 + Math.max(0, (2 * products) / squares);
+}
+
+/**
+ * Fits the terms to the notes' `offsets`, and sets each note's `isOpen`. A first fit supposes that
+ * every D4, A4 and E5 was open. Each is then judged by the rest, and the fit is made again.
+ */
+export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): Steps<Fit> {
+  const {retunedAtMs, strokes} = yield* undoRetunings(notes, offsets);
+  const placings = yield* placingsOf(notes, offsets);
+  const sure = placings.filter(({note}) => note.isSure);
+  // If most names are in doubt, it is by one semitone for all, and they still show the tuning.
+  const telling = 2 * sure.length < placings.length ? placings : sure;
+  const names = yield* namesOf(telling);
+  const samples: Sample[] = [];
+  for (const {midi, cents} of names) {
+    samples[midi] = sampleOf(cents);
+    yield;
+  }
+  const dependence = yield* dependenceOf(telling, samples);
+  const scatter = {
+    open: pooledScatter(
+      samples.filter((_, midi) => midi === LOWEST_MIDI),
+      USUAL_SCATTER_CENTS.open,
+    ),
+    stopped: pooledScatter(
+      samples.filter((_, midi) => !isOpenString(midi)),
+      USUAL_SCATTER_CENTS.stopped,
+    ),
+  };
+  const staysLow = staysInFirstPosition(
+    names.map(({midi, cents}) => ({midi, count: cents.length})),
+  );
+
+  const openMeanOf = (midi: number, sample: Sample, isSupposed = false): OpenMean => ({
+    midi,
+    ...sample,
+    isSupposed,
+    standardError: pooledScatter([sample], scatter.open) / Math.sqrt(sample.count),
+  });
+  const stoppedMeanOf = (
+    {midi, note, pureFifthsCents}: Name,
+    sample: Sample,
+    hasFinger: boolean,
+    isSurelyStopped = true,
+  ) => ({
+    isSurelyStopped,
+    midi,
+    ...sample,
+    pureFifthsCents,
+    finger: hasFinger && isSurelyStopped ? stoppingFingerOf(midi, note.spelled) : null,
+    standardError:
+      Math.max(scatter.stopped, pooledScatter([sample], scatter.stopped)) *
+      Math.sqrt(dependence / sample.count),
+  });
+
+  const doubtful = UNSTOPPED_NOTES.filter(({midi}) => samples[midi]);
+  const surelyStopped = names.filter(
+    ({midi}) => midi > LOWEST_MIDI && doubtful.every(one => one.midi !== midi),
+  );
+  const open = [
+    ...strokes.flatMap((cents, midi) => openMeanOf(midi, sampleOf(cents))),
+    ...(samples[LOWEST_MIDI] ? [openMeanOf(LOWEST_MIDI, samples[LOWEST_MIDI])] : []),
+  ];
+  const supposed = doubtful.filter(({midi}) => isOpenString(midi) && !strokes[midi]);
+  const first = yield* fitTerms(
+    [...open, ...supposed.map(({midi}) => openMeanOf(midi, samples[midi], true))],
+    surelyStopped.map(name => stoppedMeanOf(name, samples[name.midi], staysLow)),
+  );
+
+  const harmonicLogOdds = PRIOR_LOG_ODDS[staysLow ? 'harmonicInFirstPosition' : 'harmonic'];
+  const judged = names.flatMap(name =>
+    doubtful
+      .filter(({midi}) => midi === name.midi)
+      .map(({midi, string, cents}) => {
+        const expected = first.expectOpen(string);
+        const {logOdds, isUnstopped} = weighUnstopped(
+          name.cents,
+          {...expected, cents: expected.cents + cents, scatterCents: scatter.open},
+          {...first.expectStopped(name), scatterCents: scatter.stopped},
+        );
+        const prior = midi === string ? PRIOR_LOG_ODDS.open : harmonicLogOdds;
+        return {name, isString: midi === string, logOdds: logOdds + prior, isUnstopped};
+      }),
+  );
+  yield;
+  const inFirstPosition =
+    staysLow &&
+    (surelyStopped[0]?.midi < C4_MIDI ||
+      judged.some(({isString, logOdds}) => isString && logOdds > 0));
+  const stopped = surelyStopped.map(name =>
+    stoppedMeanOf(name, samples[name.midi], inFirstPosition),
+  );
+  const isOpen: ((cents: number) => boolean)[] = [];
+  for (const {name, isString, logOdds, isUnstopped} of judged) {
+    const isSettled = logOdds > (isString ? SURELY_OPEN_LOG_ODDS : 0);
+    const unstopped = isSettled ? name.cents.filter(isUnstopped) : [];
+    if (isString && unstopped.length > 0) {
+      open.push(openMeanOf(name.midi, sampleOf(unstopped)));
+    }
+    // The few that an open string leaves over are its slips.
+    if (unstopped.length <= 0.75 * name.cents.length) {
+      const sample = isSettled
+        ? sampleOf(name.cents.filter(cents => !isUnstopped(cents)))
+        : samples[name.midi];
+      const isSurelyStopped = isSettled || logOdds < -SURELY_OPEN_LOG_ODDS || !isString;
+      stopped.push(stoppedMeanOf(name, sample, inFirstPosition, isSurelyStopped));
+    }
+    isOpen[name.midi] = logOdds > 0 ? isUnstopped : () => false;
+  }
+  yield* eachInSteps(notes, (note, i) => {
+    note.isOpen = note.isTuning || (isOpen[note.midi]?.(offsets[i]) ?? note.midi === LOWEST_MIDI);
+  });
+  stopped.sort((a, b) => a.midi - b.midi);
+  return {
+    ...(yield* fitTerms(open, stopped, first.usualNoteCents)),
+    placings,
+    open,
+    stopped,
+    inFirstPosition,
+    retunedAtMs,
+  };
+}

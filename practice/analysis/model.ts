@@ -1,0 +1,270 @@
+import {groups, range, sum} from 'd3-array';
+import {OPEN_STRING_MIDIS} from '../../pitch';
+import {stoppedStringOf, type Finger} from '../music/fingerboard';
+import {pythagoreanCents} from '../music/temperament';
+import {clamp, nearerZero} from '../statistics/clamp';
+import type {Combination} from '../statistics/LeastSquares';
+import {RobustFit, type Estimate, type Observation} from '../statistics/RobustFit';
+import type {Steps} from '../steps';
+
+/** Where one note name lay on average, from equal temperament at the session's A. */
+export interface NoteMean extends Estimate {
+  midi: number;
+  count: number;
+}
+
+export interface OpenMean extends NoteMean {
+  /** These notes are only supposed to be open, and must not be the evidence for that. */
+  isSupposed: boolean;
+}
+
+export interface StoppedMean extends NoteMean {
+  /** Null where the notes don't tell it. */
+  finger: Finger | null;
+  /** How far pure fifths would move it. */
+  pureFifthsCents: number;
+}
+
+/** A term that several stopped notes share. */
+export interface SharedTerm extends Estimate {
+  midis: number[];
+}
+
+/**
+ * Why each note lay where it did:
+ *
+ *     an open string  = tuning + string
+ *     a stopped note  = tuning + string + hand + notes on the string + finger + style + note
+ *
+ * Each estimate is of that term alone, with the others as the fit has them.
+ */
+export interface Terms {
+  /** Null where the notes can't tell the pegs from the hand. */
+  hand: Estimate | null;
+  /** From the session's A. With no `hand`, it holds that too. */
+  tuning: Estimate;
+  /** Of those that were heard open, from the others. */
+  strings: NoteMean[];
+  notesOnStrings: (SharedTerm & {string: number})[];
+  fingers: (SharedTerm & {finger: Finger})[];
+  notes: StoppedMean[];
+  /** How large this player's own terms of single notes usually are. */
+  usualNoteCents: number;
+  /** 0 for equal temperament, and 1 for pure fifths. */
+  style: {strength: number; standardError: number};
+  /** How much of a string's own offset the notes stopped on it share. */
+  carriedCents(string: number): number;
+  /** Where a note is expected, judging by the others alone. */
+  expectOpen(midi: number): Estimate;
+  expectStopped(note: Pick<StoppedMean, 'midi' | 'pureFifthsCents'>): Estimate;
+}
+
+/** How large each term is when nothing is wrong with it, as a standard deviation in cents. */
+const USUAL = {string: 1.5, bowing: 1.5, hand: 3.5, notesOnString: 1.5, finger: 1, note: 4};
+/** The same for what may be any size. A violin is more often near the session's A than far. */
+const FREE = {tuning: 40, other: 300};
+
+/** Players lie between equal temperament and pure fifths, and soloists go up to twice as far. A faint sign of it is none. */
+const STYLE = {usual: 0.3, deviation: 0.5, most: 2, leastErrors: 1.5};
+/** Strings are tuned in equal fifths, in pure ones, or between. */
+const STRING_FIFTHS = {usual: 0.5, deviation: 0.5};
+
+/** One note alone may have been misheard, and can't tell the pegs from the hand. */
+const LEAST_OPEN_NOTES = 2;
+/** How many notes the usual size of a note's own term is worth, and the least that it becomes. */
+const USUAL_NOTE = {count: 2, leastCents: 1.5};
+/** Fewer different notes show no level of their own. */
+export const LEAST_NAMES = 4;
+const LEAST_NAMES_SHARING = {finger: 2, string: 3};
+
+/** The search settles in a few steps, but could in theory go round in a circle. */
+const MOST_STEPS = 40;
+
+const [TUNING, HAND, STYLE_STRENGTH, FIFTHS, FIRST_STRING] = range(5);
+const FIRST_SHARED = FIRST_STRING + OPEN_STRING_MIDIS.length;
+
+const unknownOfString = (midi: number) => FIRST_STRING + OPEN_STRING_MIDIS.indexOf(midi);
+
+const openRow = (midi: number): Combination => [
+  [TUNING, 1],
+  [FIFTHS, pythagoreanCents(midi)],
+  [unknownOfString(midi), 1],
+];
+
+/** A finger's notes, and those of its low and its high place where it has both. */
+function notesByFinger(stopped: readonly StoppedMean[]): StoppedMean[][] {
+  const fingered = stopped.filter(note => note.finger !== null);
+  return groups(fingered, note => note.finger)
+    .flatMap(([, own]) => {
+      const places = groups(own, ({midi}) => midi - stoppedStringOf(midi));
+      return [own, ...(places.length > 1 ? places.map(([, same]) => same) : [])];
+    })
+    .filter(own => own.length >= LEAST_NAMES_SHARING.finger);
+}
+
+const usually = (
+  unknown: number,
+  cents: number,
+  deviation: number,
+  mayDepart: boolean,
+): Observation => ({
+  combination: [[unknown, 1]],
+  cents,
+  noiseVariance: 0,
+  usualVariance: deviation ** 2,
+  mayDepart,
+});
+
+/** `open` may hold a string twice: as it was tuned, and after that as the music had it. */
+export function* fitTerms(
+  open: readonly OpenMean[],
+  stopped: readonly StoppedMean[],
+  usualNoteCents = USUAL.note,
+): Steps<Terms> {
+  const onStrings = groups(stopped, ({midi}) => stoppedStringOf(midi)).map(([, own]) => own);
+  const onFingers = notesByFinger(stopped);
+  const shared = [...onStrings, ...onFingers].map(own => own.map(note => note.midi));
+  const isHeard = (string: number) => open.some(({midi}) => midi === string);
+  const stoppedRow: (note: Parameters<Terms['expectStopped']>[0]) => Combination = note => {
+    const string = stoppedStringOf(note.midi);
+    const row: [number, number][] = [
+      [TUNING, 1],
+      [unknownOfString(string), 1],
+      [HAND, 1],
+      [STYLE_STRENGTH, note.pureFifthsCents],
+    ];
+    shared.forEach((midis, i) => {
+      if (i < onStrings.length ? stoppedStringOf(midis[0]) === string : midis.includes(note.midi)) {
+        row.push([FIRST_SHARED + i, 1]);
+      }
+    });
+    return row;
+  };
+
+  const ofOpen = open.map((note): Observation => ({
+    combination: openRow(note.midi),
+    cents: note.cents,
+    noiseVariance: note.standardError ** 2,
+    usualVariance: USUAL.bowing ** 2,
+    mayDepart: false,
+  }));
+  const ofStopped = stopped.map((note): Observation => ({
+    combination: stoppedRow(note),
+    cents: note.cents,
+    noiseVariance: note.standardError ** 2,
+    usualVariance: usualNoteCents ** 2,
+    mayDepart: true,
+  }));
+  const ofStrings = OPEN_STRING_MIDIS.map((midi, i) =>
+    usually(FIRST_STRING + i, 0, USUAL.string, isHeard(midi)),
+  );
+  const ofShared = shared.map((midis, i) =>
+    i < onStrings.length
+      ? usually(
+          FIRST_SHARED + i,
+          0,
+          USUAL.notesOnString,
+          midis.length >= LEAST_NAMES_SHARING.string,
+        )
+      : usually(FIRST_SHARED + i, 0, USUAL.finger, true),
+  );
+  // A few notes are counted straight from the strings, or with none heard from the session's A.
+  const hasLevel = stopped.length >= LEAST_NAMES;
+  const ofHand = usually(HAND, 0, hasLevel ? USUAL.hand : 1, hasLevel && open.length > 0);
+  const ofStyle = usually(STYLE_STRENGTH, STYLE.usual, STYLE.deviation, false);
+  const observations = [
+    ...(hasLevel || open.length > 0 ? [] : [usually(TUNING, 0, 1, false)]),
+    usually(FIFTHS, STRING_FIFTHS.usual, STRING_FIFTHS.deviation, false),
+    ofStyle,
+    ofHand,
+  ].concat(ofStrings, ofShared, ofOpen, ofStopped);
+
+  const fit = new RobustFit(
+    range(FIRST_SHARED + shared.length).map(i => (i === TUNING ? FREE.tuning : FREE.other) ** 2),
+    observations,
+  );
+  for (let step = 0; step < MOST_STEPS && fit.step(observations); step++) {
+    yield;
+  }
+  const ownStyle = fit.departureOf(ofStyle);
+  const {cents: freeStrength} = fit.estimateOf(ofStyle.combination);
+  const strength =
+    STYLE.usual - ownStyle.cents < STYLE.leastErrors * ownStyle.standardError
+      ? 0
+      : Math.min(freeStrength, STYLE.most);
+  if (strength !== freeStrength) {
+    fit.add(usually(STYLE_STRENGTH, strength, 0.01, false));
+    for (let step = 0; step < MOST_STEPS && fit.step(observations); step++) {
+      yield;
+    }
+  }
+
+  /** A term is as far from zero as the claim that it is zero is wrong. */
+  function termOf(claim: Observation): Estimate {
+    const {cents, standardError} = fit.departureOf(claim);
+    return {cents: -cents, standardError};
+  }
+  const sharedTerms = shared.map((midis, i) => ({midis, ...termOf(ofShared[i])}));
+  const hand = termOf(ofHand);
+  const isDetermined = hasLevel && sum(open, ({count}) => count) >= LEAST_OPEN_NOTES;
+  const notes = stopped.map((note, i) => ({...note, ...fit.departureOf(ofStopped[i])}));
+  const usual = notes.filter((_, i) => !fit.isOutlier(ofStopped[i]));
+  const noteVariance =
+    (sum(usual, note => note.cents ** 2 - note.standardError ** 2) +
+      USUAL_NOTE.count * USUAL.note ** 2) /
+    (usual.length + USUAL_NOTE.count);
+  const isTuningAlone = isDetermined || !hasLevel;
+  return {
+    hand: isDetermined ? hand : null,
+    tuning: fit.estimateOf(
+      isTuningAlone
+        ? [[TUNING, 1]]
+        : [
+            [TUNING, 1],
+            [HAND, 1],
+          ],
+    ),
+    strings: groups(open, ({midi}) => midi)
+      .sort(([a], [b]) => a - b)
+      .map(([midi, own]) => ({
+        midi,
+        count: sum(own, ({count}) => count),
+        ...termOf(ofStrings[OPEN_STRING_MIDIS.indexOf(midi)]),
+      })),
+    notesOnStrings: onStrings.map((own, i) => ({
+      string: stoppedStringOf(own[0].midi),
+      ...sharedTerms[i],
+    })),
+    fingers: onFingers.map((own, i) => ({
+      finger: own[0].finger as Finger,
+      ...sharedTerms[onStrings.length + i],
+    })),
+    notes,
+    usualNoteCents: Math.sqrt(
+      clamp(noteVariance, USUAL_NOTE.leastCents ** 2, (1.5 * USUAL.note) ** 2),
+    ),
+    style: {strength, standardError: ownStyle.standardError},
+    carriedCents(string) {
+      const {cents} = fit.estimateOf([[unknownOfString(string), 1]]);
+      const at = onStrings.findIndex(own => stoppedStringOf(own[0].midi) === string);
+      return nearerZero(
+        cents + (at < 0 ? 0 : fit.estimateOf([[FIRST_SHARED + at, 1]]).cents),
+        cents,
+      );
+    },
+    expectOpen(midi) {
+      const inMusic = ofOpen.find((_, i) => open[i].midi === midi && open[i].isSupposed);
+      if (!inMusic) {
+        return widened(fit.estimateOf(openRow(midi)), USUAL.bowing);
+      }
+      const {cents, standardError} = fit.departureOf(inMusic);
+      return widened({cents: inMusic.cents - cents, standardError}, USUAL.bowing);
+    },
+    expectStopped: note => widened(fit.estimateOf(stoppedRow(note)), USUAL.note),
+  };
+}
+
+const widened = ({cents, standardError}: Estimate, byCents: number): Estimate => ({
+  cents,
+  standardError: Math.hypot(standardError, byCents),
+});
