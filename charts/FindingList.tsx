@@ -44,7 +44,7 @@ function toneOf(finding: Finding): Tone {
 
 /** Where in the session a finding can first be seen, if at any one moment. */
 function firstSpanOf(finding: Finding): TimeSpan | undefined {
-  return 'atMs' in finding ? finding.atMs.map(atMs => ({fromMs: atMs, toMs: atMs}))[0] : undefined;
+  return finding.kind === 'place' ? finding.spans[0] : undefined;
 }
 
 interface ItemProps {

@@ -71,10 +71,5 @@ export const piecesJson = ({session}: Conclusion) =>
     .sort((a, b) => a.fromMs - b.fromMs);
 
 /** Each place is given where it first went wrong. */
-export const placesJson = ({analysis: {notes}, findings}: Conclusion) =>
-  findings
-    .filter(finding => finding.kind === 'place')
-    .map(({atMs: [fromMs], midis}) => {
-      const first = notes.findIndex(({heard}) => heard.startMs === fromMs);
-      return {fromMs, toMs: notes[first + midis.length - 1].heard.startMs};
-    });
+export const placesJson = ({findings}: Conclusion) =>
+  findings.filter(finding => finding.kind === 'place').map(({spans}) => spans[0]);

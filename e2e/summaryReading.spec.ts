@@ -35,7 +35,7 @@ test('a shift that falls short is named, and leads to its tries', async ({openAp
   await summaryOf(page, threeTries());
   const [timeline, note] = [page.getByTestId('timeline'), page.getByTestId('timeline-note')];
   await expect(page.getByTestId('finding')).toHaveText([
-    /^B5 → D6 fell short in 2 of 3 tries, at 0:05 and 0:13\./,
+    /^The shift up to D6 falls short, in 2 of 3 tries\./,
   ]);
   await expect(timeline).toHaveAccessibleName(/Try 1, at 0:02: .* Try 3, at 0:1[89]: /);
   await expect(timeline).not.toBeInViewport({ratio: 1});

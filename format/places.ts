@@ -1,5 +1,6 @@
+import type {BadLanding} from '../practice/findings/badLandings';
 import type {NamedNote} from '../practice/findings/namedNote';
-import type {PlaceFinding} from '../practice/findings/placeFindings';
+import type {WeakPlace} from '../practice/places';
 import type {Words} from './words';
 
 type NameOf = Words['spokenNote'];
@@ -8,48 +9,71 @@ type NameOf = Words['spokenNote'];
 export const moveInWords = ({midi, spelled, from}: NamedNote, nameOf: NameOf): string =>
   (from ? `${nameOf(from.midi, from.spelled)} → ` : '') + nameOf(midi, spelled);
 
-function timesInWords(atMs: readonly number[], {t, clock}: Words): string {
-  const [first, second, third] = atMs.slice(0, 3).map(clock);
-  const form = atMs.length === 2 ? 'two' : atMs.length === 3 ? 'three' : 'more';
-  return t(`passages.times.${form}`, {first, second, third});
-}
-
-/** `subject` is the part of the observation that names the place, if any does. */
-export function placeSentences(finding: PlaceFinding, words: Words, nameOf: NameOf) {
-  const {t, number} = words;
-  const counted = (unit: 'cents' | 'notes', size: number) => {
-    const count = Math.round(Math.abs(size));
-    return t(`findings.${unit}`, {count, shown: number(count)});
-  };
-  const subject = 'midi' in finding ? moveInWords(finding, nameOf) : '';
-
-  if (finding.kind === 'landing') {
-    return {
-      subject,
-      observation: t(`passages.landing.${finding.scope}`, {
-        subject,
-        miss: t(`passages.miss.${finding.side}`, {cents: counted('cents', finding.missCents)}),
-        hits: number(finding.hits),
-        of: number(finding.count),
-      }),
-      advice: t('passages.landing.advice'),
-    };
-  }
-
-  const {from, midi, midis, cents, atMs, count} = finding;
-  const side = cents > 0 ? 'sharp' : 'flat';
-  const fault = !from ? side : cents * (midi - from.midi) < 0 ? 'short' : 'far';
+function landingSentences(landing: BadLanding, {t, number}: Words, nameOf: NameOf) {
+  const subject = 'midi' in landing ? moveInWords(landing, nameOf) : '';
+  const count = Math.round(Math.abs(landing.missCents));
+  const cents = t('findings.cents', {count, shown: number(count)});
   return {
     subject,
-    observation: t(`passages.place.${fault}`, {
+    observation: t(`passages.landing.${landing.scope}`, {
       subject,
-      inTries: t('passages.inTries', {misses: atMs.length, count}),
-      times: timesInWords(atMs, words),
+      miss: t(`passages.miss.${landing.side}`, {cents}),
+      hits: number(landing.hits),
+      of: number(landing.count),
     }),
-    advice: t(`passages.place.${midis.length > 1 ? 'run' : 'one'}`, {
-      notes: counted('notes', midis.length),
-      miss: t(`passages.miss.${side}`, {cents: counted('cents', cents)}),
-      advice: t(`passages.place.${finding.lastWasInTune ? 'mended' : 'advice'}`),
-    }),
+    advice: t('passages.landing.advice'),
   };
 }
+
+/** Fewer days in a row are told as "on 5 of 7 days". */
+const LEAST_DAYS_RUNNING = 3;
+
+const formOf = ({isShift, from, midis}: WeakPlace) =>
+  isShift ? 'shift' : midis.length > (from ? 2 : 1) ? 'run' : from ? 'leap' : 'note';
+
+const namesOf = ({midi, spelled, from}: WeakPlace, nameOf: NameOf) => ({
+  note: nameOf(midi, spelled),
+  from: from ? nameOf(from.midi, from.spelled) : '',
+});
+
+/** The sentences begin in lower case, to follow a piece's name. */
+const inPiece = (sentence: string, piece: string | undefined, {t}: Words): string =>
+  piece ? t('places.inPiece', {piece, sentence}) : sentence[0].toUpperCase() + sentence.slice(1);
+
+function oftenInWords({over, daysRunning, missCount, count}: WeakPlace, {t}: Words): string {
+  return daysRunning >= LEAST_DAYS_RUNNING
+    ? t('places.daysRunning', {count: daysRunning})
+    : t(over === 'days' ? 'places.onDays' : 'passages.inTries', {misses: missCount, count});
+}
+
+/** `subject` is the part of the observation that names the note. */
+export function placeSentences(
+  place: WeakPlace | BadLanding,
+  words: Words,
+  nameOf: NameOf,
+  pieceName?: string,
+) {
+  if (place.kind === 'landing') {
+    return landingSentences(place, words, nameOf);
+  }
+  const {t} = words;
+  const form = formOf(place);
+  const names = namesOf(place, nameOf);
+  // A jump down that ends too high has fallen short.
+  const direction = form === 'leap' && place.from ? place.midi - place.from.midi : 1;
+  const fault = t(`places.${form}.${place.cents * direction > 0 ? 'over' : 'under'}`, names);
+  const sentence = t('places.sentence', {fault, when: oftenInWords(place, words)});
+  return {
+    subject: names.note,
+    observation: inPiece(sentence, pieceName, words),
+    advice: t(place.lastWasInTune ? 'places.mended' : `places.${form}.advice`),
+  };
+}
+
+export const fixedPlaceSentence = (
+  place: WeakPlace,
+  words: Words,
+  nameOf: NameOf,
+  pieceName?: string,
+): string =>
+  inPiece(words.t(`places.${formOf(place)}.fixed`, namesOf(place, nameOf)), pieceName, words);

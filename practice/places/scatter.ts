@@ -6,7 +6,7 @@ import type {Evidence} from './Evidence';
 /** Nobody's notes repeat more closely than this, and the listener's don't either. */
 const LEAST_SCATTER_CENTS = 3;
 /** A note's mean elsewhere, and the scatter of leaps, are trusted as if so many usual notes joined them. */
-export const PRIOR_NOTES = 3;
+const PRIOR_NOTES = 3;
 
 /** Sums over residuals, from which a place's own can be taken away again. */
 export interface Sums {

@@ -2,7 +2,7 @@ import {mean, range, sum} from 'd3-array';
 import {normal} from 'jstat';
 import type {Steps} from '../steps';
 import type {Evidence} from './Evidence';
-import {NO_SUMS, PRIOR_NOTES, scatterOf, withSteps, type Sums} from './scatter';
+import {NO_SUMS, scatterOf, withSteps, type Sums} from './scatter';
 
 /** The share of sessions in which chance alone may give a place. The large miss that is also asked for keeps it far lower. */
 const FALSE_ALARM_SHARE = 0.008;
@@ -20,6 +20,8 @@ const TAIL_FREEDOM = 6;
 export const LEAST_MOVE_SEMITONES = 3;
 /** Of two runs that stand out alike, the one that begins with such a move is the likelier. */
 const MOVE_WEIGHT = 1.15;
+/** Fewer places with the same note may all lie in the run itself, and show no habit. */
+const LEAST_OTHER_PLACES = 3;
 const LEAST_OTHER_NOTES = 8;
 /** Both bound the work. */
 const MOST_TESTED = 12;
@@ -72,7 +74,11 @@ function excessAt(evidence: Evidence, sums: Sums, playings: number[], ahead: num
   if (2 * reachedCount <= playings.length) {
     return NaN;
   }
-  const habit = (sums.byMidi[midi] - total) / (sums.countsByMidi[midi] - count + PRIOR_NOTES);
+  const elsewhereCount = sums.countsByMidi[midi] - count;
+  const habit =
+    elsewhereCount >= LEAST_OTHER_PLACES * playings.length
+      ? (sums.byMidi[midi] - total) / elsewhereCount
+      : 0;
   return (total - (habit * total > 0 ? count * habit : 0)) / reachedCount;
 }
 
