@@ -28,16 +28,16 @@ function landingSentences(landing: BadLanding, {t, number}: Words, nameOf: NameO
 /** Fewer days in a row are told as "on 5 of 7 days". */
 const LEAST_DAYS_RUNNING = 3;
 
-const formOf = ({isShift, from, midis}: WeakPlace) =>
+export const formOf = ({isShift, from, midis}: WeakPlace) =>
   isShift ? 'shift' : midis.length > (from ? 2 : 1) ? 'run' : from ? 'leap' : 'note';
 
-const namesOf = ({midi, spelled, from}: WeakPlace, nameOf: NameOf) => ({
+export const namesOf = ({midi, spelled, from}: WeakPlace, nameOf: NameOf) => ({
   note: nameOf(midi, spelled),
   from: from ? nameOf(from.midi, from.spelled) : '',
 });
 
 /** The sentences begin in lower case, to follow a piece's name. */
-const inPiece = (sentence: string, piece: string | undefined, {t}: Words): string =>
+export const inPiece = (sentence: string, piece: string | undefined, {t}: Words): string =>
   piece ? t('places.inPiece', {piece, sentence}) : sentence[0].toUpperCase() + sentence.slice(1);
 
 function oftenInWords({over, daysRunning, missCount, count}: WeakPlace, {t}: Words): string {

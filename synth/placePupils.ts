@@ -1,7 +1,8 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import type {HeardNote} from '../pitch';
-import {placeFindings, type PlaceFinding} from '../practice/findings/placeFindings';
+import {badLandingsOf, type BadLanding} from '../practice/findings/badLandings';
+import {placesOf, type WeakPlace} from '../practice/places';
 import {isOpenString} from '../practice/music/fingerboard';
 import {analyseSession} from '../practice/analysis';
 import {LEAP_SEMITONES} from '../practice/analysis/leaps';
@@ -9,6 +10,13 @@ import {finish} from '../practice/steps';
 import {GAP_MS, heardNote, PLAIN_TERMS} from './player';
 import {MESSY, simulatePractice, type Practiser} from './practiser';
 import {between, createRandom, type Random} from './random';
+
+type PlaceFinding = WeakPlace | BadLanding;
+
+export function placeFindingsIn(notes: readonly HeardNote[]): PlaceFinding[] {
+  const analysis = finish(analyseSession(PLAIN_TERMS, notes));
+  return [...finish(placesOf([], analysis)).weak, ...badLandingsOf(analysis)];
+}
 
 export interface PlacePupil {
   name: string;
@@ -156,7 +164,7 @@ export const PUPILS_WITH_PLACE: PlacePupil[] = [
 export function placeRatesOf({play, isRight}: PlacePupil, sessions: number, firstSeed: number) {
   let [named, extra] = [0, 0];
   for (let seed = firstSeed; seed < firstSeed + sessions; seed++) {
-    const findings = placeFindings(finish(analyseSession(PLAIN_TERMS, play(createRandom(seed)))));
+    const findings = placeFindingsIn(play(createRandom(seed)));
     named += Number(findings.some(finding => isRight?.(finding)));
     extra += Number(findings.some(finding => !isRight?.(finding)));
   }

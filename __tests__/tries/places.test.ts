@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {placeSentences} from '../../format/places';
 import {createWords} from '../../format/words';
-import {placeFindings} from '../../practice/findings/placeFindings';
 import {landingPercents, landingsOf} from '../../practice/analysis/landings';
 import {analyseSession} from '../../practice/analysis';
 import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
 import {finish} from '../../practice/steps';
 import {
+  placeFindingsIn,
   placeRatesOf,
   playShiftTries,
   PUPILS_WITH_NO_PLACE,
@@ -18,7 +18,7 @@ import {played} from '../support/takes';
 
 function sentencesOf(notes, language = 'en') {
   const words = createWords(language, DEFAULT_SETTINGS);
-  return placeFindings(finish(analyseSession(PLAIN_TERMS, notes))).map(finding => {
+  return placeFindingsIn(notes).map(finding => {
     const {observation, advice} = placeSentences(finding, words, words.bothSpellings);
     return `${observation} ${advice}`.replace(/\u00a0/g, ' ');
   });

@@ -1,7 +1,8 @@
 import type {Finger} from '../music/fingerboard';
 import type {Spelled} from '../music/key';
 import type {Subject} from '../analysis/digest';
-import type {PlaceFinding} from './placeFindings';
+import type {WeakPlace} from '../places/place';
+import type {BadLanding} from './badLandings';
 
 export interface SpelledNote {
   midi: number;
@@ -61,7 +62,8 @@ type FitFinding =
   | {kind: 'leaps' | 'quickNotes' | 'tiring'; furtherCents: number};
 
 export type Finding =
-  | PlaceFinding
+  | WeakPlace
+  | BadLanding
   | (FitFinding & {
       /** The squared cents of error that it accounts for, over all its notes. */
       cost: number;

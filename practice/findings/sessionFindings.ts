@@ -1,11 +1,12 @@
 import {sort, sum} from 'd3-array';
 import type {Analysis} from '../analysis/types';
+import {placesOf, type WeakPlace} from '../places';
 import type {Steps} from '../steps';
+import {badLandingsOf} from './badLandings';
 import {contextFindings} from './contexts';
 import {midisOf, oneForEachNote, shortlist, type Finding} from './finding';
 import {betweenFindings, leanFindings, scatterFindings} from './noteFindings';
 import {pegAndHandFindings} from './pegFindings';
-import {placeFindings, type PlaceFinding} from './placeFindings';
 import {tableOf, type Table} from './shownTable';
 
 /** With this share of its fingered notes in tune, a session has no general weakness to work on. */
@@ -43,12 +44,6 @@ function styleFindings({fit, conditions}: Analysis, faults: readonly Finding[]):
     : [];
 }
 
-/** A place that is off to one side is left out if the table has its note off to the other. */
-const placesOf = (analysis: Analysis, table: Table): PlaceFinding[] =>
-  placeFindings(analysis).filter(
-    finding => finding.kind !== 'place' || !table.agrees(finding.midi, -finding.cents),
-  );
-
 /** Elsewhere, a note that is at fault only in one place is off by less than this part of its miss there. */
 const ELSEWHERE_PART = 0.4;
 
@@ -62,18 +57,21 @@ const RANKS: Partial<Record<Finding['kind'], number>> = {
 /** Of several findings on one note, the one that explains it best is kept. That is the lowest here. */
 function rankOf(finding: Finding, table: Table): number {
   if (finding.kind === 'place') {
-    const {midi, midis, cents, atMs} = finding;
+    const {midi, midis, cents, spans} = finding;
     const {sumCents, count} = table.rowOf(midi);
-    const elsewhereCents = (sumCents - cents * atMs.length) / (count - atMs.length);
-    const isBetterElsewhere = count > atMs.length && elsewhereCents / cents < ELSEWHERE_PART;
+    const elsewhereCents = (sumCents - cents * spans.length) / (count - spans.length);
+    const isBetterElsewhere = count > spans.length && elsewhereCents / cents < ELSEWHERE_PART;
     const takesOthersAlong = new Set(midis.filter(other => !table.isFine(other))).size > 2;
     return takesOthersAlong ? 1 : isBetterElsewhere ? 3 : 5;
   }
   return RANKS[finding.kind] ?? 2;
 }
 
-/** What a teacher would notice in a session: at most three findings, the costliest first. */
-export function* findingsOf(analysis: Analysis): Steps<Finding[]> {
+/**
+ * What a teacher would notice in a session: at most three findings, the costliest first. Its weak
+ * `places` are judged by its own tries alone, unless they are given.
+ */
+export function* findingsOf(analysis: Analysis, places?: readonly WeakPlace[]): Steps<Finding[]> {
   const {notes, rows, fingered, conditions} = analysis;
   const unsureCount = sum(rows, row => row.unsureCount);
   if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {
@@ -82,12 +80,15 @@ export function* findingsOf(analysis: Analysis): Steps<Finding[]> {
   const table = tableOf(rows, conditions.toleranceCents, analysis);
   const isClean = fingered.inTuneCount >= CLEAN_SHARE * fingered.count;
   const ofContexts = yield* contextFindings(analysis, table);
+  const weakPlaces = places ?? (yield* placesOf([], analysis)).weak;
   const candidates = [
     ...leanFindings(judgedTerms(analysis), table),
     ...betweenFindings(rows),
     ...ofContexts.filter(finding => !isClean || 'midi' in finding),
     ...scatterFindings(analysis.fit.stopped, table),
-    ...placesOf(analysis, table),
+    // A place that is off to one side is left out if the table has its note off to the other.
+    ...weakPlaces.filter(({midi, cents}) => !table.agrees(midi, -cents)),
+    ...badLandingsOf(analysis),
   ];
   const faults = oneForEachNote(sort(candidates, finding => rankOf(finding, table)));
   return shortlist([

@@ -3,7 +3,7 @@ import type {Analysis} from '../analysis/types';
 import type {PlayedPiece} from '../pieces/piece';
 import type {Steps} from '../steps';
 import {SessionLine} from '../tries/SessionLine';
-import {placesOverDays} from './overDays';
+import {placesOverDays, type PiecePlaces} from './overDays';
 import {placesOverTries} from './overTries';
 import {MOST_PLACES, type Places, type WeakPlace} from './place';
 import {takeOfPiece, takeOfSession, takeOfTrace, type PlayedSession} from './takes';
@@ -55,10 +55,10 @@ function* placesOfSession(
   analysis: Analysis,
   session: PlayedSession | undefined,
   occasions: Occasion[],
-): Steps<Places[]> {
+): Steps<PiecePlaces[]> {
   const line = yield* SessionLine.of(analysis.notes);
   const whole = takeOfSession(line, analysis.conditions.toleranceCents, session);
-  const overDays: Places[] = [];
+  const overDays: PiecePlaces[] = [];
   for (const occasion of session?.pieces?.map(piece => ({session, piece})) ?? []) {
     yield;
     const take = takeOfPiece(whole, line, occasion.piece);
@@ -74,7 +74,7 @@ function* placesOfSession(
       weak.push(place);
     }
   }
-  return [...overDays, {weak, fixed: []}];
+  return [...overDays, {weak, followed: []}];
 }
 
 /**
@@ -96,8 +96,10 @@ export function* placesOf(sessions: readonly PlayedSession[], analysis?: Analysi
       found.push(yield* placesOverDays(take, tracesBefore(latest, occasions)));
     }
   }
+  const followed = found.flatMap(places => places.followed);
   return {
     weak: worst(found.flatMap(places => places.weak)),
-    fixed: worst(found.flatMap(places => places.fixed)),
+    followed,
+    fixed: worst(followed.flatMap(({place, outcome}) => (outcome === 'fixed' ? [place] : []))),
   };
 }

@@ -31,10 +31,12 @@ function* earlierPlayingsOf(take: JudgedTake, traces: string[], evidence: Eviden
   return playings;
 }
 
+export type PiecePlaces = Omit<Places, 'fixed'>;
+
 /** The places of one piece, from a take of it and its traces of earlier days, oldest first. */
-export function* placesOverDays(take: JudgedTake, traces: string[]): Steps<Places> {
+export function* placesOverDays(take: JudgedTake, traces: string[]): Steps<PiecePlaces> {
   if (traces.length + 1 < LEAST_MISSED_DAYS) {
-    return {weak: [], fixed: []};
+    return {weak: [], followed: []};
   }
   const evidence = new Evidence();
   yield* evidence.add(take);
@@ -67,25 +69,31 @@ export function* placesOverDays(take: JudgedTake, traces: string[]): Steps<Place
   const weak = (yield* weakRunsOf(evidence, places, criteria)).filter(missedLast);
 
   // What was weak is judged without today, so that today's playing is a fair test of it.
-  const before = places.map(playings => playings.slice(0, -1));
-  const fixed = (yield* weakRunsOf(evidence, before, criteria))
+  const untilToday = places.map(playings => playings.slice(0, -1));
+  const followed = (yield* weakRunsOf(evidence, untilToday, criteria))
     .filter(missedLast)
     .slice(0, MOST_PLACES)
-    .flatMap(run => {
+    .map(run => {
       const estimateOf = (playings: number[]) => ({
         cents: mean(playings, playing => centsOfRun(evidence, playing, run.length)) ?? NaN,
         standardError: run.standardError / Math.sqrt(playings.length),
       });
       const today = places
-        .filter((_, at) => lastOf(before[at]) === lastOf(run.playings))
+        .filter((_, at) => lastOf(untilToday[at]) === lastOf(run.playings))
         .map(lastOf);
       const isStillWeak = weak.some(({playings, length}) =>
         today.some(
           step => step < lastOf(playings) + length && lastOf(playings) < step + run.length,
         ),
       );
-      const outcome = outcomeOf(estimateOf(run.playings), estimateOf(today), toleranceCents);
-      return outcome === 'fixed' && !isStillWeak ? [describe(run, today[0])] : [];
+      const [before, now] = [estimateOf(run.playings), estimateOf(today)];
+      const outcome = outcomeOf(before, now, toleranceCents);
+      return {
+        place: describe(run, today[0]),
+        before,
+        now,
+        outcome: outcome === 'fixed' && isStillWeak ? ('better' as const) : outcome,
+      };
     });
-  return {weak: weak.map(run => describe(run, lastOf(run.playings))), fixed};
+  return {weak: weak.map(run => describe(run, lastOf(run.playings))), followed};
 }

@@ -1,5 +1,7 @@
+import type {Estimate} from '../analysis/types';
 import type {NamedNote} from '../findings/namedNote';
 import type {TimeSpan} from '../pieces/piece';
+import type {Outcome} from '../trends/outcome';
 
 /** A place in the music that goes wrong in the same way, try after try or day after day. */
 export interface WeakPlace extends NamedNote {
@@ -27,10 +29,20 @@ export interface WeakPlace extends NamedNote {
   cost: number;
 }
 
+/** A place that was weak up to the day before, and how it went when it was played again. */
+export interface FollowedPlace {
+  /** As it was up to the day before. */
+  place: WeakPlace;
+  before: Estimate;
+  now: Estimate;
+  outcome: Outcome | null;
+}
+
 export interface Places {
   /** The worst first. */
   weak: WeakPlace[];
-  /** As they were up to the day before. */
+  followed: FollowedPlace[];
+  /** Those of `followed` that are fixed. */
   fixed: WeakPlace[];
 }
 
