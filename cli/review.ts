@@ -3,7 +3,7 @@ import {localDayOf} from '../practice/calendar/localDay';
 import {conclusionOf, type Conclusion} from '../practice/sessions/conclude';
 import type {Session} from '../practice/sessions/session';
 import {finish} from '../practice/steps';
-import {countedSessions, rangeWithATrend, trendsOf} from '../practice/trends';
+import {latestDaysOf, rangeWithATrend, trendsOf} from '../practice/trends';
 import {noteReportOf} from '../practice/trends/noteReport';
 import {piecesJson, placesJson, summaryJson} from './jsonReport';
 import {loadBackup, type LoadedBackup} from './loadBackup';
@@ -37,8 +37,9 @@ async function analyseHistory(
 /** Null if too few sessions count. */
 function wholeTrendsOf(history: readonly Session[]) {
   const today = localDayOf(new Date());
-  const sessions = countedSessions(history, null);
-  return rangeWithATrend(sessions, 'all', today) ? trendsOf(sessions, 'all', today) : null;
+  const filter = {range: 'all', pieceId: null, today} as const;
+  const hasTrend = rangeWithATrend(latestDaysOf(history, filter), 'all', today);
+  return hasTrend ? finish(trendsOf(history, [], filter)) : null;
 }
 
 /** Each session is printed as it is done, so that years of notes never lie in one string. */
@@ -68,7 +69,7 @@ async function printText(backup: LoadedBackup) {
   });
   const trends = wholeTrendsOf(history);
   const period = trends
-    ? plainText(periodTextOf(trends, noteReportOf(trends.dated), true, words))
+    ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), [], words))
     : 'Too few sessions for a trend.';
   await write([`${period}\n`, ...summaries.reverse()].join('\n────────\n\n'));
 }

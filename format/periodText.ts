@@ -1,16 +1,15 @@
-import {labelKey} from '../practice/sessions/label';
-import {meanAbsCents} from '../practice/statistics/noteTotals';
+import type {Piece} from '../practice/pieces/piece';
 import type {Trends} from '../practice/trends';
 import {landedPercent} from '../practice/trends/landingTrend';
 import type {NoteReport} from '../practice/trends/noteReport';
-import {progressOfPieces} from '../practice/trends/pieceProgress';
+import {daysOf} from '../practice/trends/period';
 import {findingSentences} from './findings';
+import {pieceNamer} from './pieces';
 import {
-  caveatOf,
-  datedVerdict,
-  dayCountInWords,
-  outcomeInWords,
   leansInWords,
+  outcomeInWords,
+  percentsInWords,
+  pieceDaysInWords,
   practiceInWords,
   subjectInWords,
   trendVerdictInWords,
@@ -20,87 +19,70 @@ import type {Words} from './words';
 /** More would not be read in a chat. */
 const MOST_PIECES = 8;
 
-const inTurn = (figures: readonly string[]) => figures.join(' → ');
-
 /** A heading and its list. An empty list needs neither. */
 const listOf = (heading: string, items: readonly string[]): string[] =>
   items.length > 0 ? [heading, ...items.map(item => `• ${item}`)] : [];
 
-/** A period as a teacher can read it. Labels are the player's own text: without them, pieces are numbered. */
+type PieceName = (id: string) => string;
+
+function headingLines({dated, range, pieceId}: Trends, nameOf: PieceName, words: Words) {
+  const {t, day} = words;
+  const [from, to] = Object.values(daysOf(dated)).map(each => day(each, true));
+  return [
+    t('share.heading', {date: from === to ? to : t('history.week.span', {from, to})}),
+    range === 'all' ? [] : t('trends.share.onlyDays', {days: range}),
+    pieceId === null ? [] : t('trends.share.onlyPiece', {piece: nameOf(pieceId)}),
+    practiceInWords(dated, words),
+  ].flat();
+}
+
+function pieceLines({pieces, today}: Trends, nameOf: PieceName, words: Words) {
+  const lines = pieces.slice(0, MOST_PIECES).map(piece =>
+    words.t('trends.share.pieceInTune', {
+      piece: nameOf(piece.pieceId),
+      days: pieceDaysInWords(piece, today, words),
+      shares: percentsInWords(piece.accuracies, words),
+    }),
+  );
+  const number = pieces.length - lines.length;
+  return number > 0 ? [...lines, words.t('trends.share.otherPieces', {number})] : lines;
+}
+
+function changeLines({changes, landings, rows, toleranceCents}: NoteReport, words: Words) {
+  const lines = changes.map(change =>
+    words.t('trends.share.change', {
+      subject: subjectInWords(change.subject, rows, words, words.bothSpellings),
+      cents: leansInWords(change, toleranceCents, words),
+      outcome: outcomeInWords(change.outcome, change.now.cents, words),
+    }),
+  );
+  const shares = landings && percentsInWords(landings.map(landedPercent), words);
+  return shares ? [...lines, words.t('trends.share.landed', {shares})] : lines;
+}
+
+/** A period as a teacher can read it. Pass the pieces without their names to keep the player's own text out. */
 export function periodTextOf(
   trends: Trends,
   report: NoteReport,
-  withLabels: boolean,
+  pieces: readonly Piece[],
   words: Words,
 ): string {
-  const {t, day, number, percent} = words;
-  const {dated, verdict, today} = trends;
-  const {pieces, otherCount} = progressOfPieces(dated, MOST_PIECES);
-
-  const numbered: string[] = [];
-  function nameOf(label: string): string {
-    if (withLabels || label === '') {
-      return label || t('common.noLabel');
-    }
-    const key = labelKey(label);
-    const place = numbered.includes(key) ? numbered.indexOf(key) + 1 : numbered.push(key);
-    return t('trends.share.piece', {number: place});
-  }
-
-  const pieceLines = pieces.map(({label, dayCount, kind, averages}) =>
-    t(kind === 'tooEarly' ? 'trends.share.pieceLine' : 'trends.share.pieceVerdict', {
-      piece: nameOf(label),
-      days: dayCountInWords(dayCount, words),
-      cents: inTurn(averages.map(({totals}) => number(meanAbsCents(totals), 1))),
-      verdict: datedVerdict(t(`trends.verdict.${kind}`), {averages}, today, words),
-    }),
-  );
-  if (otherCount > 0) {
-    pieceLines.push(t('trends.share.otherPieces', {number: otherCount}));
-  }
-  const {title, piece, averages, remark} = trendVerdictInWords(
-    {...verdict, measure: 'distance'},
-    today,
-    words,
-    verdict.pieceLabel && nameOf(verdict.pieceLabel),
-  );
-  const changeLines = report.changes.map(({subject, outcome, before, now}) =>
-    t('trends.share.change', {
-      subject: subjectInWords(subject, report.rows, words, words.bothSpellings),
-      cents: inTurn(leansInWords([before.totals, now.totals], report.toleranceCents, words)),
-      outcome: outcomeInWords(outcome, now.totals, words),
-    }),
-  );
-  if (report.landings) {
-    const shares = inTurn(report.landings.map(average => percent(landedPercent(average), 0)));
-    changeLines.push(t('trends.share.landed', {shares}));
-  }
+  const {t} = words;
+  const nameOf = pieceNamer(pieces, words);
+  const {title, sentence} = trendVerdictInWords(trends.verdict, trends.today, words);
   const adviceLines = report.advice.map(finding => {
     const {observation, advice} = findingSentences(finding, words);
     return `${observation} ${advice}`;
   });
-
-  const [from, to] = [dated[0], dated[dated.length - 1]].map(each =>
-    day(each.session.localDay, true),
-  );
   return [
-    [
-      t('share.heading', {date: from === to ? to : t('history.week.span', {from, to})}),
-      practiceInWords(dated, words),
-    ],
-    [
-      title,
-      piece,
-      ...averages.map(average => t('trends.share.average', average)),
-      remark,
-      trends.unlabelled === 'none' ? null : caveatOf(trends, words),
-    ],
-    listOf(t('trends.share.pieces'), pieceLines),
-    listOf(t('trends.changed.title'), changeLines),
+    headingLines(trends, nameOf, words),
+    [title, sentence],
     listOf(t('summary.findings.title'), adviceLines),
+    listOf(t('trends.changed.title'), changeLines(report, words)),
+    listOf(t('trends.share.pieces'), pieceLines(trends, nameOf, words)),
     [t('trends.share.key')],
   ]
     .filter(paragraph => paragraph.length > 0)
-    .map(paragraph => paragraph.filter(Boolean).join('\n'))
+    .map(paragraph => paragraph.join('\n'))
     .join('\n\n');
 }

@@ -1,15 +1,13 @@
 import {sum} from 'd3-array';
-import {wholeCents} from '../practice/music/intonation';
+import type {Estimate, MeantTotals, Subject} from '../practice/analysis';
 import {localDayOf, type LocalDay} from '../practice/calendar/localDay';
-import {meanCents, type Totals} from '../practice/statistics/noteTotals';
-import {piecesOf} from '../practice/history/labels';
-import type {MeantTotals, Subject} from '../practice/analysis';
-import {staleSince, type Trends} from '../practice/trends';
-import type {Average} from '../practice/trends/attempts';
-import {MIN_PRACTICE_DAYS} from '../practice/trends/likeWithLike';
-import {practiceDaysOf, type Dated} from '../practice/trends/points';
-import {CENTS_OF, type Measure} from '../practice/trends/series';
-import type {Outcome, SubjectVerdict} from '../practice/trends/subjectVerdict';
+import {wholeCents} from '../practice/music/intonation';
+import {isGoodNews, OUTCOMES, type Outcome} from '../practice/trends/outcome';
+import {MIN_PRACTICE_DAYS, practiceDaysOf, type Dated, type Days} from '../practice/trends/period';
+import type {PieceProgress} from '../practice/trends/pieceProgress';
+import type {Measure} from '../practice/trends/series';
+import type {SubjectVerdict} from '../practice/trends/subjectVerdict';
+import {staleSince} from '../practice/trends/verdict';
 import type {Words} from './words';
 
 /** Within this many days of today, a date is clear without its year. */
@@ -18,36 +16,55 @@ const CLEAR_DAYS = 300;
 export const needsYear = (day: LocalDay): boolean =>
   Math.abs(localDayOf(new Date()) - day) > CLEAR_DAYS;
 
+const dayInWords = (localDay: LocalDay, {day}: Words) => day(localDay, needsYear(localDay));
+
 /** "9 Oct – 22 Oct", or one day. */
-export function daysInWords(days: Pick<Average, 'firstDay' | 'lastDay'>, {t, day}: Words): string {
-  const [from, to] = [days.firstDay, days.lastDay].map(each => day(each, needsYear(each)));
-  return from === to ? to : t('history.week.span', {from, to});
+export function daysInWords({firstDay, lastDay}: Days, words: Words): string {
+  const [from, to] = [firstDay, lastDay].map(day => dayInWords(day, words));
+  return from === to ? to : words.t('history.week.span', {from, to});
 }
 
-export const dayCountInWords = (count: number, {t}: Words): string =>
-  t('history.range.days', {count});
-
 /** "41 days · 9 h 20 min" */
-export const practiceInWords = (dated: readonly Dated[], words: Words): string =>
-  words.t('trends.practice.totals', {
-    days: dayCountInWords(practiceDaysOf(dated).length, words),
-    duration: words.duration(sum(dated, ({session}) => session.activeMs)),
+export const practiceInWords = (dated: readonly Dated[], {t, duration}: Words): string =>
+  t('trends.practice.totals', {
+    days: t('history.range.days', {count: practiceDaysOf(dated).length}),
+    duration: duration(sum(dated, ({session}) => session.activeMs)),
   });
 
 /** "7.2" or "−18.0", as the chart marks it. */
 export const centsFigure = (cents: number, measure: Measure, words: Words): string =>
   (measure === 'lean' ? words.signed : words.number)(cents, 1);
 
-/** "−18 → −3", each rounded to the side of the tolerance that it lies on. */
-export const leansInWords = (
-  averages: readonly Totals[],
-  toleranceCents: number,
-  {signed}: Words,
-): string[] => averages.map(totals => signed(wholeCents(meanCents(totals), toleranceCents)));
+const inTurn = (figures: readonly string[]) => figures.join(' → ');
+
+type Leans = {before: Estimate; now: Estimate};
+
+/** "−18" and "−3", each rounded to the side of the tolerance that it lies on. */
+export function leanFigures({before, now}: Leans, toleranceCents: number, {signed}: Words) {
+  const [from, to] = [before, now].map(({cents}) => signed(wholeCents(cents, toleranceCents)));
+  return {from, to};
+}
+
+/** "−18 → −3" */
+export const leansInWords = (leans: Leans, toleranceCents: number, words: Words): string =>
+  inTurn(Object.values(leanFigures(leans, toleranceCents, words)));
+
+/** "52 → 66 %" */
+export const percentsInWords = (percents: readonly number[], {number, percent}: Words): string =>
+  inTurn(percents.map((each, place) => (place < percents.length - 1 ? number : percent)(each, 0)));
+
+/** A piece that was played within so many days is still on the stand. */
+const ON_THE_STAND_DAYS = 3;
+
+/** "since 12 Dec", or "23 Nov – 2 Jan" for a piece that was put aside. */
+export const pieceDaysInWords = (piece: PieceProgress, today: LocalDay, words: Words): string =>
+  today - piece.lastDay <= ON_THE_STAND_DAYS && piece.firstDay < piece.lastDay
+    ? words.t('trends.pieces.since', {day: dayInWords(piece.firstDay, words)})
+    : daysInWords(piece, words);
 
 export type NameOf = Words['spokenNote'];
 
-/** "C♯5", "1st finger" or "B5–D6", spelled as in these rows. */
+/** "C♯5", "1st finger" or "Leap B5–D6", spelled as in these rows. */
 export function subjectInWords(
   subject: Subject,
   rows: readonly MeantTotals[],
@@ -68,72 +85,55 @@ export function subjectInWords(
 }
 
 /** "fixed", "still flat" */
-export const outcomeInWords = (outcome: Outcome, now: Totals, {t}: Words): string =>
-  outcome === 'fixed' || outcome === 'better'
+export const outcomeInWords = (outcome: Outcome, nowCents: number, {t}: Words): string =>
+  isGoodNews(outcome)
     ? t(`trends.outcome.${outcome}`)
-    : t(`trends.outcome.${outcome}.${now.sumCents > 0 ? 'sharp' : 'flat'}`);
+    : t(`trends.outcome.${outcome}.${nowCents > 0 ? 'sharp' : 'flat'}`);
 
 const isOutcome = (kind: SubjectVerdict['kind']): kind is Outcome =>
-  ['fixed', 'better', 'persists', 'worse', 'new'].includes(kind);
+  OUTCOMES.some(outcome => outcome === kind);
 
-/** "Improving", or "Improving (up to 19 Feb)" if that no longer speaks of the present. */
-export function datedVerdict(
-  name: string,
-  verdict: Pick<SubjectVerdict, 'averages'>,
-  today: LocalDay,
-  {t, day}: Words,
-): string {
-  const lastDay = staleSince(verdict, today);
-  return lastDay === null
-    ? name
-    : t('trends.verdict.upTo', {verdict: name, day: day(lastDay, needsYear(lastDay))});
+/** A change is known no more exactly than this. */
+const PERCENT_STEP = 5;
+
+function sentenceOf({kind, series}: SubjectVerdict, words: Words): string {
+  const {t} = words;
+  if (kind === 'tooEarly') {
+    return t('trends.verdict.fewDays', {count: MIN_PRACTICE_DAYS});
+  }
+  if (kind === 'unclear') {
+    return t('trends.verdict.cannotTell');
+  }
+  if (kind === 'steady') {
+    return t('trends.verdict.asClose', {day: dayInWords(series.points[0].session.localDay, words)});
+  }
+  const [before, now] = series.marks.slice(-2);
+  if (isOutcome(kind)) {
+    const [from, to] = [before, now].map(({value}) => centsFigure(value, 'lean', words));
+    return t('trends.verdict.lean', {from, to});
+  }
+  const steps = Math.round((100 * Math.abs(now.value / before.value - 1)) / PERCENT_STEP);
+  return t(now.value < before.value ? 'trends.verdict.closer' : 'trends.verdict.further', {
+    share: words.percent(PERCENT_STEP * steps, 0),
+    day: dayInWords(Math.floor(before.time), words),
+  });
 }
 
-/**
- * A verdict's name, and the averages that it rests on. `pieceName` stands for the label
- * where the averages are one piece's.
- */
-export function trendVerdictInWords(
-  verdict: SubjectVerdict,
-  today: LocalDay,
-  words: Words,
-  pieceName = verdict.pieceLabel,
-) {
+/** "Improving", dated if it no longer speaks of the present, and one sentence that says how much. */
+export function trendVerdictInWords(verdict: SubjectVerdict, today: LocalDay, words: Words) {
   const {t, language} = words;
-  const {kind, averages, measure} = verdict;
+  const {kind, series} = verdict;
   const name = isOutcome(kind)
-    ? outcomeInWords(kind, averages[averages.length - 1].totals, words).replace(/^./, first =>
+    ? outcomeInWords(kind, series.marks[1].value, words).replace(/^./, first =>
         first.toLocaleUpperCase(language),
       )
     : t(`trends.verdict.${kind}`);
-  const remarks: Partial<Record<typeof kind, string>> = {
-    tooEarly: t('trends.verdict.fewDays', {count: MIN_PRACTICE_DAYS}),
-    unclear: t('trends.verdict.couldBeChance'),
-  };
+  const lastDay = staleSince(series, today);
   return {
-    title: datedVerdict(name, verdict, today, words),
-    piece:
-      pieceName === null
-        ? undefined
-        : t('trends.verdict.inPiece', {piece: pieceName || t('common.noLabel')}),
-    averages: averages.map(average => ({
-      days: daysInWords(average, words),
-      figure: t(`trends.verdict.average.${measure}`, {
-        cents: centsFigure(CENTS_OF[measure](average.totals), measure, words),
-      }),
-    })),
-    remark: remarks[kind],
+    title:
+      lastDay === null
+        ? name
+        : t('trends.verdict.upTo', {verdict: name, day: dayInWords(lastDay, words)}),
+    sentence: sentenceOf(verdict, words),
   };
-}
-
-/** What the reader must know of the sessions behind the main verdict, if anything. */
-export function caveatOf({unlabelled, verdict, dated}: Trends, {t}: Words): string | null {
-  if (unlabelled === 'mixedIn') {
-    return t('trends.verdict.mixedIn');
-  }
-  if (unlabelled === 'leftOut') {
-    return t('trends.verdict.labelledOnly');
-  }
-  const manyPieces = piecesOf(dated.map(({session}) => session)).length > 1;
-  return manyPieces && verdict.kind !== 'tooEarly' ? t('trends.verdict.withinPieces') : null;
 }

@@ -1,8 +1,10 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
-import {addTotals, NO_TOTALS} from '../practice/statistics/noteTotals';
-import type {TrendPoint} from '../practice/trends/points';
-import {leanVerdictOf, type Outcome} from '../practice/trends/subjectVerdict';
+import {countNote, NO_TOTALS} from '../practice/statistics/noteTotals';
+import {finish} from '../practice/steps';
+import {leanChangeOf} from '../practice/trends/leanChange';
+import type {Outcome} from '../practice/trends/outcome';
+import type {TrendPoint} from '../practice/trends/runs';
 import {playedSession} from './playedSession';
 import {createRandom, type Random} from './random';
 import {learning, rise} from './stories';
@@ -53,15 +55,9 @@ function drawPoints(random: Random, {days, centsOn}: LeanStory): TrendPoint[] {
     const totals = {...NO_TOTALS};
     for (let played = 0; played < TRIES_A_DAY; played++) {
       const cents = centsOn(day) + DAILY.cents * form + SCATTER_CENTS * normal();
-      addTotals(totals, {
-        count: 1,
-        inTuneCount: Math.abs(cents) <= TOLERANCE_CENTS ? 1 : 0,
-        sumCents: cents,
-        sumAbsCents: Math.abs(cents),
-        sumSquaredCents: cents ** 2,
-      });
+      countNote(totals, cents, TOLERANCE_CENTS);
     }
-    return {session: BLANK, time: day, run: 0, totals};
+    return {session: {...BLANK, localDay: day}, time: day, runId: '', daysKnown: Infinity, totals};
   });
 }
 
@@ -69,7 +65,7 @@ function drawPoints(random: Random, {days, centsOn}: LeanStory): TrendPoint[] {
 export function leanShares(story: LeanStory, histories: number, seed: number) {
   const random = createRandom(seed);
   const told = range(histories).flatMap(
-    () => leanVerdictOf(drawPoints(random, story), TOLERANCE_CENTS)?.kind ?? [],
+    () => finish(leanChangeOf(drawPoints(random, story), TOLERANCE_CENTS))?.outcome ?? [],
   );
   const wrong = told.filter(kind => !story.truth.includes(kind));
   return {

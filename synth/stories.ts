@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import {normal} from 'jstat';
-import {heightOf} from '../practice/trends/regression';
+import {clamp} from '../practice/statistics/clamp';
 import type {VerdictKind} from '../practice/trends/verdict';
 import type {Plan} from './progress';
 import type {Random} from './random';
@@ -12,15 +12,13 @@ export interface Story {
   /** The verdicts that tell the change rightly, the best first. None, if nothing changed. */
   truth: VerdictKind[];
   plans: (random: Random) => Plan[];
-  /** Its truth lies in the tuning or the settings, so every note has to be played and read. */
-  needsNotes?: boolean;
 }
 
 /** The scatter that puts this percentage of notes within 10 cents. */
 export const scatterFor = (accuracy: number): number => 10 / normal.inv(0.5 + accuracy / 200, 0, 1);
 
 export const times = (count: number, planOf: (index: number) => Plan): Plan[] =>
-  range(count).map(index => ({label: 'Scales', ...planOf(index)}));
+  range(count).map(index => ({piece: 'Scales', ...planOf(index)}));
 
 /** The accuracy on each of so many days. */
 type Shape = (day: number) => number;
@@ -29,19 +27,20 @@ export const playing = (days: number, shape: Shape, more: (day: number) => Plan 
   times(days, day => ({scatterCents: scatterFor(shape(day)), ...more(day)}));
 
 /** From 0 until the first day to 1 from the second. */
-export const rise = (day: number, from: number, to: number) => heightOf({from, to}, day);
+export const rise = (day: number, from: number, to: number) =>
+  clamp((day - from) / (to - from), 0, 1);
 export const learning = (day: number, days: number) => 1 - Math.exp(-day / days);
 
-export const THREE_PIECES = [
-  {label: 'Scales', difficulty: 0.8},
-  {label: 'Etude', difficulty: 1},
-  {label: 'Concerto', difficulty: 1.3},
+const THREE_PIECES = [
+  {piece: 'Scales', difficulty: 0.8},
+  {piece: 'Etude', difficulty: 1},
+  {piece: 'Concerto', difficulty: 1.3},
 ];
 
 export const inTurn = (plans: Plan[]): Plan[] =>
   plans.map(({scatterCents = 8, ...plan}, index) => {
-    const {label, difficulty} = THREE_PIECES[index % THREE_PIECES.length];
-    return {...plan, label, scatterCents: scatterCents * difficulty};
+    const {piece, difficulty} = THREE_PIECES[index % THREE_PIECES.length];
+    return {...plan, piece, scatterCents: scatterCents * difficulty};
   });
 
 /** Every piece is played every day, and each fortnight brings a harder one. */
@@ -50,7 +49,7 @@ export const growing = (plans: Plan[]): Plan[] =>
     range(1 + Math.floor(day / 15)).map(piece => ({
       ...plan,
       day,
-      label: `Study ${piece}`,
+      piece: `Study ${piece}`,
       noteCount: 150,
       scatterCents: scatterCents * (1 + piece / 10),
     })),

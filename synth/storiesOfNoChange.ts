@@ -1,5 +1,5 @@
 import {range} from 'd3-array';
-import {growing, inSpells, inTurn, story, THREE_PIECES, times, type Story} from './stories';
+import {growing, inSpells, inTurn, story, times, type Story} from './stories';
 
 export const STORIES_OF_NO_CHANGE: Story[] = [
   ...[6, 20, 90, 400].map(days =>
@@ -25,7 +25,7 @@ export const STORIES_OF_NO_CHANGE: Story[] = [
     ),
   ),
   story([], 'switches to an easier piece', () =>
-    times(20, index => (index < 10 ? {label: 'Concerto', scatterCents: 12} : {})),
+    times(20, index => (index < 10 ? {piece: 'Concerto', scatterCents: 12} : {})),
   ),
   story([], 'mixes sessions of 5 and 600 notes', random =>
     times(20, () => ({noteCount: random() < 0.4 ? 5 : 600})),
@@ -55,17 +55,6 @@ export const STORIES_OF_NO_CHANGE: Story[] = [
   story([], 'ends 30 days on one dreadful day', () =>
     times(30, day => ({scatterCents: day === 29 ? 18 : 8})),
   ),
-  ...[
-    story([], 'widens the tolerance from 10 to 20', () =>
-      times(20, index => ({toleranceCents: index < 10 ? 10 : 20})),
-    ),
-    story([], 'sets A4 to the 442 that the violin was tuned to all along', () =>
-      times(20, index => (index < 10 ? {habit: note => note.errorCents + 7.9} : {a4Hz: 442})),
-    ),
-    story([], 'tunes the violin better and better', () =>
-      times(20, index => ({habit: note => note.errorCents + index - 20})),
-    ),
-  ].map(each => ({...each, needsNotes: true})),
   story([], 'has spells on three pieces in turn, over 50 days', random =>
     inSpells(random, inTurn(times(50, () => ({}))), 0.55, 0.06),
   ),
@@ -79,17 +68,11 @@ export const STORIES_OF_NO_CHANGE: Story[] = [
     const scatters = range(6).map(() => 6 + 8 * random());
     return times(60, day => {
       const piece = Math.floor(day / 10);
-      return {label: `Study ${piece}`, scatterCents: scatters[piece]};
+      return {piece: `Study ${piece}`, scatterCents: scatters[piece]};
     });
   }),
   story([], 'plays ever shorter sessions, from 600 notes to 20', () =>
     times(30, day => ({noteCount: 600 - 20 * day})),
-  ),
-  story([], 'mixes three pieces at random without labels, for 60 days', random =>
-    times(60, () => ({
-      label: '',
-      scatterCents: 8 * THREE_PIECES[Math.floor(3 * random())].difficulty,
-    })),
   ),
   story([], 'has strong spells over 30 days', random =>
     inSpells(

@@ -1,8 +1,9 @@
 import {createWords} from '../../format/words';
 import {isOpenString} from '../../practice/music/fingerboard';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
-import {countedSessions, trendsOf} from '../../practice/trends';
-import {simulateSessions} from '../../synth/progress';
+import {finish} from '../../practice/steps';
+import {trendsOf} from '../../practice/trends';
+import {piecesIn, simulateSessions} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
 
 export const english = createWords('en', DEFAULT_SETTINGS);
@@ -28,5 +29,16 @@ export const leaning = (leans, more = {}) => ({
 export const played = (plans, seed = 1) => simulateSessions(createRandom(seed), plans);
 
 /** Trends over all the sessions, as seen so many days after the last. */
-export const trendsOver = (sessions, daysLater = 0) =>
-  trendsOf(countedSessions(sessions, null), 'all', (sessions.at(-1)?.localDay ?? 0) + daysLater);
+export function trendsOver(sessions, daysLater = 0, filter = {}) {
+  const today = (sessions.at(-1)?.localDay ?? 0) + daysLater;
+  return finish(
+    trendsOf(sessions, piecesIn(sessions), {range: 'all', pieceId: null, today, ...filter}),
+  );
+}
+
+/** The session as it is stored when its pegs and its hand can't be told apart. */
+export const withoutHand = session => ({
+  ...session,
+  digest: {...session.digest, hand: null, named: []},
+  pieces: session.pieces.map(piece => ({...piece, figures: {...piece.figures, fromStrings: null}})),
+});

@@ -1,9 +1,12 @@
 import fc from 'fast-check';
-import {onCalendar} from '../../practice/trends/points';
+import {finish} from '../../practice/steps';
 import {scoredSeriesOf} from '../../practice/trends/series';
 import {smooth} from '../../practice/trends/smoothing';
+import {trendsOver} from '../support/practiceHistories';
 import {sessionOn} from '../support/sessionOn';
 
+const onCalendar = sessions => trendsOver(sessions).dated;
+const seriesOf = (dated, measure) => finish(scoredSeriesOf(dated, measure));
 const values = line => line.map(sample => sample.value);
 
 describe('the smoothed line', () => {
@@ -77,10 +80,10 @@ describe('a change of setting', () => {
 
   test('a wider tolerance is marked, and no accuracy line rises across it', () => {
     const points = pointsWith({toleranceCents: 20});
-    const accuracy = scoredSeriesOf(points, 'accuracy');
+    const accuracy = seriesOf(points, 'accuracy');
     expect(accuracy.changes).toEqual([{time: points[3].session.localDay, toleranceCents: 20}]);
     expect(averagesOf(accuracy)).toEqual([[50], [100]]);
-    expect(averagesOf(scoredSeriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
+    expect(averagesOf(seriesOf(points, 'meanAbsCents'))).toEqual([[10]]);
   });
 
   test.each([{a4Hz: 442}, {temperament: 'pythagorean'}])(
@@ -88,7 +91,7 @@ describe('a change of setting', () => {
     later => {
       const points = pointsWith(later);
       for (const measure of ['accuracy', 'meanAbsCents']) {
-        const {changes, runs} = scoredSeriesOf(points, measure);
+        const {changes, runs} = seriesOf(points, measure);
         expect(changes).toEqual([{time: expect.any(Number), ...later}]);
         expect(runs).toHaveLength(2);
       }
@@ -99,6 +102,6 @@ describe('a change of setting', () => {
     const sessions = [1, 2, 3, 4, 5, 6, 7].map(day =>
       sessionOn(`2027-01-0${day}T10:00`, {cents: [5, 15], toleranceCents: day % 2 ? 10 : 20}),
     );
-    expect(averagesOf(scoredSeriesOf(onCalendar(sessions), 'accuracy'))).toEqual([[100], [50]]);
+    expect(averagesOf(seriesOf(onCalendar(sessions), 'accuracy'))).toEqual([[100], [50]]);
   });
 });

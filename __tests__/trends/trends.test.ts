@@ -1,15 +1,16 @@
 import {execFileSync} from 'node:child_process';
 import {localDayOf} from '../../practice/calendar/localDay';
-import {meanCents, sumTotals} from '../../practice/statistics/noteTotals';
-import {countedSessions, rangeWithATrend, trendsOf} from '../../practice/trends';
+import {finish} from '../../practice/steps';
+import {latestDaysOf, rangeWithATrend, trendsOf} from '../../practice/trends';
 import {noteReportOf} from '../../practice/trends/noteReport';
-import {simulateStudent} from '../../synth/student';
+import {times} from '../../synth/stories';
+import {leaning, off, played, trendsOver} from '../support/practiceHistories';
 import {sessionOn} from '../support/sessionOn';
 
 const now = new Date('2027-01-06T20:00');
 const today = localDayOf(now);
-const trends = (sessions, {range = 'all', pieceKey = null} = {}) =>
-  trendsOf(countedSessions(sessions, pieceKey), range, today);
+const trends = (sessions, {range = 'all'} = {}) =>
+  finish(trendsOf(sessions, [], {range, pieceId: null, today}));
 
 test('no session gives no points and no weeks, and one gives no line', () => {
   expect(trends([])).toMatchObject({dated: [], weeks: []});
@@ -38,10 +39,11 @@ test.each([
   // A running process can't change its time zone under Jest.
   const script = `
     const {sessionOn} = require('./__tests__/support/sessionOn');
-    const sessions = ${JSON.stringify(times)}.map(time => sessionOn(time));
+    const sessions = ${JSON.stringify(times)}.map(time => sessionOn(time, {activeMs: 1}));
     const today = sessions[5].localDay;
-    const {dated, weeks} = require('./practice/trends').trendsOf(sessions, 7, today);
-    console.log(JSON.stringify([dated.map(p => p.time - today), weeks.map(w => w.sessions.length)]));`;
+    const steps = require('./practice/trends').trendsOf(sessions, [], {range: 7, pieceId: null, today});
+    const {dated, weeks} = require('./practice/steps').finish(steps);
+    console.log(JSON.stringify([dated.map(p => p.time - today), weeks.map(w => w.activeMs)]));`;
   const output = execFileSync('node', ['-r', 'tsx/cjs', '-e', script], {
     env: {...process.env, TZ: zone},
   });
@@ -55,7 +57,7 @@ describe('minutes a week', () => {
   const minutes = ({weeks}) => weeks.map(week => week.activeMs / 60_000);
   const history = [
     sessionOn('2026-11-03T10:00', {activeMs: 300_000}),
-    sessionOn('2026-12-07T10:00', {activeMs: 600_000, label: 'Scales'}),
+    sessionOn('2026-12-07T10:00', {activeMs: 600_000}),
     sessionOn('2026-12-29T10:00', {activeMs: 1_200_000}),
   ];
 
@@ -70,30 +72,46 @@ describe('minutes a week', () => {
   test('weeks before the first session are not idle ones', () => {
     expect(minutes(trends(history.slice(2), {range: 90}))).toEqual([20, 0]);
   });
-
-  test('the label filter applies', () => {
-    expect(minutes(trends(history, {pieceKey: 'scales'}))).toEqual([10, 0, 0, 0, 0]);
-  });
 });
 
 test('a period reaches back until it holds a trend', () => {
-  const sessions = ['2026-11-20T10:00', '2026-11-22T10:00'].map(time => sessionOn(time));
-  expect(rangeWithATrend(sessions, 30, today)).toBe(90);
-  expect(rangeWithATrend(sessions, 30, today + 90)).toBe('all');
-  expect(rangeWithATrend(sessions.slice(1), 7, today)).toBeUndefined();
+  const sessions = ['2026-11-20T10:00', '2026-11-22T10:00', '2031-01-01T10:00'].map(time =>
+    sessionOn(time),
+  );
+  const days = latestDaysOf(sessions, {pieceId: null, today});
+  expect(rangeWithATrend(days, 30, today)).toBe(90);
+  expect(rangeWithATrend(days, 30, today + 90)).toBe('all');
+  expect(rangeWithATrend(days.slice(1), 7, today)).toBeUndefined();
 });
 
-test('a thousand sessions add up, and leave the sessions as they were', () => {
-  const sessions = simulateStudent({sessionCount: 1000, now});
-  const before = JSON.stringify(sessions);
-  const {dated, weeks, verdict, accuracy} = trends(sessions);
-  const noteTotals = noteReportOf(dated).rows;
-  const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
-  expect(dated).toHaveLength(1000);
-  expect(sumTotals(noteTotals).count).toBe(sumOf(sessions, 'noteCount'));
-  expect(sumOf(weeks, 'activeMs')).toBe(sumOf(sessions, 'activeMs'));
-  expect(meanCents(noteTotals.find(row => row.midi === 78))).toBeGreaterThan(15);
-  expect(verdict.kind).toBe('improving');
-  expect(accuracy.runs[0].line.length).toBeLessThanOrEqual(102);
-  expect(JSON.stringify(sessions)).toBe(before);
+test.each([7, 'all'])('a session dated in the future changes nothing in the range %s', range => {
+  const sessions = played(times(21, day => leaning({73: -18}, {day: day < 20 ? day : 900})));
+  const [without, withIt] = [
+    trendsOver(sessions.slice(0, 20), 0, {range}),
+    trendsOver(sessions, 19 - 900, {range}),
+  ];
+  expect(withIt).toEqual(without);
+  expect(finish(noteReportOf(withIt)).changes).toHaveLength(1);
+});
+
+test("one piece's charts and time are its own part of each session", () => {
+  const parts = played(
+    times(12, at =>
+      at % 2
+        ? off(20, {piece: 'Bruch', day: (at - 1) / 2, activeMs: 60_000})
+        : off(4, {day: at / 2}),
+    ),
+  );
+  const sessions = parts.flatMap((part, at) =>
+    at % 2 ? [] : {...part, pieces: [...part.pieces, ...parts[at + 1].pieces]},
+  );
+  const {meanAbsCents, weeks, pieces} = trendsOver(sessions, 0, {pieceId: 'Bruch'});
+  expect(meanAbsCents.points.map(({value}) => value > 12)).toEqual(Array(6).fill(true));
+  expect(weeks.map(week => week.activeMs)).toEqual([360_000]);
+  expect(pieces.map(piece => piece.pieceId)).toEqual(['Bruch']);
+});
+
+test("a piece's then and now are not compared across tolerances", () => {
+  const sessions = played(times(9, day => off(15, {toleranceCents: day < 5 ? 10 : 20})));
+  expect(trendsOver(sessions).pieces[0].accuracies).toEqual([100, 100]);
 });

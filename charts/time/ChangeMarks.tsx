@@ -6,7 +6,7 @@ import type {Words} from '../../format/words';
 import {A4_MIDI} from '../../practice/music/fingerboard';
 import {MOST_BREAKS, type SettingChange} from '../../practice/trends/series';
 import {ChartLabel} from '../ChartFrame';
-import {keptInside, labelWidthDp} from './axes';
+import {keptInside, labelWidthDp} from './labels';
 import type {Scales} from './scales';
 
 const LABEL_GAP_DP = 8;

@@ -3,7 +3,7 @@ import {Circle, Line, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {Sample} from '../../practice/trends/smoothing';
 import {ChartLabel} from '../ChartFrame';
-import {keptInside, labelWidthDp} from './axes';
+import {keptInside, labelWidthDp} from './labels';
 import type {Scales} from './scales';
 
 const FLAG_HEIGHT_DP = 22;

@@ -1,12 +1,12 @@
 import {bisector} from 'd3-array';
-import React, {useMemo, useState} from 'react';
+import React, {useMemo, useState, type ReactNode} from 'react';
 import {Detail, Stack, useWidth} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Series, SeriesPoint} from '../../practice/trends/series';
 import {ChartFrame, columnWidthDp} from '../ChartFrame';
 import {Crosshair} from './Crosshair';
 import {breakWarning, describeSeries, valueText} from './describeSeries';
-import {scalesOf, SERIES_HEIGHT_DP} from './scales';
+import {scalesOf, SERIES_HEIGHT_DP, type Scales} from './scales';
 import {Scrubber} from './Scrubber';
 import {SeriesPlot} from './SeriesPlot';
 import {SessionStepper} from './SessionStepper';
@@ -20,10 +20,18 @@ interface SeriesChartProps {
   /** Shades this many cents either side of zero. */
   bandCents?: number;
   onOpenSession: (sessionId: string) => void;
+  /** Draws something under the dates, on the same scale. */
+  renderUnder?: (scales: Scales) => ReactNode;
 }
 
 /** One value for each session over time, with a crosshair that follows the finger. */
-export function SeriesChart({title, series, bandCents, onOpenSession}: SeriesChartProps) {
+export function SeriesChart({
+  title,
+  series,
+  bandCents,
+  onOpenSession,
+  renderUnder,
+}: SeriesChartProps) {
   const words = useWords();
   const {widthDp, onLayout} = useWidth(columnWidthDp());
   const {points, measure} = series;
@@ -69,6 +77,7 @@ export function SeriesChart({title, series, bandCents, onOpenSession}: SeriesCha
           )}
         </ChartFrame>
       </Scrubber>
+      {renderUnder?.(scales)}
       {chosen && (
         <SessionStepper
           points={points}

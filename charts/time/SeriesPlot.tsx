@@ -7,7 +7,7 @@ import type {Series} from '../../practice/trends/series';
 import {FAINT_SHARE, type CountedSample, type Sample} from '../../practice/trends/smoothing';
 import {DateAxis, ValueAxis} from './axes';
 import {ChangeMarks} from './ChangeMarks';
-import {AverageMarks} from './AverageMarks';
+import {QuotedFigures} from './QuotedFigures';
 import {SERIES_HEIGHT_DP, type Scales} from './scales';
 
 /** With more points than this, the lines between them would hide the smoothed one. */
@@ -85,9 +85,9 @@ export const SeriesPlot = memo(function Plot({
       )}
       <ValueAxis x={x} y={y} ticks={ticks} format={measure === 'lean' ? signed : number} />
       <DateAxis x={x} y={y.range()[0]} stepDays={1} widthDp={widthDp} />
-      <AverageMarks series={series} scales={scales} widthDp={widthDp} />
+      <QuotedFigures series={series} scales={scales} widthDp={widthDp} />
       <ChangeMarks changes={changes} scales={scales} widthDp={widthDp} />
-      {joined && (
+      {joined && series.marks.length === 0 && (
         <Path
           testID="session-line"
           d={straight(points) ?? ''}

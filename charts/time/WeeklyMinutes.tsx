@@ -5,9 +5,10 @@ import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
 import {wholeMinutes} from '../../practice/sessions/session';
-import type {Week} from '../../practice/history/weeks';
+import type {PracticeWeek} from '../../practice/trends';
 import {ChartFrame, ChartLabel} from '../ChartFrame';
-import {DateAxis, labelWidthDp, MARGIN_DP, ValueAxis} from './axes';
+import {DateAxis, MARGIN_DP, ValueAxis} from './axes';
+import {labelWidthDp} from './labels';
 
 const HEIGHT_DP = 140;
 const WIDEST_BAR_DP = 56;
@@ -15,14 +16,14 @@ const BAR_SHARE = 0.7;
 /** A screen reader reads out no more than about three months. */
 const MOST_SPOKEN_WEEKS = 14;
 
-const minutesOf = (week: Week) => wholeMinutes(week.activeMs);
+const minutesOf = (week: PracticeWeek) => wholeMinutes(week.activeMs);
 
-function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
+function Bars({weeks, widthDp}: {weeks: PracticeWeek[]; widthDp: number}) {
   const {number} = useWords();
   const theme = useTheme();
   const most = Math.max(2, max(weeks, minutesOf) ?? 0);
   // A first try of a few seconds is not shown as no practice.
-  const figure = ({activeMs}: Week) =>
+  const figure = ({activeMs}: PracticeWeek) =>
     activeMs > 0 && wholeMinutes(activeMs) === 0 ? `<${number(1)}` : number(wholeMinutes(activeMs));
   // Each bar carries its figure while there is room. After that an axis takes over.
   const hasFigures = widthDp / weeks.length > labelWidthDp(number(most)) + 6;
@@ -31,7 +32,7 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
     hasFigures ? [0, widthDp] : [MARGIN_DP.left, widthDp - MARGIN_DP.right],
   );
   const y = scaleLinear([0, most], [HEIGHT_DP - MARGIN_DP.bottom, 18]);
-  const centreOf = (week: Week) => x(week.monday + 3.5);
+  const centreOf = (week: PracticeWeek) => x(week.monday + 3.5);
   const barDp = Math.min(WIDEST_BAR_DP, BAR_SHARE * (x(7) - x(0)));
 
   return (
@@ -61,7 +62,7 @@ function Bars({weeks, widthDp}: {weeks: Week[]; widthDp: number}) {
 }
 
 /** A bar for each of the weeks, which follow one another without a gap. */
-export function WeeklyMinutes({weeks}: {weeks: Week[]}) {
+export function WeeklyMinutes({weeks}: {weeks: PracticeWeek[]}) {
   const {t, day, duration} = useWords();
   const description = weeks
     .slice(-MOST_SPOKEN_WEEKS)

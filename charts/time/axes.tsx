@@ -3,23 +3,15 @@ import type {ScaleLinear} from 'd3-scale';
 import React from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {clamp} from '../../practice/statistics/clamp';
 import {needsYear} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import {ChartLabel} from '../ChartFrame';
+import {keptInside, labelWidthDp} from './labels';
 
 type Scale = ScaleLinear<number, number>;
 
 /** Room round the plot: for values on the left, marks above and dates below. */
 export const MARGIN_DP = {left: 34, top: 28, right: 6, bottom: 24};
-
-/** SVG text can't be measured before it is drawn. CJK characters are square, others narrower. */
-export const labelWidthDp = (text: string): number =>
-  Array.from(text).reduce((width, character) => width + (character >= '⺀' ? 12 : 7), 0);
-
-/** The centre nearest `x` at which something this wide stays inside the chart. */
-export const keptInside = (x: number, sizeDp: number, widthDp: number): number =>
-  clamp(x, sizeDp / 2, widthDp - sizeDp / 2);
 
 interface ValueAxisProps {
   x: Scale;

@@ -4,7 +4,7 @@ import {clamp} from '../../practice/statistics/clamp';
 import type {Measure, Series} from '../../practice/trends/series';
 import {MARGIN_DP} from './axes';
 
-export const SERIES_HEIGHT_DP = 190;
+export const SERIES_HEIGHT_DP = 170;
 const VALUE_TICKS = 4;
 
 /** An axis spans at least `leastSpan`, so that equal or nearly equal values lie flat. */

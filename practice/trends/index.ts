@@ -1,74 +1,85 @@
 import {weekStartOf, type LocalDay} from '../calendar/localDay';
-import {sessionsOfPiece} from '../history/labels';
-import {firstDayOf, RANGES, sessionsInRange, type Range} from '../history/range';
+import {firstDayOf, RANGES, type Range} from '../history/range';
+import type {Piece} from '../pieces/piece';
 import type {Session} from '../sessions/session';
-import {emptyWeek, groupByWeek, type Week} from '../history/weeks';
-import {comparableOf, RECENT_DAYS, type Comparable} from './likeWithLike';
-import {fingerPointsOf, onCalendar, type Dated} from './points';
-import {meantSeriesOf, scoredSeriesOf, type Series} from './series';
-import {verdictOf, type Verdict} from './verdict';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+import {isCounted, isMisdated, narrowedTo, periodOf, type Filter, type Period} from './period';
+import {progressOfPieces, type PieceProgress} from './pieceProgress';
+import {scoredSeriesOf, type Series} from './series';
+import {stoppedPointsOf, verdictOf, type Verdict} from './verdict';
 
 export const MIN_TREND_SESSIONS = 2;
 
-/** The sessions that count in Trends: of the piece with this key, or with null of all. */
-export const countedSessions = (history: readonly Session[], pieceKey: string | null): Session[] =>
-  (pieceKey === null ? history : sessionsOfPiece(history, pieceKey)).filter(
-    session => !session.leftOut,
-  );
-
-/** The shortest range, from this one up, that holds a trend. Undefined if none does. */
-export const rangeWithATrend = (sessions: readonly Session[], from: Range, today: LocalDay) =>
-  RANGES.slice(RANGES.indexOf(from)).find(
-    range => sessionsInRange(sessions, range, today).length >= MIN_TREND_SESSIONS,
-  );
-
-/** The last day that a verdict rests on, if that is too long ago for it to speak of the present. */
-export function staleSince(
-  {averages}: Pick<Verdict, 'averages'>,
-  today: LocalDay,
-): LocalDay | null {
-  const lastDay = averages[averages.length - 1]?.lastDay ?? today;
-  return today - lastDay > RECENT_DAYS ? lastDay : null;
+/** The days of the latest sessions that count, newest first, and no more than a trend needs. */
+export function latestDaysOf(history: readonly Session[], {pieceId, today}: Omit<Filter, 'range'>) {
+  const days: LocalDay[] = [];
+  for (let at = history.length - 1; at >= 0 && days.length < MIN_TREND_SESSIONS; at--) {
+    const session = history[at];
+    if (narrowedTo(pieceId, session) && isCounted(session) && !isMisdated(session, today)) {
+      days.push(session.localDay);
+    }
+  }
+  return days;
 }
 
-export interface Trends {
-  today: LocalDay;
-  dated: Dated[];
-  verdict: Verdict;
-  unlabelled: Comparable<Dated>['unlabelled'];
-  fingers: Series;
-  accuracy: Series;
-  meanAbsCents: Series;
-  weeks: Week[];
+/** The shortest range, from this one up, that holds a trend of those days. Undefined if none does. */
+export const rangeWithATrend = (latestDays: readonly LocalDay[], from: Range, today: LocalDay) =>
+  RANGES.slice(RANGES.indexOf(from)).find(
+    range => latestDays.filter(day => day >= firstDayOf(range, today)).length >= MIN_TREND_SESSIONS,
+  );
+
+export interface PracticeWeek {
+  monday: LocalDay;
+  activeMs: number;
 }
 
 /** Whole weeks, idle ones too, from the start of the range or of the history up to this week. */
-function weeksOf(sessions: readonly Session[], range: Range, today: LocalDay): Week[] {
-  const firstMonday = weekStartOf(firstDayOf(range, today));
-  const played = groupByWeek(sessions.filter(session => session.localDay >= firstMonday));
-  const playedEarlier = sessions.some(session => session.localDay < firstMonday);
-  const first = playedEarlier ? firstMonday : Math.min(...played.keys());
-  const last = Math.max(weekStartOf(today), ...played.keys());
-  const weeks: Week[] = [];
+function* weeksOf(
+  history: readonly Session[],
+  {range, pieceId, today}: Filter,
+): Steps<PracticeWeek[]> {
+  const firstMonday = range === 'all' ? -Infinity : weekStartOf(firstDayOf(range, today));
+  const activeMs = new Map<LocalDay, number>();
+  let [first, last] = [Infinity, weekStartOf(today)];
+  yield* inBatches(history, whole => {
+    const isEarlier = whole.localDay < firstMonday;
+    const session = !(isEarlier && first === firstMonday) && narrowedTo(pieceId, whole);
+    if (session && isCounted(session) && !isMisdated(session, today)) {
+      const monday = isEarlier ? firstMonday : weekStartOf(session.localDay);
+      activeMs.set(monday, (activeMs.get(monday) ?? 0) + (isEarlier ? 0 : session.activeMs));
+      first = Math.min(first, monday);
+      last = Math.max(last, monday);
+    }
+  });
+  const weeks: PracticeWeek[] = [];
   for (let monday = first; monday <= last; monday += 7) {
-    weeks.push(played.get(monday) ?? emptyWeek(monday));
+    weeks.push({monday, activeMs: activeMs.get(monday) ?? 0});
   }
   return weeks;
 }
 
-/** The verdict and the charts, without loading a note. Takes counted sessions, oldest first. */
-export function trendsOf(sessions: readonly Session[], range: Range, today: LocalDay): Trends {
-  const dated = onCalendar(sessionsInRange(sessions, range, today));
-  const {points, unlabelled} = comparableOf(fingerPointsOf(dated));
-  const verdict = verdictOf(points);
+export interface Trends extends Period {
+  verdict: Verdict;
+  pieces: PieceProgress[];
+  accuracy: Series;
+  meanAbsCents: Series;
+  weeks: PracticeWeek[];
+}
+
+/** The verdict and the charts, without loading a note. Takes the history oldest first. */
+export function* trendsOf(
+  history: readonly Session[],
+  pieces: readonly Piece[],
+  filter: Filter,
+): Steps<Trends> {
+  const period = yield* periodOf(history, pieces, filter);
   return {
-    today,
-    dated,
-    verdict,
-    unlabelled,
-    fingers: meantSeriesOf(verdict, 'distance'),
-    accuracy: scoredSeriesOf(dated, 'accuracy'),
-    meanAbsCents: scoredSeriesOf(dated, 'meanAbsCents'),
-    weeks: weeksOf(sessions, range, today),
+    ...period,
+    verdict: yield* verdictOf(yield* stoppedPointsOf(period.playings)),
+    pieces: yield* progressOfPieces(period.playings),
+    accuracy: yield* scoredSeriesOf(period.dated, 'accuracy'),
+    meanAbsCents: yield* scoredSeriesOf(period.dated, 'meanAbsCents'),
+    weeks: yield* weeksOf(history, filter),
   };
 }

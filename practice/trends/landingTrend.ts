@@ -1,12 +1,8 @@
 import {sum} from 'd3-array';
-import type {LocalDay} from '../calendar/localDay';
 import type {LandingCounts} from '../analysis';
-import {endLength} from './averages';
-import {practiceDaysOf, type Dated} from './points';
+import {daysOf, endsOf, type Dated, type Days} from './period';
 
-export interface LandingAverage {
-  firstDay: LocalDay;
-  lastDay: LocalDay;
+export interface LandingAverage extends Days {
   counts: LandingCounts;
 }
 
@@ -26,16 +22,7 @@ export function landingTrendOf(
   const measured = dated.filter(
     ({session}) => session.digest?.landings && session.toleranceCents === toleranceCents,
   );
-  const days = practiceDaysOf(measured);
-  if (days.length < 2) {
-    return null;
-  }
-  const length = endLength(days.length);
-  const averages = [days.slice(0, length), days.slice(-length)].map(own => {
-    const [firstDay, lastDay] = [own[0], own[length - 1]];
-    const within = measured.filter(
-      ({session}) => session.localDay >= firstDay && session.localDay <= lastDay,
-    );
+  const averages = endsOf(measured).map(within => {
     const countOf = (kind: keyof LandingCounts) =>
       sum(within, ({session}) => session.digest?.landings?.[kind]);
     const counts = {
@@ -43,7 +30,9 @@ export function landingTrendOf(
       corrected: countOf('corrected'),
       stayedOff: countOf('stayedOff'),
     };
-    return {firstDay, lastDay, counts};
+    return {...daysOf(within), counts};
   });
-  return averages.every(({counts}) => totalOf(counts) >= LEAST_NOTES) ? averages : null;
+  return averages.length > 1 && averages.every(({counts}) => totalOf(counts) >= LEAST_NOTES)
+    ? averages
+    : null;
 }

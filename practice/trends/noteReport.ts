@@ -1,31 +1,49 @@
-import type {Finding} from '../findings';
 import {mergeRows, type MeantTotals} from '../analysis';
-import {adviceOf, digestsOf} from './advice';
+import type {Finding} from '../findings';
+import type {Steps} from '../steps';
+import {adviceOf} from './advice';
 import {landingTrendOf, type LandingAverage} from './landingTrend';
-import type {Dated} from './points';
+import type {Period} from './period';
 import {whatChanged, type SubjectChange} from './whatChanged';
 
-/** What the sessions' digests say about single notes, fingers and leaps. */
+/** What a period says about single notes, fingers and leaps. */
 export interface NoteReport {
   /** The latest session's. */
   toleranceCents: number;
-  /** The meant notes of the whole period, lowest first. */
+  /** The meant notes of the whole period, lowest first. Of one piece, only the stopped ones. */
   rows: MeantTotals[];
   changes: SubjectChange[];
   landings: LandingAverage[] | null;
   advice: Finding[];
 }
 
-/** Takes one session or more. */
-export function noteReportOf(dated: readonly Dated[]): NoteReport {
+const SESSIONS_A_STEP = 100;
+
+function* rowsOfPeriod({dated, pieceId}: Period): Steps<MeantTotals[]> {
+  let rows: MeantTotals[] = [];
+  for (let from = 0; from < dated.length; from += SESSIONS_A_STEP) {
+    const tables = dated
+      .slice(from, from + SESSIONS_A_STEP)
+      .map(
+        ({session}) => (pieceId ? session.pieces?.[0].figures.notes : session.digest?.rows) ?? [],
+      );
+    rows = mergeRows([rows, ...tables]);
+    yield;
+  }
+  return rows;
+}
+
+/** Takes a period of one session or more. */
+export function* noteReportOf(period: Period): Steps<NoteReport> {
+  const {dated, playings} = period;
   const {toleranceCents} = dated[dated.length - 1].session;
-  const rows = mergeRows(digestsOf(dated).map(digest => digest.rows));
-  const changes = whatChanged(dated, rows, toleranceCents);
+  const rows = yield* rowsOfPeriod(period);
+  const changes = yield* whatChanged(playings, rows, toleranceCents);
   return {
     toleranceCents,
     rows,
     changes,
     landings: landingTrendOf(dated, toleranceCents),
-    advice: adviceOf(dated, changes, toleranceCents),
+    advice: yield* adviceOf(period, rows, changes, toleranceCents),
   };
 }

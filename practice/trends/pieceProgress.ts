@@ -1,30 +1,45 @@
-import {sort, sum} from 'd3-array';
-import {attemptsOf, slotsOf, type Average} from './attempts';
-import {endsOf} from './averages';
-import {runsOf} from './likeWithLike';
-import {fingerPointsOf, practiceDaysOf, type Dated} from './points';
-import {verdictOf, type VerdictKind} from './verdict';
+import {sum} from 'd3-array';
+import {accuracyPercent, sumTotals} from '../statistics/noteTotals';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+import {daysOf, endsOf, type Days, type Playing} from './period';
 
-export interface PieceProgress {
-  label: string;
-  dayCount: number;
-  kind: VerdictKind;
-  /** Then and now, or one average for a piece that was played on one day. */
-  averages: Average[];
+export interface PieceProgress extends Days {
+  pieceId: string;
+  noteCount: number;
+  /** The percentage in tune on its first and its last days at the latest settings, or on its one day. */
+  accuracies: number[];
 }
 
-/** How each piece went, the most played first. Only the first so many are worked out. */
-export function progressOfPieces(dated: readonly Dated[], most: number) {
-  const runs = sort(runsOf(fingerPointsOf(dated)), run => -sum(run, each => each.session.activeMs));
-  const pieces = runs.slice(0, most).map((run): PieceProgress => {
-    const {kind, averages} = verdictOf(run);
-    const attempts = attemptsOf(run, slotsOf(run));
-    return {
-      label: run[run.length - 1].session.label,
-      dayCount: practiceDaysOf(run).length,
-      kind,
-      averages: averages.length > 1 ? averages : attempts.length > 1 ? endsOf(attempts) : attempts,
-    };
+function progressOf(playings: readonly Playing[]): PieceProgress {
+  const {piece, session: latest} = playings[playings.length - 1];
+  const alike = playings.filter(
+    ({session}) =>
+      session.toleranceCents === latest.toleranceCents &&
+      session.temperament === latest.temperament,
+  );
+  return {
+    pieceId: piece.pieceId,
+    ...daysOf(playings),
+    noteCount: sum(playings, each => each.piece.figures.all.count),
+    accuracies: endsOf(alike).map(end => {
+      const {inTuneCount, count} = sumTotals(end.map(each => each.piece.figures.all));
+      return accuracyPercent(inTuneCount, count);
+    }),
+  };
+}
+
+/** How each piece went: the last played first, and among those of one day the most played. */
+export function* progressOfPieces(playings: readonly Playing[]): Steps<PieceProgress[]> {
+  const byPiece = new Map<string, Playing[]>();
+  yield* inBatches(playings, playing => {
+    const {pieceId} = playing.piece;
+    return byPiece.get(pieceId)?.push(playing) ?? byPiece.set(pieceId, [playing]);
   });
-  return {pieces, otherCount: runs.length - pieces.length};
+  const pieces: PieceProgress[] = [];
+  for (const own of byPiece.values()) {
+    pieces.push(progressOf(own));
+    yield;
+  }
+  return pieces.sort((a, b) => b.lastDay - a.lastDay || b.noteCount - a.noteCount);
 }

@@ -1,9 +1,10 @@
 import {groups} from 'd3-array';
-import {accuracyPercent, meanAbsCents, meanCents} from '../statistics/noteTotals';
+import {accuracyPercent} from '../statistics/noteTotals';
 import type {Session} from '../sessions/session';
 import type {Temperament} from '../music/temperament';
-import type {Average} from './attempts';
-import type {Dated, TrendPoint} from './points';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+import type {Dated} from './period';
 import {smooth, type CountedSample, type Sample} from './smoothing';
 
 /** A session's own figures, as they were scored. */
@@ -11,8 +12,6 @@ type ScoredMeasure = 'accuracy' | 'meanAbsCents';
 /** Mean absolute and mean signed cents of meant notes, which no setting moves. */
 export type MeantMeasure = 'distance' | 'lean';
 export type Measure = ScoredMeasure | MeantMeasure;
-
-export const CENTS_OF = {distance: meanAbsCents, lean: meanCents};
 
 export interface SeriesPoint extends CountedSample {
   session: Session;
@@ -32,17 +31,13 @@ interface ComparableRun {
   line: Sample[];
 }
 
-/** An average that is quoted beside the chart, drawn over its days. */
-export interface Mark extends Pick<Average, 'firstDay' | 'lastDay'> {
-  value: number;
-}
-
 export interface Series {
   measure: Measure;
   points: SeriesPoint[];
   runs: ComparableRun[];
   changes: SettingChange[];
-  marks: Mark[];
+  /** The figures that a verdict quotes, in order. */
+  marks: Sample[];
 }
 
 /** With more, the player is switching to and fro, as between an orchestra's A and their own. */
@@ -69,56 +64,54 @@ function changeBetween(before: SeriesPoint, after: SeriesPoint): SettingChange |
     : {time: (before.time + after.time) / 2, toleranceCents, a4Hz, temperament};
 }
 
-const withLine = (points: SeriesPoint[]): ComparableRun => ({points, line: smooth(points)});
-
 /**
  * The chart of a scored figure. No smoothed line joins settings that move it by themselves: a new
  * A4 or temperament moves both figures, and a new tolerance moves accuracy.
  */
-export function scoredSeriesOf(dated: readonly Dated[], measure: ScoredMeasure): Series {
-  const points = dated.map(({session, time}) => ({
-    session,
-    time,
-    count: session.noteCount,
-    value:
-      measure === 'accuracy'
-        ? accuracyPercent(session.inTuneCount, session.noteCount)
-        : session.meanAbsCents,
-  }));
-
+export function* scoredSeriesOf(dated: readonly Dated[], measure: ScoredMeasure): Steps<Series> {
+  const points: SeriesPoint[] = [];
   const changes: SettingChange[] = [];
-  const runs: SeriesPoint[][] = [];
-  points.forEach((point, index) => {
+  const unbroken: SeriesPoint[][] = [];
+  yield* inBatches(dated, ({session, time}, index) => {
+    const {noteCount: count, inTuneCount, meanAbsCents} = session;
+    const value = measure === 'accuracy' ? accuracyPercent(inTuneCount, count) : meanAbsCents;
+    const point = {session, time, count, value};
     const before = points[index - 1];
     const change = before && changeBetween(before, point);
     if (change) {
       changes.push(change);
     }
-    if (
-      !before ||
-      (change && settingOf(before.session, measure) !== settingOf(point.session, measure))
-    ) {
-      runs.push([]);
+    if (!before || (change && settingOf(before.session, measure) !== settingOf(session, measure))) {
+      unbroken.push([]);
     }
-    runs[runs.length - 1].push(point);
+    unbroken[unbroken.length - 1].push(point);
+    points.push(point);
   });
 
-  const comparable = changes.length > MOST_BREAKS ? runsBySetting(runs, measure) : runs;
-  return {measure, points, runs: comparable.map(withLine), changes, marks: []};
+  const runs: ComparableRun[] = [];
+  for (const run of changes.length > MOST_BREAKS ? runsBySetting(unbroken, measure) : unbroken) {
+    runs.push({points: run, line: smooth(run)});
+    yield;
+  }
+  return {measure, points, runs, changes, marks: []};
 }
 
-/** The chart behind a verdict, with the averages that it quotes. */
-export function meantSeriesOf(
-  verdict: {points: readonly TrendPoint[]; averages: readonly Average[]},
+/** The chart behind a verdict. What one session holds of several pieces becomes one point. */
+export function* meantSeriesOf(
   measure: MeantMeasure,
-): Series {
-  const centsOf = CENTS_OF[measure];
-  const points = verdict.points.map(({session, time, totals}) => ({
-    session,
-    time,
-    count: totals.count,
-    value: centsOf(totals),
-  }));
-  const marks = verdict.averages.map(({totals, ...days}) => ({...days, value: centsOf(totals)}));
-  return {measure, points, runs: [withLine(points)], changes: [], marks};
+  ofPieces: readonly SeriesPoint[],
+  line: Sample[],
+  marks: Sample[],
+): Steps<Series> {
+  const points: SeriesPoint[] = [];
+  yield* inBatches(ofPieces, ({session, time, count, value}) => {
+    const last = points[points.length - 1];
+    if (last?.session === session) {
+      last.count += count;
+      last.value += ((value - last.value) * count) / last.count;
+    } else {
+      points.push({session, time, count, value});
+    }
+  });
+  return {measure, points, runs: [{points, line}], changes: [], marks};
 }

@@ -1,7 +1,11 @@
-import {FINGERS, fingerOf} from '../music/fingerboard';
-import {addTotals, NO_TOTALS, type Totals} from '../statistics/noteTotals';
-import type {Digest, Subject} from '../analysis/digest';
+import type {Subject} from '../analysis/digest';
 import type {MeantTotals} from '../analysis/types';
+import {fingerOf} from '../music/fingerboard';
+import {addTotals, NO_TOTALS, type Totals} from '../statistics/noteTotals';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+import type {Playing} from './period';
+import type {TrendPoint} from './runs';
 
 /** If more of a note's tries may have been meant as a neighbour, its mean has no direction. */
 const MOST_UNSURE_SHARE = 1 / 3;
@@ -25,39 +29,68 @@ export function subjectKey(subject: Subject): number {
   }
 }
 
-type Visit = (key: number, totals: Totals) => void;
-
-// Indexed loops, since a long history runs them over a hundred thousand rows.
-const VISITORS: Record<Subject['kind'], (digest: Digest, visit: Visit) => void> = {
-  hand: ({fingered}, visit) => visit(HAND_KEY, fingered),
-  finger({rows, inFirstPosition}, visit) {
-    const byFinger: Totals[] = [];
-    for (let at = 0; inFirstPosition && at < rows.length; at++) {
-      const finger = fingerOf(rows[at].midi, rows[at].spelled);
-      if (finger !== null && hasDirection(rows[at])) {
-        addTotals((byFinger[finger] ??= {...NO_TOTALS}), rows[at]);
-      }
+/** Visits each note, finger and leap that a playing determines, counted from the hand's centre. */
+function visitSubjects({session, piece}: Playing, visit: (key: number, totals: Totals) => void) {
+  const byFinger: Totals[] = [];
+  piece.figures.notes.filter(hasDirection).forEach(row => {
+    visit(row.midi, row);
+    const finger = session.digest?.inFirstPosition && fingerOf(row.midi, row.spelled);
+    if (finger) {
+      addTotals((byFinger[finger] ??= {...NO_TOTALS}), row);
     }
-    FINGERS.forEach(finger => visit(finger, byFinger[finger] ?? NO_TOTALS));
-  },
-  note({rows}, visit) {
-    for (let at = 0; at < rows.length; at++) {
-      if (hasDirection(rows[at])) {
-        visit(rows[at].midi, rows[at]);
-      }
-    }
-  },
-  leap: ({leaps}, visit) => leaps.forEach(leap => visit(leapKey(leap), leap)),
-};
-
-/** Visits the key and the totals of each subject of one kind that a session knows about. */
-export const visitSubjects = (digest: Digest, kind: Subject['kind'], visit: Visit): void =>
-  VISITORS[kind](digest, visit);
-
-/** How a note, a finger, a leap or the whole hand went in one session, if that is known. */
-export function totalsOfSubject(digest: Digest, subject: Subject): Totals | undefined {
-  const wanted = subjectKey(subject);
-  let found: Totals | undefined;
-  visitSubjects(digest, subject.kind, (key, totals) => (found = key === wanted ? totals : found));
-  return found;
+  });
+  byFinger.forEach((totals, finger) => visit(finger, totals));
+  piece.figures.leaps.forEach(leap => visit(leapKey(leap), leap));
 }
+
+/** The signed sums of the same notes, each so many cents higher. */
+const raised = ({count, sumCents, sumSquaredCents}: Totals, cents: number): Totals => ({
+  count,
+  inTuneCount: NaN,
+  sumCents: sumCents + count * cents,
+  sumAbsCents: NaN,
+  sumSquaredCents: sumSquaredCents + 2 * cents * sumCents + count * cents ** 2,
+});
+
+/** Each has some forty rows. */
+const PLAYINGS_A_BATCH = 10;
+
+/**
+ * For each subject, a point for each playing that has such notes. From the strings, a session whose
+ * hand could not be told from its pegs gives none. The hand itself is always counted so.
+ */
+export function* pointsOf(
+  playings: readonly Playing[],
+  subjects: readonly Subject[],
+  from: 'strings' | 'hand',
+): Steps<TrendPoint[][]> {
+  const points = new Map(subjects.map(subject => [subjectKey(subject), [] as TrendPoint[]]));
+  function addPoints(playing: Playing) {
+    const {session, time, daysKnown, piece} = playing;
+    const hand = session.digest?.hand;
+    const add = (key: number, totals: Totals) =>
+      points.get(key)?.push({session, time, daysKnown, runId: piece.pieceId, totals});
+    if (piece.figures.fromStrings?.count) {
+      add(HAND_KEY, piece.figures.fromStrings);
+    }
+    if (from === 'hand') {
+      visitSubjects(playing, add);
+    } else if (hand) {
+      visitSubjects(
+        playing,
+        (key, totals) => points.has(key) && add(key, raised(totals, hand.cents)),
+      );
+    }
+  }
+  yield* inBatches(playings, addPoints, PLAYINGS_A_BATCH);
+  return subjects.map(subject => points.get(subjectKey(subject)) ?? []);
+}
+
+/** Leans are counted from the strings if this share of the playing allows it. */
+const FROM_STRINGS_SHARE = 0.75;
+
+export const originOf = (playings: readonly Playing[]): 'strings' | 'hand' =>
+  playings.filter(({session}) => session.digest?.hand).length >=
+  FROM_STRINGS_SHARE * playings.length
+    ? 'strings'
+    : 'hand';

@@ -1,29 +1,24 @@
 import {rollups, sort, sum} from 'd3-array';
+import type {MeantTotals, Subject} from '../analysis';
 import {FINGERS, fingerOf} from '../music/fingerboard';
-import {meanCents} from '../statistics/noteTotals';
-import {fingeredRows, type MeantTotals, type Subject} from '../analysis';
-import type {Average} from './attempts';
-import {comparableOf, firstRecentDay} from './likeWithLike';
-import {pointsOf, type Dated} from './points';
-import {subjectKey} from './subjects';
-import {OUTCOMES, leanVerdictOf, type Outcome} from './subjectVerdict';
+import type {Steps} from '../steps';
+import {followedPlayingsOf, leanChangeOf, type LeanChange} from './leanChange';
+import {isGoodNews, OUTCOMES} from './outcome';
+import {during, firstRecentDay, practiceDaysOf, type Playing} from './period';
+import {originOf, pointsOf, subjectKey} from './subjects';
 
-export interface SubjectChange {
+export interface SubjectChange extends LeanChange {
   subject: Subject;
-  outcome: Outcome;
-  before: Average;
-  now: Average;
-  /** The notes that it speaks for: a note itself, or those that share their finger's outcome. */
+  /** The notes that it speaks for: a note itself, or those that share their finger's or the hand's outcome. */
   midis: number[];
 }
 
 const MOST_LEAPS = 8;
 const MOST_LISTED = 10;
 
-/** The leaps that were played most of late. */
-function mostPlayedLeaps(recent: readonly Dated[]): Subject[] {
+function mostPlayedLeaps(playings: readonly Playing[]): Subject[] {
   const leaps = rollups(
-    recent.flatMap(({session}) => session.digest?.leaps ?? []),
+    playings.flatMap(({piece}) => piece.figures.leaps),
     same => ({...same[0], count: sum(same, leap => leap.count)}),
     ({fromMidi, midi}) => `${fromMidi} ${midi}`,
   );
@@ -32,64 +27,48 @@ function mostPlayedLeaps(recent: readonly Dated[]): Subject[] {
     .map(([, {fromMidi, midi}]) => ({kind: 'leap', fromMidi, midi}));
 }
 
-export const isGoodNews = (outcome: Outcome): boolean =>
-  outcome === 'fixed' || outcome === 'better';
+export const speaksFor = ({subject, midis}: SubjectChange, wanted: Subject): boolean =>
+  wanted.kind === 'note' ? midis.includes(wanted.midi) : subjectKey(subject) === subjectKey(wanted);
 
 export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boolean =>
-  changes.some(
-    ({outcome, subject, midis}) =>
-      outcome === 'fixed' &&
-      (wanted.kind === 'note'
-        ? midis.includes(wanted.midi)
-        : subjectKey(subject) === subjectKey(wanted)),
-  );
+  changes.some(change => change.outcome === 'fixed' && speaksFor(change, wanted));
 
 /** The same thing became of a lean to the same side. */
 function isAlike(one: SubjectChange, other: SubjectChange): boolean {
   const when = isGoodNews(one.outcome) ? 'before' : 'now';
-  return (
-    one.outcome === other.outcome && one[when].totals.sumCents * other[when].totals.sumCents > 0
-  );
+  return one.outcome === other.outcome && one[when].cents * other[when].cents > 0;
 }
 
 const sizeOf = ({before, now}: SubjectChange) =>
-  Math.max(Math.abs(meanCents(before.totals)), Math.abs(meanCents(now.totals)));
+  Math.max(Math.abs(before.cents), Math.abs(now.cents));
 
-function changesOf(dated: readonly Dated[], rows: readonly MeantTotals[], toleranceCents: number) {
-  const recentFrom = firstRecentDay(dated);
-  const subjects = [
+function* changesOf(all: readonly Playing[], rows: readonly MeantTotals[], toleranceCents: number) {
+  const playings = yield* followedPlayingsOf(all);
+  const recentFrom = firstRecentDay(practiceDaysOf(playings));
+  const subjects: Subject[] = [
+    {kind: 'hand'},
     ...FINGERS.map((finger): Subject => ({kind: 'finger', finger})),
-    ...fingeredRows(rows).map(({midi}): Subject => ({kind: 'note', midi})),
-    ...mostPlayedLeaps(dated.filter(({session}) => session.localDay >= recentFrom)),
+    ...rows.map(({midi}): Subject => ({kind: 'note', midi})),
+    ...mostPlayedLeaps(during(playings, recentFrom)),
   ];
-  return pointsOf(comparableOf(dated).points, subjects).flatMap(
-    (points, index): SubjectChange[] => {
-      const subject = subjects[index];
-      const isStillPlayed = points[points.length - 1]?.session.localDay >= recentFrom;
-      const verdict = isStillPlayed ? leanVerdictOf(points, toleranceCents) : null;
-      if (!verdict) {
-        return [];
-      }
-      const [before, now] = verdict.averages;
-      const midis = subject.kind === 'note' ? [subject.midi] : [];
-      return [{subject, outcome: verdict.kind, before, now, midis}];
-    },
-  );
+  const pointsOfEach = yield* pointsOf(playings, subjects, originOf(playings));
+  const changes: SubjectChange[] = [];
+  for (const [index, subject] of subjects.entries()) {
+    const points = pointsOfEach[index];
+    const isStillPlayed = during(points, recentFrom).length > 0;
+    const change = isStillPlayed && (yield* leanChangeOf(points, toleranceCents));
+    if (change) {
+      changes.push({...change, subject, midis: subject.kind === 'note' ? [subject.midi] : []});
+    }
+    yield;
+  }
+  return changes;
 }
 
-/**
- * The notes, fingers and leaps that were fixed, got better or worse, persist or are new. One cause
- * is listed once: a finger stands for those of its notes that share its outcome, and a note for its leaps.
- */
-export function whatChanged(
-  dated: readonly Dated[],
-  rows: readonly MeantTotals[],
-  toleranceCents: number,
-): SubjectChange[] {
-  const changes = changesOf(dated, rows, toleranceCents);
+/** A finger stands for those of its notes that share its outcome, and a note for its leaps. */
+function causesOf(changes: readonly SubjectChange[], rows: readonly MeantTotals[]) {
   const ofNotes = (midis: readonly number[]) =>
     changes.filter(({subject}) => subject.kind === 'note' && midis.includes(subject.midi));
-
   const causes = changes.flatMap(change => {
     const {subject, outcome} = change;
     if (subject.kind === 'finger') {
@@ -107,12 +86,32 @@ export function whatChanged(
   const stoodFor = ofNotes(
     causes.flatMap(({subject, midis}) => (subject.kind === 'finger' ? midis : [])),
   );
-  const largest = sort(
-    causes.filter(change => !stoodFor.includes(change)),
-    change => -sizeOf(change),
-  );
+  return causes.filter(change => !stoodFor.includes(change));
+}
+
+/** The hand stands for all that only went with it. */
+function withoutWhatFollowsTheHand(changes: SubjectChange[], toleranceCents: number) {
+  const hand = changes.find(({subject}) => subject.kind === 'hand');
+  if (!hand) {
+    return changes;
+  }
+  const follows = ({before, now}: SubjectChange) =>
+    Math.max(Math.abs(before.cents - hand.before.cents), Math.abs(now.cents - hand.now.cents)) <=
+    toleranceCents;
+  const midis = changes.filter(follows).flatMap(change => change.midis);
+  return [{...hand, midis}, ...changes.filter(change => !follows(change))];
+}
+
+/** The leans that were fixed, got better or worse, persist or are new. One cause is listed once. */
+export function* whatChanged(
+  playings: readonly Playing[],
+  rows: readonly MeantTotals[],
+  toleranceCents: number,
+): Steps<SubjectChange[]> {
+  const changes = yield* changesOf(playings, rows, toleranceCents);
+  const causes = withoutWhatFollowsTheHand(causesOf(changes, rows), toleranceCents);
   return sort(
-    largest.slice(0, MOST_LISTED),
+    sort(causes, change => -sizeOf(change)).slice(0, MOST_LISTED),
     change => OUTCOMES.indexOf(change.outcome),
     change => -sizeOf(change),
   );

@@ -1,15 +1,14 @@
-import {max} from 'd3-array';
 import React from 'react';
 import {Button, EmptyState} from '../../controls';
 import {useWords} from '../../format/useWords';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import type {Range} from '../../practice/history/range';
-import type {Session} from '../../practice/sessions/session';
 import {openScreen} from '../shell/routes';
 
 interface NoTrendProps {
-  /** Those of the chosen piece, in any period. */
-  sessions: Session[];
-  /** The shortest period that holds a trend of them, if any does. */
+  /** When the chosen piece was last played, if ever. */
+  lastDay: LocalDay | undefined;
+  /** The shortest period that holds a trend of it, if any does. */
   longerRange: Range | undefined;
   onRange: (range: Range) => void;
   /** Given if a piece is chosen, and all pieces together would have a trend. */
@@ -17,10 +16,9 @@ interface NoTrendProps {
 }
 
 /** Says why there is no trend, and offers the smallest step that leads to one. */
-export function NoTrend({sessions, longerRange, onRange, onAllPieces}: NoTrendProps) {
+export function NoTrend({lastDay, longerRange, onRange, onAllPieces}: NoTrendProps) {
   const {t, day} = useWords();
-  if (longerRange !== undefined) {
-    const lastDay = max(sessions, session => session.localDay) ?? 0;
+  if (longerRange !== undefined && lastDay !== undefined) {
     return (
       <EmptyState
         icon="chart-line"

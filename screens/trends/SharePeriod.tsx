@@ -3,28 +3,37 @@ import {Button, Detail, Dialog, MessageBox, Row, Toggle} from '../../controls';
 import {periodTextOf} from '../../format/periodText';
 import {useWords} from '../../format/useWords';
 import type {Trends} from '../../practice/trends';
-import {noteReportFor} from './noteReportFor';
+import type {NoteReport} from '../../practice/trends/noteReport';
+import {selectPendingDigests, selectPieces, useAppSelector} from '../../store';
 import {useShareText} from './useShareText';
 
-/** Shows what would be sent. Labels are off each time that it opens. */
-function ShareDialog({trends, onClose}: {trends: Trends; onClose: () => void}) {
+interface SharePeriodProps {
+  trends: Trends;
+  /** Null while it is being made. */
+  report: NoteReport | null;
+  onClose: () => void;
+}
+
+/** Shows what would be sent, once that is whole. The player's own names are off each time that it opens. */
+export function SharePeriod({trends, report, onClose}: SharePeriodProps) {
   const words = useWords();
   const {t} = words;
-  const [withLabels, setWithLabels] = useState(false);
-  const report = noteReportFor(trends);
-  const text = useMemo(
-    () => periodTextOf(trends, report, withLabels, words),
-    [trends, report, withLabels, words],
-  );
+  const pieces = useAppSelector(selectPieces);
+  const isWhole = useAppSelector(state => selectPendingDigests(state) === 0);
+  const [withNames, setWithNames] = useState(false);
+  const text = useMemo(() => {
+    const shared = withNames ? pieces : pieces.map(piece => ({...piece, name: ''}));
+    return report && isWhole ? periodTextOf(trends, report, shared, words) : '';
+  }, [trends, report, isWhole, pieces, withNames, words]);
   const share = useShareText(() => text);
   return (
     <Dialog title={t('trends.share.title')} onClose={onClose}>
-      {trends.dated.some(({session}) => session.label !== '') && (
+      {pieces.some(({name}) => name !== '') && (
         <Toggle
-          label={t('trends.share.labels')}
-          note={t('trends.share.labelsNote')}
-          value={withLabels}
-          onChange={setWithLabels}
+          label={t('trends.share.names')}
+          note={t('trends.share.namesNote')}
+          value={withNames}
+          onChange={setWithNames}
         />
       )}
       <Row $wrap>
@@ -34,25 +43,15 @@ function ShareDialog({trends, onClose}: {trends: Trends; onClose: () => void}) {
           grow
           label={t('summary.share')}
           icon="share-variant"
+          disabled={text === ''}
           onPress={() => share().then(onClose)}
         />
       </Row>
       <MessageBox $tone="detail">
         <Detail $tone="text" testID="period-text">
-          {text}
+          {text || t('trends.share.notReady')}
         </Detail>
       </MessageBox>
     </Dialog>
-  );
-}
-
-export function SharePeriod({trends}: {trends: Trends}) {
-  const {t} = useWords();
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Button label={t('trends.share.title')} icon="share-variant" onPress={() => setOpen(true)} />
-      {isOpen && <ShareDialog trends={trends} onClose={() => setOpen(false)} />}
-    </>
   );
 }

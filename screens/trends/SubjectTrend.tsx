@@ -1,16 +1,16 @@
-import React, {useMemo} from 'react';
+import React, {useCallback} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import {SeriesChart} from '../../charts/time/SeriesChart';
-import {Button, Detail, Dialog, Stack} from '../../controls';
+import {Button, Detail, Dialog, Loading, Stack} from '../../controls';
 import {subjectInWords, type NameOf} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {Trends} from '../../practice/trends';
 import type {NoteReport} from '../../practice/trends/noteReport';
-import {meantSeriesOf} from '../../practice/trends/series';
 import {verdictOfSubject} from '../../practice/trends/subjectVerdict';
 import {openSummary} from '../shell/routes';
+import {useInSlices} from '../shell/useInSlices';
 import {VerdictText} from './VerdictText';
 
 interface SubjectTrendProps {
@@ -22,31 +22,38 @@ interface SubjectTrendProps {
 
 /** The verdict and the chart of one note, finger or leap. */
 export function SubjectTrend({
-  trends: {dated, today},
+  trends,
   report: {rows, toleranceCents},
   subject,
   onOpenSession = openSummary,
 }: SubjectTrendProps) {
   const words = useWords();
-  const {verdict, series} = useMemo(() => {
-    const found = verdictOfSubject(dated, subject, toleranceCents);
-    return {verdict: found, series: meantSeriesOf(found, found.measure)};
-  }, [dated, subject, toleranceCents]);
+  const verdict = useInSlices(
+    useCallback(
+      () => verdictOfSubject(trends, subject, toleranceCents),
+      [trends, subject, toleranceCents],
+    ),
+  );
+  if (!verdict) {
+    return <Loading />;
+  }
+  const {series} = verdict;
+  const isLean = series.measure === 'lean';
   const titleBy = (nameOf: NameOf) =>
-    words.t(`trends.subject.${verdict.measure}`, {
+    words.t(isLean ? 'trends.subject.lean' : 'trends.subject.distance', {
       subject: subjectInWords(subject, rows, words, nameOf),
     });
 
   return (
     <Stack testID="note-trend">
-      <VerdictText small verdict={verdict} today={today} />
+      <VerdictText small verdict={verdict} today={trends.today} />
       {series.points.length > 0 && (
         <>
           <Detail>{titleBy(words.noteName)}</Detail>
           <SeriesChart
             title={titleBy(words.spokenNote)}
             series={series}
-            bandCents={verdict.measure === 'lean' ? toleranceCents : undefined}
+            bandCents={isLean ? toleranceCents : undefined}
             onOpenSession={onOpenSession}
           />
         </>

@@ -1,66 +1,112 @@
-import React, {memo, useDeferredValue} from 'react';
+import React, {memo, useDeferredValue, useState} from 'react';
+import {FindingList} from '../../charts/FindingList';
+import {PieceLanes} from '../../charts/time/PieceLanes';
 import {SeriesChart} from '../../charts/time/SeriesChart';
 import {WeeklyMinutes} from '../../charts/time/WeeklyMinutes';
-import {Detail, MessageBox, Prose, Section} from '../../controls';
-import {caveatOf, practiceInWords} from '../../format/trends';
+import {Detail, Loading, MessageBox, Prose, Section} from '../../controls';
+import {practiceInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
+import type {Subject} from '../../practice/analysis';
 import type {Trends} from '../../practice/trends';
+import type {NoteReport} from '../../practice/trends/noteReport';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {openSummary} from '../shell/routes';
 import {NoteSections} from './NoteSections';
+import {Pieces} from './Pieces';
+import {SubjectDialog} from './SubjectTrend';
 import {VerdictText} from './VerdictText';
+import {WhatChanged} from './WhatChanged';
 
-const LowerSections = memo(function Lower({trends}: {trends: Trends}) {
+function VerdictChart({trends: {verdict, pieces}}: {trends: Trends}) {
+  const {t} = useWords();
+  const nameOf = usePieceNamer();
+  const title = t('trends.fingers.title');
+  return (
+    <Section title={title} help={[t('trends.fingers.help'), t('trends.fingers.helpVerdict')]}>
+      <SeriesChart
+        title={title}
+        series={verdict.series}
+        onOpenSession={openSummary}
+        renderUnder={scales => <PieceLanes pieces={pieces} nameOf={nameOf} scales={scales} />}
+      />
+    </Section>
+  );
+}
+
+function AccuracyChart({trends}: {trends: Trends}) {
+  const {t} = useWords();
+  const title = t('trends.accuracy.title');
+  return (
+    <Section title={title} help={[t('trends.accuracy.help'), t('trends.accuracy.helpTouch')]}>
+      <SeriesChart title={title} series={trends.accuracy} onOpenSession={openSummary} />
+    </Section>
+  );
+}
+
+interface ReportProps<Report> {
+  trends: Trends;
+  report: Report;
+  onPiece: (pieceId: string) => void;
+}
+
+const LowerSections = memo(function Lower({trends, report, onPiece}: ReportProps<NoteReport>) {
   const words = useWords();
   const {t} = words;
+  const hasVerdict = trends.verdict.kind !== 'tooEarly';
   const centsTitle = t('trends.centsOff.title');
+  // Under a list or the map, a subject's trend could open out of sight, so it has a dialog.
+  const [tapped, setTapped] = useState<Subject | null>(null);
   return (
     <>
+      {hasVerdict && <WhatChanged report={report} onPress={setTapped} />}
+      {trends.pieces.length > 0 && <Pieces trends={trends} onPress={onPiece} />}
+      {hasVerdict && <AccuracyChart trends={trends} />}
       <Section title={centsTitle} help={t('trends.centsOff.help')}>
         <SeriesChart title={centsTitle} series={trends.meanAbsCents} onOpenSession={openSummary} />
       </Section>
-      <NoteSections trends={trends} />
+      {report.rows.length > 0 && (
+        <NoteSections trends={trends} report={report} onPress={setTapped} />
+      )}
       <Section title={t('trends.practice.title')} help={t('trends.minutes.help')}>
         <Prose>{practiceInWords(trends.dated, words)}</Prose>
         <Detail>{t('trends.minutes.title')}</Detail>
         <WeeklyMinutes weeks={trends.weeks} />
       </Section>
+      {tapped && (
+        <SubjectDialog
+          trends={trends}
+          report={report}
+          subject={tapped}
+          onClose={() => setTapped(null)}
+        />
+      )}
     </>
   );
 });
 
-/** Takes two sessions or more. */
-export const TrendsReport = memo(function Report({trends}: {trends: Trends}) {
-  const words = useWords();
-  const {t} = words;
-  const {verdict, today} = trends;
-  const fingersTitle = t('trends.fingers.title');
-  const accuracyTitle = t('trends.accuracy.title');
+/** Takes two sessions or more. The report is null while it is being made. */
+export const TrendsReport = memo(function Report(props: ReportProps<NoteReport | null>) {
+  const {trends, report} = props;
+  const {t} = useWords();
+  const FirstChart = trends.verdict.kind === 'tooEarly' ? AccuracyChart : VerdictChart;
   // What lies below the first screenful follows a moment later.
-  const lower = useDeferredValue<Trends | null>(trends, null);
+  const lower = useDeferredValue(props, {...props, report: null});
   return (
     <>
       <MessageBox testID="verdict">
-        <VerdictText
-          verdict={{...verdict, measure: 'distance'}}
-          today={today}
-          caveat={caveatOf(trends, words)}
-        />
+        <VerdictText verdict={trends.verdict} today={trends.today} />
       </MessageBox>
-      {verdict.kind !== 'tooEarly' && (
-        <Section
-          title={fingersTitle}
-          help={[t('trends.fingers.help'), t('trends.fingers.helpVerdict')]}
-        >
-          <SeriesChart title={fingersTitle} series={trends.fingers} onOpenSession={openSummary} />
+      <FirstChart trends={trends} />
+      {report && report.rows.length > 0 && (
+        <Section title={t('summary.findings.title')} help={t('trends.advice.help')}>
+          {report.advice.length > 0 ? (
+            <FindingList findings={report.advice} />
+          ) : (
+            <Detail>{t('trends.advice.none')}</Detail>
+          )}
         </Section>
       )}
-      <Section
-        title={accuracyTitle}
-        help={[t('trends.accuracy.help'), t('trends.accuracy.helpTouch')]}
-      >
-        <SeriesChart title={accuracyTitle} series={trends.accuracy} onOpenSession={openSummary} />
-      </Section>
-      {lower && <LowerSections trends={lower} />}
+      {lower.report ? <LowerSections {...lower} report={lower.report} /> : <Loading />}
     </>
   );
 });

@@ -1,114 +1,123 @@
+import {useIsFocused} from '@react-navigation/native';
 import React, {memo, useMemo, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import styled from 'styled-components/native';
-import {Column, Detail, Dropdown, Footer, Loading, ScrollColumn} from '../../controls';
+import {Detail, Dropdown, IconButton, Loading, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {piecesOf} from '../../practice/history/labels';
 import type {Range} from '../../practice/history/range';
-import {
-  countedSessions,
-  MIN_TREND_SESSIONS,
-  rangeWithATrend,
-  trendsOf,
-} from '../../practice/trends';
-import {selectPendingDigests, useAppSelector} from '../../store';
-import {COLUMN_DP, GUTTER_DP, useTextScale} from '../../theme';
+import type {Piece} from '../../practice/pieces/piece';
+import {latestDaysOf, MIN_TREND_SESSIONS, rangeWithATrend} from '../../practice/trends';
+import {isMisdated} from '../../practice/trends/period';
+import {selectPendingDigests, selectPieces, useAppSelector} from '../../store';
 import {Filters} from '../history/Filters';
 import {useHistoryInView, type HistoryInView} from '../history/useHistoryInView';
 import {useOnNotice} from '../history/useOnNotice';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {Screen} from '../shell/Screen';
 import {NoTrend} from './NoTrend';
 import {SharePeriod} from './SharePeriod';
 import {TrendsReport} from './TrendsReport';
+import {useTrends} from './useTrends';
 
-/** Capitals are in no label's key. */
+/** No piece has this id. */
 const ALL_PIECES = 'ALL';
-const USUAL_RANGE = 30;
-/** On a lower screen, or in larger text, Share scrolls with the page. */
-const HEIGHT_FOR_FOOTER_DP = 660;
+const USUAL_RANGE = 90;
 
-const Pinned = styled(Column)`
-  padding: 0;
-  max-width: ${COLUMN_DP - 2 * GUTTER_DP}px;
-`;
-
-/** Shown while old sessions get their digests, which the verdict and the notes wait for. */
-function StillReading() {
+/** Shown while old sessions get their digests and pieces, which the verdict and the notes wait for. */
+function StillAnalysing() {
   const {t, number} = useWords();
   const pending = useAppSelector(selectPendingDigests);
   return pending > 0 && <Detail>{t('trends.reading', {sessions: number(pending)})}</Detail>;
 }
 
-const Trends = memo(function Page({loaded, sessions: history, today}: HistoryInView) {
+type PageProps = Pick<HistoryInView, 'loaded' | 'sessions' | 'today'> & {pieces: readonly Piece[]};
+
+const Trends = memo(function Page({loaded, sessions: history, pieces, today}: PageProps) {
   const {t} = useWords();
+  const nameOf = usePieceNamer();
   const [chosenRange, setRange] = useState<Range | null>(null);
-  const [chosenKey, setChosenKey] = useState(ALL_PIECES);
+  const [chosenId, setChosenId] = useState(ALL_PIECES);
+  const [isSharing, setSharing] = useState(false);
   useOnNotice('allDeleted', () => {
     setRange(null);
-    setChosenKey(ALL_PIECES);
+    setChosenId(ALL_PIECES);
   });
 
-  const counted = useMemo(() => countedSessions(history, null), [history]);
-  const pieces = useMemo(() => piecesOf(counted), [counted]);
-  // The chosen piece may since have been renamed, deleted or left out.
-  const pieceKey = pieces.some(piece => piece.key === chosenKey) ? chosenKey : null;
-  const sessions = useMemo(() => countedSessions(counted, pieceKey), [counted, pieceKey]);
+  // The chosen piece may since have been joined to another, or lost its sessions.
+  const pieceId = pieces.some(({id}) => id === chosenId) ? chosenId : null;
+  const latestDays = useMemo(
+    () => latestDaysOf(history, {pieceId, today}),
+    [history, pieceId, today],
+  );
   // Until the player chooses a period, it reaches back as far as it must.
-  const leastRange = useMemo(
-    () => rangeWithATrend(sessions, chosenRange ?? USUAL_RANGE, today),
-    [sessions, chosenRange, today],
-  );
+  const leastRange = rangeWithATrend(latestDays, chosenRange ?? USUAL_RANGE, today);
   const range = chosenRange ?? leastRange ?? USUAL_RANGE;
-  const trends = useMemo(
-    () => (loaded && range === leastRange ? trendsOf(sessions, range, today) : null),
-    [loaded, sessions, range, leastRange, today],
+  const hasTrend = loaded && range === leastRange;
+  const filter = useMemo(
+    () => (hasTrend ? {range, pieceId, today} : null),
+    [hasTrend, range, pieceId, today],
   );
+  const {shown, isCurrent} = useTrends(history, pieces, filter);
 
-  const hasEnough = counted.length >= MIN_TREND_SESSIONS;
+  const options = useMemo(
+    () => [
+      {value: ALL_PIECES, label: t('trends.piece.all')},
+      ...pieces.map(({id}) => ({value: id, label: nameOf(id)})).reverse(),
+    ],
+    [pieces, nameOf, t],
+  );
+  const hasEnough = latestDaysOf(history, {pieceId: null, today}).length >= MIN_TREND_SESSIONS;
   const tools = hasEnough && (
     <Filters range={range} onRange={setRange}>
       <Dropdown
         label={t('trends.piece.label')}
-        options={[
-          {value: ALL_PIECES, label: t('trends.piece.all')},
-          ...pieces.map(({key, label}) => ({value: key, label: label || t('common.noLabel')})),
-        ]}
-        value={pieceKey ?? ALL_PIECES}
-        onChange={setChosenKey}
+        options={options}
+        value={pieceId ?? ALL_PIECES}
+        onChange={setChosenId}
       />
     </Filters>
   );
-  const hasFooter = useWindowDimensions().height / useTextScale() >= HEIGHT_FOR_FOOTER_DP;
+  const share = shown && (
+    <IconButton
+      label={t('trends.share.title')}
+      icon="share-variant"
+      onPress={() => setSharing(true)}
+    />
+  );
+  const hasMisdated = history.slice(-1).some(last => isMisdated(last, today));
 
   return (
-    <Screen title={t('screens.Trends')} tools={tools}>
-      <ScrollColumn>
-        {!loaded ? (
-          <Loading />
-        ) : trends ? (
+    <Screen title={t('screens.Trends')} tools={tools} corner={share}>
+      {/* A piece that is chosen from its row is shown from the top. */}
+      <ScrollColumn key={shown?.trends.pieceId ?? ALL_PIECES}>
+        {shown ? (
           <>
-            <StillReading />
-            <TrendsReport trends={trends} />
-            {!hasFooter && <SharePeriod trends={trends} />}
+            <StillAnalysing />
+            <TrendsReport trends={shown.trends} report={shown.report} onPiece={setChosenId} />
           </>
+        ) : hasTrend || !loaded ? (
+          <Loading />
         ) : (
           <NoTrend
-            sessions={sessions}
+            lastDay={latestDays[0]}
             longerRange={leastRange}
             onRange={setRange}
-            onAllPieces={hasEnough ? () => setChosenKey(ALL_PIECES) : undefined}
+            onAllPieces={hasEnough ? () => setChosenId(ALL_PIECES) : undefined}
           />
         )}
+        {hasMisdated && <Detail>{t('trends.misdated')}</Detail>}
       </ScrollColumn>
-      {trends && hasFooter && (
-        <Footer>
-          <Pinned>
-            <SharePeriod trends={trends} />
-          </Pinned>
-        </Footer>
+      {shown && isSharing && (
+        <SharePeriod
+          trends={shown.trends}
+          report={isCurrent ? shown.report : null}
+          onClose={() => setSharing(false)}
+        />
       )}
     </Screen>
   );
 });
 
-export const TrendsScreen = () => <Trends {...useHistoryInView()} />;
+export function TrendsScreen() {
+  const inView = useIsFocused();
+  const pieces = useAppSelector(selectPieces, (shown, latest) => shown === latest || !inView);
+  return <Trends {...useHistoryInView()} pieces={pieces} />;
+}

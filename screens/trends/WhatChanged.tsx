@@ -2,12 +2,19 @@ import React from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Compact, Detail, Prose, Section, Touchable, type Tone} from '../../controls';
-import {daysInWords, outcomeInWords, leansInWords, subjectInWords} from '../../format/trends';
+import {
+  daysInWords,
+  outcomeInWords,
+  leanFigures,
+  leansInWords,
+  subjectInWords,
+} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {NoteReport} from '../../practice/trends/noteReport';
+import {isGoodNews} from '../../practice/trends/outcome';
 import {subjectKey} from '../../practice/trends/subjects';
-import {isGoodNews, type SubjectChange} from '../../practice/trends/whatChanged';
+import type {SubjectChange} from '../../practice/trends/whatChanged';
 import {textDp} from '../../theme';
 
 // Where the three don't fit on a line, the last wraps and keeps to the right.
@@ -35,7 +42,7 @@ function toneOf({outcome, now}: SubjectChange): Tone {
   if (isGoodNews(outcome)) {
     return 'inTune';
   }
-  return now.totals.sumCents > 0 ? 'sharp' : 'flat';
+  return now.cents > 0 ? 'sharp' : 'flat';
 }
 
 interface WhatChangedProps {
@@ -49,13 +56,12 @@ export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: 
 
   function lineOf(change: SubjectChange) {
     const {subject, before, now} = change;
-    const [from, to] = leansInWords([before.totals, now.totals], toleranceCents, words);
-    const outcome = outcomeInWords(change.outcome, now.totals, words);
+    const leans = leansInWords(change, toleranceCents, words);
+    const outcome = outcomeInWords(change.outcome, now.cents, words);
     const spoken = t('trends.changed.spoken', {
       subject: subjectInWords(subject, rows, words, words.spokenNote),
       outcome,
-      from,
-      to,
+      ...leanFigures(change, toleranceCents, words),
       before: daysInWords(before, words),
       now: daysInWords(now, words),
     });
@@ -67,7 +73,7 @@ export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: 
         onPress={() => onPress(subject)}
       >
         <Name>{subjectInWords(subject, rows, words)}</Name>
-        <Compact>{`${from} → ${to}`}</Compact>
+        <Compact>{leans}</Compact>
         <Outcome $tone={toneOf(change)}>{outcome}</Outcome>
       </Line>
     );

@@ -1,0 +1,72 @@
+import {meanAbsCents, meanCents, type Totals} from '../../statistics/noteTotals';
+import {LEAST_MOVE_CENTS} from '../outcome';
+
+/** A way to turn some notes into one value, and how far that value moves with no change in the player. */
+export interface CentsMeasure {
+  valueOf: (totals: Totals, samplingVariance: number) => number;
+  /** The squared deviations of the notes from their mean, on the value's scale. */
+  squaresOf: (totals: Totals) => number;
+  typicalNoteVariance: number;
+  /** No player is taken to vary less from day to day, however alike a few days look. */
+  leastDayVariance: number;
+  /** Between one piece and another. */
+  pieceVariance: number;
+  /** Of what a new piece adds on its first day: the part that goes in days, and the part that takes weeks. */
+  newnessVariance: {quick: number; slow: number};
+  /** Of a change in the player, if there is one. */
+  moveVariance: number;
+  /** A smaller change is no news, however many sessions prove it. */
+  leastMove: number;
+  /** A change is named from this posterior probability. */
+  leastProbability: number;
+}
+
+/** No one hears a smaller distance, and zero has no logarithm. */
+const LEAST_CENTS = 0.5;
+const audibleCents = (totals: Totals) => Math.max(LEAST_CENTS, meanAbsCents(totals));
+
+/** The logarithm of mean absolute cents. Ten points of accuracy are about 0.22 at any level. */
+export const DISTANCE: CentsMeasure = {
+  // The logarithm of a mean of few notes runs low by half its variance.
+  valueOf: (totals, samplingVariance) => Math.log(audibleCents(totals)) + samplingVariance / 2,
+  squaresOf: totals =>
+    (totals.sumSquaredCents - totals.sumAbsCents ** 2 / totals.count) / audibleCents(totals) ** 2,
+  typicalNoteVariance: Math.PI / 2 - 1,
+  leastDayVariance: 0.03 ** 2,
+  // So wide that two pieces are compared only through the days that link them.
+  pieceVariance: 3 ** 2,
+  newnessVariance: {quick: 0.2 ** 2, slow: 0.15 ** 2},
+  moveVariance: 0.35 ** 2,
+  // Four or five points of accuracy.
+  leastMove: 0.1,
+  // On simulated pupils who stay the same, this names a change about one time in thirty.
+  leastProbability: 0.58,
+};
+
+/** Mean signed cents. */
+export const LEAN: CentsMeasure = {
+  valueOf: meanCents,
+  squaresOf: totals => totals.sumSquaredCents - totals.sumCents ** 2 / totals.count,
+  typicalNoteVariance: 8 ** 2,
+  leastDayVariance: 1.5 ** 2,
+  // A lean goes with the player from piece to piece, but each key and fingering adds its own.
+  pieceVariance: 3.5 ** 2,
+  newnessVariance: {quick: 2 ** 2, slow: 0},
+  moveVariance: 12 ** 2,
+  leastMove: LEAST_MOVE_CENTS,
+  // Some thirty notes, fingers and leaps are tested at once.
+  leastProbability: 0.9,
+};
+
+/** A few notes can't show how they vary, so this many typical ones are pooled with them. */
+const TYPICAL_NOTES = 10;
+
+/** The variance that one note adds to a value. */
+export function noteVarianceOf(samples: readonly Totals[], measure: CentsMeasure): number {
+  let [squares, freedom] = [measure.typicalNoteVariance * TYPICAL_NOTES, TYPICAL_NOTES];
+  for (const totals of samples) {
+    squares += Math.max(0, measure.squaresOf(totals));
+    freedom += totals.count - 1;
+  }
+  return squares / freedom;
+}

@@ -1,0 +1,134 @@
+import {median, pairs, sort} from 'd3-array';
+import type {LocalDay} from '../../calendar/localDay';
+import {clamp} from '../../statistics/clamp';
+import type {Totals} from '../../statistics/noteTotals';
+import type {Steps} from '../../steps';
+import {inBatches} from '../batches';
+import {noteVarianceOf, type CentsMeasure} from './measures';
+
+/** All that one day holds of one piece. */
+export interface PieceDay {
+  day: LocalDay;
+  /** The days on which the piece had been played before. */
+  daysKnown: number;
+  totals: Totals;
+}
+
+/** The days of one piece, in order. */
+export type Run = readonly PieceDay[];
+
+export interface Observation extends Omit<PieceDay, 'totals'> {
+  value: number;
+  /** Of all but the day's form. */
+  variance: number;
+}
+
+/** The noise is read from so many of the latest days of the most played pieces. More add little. */
+const NOISE_SAMPLE = {days: 90, pieces: 8};
+/** The median of a squared normal variable, as a share of its mean. */
+const MEDIAN_SQUARE = 0.455;
+/** From so many standard deviations, a value is an outlier. */
+const OUTLIER_DEVIATIONS = 2.5;
+
+/** A difference that should be zero, scaled to the variance of one value. */
+interface Contrast {
+  difference: number;
+  samplingVariance: number;
+}
+
+/** The variance that the number of notes leaves unexplained, with outliers winsorised. */
+function excessVarianceOf(contrasts: readonly Contrast[]): number {
+  const rough = median(contrasts, c => c.difference ** 2 / MEDIAN_SQUARE - c.samplingVariance);
+  let excess = Math.max(0, rough ?? 0);
+  for (let pass = 0; pass < 3 && contrasts.length > 0; pass++) {
+    let [total, weights] = [0, 0];
+    for (const {difference, samplingVariance} of contrasts) {
+      const expected = samplingVariance + excess;
+      const square = Math.min(difference ** 2, OUTLIER_DEVIATIONS ** 2 * expected);
+      total += (square - samplingVariance) / expected ** 2;
+      weights += 1 / expected ** 2;
+    }
+    excess = Math.max(0, total / weights);
+  }
+  return excess;
+}
+
+/** Until so many days show otherwise, half of the variation is taken to be each piece's own. */
+const PRIOR_DAYS = 4;
+
+/**
+ * A piece varies from one day to the next by the day's form, which all pieces share, and by some of
+ * its own, which shows where two pieces differ in how they moved between the same two days.
+ */
+function noiseOf(runs: readonly Observation[][], {leastDayVariance}: CentsMeasure) {
+  const byDays = new Map<string, Contrast[]>();
+  for (const run of runs) {
+    pairs(run, (a, b) => {
+      const days = `${a.day} ${b.day}`;
+      const contrast = {
+        difference: (b.value - a.value) / Math.SQRT2,
+        samplingVariance: (a.variance + b.variance) / 2,
+      };
+      byDays.set(days, [...(byDays.get(days) ?? []), contrast]);
+    });
+  }
+  const ofDays = [...byDays.values()];
+  const ofPieces = ofDays.flatMap(same =>
+    pairs(same, (a, b) => ({
+      difference: (b.difference - a.difference) / Math.SQRT2,
+      samplingVariance: (a.samplingVariance + b.samplingVariance) / 2,
+    })),
+  );
+  const whole = excessVarianceOf(ofDays.flat());
+  const own =
+    (ofPieces.length * excessVarianceOf(ofPieces) + (PRIOR_DAYS * whole) / 2) /
+    (ofPieces.length + PRIOR_DAYS);
+  return {ownVariance: own, formVariance: Math.max(leastDayVariance, whole - own)};
+}
+
+const WINDOW = 5;
+
+/** The median of the five values round a place, or of the first or the last five. */
+function medianAround(values: Float64Array, place: number): number {
+  const start = clamp(place - (WINDOW - 1) / 2, 0, values.length - WINDOW);
+  return values.slice(start, start + WINDOW).sort()[(WINDOW - 1) / 2];
+}
+
+/** Each piece's days as values with variances. One or two freak days count for little. */
+export function* observationsOf(
+  runs: readonly Run[],
+  measure: CentsMeasure,
+): Steps<{pieces: Observation[][]; formVariance: number}> {
+  const latest = sort(runs, run => -run.length)
+    .slice(0, NOISE_SAMPLE.pieces)
+    .map(run => run.slice(-NOISE_SAMPLE.days));
+  const noteVariance = noteVarianceOf(
+    latest.flat().map(({totals}) => totals),
+    measure,
+  );
+  function observe({day, daysKnown, totals}: PieceDay): Observation {
+    const variance = noteVariance / totals.count;
+    return {day, daysKnown, variance, value: measure.valueOf(totals, variance)};
+  }
+  const {ownVariance, formVariance} = noiseOf(
+    latest.map(run => run.map(observe)),
+    measure,
+  );
+  yield;
+
+  const pieces: Observation[][] = [];
+  for (const run of runs) {
+    const piece: Observation[] = [];
+    const values = new Float64Array(run.length);
+    yield* inBatches(run, (day, place) => (values[place] = (piece[place] = observe(day)).value));
+    yield* inBatches(piece, (each, place) => {
+      const usual = run.length < WINDOW ? each.value : medianAround(values, place);
+      const expected = each.variance + ownVariance + formVariance;
+      const excess = (each.value - usual) ** 2 / (OUTLIER_DEVIATIONS ** 2 * expected);
+      // The further out an outlier lies, the less it pulls.
+      each.variance = expected * Math.max(1, excess) ** 2 - formVariance;
+    });
+    pieces.push(piece);
+  }
+  return {pieces, formVariance};
+}

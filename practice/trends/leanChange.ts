@@ -1,0 +1,94 @@
+import type {Estimate} from '../analysis/types';
+import {clamp} from '../statistics/clamp';
+import {meanCents, spreadCents, sumTotals} from '../statistics/noteTotals';
+import {TOTALS_DEPENDENCE} from '../statistics/significance';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+import {courseOf, type Move} from './course';
+import {LEAN} from './course/measures';
+import {NOTICEABLE_SHARE, outcomeOf, type Outcome} from './outcome';
+import {
+  daysOf,
+  during,
+  endsOf,
+  practiceDaysOf,
+  RECENT_DAYS,
+  type Days,
+  type Playing,
+} from './period';
+import {runsOf, type TrendPoint} from './runs';
+
+/** The mean signed cents of all the notes of some days. */
+export interface Lean extends Days, Estimate {
+  count: number;
+}
+
+export interface LeanChange {
+  outcome: Outcome;
+  before: Lean;
+  now: Lean;
+}
+
+/** Of a long period, leans are followed on its first and last days, and on so many spread between. */
+const FOLLOWED_DAYS = {first: RECENT_DAYS, between: 60, last: 45};
+
+export function* followedPlayingsOf(playings: readonly Playing[]): Steps<Playing[]> {
+  const {first, between, last} = FOLLOWED_DAYS;
+  const days = practiceDaysOf(playings);
+  const step = Math.max(1, Math.ceil((days.length - first - last) / between));
+  const followed: Playing[] = [];
+  yield* inBatches(days, (day, place) => {
+    const isFollowed = place < first || place >= days.length - last || place % step === 0;
+    return isFollowed && followed.push(...during(playings, day, day));
+  });
+  return followed;
+}
+
+function leanOf(points: readonly TrendPoint[]): Lean {
+  const totals = sumTotals(points.map(point => point.totals));
+  const {count} = totals;
+  const standardError = spreadCents(totals) * Math.sqrt(TOTALS_DEPENDENCE / count);
+  return {...daysOf(points), count, cents: meanCents(totals), standardError};
+}
+
+/** A lean rests on so many days at the least. */
+const LEAST_DAYS = 3;
+
+/** Every outcome begins or ends with a noticeable lean. Most notes never have one, and need no fit. */
+function everLeans(points: readonly TrendPoint[], toleranceCents: number): boolean {
+  const days = practiceDaysOf(points);
+  return days.slice(LEAST_DAYS - 1).some((lastDay, place) => {
+    const totals = sumTotals(during(points, days[place], lastDay).map(point => point.totals));
+    return Math.abs(meanCents(totals)) >= NOTICEABLE_SHARE * toleranceCents;
+  });
+}
+
+/** The days up to a move, and the latest ones after it. */
+function sidesOf(points: readonly TrendPoint[], {fromDay, toDay}: Move): TrendPoint[][] {
+  const days = practiceDaysOf(points);
+  const least = Math.min(LEAST_DAYS, Math.floor(days.length / 2));
+  const before = clamp(days.filter(day => day <= fromDay).length, least, days.length - least);
+  const after = clamp(days.filter(day => day >= toDay).length, least, days.length - before);
+  return [
+    during(points, days[Math.max(0, before - RECENT_DAYS)], days[before - 1]),
+    during(points, days[days.length - Math.min(RECENT_DAYS, after)]),
+  ];
+}
+
+/** What became of a note's, a finger's or a leap's lean. Null if it never had one. */
+export function* leanChangeOf(
+  points: readonly TrendPoint[],
+  toleranceCents: number,
+): Steps<LeanChange | null> {
+  const course =
+    everLeans(points, toleranceCents) &&
+    (yield* courseOf([...(yield* runsOf(points)).values()], LEAN));
+  if (!course) {
+    return null;
+  }
+  const move: Move | undefined = course.moves[course.moves.length - 1];
+  const [before, now] = (move ? sidesOf(points, move) : endsOf(points)).map(leanOf);
+  const isMoveClear = move !== undefined && move.size * (now.cents - before.cents) > 0;
+  const outcome = outcomeOf(before, now, toleranceCents, isMoveClear);
+  return outcome && {outcome, before, now};
+}

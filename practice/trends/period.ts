@@ -1,0 +1,174 @@
+import {bisector, sum} from 'd3-array';
+import type {LocalDay} from '../calendar/localDay';
+import {firstDayOf, type Range} from '../history/range';
+import type {Piece, PlayedPiece} from '../pieces/piece';
+import type {Session} from '../sessions/session';
+import {meanAbsCents} from '../statistics/noteTotals';
+import type {Steps} from '../steps';
+import {inBatches} from './batches';
+
+/** What has not been played for longer than this says nothing about the present. */
+export const RECENT_DAYS = 14;
+
+export interface Days {
+  firstDay: LocalDay;
+  lastDay: LocalDay;
+}
+
+/** A session's place on a calendar axis. */
+export interface Dated {
+  session: Session;
+  /** The local day, plus a fraction: the sessions of a day share its width, in order. */
+  time: number;
+}
+
+/** One piece in one session. */
+export interface Playing extends Dated {
+  piece: PlayedPiece;
+  /** The days on which it had been played before. Infinite for music that is taken to be familiar. */
+  daysKnown: number;
+}
+
+/** What Trends is asked to show. */
+export interface Filter {
+  range: Range;
+  /** Null for all pieces. */
+  pieceId: string | null;
+  today: LocalDay;
+}
+
+/** What passes a filter, in calendar order. */
+export interface Period extends Filter {
+  dated: Dated[];
+  playings: Playing[];
+}
+
+export const isCounted = (session: Session): boolean => !session.leftOut;
+
+/** A flight west can put a session on tomorrow. Only a wrong clock puts one later. */
+export const isMisdated = ({localDay}: Session, today: LocalDay): boolean => localDay > today + 1;
+
+/** A session as if only that piece had been played. Undefined if it was not. */
+export function narrowedTo(pieceId: string | null, session: Session): Session | undefined {
+  if (pieceId === null) {
+    return session;
+  }
+  const piece = session.pieces?.find(each => each.pieceId === pieceId);
+  return (
+    piece && {
+      ...session,
+      activeMs: sum(piece.spans, ({fromMs, toMs}) => toMs - fromMs),
+      noteCount: piece.figures.all.count,
+      inTuneCount: piece.figures.all.inTuneCount,
+      meanAbsCents: meanAbsCents(piece.figures.all),
+      pieces: [piece],
+    }
+  );
+}
+
+/** Takes sessions oldest first, which is calendar order but for a flight west. */
+function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
+  const dated: Dated[] = [];
+  const perDay = new Map<LocalDay, number>();
+  yield* inBatches(sessions, session => {
+    const earlier = perDay.get(session.localDay) ?? 0;
+    perDay.set(session.localDay, earlier + 1);
+    let place = dated.length;
+    while (place > 0 && dated[place - 1].session.localDay > session.localDay) {
+      place--;
+    }
+    dated.splice(place, 0, {session, time: earlier + 0.5});
+  });
+  yield* inBatches(dated, each => {
+    const day = each.session.localDay;
+    each.time = day + each.time / (perDay.get(day) ?? 1);
+  });
+  return dated;
+}
+
+/** How long a piece has been known is read from so many days before a period. */
+const LOOK_BACK_DAYS = 90;
+/** What is played on the first days of a history was most likely on the stand before. */
+const FIRST_DAYS = 3;
+
+/** Takes the history oldest first. */
+export function* periodOf(
+  history: readonly Session[],
+  pieces: readonly Piece[],
+  filter: Filter,
+): Steps<Period> {
+  const firstDay = firstDayOf(filter.range, filter.today);
+  const sessions: Session[] = [];
+  yield* inBatches(history, session => {
+    const isNeeded = session.localDay >= firstDay - LOOK_BACK_DAYS;
+    return (
+      isNeeded && isCounted(session) && !isMisdated(session, filter.today) && sessions.push(session)
+    );
+  });
+
+  const period: Period = {...filter, dated: [], playings: []};
+  const exercises = new Set(pieces.filter(({kind}) => kind !== 'music').map(({id}) => id));
+  const known = new Map<string, {day: LocalDay; daysKnown: number}>();
+  const days = new Set<LocalDay>();
+  yield* inBatches(yield* onCalendar(sessions), ({session: whole, time}) => {
+    const day = whole.localDay;
+    days.add(day);
+    const session = narrowedTo(filter.pieceId, whole);
+    session?.pieces?.forEach(piece => {
+      const last = known.get(piece.pieceId);
+      const isFamiliar = days.size <= FIRST_DAYS || exercises.has(piece.pieceId);
+      const daysKnown = last ? last.daysKnown + Number(day > last.day) : isFamiliar ? Infinity : 0;
+      known.set(piece.pieceId, {day, daysKnown});
+      if (day >= firstDay) {
+        period.playings.push({session, time, piece, daysKnown});
+      }
+    });
+    if (session && day >= firstDay) {
+      period.dated.push({session, time});
+    }
+  });
+  return period;
+}
+
+/** The days on which something was played. */
+export function practiceDaysOf(dated: readonly Dated[]): LocalDay[] {
+  const days: LocalDay[] = [];
+  for (let index = 0, last = NaN; index < dated.length; index++) {
+    const day = Math.floor(dated[index].time);
+    if (day !== last) {
+      days.push((last = day));
+    }
+  }
+  return days;
+}
+
+export const daysOf = (dated: readonly Dated[]): Days => ({
+  firstDay: dated[0].session.localDay,
+  lastDay: dated[dated.length - 1].session.localDay,
+});
+
+const placeOfTime = bisector(({time}: Dated) => time).left;
+
+export const during = <Each extends Dated>(
+  dated: readonly Each[],
+  firstDay: LocalDay,
+  lastDay = Infinity,
+): Each[] => dated.slice(placeOfTime(dated, firstDay), placeOfTime(dated, lastDay + 1));
+
+/** The first and the last third of the days, or two weeks of practice. One day gives one group. */
+export function endsOf<Each extends Dated>(dated: readonly Each[]): Each[][] {
+  const days = practiceDaysOf(dated);
+  const length = Math.min(RECENT_DAYS, Math.ceil(days.length / 3));
+  return days.length < 2
+    ? days.map(day => during(dated, day))
+    : [during(dated, days[0], days[length - 1]), during(dated, days[days.length - length])];
+}
+
+/** With fewer days of practice, one good day would pass for progress. */
+export const MIN_PRACTICE_DAYS = 5;
+
+/** The first of the latest days: two weeks, or more if they hold too little practice. */
+export function firstRecentDay(days: readonly LocalDay[]): LocalDay {
+  const enoughFrom = days[Math.max(0, days.length - MIN_PRACTICE_DAYS)];
+  return Math.min(enoughFrom, days[days.length - 1] - RECENT_DAYS + 1);
+}
