@@ -4,13 +4,13 @@ import {View} from 'react-native';
 import {G, Line, Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {Detail, Row, Stack, Touchable, type Tone} from '../controls';
-import {verdictInWords} from '../format/findings';
+import {intonationInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
 import {OPEN_STRING_MIDIS} from '../pitch';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 import {COLUMNS, placeOf, ROW_DP, rowCountFor, STRING_DP} from './fingerboardLayout';
 import {FingerboardNotes, NAME_ABOVE_DP} from './FingerboardNotes';
-import {describeNote, toneOfVerdict, type NamedTotals} from './noteLook';
+import {describeNote, toneOfIntonation, type NamedTotals} from './noteLook';
 
 const STRINGS = OPEN_STRING_MIDIS.length;
 const STRING_WIDTHS_DP = [3.5, 2.75, 2, 1.25];
@@ -92,10 +92,10 @@ function Legend() {
   const words = useWords();
   return (
     <Keys $wrap aria-hidden>
-      {(['flat', 'inTune', 'sharp', 'unsteady'] as const).map(verdict => (
-        <Key key={verdict}>
-          <Swatch $tone={toneOfVerdict(verdict)} />
-          <Detail>{verdictInWords(verdict, words)}</Detail>
+      {(['flat', 'inTune', 'sharp', 'unsteady'] as const).map(intonation => (
+        <Key key={intonation}>
+          <Swatch $tone={toneOfIntonation(intonation)} />
+          <Detail>{intonationInWords(intonation, words)}</Detail>
         </Key>
       ))}
       <Key>

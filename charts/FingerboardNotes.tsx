@@ -3,11 +3,11 @@ import React, {Fragment} from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../format/useWords';
-import {roundedMeanCents, verdictOfNote} from '../practice/report/sessionFigures';
+import {roundedMeanCents, intonationOfNote} from '../practice/report/sessionFigures';
 import {isRare} from '../practice/report/weakestNotes';
 import {FONTS} from '../theme';
 import {ChartLabel} from './ChartFrame';
-import {toneOfVerdict, type NamedTotals} from './noteLook';
+import {toneOfIntonation, type NamedTotals} from './noteLook';
 
 const DISC_DP = 14.5;
 const RING_DP = 18;
@@ -43,7 +43,8 @@ interface FingerboardNotesProps {
 export function FingerboardNotes({notes, toleranceCents}: FingerboardNotesProps) {
   const theme = useTheme();
   const {noteName, signed} = useWords();
-  const colourOf = ({row}: PlacedNote) => theme[toneOfVerdict(verdictOfNote(row, toleranceCents))];
+  const colourOf = ({row}: PlacedNote) =>
+    theme[toneOfIntonation(intonationOfNote(row, toleranceCents))];
   const filled = notes.filter(({row}) => !isRare(row));
   return (
     <>

@@ -5,10 +5,10 @@ import {Compact, Detail, Row, type Tone} from '../controls';
 import {notesInWords} from '../format/findings';
 import {useWords} from '../format/useWords';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
-import {roundedMeanCents, verdictOfNote} from '../practice/report/sessionFigures';
+import {roundedMeanCents, intonationOfNote} from '../practice/report/sessionFigures';
 import {isRare} from '../practice/report/weakestNotes';
 import {COLUMN_DP, useTextScale} from '../theme';
-import {toneOfVerdict, type NamedTotals} from './noteLook';
+import {toneOfIntonation, type NamedTotals} from './noteLook';
 
 /** Shares of a row's width. */
 const SHARES = {note: 4.8, count: 4.2, inTune: 6.2, bar: 4, cents: 4.4};
@@ -109,7 +109,7 @@ export const NoteCells = memo(function Cells({
   const cents = roundedMeanCents(row, toleranceCents);
   const accuracy = words.percent(accuracyPercent(row.inTuneCount, row.count));
   const plain = isRare(row) ? 'detail' : 'text';
-  const tone = toneOfVerdict(verdictOfNote(row, toleranceCents));
+  const tone = toneOfIntonation(intonationOfNote(row, toleranceCents));
   const name = <Compact $tone={plain}>{words.noteName(row.midi, row.spelled)}</Compact>;
   const mean = <Compact $tone={tone}>{words.signed(cents)}</Compact>;
   if (!hasColumns) {

@@ -1,16 +1,20 @@
 import type {Tone} from '../controls';
-import {notesInWords, verdictInWords} from '../format/findings';
+import {notesInWords, intonationInWords} from '../format/findings';
 import type {Words} from '../format/words';
 import {INTONATIONS} from '../practice/music/intonation';
 import type {Spelled} from '../practice/music/key';
 import {accuracyPercent, type NoteTotals} from '../practice/statistics/noteTotals';
-import {roundedMeanCents, verdictOfNote, type NoteVerdict} from '../practice/report/sessionFigures';
+import {
+  roundedMeanCents,
+  intonationOfNote,
+  type NoteIntonation,
+} from '../practice/report/sessionFigures';
 
 /** The totals of a note, with the key's spelling where a key is known. */
 export type NamedTotals = NoteTotals & {spelled?: Spelled | null};
 
-export const toneOfVerdict = (verdict: NoteVerdict): Tone =>
-  INTONATIONS.find(intonation => intonation === verdict) ?? 'detail';
+export const toneOfIntonation = (intonation: NoteIntonation): Tone =>
+  INTONATIONS.find(coloured => coloured === intonation) ?? 'detail';
 
 /** All that the fingerboard and the table show of a note, for screen readers. */
 export const describeNote = (row: NamedTotals, toleranceCents: number, words: Words): string =>
@@ -19,5 +23,5 @@ export const describeNote = (row: NamedTotals, toleranceCents: number, words: Wo
     notes: notesInWords(row.count, words),
     accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
     cents: words.signed(roundedMeanCents(row, toleranceCents)),
-    verdict: verdictInWords(verdictOfNote(row, toleranceCents), words),
+    intonation: intonationInWords(intonationOfNote(row, toleranceCents), words),
   });

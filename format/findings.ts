@@ -1,6 +1,6 @@
 import type {Finding} from '../practice/findings';
 import {A4_MIDI} from '../practice/music/fingerboard';
-import type {NoteVerdict} from '../practice/report/sessionFigures';
+import type {NoteIntonation} from '../practice/report/sessionFigures';
 import {fingerWords} from './fingers';
 import {placeSentences} from './places';
 import type {Words} from './words';
@@ -26,8 +26,8 @@ export function centsInWords(cents: number, {t, number}: Words): string {
 export const notesInWords = (count: number, {t, number}: Words): string =>
   t('findings.notes', {count, shown: number(count)});
 
-export const verdictInWords = (verdict: NoteVerdict, {t}: Words): string =>
-  verdict === 'unsteady' ? t('charts.unsteady') : t(`intonation.${verdict}`);
+export const intonationInWords = (intonation: NoteIntonation, {t}: Words): string =>
+  intonation === 'unsteady' ? t('charts.unsteady') : t(`intonation.${intonation}`);
 
 /** `nameOf` can be swapped for names that a screen reader can say. */
 export function findingSentences(

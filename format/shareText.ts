@@ -6,11 +6,11 @@ import {sessionAccuracy, type Session} from '../practice/sessions/session';
 import {
   roundedMeanCents,
   tendencyOf,
-  verdictOfNote,
+  intonationOfNote,
   wasMostlyFaint,
 } from '../practice/report/sessionFigures';
 import {weakestNotes} from '../practice/report/weakestNotes';
-import {centsInWords, findingSentences, notesInWords, verdictInWords} from './findings';
+import {centsInWords, findingSentences, notesInWords, intonationInWords} from './findings';
 import {atA, ownTuningLines} from './tuning';
 import type {Words} from './words';
 
@@ -51,7 +51,7 @@ function weakestLines({rows, referenceCents, conditions}: Analysis, words: Words
     t('share.note', {
       note: words.bothSpellings(row.midi, row.spelled),
       cents: words.signed(roundedMeanCents(row, conditions.toleranceCents)),
-      direction: verdictInWords(verdictOfNote(row, conditions.toleranceCents), words),
+      direction: intonationInWords(intonationOfNote(row, conditions.toleranceCents), words),
       accuracy: words.percent(accuracyPercent(row.inTuneCount, row.count)),
       notes: notesInWords(row.count, words),
     });

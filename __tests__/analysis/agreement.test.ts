@@ -5,7 +5,7 @@ import {fingerOf, isOpenString, stringOf} from '../../practice/music/fingerboard
 import {KEYS} from '../../practice/music/key';
 import {digestSchema, packDigest} from '../../practice/analysis';
 import {concludeSession} from '../../practice/sessions/conclude';
-import {roundedMeanCents, verdictOfNote} from '../../practice/report/sessionFigures';
+import {roundedMeanCents, intonationOfNote} from '../../practice/report/sessionFigures';
 import {pythagoreanCents} from '../../practice/music/temperament';
 import {adviceOf} from '../../practice/report/advice';
 import {finish} from '../../practice/steps';
@@ -66,7 +66,7 @@ function expectAgreement(findings, rows, toleranceCents) {
   const directed = findings.filter(({kind}) => DIRECTED.includes(kind));
   for (const finding of directed) {
     const side = finding.cents > 0 ? 'sharp' : 'flat';
-    expect(midisOf(finding).map(midi => verdictOfNote(rowOf(midi), toleranceCents))).toEqual(
+    expect(midisOf(finding).map(midi => intonationOfNote(rowOf(midi), toleranceCents))).toEqual(
       midisOf(finding).map(() => side),
     );
     expect(inWords(finding)).not.toContain(side === 'sharp' ? 'Aim higher' : 'Aim lower');
@@ -77,7 +77,7 @@ function expectAgreement(findings, rows, toleranceCents) {
     );
   }
   for (const {midi} of findings.filter(({kind}) => kind === 'scatteredNote')) {
-    expect(verdictOfNote(rowOf(midi), toleranceCents)).toBe('unsteady');
+    expect(intonationOfNote(rowOf(midi), toleranceCents)).toBe('unsteady');
   }
   const named = directed.flatMap(midisOf);
   expect(new Set(named).size).toBe(named.length);

@@ -8,7 +8,7 @@ import {
   roundedMeanCents,
   tendencyOf,
   unscoredPercent,
-  verdictOfNote,
+  intonationOfNote,
 } from '../../practice/report/sessionFigures';
 import {analyseSession} from '../../practice/analysis';
 import {finish} from '../../practice/steps';
@@ -100,8 +100,8 @@ test.each([
   [[-12, -12, -12, -4, -2], 'flat'],
   [times(6, [-10.4]), 'flat'],
   [times(6, [9]), 'inTune'],
-])('a note played at %j is %s', (cents, verdict) => {
-  expect(verdictOfNote(totalsOf(notesAt(cents))[0], 10)).toBe(verdict);
+])('a note played at %j is %s', (cents, intonation) => {
+  expect(intonationOfNote(totalsOf(notesAt(cents))[0], 10)).toBe(intonation);
 });
 
 test('a mean is shown on the side of the tolerance that it lies on', () => {

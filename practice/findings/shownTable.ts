@@ -4,8 +4,8 @@ import type {MeantTotals} from '../analysis/types';
 import {
   isMostlyInTune,
   roundedMeanCents,
-  verdictOfNote,
-  type NoteVerdict,
+  intonationOfNote,
+  type NoteIntonation,
 } from '../report/sessionFigures';
 
 /** What the player sees of each note beside the findings, which none of them may contradict. */
@@ -13,7 +13,7 @@ export interface Table {
   rowOf(midi: number): MeantTotals;
   nameOf(midi: number): Pick<MeantTotals, 'midi' | 'spelled'>;
   /** A note that Live always showed green is in tune, whatever it is counted from here. */
-  ratingOf(midi: number): NoteVerdict;
+  ratingOf(midi: number): NoteIntonation;
   /** It was in tune so often that there is nothing to practise. */
   isFine(midi: number): boolean;
   /** The row's mean, as it is shown. */
@@ -41,7 +41,7 @@ export function tableOf(
     }
   });
   const ratingOf = (midi: number) =>
-    missed[midi] ? verdictOfNote(rowsByMidi[midi], toleranceCents) : 'inTune';
+    missed[midi] ? intonationOfNote(rowsByMidi[midi], toleranceCents) : 'inTune';
   return {
     rowOf: midi => rowsByMidi[midi],
     nameOf: midi => ({midi, spelled: rowsByMidi[midi].spelled}),

@@ -73,7 +73,7 @@ export function tendencyOf({noteTotals}: Session, advised: Advised): Lean {
 }
 
 /** `unsteady` is in tune on average, but seldom on any one try. `between` has no direction. */
-export type NoteVerdict = Intonation | 'unsteady' | 'between';
+export type NoteIntonation = Intonation | 'unsteady' | 'between';
 
 /** In tune this often, a note is fine whatever its misses were; this often, unless they lie to one side. */
 const FINE_SHARE = 0.8;
@@ -85,10 +85,10 @@ export const isMostlyInTune = ({inTuneCount, count}: Totals): boolean =>
 /** The misses lie to one side when the mean is this part of the tolerance, and of the note's spread. */
 const ONE_SIDED_PART = 0.6;
 
-export function verdictOfNote(
+export function intonationOfNote(
   row: Totals & {unsureCount?: number},
   toleranceCents: number,
-): NoteVerdict {
+): NoteIntonation {
   if (2 * (row.unsureCount ?? 0) >= row.count) {
     return 'between';
   }
@@ -102,6 +102,6 @@ export function verdictOfNote(
     : intonation;
 }
 
-/** A note's mean as it is shown. It agrees with the verdict: −10.4 shows as −11. */
+/** A note's mean as it is shown. It agrees with its colour: −10.4 shows as −11. */
 export const roundedMeanCents = (row: Totals, toleranceCents: number): number =>
   wholeCents(toHundredths(meanCents(row)), toleranceCents);

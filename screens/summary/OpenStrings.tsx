@@ -6,7 +6,7 @@ import {OPEN_STRING_MIDIS} from '../../pitch';
 import {intonationOf, wholeCents} from '../../practice/music/intonation';
 import type {MeantTotals, OpenString, Analysis} from '../../practice/analysis';
 import {ownTuningOf} from '../../practice/report/advice';
-import {verdictOfNote} from '../../practice/report/sessionFigures';
+import {intonationOfNote} from '../../practice/report/sessionFigures';
 import {atA} from '../../format/tuning';
 
 /** A string that is not clearly off is green only if the fingerboard shows its note green too. */
@@ -17,7 +17,7 @@ function toneOf(string: OpenString, rows: readonly MeantTotals[], toleranceCents
   const row = rows.find(({midi}) => midi === string.midi);
   const isTuned =
     intonationOf(string.cents, toleranceCents) === 'inTune' &&
-    (!row || verdictOfNote(row, toleranceCents) === 'inTune');
+    (!row || intonationOfNote(row, toleranceCents) === 'inTune');
   return isTuned ? 'inTune' : 'text';
 }
 
