@@ -17,7 +17,7 @@ import {
 import {findingSentences} from '../format/findings';
 import {useWords} from '../format/useWords';
 import type {Finding} from '../practice/findings';
-import type {TimeSpan} from '../practice/pieces/piece';
+import type {WeakPlace} from '../practice/places';
 
 // Touch targets reach into the box's gaps and padding.
 const Link = styled(Touchable)`
@@ -42,30 +42,30 @@ function toneOf(finding: Finding): Tone {
   return finding.cents > 0 ? 'sharp' : 'flat';
 }
 
-/** Where in the session a finding can first be seen, if at any one moment. */
-function firstSpanOf(finding: Finding): TimeSpan | undefined {
-  return finding.kind === 'place' ? finding.spans[0] : undefined;
-}
-
 interface ItemProps {
   finding: Finding;
   isFirst: boolean;
-  onShow?: (span: TimeSpan) => void;
+  pieceNameOf?: (pieceId: string) => string;
+  onShow?: (place: WeakPlace) => void;
 }
 
-function Item({finding, isFirst, onShow}: ItemProps) {
+function Item({finding, isFirst, pieceNameOf, onShow}: ItemProps) {
   const words = useWords();
   const {t} = words;
   const [isOpen, setIsOpen] = useState(false);
-  const {subject, observation, advice} = findingSentences(finding, words);
+  const {subject, observation, advice} = findingSentences(
+    finding,
+    words,
+    words.bothSpellings,
+    pieceNameOf,
+  );
   const subjectAt = observation.indexOf(subject);
-  const span = firstSpanOf(finding);
   const [Sentence, Subject] = isFirst ? [Prose, Strong] : [Detail, Detail];
   // A browser allows no label on plain text.
   const spoken =
     Platform.OS === 'web'
       ? undefined
-      : findingSentences(finding, words, words.spokenNote).observation;
+      : findingSentences(finding, words, words.spokenNote, pieceNameOf).observation;
   const sentence = (
     <Sentence $tone="text" aria-label={spoken}>
       {observation.slice(0, subjectAt)}
@@ -86,11 +86,8 @@ function Item({finding, isFirst, onShow}: ItemProps) {
       {(isFirst || isOpen) && (
         <View>
           <Detail>{advice}</Detail>
-          {onShow && span && (
-            <Link
-              aria-label={t('charts.showAt', {time: words.clock(span.fromMs)})}
-              onPress={() => onShow(span)}
-            >
+          {onShow && finding.kind === 'place' && (
+            <Link aria-label={`${t('charts.show')}: ${subject}`} onPress={() => onShow(finding)}>
               <Compact $tone="accent">{t('charts.show')}</Compact>
               <Icon glyph="chevron-right" sizeDp={20} tone="accent" />
             </Link>

@@ -1,5 +1,6 @@
 import {findingSentences, notesInWords} from '../format/findings';
-import {atA, ownTuningLines} from '../format/tuning';
+import {doubtLines, meantLines} from '../format/shareText';
+import {atA, ownTuningLines, referenceLines} from '../format/tuning';
 import type {Finding} from '../practice/findings';
 import {adviceOf, ownTuningOf} from '../practice/report/advice';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
@@ -8,11 +9,10 @@ import type {Conclusion} from '../practice/sessions/conclude';
 import {sessionAccuracy} from '../practice/sessions/session';
 import {
   fingeredAccuracy,
-  tendencyOf,
   roundedMeanCents,
   unscoredPercent,
-  wasMostlyFaint,
 } from '../practice/report/sessionFigures';
+import {tendencyOf} from '../practice/report/tendency';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/report/weakestNotes';
 import {printable} from './printable';
 import {words} from './words';
@@ -29,17 +29,19 @@ function figureLines({session, ...advised}: Conclusion): string[] {
   const own = ownTuningOf(advised.analysis);
   const fingered = own ? null : fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
-  const lean = tendencyOf(session, advised);
+  const tendency = tendencyOf(session, advised);
+  const {lean} = tendency;
   const inTune = own ? t('summary.inTuneAt', atA(session.a4Hz, words)) : t('intonation.inTune');
   const aside =
     fingered === null ? '' : ` (${t('summary.fingered', {accuracy: percent(fingered)})})`;
   const mean = `${signed(session.meanSignedCents, 1)} cents on average`;
   return [
-    ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
+    ...doubtLines(session, words),
     ...ownTuningLines(own, words),
     `${percent(sessionAccuracy(session))} ${inTune}${aside}`,
     `${number(session.meanAbsCents, 1)} ${t('summary.centsOff')}`,
     lean === 'none' ? mean : `${mean}: ${t(`summary.lean.${lean}`)}`,
+    ...meantLines(tendency, words),
     ...(unscored === null ? [] : [t('summary.unscored', {share: percent(unscored, 0)})]),
     ...stringLines(advised.analysis),
   ];
@@ -53,7 +55,8 @@ function findingLines(findings: readonly Finding[]): string[] {
   ];
 }
 
-function tableLines({rows: totals, referenceCents, conditions}: Analysis): string[] {
+function tableLines(analysis: Analysis): string[] {
+  const {rows: totals, conditions} = analysis;
   const header = (['note', 'count', 'inTune', 'cents'] as const).map(key =>
     t(`charts.table.${key}`),
   );
@@ -64,7 +67,8 @@ function tableLines({rows: totals, referenceCents, conditions}: Analysis): strin
     signed(roundedMeanCents(row, conditions.toleranceCents)),
   ]);
   return [
-    t('summary.table.title') + (referenceCents === 0 ? '' : ", at the violin's own tuning"),
+    t('summary.table.title'),
+    ...referenceLines(analysis, words),
     ...[header, ...rows].map(
       ([name, ...figures]) => name.padEnd(5) + figures.map(figure => figure.padStart(9)).join(''),
     ),

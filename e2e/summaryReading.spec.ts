@@ -143,7 +143,7 @@ test('playing that was mostly too faint says so above the score', async ({openAp
   const faint = melody(G_MAJOR).map(sample => sample / 150);
   await summaryOf(page, join(faint, silence(500), melody([71, 74, 79])));
   const [warning, score] = await Promise.all(
-    ['summary-faint', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
+    ['summary-doubt', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
   );
   expect(warning.y).toBeLessThan(score.y);
 });

@@ -34,9 +34,11 @@ export function findingSentences(
   finding: Finding,
   words: Words,
   nameOf = words.bothSpellings,
+  pieceNameOf?: (pieceId: string) => string,
 ): FindingSentences {
   if (finding.kind === 'place' || finding.kind === 'landing') {
-    return placeSentences(finding, words, nameOf);
+    const pieceId = finding.kind === 'place' && finding.pieceId;
+    return placeSentences(finding, words, nameOf, pieceId ? pieceNameOf?.(pieceId) : undefined);
   }
   return {subject: '', ...sentencesOf(finding, words, nameOf)};
 }

@@ -1,10 +1,11 @@
 import type {Piece} from '../practice/pieces/piece';
+import type {PieceResult} from '../practice/report/pieceResults';
 import type {Words} from './words';
 
 type Named = Pick<Piece, 'id' | 'name' | 'kind' | 'key'>;
 
 /** "A major scale", "Piece in D minor": what a piece is called until the player names it. */
-export const plainNameOf = ({kind, key}: Named, {t, keyName}: Words): string =>
+const plainNameOf = ({kind, key}: Named, {t, keyName}: Words): string =>
   key ? t(`pieces.name.${kind}`, {key: keyName(key)}) : t(`pieces.kind.${kind}`);
 
 /** The same for pieces that would bear the same name, in any language. */
@@ -33,3 +34,15 @@ export function pieceNamer(pieces: readonly Named[], words: Words): (id: string)
     return found.number > 1 ? words.t('pieces.numbered', {name, number: found.number}) : name;
   };
 }
+
+/** "6 tries · 4 min" */
+export const playingInWords = ({played: {tries}, playedMs}: PieceResult, words: Words): string =>
+  (tries > 1 ? `${words.t('pieces.tries', {count: tries})} · ` : '') + words.duration(playedMs);
+
+/** "last time 61 %". Its day stands in for an accuracy that can't be compared. */
+export const lastTimeInWords = ({last}: PieceResult, {t, percent, day}: Words): string =>
+  last
+    ? t(`pieces.last.${last.change}`, {
+        then: last.accuracy === null ? day(last.localDay) : percent(last.accuracy, 0),
+      })
+    : t('pieces.last.first');

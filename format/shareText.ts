@@ -3,26 +3,39 @@ import {accuracyPercent} from '../practice/statistics/noteTotals';
 import type {MeantTotals, Analysis} from '../practice/analysis';
 import {adviceOf, ownTuningOf, type Advised} from '../practice/report/advice';
 import {sessionAccuracy, type Session} from '../practice/sessions/session';
-import {
-  roundedMeanCents,
-  tendencyOf,
-  intonationOfNote,
-  wasMostlyFaint,
-} from '../practice/report/sessionFigures';
+import {roundedMeanCents, intonationOfNote, doubtOf} from '../practice/report/sessionFigures';
+import {tendencyOf, type Tendency} from '../practice/report/tendency';
 import {weakestNotes} from '../practice/report/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, intonationInWords} from './findings';
-import {atA, ownTuningLines} from './tuning';
+import {atA, ownTuningLines, referenceLines} from './tuning';
 import type {Words} from './words';
 
 const WEAKEST_COUNT = 3;
 
+/** Why the score says little, if it does. */
+export function doubtLines(session: Session, {t}: Words): string[] {
+  const doubt = doubtOf(session);
+  return doubt ? [t(`summary.${doubt}.title`), t(`summary.${doubt}.advice`)] : [];
+}
+
+/** Follows the session's means, where they would mislead. */
+export const meantLines = ({meantCents}: Tendency, words: Words): string[] =>
+  meantCents === null
+    ? []
+    : [
+        words.t(`summary.meant.${meantCents > 0 ? 'sharp' : 'flat'}`, {
+          cents: centsInWords(meantCents, words),
+        }),
+      ];
+
 function figureLines(session: Session, advised: Advised, words: Words): string[] {
   const {t, number, percent} = words;
   const cents = words.signed(session.meanSignedCents, 1);
-  const lean = tendencyOf(session, advised);
+  const tendency = tendencyOf(session, advised);
+  const {lean} = tendency;
   return [
     t('share.heading', {date: words.moment(session, true)}),
-    ...(wasMostlyFaint(session) ? [t('summary.faint.title')] : []),
+    ...doubtLines(session, words),
     t('share.duration', {duration: words.duration(session.activeMs)}),
     t('share.notes', {notes: number(session.noteCount)}),
     ...ownTuningLines(ownTuningOf(advised.analysis), words),
@@ -35,6 +48,7 @@ function figureLines(session: Session, advised: Advised, words: Words): string[]
     lean === 'none'
       ? t('share.tendency', {cents})
       : t('share.lean', {cents, lean: t(`summary.lean.${lean}`)}),
+    ...meantLines(tendency, words),
   ];
 }
 
@@ -45,7 +59,8 @@ function findingLines(findings: readonly Finding[], words: Words): string[] {
   return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
 }
 
-function weakestLines({rows, referenceCents, conditions}: Analysis, words: Words): string[] {
+function weakestLines(analysis: Analysis, words: Words): string[] {
+  const {rows, conditions} = analysis;
   const {t} = words;
   const line = (row: MeantTotals) =>
     t('share.note', {
@@ -56,8 +71,9 @@ function weakestLines({rows, referenceCents, conditions}: Analysis, words: Words
       notes: notesInWords(row.count, words),
     });
   const lines = weakestNotes(rows, WEAKEST_COUNT).map(line);
-  const heading = t(referenceCents === 0 ? 'share.weakest' : 'share.weakestAtOwnTuning');
-  return lines.length === 0 ? [] : [heading, ...lines];
+  return lines.length === 0
+    ? []
+    : [t('share.weakest'), ...lines, ...referenceLines(analysis, words)];
 }
 
 /**

@@ -1,3 +1,4 @@
+import type {Analysis} from '../practice/analysis';
 import {A4_MIDI} from '../practice/music/fingerboard';
 import type {OwnTuning} from '../practice/report/advice';
 import type {Words} from './words';
@@ -20,3 +21,7 @@ export const ownTuningLines = (own: OwnTuning | null, words: Words): string[] =>
         `${words.percent(own.accuracy)} ${words.t(`summary.tuning.caption.${own.source}`)}`,
       ]
     : [];
+
+/** For the table of notes, if it is not counted from the session's A. */
+export const referenceLines = ({referenceCents, tuning}: Analysis, words: Words): string[] =>
+  referenceCents === 0 ? [] : [words.t('summary.countedAt', atA(Math.round(tuning.a4Hz), words))];

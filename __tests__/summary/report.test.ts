@@ -1,16 +1,16 @@
 import {analyseSession} from '../../practice/analysis';
-import {reportOf} from '../../practice/report';
+import {chartsOf} from '../../practice/report/charts';
 import {timelineOf} from '../../practice/report/timeline';
 import {finish} from '../../practice/steps';
 import {playedSession} from '../../synth/playedSession';
 import {simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
 
-test.each([0, 1])('a session of which %i notes could be loaded has a report', count => {
+test.each([0, 1])('a session of which %i notes could be loaded has charts', count => {
   const notes = simulateNotes(createRandom(1), {noteCount: 20});
   const session = playedSession(notes);
   const analysis = finish(analyseSession(session, notes.slice(0, count)));
-  const {played, endMs, tries} = finish(reportOf(session, analysis)).timeline;
+  const {played, endMs, tries} = finish(chartsOf(session, analysis)).timeline;
   expect([played.length, endMs, tries]).toEqual([count, session.listenedMs, []]);
 });
 

@@ -26,7 +26,7 @@ describe('a piece beside its last time', () => {
       {leftOut: true},
       {label: 'b'},
     ]);
-    expect(besideLast(sessions).localDay).toBe(sessions[1].localDay);
+    expect(besideLast(sessions).last).toBe(sessions[1]);
     expect(besideLast(sessions.slice(0, 3))).toBeNull();
   });
 

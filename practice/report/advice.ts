@@ -1,11 +1,34 @@
 import {usualA4Of} from '../analysis/tuningOffer';
 import type {Analysis} from '../analysis/types';
-import type {Finding} from '../findings';
+import {findingsOf, isOrdinaryTuning, type Finding} from '../findings';
+import {LOOK_BACK_DAYS, placesOf, type Places} from '../places';
+import type {Session} from '../sessions/session';
+import type {Steps} from '../steps';
 
 /** A session's analysis, and what was found in it. */
 export interface Advised {
   analysis: Analysis;
   findings: readonly Finding[];
+}
+
+export interface Advice extends Advised {
+  places: Places;
+}
+
+/** A session, after the earlier ones that its advice rests on. Takes the history oldest first. */
+export function leadingUpTo(sessionId: string, history: readonly Session[]): Session[] {
+  const last = history.findIndex(({id}) => id === sessionId);
+  let first = last;
+  while (first > 0 && history[first - 1].localDay > history[last].localDay - LOOK_BACK_DAYS) {
+    first -= 1;
+  }
+  return last < 0 ? [] : history.slice(first, last + 1);
+}
+
+/** The analysis is that of the last of `sessions`. Its places are judged with the days before. */
+export function* advise(analysis: Analysis, sessions: readonly Session[]): Steps<Advice> {
+  const places = yield* placesOf(sessions, analysis);
+  return {analysis, places, findings: yield* findingsOf(analysis, places.weak)};
 }
 
 /** The A at which a session was played, where that is not the A that scored it. */
@@ -30,8 +53,5 @@ export function ownTuningOf({tuning}: Analysis): OwnTuning | null {
 }
 
 /** What to practise. An ordinary tuning is told on a line of its own instead. */
-export function adviceOf({analysis, findings}: Advised): readonly Finding[] {
-  return ownTuningOf(analysis)?.isOrdinary
-    ? findings.filter(({kind}) => kind !== 'tuningOffset' && kind !== 'openStrings')
-    : findings;
-}
+export const adviceOf = ({findings}: Advised): readonly Finding[] =>
+  findings.filter(finding => !isOrdinaryTuning(finding));

@@ -1,10 +1,7 @@
-import {AMBIGUOUS_CENTS} from '../../pitch';
-import type {Finding} from '../findings';
 import {isOpenString} from '../music/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../music/intonation';
 import {
   accuracyPercent,
-  meanAbsCents,
   meanCents,
   spreadCents,
   sumTotals,
@@ -12,8 +9,7 @@ import {
   type Totals,
 } from '../statistics/noteTotals';
 import type {Session} from '../sessions/session';
-import {SIGNIFICANCE_LEVEL, pValueOf, TOTALS_DEPENDENCE} from '../statistics/significance';
-import {adviceOf, type Advised} from './advice';
+import {wasMostlyMasked} from '../sessions/masking';
 
 /** Null when no open string was played, or nothing else was. */
 export function fingeredAccuracy({noteTotals, noteCount}: Session): number | null {
@@ -33,43 +29,14 @@ export function unscoredPercent({soundingMs, scoredMs}: Session): number | null 
     : Math.min(95, 5 * Math.round((20 * unscoredMs) / soundingMs));
 }
 
-/** Then the score rests on the loud notes alone. */
 export const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
 
-type Lean = 'sharp' | 'flat' | 'none';
-
-/** Nobody tunes more exactly than this, so no number of notes makes a smaller lean real. */
-const TUNING_ERROR_CENTS = 1;
-
-/** The sharp or flat tendency of some notes, if it is bigger than chance. */
-export function leanOf(rows: readonly Totals[]): Lean {
-  const directed = sumTotals(rows.filter(row => meanAbsCents(row) < AMBIGUOUS_CENTS));
-  const cents = meanCents(directed);
-  const squaredError = (TOTALS_DEPENDENCE * spreadCents(directed) ** 2) / directed.count;
-  const error = Math.sqrt(squaredError + TUNING_ERROR_CENTS ** 2);
-  const isClear = pValueOf(cents, error, directed.count - 1) < SIGNIFICANCE_LEVEL;
-  // The word stands under the mean of all the notes, and must not contradict it.
-  if (!isClear || cents * meanCents(sumTotals(rows)) <= 0) {
-    return 'none';
+/** Why the score rests on a small part of the playing, if it does. */
+export function doubtOf(session: Session): 'masked' | 'faint' | null {
+  if (wasMostlyMasked(session)) {
+    return 'masked';
   }
-  return cents > 0 ? 'sharp' : 'flat';
-}
-
-/** These findings speak of most of the notes at once. */
-const GENERAL_KINDS: readonly Finding['kind'][] = ['tuningOffset', 'openStrings', 'handPosition'];
-
-/**
- * The word for the session's signed mean. A note over 50 cents flat is measured as a sharp
- * neighbour, so there is none if the notes as they were meant, or the advice, lie to the other side.
- */
-export function tendencyOf({noteTotals}: Session, advised: Advised): Lean {
-  const lean = leanOf(noteTotals);
-  const {rows, referenceCents} = advised.analysis;
-  const toldCents = adviceOf(advised).flatMap(finding =>
-    GENERAL_KINDS.includes(finding.kind) && 'cents' in finding ? finding.cents : [],
-  );
-  const agrees = (cents: number) => cents > 0 === (lean === 'sharp');
-  return [meanCents(sumTotals(rows)) + referenceCents, ...toldCents].every(agrees) ? lean : 'none';
+  return wasMostlyFaint(session) ? 'faint' : null;
 }
 
 /** `unsteady` is in tune on average, but seldom on any one try. `between` has no direction. */

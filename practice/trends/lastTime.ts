@@ -1,7 +1,6 @@
 import {mean, pairs} from 'd3-array';
 import type {Subject} from '../analysis/digest';
 import type {Figures} from '../analysis/figures';
-import type {LocalDay} from '../calendar/localDay';
 import type {PlayedPiece} from '../pieces/piece';
 import type {Session} from '../sessions/session';
 import type {Totals} from '../statistics/noteTotals';
@@ -72,13 +71,13 @@ export function besideLastTime(
   session: Session,
   {pieceId, figures}: PlayedPiece,
   sessions: readonly Session[],
-): {localDay: LocalDay; change: ReturnType<typeof changeOf>} | null {
+): {last: Session; change: ReturnType<typeof changeOf>} | null {
   const earlier = earlierOf(session, sessions, REMEMBERED.most, other => figuresIn(other, pieceId));
   if (earlier.length === 0) {
     return null;
   }
   const times = [figures, ...earlier.flatMap(other => figuresIn(other, pieceId) ?? [])];
-  return {localDay: earlier[0].localDay, change: isCounted(session) ? changeOf(times) : 'unclear'};
+  return {last: earlier[0], change: isCounted(session) ? changeOf(times) : 'unclear'};
 }
 
 /** The last time of each of a session's pieces, and the session before it. */

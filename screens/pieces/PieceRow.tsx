@@ -2,7 +2,7 @@ import React from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Opening} from '../../charts/Opening';
-import {Body, Detail, Icon, Row, Touchable, type Glyph, type Tone} from '../../controls';
+import {Body, Detail, Icon, Row, Touchable, type Glyph} from '../../controls';
 import {useHasLargeText} from '../history/useHasLargeText';
 
 const Line = styled(Touchable)`
@@ -40,24 +40,24 @@ interface PieceRowProps {
   opening: readonly number[];
   /** Under the name: "12 min". */
   detail: string;
-  /** After the detail, and may be coloured: "closer than last time". */
-  remark?: {text: string; tone: Tone};
+  /** After the detail: "last time 61 %". */
+  remark?: string;
+  /** Then the remark is green. */
+  isGoodNews?: boolean;
   /** At the end of the name's line: "66 %". */
   figure: string;
   /** From 0 to 1: how much of the bar is green. */
   inTuneShare: number;
   /** After the name, to show what a tap does. */
   glyph?: Glyph;
-  /** For a row that opens in place. */
-  expanded?: boolean;
   onPress: () => void;
 }
 
 export function PieceRow(props: PieceRowProps) {
-  const {name, opening, detail, remark, figure, inTuneShare, glyph, expanded, onPress} = props;
+  const {name, opening, detail, remark, isGoodNews, figure, inTuneShare, glyph, onPress} = props;
   const hasLargeText = useHasLargeText();
   return (
-    <Line testID="piece-row" aria-expanded={expanded} onPress={onPress}>
+    <Line testID="piece-row" onPress={onPress}>
       <View>
         <Opening midis={opening} />
       </View>
@@ -72,7 +72,7 @@ export function PieceRow(props: PieceRowProps) {
         <Detail>
           {detail}
           {remark && ' · '}
-          {remark && <Detail $tone={remark.tone}>{remark.text}</Detail>}
+          {remark && <Detail $tone={isGoodNews ? 'inTune' : 'detail'}>{remark}</Detail>}
         </Detail>
         <Track>
           <InTune style={{width: `${100 * inTuneShare}%`}} />

@@ -4,19 +4,14 @@ import {
   StackActions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
+import type {NamedPlace} from '../../practice/report/placeSpan';
 
 export type MainScreen = 'Live' | 'History' | 'Trends' | 'Goals' | 'Settings';
 export type DrawerRoutes = Record<MainScreen, undefined>;
 
-/** A place in a piece, on which the Summary's timeline opens. */
-export interface PlaceToShow {
-  pieceId: string | null;
-  midis: readonly number[];
-}
-
 export type StackRoutes = {
   Main: NavigatorScreenParams<DrawerRoutes>;
-  Summary: {sessionId: string; place?: PlaceToShow};
+  Summary: {sessionId: string; place?: NamedPlace};
   Permission: undefined;
 };
 
@@ -33,7 +28,8 @@ export const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 export const openScreen = (screen: MainScreen) =>
   navigation.dispatch(StackActions.popTo('Main', {screen}));
 
-export const openSummary = (sessionId: string, place?: PlaceToShow) =>
+/** With a place, it opens on that part of the timeline. */
+export const openSummary = (sessionId: string, place?: NamedPlace) =>
   navigation.navigate('Summary', {sessionId, place});
 
 /** Closes a screen that lies over the drawer. A second tap finds nothing to close. */

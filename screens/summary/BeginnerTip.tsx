@@ -2,6 +2,7 @@ import React from 'react';
 import {Detail} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Tuning} from '../../practice/analysis';
+import {doubtOf} from '../../practice/report/sessionFigures';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {useAppSelector} from '../../store';
 
@@ -15,6 +16,7 @@ export function BeginnerTip({session, tuning}: {session: Session; tuning: Tuning
   const isNewcomer = useAppSelector(({history}) => history.sessions.length <= FIRST_SESSIONS);
   const applies =
     isNewcomer &&
+    !doubtOf(session) &&
     Math.max(sessionAccuracy(session), tuning.accuracy) < LOW_PERCENT &&
     session.toleranceCents < BEGINNER_TOLERANCE_CENTS;
   return applies && <Detail>{t('summary.beginner')}</Detail>;

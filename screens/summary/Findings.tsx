@@ -2,31 +2,34 @@ import React from 'react';
 import {FindingList} from '../../charts/FindingList';
 import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {TimeSpan} from '../../practice/pieces/piece';
+import type {WeakPlace} from '../../practice/places';
 import {adviceOf} from '../../practice/report/advice';
+import {doubtOf} from '../../practice/report/sessionFigures';
 import type {Session} from '../../practice/sessions/session';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {BeginnerTip} from './BeginnerTip';
-import type {Reported} from './useReport';
+import type {Report} from './useReport';
 
 /** In a shorter session, finding nothing says little about the playing. */
 const TELLING_NOTE_COUNT = 60;
 
-interface FindingsProps extends Reported {
+interface FindingsProps extends Pick<Report, 'advice' | 'damaged'> {
   session: Session;
-  onShow: (span: TimeSpan) => void;
+  onShow: (place: WeakPlace) => void;
 }
 
-function Found({session, report, damaged, onShow}: FindingsProps) {
+function Found({session, advice, damaged, onShow}: FindingsProps) {
   const {t} = useWords();
-  if (!report) {
+  const pieceNameOf = usePieceNamer();
+  if (!advice) {
     return <Loading />;
   }
-  const {notes, tuning} = report.analysis;
-  const findings = adviceOf(report);
-  const nothing = notes.length < TELLING_NOTE_COUNT ? 'tooFew' : 'none';
+  const {notes, tuning} = advice.analysis;
+  const findings = adviceOf(advice);
+  const nothing = notes.length < TELLING_NOTE_COUNT || doubtOf(session) ? 'tooFew' : 'none';
   return (
     <>
-      {findings.length > 0 && <FindingList findings={findings} onShow={onShow} />}
+      {findings.length > 0 && <FindingList {...{findings, pieceNameOf, onShow}} />}
       {(damaged || findings.length === 0) && (
         <MessageBox $tone={damaged ? 'danger' : 'accent'}>
           <Prose>{damaged ? t('summary.damaged') : t(`summary.findings.${nothing}`)}</Prose>

@@ -4,12 +4,12 @@ import {LANDING_TONES, LandingBar} from '../../charts/LandingBar';
 import {Figure, Figures, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {LANDINGS, landingPercents} from '../../practice/analysis/landings';
-import type {Report} from '../../practice/report';
+import type {Charts} from '../../practice/report/charts';
 
 /** Shares of fewer notes say nothing. */
 const LEAST_NOTES = 5;
 
-export function Landings({report: {landings: counts, analysis}}: {report: Report}) {
+export function Landings({charts: {landings: counts, timeline}}: {charts: Charts}) {
   const {t, percent, number} = useWords();
   const count = sum(LANDINGS, landing => counts?.[landing]);
   if (!counts || count < LEAST_NOTES) {
@@ -21,7 +21,7 @@ export function Landings({report: {landings: counts, analysis}}: {report: Report
       title={t('summary.landings.title')}
       help={t('summary.landings.help', {
         measured: number(count),
-        of: number(analysis.notes.length),
+        of: number(timeline.notes.length),
       })}
     >
       <LandingBar counts={counts} />

@@ -4,8 +4,8 @@ import {Histogram} from '../../charts/Histogram';
 import {NoteTable} from '../../charts/NoteTable';
 import {Detail, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
-import type {MeantTotals} from '../../practice/analysis';
-import type {Report} from '../../practice/report';
+import type {Analysis, MeantTotals} from '../../practice/analysis';
+import type {Charts} from '../../practice/report/charts';
 import type {Session} from '../../practice/sessions/session';
 import {worstFirst} from '../../practice/report/weakestNotes';
 import {atA} from '../../format/tuning';
@@ -13,42 +13,41 @@ import {KeyChoice} from './KeyChoice';
 import {NoteSpread} from './NoteSpread';
 import {Reference} from './Reference';
 
-export function Spread({session, report}: {session: Session; report: Report}) {
+export function Spread({session, charts}: {session: Session; charts: Charts}) {
   const words = useWords();
   const {t} = words;
-  const differsFromTable = report.analysis.referenceCents !== 0 || report.hasRenamed;
   return (
     <Section title={t('charts.histogram.title')} help={t('charts.histogram.help')}>
-      {differsFromTable && <Detail>{t('summary.nearest', atA(session.a4Hz, words))}</Detail>}
-      <Histogram bins={report.histogram} toleranceCents={session.toleranceCents} heightDp={150} />
+      {charts.differsFromTable && <Detail>{t('summary.nearest', atA(session.a4Hz, words))}</Detail>}
+      <Histogram bins={charts.histogram} toleranceCents={session.toleranceCents} heightDp={150} />
     </Section>
   );
 }
 
 interface NotesProps {
   session: Session;
-  report: Report | null;
+  analysis: Analysis | null;
   rows: readonly MeantTotals[];
 }
 
-export function WorstNotes({session: {toleranceCents}, report, rows}: NotesProps) {
+export function WorstNotes({session: {toleranceCents}, analysis, rows}: NotesProps) {
   const {t} = useWords();
   const ranked = useMemo(() => worstFirst(rows), [rows]);
   return (
     <Section title={t('summary.table.title')} help={t('summary.table.help')}>
-      <Reference report={report} />
+      <Reference analysis={analysis} />
       <NoteTable
         rows={ranked}
         toleranceCents={toleranceCents}
         renderDetail={row => (
-          <NoteSpread row={row} toleranceCents={toleranceCents} notes={report?.analysis.notes} />
+          <NoteSpread row={row} toleranceCents={toleranceCents} notes={analysis?.notes} />
         )}
       />
     </Section>
   );
 }
 
-export function NotesOnViolin({session, report, rows}: NotesProps) {
+export function NotesOnViolin({session, analysis, rows}: NotesProps) {
   const {t} = useWords();
   return (
     <Section
@@ -59,8 +58,8 @@ export function NotesOnViolin({session, report, rows}: NotesProps) {
         t('charts.fingerboard.helpPosition'),
       ]}
     >
-      <KeyChoice session={session} heardKey={(report?.analysis ?? session.digest)?.key ?? null} />
-      <Reference report={report} />
+      <KeyChoice session={session} heardKey={(analysis ?? session.digest)?.key ?? null} />
+      <Reference analysis={analysis} />
       <Fingerboard rows={rows} toleranceCents={session.toleranceCents} />
     </Section>
   );

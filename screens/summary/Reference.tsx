@@ -1,18 +1,12 @@
 import React from 'react';
 import {Detail} from '../../controls';
+import {referenceLines} from '../../format/tuning';
 import {useWords} from '../../format/useWords';
-import type {Report} from '../../practice/report';
-import {atA} from '../../format/tuning';
+import type {Analysis} from '../../practice/analysis';
 
-/** Says so where cents are counted from the violin's A and not the session's. */
-export function Reference({report}: {report: Report | null}) {
+/** Stands over whatever is counted from another A than the session's. */
+export function Reference({analysis}: {analysis: Analysis | null}) {
   const words = useWords();
-  return (
-    report &&
-    report.analysis.referenceCents !== 0 && (
-      <Detail>
-        {words.t('summary.countedAt', atA(Math.round(report.analysis.tuning.a4Hz), words))}
-      </Detail>
-    )
-  );
+  const [line] = analysis ? referenceLines(analysis, words) : [];
+  return line ? <Detail>{line}</Detail> : null;
 }

@@ -6,7 +6,7 @@ import {atA} from '../../format/tuning';
 import {useWords} from '../../format/useWords';
 import type {Analysis} from '../../practice/analysis';
 import {ownTuningOf} from '../../practice/report/advice';
-import {wasMostlyFaint} from '../../practice/report/sessionFigures';
+import {doubtOf} from '../../practice/report/sessionFigures';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {TuningLine} from './TuningLine';
 
@@ -17,16 +17,6 @@ const PAIRED_SCORE_SHARE = 0.105;
 const Scores = styled(Row)`
   align-items: flex-start;
 `;
-
-function TooFaint() {
-  const {t} = useWords();
-  return (
-    <MessageBox $tone="danger" role="alert" testID="summary-faint">
-      <Strong>{t('summary.faint.title')}</Strong>
-      <Detail $tone="text">{t('summary.faint.advice')}</Detail>
-    </MessageBox>
-  );
-}
 
 interface AccuracyProps {
   percent: number;
@@ -58,17 +48,22 @@ function Accuracy({percent, caption, sizeDp, isDimmed, testID}: AccuracyProps) {
 }
 
 /** The accuracy, after that at the violin's own tuning. It is grey until the tuning is known. */
-export function Score({session, analysis}: {session: Session; analysis?: Analysis}) {
+export function Score({session, analysis}: {session: Session; analysis: Analysis | null}) {
   const words = useWords();
   const {t} = words;
   const {width} = useWindowDimensions();
-  const isFaint = wasMostlyFaint(session);
+  const doubt = doubtOf(session);
   const own = analysis && ownTuningOf(analysis);
   const accuracy = sessionAccuracy(session);
   const sizeDp = own ? Math.min(SCORE_DP, Math.floor(PAIRED_SCORE_SHARE * width)) : SCORE_DP;
   return (
     <Stack>
-      {isFaint && <TooFaint />}
+      {doubt && (
+        <MessageBox $tone="danger" role="alert" testID="summary-doubt">
+          <Strong>{t(`summary.${doubt}.title`)}</Strong>
+          <Detail $tone="text">{t(`summary.${doubt}.advice`)}</Detail>
+        </MessageBox>
+      )}
       <Scores>
         {own && (
           <Accuracy
@@ -76,7 +71,7 @@ export function Score({session, analysis}: {session: Session; analysis?: Analysi
             percent={own.accuracy}
             caption={t(`summary.tuning.caption.${own.source}`)}
             sizeDp={sizeDp}
-            isDimmed={isFaint}
+            isDimmed={doubt !== null}
           />
         )}
         <Accuracy
@@ -84,7 +79,7 @@ export function Score({session, analysis}: {session: Session; analysis?: Analysi
           percent={accuracy}
           caption={own ? t('summary.inTuneAt', atA(session.a4Hz, words)) : t('intonation.inTune')}
           sizeDp={sizeDp}
-          isDimmed={isFaint || !analysis || accuracy < (own?.accuracy ?? 0)}
+          isDimmed={doubt !== null || !analysis || accuracy < (own?.accuracy ?? 0)}
         />
       </Scores>
       {session.leftOut && <Detail $centred>{t('summary.leaveOut.done')}</Detail>}

@@ -1,76 +1,73 @@
-import React, {memo, useDeferredValue, type RefObject} from 'react';
-import {View, type ScrollView} from 'react-native';
+import React, {memo, useDeferredValue} from 'react';
+import {View} from 'react-native';
 import {Timeline} from '../../charts/timeline/Timeline';
 import {Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {MeantTotals} from '../../practice/analysis';
-import {wasMostlyFaint} from '../../practice/report/sessionFigures';
+import {doubtOf} from '../../practice/report/sessionFigures';
 import type {Session} from '../../practice/sessions/session';
 import {GoalsMet} from '../goals/GoalsMet';
 import {SinceLastTime} from '../trends/SinceLastTime';
 import {Findings} from './Findings';
+import {FixedPlaces} from './FixedPlaces';
 import {Landings} from './Landings';
 import {NotesOnViolin, Spread, WorstNotes} from './NoteSections';
 import {OpenStrings} from './OpenStrings';
 import {Reference} from './Reference';
 import {Score} from './Score';
 import {SessionFigures} from './SessionFigures';
-import type {Reported} from './useReport';
-import {useShowMe} from './useShowMe';
+import type {Report} from './useReport';
+import {useShowMe, type ShowMeProps} from './useShowMe';
 
 const TIMELINE_HELP = ['helpDots', 'helpBars', 'helpTouch', 'helpTries'] as const;
 
 /** The digest needs no notes. Where there is none and some notes are lost, the totals are whole. */
-function rowsOf({digest, noteTotals}: Session, {report, damaged}: Reported): MeantTotals[] | null {
+function rowsOf({digest, noteTotals}: Session, {analysis, damaged}: Report): MeantTotals[] | null {
   if (digest) {
     return digest.rows;
   }
   return damaged
     ? noteTotals.map(row => ({...row, spelled: null, unsureCount: 0}))
-    : (report?.analysis.rows ?? null);
-}
-
-interface SectionsProps extends Reported {
-  session: Session;
-  page: RefObject<ScrollView | null>;
+    : (analysis?.rows ?? null);
 }
 
 /** The answer first: the score, what to practise and the pieces. Then the figures behind it. */
-export const Sections = memo(function SummarySections(props: SectionsProps) {
-  const {session, report, damaged, page} = props;
+export const Sections = memo(function SummarySections(props: ShowMeProps) {
+  const {session, analysis, advice, charts, damaged} = props;
   const {t} = useWords();
-  const {column, timeline, shown, show} = useShowMe(page);
+  const {column, timeline, shown, show} = useShowMe(props);
   // What lies below the first screenful is drawn after it, in slices.
   const isOpening = useDeferredValue(false, true);
   const rows = isOpening ? null : rowsOf(session, props);
-  const charted = report?.analysis.notes.length ? report : null;
+  const charted = charts?.timeline.notes.length ? charts : null;
   return (
     <Stack $gap={20} ref={column} collapsable={false}>
       <Stack>
-        <Score session={session} analysis={report?.analysis} />
-        {!wasMostlyFaint(session) && <SinceLastTime session={session} />}
+        <Score session={session} analysis={analysis} />
+        {!doubtOf(session) && <SinceLastTime session={session} />}
+        {advice && !doubtOf(session) && <FixedPlaces places={advice.places.fixed} />}
         <GoalsMet sessionId={session.id} />
       </Stack>
-      <Findings {...{session, report, damaged}} onShow={show} />
-      <SessionFigures {...{session, report}} />
-      {rows && <WorstNotes {...{session, report, rows}} />}
+      <Findings {...{session, advice, damaged}} onShow={show} />
+      <SessionFigures {...{session, advice}} />
+      {rows && <WorstNotes {...{session, analysis, rows}} />}
       {charted && (
         <>
-          <Spread session={session} report={charted} />
+          <Spread session={session} charts={charted} />
           <Section
             title={t(`charts.timeline.${charted.timeline.tries.length ? 'titleTries' : 'title'}`)}
             help={TIMELINE_HELP.map(key => t(`charts.timeline.${key}`))}
           >
-            <Reference report={charted} />
+            <Reference analysis={analysis} />
             <View ref={timeline} collapsable={false}>
               <Timeline data={charted.timeline} shown={shown} />
             </View>
           </Section>
-          <Landings report={charted} />
+          <Landings charts={charted} />
         </>
       )}
-      {rows && <NotesOnViolin {...{session, report, rows}} />}
-      {rows && charted && <OpenStrings analysis={charted.analysis} rows={rows} />}
+      {rows && <NotesOnViolin {...{session, analysis, rows}} />}
+      {rows && analysis && <OpenStrings analysis={analysis} rows={rows} />}
     </Stack>
   );
 });

@@ -1,18 +1,22 @@
 import React from 'react';
 import {Detail, Figure, Figures, Stack} from '../../controls';
 import {notesInWords} from '../../format/findings';
+import {meantLines} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
-import type {Report} from '../../practice/report';
-import {fingeredAccuracy, tendencyOf, unscoredPercent} from '../../practice/report/sessionFigures';
+import type {Advice} from '../../practice/report/advice';
+import {fingeredAccuracy, unscoredPercent} from '../../practice/report/sessionFigures';
+import {tendencyOf} from '../../practice/report/tendency';
 import {MAX_STORED_NOTES, type Session} from '../../practice/sessions/session';
 
 /** The count and the two means, over the small print: when and how the session was scored. */
-export function SessionFigures({session, report}: {session: Session; report: Report | null}) {
+export function SessionFigures({session, advice}: {session: Session; advice: Advice | null}) {
   const words = useWords();
   const {t, percent, number, signed} = words;
-  const lean = report ? tendencyOf(session, report) : 'none';
-  const key = session.key ?? (report?.analysis ?? session.digest)?.key;
-  const fingered = report?.analysis.tuning.differs ? null : fingeredAccuracy(session);
+  const tendency = advice && tendencyOf(session, advice);
+  const lean = tendency?.lean ?? 'none';
+  const [meant] = tendency ? meantLines(tendency, words) : [];
+  const key = session.key ?? (advice?.analysis ?? session.digest)?.key;
+  const fingered = advice?.analysis.tuning.differs ? null : fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
   const facts = [
     words.moment(session),
@@ -43,6 +47,11 @@ export function SessionFigures({session, report}: {session: Session; report: Rep
           tone={lean === 'none' ? 'text' : lean}
         />
       </Figures>
+      {meant && (
+        <Detail $centred $tone="text">
+          {meant}
+        </Detail>
+      )}
       <Detail $centred>{lines.flat().join('\n')}</Detail>
     </Stack>
   );

@@ -4,6 +4,7 @@ import type {ScrollView} from 'react-native';
 import {Button, EmptyState, IconButton, Loading, ScrollColumn} from '../../controls';
 import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
+import type {NamedPlace} from '../../practice/report/placeSpan';
 import type {Session} from '../../practice/sessions/session';
 import {selectSession, useAppSelector} from '../../store';
 import {openScreen, type StackRoutes} from '../shell/routes';
@@ -14,12 +15,13 @@ import {LabelTitle} from './LabelTitle';
 import {Sections} from './Sections';
 import {useReport} from './useReport';
 
-function Summary({session}: {session: Session}) {
+function Summary({session, place}: {session: Session; place?: NamedPlace}) {
   const words = useWords();
-  const {report, damaged} = useReport(session);
-  const share = useShareText(() => (report ? shareTextOf(session, report, words) : ''));
+  const report = useReport(session);
+  const {advice} = report;
+  const share = useShareText(() => (advice ? shareTextOf(session, advice, words) : ''));
   // Shared any sooner, the text would lack its advice.
-  const sharing = {icon: 'share-variant', disabled: !report, onPress: share} as const;
+  const sharing = {icon: 'share-variant', disabled: !advice, onPress: share} as const;
   const page = useRef<ScrollView>(null);
   return (
     <Screen
@@ -28,7 +30,7 @@ function Summary({session}: {session: Session}) {
       corner={<IconButton label={words.t('summary.shareSummary')} {...sharing} />}
     >
       <ScrollColumn ref={page}>
-        <Sections session={useDeferredValue(session)} {...{report, damaged, page}} />
+        <Sections session={useDeferredValue(session)} {...report} {...{page, place}} />
         <Actions session={session}>
           <Button label={words.t('summary.share')} {...sharing} />
         </Actions>
@@ -39,11 +41,11 @@ function Summary({session}: {session: Session}) {
 
 export function SummaryScreen({route}: {route: RouteProp<StackRoutes, 'Summary'>}) {
   const {t} = useWords();
-  const {sessionId} = route.params;
+  const {sessionId, place} = route.params;
   const session = useAppSelector(state => selectSession(state, sessionId));
   const loaded = useAppSelector(({history}) => history.loaded);
   if (session) {
-    return <Summary key={sessionId} session={session} />;
+    return <Summary key={sessionId} session={session} place={place} />;
   }
   return (
     <Screen back title={t('summary.title')}>

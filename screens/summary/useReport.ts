@@ -1,25 +1,30 @@
 import {useEffect, useMemo, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {HeardNote} from '../../pitch';
-import {analyseSession} from '../../practice/analysis';
-import {reportOf, type Report} from '../../practice/report';
+import {analyseSession, type Analysis} from '../../practice/analysis';
+import {advise, leadingUpTo, type Advice} from '../../practice/report/advice';
+import {chartsOf, type Charts} from '../../practice/report/charts';
 import type {Session} from '../../practice/sessions/session';
-import {loadNotes, useAppDispatch} from '../../store';
+import {loadNotes, useAppDispatch, useAppSelector} from '../../store';
 import {useInSlices} from '../shell/useInSlices';
 
-export interface Reported {
-  /** Null until the notes are loaded and analysed. The session's own figures don't wait for it. */
-  report: Report | null;
+/** What is worked out from a session's notes. Each part is null until it is ready. */
+export interface Report {
+  analysis: Analysis | null;
+  advice: Advice | null;
+  charts: Charts | null;
   /** Some of the notes could not be loaded. */
   damaged: boolean;
 }
 
-export function useReport(session: Session): Reported {
+export function useReport(session: Session): Report {
   const {id, a4Hz, toleranceCents, temperament, key, noteCount, listenedMs} = session;
   const dispatch = useAppDispatch();
   const [loaded, setLoaded] = useState<{notes: HeardNote[]; damaged: boolean} | null>(null);
   useEffect(() => {
     dispatch(loadNotes(id)).then(setLoaded);
   }, [dispatch, id]);
+  const recent = useAppSelector(({history}) => leadingUpTo(id, history.sessions), shallowEqual);
 
   const analysis = useInSlices(
     useMemo(
@@ -28,11 +33,16 @@ export function useReport(session: Session): Reported {
       [loaded, a4Hz, toleranceCents, temperament, key],
     ),
   );
-  const report = useInSlices(
+  const advice = useInSlices(
+    useMemo(() => analysis && (() => advise(analysis, recent)), [analysis, recent]),
+  );
+  // The advice is on the first screenful, so the charts wait for it.
+  const advised = advice?.analysis ?? null;
+  const charts = useInSlices(
     useMemo(
-      () => analysis && (() => reportOf({noteCount, listenedMs}, analysis)),
-      [analysis, noteCount, listenedMs],
+      () => advised && (() => chartsOf({noteCount, listenedMs}, advised)),
+      [advised, noteCount, listenedMs],
     ),
   );
-  return {report, damaged: loaded?.damaged ?? false};
+  return {analysis, advice, charts, damaged: loaded?.damaged ?? false};
 }
