@@ -1,14 +1,16 @@
 import {open} from 'node:fs/promises';
 import type {IncomingFile} from '../device/backupFileTypes';
 import {oldestFirst, type Session} from '../practice/sessions/session';
+import {finish} from '../practice/steps';
 import {BackupError, type BackupFault} from '../store/backup/BackupError';
-import {checkBackup} from '../store/backup/readBackup';
+import {checkBackup} from '../store/backup/checkBackup';
 import {notesOfBlocks, type NoteBlocks} from '../store/storage/NoteStore';
 import {Refusal} from './refusal';
 import {sizeOfUsableFile} from './usableFile';
 
 const CAUSES: Partial<Record<BackupFault, string>> = {
   foreign: 'is not a backup from this app; use the file that "Save a backup" made',
+  archive: 'is a zip or another archive; unpack it, and use the backup inside',
   cutOff: 'is cut off: its end is missing; copy or download it again',
   damaged: 'is a damaged backup; copy it again',
   newer: 'is from a newer version of the app; update this command',
@@ -40,7 +42,7 @@ export type LoadedBackup = Awaited<ReturnType<typeof loadBackup>>;
 export async function loadBackup(path: string) {
   const sessions: Session[] = [];
   const blocksById = new Map<string, NoteBlocks>();
-  await withFile(path, file =>
+  const {pieces} = await withFile(path, file =>
     checkBackup(
       file,
       (session, blocks) => {
@@ -51,7 +53,8 @@ export async function loadBackup(path: string) {
     ),
   );
   return {
+    pieces,
     sessions: sessions.sort(oldestFirst),
-    notesOf: (session: Session) => notesOfBlocks(blocksById.get(session.id) ?? [], session),
+    notesOf: (session: Session) => finish(notesOfBlocks(blocksById.get(session.id) ?? [], session)),
   };
 }

@@ -1,12 +1,12 @@
 import {periodTextOf} from '../format/periodText';
 import {localDayOf} from '../practice/calendar/localDay';
-import {conclusionOf, type Conclusion} from '../practice/sessions/conclude';
 import type {Session} from '../practice/sessions/session';
 import {finish} from '../practice/steps';
 import {latestDaysOf, rangeWithATrend, trendsOf} from '../practice/trends';
 import {noteReportOf} from '../practice/trends/noteReport';
+import {analyseBackup, type AnalysedBackup} from './analyseBackup';
 import {piecesJson, placesJson, summaryJson} from './jsonReport';
-import {loadBackup, type LoadedBackup} from './loadBackup';
+import {loadBackup} from './loadBackup';
 import {parseOrRefuse, Refusal, reportFileRefusal} from './refusal';
 import {print, userPath, write} from './terminal';
 import {plainText, textReport} from './textReport';
@@ -19,21 +19,6 @@ Prints what Trends says of a whole backup, and then each session's Summary, newe
   --json      one line of JSON, with every note, piece and weak place
   -h, --help  this text`;
 
-/** Goes through the sessions, oldest first, and gives the history as the app would hold it. */
-async function analyseHistory(
-  backup: LoadedBackup,
-  onSession: (conclusion: Conclusion) => unknown,
-): Promise<Session[]> {
-  const history: Session[] = [];
-  for (const stored of backup.sessions) {
-    const {notes, damaged} = backup.notesOf(stored);
-    const conclusion = finish(conclusionOf(stored, notes));
-    history.push(damaged ? stored : conclusion.session);
-    await onSession(conclusion);
-  }
-  return history;
-}
-
 /** Null if too few sessions count. */
 function wholeTrendsOf(history: readonly Session[]) {
   const today = localDayOf(new Date());
@@ -43,31 +28,29 @@ function wholeTrendsOf(history: readonly Session[]) {
 }
 
 /** Each session is printed as it is done, so that years of notes never lie in one string. */
-async function printJson(backup: LoadedBackup) {
-  let count = 0;
+async function printJson(backup: AnalysedBackup) {
   await write('{"sessions":[');
-  const history = await analyseHistory(backup, conclusion => {
-    const {id, startedAt, label, leftOut} = conclusion.session;
+  for (const [index, session] of backup.sessions.entries()) {
+    const {id, startedAt, label, leftOut} = session;
+    const conclusion = backup.conclusionOf(session);
     const entry = {
       ...{id, startedAt, label, leftOut},
       ...summaryJson(conclusion),
       pieces: piecesJson(conclusion),
       places: placesJson(conclusion),
     };
-    return write((count++ > 0 ? ',' : '') + JSON.stringify(entry));
-  });
-  const verdict = wholeTrendsOf(history)?.verdict.kind ?? 'tooEarly';
+    await write((index > 0 ? ',' : '') + JSON.stringify(entry));
+  }
+  const verdict = wholeTrendsOf(backup.sessions)?.verdict.kind ?? 'tooEarly';
   await print(`],"verdict":${JSON.stringify(verdict)}}`);
 }
 
-async function printText(backup: LoadedBackup) {
-  const summaries: string[] = [];
-  const history = await analyseHistory(backup, conclusion => {
-    const {session} = conclusion;
+async function printText(backup: AnalysedBackup) {
+  const summaries = backup.sessions.map(session => {
     const title = [words.moment(session, true), session.label, session.leftOut && 'not in Trends'];
-    summaries.push(textReport(title.filter(Boolean).join(' · '), conclusion));
+    return textReport(title.filter(Boolean).join(' · '), backup.conclusionOf(session));
   });
-  const trends = wholeTrendsOf(history);
+  const trends = wholeTrendsOf(backup.sessions);
   const period = trends
     ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), [], words))
     : 'Too few sessions for a trend.';
@@ -88,7 +71,9 @@ export async function review(args: string[]): Promise<void> {
     throw new Refusal('name one backup file; see review --help');
   }
   try {
-    await (values.json ? printJson : printText)(await loadBackup(userPath(files[0])));
+    await (values.json ? printJson : printText)(
+      analyseBackup(await loadBackup(userPath(files[0]))),
+    );
   } catch (error) {
     reportFileRefusal(files[0], error);
   }

@@ -2,8 +2,9 @@ import {configureStore} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {setKeepAwake} from '../device/keepAwake';
 import {askToKeepStorage, storage as deviceStorage} from '../device/storage';
-import {digestInBackground} from './digests';
+import {analyseInBackground} from './backgroundAnalysis';
 import {forgetUnheardNotices} from './events';
+import {setOnScreen} from './inSlices';
 import {save} from './saving';
 import {isMicrophoneOn} from './slices/live';
 import {recordsOf, reducer, type RootState, type Services} from './state';
@@ -30,6 +31,7 @@ export function createAppStore(storage: KeyValueStorage = deviceStorage) {
     devTools: false,
   });
   forgetUnheardNotices();
+  setOnScreen(true);
 
   function follow<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void) {
     let last = select(store.getState());
@@ -45,8 +47,9 @@ export function createAppStore(storage: KeyValueStorage = deviceStorage) {
     services.database.follow(records);
     store.dispatch(save());
   });
+  follow(({app}) => app.leftAtMs === null, setOnScreen);
   follow(shouldStayAwake, setKeepAwake);
   follow(hasPractice, isThere => isThere && askToKeepStorage());
-  store.subscribe(store.dispatch(digestInBackground()));
+  store.subscribe(store.dispatch(analyseInBackground()));
   return store;
 }

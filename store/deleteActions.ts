@@ -43,7 +43,8 @@ export const deleteSession =
 export const undoDelete = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const sessions = undoable(getState());
   if (sessions.length > 0) {
-    dispatch(addSessions(sessions));
+    // Their pieces may have been joined or split meanwhile.
+    dispatch(addSessions(sessions.map(session => ({...session, pieces: null}))));
     await dispatch(saveSession());
   }
 };

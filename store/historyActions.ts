@@ -1,9 +1,9 @@
 import {isSameKey, type Key} from '../practice/music/key';
 import {tidyLabel} from '../practice/sessions/label';
 import type {Session} from '../practice/sessions/session';
-import {concluded} from './digests';
 import {reopenGoalsMetBy, settleGoals} from './goalActions';
 import {saveSession} from './saving';
+import {analyseFirst} from './slices/analysis';
 import {sessionsAdded, sessionsChanged} from './slices/history';
 import type {RootState, Thunk} from './state';
 import type {LoadedNotes} from './storage/NoteStore';
@@ -26,21 +26,14 @@ export const loadNotes =
     return session ? database.notes.read(session) : {notes: [], damaged: false};
   };
 
-/** Reads the session again in that key. If its notes can't be read now, that waits for a launch. */
+/** The background then analyses the session in that key. */
 export const setSessionKey =
   (id: string, key: Key | null): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const {notes, damaged} = await dispatch(loadNotes(id));
     const session = selectSession(getState(), id);
     if (session && !isSameKey(session.key, key)) {
-      const inKey = {...session, key, digest: null};
-      const changed = damaged ? inKey : concluded(inKey, notes);
-      dispatch(sessionsChanged([changed]));
-      // Pure fifths are counted by the key.
-      if (session.temperament !== 'equal') {
-        dispatch(reopenGoalsMetBy(session));
-        dispatch(settleGoals([changed]));
-      }
+      dispatch(sessionsChanged([{...session, key, isScoreFinal: false, digest: null}]));
+      dispatch(analyseFirst(id));
       await dispatch(saveSession());
     }
   };

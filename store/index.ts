@@ -1,7 +1,7 @@
 export {cancelBackup, openBackup, restoreBackup, saveBackup} from './backup/backupActions';
 export {createAppStore} from './createAppStore';
 export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
-export {selectPendingDigests} from './digests';
+export {selectPendingDigests} from './backgroundAnalysis';
 export {subscribeToNotes, subscribeToNotices, subscribeToReadings} from './events';
 export {
   addGoal,
@@ -17,10 +17,12 @@ export {labelSession, leaveOut, loadNotes, selectSession, setSessionKey} from '.
 export {useAppDispatch, useAppSelector} from './hooks';
 export {retryStorage} from './loading';
 export {openApp} from './openApp';
+export {joinPieces, renamePiece, splitPiece} from './pieceActions';
 export {allowMicrophone, dismissPermission, startSession} from './session/microphoneAccess';
 export {acceptKey, chooseKey, retuneRunning, runningMeter} from './session/runningTerms';
 export {pauseSession, stopSession} from './session/sessionActions';
 export {changeSettings} from './settingsActions';
+export {analyseFirst} from './slices/analysis';
 export {dismissStorageNotice, selectStorageNotice} from './slices/app';
 export {RECENT_NOTE_COUNT, selectIsAsking, selectLiveKey} from './slices/live';
 export {selectPieces} from './slices/pieces';

@@ -32,7 +32,7 @@ export const load =
       dispatch(appChanged({ready: true}));
     }
 
-    await database.loadHistory();
+    await database.loadHistory(() => dispatch(recordsLoaded(database.takeLoaded())));
     dispatch(takeLoaded());
     dispatch(historyLoaded());
     dispatch(settleGoals(getState().history.sessions));

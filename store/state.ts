@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {IncomingFile} from '../device/backupFileTypes';
 import type {RunningSession} from './session/RunningSession';
+import {analysis} from './slices/analysis';
 import {app} from './slices/app';
 import {backup} from './slices/backup';
 import {goals} from './slices/goals';
@@ -15,7 +16,16 @@ import {pieces} from './slices/pieces';
 import {settings} from './slices/settings';
 import type {Database, Records} from './storage/Database';
 
-export const reducer = combineReducers({app, settings, history, pieces, goals, live, backup});
+export const reducer = combineReducers({
+  app,
+  settings,
+  history,
+  pieces,
+  analysis,
+  goals,
+  live,
+  backup,
+});
 
 /** What the thunks work with that is not data, and so is kept out of Redux. */
 export interface Services {
@@ -36,6 +46,7 @@ export const recordsOf = (state: RootState): Records => ({
   settings: state.settings,
   goals: state.goals,
   sessions: state.history.sessions,
+  pieces: state.pieces,
   checkpoints: state.history.checkpoints,
   deletions: state.history.deletions,
 });

@@ -34,16 +34,22 @@ export interface Conclusion {
 
 /**
  * Gives a session its digest. Pure fifths depend on the key, which is known best at the end, so
- * such a session is counted again if all its notes are at hand.
+ * such a session is counted again, once, if all its notes are at hand.
  */
 export function* conclusionOf(session: Session, notes: readonly HeardNote[]): Steps<Conclusion> {
   const analysis = yield* analyseSession(session, notes);
   const findings = yield* findingsOf(analysis);
   const counted =
-    session.temperament === 'pythagorean' && notes.length === session.noteCount
+    !session.isScoreFinal &&
+    session.temperament === 'pythagorean' &&
+    notes.length === session.noteCount
       ? recounted(session, analysis.scored)
       : session;
-  return {session: {...counted, digest: digestOf(analysis, findings)}, analysis, findings};
+  return {
+    session: {...counted, isScoreFinal: true, digest: digestOf(analysis, findings)},
+    analysis,
+    findings,
+  };
 }
 
 export const concludeSession = (session: Session, notes: readonly HeardNote[]) =>

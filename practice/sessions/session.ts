@@ -61,7 +61,9 @@ export interface Session {
   meanSignedCents: number;
   /** One row for each note name played, lowest first. */
   noteTotals: NoteTotals[];
-  /** Null until its notes have been read. */
+  /** False until it has been counted in the key that the whole of it shows, which matters in pure fifths. */
+  isScoreFinal: boolean;
+  /** Null until its notes have been analysed. */
   digest: Digest | null;
   /** In the order in which they began. Null until they have been recognised. */
   pieces: PlayedPiece[] | null;
@@ -97,6 +99,7 @@ export function newSession(
     leftOut: false,
     sharpCount: 0,
     ...measuresOf([]),
+    isScoreFinal: false,
     digest: null,
     pieces: null,
   };

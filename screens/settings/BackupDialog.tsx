@@ -4,7 +4,7 @@ import {Body, Button, Detail, Dialog, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {localDayOf} from '../../practice/calendar/localDay';
 import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
-import type {BackupContents} from '../../store/backup/readBackup';
+import type {PickedBackup} from '../../store/slices/backup';
 
 const Track = styled.View`
   height: 6px;
@@ -37,7 +37,7 @@ function Progress({label}: {label: string}) {
   );
 }
 
-function Contents({savedAt, sessionCount, newSessionCount, goalCount, days}: BackupContents) {
+function Contents({savedAt, sessionCount, newSessionCount, goalCount, days}: PickedBackup) {
   const {t, day, number} = useWords();
   return (
     <Stack $gap={2}>

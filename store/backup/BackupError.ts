@@ -1,6 +1,7 @@
 export type BackupFault =
   /** The file. */
   | 'foreign'
+  | 'archive'
   | 'cutOff'
   | 'damaged'
   | 'newer'

@@ -8,7 +8,7 @@ import type {RootState, Thunk} from '../state';
 import {BackupError, type BackupFault} from './BackupError';
 import type {OnProgress} from './progress';
 import {mergeBackup} from './mergeBackup';
-import {checkBackup} from './readBackup';
+import {checkBackup} from './checkBackup';
 import {writeBackup} from './writeBackup';
 
 /** Enters a step, and gives the callback that shows its progress and heeds Cancel. */
@@ -56,8 +56,8 @@ export const saveBackup =
       await dispatch(openStorage());
       const day = formatISO(new Date(), {representation: 'date'});
       file = await createOutgoingFile(`violin-intonation-${day}.backup`);
-      const {settings, goals, history, app} = getState();
-      const records = {settings, goals, sessions: history.sessions};
+      const {settings, goals, pieces, history, app} = getState();
+      const records = {settings, goals, pieces, sessions: history.sessions};
       const {isWhole} = await writeBackup(records, database.notes, file, onProgress);
       dispatch(backupMoved({step: 'sharing'}));
       if (!(await file.handOver())) {
@@ -101,7 +101,7 @@ export const openBackup = (): Thunk<Promise<void>> => async (dispatch, getState,
       onProgress,
     );
     onProgress(1);
-    dispatch(backupMoved({step: 'confirming', contents: {...checked, newSessionCount}}));
+    dispatch(backupMoved({step: 'confirming', contents: {...checked.contents, newSessionCount}}));
   } catch (error) {
     await dispatch(endRestore(faultOf(error, 'unreadable')));
   }

@@ -1,8 +1,7 @@
 import uuid from 'react-native-uuid';
 import {checkMicrophoneAccess} from '../../device/permission';
-import {MAX_STORED_NOTES, newSession, type Session} from '../../practice/sessions/session';
+import {newSession, type Session} from '../../practice/sessions/session';
 import {keyStillPlayed} from '../../practice/sessions/sessionKey';
-import {concluded} from '../digests';
 import {notify, type CompletionCause} from '../events';
 import {addSessions} from '../historyActions';
 import {saveSession} from '../saving';
@@ -39,7 +38,7 @@ export const checkpoint =
     }
   };
 
-/** Moves a session from its checkpoint into the history. */
+/** Moves a session from its checkpoint into the history. The background then analyses it. */
 export const moveToHistory =
   (session: Session, cause: CompletionCause): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -68,8 +67,7 @@ export const completeSession =
       dispatch(liveChanged({key: session.key, label: session.label}));
       notify({kind: 'nothingHeard'});
     } else {
-      const storedNotes = running.meter.notes.slice(0, MAX_STORED_NOTES);
-      await dispatch(moveToHistory(concluded(session, storedNotes), cause));
+      await dispatch(moveToHistory(session, cause));
     }
   };
 

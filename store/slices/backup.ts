@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {BackupFault} from '../backup/BackupError';
-import type {BackupContents} from '../backup/readBackup';
+import type {BackupContents} from '../backup/checkBackup';
 import {allDeleted} from './shared';
 
 export type BackupStep = 'idle' | 'saving' | 'sharing' | 'checking' | 'confirming' | 'restoring';
@@ -11,12 +11,17 @@ export interface BackupOutcome {
   added?: {sessionCount: number; goalCount: number};
 }
 
+export interface PickedBackup extends BackupContents {
+  /** The sessions that this device lacks. */
+  newSessionCount: number;
+}
+
 interface BackupState {
   step: BackupStep;
   percent: number;
   isCancelled: boolean;
   /** What the picked file holds. */
-  contents: BackupContents | null;
+  contents: PickedBackup | null;
   /** How the last save or restore ended, unless the player backed out. */
   outcome: BackupOutcome | null;
 }

@@ -1,7 +1,8 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
+import {bisector} from 'd3-array';
 import {oldestFirst, type Session} from '../../practice/sessions/session';
 import type {Deletion} from '../storage/DeletedNotes';
-import {allDeleted, recordsLoaded, withNewIds} from './shared';
+import {allDeleted, recordsLoaded, repertoireChanged, withNewIds} from './shared';
 
 interface HistoryState {
   /** Until then, `sessions` may be only a part of the history. */
@@ -11,8 +12,6 @@ interface HistoryState {
   /** Sessions that are not completed, as they stood at their last checkpoint. */
   checkpoints: Session[];
   deletions: Deletion[];
-  /** Sessions whose digest could not be made in this launch. */
-  undigestibleIds: string[];
 }
 
 const initialState: HistoryState = {
@@ -20,7 +19,6 @@ const initialState: HistoryState = {
   sessions: [],
   checkpoints: [],
   deletions: [],
-  undigestibleIds: [],
 };
 
 export const historyLoaded = createAction('history/historyLoaded');
@@ -30,7 +28,6 @@ export const sessionsDeleted = createAction<Deletion[]>('history/sessionsDeleted
 export const deletionsFinished = createAction<Deletion[]>('history/deletionsFinished');
 export const checkpointTaken = createAction<Session>('history/checkpointTaken');
 export const checkpointDropped = createAction<string>('history/checkpointDropped');
-export const digestFailed = createAction<string>('history/digestFailed');
 
 /** The same list if none of its ids is among `gone`. */
 function without<T extends {id: string}>(list: T[], gone: readonly {id: string}[]): T[] {
@@ -38,9 +35,17 @@ function without<T extends {id: string}>(list: T[], gone: readonly {id: string}[
   return list.some(({id}) => ids.has(id)) ? list.filter(({id}) => !ids.has(id)) : list;
 }
 
+const placeAmong = bisector(oldestFirst).right;
+
+/** Sorts only the stretch of the history into which the new sessions fall. */
 function merged(own: Session[], more: readonly Session[]): Session[] {
-  const all = withNewIds(own, more);
-  return all === own ? own : all.sort(oldestFirst);
+  const added = withNewIds(own, more).slice(own.length).sort(oldestFirst);
+  if (added.length === 0) {
+    return own;
+  }
+  const [from, to] = [placeAmong(own, added[0]), placeAmong(own, added[added.length - 1])];
+  const stretch = from === to ? added : own.slice(from, to).concat(added).sort(oldestFirst);
+  return own.slice(0, from).concat(stretch, own.slice(to));
 }
 
 /** Not a `createSlice`: Immer would walk and freeze every total of thousands of sessions. */
@@ -87,8 +92,8 @@ export function history(state = initialState, action: Action): HistoryState {
   if (checkpointDropped.match(action)) {
     return {...state, checkpoints: without(checkpoints, [{id: action.payload}])};
   }
-  if (digestFailed.match(action)) {
-    return {...state, undigestibleIds: [...state.undigestibleIds, action.payload]};
+  if (repertoireChanged.match(action)) {
+    return {...state, sessions: action.payload.sessions};
   }
   return allDeleted.match(action) ? {...initialState, loaded: true} : state;
 }

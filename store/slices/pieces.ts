@@ -1,10 +1,16 @@
 import type {Action} from '@reduxjs/toolkit';
-import type {Piece} from '../../practice/pieces/piece';
-import {allDeleted} from './shared';
+import type {Repertoire} from '../../practice/pieces';
+import {allDeleted, recordsLoaded, repertoireChanged, withNewIds} from './shared';
 
-/** Oldest first. */
-export const selectPieces = (state: {pieces: readonly Piece[]}) => state.pieces;
+/** In the order in which they were recognised. */
+export const selectPieces = (state: {pieces: Repertoire}) => state.pieces;
 
-export function pieces(state: readonly Piece[] = [], action: Action): readonly Piece[] {
+export function pieces(state: Repertoire = [], action: Action): Repertoire {
+  if (repertoireChanged.match(action)) {
+    return action.payload.repertoire;
+  }
+  if (recordsLoaded.match(action)) {
+    return withNewIds(state, action.payload.pieces);
+  }
   return allDeleted.match(action) ? [] : state;
 }

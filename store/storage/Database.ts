@@ -1,11 +1,12 @@
 import type {Goal} from '../../practice/goals/goal';
+import type {KnownPiece, Repertoire} from '../../practice/pieces';
 import type {Session} from '../../practice/sessions/session';
 import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
 import {DeletedNotes, type Deletion} from './DeletedNotes';
 import {JsonStore} from './JsonStore';
 import {isNotesKey, NoteStore} from './NoteStore';
 import {PagedList} from './PagedList';
-import {deletionFormat, goalFormat} from './recordFormat';
+import {deletionFormat, goalFormat, pieceFormat} from './recordFormat';
 import {sessionFormat} from './sessionFormat';
 import {SettingsRecord} from './SettingsRecord';
 import {WriteQueue, type KeyValueStorage} from './WriteQueue';
@@ -17,15 +18,20 @@ export interface Records {
   settings: Settings;
   goals: Goal[];
   sessions: Session[];
+  pieces: Repertoire;
   /** Sessions as they would stand had they been stopped at their last checkpoint. */
   checkpoints: Session[];
   deletions: Deletion[];
 }
 
+/** Keeps a page of the largest sessions under 1 MB, and a usual one quick to read and to write. */
+const LARGE_RECORDS_PER_PAGE = 10;
+
 const NO_RECORDS: Records = {
   settings: DEFAULT_SETTINGS,
   goals: [],
   sessions: [],
+  pieces: [],
   checkpoints: [],
   deletions: [],
 };
@@ -41,6 +47,7 @@ export class Database {
   private readonly settings: SettingsRecord;
   private readonly goals: PagedList<Goal>;
   private readonly sessions: PagedList<Session>;
+  private readonly pieces: PagedList<KnownPiece>;
   private readonly checkpoints: PagedList<Session>;
   private readonly deletions: PagedList<Deletion>;
   private readonly deletedNotes: DeletedNotes;
@@ -55,7 +62,8 @@ export class Database {
     this.notes = new NoteStore(this.queue);
     this.settings = new SettingsRecord(store);
     this.goals = new PagedList(store, 'goals', goalFormat);
-    this.sessions = new PagedList(store, 'sessions', sessionFormat);
+    this.sessions = new PagedList(store, 'sessions', sessionFormat, LARGE_RECORDS_PER_PAGE);
+    this.pieces = new PagedList(store, 'pieces', pieceFormat, LARGE_RECORDS_PER_PAGE);
     this.checkpoints = new PagedList(store, 'running', sessionFormat);
     this.deletions = new PagedList<Deletion>(store, 'deleted', deletionFormat);
     this.deletedNotes = new DeletedNotes(this.queue, this.notes, this.deletions);
@@ -81,8 +89,10 @@ export class Database {
     this.queue.readOnly = !this.isListed || this.settings.fromNewerVersion;
   }
 
-  async loadHistory(): Promise<void> {
-    await this.sessions.load();
+  /** Reads the pieces and the sessions. `onMany` is told whenever many wait to be taken. */
+  async loadHistory(onMany?: () => void): Promise<void> {
+    await this.pieces.load(onMany);
+    await this.sessions.load(onMany);
     this.hasTriedHistory = true;
   }
 
@@ -92,6 +102,7 @@ export class Database {
       settings: this.isListed ? this.settings.takeLoaded() : this.records.settings,
       goals: this.goals.takeLoaded(),
       sessions: this.sessions.takeLoaded(),
+      pieces: this.pieces.takeLoaded(),
       checkpoints: this.checkpoints.takeLoaded(),
       deletions: this.deletions.takeLoaded(),
     };
@@ -105,6 +116,7 @@ export class Database {
       this.settings.follow(records.settings);
       this.goals.follow(records.goals);
       this.sessions.follow(records.sessions);
+      this.pieces.follow(records.pieces);
       this.checkpoints.follow(records.checkpoints);
       this.deletions.follow(records.deletions);
       if (!this.queue.isEmpty) {
@@ -120,7 +132,8 @@ export class Database {
     if (this.settings.fromNewerVersion) {
       return 'newerVersion';
     }
-    const isLoading = (part: unknown) => part === this.sessions && !this.hasTriedHistory;
+    const isLoading = (part: unknown) =>
+      (part === this.sessions || part === this.pieces) && !this.hasTriedHistory;
     return this.parts().some(part => part.damaged || (part.hasUnread && !isLoading(part)))
       ? 'damaged'
       : null;
@@ -151,6 +164,13 @@ export class Database {
   }
 
   private parts() {
-    return [this.settings, this.goals, this.sessions, this.checkpoints, this.deletions];
+    return [
+      this.settings,
+      this.goals,
+      this.sessions,
+      this.pieces,
+      this.checkpoints,
+      this.deletions,
+    ];
   }
 }

@@ -7,12 +7,9 @@ export const UNREAD = Symbol('unread');
 export class JsonStore {
   constructor(private readonly queue: WriteQueue) {}
 
-  /** Gives undefined if the value is missing or not JSON, and `UNREAD` if the disk failed. */
-  read(key: string): Promise<unknown> {
-    return this.queue.get(key).then(
-      text => (text === null ? undefined : parseJson(text)),
-      () => UNREAD,
-    );
+  /** Gives null if the value is missing, and `UNREAD` if the disk failed. */
+  readText(key: string): Promise<string | null | typeof UNREAD> {
+    return this.queue.get(key).catch(() => UNREAD);
   }
 
   /** `valueOf` is called later, when the write goes out. */

@@ -1,6 +1,8 @@
 import {range} from 'd3-array';
 import type {HeardNote} from '../../pitch';
 import {MAX_STORED_NOTES, type Session} from '../../practice/sessions/session';
+import type {Steps} from '../../practice/steps';
+import {Slicer} from '../inSlices';
 import {numberedKey, parseJson} from './JsonStore';
 import {arePackedNotes, packNote, unpackNote} from './noteFormat';
 import type {WriteQueue} from './WriteQueue';
@@ -38,10 +40,12 @@ export function rowsOfBlock(text: string | null, block: number, {noteCount}: Not
   return arePackedNotes(rows) && rows.length === expected ? rows : null;
 }
 
-export function notesOfBlocks(blocks: NoteBlocks, owner: NoteOwner): LoadedNotes {
-  const notes = blocks.flatMap(
-    (text, block) => rowsOfBlock(text, block, owner)?.map(unpackNote) ?? [],
-  );
+export function* notesOfBlocks(blocks: NoteBlocks, owner: NoteOwner): Steps<LoadedNotes> {
+  const notes: HeardNote[] = [];
+  for (const [block, text] of blocks.entries()) {
+    rowsOfBlock(text, block, owner)?.forEach(row => notes.push(unpackNote(row)));
+    yield;
+  }
   return {notes, damaged: notes.length !== storedCount(owner.noteCount)};
 }
 
@@ -68,7 +72,8 @@ export class NoteStore {
   }
 
   async read(owner: NoteOwner): Promise<LoadedNotes> {
-    return notesOfBlocks(await this.readBlocks(owner), owner);
+    const blocks = await this.readBlocks(owner);
+    return new Slicer().run(notesOfBlocks(blocks, owner));
   }
 
   readBlocks(owner: NoteOwner): Promise<NoteBlocks> {

@@ -1,14 +1,32 @@
-import {numberedKey, numbersOf, UNREAD, type JsonStore} from './JsonStore';
+import type {Steps} from '../../practice/steps';
+import {Slicer} from '../inSlices';
+import {numberedKey, numbersOf, parseJson, UNREAD, type JsonStore} from './JsonStore';
 import type {RecordFormat} from './recordFormat';
 
-/** Keeps a page of the largest sessions under 1 MB, and its reading short enough to listen on. */
-const RECORDS_PER_PAGE = 100;
+/** The disk fetches so many pages while an earlier one is checked. */
+const PAGES_READ_AHEAD = 4;
+
+/** As many records as their owner can take in during one short task. */
+const MANY_RECORDS = 500;
 
 interface Page<T> {
   number: number;
   records: Map<string, T>;
   /** Entries that failed the schema, written back as they were when a neighbour changes. */
   damaged: unknown[];
+}
+
+/** Two lists without the start and the end that they share. */
+function differingParts<T>(a: readonly T[], b: readonly T[]): [T[], T[]] {
+  const shorter = Math.min(a.length, b.length);
+  let [head, tail] = [0, 0];
+  while (head < shorter && a[head] === b[head]) {
+    head++;
+  }
+  while (head + tail < shorter && a[a.length - 1 - tail] === b[b.length - 1 - tail]) {
+    tail++;
+  }
+  return [a.slice(head, a.length - tail), b.slice(head, b.length - tail)];
 }
 
 /** A stored list of records, split into pages so that a change rewrites one small value. */
@@ -29,6 +47,7 @@ export class PagedList<T extends {id: string}> {
     private readonly store: JsonStore,
     private readonly name: string,
     private readonly format: RecordFormat<T>,
+    private readonly recordsPerPage = 100,
   ) {}
 
   get hasUnread(): boolean {
@@ -46,19 +65,27 @@ export class PagedList<T extends {id: string}> {
     this.damaged = false;
   }
 
-  /** Reads the unread pages one at a time, so that sound and touches are handled in between. */
-  async load(): Promise<void> {
+  /** Reads the unread pages in slices. `onMany` is told whenever many records wait to be taken. */
+  async load(onMany?: () => void): Promise<void> {
     const {unread} = this;
+    const slicer = new Slicer();
     const numbers = [...unread];
-    const read = (index: number) =>
-      index < numbers.length ? this.store.read(numberedKey(this.name, numbers[index])) : undefined;
-    let reading = read(0);
+    const read = (number: number) => this.store.readText(numberedKey(this.name, number));
+    const reads = numbers.slice(0, PAGES_READ_AHEAD).map(read);
     for (const [index, number] of numbers.entries()) {
-      const stored = await reading;
-      // The disk fetches the next page while this one is checked.
-      reading = read(index + 1);
-      if (unread === this.unread && stored !== UNREAD && unread.delete(number)) {
-        this.unpack(number, stored);
+      const text = await reads.shift();
+      if (index + PAGES_READ_AHEAD < numbers.length) {
+        reads.push(read(numbers[index + PAGES_READ_AHEAD]));
+      }
+      if (text !== UNREAD) {
+        const page = await slicer.run(this.unpack(number, text ?? ''));
+        if (unread === this.unread && unread.delete(number)) {
+          this.add(page);
+        }
+      }
+      if (onMany && this.loaded.length >= MANY_RECORDS) {
+        await slicer.pause();
+        onMany();
       }
     }
   }
@@ -77,23 +104,30 @@ export class PagedList<T extends {id: string}> {
     if (records === this.followed) {
       return;
     }
-    const ids = new Set<string>();
-    for (const record of records) {
-      ids.add(record.id);
-      for (const page of this.pagesOf.get(record.id) ?? this.place(record.id)) {
+    const [before, now] = differingParts(this.followed, records);
+    const changed = new Set<Page<T>>();
+    const remove = (id: string) => {
+      this.pagesOf.get(id)?.forEach(page => page.records.delete(id) && changed.add(page));
+      this.pagesOf.delete(id);
+    };
+    // Earlier formats had smaller records and longer pages, which a record leaves as it grows.
+    const mustLeave = (record: T, page: Page<T>) =>
+      page.records.size > this.recordsPerPage && page.records.get(record.id) !== record;
+
+    now.forEach(record => {
+      if (this.pagesOf.get(record.id)?.some(page => mustLeave(record, page))) {
+        remove(record.id);
+      }
+      (this.pagesOf.get(record.id) ?? this.place(record.id)).forEach(page => {
         if (page.records.get(record.id) !== record) {
           page.records.set(record.id, record);
-          this.write(page);
+          changed.add(page);
         }
-      }
-    }
-    for (const {id} of this.followed.filter(record => !ids.has(record.id))) {
-      this.pagesOf.get(id)?.forEach(page => {
-        page.records.delete(id);
-        this.write(page);
       });
-      this.pagesOf.delete(id);
-    }
+    });
+    const ids = new Set(now.map(({id}) => id));
+    before.forEach(({id}) => ids.has(id) || remove(id));
+    changed.forEach(page => this.write(page));
     this.followed = records;
   }
 
@@ -104,7 +138,7 @@ export class PagedList<T extends {id: string}> {
   }
 
   private place(id: string): Page<T>[] {
-    if (!this.lastPage || this.lastPage.records.size >= RECORDS_PER_PAGE) {
+    if (!this.lastPage || this.lastPage.records.size >= this.recordsPerPage) {
       this.lastPage = {number: ++this.lastNumber, records: new Map(), damaged: []};
     }
     const pages = [this.lastPage];
@@ -112,32 +146,41 @@ export class PagedList<T extends {id: string}> {
     return pages;
   }
 
-  private unpack(number: number, stored: unknown) {
+  /** Gives null if the text is no list. */
+  private *unpack(number: number, text: string): Steps<Page<T> | null> {
+    const stored = parseJson(text);
     if (!Array.isArray(stored)) {
-      this.damaged = true;
-      return;
+      return null;
     }
     const page: Page<T> = {number, records: new Map(), damaged: []};
     for (const entry of stored) {
+      yield;
       const record = this.format.unpack(entry);
       if (record) {
         page.records.set(record.id, record);
-        this.pagesOf.set(record.id, [...(this.pagesOf.get(record.id) ?? []), page]);
-        this.loaded.push(record);
       } else {
         page.damaged.push(entry);
       }
     }
-    if (page.damaged.length > 0) {
+    return page;
+  }
+
+  private add(page: Page<T> | null) {
+    page?.records.forEach(record => {
+      this.pagesOf.set(record.id, (this.pagesOf.get(record.id) ?? []).concat(page));
+      this.loaded.push(record);
+    });
+    if (!page || page.damaged.length > 0) {
       this.damaged = true;
-    } else if (number === this.lastNumber) {
+    } else if (page.number === this.lastNumber) {
       this.lastPage = page;
     }
   }
 
   private write({number, records, damaged}: Page<T>) {
+    const asOfNow = Array.from(records.values());
     this.store.write(numberedKey(this.name, number), () => [
-      ...Array.from(records.values(), this.format.pack),
+      ...asOfNow.map(this.format.pack),
       ...damaged,
     ]);
   }

@@ -1,5 +1,5 @@
 import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
-import {numberedKey, numbersOf, UNREAD, type JsonStore} from './JsonStore';
+import {numberedKey, numbersOf, parseJson, UNREAD, type JsonStore} from './JsonStore';
 import {changedSettings, unpackSettings, type StoredSettings} from './settingsFormat';
 import {isFromNewerVersion, isStored, SCHEMA_VERSION, versioned} from './upgrades';
 
@@ -47,8 +47,9 @@ export class SettingsRecord {
   async load(): Promise<void> {
     const {layers} = this;
     for (const layer of layers.filter(({stored}) => !stored)) {
-      const value = await this.store.read(numberedKey(NAME, layer.number));
-      if (layers === this.layers && value !== UNREAD) {
+      const text = await this.store.readText(numberedKey(NAME, layer.number));
+      if (layers === this.layers && text !== UNREAD) {
+        const value = parseJson(text ?? '');
         layer.stored = unpackSettings(value);
         this.fromNewerVersion ||= isFromNewerVersion(value);
         this.isCurrent = isStored(value) && value.schemaVersion === SCHEMA_VERSION;

@@ -1,12 +1,28 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Steps} from '../../practice/steps';
+import {Slicer} from '../inSlices';
 
 export type KeyValueStorage = Pick<
   AsyncStorage,
   'getItem' | 'getAllKeys' | 'setMany' | 'removeMany' | 'clear'
 >;
 
-/** The text is made when it is written, so many changes to a key cost one. Null removes the key. */
+/**
+ * `textOf` gives the value as it was when it was set. It is called only when that is written, so many
+ * changes to a key cost one. Null removes the key.
+ */
 type Change = {key: string; textOf: (() => string) | null};
+
+function* entriesOf(changes: readonly Change[]): Steps<[key: string, text: string][]> {
+  const entries: [string, string][] = [];
+  for (const {key, textOf} of changes) {
+    if (textOf) {
+      yield;
+      entries.push([key, textOf()]);
+    }
+  }
+  return entries;
+}
 
 const retried = <Result>(call: () => Promise<Result>) => call().catch(call);
 
@@ -94,7 +110,7 @@ export class WriteQueue {
 
   /** Removals can't join the transaction. They follow it, so nothing points at a missing key. */
   private async write(changes = [...this.waiting.values()]): Promise<boolean> {
-    const entries = changes.flatMap(({key, textOf}) => (textOf ? [[key, textOf()] as const] : []));
+    const entries = await new Slicer().run(entriesOf(changes));
     const removals = changes.filter(({textOf}) => !textOf).map(({key}) => key);
     try {
       if (entries.length > 0) {

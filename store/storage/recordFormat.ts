@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {goalSchema} from '../../practice/goals/goal';
+import {knownPieceSchema} from '../../practice/pieces';
 import {upgrade, versioned, type RecordKind, type Stored} from './upgrades';
 
 /** How one kind of record is kept, in the database and in a backup. */
@@ -22,6 +23,8 @@ export const recordFormat = <T extends object>(
 });
 
 export const goalFormat = recordFormat('goal', goalSchema);
+
+export const pieceFormat = recordFormat('piece', knownPieceSchema);
 
 export const deletionFormat = recordFormat(
   'deletion',

@@ -8,6 +8,7 @@ import {a4Schema, toleranceSchema} from '../../practice/sessions/settings';
 import {TEMPERAMENTS} from '../../practice/music/temperament';
 import {stampSchema, timestampSchema} from '../../practice/calendar/timestamp';
 import {isWholeWithin} from './isWholeWithin';
+import {packPlayed, unpackPlayed} from './playedFormat';
 import {recordFormat} from './recordFormat';
 
 const NUMBERS_PER_ROW = 6;
@@ -92,12 +93,15 @@ const sessionSchema = v.pipe(
     leftOut: v.boolean(),
     sharpCount: v.number(),
     noteTotals: totalsSchema,
+    isScoreFinal: v.fallback(v.boolean(), false),
     digest: currentDigestSchema,
+    pieces: v.optional(v.unknown()),
   }),
   v.transform((stored): Session => ({
     ...stored,
     state: 'completed',
-    pieces: null,
+    // Their figures are of the same analysis as the digest.
+    pieces: stored.digest && unpackPlayed(stored.pieces),
     ...measuresOf(stored.noteTotals),
   })),
   v.check(({sharpCount, noteCount, inTuneCount}) =>
@@ -127,5 +131,7 @@ export const sessionFormat = recordFormat('session', sessionSchema, session => (
   leftOut: session.leftOut,
   sharpCount: session.sharpCount,
   noteTotals: session.noteTotals.flatMap(packRow),
+  isScoreFinal: session.isScoreFinal,
   digest: session.digest && packDigest(session.digest),
+  pieces: session.pieces && session.pieces.map(packPlayed),
 }));

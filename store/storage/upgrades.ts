@@ -1,7 +1,7 @@
 import {isWholeWithin} from './isWholeWithin';
 
 export type Stored = Record<string, unknown>;
-export type RecordKind = 'settings' | 'session' | 'goal' | 'deletion';
+export type RecordKind = 'settings' | 'session' | 'piece' | 'goal' | 'deletion';
 
 type Upgrade = Partial<Record<RecordKind, (stored: Stored) => Stored>>;
 
@@ -38,7 +38,15 @@ const UPGRADES: readonly Upgrade[] = [
             ],
     }),
   },
-  {session: stored => ({...stored, maskedMs: null, digest: null, pieces: null})},
+  {
+    session: stored => ({
+      ...stored,
+      maskedMs: null,
+      isScoreFinal: Boolean(stored.digest),
+      digest: null,
+      pieces: null,
+    }),
+  },
 ];
 
 export const SCHEMA_VERSION = UPGRADES.length + 1;

@@ -1,0 +1,136 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {findPiece, tidyRepertoire} from '../practice/pieces';
+import {awaitsAnalysis, recogniseSession} from '../practice/sessions/recogniseSession';
+import type {Session} from '../practice/sessions/session';
+import {Slicer} from './inSlices';
+import {commitRepertoire} from './repertoire';
+import {analysisFailed} from './slices/analysis';
+import {isMicrophoneOn} from './slices/live';
+import type {RootState, Thunk} from './state';
+import {notesOfBlocks} from './storage/NoteStore';
+
+/** Each round ends in one write and one redrawing of Trends. */
+const ROUND_MS = 1000;
+const MOST_PER_ROUND = 100;
+
+const selectPending = createSelector(
+  [({history}: RootState) => history.sessions, ({analysis}: RootState) => analysis.failedIds],
+  (sessions, failedIds) => {
+    const pending = sessions.filter(awaitsAnalysis);
+    const failed = new Set(failedIds);
+    return failed.size > 0 ? pending.filter(({id}) => !failed.has(id)) : pending;
+  },
+);
+
+/** How many sessions still lack their digest or their pieces. */
+export const selectPendingDigests = (state: RootState): number => selectPending(state).length;
+
+const isAtRest = ({app, history, live, backup, analysis}: RootState) =>
+  history.loaded &&
+  backup.step === 'idle' &&
+  analysis.editCount === 0 &&
+  app.leftAtMs === null &&
+  !isMicrophoneOn(live.phase);
+
+/** The session that is being looked at, alone; or else the newest ones, newest first. */
+function nextRound(state: RootState): Session[] {
+  const pending = selectPending(state);
+  const first = pending.find(({id}) => id === state.analysis.firstId);
+  return first ? [first] : pending.slice(-MOST_PER_ROUND).reverse();
+}
+
+/** A session that is changed or deleted meanwhile is left for another round. */
+const analyseRound =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, {database}) => {
+    const slicer = new Slicer();
+    const endMs = Date.now() + ROUND_MS;
+    const base = getState().pieces;
+    const isWanted = () => isAtRest(getState()) && getState().pieces === base;
+    const remade = new Map<Session, Session>();
+    let repertoire = base;
+
+    /** Gives false if the session's notes can't be read. */
+    async function analyse(session: Session) {
+      const blocks = await database.notes.readBlocks(session);
+      const loaded = await slicer.run(notesOfBlocks(blocks, session), isWanted);
+      if (loaded && !loaded.damaged) {
+        const done = await slicer.run(
+          recogniseSession(repertoire, session, loaded.notes),
+          isWanted,
+        );
+        if (done) {
+          remade.set(session, done.session);
+          repertoire = done.repertoire;
+        }
+      }
+      return !loaded?.damaged;
+    }
+
+    for (const session of nextRound(getState())) {
+      // A fault in one session's analysis must not hold up the others.
+      if (!(await analyse(session).catch(console.error))) {
+        dispatch(analysisFailed(session.id));
+      }
+      if (!isWanted() || Date.now() > endMs) {
+        break;
+      }
+    }
+    if (remade.size > 0) {
+      await dispatch(commitRepertoire(base, {repertoire, remade}, slicer));
+    }
+  };
+
+/** Names pieces from labels, drops those that nothing holds, and gives whether it got that far. */
+const tidy = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+  const slicer = new Slicer();
+  const {pieces, history} = getState();
+  const undoable = history.deletions.flatMap(({session}) => session ?? []);
+  const repertoire = await slicer.run(
+    tidyRepertoire(pieces, undoable.concat(history.sessions)),
+    () => isAtRest(getState()) && getState().history.sessions === history.sessions,
+  );
+  const isLost = (pieceId: string) => !findPiece(pieces, pieceId);
+  return (
+    repertoire !== null && dispatch(commitRepertoire(pieces, {repertoire, isStale: isLost}, slicer))
+  );
+};
+
+/** Gives a store subscriber that makes the missing digests and pieces whenever the app is at rest. */
+export const analyseInBackground = (): Thunk<() => void> => (dispatch, getState) => {
+  let isBusy = false;
+  let tidied = getState().history;
+
+  function nextJob() {
+    const state = getState();
+    const {history, app} = state;
+    if (!isAtRest(state)) {
+      return null;
+    }
+    if (selectPendingDigests(state) > 0) {
+      return () => dispatch(analyseRound());
+    }
+    const isTidy = history.sessions === tidied.sessions && history.deletions === tidied.deletions;
+    // A page that is unread may hold a piece, or the only sessions of one.
+    return isTidy || app.hasUnread
+      ? null
+      : async () => (tidied = (await dispatch(tidy())) ? history : tidied);
+  }
+
+  async function work() {
+    try {
+      await nextJob()?.();
+    } finally {
+      isBusy = false;
+    }
+    wake();
+  }
+
+  function wake() {
+    if (!isBusy && nextJob()) {
+      isBusy = true;
+      setTimeout(work);
+    }
+  }
+  return wake;
+};
