@@ -1,6 +1,5 @@
 import {
   FLAC,
-  Input,
   Logging,
   LogLevel,
   MP3,
@@ -59,9 +58,7 @@ export async function decode(file: SoundFile) {
   if (!format) {
     throw new Refusal(`is not a ${FORMAT_NAMES} file`);
   }
-  const track = format.containers.length
-    ? await new Input({source: file.source, formats: format.containers}).getPrimaryAudioTrack()
-    : null;
+  const track = format.containers.length ? await file.trackIn(format.containers) : null;
   // An MP3's header may only guess at its length, and be out by several times.
   const stated = format.codec === 'mp3' ? null : await track?.getDurationFromMetadata();
   return {

@@ -1,5 +1,5 @@
 import audioType from 'audio-type';
-import {CustomSource} from 'mediabunny';
+import {CustomSource, Input, type InputFormat} from 'mediabunny';
 import {open} from 'node:fs/promises';
 import {Refusal} from '../refusal';
 import {sizeOfUsableFile} from '../usableFile';
@@ -83,11 +83,25 @@ export async function openSoundFile(path: string) {
     return null;
   }
 
+  let input: Input | undefined;
+
+  function trackIn(formats: InputFormat[]) {
+    const source = new CustomSource({getSize: () => size, read, prefetchProfile: 'fileSystem'});
+    input = new Input({source, formats});
+    return input.getPrimaryAudioTrack();
+  }
+
+  function close() {
+    // Mediabunny reads ahead until it is told to stop.
+    input?.dispose();
+    return file.close();
+  }
+
   return {
     format,
     bytesAfter,
-    source: new CustomSource({getSize: () => size, read, prefetchProfile: 'fileSystem'}),
+    trackIn,
     stream: () => file.createReadStream({start: 0, highWaterMark: CHUNK_BYTES, autoClose: false}),
-    close: () => file.close(),
+    close,
   };
 }
