@@ -1,5 +1,6 @@
+import {analyseSession, type Analysis} from '../practice/analysis';
 import {tidyRepertoire, type Repertoire} from '../practice/pieces';
-import {conclusionOf, type Conclusion} from '../practice/sessions/conclude';
+import {advise, leadingUpTo, type Advice} from '../practice/report/advice';
 import {
   awaitsAnalysis,
   isStaleOn,
@@ -13,16 +14,23 @@ import type {LoadedBackup} from './loadBackup';
 /** About 100 MB. The analyses of more notes are made a second time instead of being kept. */
 const MOST_KEPT_NOTES = 300_000;
 
+/** What the Summary of one session rests on. */
+export interface Summary extends Advice {
+  session: Session;
+  /** Some of its notes are not in the backup. */
+  damaged: boolean;
+}
+
 export interface AnalysedBackup {
   /** Oldest first. */
   sessions: Session[];
   pieces: Repertoire;
-  conclusionOf(session: Session): Conclusion;
+  summaryOf(session: Session): Summary;
 }
 
 /** What the app holds once it has restored a backup and caught up, newest session first. */
 export function analyseBackup(backup: LoadedBackup): AnalysedBackup {
-  const kept = new Map<string, Conclusion>();
+  const kept = new Map<string, Analysis>();
   const isLost = isStaleOn(backup.pieces, backup.pieces);
   let repertoire = backup.pieces;
   let noteCount = 0;
@@ -35,7 +43,7 @@ export function analyseBackup(backup: LoadedBackup): AnalysedBackup {
     const done = finish(recogniseSession(repertoire, session, loaded.notes));
     repertoire = done.repertoire;
     if ((noteCount += loaded.notes.length) <= MOST_KEPT_NOTES) {
-      kept.set(session.id, done);
+      kept.set(session.id, done.analysis);
     }
     return done.session;
   }
@@ -49,10 +57,10 @@ export function analyseBackup(backup: LoadedBackup): AnalysedBackup {
   return {
     sessions,
     pieces: finish(tidyRepertoire(repertoire, sessions)),
-    conclusionOf(session) {
-      const made =
-        kept.get(session.id) ?? finish(conclusionOf(session, backup.notesOf(session).notes));
-      return {...made, session: {...made.session, pieces: session.pieces}};
+    summaryOf(session) {
+      const {notes, damaged} = backup.notesOf(session);
+      const analysis = kept.get(session.id) ?? finish(analyseSession(session, notes));
+      return {session, damaged, ...finish(advise(analysis, leadingUpTo(session.id, sessions)))};
     },
   };
 }

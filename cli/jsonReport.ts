@@ -10,6 +10,7 @@ import {
 import type {Tuning} from '../practice/analysis';
 import type {Conclusion} from '../practice/sessions/conclude';
 import {sessionAccuracy} from '../practice/sessions/session';
+import type {Advice} from '../practice/report/advice';
 import {worstFirst} from '../practice/report/weakestNotes';
 import {words} from './words';
 
@@ -71,5 +72,4 @@ export const piecesJson = ({session}: Conclusion) =>
     .sort((a, b) => a.fromMs - b.fromMs);
 
 /** Each place is given where it first went wrong. */
-export const placesJson = ({findings}: Conclusion) =>
-  findings.filter(finding => finding.kind === 'place').map(({spans}) => spans[0]);
+export const placesJson = ({places}: Advice) => places.weak.map(({spans}) => spans[0]);

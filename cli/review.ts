@@ -1,6 +1,5 @@
 import {periodTextOf} from '../format/periodText';
 import {localDayOf} from '../practice/calendar/localDay';
-import type {Session} from '../practice/sessions/session';
 import {finish} from '../practice/steps';
 import {latestDaysOf, rangeWithATrend, trendsOf} from '../practice/trends';
 import {noteReportOf} from '../practice/trends/noteReport';
@@ -20,11 +19,11 @@ Prints what Trends says of a whole backup, and then each session's Summary, newe
   -h, --help  this text`;
 
 /** Null if too few sessions count. */
-function wholeTrendsOf(history: readonly Session[]) {
+function wholeTrendsOf({sessions: history, pieces}: AnalysedBackup) {
   const today = localDayOf(new Date());
   const filter = {range: 'all', pieceId: null, today} as const;
   const hasTrend = rangeWithATrend(latestDaysOf(history, filter), 'all', today);
-  return hasTrend ? finish(trendsOf(history, [], filter)) : null;
+  return hasTrend ? finish(trendsOf(history, pieces, filter)) : null;
 }
 
 /** Each session is printed as it is done, so that years of notes never lie in one string. */
@@ -32,27 +31,27 @@ async function printJson(backup: AnalysedBackup) {
   await write('{"sessions":[');
   for (const [index, session] of backup.sessions.entries()) {
     const {id, startedAt, label, leftOut} = session;
-    const conclusion = backup.conclusionOf(session);
+    const summary = backup.summaryOf(session);
     const entry = {
       ...{id, startedAt, label, leftOut},
-      ...summaryJson(conclusion),
-      pieces: piecesJson(conclusion),
-      places: placesJson(conclusion),
+      ...summaryJson(summary),
+      pieces: piecesJson(summary),
+      places: placesJson(summary),
     };
     await write((index > 0 ? ',' : '') + JSON.stringify(entry));
   }
-  const verdict = wholeTrendsOf(backup.sessions)?.verdict.kind ?? 'tooEarly';
+  const verdict = wholeTrendsOf(backup)?.verdict.kind ?? 'tooEarly';
   await print(`],"verdict":${JSON.stringify(verdict)}}`);
 }
 
 async function printText(backup: AnalysedBackup) {
   const summaries = backup.sessions.map(session => {
     const title = [words.moment(session, true), session.label, session.leftOut && 'not in Trends'];
-    return textReport(title.filter(Boolean).join(' · '), backup.conclusionOf(session));
+    return textReport(title.filter(Boolean).join(' · '), backup.summaryOf(session));
   });
-  const trends = wholeTrendsOf(backup.sessions);
+  const trends = wholeTrendsOf(backup);
   const period = trends
-    ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), [], words))
+    ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), backup.pieces, words))
     : 'Too few sessions for a trend.';
   await write([`${period}\n`, ...summaries.reverse()].join('\n────────\n\n'));
 }
