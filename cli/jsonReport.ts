@@ -8,11 +8,14 @@ import {
   type NoteTotals,
 } from '../practice/statistics/noteTotals';
 import type {Tuning} from '../practice/analysis';
-import type {Conclusion} from '../practice/sessions/conclude';
-import {sessionAccuracy} from '../practice/sessions/session';
-import type {Advice} from '../practice/report/advice';
+import {sessionAccuracy, type Session} from '../practice/sessions/session';
+import type {Advice, Advised} from '../practice/report/advice';
 import {worstFirst} from '../practice/report/weakestNotes';
 import {words} from './words';
+
+export interface AdvisedSession extends Advised {
+  session: Session;
+}
 
 export const liveEntryOf = ({atMs, midi, cents}: PitchReading) => ({
   ms: toHundredths(atMs),
@@ -45,7 +48,7 @@ const entryOf = (finding: Finding) => ({
   cents: 'cents' in finding ? toHundredths(finding.cents) : undefined,
 });
 
-export function summaryJson({session, analysis, findings}: Conclusion) {
+export function summaryJson({session, analysis, findings}: AdvisedSession) {
   return {
     a4Hz: session.a4Hz,
     toleranceCents: session.toleranceCents,
@@ -66,7 +69,7 @@ export function summaryJson({session, analysis, findings}: Conclusion) {
   };
 }
 
-export const piecesJson = ({session}: Conclusion) =>
+export const piecesJson = ({session}: AdvisedSession) =>
   (session.pieces ?? [])
     .flatMap(({pieceId, spans}) => spans.map(span => ({piece: pieceId, ...span})))
     .sort((a, b) => a.fromMs - b.fromMs);

@@ -5,7 +5,6 @@ import type {Finding} from '../practice/findings';
 import {adviceOf, ownTuningOf} from '../practice/report/advice';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
 import type {Analysis} from '../practice/analysis';
-import type {Conclusion} from '../practice/sessions/conclude';
 import {sessionAccuracy} from '../practice/sessions/session';
 import {
   fingeredAccuracy,
@@ -14,6 +13,7 @@ import {
 } from '../practice/report/sessionFigures';
 import {tendencyOf} from '../practice/report/tendency';
 import {isRare, MIN_RANKED_COUNT, worstFirst} from '../practice/report/weakestNotes';
+import type {AdvisedSession} from './jsonReport';
 import {printable} from './printable';
 import {words} from './words';
 
@@ -25,7 +25,7 @@ function stringLines({tuning: {differs, strings}}: Analysis): string[] {
   return levels.length > 0 ? [`Open strings, in ${unit}: ${levels.join(', ')}`] : [];
 }
 
-function figureLines({session, ...advised}: Conclusion): string[] {
+function figureLines({session, ...advised}: AdvisedSession): string[] {
   const own = ownTuningOf(advised.analysis);
   const fingered = own ? null : fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
@@ -85,9 +85,9 @@ export const plainText = (text: string): string =>
     .join('\n');
 
 /** The app's Summary, in its own English words. */
-export function textReport(title: string, conclusion: Conclusion): string {
-  const {session, analysis} = conclusion;
-  const findings = adviceOf(conclusion);
+export function textReport(title: string, advised: AdvisedSession): string {
+  const {session, analysis} = advised;
+  const findings = adviceOf(advised);
   const facts = [
     words.clock(session.listenedMs),
     notesInWords(session.noteCount, words),
@@ -96,7 +96,7 @@ export function textReport(title: string, conclusion: Conclusion): string {
   ];
   const sections = [
     [facts.join(' · ')],
-    ...(session.noteCount > 0 ? [figureLines(conclusion)] : []),
+    ...(session.noteCount > 0 ? [figureLines(advised)] : []),
     ...(findings.length > 0 ? [findingLines(findings)] : []),
     ...(session.noteCount > 0 ? [tableLines(analysis)] : []),
   ];
