@@ -1,12 +1,14 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {scaleLinear} from 'd3-scale';
 import React, {memo, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useWords} from '../../format/useWords';
+import type {PitchReading} from '../../pitch';
 import {subscribeToReadings} from '../../store';
 import type {Box} from './box';
 import {createFeed} from './direct/feed';
-import {meantNoteOf, type Judge} from './display';
+import {meantNoteOf, showsTheSame, type Judge} from './display';
 import {createTape, STROKE_DP, TRACE_RANGE_CENTS} from './tape';
 import {TapeView} from './TapeView';
 
@@ -37,10 +39,11 @@ export const Trace = memo(function PitchTrace({box, toleranceCents, judge}: Trac
       return;
     }
     const tape = feed.current();
+    const meantAs = lruMemoize((reading: PitchReading) => meantNoteOf(reading, judge), showsTheSame);
     return subscribeToReadings(reading => {
       let point = null;
       if (reading.kind === 'pitch') {
-        const meant = meantNoteOf(reading, judge);
+        const meant = meantAs(reading);
         const cents = meant.cents + reading.rawCents - reading.cents;
         point = {midi: meant.midi, cents, intonation: meant.intonation};
       }

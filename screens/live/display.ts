@@ -138,3 +138,9 @@ export function displayOf(reading: Reading, judge: Judge): Display {
     hint: hintOf(reading, judge),
   };
 }
+
+export const showsTheSame = (a: Reading, b: Reading): boolean =>
+  a.hint === b.hint &&
+  (a.kind === 'pitch' && b.kind === 'pitch'
+    ? a.midi === b.midi && a.cents === b.cents && a.second === b.second
+    : a.kind === b.kind);

@@ -1,6 +1,7 @@
 // The trace is a tape of tiles that slides to the left. Only the newest tile is drawn on, so a
 // reading costs the same however much is on the screen.
 import {range} from 'd3-array';
+import {toTenths} from '../../pitch';
 import {clamp} from '../../practice/statistics/clamp';
 import type {Intonation} from '../../practice/music/intonation';
 
@@ -73,7 +74,7 @@ export function createTape({viewDp, heightDp, yOf}: TapeSize) {
 
   const leftIn = (tile: Tile, atMs: number) => (atMs - tile.ordinal * TILE_MS) * dpPerMs;
   const placeIn = (tile: Tile, atMs: number, cents: number) =>
-    `${leftIn(tile, atMs).toFixed(1)} ${yOf(cents).toFixed(1)}`;
+    `${toTenths(leftIn(tile, atMs))} ${toTenths(yOf(cents))}`;
 
   function draw(point: TracePoint) {
     const tile = tileAt(nowMs);

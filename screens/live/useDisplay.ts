@@ -1,7 +1,10 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useEffect, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import type {Reading} from '../../pitch';
 import {subscribeToReadings} from '../../store';
 import {createFeed} from './direct/feed';
-import {BLANK_DISPLAY, displayOf, type Judge} from './display';
+import {BLANK_DISPLAY, displayOf, showsTheSame, type Judge} from './display';
 import {createGlowTimer, type Side} from './glowTimer';
 import {feedbackOf} from './wording';
 
@@ -15,13 +18,14 @@ export function useDisplay(judge: Judge | null) {
       return;
     }
     const glowAt = createGlowTimer();
-    let shown = '';
+    // The engine steadies its readings, so most of them show the same as the one before.
+    const displayFor = lruMemoize((reading: Reading) => displayOf(reading, judge), {
+      equalityCheck: showsTheSame,
+      resultEqualityCheck: (a, b) => a.hint === b.hint && shallowEqual(a.pitch, b.pitch),
+    });
     const unsubscribe = subscribeToReadings(reading => {
-      const display = displayOf(reading, judge);
-      // Most readings look like the one before, and need not be put into words again.
-      const fingerprint = JSON.stringify(display);
-      if (fingerprint !== shown) {
-        shown = fingerprint;
+      const display = displayFor(reading);
+      if (display !== displays.current()) {
         displays.show(display);
       }
       const {pitch} = display;

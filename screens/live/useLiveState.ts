@@ -5,14 +5,29 @@ import {createFeed, type Feed} from './direct/feed';
 
 export type LiveState = RootState['live'];
 
-/** The session as a feed. In a fast run it changes ten times a second, which is too often to render all of Live. */
+/** A fast run changes the counters and the dots ten times a second, which nobody can read. */
+const LEAST_GAP_MS = 220;
+
+/** The session as a feed. A change shows at once, unless another has just shown. */
 export function useLiveState(): Feed<LiveState> {
   const store = useStore<RootState>();
   const [feed] = useState(() => createFeed(store.getState().live));
   useEffect(() => {
-    const follow = () => feed.show(store.getState().live);
+    let wait: ReturnType<typeof setTimeout> | undefined;
+    function follow() {
+      const {live} = store.getState();
+      wait = undefined;
+      if (live !== feed.current()) {
+        feed.show(live);
+        wait = setTimeout(follow, LEAST_GAP_MS);
+      }
+    }
     follow();
-    return store.subscribe(follow);
+    const unsubscribe = store.subscribe(() => wait === undefined && follow());
+    return () => {
+      unsubscribe();
+      clearTimeout(wait);
+    };
   }, [store, feed]);
   return feed;
 }
