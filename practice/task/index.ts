@@ -1,0 +1,140 @@
+// The task follows from the history alone, so Live and the next Summary agree with nothing stored.
+import {greatest, sum} from 'd3-array';
+import type {LocalDay} from '../calendar/localDay';
+import {habitsOf} from '../findings';
+import {midisOf} from '../findings/finding';
+import {placesOf, type Places, type WeakPlace} from '../places';
+import {wasMostlyFaint} from '../report/sessionFigures';
+import type {Session} from '../sessions/session';
+import type {Steps} from '../steps';
+import {isHabit, isMended, missedDaysOf, resultOfHabit} from './habit';
+import type {Task, TaskResult} from './task';
+
+export type {Task, TaskResult};
+
+/** Older playing says little about today's. A weekly player still has three days in it. */
+const LOOK_BACK_DAYS = 21;
+/** It bounds the work for a player who stops and starts all day. */
+const MOST_SESSIONS = 60;
+/** Habits are read from a week of practice days. One too new to show there, from the last three. */
+const PRACTICE_DAYS = [7, 3];
+/** One day's form is no habit. */
+const LEAST_MISSED_DAYS = 2;
+const LEAST_MISSED_SHARE = 0.6;
+
+const isEvidence = (session: Session) => !session.leftOut && !wasMostlyFaint(session);
+
+/** A flight west can put a session on tomorrow. Only a wrong clock puts one later. */
+const recentOf = (sessions: readonly Session[], today: LocalDay) =>
+  sessions
+    .filter(({localDay}) => localDay >= today - LOOK_BACK_DAYS && localDay <= today + 1)
+    .filter(isEvidence)
+    .slice(-MOST_SESSIONS);
+
+function lastDaysOf(sessions: readonly Session[], dayCount: number): Session[] {
+  const days = Array.from(new Set(sessions.map(({localDay}) => localDay))).slice(-dayCount);
+  return sessions.filter(({localDay}) => days.includes(localDay));
+}
+
+function* habitTasks(sessions: readonly Session[], toleranceCents: number): Steps<Task[]> {
+  const digests = sessions.flatMap(({digest}) => digest ?? []);
+  const habits = habitsOf(digests, toleranceCents).filter(isHabit);
+  yield;
+  return habits.flatMap(fault => {
+    const missed = missedDaysOf(fault, sessions, toleranceCents);
+    const missCount = sum(missed, Number);
+    const isLasting =
+      missCount >= Math.max(LEAST_MISSED_DAYS, LEAST_MISSED_SHARE * missed.length) &&
+      missed.slice(-LEAST_MISSED_DAYS).includes(true);
+    return isLasting && !isMended(fault, sessions)
+      ? {fault, missCount, dayCount: missed.length}
+      : [];
+  });
+}
+
+function* candidatesOf(recent: readonly Session[], toleranceCents: number): Steps<Task[]> {
+  let habits: Task[] = [];
+  for (const dayCount of PRACTICE_DAYS) {
+    if (habits.length === 0 && recent.length > 0) {
+      habits = yield* habitTasks(lastDaysOf(recent, dayCount), toleranceCents);
+      yield;
+    }
+  }
+  const {weak} = yield* placesOf(recent);
+  return [
+    ...habits,
+    ...weak.map(fault => ({fault, missCount: fault.missCount, dayCount: fault.count})),
+  ];
+}
+
+/** More playing may add a note to a finger or a place, or take one away. */
+function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
+  if (a.cents * b.cents < 0) {
+    return false;
+  }
+  if (a.kind === 'place' && b.kind === 'place') {
+    return a.pieceId === b.pieceId && a.midis.some(midi => b.midis.includes(midi));
+  }
+  if (a.kind === 'place' || b.kind === 'place') {
+    return false;
+  }
+  return a.kind === 'handPosition'
+    ? b.kind === a.kind
+    : midisOf(a).some(midi => midisOf(b).includes(midi));
+}
+
+/**
+ * The task for a session that follows these, oldest first. The day's first task stays until it is
+ * mended. There is none while a recent session is still to be analysed.
+ */
+export function* taskFor(
+  sessions: readonly Session[],
+  {localDay, toleranceCents}: Pick<Session, 'localDay' | 'toleranceCents'>,
+): Steps<Task | null> {
+  const recent = recentOf(sessions, localDay);
+  yield;
+  const costliest = (tasks: Task[]) => greatest(tasks, (task: Task) => task.fault.cost) ?? null;
+  const tasks = yield* candidatesOf(recent, toleranceCents);
+  const beforeToday = recent.filter(session => session.localDay < localDay);
+  const first =
+    tasks.length > 1 && beforeToday.length < recent.length
+      ? costliest(yield* candidatesOf(beforeToday, toleranceCents))
+      : null;
+  return tasks.find(task => first && isSameFault(task.fault, first.fault)) ?? costliest(tasks);
+}
+
+function resultOfPlace(place: WeakPlace, session: Session, {weak, fixed}: Places): TaskResult {
+  if (fixed.some(other => isSameFault(other, place))) {
+    return 'fixed';
+  }
+  if (weak.some(other => isSameFault(other, place))) {
+    return 'persists';
+  }
+  return session.pieces?.some(({pieceId}) => pieceId === place.pieceId) ? 'unclear' : 'unheard';
+}
+
+export interface TaskReport {
+  task: Task;
+  result: TaskResult;
+}
+
+/** The task that a session began with, and how it went. `places` are that session's. */
+export function* taskReportOf(
+  earlier: readonly Session[],
+  session: Session,
+  places: Places,
+): Steps<TaskReport | null> {
+  const task = session.digest && isEvidence(session) && (yield* taskFor(earlier, session));
+  if (!task) {
+    return null;
+  }
+  const {fault} = task;
+  const before = lastDaysOf(recentOf(earlier, session.localDay), task.dayCount);
+  return {
+    task,
+    result:
+      fault.kind === 'place'
+        ? resultOfPlace(fault, session, places)
+        : resultOfHabit(fault, before, session),
+  };
+}
