@@ -67,16 +67,17 @@ function shownOf(habit: Habit, digest: Digest, toleranceCents: number) {
   };
 }
 
-/** How a habit went in a session, beside the earlier ones. */
+/** How a habit went in a session, beside the last so many earlier days that had its notes. */
 export function resultOfHabit(
   habit: Habit,
   earlier: readonly Session[],
   session: Session,
+  dayCount = Infinity,
 ): TaskResult {
   const {digest, toleranceCents} = session;
   const midis = termsOf(midisOf(habit), digest).map(term => term.midi);
   const now = leanIn(midis, session);
-  const days = dailyLeans(midis, earlier);
+  const days = dailyLeans(midis, earlier).slice(-dayCount);
   if (!digest || !now || days.length === 0 || 2 * midis.length < midisOf(habit).length) {
     return habit.kind === 'handPosition' ? 'noStrings' : 'unheard';
   }

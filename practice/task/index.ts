@@ -7,6 +7,7 @@ import {placesOf, type Places, type WeakPlace} from '../places';
 import {wasMostlyFaint} from '../report/sessionFigures';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
+import {isGoodNews} from '../trends/outcome';
 import {isHabit, isMended, missedDaysOf, resultOfHabit} from './habit';
 import type {Task, TaskResult} from './task';
 
@@ -24,8 +25,8 @@ const LEAST_MISSED_SHARE = 0.6;
 
 const isEvidence = (session: Session) => !session.leftOut && !wasMostlyFaint(session);
 
-/** A flight west can put a session on tomorrow. Only a wrong clock puts one later. */
-const recentOf = (sessions: readonly Session[], today: LocalDay) =>
+/** The sessions that a task rests on. A flight west can put one on tomorrow. */
+export const recentOf = (sessions: readonly Session[], today: LocalDay) =>
   sessions
     .filter(({localDay}) => localDay >= today - LOOK_BACK_DAYS && localDay <= today + 1)
     .filter(isEvidence)
@@ -85,7 +86,7 @@ function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
 
 /**
  * The task for a session that follows these, oldest first. The day's first task stays until it is
- * mended. There is none while a recent session is still to be analysed.
+ * mended.
  */
 export function* taskFor(
   sessions: readonly Session[],
@@ -103,11 +104,15 @@ export function* taskFor(
   return tasks.find(task => first && isSameFault(task.fault, first.fault)) ?? costliest(tasks);
 }
 
-function resultOfPlace(place: WeakPlace, session: Session, {weak, fixed}: Places): TaskResult {
-  if (fixed.some(other => isSameFault(other, place))) {
-    return 'fixed';
+function resultOfPlace(place: WeakPlace, session: Session, {weak, followed}: Places): TaskResult {
+  const played = followed.find(other => isSameFault(other.place, place));
+  if (played && isGoodNews(played.outcome)) {
+    return played.outcome;
   }
-  if (weak.some(other => isSameFault(other, place))) {
+  if (played?.outcome === 'new' && played.now.cents * place.cents < 0) {
+    return 'overshot';
+  }
+  if (played?.outcome || weak.some(other => isSameFault(other, place))) {
     return 'persists';
   }
   return session.pieces?.some(({pieceId}) => pieceId === place.pieceId) ? 'unclear' : 'unheard';
@@ -129,12 +134,11 @@ export function* taskReportOf(
     return null;
   }
   const {fault} = task;
-  const before = lastDaysOf(recentOf(earlier, session.localDay), task.dayCount);
   return {
     task,
     result:
       fault.kind === 'place'
         ? resultOfPlace(fault, session, places)
-        : resultOfHabit(fault, before, session),
+        : resultOfHabit(fault, recentOf(earlier, session.localDay), session, task.dayCount),
   };
 }

@@ -1,10 +1,15 @@
+import {useIsFocused} from '@react-navigation/native';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import {pieceNamer} from '../../format/pieces';
+import {taskSentences} from '../../format/task';
 import {useWords} from '../../format/useWords';
+import {selectPieces, useAppSelector} from '../../store';
 import {useTextScale} from '../../theme';
 import type {Box} from './box';
 import {fitParagraphs} from './fit';
 import {SizedText} from './FittedText';
+import {useTask} from './useTask';
 
 const GAP_DP = 8;
 const INSET_DP = 4;
@@ -16,14 +21,24 @@ const LINES = [
   {usualDp: 16, leastDp: 13, tone: 'detail', weight: 'regular', testID: 'live-evidence'},
 ] as const;
 
-/** What Live says before Start. */
-export function Today({box}: {box: Box}) {
+function useTexts(): string[] {
   const words = useWords();
   const {t} = words;
-  const textScale = useTextScale();
-  const texts = [t('live.welcome'), t('live.hint.beforeStart')];
+  const pieces = useAppSelector(selectPieces);
+  const task = useTask(useIsFocused());
+  if (!task) {
+    // The greeting waits too, or it would flash up before a task.
+    const greeting = task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : [];
+    return [t('live.today'), ...greeting];
+  }
+  const said = taskSentences(task, words, pieceNamer(pieces, words));
+  return [said.heading, said.instruction, said.advice, said.evidence];
+}
 
-  const lines = [t('live.today'), ...texts].map((text, line) => ({
+/** What Live says before Start: the task for today, or a greeting. */
+export function Today({box}: {box: Box}) {
+  const textScale = useTextScale();
+  const lines = useTexts().map((text, line) => ({
     ...LINES[line],
     text,
     wantedDp: LINES[line].usualDp * textScale,

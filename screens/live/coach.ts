@@ -1,15 +1,13 @@
 // What Live says in a rest: how the last try went, and one offer.
-import type {HeardNote} from '../../pitch';
 import {isSameKey, type Key} from '../../practice/music/key';
-import type {TuningOffer} from '../../practice/analysis';
-import {createTryTracker, type TryResult} from '../../practice/tries';
+import {tuningOfferOf, type TuningOffer} from '../../practice/analysis';
+import type {Steps} from '../../practice/steps';
+import type {TryResult} from '../../practice/tries';
 import type {Judge} from './display';
+import {createTryReplay} from './tryReplay';
 
 /** An offer that was on the screen for less than this has not been read, and comes again. */
 const READ_AFTER_MS = 3000;
-
-/** When the key or the A changes, tries are matched anew over this many notes: more would stall a phone. */
-const REPLAYED_NOTES = 500;
 
 export type Offer = TuningOffer | {kind: 'key'; key: Key};
 
@@ -26,60 +24,41 @@ function subjectOf(offer: Offer): string {
   return offer.kind === 'string' ? `string ${offer.midi}` : offer.kind;
 }
 
-export type Coach = ReturnType<typeof createCoach>;
-
-/** Lasts for one session. `notesSoFar` gives that session's notes. */
-export function createCoach(notesSoFar: () => readonly HeardNote[]) {
+/** Lasts for one session. */
+export function createCoach() {
   const said = new Set<string>();
-  let showing: {subject: string; sinceMs: number} | null = null;
-  let read: string | null = null;
-  let tries: {judge: Judge; key: Key | null; tracker: ReturnType<typeof createTryTracker>} | null =
+  let showing: {subject: string; sinceMs: number; noteCount: number} | null = null;
+  let read: {subject: string; noteCount: number} | null = null;
+  let known: {judge: Judge; noteCount: number; lastTry: TryResult | null; offers: Offer[]} | null =
     null;
-
-  function follow(note: HeardNote) {
-    if (tries) {
-      const {midi, cents} = tries.judge.follower.meaningOf(note.midi, note.cents);
-      tries.tracker.add({...note, midi, cents});
-    }
-  }
-
-  /** A new key or A changes what the earlier tries meant, and they must be judged like this one. */
-  function lastTry(judge: Judge): TryResult | null {
-    const key = judge.follower.key();
-    if (tries?.judge !== judge || (key && !isSameKey(tries.key, key))) {
-      tries = {judge, key, tracker: createTryTracker(judge.toleranceCents)};
-      notesSoFar().slice(-REPLAYED_NOTES).forEach(follow);
-    }
-    return tries.tracker.atRest();
-  }
-
-  function nextOffer({follower, key: keyInUse}: Judge): Offer | null {
-    const key = keyInUse ? null : follower.key();
-    const offers: (Offer | null)[] = [follower.tuningOffer(), key && {kind: 'key', key}];
-    return offers.find(offer => offer && !said.has(subjectOf(offer))) ?? null;
-  }
+  const lastTryOf = createTryReplay();
 
   return {
-    /** Playing on is the answer to an offer that has been read. A cough or a tap is not. */
-    hear(note: HeardNote): void {
-      if (read !== null) {
-        said.add(read);
-        read = null;
+    /** It comes from the Summary's own analysis of the notes so far, so the two agree. */
+    *newsOf(judge: Judge): Steps<RestNews | null> {
+      const noteCount = judge.notes.length;
+      // Playing on is the answer to an offer that has been read. A cough or a tap is not.
+      if (read && noteCount > read.noteCount) {
+        said.add(read.subject);
       }
-      follow(note);
+      if (known?.judge !== judge || known.noteCount !== noteCount) {
+        const analysis = yield* judge.follower.analyse();
+        const lastTry = yield* lastTryOf(judge, analysis);
+        const key = judge.key ? null : judge.follower.key();
+        const offers = [tuningOfferOf(analysis) ?? [], key ? {kind: 'key' as const, key} : []];
+        known = {judge, noteCount, lastTry, offers: offers.flat()};
+      }
+      const {lastTry, offers} = known;
+      const offer = offers.find(each => !said.has(subjectOf(each))) ?? null;
+      return lastTry || offer ? {lastTry, offer} : null;
     },
 
-    beginRest(judge: Judge, nowMs: number): RestNews | null {
-      const news = {lastTry: lastTry(judge), offer: nextOffer(judge)};
-      showing = news.offer && {subject: subjectOf(news.offer), sinceMs: nowMs};
-      return news.lastTry || news.offer ? news : null;
-    },
-
-    endRest(nowMs: number): void {
+    /** Call it when an offer comes onto the screen, and with null when it goes. */
+    show(offer: Offer | null, nowMs: number): void {
       if (showing && nowMs - showing.sinceMs >= READ_AFTER_MS) {
-        read = showing.subject;
+        read = showing;
       }
-      showing = null;
+      showing = offer && {subject: subjectOf(offer), sinceMs: nowMs, noteCount: known?.noteCount ?? 0};
     },
   };
 }

@@ -1,5 +1,5 @@
 // What Live makes of one reading. It remembers nothing: all smoothing and holding is the engine's.
-import {toTenths, type Hint, type PitchReading, type Reading} from '../../pitch';
+import {toTenths, type HeardNote, type Hint, type PitchReading, type Reading} from '../../pitch';
 import type {Finger} from '../../practice/music/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../../practice/music/intonation';
 import {isInKey, spell, type Key, type Spelled} from '../../practice/music/key';
@@ -12,6 +12,8 @@ const PURE_WITHIN_CENTS = 4;
 /** What a pitch is judged by. */
 export interface Judge {
   follower: Follower;
+  /** The session's notes so far. */
+  notes: readonly HeardNote[];
   toleranceCents: number;
   /** Chosen by the player, or accepted from an offer. */
   key: Key | null;

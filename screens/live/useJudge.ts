@@ -24,6 +24,9 @@ export function useJudge(): Judge | null {
         get follower() {
           return meter.follower;
         },
+        get notes() {
+          return meter.notes;
+        },
         toleranceCents,
         key,
       },
