@@ -1,5 +1,5 @@
 import mitt from 'mitt';
-import type {HeardNote, Reading} from '../pitch';
+import type {Reading} from '../pitch';
 
 export type CompletionCause = 'stop' | 'timeLimit' | 'leftPaused' | 'unreadable';
 
@@ -12,7 +12,7 @@ type Notice =
   | {kind: 'deleted'; sessionId: string; count: number}
   | {kind: 'allDeleted'};
 
-type Events = {notice: Notice; reading: Reading; note: HeardNote};
+type Events = {notice: Notice; reading: Reading};
 
 export const events = mitt<Events>();
 
@@ -24,10 +24,6 @@ function subscribe<Name extends keyof Events>(name: Name, listener: (event: Even
 /** The newest reading of each chunk of sound, and a silent one when listening ends. */
 export const subscribeToReadings = (listener: (reading: Reading) => void) =>
   subscribe('reading', listener);
-
-/** Each finished note, once the running session's notes and follower have it. */
-export const subscribeToNotes = (listener: (note: HeardNote) => void) =>
-  subscribe('note', listener);
 
 /** A session can be completed at launch, before any screen is there to hear of it. */
 const unheard: Notice[] = [];

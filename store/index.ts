@@ -2,7 +2,7 @@ export {cancelBackup, openBackup, restoreBackup, saveBackup} from './backup/back
 export {createAppStore} from './createAppStore';
 export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
 export {selectPendingDigests} from './backgroundAnalysis';
-export {subscribeToNotes, subscribeToNotices, subscribeToReadings} from './events';
+export {subscribeToNotices, subscribeToReadings} from './events';
 export {
   addGoal,
   archiveGoal,

@@ -37,7 +37,6 @@ interface MeterOptions {
   /** Make-up gain for a microphone that records softly. */
   gainDb?: number;
   onReading?(reading: Reading): void;
-  onNote?(note: HeardNote): void;
 }
 
 /** Turns sound into a session's notes, totals and times, for the app and the command line alike. */
@@ -152,7 +151,6 @@ export class SessionMeter {
     this.follower.add(note);
     this.counted = withNotes(this.counted, this.fromTargets([note]));
     this.playing = afterNote(this.playing, note);
-    this.options.onNote?.(note);
   }
 
   private followNotes() {

@@ -8,6 +8,7 @@ import {wasMostlyFaint} from '../report/sessionFigures';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
 import {isGoodNews} from '../trends/outcome';
+import {isCounted, isMisdated} from '../trends/period';
 import {isHabit, isMended, missedDaysOf, resultOfHabit} from './habit';
 import type {Task, TaskResult} from './task';
 
@@ -23,12 +24,12 @@ const PRACTICE_DAYS = [7, 3];
 const LEAST_MISSED_DAYS = 2;
 const LEAST_MISSED_SHARE = 0.6;
 
-const isEvidence = (session: Session) => !session.leftOut && !wasMostlyFaint(session);
+const isEvidence = (session: Session) => isCounted(session) && !wasMostlyFaint(session);
 
-/** The sessions that a task rests on. A flight west can put one on tomorrow. */
+/** The sessions that a task rests on. */
 export const recentOf = (sessions: readonly Session[], today: LocalDay) =>
   sessions
-    .filter(({localDay}) => localDay >= today - LOOK_BACK_DAYS && localDay <= today + 1)
+    .filter(session => session.localDay >= today - LOOK_BACK_DAYS && !isMisdated(session, today))
     .filter(isEvidence)
     .slice(-MOST_SESSIONS);
 

@@ -1,5 +1,5 @@
 // What Live says in a rest: how the last try went, and one offer.
-import {isSameKey, type Key} from '../../practice/music/key';
+import type {Key} from '../../practice/music/key';
 import {tuningOfferOf, type TuningOffer} from '../../practice/analysis';
 import type {Steps} from '../../practice/steps';
 import type {TryResult} from '../../practice/tries';

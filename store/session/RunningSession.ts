@@ -37,7 +37,6 @@ export class RunningSession {
     this.meter = new SessionMeter(session, notes, {
       gainDb: MAKE_UP_GAIN_DB,
       onReading: reading => (this.newestReading = reading),
-      onNote: note => events.emit('note', note),
     });
     this.written = {notes: this.meter.notes, finishedCount: notes.length, noteCount: notes.length};
   }
