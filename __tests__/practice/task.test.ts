@@ -31,8 +31,7 @@ const days = (count: number, each) => Array(count).fill(each);
 const played = (plans, seed = 1) => simulateSessions(createRandom(seed), plans);
 const taskAfter = (sessions, daysLater = 1, toleranceCents = 10) =>
   finish(taskFor(sessions, {localDay: sessions.at(-1).localDay + daysLater, toleranceCents}));
-const reportOn = sessions =>
-  finish(taskReportOf(sessions.slice(0, -1), sessions.at(-1), NO_PLACES));
+const reportOn = sessions => finish(taskReportOf(sessions, NO_PLACES));
 const lineOn = sessions => taskResultSentence(reportOn(sessions), english, id => id);
 
 describe('the task', () => {
@@ -65,7 +64,10 @@ describe('the task', () => {
     ['a fault that has gone', [...days(5, sharp), ...days(2, plan())]],
     ['sessions that are left out', days(4, {...sharp, leftOut: true})],
     ['a violin at 444', days(4, plan(undefined, {pegOf: () => 16}))],
-    ['a flat A string', days(4, plan(undefined, {pegOf: midi => (stringOf(midi) === 69 ? -20 : 0)}))],
+    [
+      'a flat A string',
+      days(4, plan(undefined, {pegOf: midi => (stringOf(midi) === 69 ? -20 : 0)})),
+    ],
   ])('is none after %s', (_, plans) => {
     expect(taskAfter(played(plans))).toBeNull();
   });
@@ -109,7 +111,11 @@ describe('the next Summary', () => {
     ['Still sharp.', 'nothing changed', week[0]],
     ['Still sharp.', 'it got worse', leaning([C5, G5], 38)],
     ['Too far: now it is flat.', 'it was overdone', leaning([C5, G5], -18)],
-    ['Hardly played this time.', 'the key has only high 2nd fingers', plan(undefined, {midis: A_MAJOR})],
+    [
+      'Hardly played this time.',
+      'the key has only high 2nd fingers',
+      plan(undefined, {midis: A_MAJOR}),
+    ],
   ])('says "%s" when %s', (result, _, today) => {
     expect(lineOn(played([...week, today]))).toBe(`Task: 2nd finger on A and E. ${result}`);
   });
@@ -123,7 +129,10 @@ describe('the next Summary', () => {
   });
 
   test('does not judge the whole hand without open strings', () => {
-    const sharpHand = days(4, plan(() => 18));
+    const sharpHand = days(
+      4,
+      plan(() => 18),
+    );
     expect(lineOn(played([...sharpHand, plan(() => 18, {midis: A_FLAT_MAJOR})]))).toBe(
       'Task: the whole hand. Play the open strings too, to find out.',
     );

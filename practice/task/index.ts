@@ -4,7 +4,7 @@ import type {LocalDay} from '../calendar/localDay';
 import {habitsOf} from '../findings';
 import {midisOf} from '../findings/finding';
 import {placesOf, type Places, type WeakPlace} from '../places';
-import {wasMostlyFaint} from '../report/sessionFigures';
+import {doubtOf} from '../report/sessionFigures';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
 import {isGoodNews} from '../trends/outcome';
@@ -24,7 +24,7 @@ const PRACTICE_DAYS = [7, 3];
 const LEAST_MISSED_DAYS = 2;
 const LEAST_MISSED_SHARE = 0.6;
 
-const isEvidence = (session: Session) => isCounted(session) && !wasMostlyFaint(session);
+const isEvidence = (session: Session) => isCounted(session) && !doubtOf(session);
 
 /** The sessions that a task rests on. */
 export const recentOf = (sessions: readonly Session[], today: LocalDay) =>
@@ -70,7 +70,7 @@ function* candidatesOf(recent: readonly Session[], toleranceCents: number): Step
 }
 
 /** More playing may add a note to a finger or a place, or take one away. */
-function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
+export function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
   if (a.cents * b.cents < 0) {
     return false;
   }
@@ -124,13 +124,14 @@ export interface TaskReport {
   result: TaskResult;
 }
 
-/** The task that a session began with, and how it went. `places` are that session's. */
+/** The task that the last of these sessions began with, and how it went. `places` are that session's. */
 export function* taskReportOf(
-  earlier: readonly Session[],
-  session: Session,
+  sessions: readonly Session[],
   places: Places,
 ): Steps<TaskReport | null> {
-  const task = session.digest && isEvidence(session) && (yield* taskFor(earlier, session));
+  const earlier = [...sessions];
+  const session = earlier.pop();
+  const task = session?.digest && isEvidence(session) && (yield* taskFor(earlier, session));
   if (!task) {
     return null;
   }

@@ -18,7 +18,7 @@ function OfferMessage({box, offer}: {box: Box; offer: Offer}) {
   function onPress() {
     if (offer.kind === 'key') {
       dispatch(acceptKey(offer.key));
-    } else if (offer.kind === 'a4') {
+    } else if ('a4Hz' in offer) {
       dispatch(retuneRunning(offer.a4Hz));
     }
   }

@@ -1,11 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {pieceNamer} from '../../format/pieces';
 import {taskSentences} from '../../format/task';
 import {useWords} from '../../format/useWords';
-import {selectPieces, useAppSelector} from '../../store';
 import {useTextScale} from '../../theme';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import type {Box} from './box';
 import {fitParagraphs} from './fit';
 import {SizedText} from './FittedText';
@@ -24,14 +23,14 @@ const LINES = [
 function useTexts(): string[] {
   const words = useWords();
   const {t} = words;
-  const pieces = useAppSelector(selectPieces);
+  const nameOfPiece = usePieceNamer();
   const task = useTask(useIsFocused());
   if (!task) {
     // The greeting waits too, or it would flash up before a task.
     const greeting = task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : [];
     return [t('live.today'), ...greeting];
   }
-  const said = taskSentences(task, words, pieceNamer(pieces, words));
+  const said = taskSentences(task, words, nameOfPiece);
   return [said.heading, said.instruction, said.advice, said.evidence];
 }
 

@@ -39,7 +39,10 @@ export const Trace = memo(function PitchTrace({box, toleranceCents, judge}: Trac
       return;
     }
     const tape = feed.current();
-    const meantAs = lruMemoize((reading: PitchReading) => meantNoteOf(reading, judge), showsTheSame);
+    const meantAs = lruMemoize(
+      (reading: PitchReading) => meantNoteOf(reading, judge),
+      showsTheSame,
+    );
     return subscribeToReadings(reading => {
       let point = null;
       if (reading.kind === 'pitch') {

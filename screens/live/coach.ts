@@ -1,6 +1,7 @@
 // What Live says in a rest: how the last try went, and one offer.
 import type {Key} from '../../practice/music/key';
-import {tuningOfferOf, type TuningOffer} from '../../practice/analysis';
+import {tuningOfferOf, type Analysis, type TuningOffer} from '../../practice/analysis';
+import {ownTuningOf} from '../../practice/report/advice';
 import type {Steps} from '../../practice/steps';
 import type {TryResult} from '../../practice/tries';
 import type {Judge} from './display';
@@ -9,7 +10,11 @@ import {createTryReplay} from './tryReplay';
 /** An offer that was on the screen for less than this has not been read, and comes again. */
 const READ_AFTER_MS = 3000;
 
-export type Offer = TuningOffer | {kind: 'key'; key: Key};
+export type Offer =
+  | TuningOffer
+  /** All notes lie at an A that people tune to, but no open string says that the violin does. */
+  | {kind: 'playedA4'; a4Hz: number}
+  | {kind: 'key'; key: Key};
 
 export interface RestNews {
   lastTry: TryResult | null;
@@ -22,6 +27,18 @@ function subjectOf(offer: Offer): string {
     return `key ${offer.key.signature}`;
   }
   return offer.kind === 'string' ? `string ${offer.midi}` : offer.kind;
+}
+
+/** The most pressing first. */
+function offersOf(analysis: Analysis, {follower, key: keyInUse}: Judge): Offer[] {
+  const own = ownTuningOf(analysis);
+  const key = keyInUse ? null : follower.key();
+  const offers: (Offer | null)[] = [
+    tuningOfferOf(analysis),
+    own?.isOrdinary && own.source === 'notes' ? {kind: 'playedA4', a4Hz: own.a4Hz} : null,
+    key && {kind: 'key', key},
+  ];
+  return offers.filter(offer => offer !== null);
 }
 
 /** Lasts for one session. */
@@ -44,9 +61,7 @@ export function createCoach() {
       if (known?.judge !== judge || known.noteCount !== noteCount) {
         const analysis = yield* judge.follower.analyse();
         const lastTry = yield* lastTryOf(judge, analysis);
-        const key = judge.key ? null : judge.follower.key();
-        const offers = [tuningOfferOf(analysis) ?? [], key ? {kind: 'key' as const, key} : []];
-        known = {judge, noteCount, lastTry, offers: offers.flat()};
+        known = {judge, noteCount, lastTry, offers: offersOf(analysis, judge)};
       }
       const {lastTry, offers} = known;
       const offer = offers.find(each => !said.has(subjectOf(each))) ?? null;
@@ -58,7 +73,11 @@ export function createCoach() {
       if (showing && nowMs - showing.sinceMs >= READ_AFTER_MS) {
         read = showing;
       }
-      showing = offer && {subject: subjectOf(offer), sinceMs: nowMs, noteCount: known?.noteCount ?? 0};
+      showing = offer && {
+        subject: subjectOf(offer),
+        sinceMs: nowMs,
+        noteCount: known?.noteCount ?? 0,
+      };
     },
   };
 }

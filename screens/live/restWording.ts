@@ -10,10 +10,10 @@ export function wordOffer(offer: Offer, words: Words): {text: string; label?: st
     const key = keyName(offer.key);
     return {text: t('live.offer.key', {key}), label: t('live.offer.useKey', {key})};
   }
-  if (offer.kind === 'a4') {
+  if ('a4Hz' in offer) {
     const hz = hertz(offer.a4Hz);
     return {
-      text: t('live.offer.a4', {a: pitchName(A4_MIDI), hz}),
+      text: t(`live.offer.${offer.kind}`, {a: pitchName(A4_MIDI), hz}),
       label: t('live.offer.useA', {hz}),
     };
   }

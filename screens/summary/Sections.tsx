@@ -7,12 +7,11 @@ import type {MeantTotals} from '../../practice/analysis';
 import {doubtOf} from '../../practice/report/sessionFigures';
 import type {Session} from '../../practice/sessions/session';
 import {GoalsMet} from '../goals/GoalsMet';
-import {SinceLastTime} from '../trends/SinceLastTime';
 import {Findings} from './Findings';
-import {FixedPlaces} from './FixedPlaces';
 import {Landings} from './Landings';
 import {NotesOnViolin, Spread, WorstNotes} from './NoteSections';
 import {OpenStrings} from './OpenStrings';
+import {Progress} from './Progress';
 import {Reference} from './Reference';
 import {Score} from './Score';
 import {SessionFigures} from './SessionFigures';
@@ -44,8 +43,7 @@ export const Sections = memo(function SummarySections(props: ShowMeProps) {
     <Stack $gap={20} ref={column} collapsable={false}>
       <Stack>
         <Score session={session} analysis={analysis} />
-        {!doubtOf(session) && <SinceLastTime session={session} />}
-        {advice && !doubtOf(session) && <FixedPlaces places={advice.places.fixed} />}
+        {advice && !doubtOf(session) && <Progress session={session} places={advice.places} />}
         <GoalsMet sessionId={session.id} />
       </Stack>
       <Findings {...{session, advice, damaged}} onShow={show} />
