@@ -32,6 +32,8 @@ export interface Practiser {
   exerciseShare: number;
   mostTries: number;
   scatterCents: number;
+  /** The slowest try takes 2 to this power times as long as the quickest. */
+  tempoOctaves: number;
   habit: (note: NoteToPlay) => number;
   /** Of each note: a neighbour is played, the listener misses it, or hears its octave after it. */
   wrongChance: number;
@@ -52,6 +54,7 @@ const TIDY: Practiser = {
   exerciseShare: 0.3,
   mostTries: 6,
   scatterCents: 8,
+  tempoOctaves: 2.5,
   habit: note => note.errorCents,
   wrongChance: 0,
   missedChance: 0,
@@ -67,13 +70,16 @@ const TIDY: Practiser = {
 const GHOST_MS = 90;
 const LEAST_DRILLED_PASSAGE = 16;
 
-/** A session of passages, each played several times and at a new tempo each time. */
-export function simulatePractice(random: Random, options: Partial<Practiser> = {}) {
+/** A session in which the player plays from these passages, try by try, at a new tempo each time. */
+export function startSession(
+  random: Random,
+  passages: readonly (readonly number[])[],
+  options: Partial<Practiser> = {},
+) {
   const player = {...TIDY, ...options};
   const normal = randomNormal.source(random)();
   const whole = (least: number, most: number) => randomInt.source(random)(least, most + 1)();
   const happens = (chance: number) => random() < chance;
-  const passages = composePassages(random, player.passageCount, player.exerciseShare);
   const rounds = passages.map(() => 0);
   const notes: PractisedNote[] = [];
   let nowMs = 0;
@@ -110,8 +116,8 @@ export function simulatePractice(random: Random, options: Partial<Practiser> = {
     }
   }
 
-  function playTry(passage: number, from: number, to: number, isLooped: boolean) {
-    const noteMs = 130 * 2 ** between(random, 0, 2.5);
+  function playTry(passage: number, from = 0, to = passages[passage].length, isLooped = false) {
+    const noteMs = 130 * 2 ** between(random, 0, player.tempoOctaves);
     let resumeAt = from;
     if (happens(player.restartChance)) {
       const stopAt = whole(from + 2, to - 2);
@@ -142,10 +148,19 @@ export function simulatePractice(random: Random, options: Partial<Practiser> = {
     }
   }
 
+  return {notes, playTry, practise, rest: (restMs: number) => (nowMs += restMs)};
+}
+
+/** A session of short passages, each played several times. */
+export function simulatePractice(random: Random, options: Partial<Practiser> = {}) {
+  const {passageCount, exerciseShare, mostTries, returnChance} = {...TIDY, ...options};
+  const below = (bound: number) => randomInt.source(random)(bound)();
+  const passages = composePassages(random, passageCount, exerciseShare);
+  const {notes, practise} = startSession(random, passages, options);
   passages.forEach((_, passage) => {
-    practise(passage, whole(1, player.mostTries));
-    if (passage > 0 && happens(player.returnChance)) {
-      practise(whole(0, passage - 1), 1);
+    practise(passage, 1 + below(mostTries));
+    if (passage > 0 && random() < returnChance) {
+      practise(below(passage), 1);
     }
   });
   return {notes, passages};

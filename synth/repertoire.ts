@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import {randomInt} from 'd3-random';
 import type {Random} from './random';
 
@@ -6,17 +7,22 @@ const HARMONIC_MINOR = [0, 2, 3, 5, 7, 8, 11];
 const TONICS = [55, 57, 58, 60, 62];
 const HIGHEST_DEGREE = 18;
 
-const upTo = (count: number) => Array.from({length: count}, (_, index) => index);
 const andBack = (degrees: number[]) => [...degrees, ...degrees.slice(0, -1).reverse()];
+
+const inKey = (degrees: number[], tonic: number, scale: number[]) =>
+  degrees.map(degree => tonic + 12 * Math.floor(degree / 7) + scale[degree % 7]);
+
+const SCALE = andBack(range(15));
+const ARPEGGIO = andBack([0, 2, 4, 7, 9, 11, 14]);
 
 /** As degrees of the scale. They share runs of notes with each other, and with any tune. */
 const EXERCISES: number[][] = [
-  upTo(8),
-  andBack(upTo(8)),
-  andBack(upTo(15)),
-  andBack([0, 2, 4, 7, 9, 11, 14]),
-  [...upTo(7).flatMap(degree => [degree, degree + 2]), 7],
-  upTo(6).flatMap(degree => [degree, degree + 1, degree + 2, degree + 3]),
+  range(8),
+  andBack(range(8)),
+  SCALE,
+  ARPEGGIO,
+  [...range(7).flatMap(degree => [degree, degree + 2]), 7],
+  range(6).flatMap(degree => [degree, degree + 1, degree + 2, degree + 3]),
 ];
 
 /** Mostly steps in runs, with some thirds, leaps and repeated notes. */
@@ -55,8 +61,39 @@ export function composePassages(random: Random, count: number, exerciseShare: nu
     const degrees = isExercise
       ? EXERCISES[upToInt(EXERCISES.length)()]
       : (lastTune = tune(random, upToInt(8, 48)(), random() < 0.2 ? lastTune.slice(0, 4) : []));
-    const midis = degrees.map(degree => tonic + 12 * Math.floor(degree / 7) + scale[degree % 7]);
+    const midis = inKey(degrees, tonic, scale);
     passages.set(String(midis), midis);
   }
   return Array.from(passages.values());
+}
+
+/** Two octaves up and down. */
+export const exerciseOn = (tonic: number, kind: 'scale' | 'arpeggio', isMinor = false): number[] =>
+  inKey(kind === 'scale' ? SCALE : ARPEGGIO, tonic, isMinor ? HARMONIC_MINOR : MAJOR);
+
+/** As degrees above a chord's root. All studies draw on these, and so have bars in common. */
+const FIGURES = [
+  [0, 2, 4, 2],
+  [0, 1, 2, 3, 4, 3, 2, 1],
+  [4, 3, 2, 1],
+  [0, 2, 1, 3],
+  [0, 4, 2, 4],
+  [2, 1, 0, 1],
+];
+/** B5, under the fourth finger. */
+const HIGHEST_IN_FIRST_POSITION = 83;
+
+/** A study in first position, from tonic to tonic: one figure on changing chords, between bars of tune. */
+export function composeStudy(random: Random, tonic: number, isMinor: boolean, length: number) {
+  const upToInt = randomInt.source(random);
+  const figure = FIGURES[upToInt(FIGURES.length)()];
+  let degrees = [7];
+  while (degrees.length < length) {
+    const roots = range(upToInt(1, 4)()).map(upToInt(9));
+    degrees = tune(random, degrees.length + upToInt(8, 20)(), degrees);
+    degrees.push(...roots.flatMap(root => figure.map(degree => root + degree)));
+  }
+  return inKey([...degrees.slice(0, length - 1), 7], tonic, isMinor ? HARMONIC_MINOR : MAJOR).map(
+    midi => (midi > HIGHEST_IN_FIRST_POSITION ? midi - 12 : midi),
+  );
 }

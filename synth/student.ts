@@ -1,22 +1,13 @@
 import {randomInt, randomNormal} from 'd3-random';
-import {isOpenString} from '../practice/music/fingerboard';
 import {dateOfDay, localDayOf} from '../practice/calendar/localDay';
-import {concludeSession} from '../practice/sessions/conclude';
+import {isOpenString} from '../practice/music/fingerboard';
+import type {Repertoire} from '../practice/pieces';
+import {recogniseSession, withCurrentPieces} from '../practice/sessions/recogniseSession';
 import type {Session} from '../practice/sessions/session';
+import {finish} from '../practice/steps';
 import {playedSession} from './playedSession';
-import {G_MAJOR_MIDIS, simulateNotes, type NoteInContext} from './player';
 import {createRandom, type Random} from './random';
-
-const D_MAJOR_MIDIS = [57, 59, 61, 62, 64, 66, 67, 69, 71, 73, 74, 76, 78, 79, 81];
-const G_MINOR_MIDIS = [55, 57, 58, 60, 62, 63, 66, 67, 69, 70, 72, 74, 75, 78, 79, 81, 82, 86, 91];
-
-/** Difficulty multiplies the student's scatter. */
-const PIECES = [
-  {label: 'Scales', midis: G_MAJOR_MIDIS, difficulty: 0.85},
-  {label: 'Kreutzer 2', midis: D_MAJOR_MIDIS, difficulty: 1},
-  {label: 'Bruch, 1st movement', midis: G_MINOR_MIDIS, difficulty: 1.25},
-];
-const UNLABELLED_CHANCE = 0.06;
+import {musicOn, playThrough} from './stand';
 
 /** F♯5 is sharp and the C♯s are flat, less so with time. B4 is scattered. */
 const LEANS_CENTS: Record<number, number> = {78: 18, 73: -15, 61: -11};
@@ -30,12 +21,10 @@ const FURTHEST_CENTS = 46;
 
 const FIRST_SCATTER_CENTS = 11.5;
 const LAST_SCATTER_CENTS = 7;
+const DAY_TO_DAY_VARIATION = 0.05;
 /** Half of the gain is made in the last this many sessions, so that every range shows some. */
 const RECENT_SESSIONS = 70;
 const SESSIONS_A_DAY = [0, 1, 1, 2, 2, 3];
-const NOTES_A_SESSION = {least: 150, most: 700};
-/** Rests, page turns and thought slowdown the notes over a longer session. */
-const ACTIVE_MS_A_NOTE = 2500;
 
 /** The start of each session, oldest first. The last is today, an hour ago if the day is that old. */
 function schedule(random: Random, sessionCount: number, now: Date): Date[] {
@@ -53,7 +42,7 @@ function schedule(random: Random, sessionCount: number, now: Date): Date[] {
 }
 
 function habitsAt(skill: number, stillToCome: number) {
-  return ({midi, errorCents}: NoteInContext): number => {
+  return (midi: number, errorCents: number): number => {
     if (isOpenString(midi)) {
       return 0.3 * errorCents;
     }
@@ -73,43 +62,50 @@ interface StudentOptions {
   lastNoteCount?: number;
 }
 
-/**
- * The history of a student who practises three pieces, has a few habits and slowly improves.
- * It comes a session at a time, since the notes of thousands would not fit in memory at once.
- */
-export function* studentPractice({sessionCount, now, seed = 1, lastNoteCount}: StudentOptions) {
+/** Each session's start, the music on the stand, and its notes, which know their place in that music. */
+export function* studentNotes({sessionCount, now, seed = 1, lastNoteCount}: StudentOptions) {
   const random = createRandom(seed);
-  const anyLength = randomInt.source(random)(NOTES_A_SESSION.least, NOTES_A_SESSION.most);
   const normal = randomNormal.source(random)();
-  const slip = randomNormal.source(createRandom(-seed))(0, LANDING.slip);
 
   for (const [index, start] of schedule(random, sessionCount, now).entries()) {
     const stillToCome = sessionCount - 1 - index;
     const skill = (index / sessionCount + Math.exp(-stillToCome / RECENT_SESSIONS)) / 2;
-    const piece = PIECES[(stillToCome + 1) % PIECES.length];
     const scatterCents = FIRST_SCATTER_CENTS + skill * (LAST_SCATTER_CENTS - FIRST_SCATTER_CENTS);
-    const usualCount = anyLength();
     const tuningCents = normal();
     const habits = habitsAt(skill, stillToCome);
-    const notes = simulateNotes(random, {
-      noteCount: stillToCome === 0 ? (lastNoteCount ?? usualCount) : usualCount,
-      midis: piece.midis,
-      scatterCents: scatterCents * piece.difficulty,
-      habit: note => tuningCents + habits(note),
+    const music = musicOn(localDayOf(now) - localDayOf(start), seed);
+    const notes = playThrough(random, music, {
+      scatterCents: scatterCents * Math.exp(DAY_TO_DAY_VARIATION * normal()),
+      centsOf: (midi, errorCents) => tuningCents + habits(midi, errorCents),
+      noteCount: stillToCome === 0 ? lastNoteCount : undefined,
     });
-    const playedMs = notes[notes.length - 1].startMs + notes[notes.length - 1].durationMs;
-    const slowdown = Math.max(1, (usualCount * ACTIVE_MS_A_NOTE) / playedMs);
-    for (const note of notes) {
-      note.startMs = Math.round(note.startMs * slowdown);
-      if (note.durationMs >= LANDING.leastMs) {
-        note.landedCents = Math.round(note.cents + scatterCents * slip());
-        note.settleMs = LANDING.leastMs / 2;
-      }
+    for (const note of notes.filter(({durationMs}) => durationMs >= LANDING.leastMs)) {
+      note.landedCents = Math.round(note.cents + scatterCents * LANDING.slip * normal());
+      note.settleMs = LANDING.leastMs / 2;
     }
-    const label = stillToCome > 0 && random() < UNLABELLED_CHANCE ? '' : piece.label;
-    yield {session: concludeSession(playedSession(notes, {start, label}), notes), notes};
+    yield {start, music, notes};
   }
 }
 
-export const simulateStudent = (options: StudentOptions): Session[] =>
-  Array.from(studentPractice(options), ({session}) => session);
+/**
+ * The history of a student who mixes pieces, gets new ones, labels nothing and slowly improves.
+ * It comes a session at a time, since the notes of thousands would not fit in memory at once.
+ */
+export function* studentPractice(options: StudentOptions) {
+  let repertoire: Repertoire = [];
+  for (const {start, music, notes} of studentNotes(options)) {
+    const recognised = finish(recogniseSession(repertoire, playedSession(notes, {start}), notes));
+    repertoire = recognised.repertoire;
+    yield {session: recognised.session, notes, music, repertoire};
+  }
+}
+
+export function simulateStudent(options: StudentOptions) {
+  const played: Session[] = [];
+  let pieces: Repertoire = [];
+  for (const {session, repertoire} of studentPractice(options)) {
+    played.push(session);
+    pieces = repertoire;
+  }
+  return {sessions: played.map(session => withCurrentPieces(session, pieces)), pieces};
+}

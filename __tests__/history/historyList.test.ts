@@ -79,10 +79,9 @@ describe('sort', () => {
   });
 
   test('every order lists each session exactly once', () => {
-    const now = new Date(2027, 0, 6);
+    const {sessions} = simulateStudent({sessionCount: 20, now: new Date(2027, 0, 6)});
     fc.assert(
-      fc.property(fc.nat(30), fc.nat(), fc.constantFrom(...SORT_ORDERS), (count, seed, order) => {
-        const history = simulateStudent({sessionCount: count, now, seed});
+      fc.property(fc.subarray(sessions), fc.constantFrom(...SORT_ORDERS), (history, order) => {
         const listed = historyItems(history, order).flatMap(item => item.session?.id ?? []);
         expect(listed.sort()).toEqual(history.map(session => session.id).sort());
       }),

@@ -47,7 +47,7 @@ test('a played session has the figures that the app would have counted', () => {
 
 test('a student history is in order, ends before now and may end with a very long session', () => {
   const now = new Date(2027, 0, 6, 0, 30);
-  const sessions = simulateStudent({sessionCount: 40, now, lastNoteCount: 20_000});
+  const {sessions} = simulateStudent({sessionCount: 40, now, lastNoteCount: 20_000});
   const starts = sessions.map(session => session.startedAt);
   expect(new Set(starts).size).toBe(40);
   expect(starts).toEqual([...starts].sort());
@@ -58,7 +58,7 @@ test('a student history is in order, ends before now and may end with a very lon
 
 test('a student history falls on the same days at any time of day', () => {
   const daysAt = (hour: number) =>
-    simulateStudent({sessionCount: 10, now: new Date(2027, 0, 6, hour, 30)}).map(
+    simulateStudent({sessionCount: 10, now: new Date(2027, 0, 6, hour, 30)}).sessions.map(
       session => session.localDay,
     );
   expect(daysAt(0)).toEqual(daysAt(23));

@@ -8,8 +8,8 @@ import {NO_SUMS, scatterOf, withSteps, type Sums} from './scatter';
 const FALSE_ALARM_SHARE = 0.008;
 /** In the playings that missed. A teacher would let less pass. */
 const LEAST_MISS_CENTS = 14;
-/** What is nearer to the neighbour every time may well be meant as the neighbour. */
-const MOST_MISS_CENTS = 50;
+/** What is this far off every time may be the neighbour, well meant and nearly in tune. */
+const MOST_MISS_CENTS = 65;
 /** A shift that falls short takes the notes in that position with it. */
 const LONGEST_RUN = 24;
 /** A run ends before so many notes in a row that add nothing to it. */
