@@ -2,8 +2,7 @@ import {weekStartOf, type LocalDay} from '../calendar/localDay';
 import {firstDayOf, RANGES, type Range} from '../history/range';
 import type {Piece} from '../pieces/piece';
 import type {Session} from '../sessions/session';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import {isCounted, isMisdated, narrowedTo, periodOf, type Filter, type Period} from './period';
 import {progressOfPieces, type PieceProgress} from './pieceProgress';
 import {scoredSeriesOf, type Series} from './series';
@@ -42,7 +41,7 @@ function* weeksOf(
   const firstMonday = range === 'all' ? -Infinity : weekStartOf(firstDayOf(range, today));
   const activeMs = new Map<LocalDay, number>();
   let [first, last] = [Infinity, weekStartOf(today)];
-  yield* inBatches(history, whole => {
+  yield* eachInSteps(history, whole => {
     const isEarlier = whole.localDay < firstMonday;
     const session = !(isEarlier && first === firstMonday) && narrowedTo(pieceId, whole);
     if (session && isCounted(session) && !isMisdated(session, today)) {

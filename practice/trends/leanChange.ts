@@ -2,8 +2,7 @@ import type {Estimate} from '../analysis/types';
 import {clamp} from '../statistics/clamp';
 import {meanCents, spreadCents, sumTotals} from '../statistics/noteTotals';
 import {TOTALS_DEPENDENCE} from '../statistics/significance';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import {courseOf, type Move} from './course';
 import {LEAN} from './course/measures';
 import {NOTICEABLE_SHARE, outcomeOf, type Outcome} from './outcome';
@@ -37,7 +36,7 @@ export function* followedPlayingsOf(playings: readonly Playing[]): Steps<Playing
   const days = practiceDaysOf(playings);
   const step = Math.max(1, Math.ceil((days.length - first - last) / between));
   const followed: Playing[] = [];
-  yield* inBatches(days, (day, place) => {
+  yield* eachInSteps(days, (day, place) => {
     const isFollowed = place < first || place >= days.length - last || place % step === 0;
     return isFollowed && followed.push(...during(playings, day, day));
   });

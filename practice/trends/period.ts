@@ -4,8 +4,7 @@ import {firstDayOf, type Range} from '../history/range';
 import type {Piece, PlayedPiece} from '../pieces/piece';
 import type {Session} from '../sessions/session';
 import {meanAbsCents} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 
 /** What has not been played for longer than this says nothing about the present. */
 export const RECENT_DAYS = 14;
@@ -70,7 +69,7 @@ export function narrowedTo(pieceId: string | null, session: Session): Session | 
 function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
   const dated: Dated[] = [];
   const perDay = new Map<LocalDay, number>();
-  yield* inBatches(sessions, session => {
+  yield* eachInSteps(sessions, session => {
     const earlier = perDay.get(session.localDay) ?? 0;
     perDay.set(session.localDay, earlier + 1);
     let place = dated.length;
@@ -79,7 +78,7 @@ function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
     }
     dated.splice(place, 0, {session, time: earlier + 0.5});
   });
-  yield* inBatches(dated, each => {
+  yield* eachInSteps(dated, each => {
     const day = each.session.localDay;
     each.time = day + each.time / (perDay.get(day) ?? 1);
   });
@@ -99,7 +98,7 @@ export function* periodOf(
 ): Steps<Period> {
   const firstDay = firstDayOf(filter.range, filter.today);
   const sessions: Session[] = [];
-  yield* inBatches(history, session => {
+  yield* eachInSteps(history, session => {
     const isNeeded = session.localDay >= firstDay - LOOK_BACK_DAYS;
     return (
       isNeeded && isCounted(session) && !isMisdated(session, filter.today) && sessions.push(session)
@@ -110,7 +109,7 @@ export function* periodOf(
   const exercises = new Set(pieces.filter(({kind}) => kind !== 'music').map(({id}) => id));
   const known = new Map<string, {day: LocalDay; daysKnown: number}>();
   const days = new Set<LocalDay>();
-  yield* inBatches(yield* onCalendar(sessions), ({session: whole, time}) => {
+  yield* eachInSteps(yield* onCalendar(sessions), ({session: whole, time}) => {
     const day = whole.localDay;
     days.add(day);
     const session = narrowedTo(filter.pieceId, whole);

@@ -1,7 +1,6 @@
 import {sum} from 'd3-array';
 import {accuracyPercent, sumTotals} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import {daysOf, endsOf, type Days, type Playing} from './period';
 
 export interface PieceProgress extends Days {
@@ -32,7 +31,7 @@ function progressOf(playings: readonly Playing[]): PieceProgress {
 /** How each piece went: the last played first, and among those of one day the most played. */
 export function* progressOfPieces(playings: readonly Playing[]): Steps<PieceProgress[]> {
   const byPiece = new Map<string, Playing[]>();
-  yield* inBatches(playings, playing => {
+  yield* eachInSteps(playings, playing => {
     const {pieceId} = playing.piece;
     return byPiece.get(pieceId)?.push(playing) ?? byPiece.set(pieceId, [playing]);
   });

@@ -1,6 +1,5 @@
 import {sumTotals, type Totals} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import type {PieceDay} from './course/observations';
 import type {Dated} from './period';
 
@@ -15,7 +14,7 @@ export interface TrendPoint extends Dated {
 /** By their ids. Sessions of one day share that day's form, so they are merged. */
 export function* runsOf(points: readonly TrendPoint[]): Steps<Map<string, PieceDay[]>> {
   const runs = new Map<string, PieceDay[]>();
-  yield* inBatches(points, ({runId, session: {localDay: day}, daysKnown, totals}) => {
+  yield* eachInSteps(points, ({runId, session: {localDay: day}, daysKnown, totals}) => {
     const run = runs.get(runId) ?? [];
     const last = run[run.length - 1];
     if (last?.day === day) {

@@ -2,8 +2,7 @@ import {groups} from 'd3-array';
 import {accuracyPercent} from '../statistics/noteTotals';
 import type {Session} from '../sessions/session';
 import type {Temperament} from '../music/temperament';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import type {Dated} from './period';
 import {smooth, type CountedSample, type Sample} from './smoothing';
 
@@ -72,7 +71,7 @@ export function* scoredSeriesOf(dated: readonly Dated[], measure: ScoredMeasure)
   const points: SeriesPoint[] = [];
   const changes: SettingChange[] = [];
   const unbroken: SeriesPoint[][] = [];
-  yield* inBatches(dated, ({session, time}, index) => {
+  yield* eachInSteps(dated, ({session, time}, index) => {
     const {noteCount: count, inTuneCount, meanAbsCents} = session;
     const value = measure === 'accuracy' ? accuracyPercent(inTuneCount, count) : meanAbsCents;
     const point = {session, time, count, value};
@@ -104,7 +103,7 @@ export function* meantSeriesOf(
   marks: Sample[],
 ): Steps<Series> {
   const points: SeriesPoint[] = [];
-  yield* inBatches(ofPieces, ({session, time, count, value}) => {
+  yield* eachInSteps(ofPieces, ({session, time, count, value}) => {
     const last = points[points.length - 1];
     if (last?.session === session) {
       last.count += count;

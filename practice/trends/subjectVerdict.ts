@@ -1,7 +1,6 @@
 import type {Subject} from '../analysis/digest';
 import {meanCents} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import {followedPlayingsOf, leanChangeOf, type Lean} from './leanChange';
 import type {Outcome} from './outcome';
 import type {Dated, Period} from './period';
@@ -18,7 +17,7 @@ function* leanSeriesOf<Each extends Dated>(
   leans: readonly Lean[],
 ): Steps<Series> {
   const points: SeriesPoint[] = [];
-  yield* inBatches(dated, each => {
+  yield* eachInSteps(dated, each => {
     const {session, time} = each;
     const totals = totalsOf(each);
     return totals && points.push({session, time, count: totals.count, value: meanCents(totals)});

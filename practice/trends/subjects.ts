@@ -2,8 +2,7 @@ import type {Subject} from '../analysis/digest';
 import type {MeantTotals} from '../analysis/types';
 import {fingerOf} from '../music/fingerboard';
 import {addTotals, NO_TOTALS, type Totals} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import type {Playing} from './period';
 import type {TrendPoint} from './runs';
 
@@ -82,7 +81,7 @@ export function* pointsOf(
       );
     }
   }
-  yield* inBatches(playings, addPoints, PLAYINGS_A_BATCH);
+  yield* eachInSteps(playings, addPoints, PLAYINGS_A_BATCH);
   return subjects.map(subject => points.get(subjectKey(subject)) ?? []);
 }
 

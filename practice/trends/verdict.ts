@@ -1,8 +1,7 @@
 import {sum} from 'd3-array';
 import type {LocalDay} from '../calendar/localDay';
 import {meanAbsCents} from '../statistics/noteTotals';
-import type {Steps} from '../steps';
-import {inBatches} from './batches';
+import {eachInSteps, type Steps} from '../steps';
 import {courseOf, type Course} from './course';
 import {DISTANCE} from './course/measures';
 import {during, RECENT_DAYS, type Playing} from './period';
@@ -50,7 +49,7 @@ function kindOf({moves, isHeld, rulesOut}: Course): VerdictKind {
 /** The stopped notes. Those counted from the strings are never compared with those counted from the hand. */
 export function* stoppedPointsOf(playings: readonly Playing[]): Steps<TrendPoint[]> {
   const points: TrendPoint[] = [];
-  yield* inBatches(playings, ({session, time, daysKnown, piece: {pieceId, figures}}) => {
+  yield* eachInSteps(playings, ({session, time, daysKnown, piece: {pieceId, figures}}) => {
     const totals = figures.fromStrings ?? figures.fromHand;
     const runId = figures.fromStrings ? pieceId : `${pieceId} from the hand`;
     return totals.count > 0 && points.push({session, time, daysKnown, runId, totals});
@@ -82,7 +81,7 @@ export function* verdictOf(points: readonly TrendPoint[]): Steps<Verdict> {
     sum(latest, ({totals}) => totals.count);
 
   const adjusted: SeriesPoint[] = [];
-  yield* inBatches(points, ({session, time, runId, daysKnown, totals}) => {
+  yield* eachInSteps(points, ({session, time, runId, daysKnown, totals}) => {
     const level = levels.get(runId);
     if (level !== undefined) {
       const factor = Math.exp(latestLevel - level - course.newnessAfter(daysKnown));

@@ -2,7 +2,7 @@ import {range, sum} from 'd3-array';
 import type {Steps} from '../../steps';
 import {columnsOf, MOST_KNOTS, type Design} from './design';
 import type {Gram} from './Gram';
-import type {CentsMeasure} from './measures';
+import type {CentsMeasure, Pace} from './measures';
 
 /** Level until one knot, then rising evenly by 1 until a later one, then level again. */
 export interface Ramp {
@@ -27,11 +27,20 @@ const FAMILIES = [
 /** Three ramps are slow to search, so they are tried only if the second gained this log likelihood. */
 const GAIN_FOR_A_THIRD = 3;
 
-/** One account of the days. */
+/** What may move the values with no change in the player. */
+interface Nuisance {
+  spellFactor: number;
+  pace: Pace;
+}
+
+/** One possible course, fitted to the days. */
 export interface Candidate {
   ramps: readonly Ramp[];
+  /** How far each ramp moves the value. */
   sizes: number[];
-  spellFactor: number;
+  /** Of the last size. */
+  standardError: number;
+  nuisance: Nuisance;
   logLikelihood: number;
   probability: number;
 }
@@ -57,7 +66,7 @@ export const sizeOf = (gram: Gram, ramp: Ramp, value: number, priorVariance: num
 /** Sweeps out the days' form and the newness of pieces. */
 export function withoutNuisance(
   design: Design,
-  spellFactor: number,
+  {spellFactor, pace}: Nuisance,
   {newnessVariance}: CentsMeasure,
 ): Gram {
   const columns = columnsOf(design.knotDays.length);
@@ -65,8 +74,7 @@ export function withoutNuisance(
   design.formVariances.forEach((variance, slot) =>
     gram.sweepColumn(columns.firstForm + slot, spellFactor * variance),
   );
-  gram.sweepColumn(columns.quick, newnessVariance.quick);
-  gram.sweepColumn(columns.slow, newnessVariance.slow);
+  gram.sweepColumn(columns[pace], newnessVariance);
   return gram;
 }
 
@@ -83,13 +91,13 @@ const bestFitOf = (some: readonly Candidate[]) =>
 /** Every course, with its prior probability. */
 function* coursesOf(
   design: Design,
-  spellFactor: number,
+  nuisance: Nuisance,
   measure: CentsMeasure,
 ): Steps<Candidate[]> {
   const {moveVariance} = measure;
   const last = design.knotDays.length - 1;
   const {value} = columnsOf(last + 1);
-  const start = withoutNuisance(design, spellFactor, measure).copy(value + 1);
+  const start = withoutNuisance(design, nuisance, measure).copy(value + 1);
 
   /** `gram` has the earlier ramps swept out, so the last one costs a few products. */
   function fit(gram: Gram, earlier: readonly Ramp[], ramp: Ramp): Candidate {
@@ -100,12 +108,11 @@ function* coursesOf(
       one => moveVariance * (withColumn(gram, one, value) - size * withRamp(gram, one, ramp)),
     );
     sizes.push(size);
-    const logLikelihood = logLikelihoodOf(
-      design,
-      gram.at(value, value) - size * withValue,
-      gram.logDeterminant + Math.log1p(information * moveVariance),
-    );
-    return {ramps: earlier.concat(ramp), sizes, spellFactor, logLikelihood, probability: 0};
+    const squares = Math.max(0, gram.at(value, value) - size * withValue);
+    const logLikelihood = logLikelihoodOf(design, squares, gram.logDeterminant + Math.log1p(information * moveVariance));
+    const noiseScale = (design.noiseFreedom + squares) / (design.noiseFreedom + design.degreesOfFreedom);
+    const standardError = Math.sqrt(noiseScale / (information + 1 / moveVariance));
+    return {ramps: earlier.concat(ramp), sizes, standardError, nuisance, logLikelihood, probability: 0};
   }
   function* extend(gram: Gram, earlier: Ramp[], length: number, into: Candidate[]): Steps<void> {
     for (let from = earlier[earlier.length - 1]?.to ?? 0; from < last; from++) {
@@ -123,7 +130,7 @@ function* coursesOf(
 
   const logLikelihood = logLikelihoodOf(design, start.at(value, value), start.logDeterminant);
   let courses: Candidate[] = [
-    {ramps: [], sizes: [], spellFactor, logLikelihood, probability: PRIOR.level},
+    {ramps: [], sizes: [], standardError: 0, nuisance, logLikelihood, probability: PRIOR.level},
     {...fit(start, [], {from: 0, to: last}), probability: PRIOR.line},
   ];
   for (let length = 1; length <= FAMILIES.length; length++) {
@@ -139,13 +146,15 @@ function* coursesOf(
   return courses;
 }
 
-/** Every course, with and without spells, and its posterior probability (Bayesian model averaging). */
+/** Every course, under every nuisance, and its posterior probability (Bayesian model averaging). */
 export function* candidatesOf(design: Design, measure: CentsMeasure): Steps<Candidate[]> {
   let all: Candidate[] = [];
-  for (const {prior, spellFactor} of SPELLS) {
-    const courses = yield* coursesOf(design, spellFactor, measure);
-    courses.forEach(each => (each.probability *= prior));
-    all = all.concat(courses);
+  for (const {prior: ofSpells, spellFactor} of SPELLS) {
+    for (const {prior: ofPace, pace} of measure.paces) {
+      const courses = yield* coursesOf(design, {spellFactor, pace}, measure);
+      courses.forEach(each => (each.probability *= ofSpells * ofPace));
+      all = all.concat(courses);
+    }
   }
   const best = bestFitOf(all);
   all.forEach(each => (each.probability *= Math.exp(each.logLikelihood - best)));

@@ -1,11 +1,15 @@
+// The regression behind a course:
+//
+//     a piece on a day = intercept + the piece's level + its newness + the day's form + the course
+//
+// The days are pooled round a few knots, between which the course is straight.
 import {range} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import type {LocalDay} from '../../calendar/localDay';
 import {clamp} from '../../statistics/clamp';
-import type {Steps} from '../../steps';
-import {inBatches} from '../batches';
+import {eachInSteps, type Steps} from '../../steps';
 import {Gram} from './Gram';
-import type {CentsMeasure} from './measures';
+import type {CentsMeasure, Pace} from './measures';
 import {observationsOf, type Observation, type Run} from './observations';
 
 /** The course may bend at so many days, so ten years cost no more to search than two weeks. */
@@ -16,7 +20,7 @@ const LAST_GAPS_DAYS = [5, 8, 16, 32];
 const NEWNESS_HALF_LIFE = {quick: 2, slow: 7};
 
 /** How much of what a new piece adds is left. */
-export const newnessOf = (daysKnown: number, pace: 'quick' | 'slow'): number =>
+export const newnessOf = (daysKnown: number, pace: Pace): number =>
   2 ** (-daysKnown / NEWNESS_HALF_LIFE[pace]);
 
 /** Places among the days of practice. Idle days take no room, so a break is a step and no slope. */
@@ -39,12 +43,13 @@ export const columnsOf = (knotCount: number) => ({
   slow: knotCount + 2,
   level: knotCount + 3,
   ownNewness: knotCount + 4,
-  firstForm: knotCount + 5,
-  count: 2 * knotCount + 5,
+  intercept: knotCount + 5,
+  firstForm: knotCount + 6,
+  count: 2 * knotCount + 6,
 });
 
 export interface Design {
-  /** With each piece's level swept out. */
+  /** With the intercept and each piece's level swept out. */
   gram: Gram;
   knotDays: LocalDay[];
   /** Where each day of practice lies, counted in knots. */
@@ -52,15 +57,15 @@ export interface Design {
   /** Of each slot's form, if days are independent. */
   formVariances: number[];
   degreesOfFreedom: number;
-  /** What the estimate of the noise is worth beside them. It draws on the days within slots too. */
+  /** How firmly the variances are believed, in degrees of freedom. More days make them surer. */
   noiseFreedom: number;
   pieces: Observation[][];
 }
 
 /** New pieces differ in what they add, by this share of its variance. */
-const OWN_NEWNESS_SHARE = 0.15;
+const OWN_NEWNESS_SHARE = 0.1;
 
-const NOISE = {daysForOne: 7, least: 2, most: 12};
+const NOISE_FREEDOM = {daysForOne: 7, least: 2, most: 12};
 
 /** A piece's weighted sums in each slot in which it was played. */
 function* cellsOf(
@@ -69,7 +74,7 @@ function* cellsOf(
   formVariance: number,
 ) {
   const cells: Record<'weight' | 'position' | 'value' | 'quick' | 'slow', number>[] = [];
-  yield* inBatches(piece, ({day, daysKnown, value, variance}) => {
+  yield* eachInSteps(piece, ({day, daysKnown, value, variance}) => {
     const position = positions.get(day) ?? 0;
     const weight = 1 / (variance + formVariance);
     const cell = (cells[Math.round(position)] ??= {
@@ -100,7 +105,7 @@ export function* designOf(
   const positionAt = scaleLinear(knots, range(knots.length));
   const positions = new Map<LocalDay, number>();
   const slots = knots.map(() => ({dayCount: 0, sumOfPositions: 0}));
-  yield* inBatches(days, (day, place) => {
+  yield* eachInSteps(days, (day, place) => {
     const position = positionAt(place);
     positions.set(day, position);
     slots[Math.round(position)].dayCount += 1;
@@ -122,24 +127,25 @@ export function* designOf(
       row[columns.value] = sums.value / weight;
       row[columns.quick] = row[columns.ownNewness] = sums.quick / weight;
       row[columns.slow] = sums.slow / weight;
-      row[columns.level] = row[columns.firstForm + slot] = 1;
+      row[columns.intercept] = row[columns.level] = row[columns.firstForm + slot] = 1;
       // The part of the variance that the whole slot shares has its own column.
       gram.addRow(row, 1 / (1 / weight - formVariance / dayCount));
       degreesOfFreedom += 1;
     });
     gram.sweepColumn(columns.level, measure.pieceVariance);
-    gram.sweepColumn(columns.ownNewness, OWN_NEWNESS_SHARE * measure.newnessVariance.quick);
+    gram.sweepColumn(columns.ownNewness, OWN_NEWNESS_SHARE * measure.newnessVariance);
     gram.clearColumn(columns.level);
     gram.clearColumn(columns.ownNewness);
     degreesOfFreedom -= 1;
   }
+  gram.sweepColumn(columns.intercept, measure.interceptVariance);
   return {
     gram,
     knotDays: knots.map(place => days[place]),
     positions,
     formVariances: slots.map(({dayCount}) => formVariance / dayCount),
     degreesOfFreedom,
-    noiseFreedom: clamp(days.length / NOISE.daysForOne, NOISE.least, NOISE.most),
+    noiseFreedom: clamp(days.length / NOISE_FREEDOM.daysForOne, NOISE_FREEDOM.least, NOISE_FREEDOM.most),
     pieces,
   };
 }

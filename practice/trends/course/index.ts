@@ -1,8 +1,8 @@
 import {greatest, sum} from 'd3-array';
+import {normal} from 'jstat';
 import type {LocalDay} from '../../calendar/localDay';
 import {clamp} from '../../statistics/clamp';
-import type {Steps} from '../../steps';
-import {inBatches} from '../batches';
+import {eachInSteps, type Steps} from '../../steps';
 import {MIN_PRACTICE_DAYS} from '../period';
 import {
   candidatesOf,
@@ -63,18 +63,16 @@ function legsOf({ramps, sizes}: Pick<Candidate, 'ramps' | 'sizes'>, leastMove: n
 /** Once a course is chosen, its sizes are fitted with a prior so many times wider, which shrinks nothing. */
 const UNSHRUNK = 1e4;
 
-function* fitOf(design: Design, {ramps, spellFactor}: Candidate, measure: CentsMeasure) {
+function* fitOf(design: Design, {ramps, nuisance}: Candidate, measure: CentsMeasure) {
   const columns = columnsOf(design.knotDays.length);
   const variance = UNSHRUNK * measure.moveVariance;
   const gram = ramps.reduce(
     (rest, ramp) => withoutRamp(rest, ramp, variance),
-    withoutNuisance(design, spellFactor, measure),
+    withoutNuisance(design, nuisance, measure),
   );
   const sizes = ramps.map(ramp => sizeOf(gram, ramp, columns.value, variance));
-  const quick = measure.newnessVariance.quick * gram.at(columns.quick, columns.value);
-  const slow = measure.newnessVariance.slow * gram.at(columns.slow, columns.value);
-  const newnessAfter = (daysKnown: number) =>
-    quick * newnessOf(daysKnown, 'quick') + slow * newnessOf(daysKnown, 'slow');
+  const newness = measure.newnessVariance * gram.at(columns[nuisance.pace], columns.value);
+  const newnessAfter = (daysKnown: number) => newness * newnessOf(daysKnown, nuisance.pace);
   const valueAt = (position: number) =>
     ramps.reduce(
       (total, {from, to}, place) =>
@@ -85,14 +83,14 @@ function* fitOf(design: Design, {ramps, spellFactor}: Candidate, measure: CentsM
   const levels: number[] = [];
   for (const piece of design.pieces) {
     let [total, weight] = [0, 0];
-    yield* inBatches(piece, ({day, daysKnown, value, variance: own}) => {
+    yield* eachInSteps(piece, ({day, daysKnown, value, variance: own}) => {
       total += (value - valueAt(design.positions.get(day) ?? 0) - newnessAfter(daysKnown)) / own;
       weight += 1 / own;
     });
     levels.push(total / weight);
   }
   const line = design.knotDays.map((day, knot) => ({day, value: valueAt(knot)}));
-  return {sizes, line, levels, newnessAfter};
+  return {line, levels, newnessAfter};
 }
 
 const FEW_DAYS = 4;
@@ -102,13 +100,13 @@ const RULED_OUT_PROBABILITY = 0.15;
 /** The thousands of candidates below this add up to next to nothing. */
 const NEGLIGIBLE_PROBABILITY = 1e-6;
 
-/** Takes each piece's days. Null if too few days hold music that was played on another day too. */
+/** Takes each piece's days. Null if they are too few. */
 export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Course | null> {
-  const [played, linked] = [new Set<LocalDay>(), new Set<LocalDay>()];
+  const played = new Set<LocalDay>();
   for (const run of runs) {
-    yield* inBatches(run, ({day}) => played.add(day) && run.length > 1 && linked.add(day));
+    yield* eachInSteps(run, ({day}) => played.add(day));
   }
-  if (linked.size < MIN_PRACTICE_DAYS) {
+  if (played.size < MIN_PRACTICE_DAYS) {
     return null;
   }
   // A typed array sorts by value. On Hermes it can be built from an array, but not an iterator.
@@ -133,7 +131,7 @@ export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Co
   const heldDays = Math.max(MIN_PRACTICE_DAYS, days.length / 6, Math.min(21, days.length / 3));
   const heldFrom = days[Math.floor(days.length - 1 - heldDays)];
   // A handful of days often line up by chance, and then look less noisy than they are.
-  const doubt = (1 - measure.leastProbability) * (1 - (FEW_DAYS / linked.size) ** 2);
+  const doubt = (1 - measure.leastProbability) * (1 - (FEW_DAYS / days.length) ** 2);
   const hasMoved = [-1, 1].some(side =>
     decide(legs => side * legs[legs.length - 1]?.size > 0, 1 - doubt, all),
   );
@@ -158,8 +156,12 @@ export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Co
     rulesOut(least) {
       // Without the level course, whose prior alone would rule out much.
       const moving = all.filter(({candidate}) => candidate.ramps.length > 0);
-      const large = moving.filter(({legs}) => legs.some(({size}) => Math.abs(size) >= least));
-      return probabilityOf(large) <= RULED_OUT_PROBABILITY * probabilityOf(moving);
+      const ofLarge = sum(moving, ({candidate: {probability, sizes, standardError}}) => {
+        const size = Math.abs(sizes[sizes.length - 1]);
+        return probability * (normal.cdf(size, least, standardError) + normal.cdf(-size, least, standardError));
+      });
+      globalThis.dbg = [ofLarge / probabilityOf(moving)];
+      return ofLarge <= RULED_OUT_PROBABILITY * probabilityOf(moving);
     },
     line,
     levels,

@@ -1,6 +1,9 @@
 import {meanAbsCents, meanCents, type Totals} from '../../statistics/noteTotals';
 import {LEAST_MOVE_CENTS} from '../outcome';
 
+/** Some players know a new piece in days, and others take weeks. */
+export type Pace = 'quick' | 'slow';
+
 /** A way to turn some notes into one value, and how far that value moves with no change in the player. */
 export interface CentsMeasure {
   valueOf: (totals: Totals, samplingVariance: number) => number;
@@ -9,10 +12,14 @@ export interface CentsMeasure {
   typicalNoteVariance: number;
   /** No player is taken to vary less from day to day, however alike a few days look. */
   leastDayVariance: number;
+  /** Of the level that all pieces share. It is so wide that the days alone decide it. */
+  interceptVariance: number;
   /** Between one piece and another. */
   pieceVariance: number;
-  /** Of what a new piece adds on its first day: the part that goes in days, and the part that takes weeks. */
-  newnessVariance: {quick: number; slow: number};
+  /** Of what a new piece adds on its first day. */
+  newnessVariance: number;
+  /** The paces at which that may fade, each with its prior probability. */
+  paces: {pace: Pace; prior: number}[];
   /** Of a change in the player, if there is one. */
   moveVariance: number;
   /** A smaller change is no news, however many sessions prove it. */
@@ -33,9 +40,11 @@ export const DISTANCE: CentsMeasure = {
     (totals.sumSquaredCents - totals.sumAbsCents ** 2 / totals.count) / audibleCents(totals) ** 2,
   typicalNoteVariance: Math.PI / 2 - 1,
   leastDayVariance: 0.03 ** 2,
+  interceptVariance: 10 ** 2,
   // So wide that two pieces are compared only through the days that link them.
   pieceVariance: 3 ** 2,
-  newnessVariance: {quick: 0.2 ** 2, slow: 0.15 ** 2},
+  newnessVariance: 0.25 ** 2,
+  paces: [{pace: 'quick', prior: 0.6}, {pace: 'slow', prior: 0.4}],
   moveVariance: 0.35 ** 2,
   // Four or five points of accuracy.
   leastMove: 0.1,
@@ -49,9 +58,11 @@ export const LEAN: CentsMeasure = {
   squaresOf: totals => totals.sumSquaredCents - totals.sumCents ** 2 / totals.count,
   typicalNoteVariance: 8 ** 2,
   leastDayVariance: 1.5 ** 2,
+  interceptVariance: 100 ** 2,
   // A lean goes with the player from piece to piece, but each key and fingering adds its own.
   pieceVariance: 3.5 ** 2,
-  newnessVariance: {quick: 2 ** 2, slow: 0},
+  newnessVariance: 2 ** 2,
+  paces: [{pace: 'quick', prior: 1}],
   moveVariance: 12 ** 2,
   leastMove: LEAST_MOVE_CENTS,
   // Some thirty notes, fingers and leaps are tested at once.

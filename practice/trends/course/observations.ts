@@ -2,8 +2,7 @@ import {median, pairs, sort} from 'd3-array';
 import type {LocalDay} from '../../calendar/localDay';
 import {clamp} from '../../statistics/clamp';
 import type {Totals} from '../../statistics/noteTotals';
-import type {Steps} from '../../steps';
-import {inBatches} from '../batches';
+import {eachInSteps, type Steps} from '../../steps';
 import {noteVarianceOf, type CentsMeasure} from './measures';
 
 /** All that one day holds of one piece. */
@@ -120,8 +119,8 @@ export function* observationsOf(
   for (const run of runs) {
     const piece: Observation[] = [];
     const values = new Float64Array(run.length);
-    yield* inBatches(run, (day, place) => (values[place] = (piece[place] = observe(day)).value));
-    yield* inBatches(piece, (each, place) => {
+    yield* eachInSteps(run, (day, place) => (values[place] = (piece[place] = observe(day)).value));
+    yield* eachInSteps(piece, (each, place) => {
       const usual = run.length < WINDOW ? each.value : medianAround(values, place);
       const expected = each.variance + ownVariance + formVariance;
       const excess = (each.value - usual) ** 2 / (OUTLIER_DEVIATIONS ** 2 * expected);
