@@ -86,19 +86,21 @@ function Item({finding, isFirst, pieceNameOf, onShow}: ItemProps) {
       {(isFirst || isOpen) && (
         <View>
           <Detail>{advice}</Detail>
-          {onShow && finding.kind === 'place' && (
-            <Link aria-label={`${t('charts.show')}: ${subject}`} onPress={() => onShow(finding)}>
-              <Compact $tone="accent">{t('charts.show')}</Compact>
-              <Icon glyph="chevron-right" sizeDp={20} tone="accent" />
-            </Link>
-          )}
+          {onShow &&
+            finding.kind === 'place' &&
+            (finding.sessionId || finding.spans.length > 0) && (
+              <Link aria-label={`${t('charts.show')}: ${subject}`} onPress={() => onShow(finding)}>
+                <Compact $tone="accent">{t('charts.show')}</Compact>
+                <Icon glyph="chevron-right" sizeDp={20} tone="accent" />
+              </Link>
+            )}
         </View>
       )}
     </Stack>
   );
 }
 
-interface FindingListProps extends Pick<ItemProps, 'onShow'> {
+interface FindingListProps extends Pick<ItemProps, 'onShow' | 'pieceNameOf'> {
   findings: readonly Finding[];
 }
 

@@ -19,12 +19,22 @@ const PLACES = [
   {finger: 4, semitones: 6, name: 'low4'},
 ] as const;
 
-const placeOf = ({finger, notes}: FingerFault) =>
+const placeOf = ({finger, notes}: {finger: Finger | null; notes: readonly {midi: number}[]}) =>
   PLACES.find(
     place =>
       place.finger === finger &&
       notes.every(({midi}) => midi - stoppedStringOf(midi) === place.semitones),
   )?.name;
+
+/** "low 2nd finger" where all its notes tell that, and otherwise "2nd finger". */
+export function fingerInWords(
+  finger: Finger,
+  midis: readonly number[],
+  {t, fingerName}: Words,
+): string {
+  const place = placeOf({finger, notes: midis.map(midi => ({midi}))});
+  return place ? t(`findings.fingerPlace.${place}`) : fingerName(finger);
+}
 
 function remedyByHand(fault: FingerFault, {t, fingerName}: Words): string | null {
   const place = placeOf(fault);
@@ -80,8 +90,11 @@ export function fingerWords(fault: FingerFault, names: string[], cents: string, 
       instruction: t(`findings.note.${side}Task`, {note}),
     };
   }
-  const place = placeOf(fault);
-  const finger = place ? t(`findings.fingerPlace.${place}`) : fingerName(fault.finger);
+  const finger = fingerInWords(
+    fault.finger,
+    fault.notes.map(({midi}) => midi),
+    words,
+  );
   const strings = list([...new Set(fault.notes.map(({midi}) => pitchName(stoppedStringOf(midi))))]);
   return {
     subject: finger,

@@ -5,14 +5,15 @@ import type {NoteReport} from '../practice/trends/noteReport';
 import {daysOf} from '../practice/trends/period';
 import {findingSentences} from './findings';
 import {pieceNamer} from './pieces';
+import {fixedPlaceSentence} from './places';
 import {
+  changeInWords,
   leansInWords,
-  outcomeInWords,
   percentsInWords,
   pieceDaysInWords,
   practiceInWords,
   subjectInWords,
-  trendVerdictInWords,
+  verdictInWords,
 } from './trends';
 import type {Words} from './words';
 
@@ -48,12 +49,21 @@ function pieceLines({pieces, today}: Trends, nameOf: PieceName, words: Words) {
   return number > 0 ? [...lines, words.t('trends.share.otherPieces', {number})] : lines;
 }
 
+export const fixedPlaceLines = (
+  {fixedPlaces}: NoteReport,
+  nameOf: PieceName,
+  words: Words,
+): string[] =>
+  fixedPlaces.map(place =>
+    fixedPlaceSentence(place, words, words.noteName, nameOf(place.pieceId ?? '')),
+  );
+
 function changeLines({changes, landings, rows, toleranceCents}: NoteReport, words: Words) {
   const lines = changes.map(change =>
     words.t('trends.share.change', {
       subject: subjectInWords(change.subject, rows, words, words.bothSpellings),
       cents: leansInWords(change, toleranceCents, words),
-      outcome: outcomeInWords(change.outcome, change.now.cents, words),
+      outcome: changeInWords(change, words),
     }),
   );
   const shares = landings && percentsInWords(landings.map(landedPercent), words);
@@ -69,16 +79,17 @@ export function periodTextOf(
 ): string {
   const {t} = words;
   const nameOf = pieceNamer(pieces, words);
-  const {title, sentence} = trendVerdictInWords(trends.verdict, trends.today, words);
+  const {title, sentence} = verdictInWords(trends.verdict, trends.today, words);
   const adviceLines = report.advice.map(finding => {
-    const {observation, advice} = findingSentences(finding, words);
+    const {observation, advice} = findingSentences(finding, words, words.bothSpellings, nameOf);
     return `${observation} ${advice}`;
   });
+  const fixedPlaces = fixedPlaceLines(report, nameOf, words);
   return [
     headingLines(trends, nameOf, words),
     [title, sentence],
     listOf(t('summary.findings.title'), adviceLines),
-    listOf(t('trends.changed.title'), changeLines(report, words)),
+    listOf(t('trends.changed.title'), [...fixedPlaces, ...changeLines(report, words)]),
     listOf(t('trends.share.pieces'), pieceLines(trends, nameOf, words)),
     [t('trends.share.key')],
   ]

@@ -6,8 +6,11 @@ import {isGoodNews, OUTCOMES, type Outcome} from '../practice/trends/outcome';
 import {MIN_PRACTICE_DAYS, practiceDaysOf, type Dated, type Days} from '../practice/trends/period';
 import type {PieceProgress} from '../practice/trends/pieceProgress';
 import type {Measure} from '../practice/trends/series';
+import {isSigned} from '../practice/trends/subjects';
 import type {SubjectVerdict} from '../practice/trends/subjectVerdict';
 import {staleSince} from '../practice/trends/verdict';
+import type {SubjectChange} from '../practice/trends/whatChanged';
+import {fingerInWords} from './fingers';
 import type {Words} from './words';
 
 /** Within this many days of today, a date is clear without its year. */
@@ -37,11 +40,12 @@ export const centsFigure = (cents: number, measure: Measure, words: Words): stri
 
 const inTurn = (figures: readonly string[]) => figures.join(' → ');
 
-type Leans = {before: Estimate; now: Estimate};
+type Leans = {subject: Subject; before: Estimate; now: Estimate};
 
 /** "−18" and "−3", each rounded to the side of the tolerance that it lies on. */
-export function leanFigures({before, now}: Leans, toleranceCents: number, {signed}: Words) {
-  const [from, to] = [before, now].map(({cents}) => signed(wholeCents(cents, toleranceCents)));
+export function leanFigures({subject, before, now}: Leans, toleranceCents: number, words: Words) {
+  const figureOf = isSigned(subject) ? words.signed : words.number;
+  const [from, to] = [before, now].map(({cents}) => figureOf(wholeCents(cents, toleranceCents)));
   return {from, to};
 }
 
@@ -62,9 +66,12 @@ export const pieceDaysInWords = (piece: PieceProgress, today: LocalDay, words: W
     ? words.t('trends.pieces.since', {day: dayInWords(piece.firstDay, words)})
     : daysInWords(piece, words);
 
+const capitalised = (text: string, {language}: Words) =>
+  text.replace(/^./, first => first.toLocaleUpperCase(language));
+
 export type NameOf = Words['spokenNote'];
 
-/** "C♯5", "1st finger" or "Leap B5–D6", spelled as in these rows. */
+/** "C♯5", "Low 2nd finger" or "Leap B5–D6", spelled as in these rows. */
 export function subjectInWords(
   subject: Subject,
   rows: readonly MeantTotals[],
@@ -76,19 +83,35 @@ export function subjectInWords(
     case 'note':
       return name(subject.midi);
     case 'finger':
-      return words.fingerName(subject.finger);
+      return capitalised(fingerInWords(subject.finger, subject.midis, words), words);
     case 'leap':
       return words.t('trends.subject.leap', {from: name(subject.fromMidi), to: name(subject.midi)});
     case 'hand':
       return words.t('trends.subject.hand');
+    case 'landing': {
+      if (typeof subject.on === 'string') {
+        return words.t(`trends.landing.${subject.on}`);
+      }
+      const [note, from] = subject.on.map(name).reverse();
+      return from
+        ? words.t('trends.landing.move', {note, from})
+        : words.t('trends.landing.note', {note});
+    }
   }
 }
 
-/** "fixed", "still flat" */
-export const outcomeInWords = (outcome: Outcome, nowCents: number, {t}: Words): string =>
-  isGoodNews(outcome)
-    ? t(`trends.outcome.${outcome}`)
+/** "fixed", "still flat". `nowCents` is null for what is off to no one side. */
+function outcomeInWords(outcome: Outcome, nowCents: number | null, {t}: Words): string {
+  if (isGoodNews(outcome)) {
+    return t(`trends.outcome.${outcome}`);
+  }
+  return nowCents === null
+    ? t('trends.outcome.stillOff')
     : t(`trends.outcome.${outcome}.${nowCents > 0 ? 'sharp' : 'flat'}`);
+}
+
+export const changeInWords = ({subject, outcome, now}: SubjectChange, words: Words): string =>
+  outcomeInWords(outcome, isSigned(subject) ? now.cents : null, words);
 
 const isOutcome = (kind: SubjectVerdict['kind']): kind is Outcome =>
   OUTCOMES.some(outcome => outcome === kind);
@@ -109,7 +132,7 @@ function sentenceOf({kind, series}: SubjectVerdict, words: Words): string {
   }
   const [before, now] = series.marks.slice(-2);
   if (isOutcome(kind)) {
-    const [from, to] = [before, now].map(({value}) => centsFigure(value, 'lean', words));
+    const [from, to] = [before, now].map(({value}) => centsFigure(value, series.measure, words));
     return t('trends.verdict.lean', {from, to});
   }
   const steps = Math.round((100 * Math.abs(now.value / before.value - 1)) / PERCENT_STEP);
@@ -120,12 +143,13 @@ function sentenceOf({kind, series}: SubjectVerdict, words: Words): string {
 }
 
 /** "Improving", dated if it no longer speaks of the present, and one sentence that says how much. */
-export function trendVerdictInWords(verdict: SubjectVerdict, today: LocalDay, words: Words) {
-  const {t, language} = words;
+export function verdictInWords(verdict: SubjectVerdict, today: LocalDay, words: Words) {
+  const {t} = words;
   const {kind, series} = verdict;
   const name = isOutcome(kind)
-    ? outcomeInWords(kind, series.marks[1].value, words).replace(/^./, first =>
-        first.toLocaleUpperCase(language),
+    ? capitalised(
+        outcomeInWords(kind, series.measure === 'lean' ? series.marks[1].value : null, words),
+        words,
       )
     : t(`trends.verdict.${kind}`);
   const lastDay = staleSince(series, today);

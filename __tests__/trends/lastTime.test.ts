@@ -67,6 +67,19 @@ describe('what was named last time', () => {
     expect(gainsOf(played([cSharp(-30), cSharp(-15)]))).toEqual([[note, 'better']]);
   });
 
+  test('a low 2nd finger is not fixed by a day of high ones', () => {
+    const lowSeconds = [58, 65, 72, 79];
+    const inF = cents =>
+      leaning(Object.fromEntries(lowSeconds.map(midi => [midi, cents])), {
+        midis: [55, 57, 58, 60, 62, 64, 65, 67, 69, 70, 72, 74, 76, 77, 79, 81],
+      });
+    const inA = leaning({}, {midis: [57, 59, 61, 62, 64, 66, 68, 69, 71, 73, 74, 76, 78, 80, 81]});
+    expect(gainsOf(played([inF(20), inF(0)]))).toEqual([
+      [{kind: 'finger', finger: 2, midis: lowSeconds}, 'fixed'],
+    ]);
+    expect(gainsOf(played([inF(20), inA]))).toEqual([]);
+  });
+
   test('is followed up when its piece is next played', () => {
     const other = cSharp(0, {piece: 'Bruch', featured: {midi: C_SHARP_5, times: 0}});
     expect(gainsOf(played([cSharp(-18), other, cSharp(0)]))).toEqual([[note, 'fixed']]);
@@ -82,7 +95,9 @@ describe('what was named last time', () => {
 });
 
 describe('a hand that lies 18 cents sharp', () => {
-  const sharp = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, 18])));
+  const sharp = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, 18])), {
+    dayToDayVariation: 0,
+  });
   const allStopped = {...sharp, habit: note => note.errorCents + 18};
 
   test('is fixed when it comes down', () => {

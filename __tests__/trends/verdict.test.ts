@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {trendVerdictInWords} from '../../format/trends';
+import {verdictInWords} from '../../format/trends';
 import {pythagoreanCents} from '../../practice/music/temperament';
 import {drawSessions, verdictOver} from '../../synth/progress';
 import {pupilPlans} from '../../synth/pupils';
@@ -52,13 +52,13 @@ test.each([
 
 test('the sentence says how much closer, and since when', () => {
   const verdict = verdictFor(30, day => ({cents: 12 * 0.75 ** (day / 29)}));
-  expect(trendVerdictInWords(verdict, 29, english)).toEqual({
+  expect(verdictInWords(verdict, 29, english)).toEqual({
     title: 'Improving',
     sentence: expect.stringMatching(
       /^On the same music, your notes are 25.% closer than on 1 Jan 1970/,
     ),
   });
-  expect(trendVerdictInWords(verdict, 75, english).title).toBe('Improving (up to 30 Jan 1970)');
+  expect(verdictInWords(verdict, 75, english).title).toBe('Improving (up to 30 Jan 1970)');
 });
 
 test('the chart shows every session at the level of the latest music', () => {

@@ -1,5 +1,5 @@
 import {findingSentences} from '../../format/findings';
-import {subjectInWords, trendVerdictInWords} from '../../format/trends';
+import {subjectInWords, verdictInWords} from '../../format/trends';
 import {finish} from '../../practice/steps';
 import {landedPercent} from '../../practice/trends/landingTrend';
 import {noteReportOf} from '../../practice/trends/noteReport';
@@ -25,7 +25,7 @@ const adviceOf = ({advice}) =>
 function saidOfCSharp(plans) {
   const trends = trendsOver(played(plans));
   const verdict = finish(verdictOfSubject(trends, {kind: 'note', midi: C_SHARP_5}, 10));
-  const {title} = trendVerdictInWords(verdict, trends.today, english);
+  const {title} = verdictInWords(verdict, trends.today, english);
   return [title, ...verdict.series.marks.map(({value}) => Math.round(value))];
 }
 const exactly = cents => leaning({[C_SHARP_5]: cents}, {scatterCents: 0, noteCount: 120});

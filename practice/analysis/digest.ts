@@ -4,20 +4,29 @@ import {FINGERS, type Finger} from '../music/fingerboard';
 import {midiSchema} from '../goals/goal';
 import {isSpellingOf, keySchema, type Key} from '../music/key';
 import type {Totals} from '../statistics/noteTotals';
-import type {LeapTotals} from './leaps';
 import type {Estimate, MeantTotals} from './types';
 
 /** Raise it when the analysis changes, and stored sessions are read again. */
 export const DIGEST_VERSION = 3;
 
+export interface LandingSubject {
+  kind: 'landing';
+  /** All notes, those after a leap, or the MIDI numbers of one note or of one move. */
+  on: 'all' | 'leaps' | number[];
+  side: 'flat' | 'sharp' | 'either';
+}
+
 /** What a finding asked the player to work on. */
 export type Subject =
   | {kind: 'note'; midi: number}
-  | {kind: 'finger'; finger: Finger}
+  | {kind: 'finger'; finger: Finger; midis: number[]}
   | {kind: 'leap'; fromMidi: number; midi: number}
-  | {kind: 'hand'};
+  | {kind: 'hand'}
+  | LandingSubject;
 
-export type Term = Extract<Subject, {kind: 'note' | 'finger'}> & Estimate;
+export interface Term extends Estimate {
+  midi: number;
+}
 
 export interface LandingCounts {
   landed: number;
@@ -25,25 +34,32 @@ export interface LandingCounts {
   stayedOff: number;
 }
 
+/** Where some notes came down. */
+export type LandedSums = [
+  count: number,
+  slidCount: number,
+  sumCents: number,
+  sumAbsCents: number,
+  sumSquaredCents: number,
+];
+
 /** What is stored of an analysis, so that Trends and comparisons load no notes. */
 export interface Digest {
   version: number;
   key: Key | null;
-  /** What `rows` and `leaps` are counted from: the violin's tuning, from the session's A, or 0. */
+  /** What `rows` are counted from: the violin's tuning, from the session's A, or 0. */
   referenceCents: number;
-  /** The fingered notes against the violin's tuning. */
-  fingered: Totals;
   /** The hand's centre, from the open strings. Null if the two could not be told apart. */
   hand: Estimate | null;
-  /** Where each finger and each stopped note lay, from the hand's centre. */
+  /** Where each stopped note lay, from the hand's centre. */
   terms: Term[];
   /** As the Summary's table shows them. */
   rows: MeantTotals[];
   inFirstPosition: boolean;
-  /** The most played ones. */
-  leaps: LeapTotals[];
   /** Null if no note was measured for it. */
   landings: LandingCounts | null;
+  /** By a `LandingSubject`'s `on`, as text. */
+  landedSums: Partial<Record<string, LandedSums>>;
   named: Subject[];
 }
 
@@ -55,34 +71,19 @@ const packTotals = (totals: Totals) => [
   totals.sumSquaredCents,
 ];
 
-/** A row is three numbers and its totals, and a leap two. */
+/** A row is three numbers and its totals. */
 const ROW_LENGTH = 8;
-const LEAP_LENGTH = 7;
 const UNSPELLED = 99;
 
 export const packDigest = (digest: Digest) => ({
   ...digest,
-  fingered: packTotals(digest.fingered),
-  terms: digest.terms.flatMap(term => [
-    term.kind === 'finger' ? term.finger : term.midi,
-    term.cents,
-    term.standardError,
-  ]),
+  terms: digest.terms.flatMap(term => [term.midi, term.cents, term.standardError]),
   rows: digest.rows.flatMap(row => [
     row.midi,
     row.spelled ?? UNSPELLED,
     row.unsureCount,
     ...packTotals(row),
   ]),
-  leaps: digest.leaps.flatMap(leap => [leap.fromMidi, leap.midi, ...packTotals(leap)]),
-});
-
-const totalsAt = (flat: number[], at: number): Totals => ({
-  count: flat[at],
-  inTuneCount: flat[at + 1],
-  sumCents: flat[at + 2],
-  sumAbsCents: flat[at + 3],
-  sumSquaredCents: flat[at + 4],
 });
 
 // Written out field by field, since a spread is slow and a long history holds 100,000 rows.
@@ -97,19 +98,11 @@ const rowAt = (flat: number[], at: number): MeantTotals => ({
   sumSquaredCents: flat[at + 7],
 });
 
-const leapAt = (flat: number[], at: number): LeapTotals => ({
-  fromMidi: flat[at],
-  midi: flat[at + 1],
-  ...totalsAt(flat, at + 2),
+const termAt = (flat: number[], at: number): Term => ({
+  midi: flat[at],
+  cents: flat[at + 1],
+  standardError: flat[at + 2],
 });
-
-function termAt(flat: number[], at: number): Term {
-  const finger = FINGERS.find(one => one === flat[at]);
-  const [cents, standardError] = [flat[at + 1], flat[at + 2]];
-  return finger
-    ? {kind: 'finger', finger, cents, standardError}
-    : {kind: 'note', midi: flat[at], cents, standardError};
-}
 
 const numbersSchema = (inGroupsOf: number) =>
   v.custom<number[]>(
@@ -146,29 +139,36 @@ export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   version: v.number(),
   key: v.nullable(keySchema),
   referenceCents: v.pipe(v.number(), v.finite()),
-  fingered: v.pipe(
-    numbersSchema(1),
-    v.length(5),
-    v.transform(flat => totalsAt(flat, 0)),
-  ),
   hand: v.nullable(v.object(ESTIMATE)),
-  terms: listSchema(3, termAt, term => term.kind === 'finger' || isNote(term.midi)),
+  terms: listSchema(3, termAt, term => isNote(term.midi)),
   rows: listSchema(ROW_LENGTH, rowAt, isPossibleRow),
   inFirstPosition: v.boolean(),
-  leaps: listSchema(
-    LEAP_LENGTH,
-    leapAt,
-    leap => isNote(leap.fromMidi) && isNote(leap.midi) && leap.count > 0,
-  ),
   landings: v.nullable(
     v.object({landed: countSchema, corrected: countSchema, stayedOff: countSchema}),
+  ),
+  landedSums: v.custom<Digest['landedSums']>(
+    byGroup =>
+      typeof byGroup === 'object' &&
+      byGroup !== null &&
+      Object.values(byGroup).every(
+        sums => Array.isArray(sums) && sums.length === 5 && sums.every(Number.isFinite),
+      ),
   ),
   named: v.array(
     v.variant('kind', [
       v.object({kind: v.literal('note'), midi: midiSchema}),
-      v.object({kind: v.literal('finger'), finger: v.picklist(FINGERS)}),
+      v.object({
+        kind: v.literal('finger'),
+        finger: v.picklist(FINGERS),
+        midis: v.array(midiSchema),
+      }),
       v.object({kind: v.literal('leap'), fromMidi: midiSchema, midi: midiSchema}),
       v.object({kind: v.literal('hand')}),
+      v.object({
+        kind: v.literal('landing'),
+        on: v.union([v.picklist(['all', 'leaps']), v.pipe(v.array(midiSchema), v.nonEmpty())]),
+        side: v.picklist(['flat', 'sharp', 'either']),
+      }),
     ]),
   ),
 });

@@ -1,4 +1,4 @@
-import {groups, sum} from 'd3-array';
+import {sum} from 'd3-array';
 import {toTenths} from '../../pitch';
 import {stoppedStringOf} from '../music/fingerboard';
 import type {Estimate} from '../statistics/RobustFit';
@@ -36,9 +36,6 @@ export function termsOf({fit}: Analysis): Pick<Digest, 'hand' | 'terms'> {
         (hand?.cents ?? 0) -
         style.strength * note.pureFifthsCents,
     }));
-  const ofFingers = groups(notes, note => note.finger).flatMap(([finger, own]): Term[] =>
-    finger === null ? [] : [{kind: 'finger', finger, ...rounded(pooled(own))}],
-  );
-  const ofNotes = notes.map((note): Term => ({kind: 'note', midi: note.midi, ...rounded(note)}));
-  return {hand: hand && rounded(hand), terms: [...ofFingers, ...ofNotes]};
+  const terms = notes.map((note): Term => ({midi: note.midi, ...rounded(note)}));
+  return {hand: hand && rounded(hand), terms};
 }

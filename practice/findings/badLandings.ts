@@ -1,5 +1,6 @@
-import {least, median, sum} from 'd3-array';
+import {least, median, sort, sum} from 'd3-array';
 import {hypgeom} from 'jstat';
+import type {Digest, LandedSums, LandingSubject} from '../analysis/digest';
 import {endedCentsOf, landingOf} from '../analysis/landings';
 import {intervalTo, LEAP_SEMITONES} from '../analysis/leaps';
 import type {MeantNote, Analysis} from '../analysis/types';
@@ -143,4 +144,46 @@ export function badLandingsOf(analysis: Analysis): BadLanding[] {
     hitsIn(all) >= Math.max(LEAST_HITS.all, LEAST_SHARE * all.length) &&
     hitsIn(rest) >= WIDESPREAD_SHARE * rest.length;
   return isEverywhere ? [findingOf({scope: {scope: 'all'}, arrivals: all})] : findings;
+}
+
+export function landedOn(group: Scope): LandingSubject['on'] {
+  if (group.scope !== 'note') {
+    return group.scope;
+  }
+  return group.from ? [group.from.midi, group.midi] : [group.midi];
+}
+
+const MOST_GROUPS_STORED = 32;
+
+/**
+ * What lets a bad landing be followed up without the notes. It is kept for the groups that were
+ * `named`, and for the most played others, among which a move counts by its width.
+ */
+export function landedSumsOf(
+  analysis: Analysis,
+  named: readonly BadLanding[],
+): Digest['landedSums'] {
+  const all = arrivalsOf(analysis);
+  const groups: Group[] =
+    all.length > 0 ? [{scope: {scope: 'all'}, arrivals: all}, ...groupsOf(all)] : [];
+  const keyOf = (scope: Scope) => String(landedOn(scope));
+  const namedKeys = named.map(keyOf);
+  const widthOf = (scope: Scope) =>
+    scope.scope === 'note' && scope.from ? Math.abs(scope.midi - scope.from.midi) : 1;
+  const sumsOf = (arrivals: Arrival[]): LandedSums => [
+    arrivals.length,
+    hitsIn(arrivals),
+    Math.round(sum(arrivals, ({landedCents}) => landedCents)),
+    Math.round(sum(arrivals, ({landedCents}) => Math.abs(landedCents))),
+    Math.round(sum(arrivals, ({landedCents}) => landedCents ** 2)),
+  ];
+  return Object.fromEntries(
+    sort(
+      groups,
+      ({scope}) => !namedKeys.includes(keyOf(scope)),
+      ({scope, arrivals}) => -arrivals.length * widthOf(scope),
+    )
+      .slice(0, MOST_GROUPS_STORED)
+      .map(({scope, arrivals}) => [keyOf(scope), sumsOf(arrivals)]),
+  );
 }

@@ -2,7 +2,7 @@ import type {Finger} from '../music/fingerboard';
 import type {Spelled} from '../music/key';
 import type {Subject} from '../analysis/digest';
 import type {WeakPlace} from '../places/place';
-import type {BadLanding} from './badLandings';
+import {landedOn, type BadLanding} from './badLandings';
 
 export interface SpelledNote {
   midi: number;
@@ -124,13 +124,15 @@ export function subjectsOf(finding: Finding): Subject[] {
     case 'handPosition':
       return [{kind: 'hand'}];
     case 'finger':
-      return [{kind: 'finger', finger: finding.finger}];
+      return [{kind: 'finger', finger: finding.finger, midis: midisOf(finding)}];
     case 'place':
       return [
         finding.from
           ? {kind: 'leap', fromMidi: finding.from.midi, midi: finding.midi}
           : {kind: 'note', midi: finding.midi},
       ];
+    case 'landing':
+      return [{kind: 'landing', on: landedOn(finding), side: finding.side}];
     case 'biasedNote':
       return [{kind: 'note', midi: finding.midi}];
     default:

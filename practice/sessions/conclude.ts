@@ -6,7 +6,7 @@ import {finish, type Steps} from '../steps';
 import {termsOf} from '../analysis/storedTerms';
 import {recounted, type Session} from './session';
 import {DIGEST_VERSION, type Digest} from '../analysis/digest';
-import {leapsOf} from '../analysis/leaps';
+import {landedSumsOf} from '../findings/badLandings';
 import {analyseSession} from '../analysis/analyseSession';
 import type {Analysis} from '../analysis/types';
 
@@ -15,12 +15,14 @@ function digestOf(analysis: Analysis, findings: Finding[]): Digest {
     version: DIGEST_VERSION,
     key: analysis.key,
     referenceCents: toHundredths(analysis.referenceCents),
-    fingered: analysis.fingered,
     ...termsOf(analysis),
     rows: analysis.rows,
     inFirstPosition: analysis.inFirstPosition,
-    leaps: leapsOf(analysis.notes, analysis.conditions.toleranceCents),
     landings: landingsOf(analysis),
+    landedSums: landedSumsOf(
+      analysis,
+      findings.filter(finding => finding.kind === 'landing'),
+    ),
     named: findings.flatMap(subjectsOf),
   };
 }

@@ -7,7 +7,7 @@ import {midisOf, subjectsOf, type Finding} from '../findings/finding';
 import {tableOf} from '../findings/shownTable';
 import type {Session} from '../sessions/session';
 import {isGoodNews, NOTICEABLE_SHARE, outcomeOf} from '../trends/outcome';
-import {subjectKey} from '../trends/subjects';
+import {overlap} from '../trends/subjects';
 import type {Habit, TaskResult} from './task';
 
 export const isHabit = (finding: Finding): finding is Habit =>
@@ -22,9 +22,7 @@ const widened = ({cents, standardError}: Estimate, byCents: number): Estimate =>
 });
 
 const termsOf = (midis: readonly number[], digest: Digest | null) =>
-  (digest?.terms ?? []).flatMap(term =>
-    term.kind === 'note' && midis.includes(term.midi) ? term : [],
-  );
+  (digest?.terms ?? []).flatMap(term => (midis.includes(term.midi) ? term : []));
 
 /**
  * Where these notes lay in a session, or with no notes the whole hand. It is counted from the open
@@ -57,11 +55,10 @@ export const missedDaysOf = (habit: Habit, sessions: readonly Session[], toleran
 /** What the rest of the Summary shows of a habit, which the task's line must not contradict. */
 function shownOf(habit: Habit, digest: Digest, toleranceCents: number) {
   const midis = midisOf(habit);
-  const keys = [...subjectsOf(habit).map(subjectKey), ...midis];
   const table = tableOf(digest.rows, toleranceCents);
   const rows = digest.rows.filter(row => midis.length === 0 || midis.includes(row.midi));
   return {
-    isAdvised: digest.named.some(subject => keys.includes(subjectKey(subject))),
+    isAdvised: digest.named.some(subject => subjectsOf(habit).some(own => overlap(own, subject))),
     /** The share of its notes that the table has off to the side of `cents`. */
     shareOff: (cents: number) => mean(rows, row => Number(table.agrees(row.midi, cents))) ?? 0,
   };

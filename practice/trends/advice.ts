@@ -1,74 +1,150 @@
 import {sort} from 'd3-array';
-import type {MeantTotals} from '../analysis';
+import type {MeantTotals, Subject} from '../analysis';
+import {pooled} from '../analysis/storedTerms';
 import {habitsOf, subjectsOf, type Finding} from '../findings';
+import {fingerOf} from '../music/fingerboard';
+import type {WeakPlace} from '../places';
+import {sumTotals} from '../statistics/noteTotals';
 import type {Steps} from '../steps';
-import {estimateOf} from './followUp';
+import {dailyLeans} from './followUp';
+import {landedTotalsIn} from './landingChanges';
 import {isGoodNews} from './outcome';
-import {during, firstRecentDay, practiceDaysOf, type Period} from './period';
+import {during, firstRecentDay, isInFirstPosition, practiceDaysOf, type Period} from './period';
 import {isFixed, speaksFor, type SubjectChange} from './whatChanged';
+
+/** What the period has shown so far. */
+interface Evidence {
+  rows: readonly MeantTotals[];
+  changes: readonly SubjectChange[];
+  toleranceCents: number;
+}
+
+/** Bad news of What changed as a finding, which has a remedy. */
+export function findingOfChange(
+  {subject, outcome, now}: SubjectChange,
+  {dated, pieceId}: Period,
+  {rows, toleranceCents}: Evidence,
+): Finding | null {
+  if (isGoodNews(outcome)) {
+    return null;
+  }
+  const {cents, count} = now;
+  const facts = {cents, count, cost: count * cents ** 2};
+  const lately = during(dated, now.firstDay, now.lastDay);
+  const sessions = lately.map(({session}) => session);
+  const inFirstPosition = isInFirstPosition(lately);
+  const noteOf = (midi: number) => ({
+    midi,
+    spelled: rows.find(row => row.midi === midi)?.spelled ?? null,
+  });
+
+  switch (subject.kind) {
+    case 'hand':
+      return {kind: 'handPosition', inFirstPosition, ...facts};
+    case 'finger':
+      return {
+        kind: 'finger',
+        finger: subject.finger,
+        notes: subject.midis.map(noteOf),
+        touches: null,
+        ...facts,
+      };
+    case 'note': {
+      const note = noteOf(subject.midi);
+      const finger = inFirstPosition ? fingerOf(note.midi, note.spelled) : null;
+      return {kind: 'biasedNote', ...note, finger, touches: null, ...facts};
+    }
+    case 'leap': {
+      const days = dailyLeans(subject, sessions);
+      const missed = days.filter(day => Math.sign(cents) * day.cents > toleranceCents);
+      return {
+        kind: 'place',
+        ...noteOf(subject.midi),
+        from: noteOf(subject.fromMidi),
+        midis: [subject.midi],
+        ...{...facts, over: 'days', count: days.length, missCount: missed.length, daysRunning: 0},
+        ...{isShift: false, lastWasInTune: false, pieceId, sessionId: null, spans: []},
+      };
+    }
+    case 'landing': {
+      const {on, side} = subject;
+      const {inTuneCount} = sumTotals(
+        sessions.flatMap(session => landedTotalsIn(session, subject) ?? []),
+      );
+      const landing = {
+        side,
+        missCents: Math.abs(cents),
+        hits: count - inTuneCount,
+        count,
+        cost: facts.cost,
+        atMs: [],
+      };
+      if (typeof on === 'string') {
+        return {kind: 'landing', scope: on, ...landing};
+      }
+      const [note, from = null] = on.map(noteOf).reverse();
+      return {kind: 'landing', scope: 'note', ...note, from, ...landing};
+    }
+  }
+}
 
 /** One day's form is no habit. */
 const LEAST_DAYS = 3;
 /** A lean has faded when the last days show less than this share of it. */
 const FADED_SHARE = 0.5;
 
-/** A lean that What changed names, as a finding. */
-function findingOf({subject, midis, now}: SubjectChange, rows: readonly MeantTotals[]): Finding[] {
-  const {cents, count} = now;
-  const facts = {cents, count, cost: count * cents ** 2, touches: null};
-  const noteOf = (midi: number) => ({
-    midi,
-    spelled: rows.find(row => row.midi === midi)?.spelled ?? null,
-  });
-  switch (subject.kind) {
-    case 'hand':
-      return [{kind: 'handPosition', inFirstPosition: false, ...facts}];
-    case 'finger':
-      return midis.length > 0 ? [{...subject, notes: midis.map(noteOf), ...facts}] : [];
-    case 'note':
-      return [{kind: 'biasedNote', finger: null, ...noteOf(subject.midi), ...facts}];
-    case 'leap':
-      return [];
-  }
-}
-
-/**
- * Advice is about the present. It rests on the latest days, since the last thing got better, and
- * leaves out what is fixed or has faded. A lean that is too new to show in those days is added.
- */
-export function* adviceOf(
-  {dated}: Period,
-  rows: readonly MeantTotals[],
-  changes: readonly SubjectChange[],
-  toleranceCents: number,
-): Steps<Finding[]> {
+/** The habits of the latest days, since the last thing got better, but for those that are fixed or have faded. */
+function presentHabitsOf({dated}: Period, {changes, toleranceCents}: Evidence): Finding[] {
   const days = practiceDaysOf(dated);
   const sessionsFrom = (day: number) => during(dated, day).map(({session}) => session);
   const [lastDaysFrom] = days.slice(-LEAST_DAYS);
   const gainDays = changes.filter(({outcome}) => isGoodNews(outcome)).map(({now}) => now.firstDay);
   const recent = sessionsFrom(Math.min(lastDaysFrom, Math.max(firstRecentDay(days), ...gainDays)));
-  yield;
 
-  const isOver = (finding: Finding) =>
-    subjectsOf(finding).some(subject => {
-      const late = estimateOf(subject, sessionsFrom(lastDaysFrom));
-      const hasFaded = late && 'cents' in finding && late.cents / finding.cents < FADED_SHARE;
-      const isOfOtherMusic = 'midi' in subject && !rows.some(({midi}) => midi === subject.midi);
-      return hasFaded || isOfOtherMusic || isFixed(changes, subject);
-    });
-  const habits = habitsOf(
+  function hasFaded(finding: Finding, subject: Subject) {
+    const late = dailyLeans(subject, sessionsFrom(lastDaysFrom));
+    return (
+      'cents' in finding && late.length > 0 && pooled(late).cents / finding.cents < FADED_SHARE
+    );
+  }
+  return habitsOf(
     recent.flatMap(({digest}) => digest ?? []),
     toleranceCents,
-  ).filter(finding => !isOver(finding));
+  ).filter(
+    habit =>
+      !subjectsOf(habit).some(subject => hasFaded(habit, subject) || isFixed(changes, subject)),
+  );
+}
 
-  const isAdvised = (change: SubjectChange) =>
-    habits.some(
-      habit =>
-        subjectsOf(habit).some(subject => speaksFor(change, subject)) ||
-        ('notes' in habit && habit.notes.some(({midi}) => change.midis.includes(midi))),
+/** Nobody works on more at once. */
+const MOST_ADVISED = 3;
+
+/** The worst place and the worst habit first. Whatever is new or worse is always advised on. */
+export function* adviceOver(
+  period: Period,
+  evidence: Evidence,
+  places: readonly WeakPlace[],
+): Steps<Finding[]> {
+  // Habits are stored for a whole session, so one piece goes by its own changes.
+  const habits = period.pieceId === null ? presentHabitsOf(period, evidence) : [];
+  yield;
+  const advice = [
+    ...places.slice(0, 1),
+    ...habits.slice(0, 1),
+    ...places.slice(1),
+    ...habits.slice(1),
+  ].slice(0, MOST_ADVISED);
+  const isOld = ({outcome}: SubjectChange) => outcome === 'persists';
+  for (const change of sort(evidence.changes, isOld, ({now}) => -now.count * now.cents ** 2)) {
+    const isAdvised = advice.some(
+      given =>
+        (given.kind !== 'place' || change.subject.kind === 'leap') &&
+        subjectsOf(given).some(subject => speaksFor(change, subject)),
     );
-  const lately = changes
-    .filter(change => ['new', 'worse'].includes(change.outcome) && !isAdvised(change))
-    .flatMap(change => findingOf(change, rows));
-  return [...habits, ...sort(lately, finding => -finding.cost)];
+    const finding = findingOfChange(change, period, evidence);
+    if (finding && !isAdvised && (!isOld(change) || advice.length < MOST_ADVISED)) {
+      advice.push(finding);
+    }
+  }
+  return advice;
 }

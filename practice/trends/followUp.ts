@@ -1,11 +1,13 @@
-import {sum} from 'd3-array';
+import {groups, mean, variance} from 'd3-array';
 import type {Subject} from '../analysis/digest';
+import {pooled} from '../analysis/storedTerms';
 import type {Estimate} from '../analysis/types';
 import type {Session} from '../sessions/session';
-import {meanCents, sumTotals} from '../statistics/noteTotals';
+import {meanCents, sumTotals, type Totals} from '../statistics/noteTotals';
 import {LEAN, noteVarianceOf} from './course/measures';
+import {landedTotalsIn} from './landingChanges';
 import {outcomeOf, type Outcome} from './outcome';
-import {subjectKey} from './subjects';
+import {isSigned, midisOf, overlap} from './subjects';
 
 export interface FollowUp {
   outcome: Outcome | null;
@@ -13,69 +15,106 @@ export interface FollowUp {
   now: Estimate;
 }
 
-const LEAST_LEAPS = 3;
+const LEAST_NOTES = 3;
 
-/** Where a subject lay in one session: the hand from the strings, and all else from the hand. */
-function termOf(subject: Subject, {digest, pieces}: Session): Estimate | null {
-  if (subject.kind === 'hand') {
-    return digest?.hand ?? null;
+const widened = ({cents, standardError}: Estimate, byVariance: number): Estimate => ({
+  cents,
+  standardError: Math.sqrt(standardError ** 2 + byVariance),
+});
+
+function meanOf(totals: Totals | undefined): Estimate | null {
+  if (!totals || totals.count < LEAST_NOTES) {
+    return null;
   }
-  if (subject.kind !== 'leap') {
-    return digest?.terms.find(term => subjectKey(term) === subjectKey(subject)) ?? null;
+  const standardError = Math.sqrt(noteVarianceOf([totals], LEAN) / totals.count);
+  return {cents: meanCents(totals), standardError};
+}
+
+const noteTermsOf = (subject: Subject, {digest}: Session) =>
+  (digest?.terms ?? []).filter(term => midisOf(subject).includes(term.midi));
+
+function fromHandIn(subject: Subject, session: Session): Estimate | null {
+  if (subject.kind === 'leap') {
+    const leaps = (session.pieces ?? []).flatMap(({figures}) => figures.leaps);
+    return meanOf(sumTotals(leaps.filter(leap => overlap({kind: 'leap', ...leap}, subject))));
   }
-  const leaps = (pieces ?? [])
-    .flatMap(({figures}) => figures.leaps)
-    .filter(({fromMidi, midi}) => fromMidi === subject.fromMidi && midi === subject.midi);
-  const totals = sumTotals(leaps);
-  const standardError = Math.sqrt(noteVarianceOf(leaps, LEAN) / totals.count);
-  return totals.count < LEAST_LEAPS ? null : {cents: meanCents(totals), standardError};
+  const terms = noteTermsOf(subject, session);
+  return terms.length > 0 ? pooled(terms) : null;
 }
 
 const knowsTheHand = ({digest}: Session) => Boolean(digest?.hand);
 
 /**
- * Where a subject lay over some sessions, or null if none determines it. It is counted from the
- * strings if all of them tell the hand from the pegs, and otherwise from the hand's centre.
+ * Where a subject lay in a session, or null if that does not determine it. It is counted from the
+ * open strings if they can be told from the hand, and otherwise from the hand's centre.
  */
-export function estimateOf(
-  subject: Subject,
-  sessions: readonly Session[],
-  fromStrings = sessions.every(knowsTheHand),
-): Estimate | null {
-  const terms = sessions.flatMap(session => {
-    const term = termOf(subject, session);
-    const hand = fromStrings && subject.kind !== 'hand' ? session.digest?.hand : null;
-    const variance = sum([term, hand], each => each && each.standardError ** 2);
-    const weight = 1 / (variance + LEAN.leastDayVariance);
-    return term ? {cents: term.cents + (hand?.cents ?? 0), weight} : [];
-  });
-  const weight = sum(terms, term => term.weight);
-  const cents = sum(terms, term => term.weight * term.cents) / weight;
-  return terms.length === 0 ? null : {cents, standardError: Math.sqrt(1 / weight)};
+export function leanIn(subject: Subject, session: Session, fromStrings = true): Estimate | null {
+  const hand = session.digest?.hand ?? null;
+  if (subject.kind === 'hand') {
+    return hand;
+  }
+  if (subject.kind === 'landing') {
+    return meanOf(landedTotalsIn(session, subject));
+  }
+  const own = fromHandIn(subject, session);
+  return own && hand && fromStrings
+    ? widened({...own, cents: own.cents + hand.cents}, hand.standardError ** 2)
+    : own;
 }
 
-const sharesMusic = (one: Session, other: Session) =>
-  one.pieces?.some(({pieceId}) => other.pieces?.some(piece => piece.pieceId === pieceId));
+/** One lean for each day that determines it, oldest first. */
+export const dailyLeans = (
+  subject: Subject,
+  sessions: readonly Session[],
+  fromStrings = true,
+): Estimate[] =>
+  groups(sessions, session => session.localDay)
+    .map(([, ofDay]) => ofDay.flatMap(session => leanIn(subject, session, fromStrings) ?? []))
+    .filter(leans => leans.length > 0)
+    .map(pooled);
+
+/** A low 2nd finger is not mended by a day of high ones, so a finger needs half of its own notes. */
+function asPlayedIn(session: Session, subject: Subject): Subject | null {
+  if (subject.kind !== 'finger') {
+    return subject;
+  }
+  const midis = noteTermsOf(subject, session).map(term => term.midi);
+  return 2 * midis.length < subject.midis.length ? null : {...subject, midis};
+}
+
+/** Both have had their pieces recognised, and share none. */
+const isOtherMusic = ({pieces: one}: Session, {pieces: other}: Session) =>
+  one?.length && other?.length && !one.some(a => other.some(b => a.pieceId === b.pieceId));
 
 /** How a subject went in a session, beside some earlier ones. Null if either side does not determine it. */
 export function followUp(
-  subject: Subject,
+  named: Subject,
   earlier: readonly Session[],
   session: Session,
 ): FollowUp | null {
+  const subject = asPlayedIn(session, named);
+  // A lean from the strings is never compared with one from the hand's centre.
   const fromStrings = knowsTheHand(session) && earlier.some(knowsTheHand);
-  const before = estimateOf(
-    subject,
-    fromStrings ? earlier.filter(knowsTheHand) : earlier,
-    fromStrings,
-  );
-  const now = estimateOf(subject, [session], fromStrings);
-  if (!before || !now) {
+  const compared = fromStrings ? earlier.filter(knowsTheHand) : earlier;
+  const days = subject ? dailyLeans(subject, compared, fromStrings) : [];
+  const today = subject && leanIn(subject, session, fromStrings);
+  if (!today || days.length === 0) {
     return null;
   }
-  const ofMusic = earlier.some(other => sharesMusic(session, other)) ? 0 : 2 * LEAN.pieceVariance;
-  const standardError = Math.sqrt(before.standardError ** 2 + ofMusic);
-  const outcome = outcomeOf({...before, standardError}, now, session.toleranceCents);
-  const isNamedAgain = session.digest?.named.some(each => subjectKey(each) === subjectKey(subject));
-  return {before, now, outcome: outcome === 'fixed' && isNamedAgain ? 'better' : outcome};
+
+  const samplingVariance = mean(days, day => day.standardError ** 2) ?? 0;
+  const ownVariance = (variance(days, day => day.cents) ?? 0) - samplingVariance;
+  const dayVariance = Math.max(LEAN.leastDayVariance, ownVariance);
+  const musicVariance = compared.every(other => isOtherMusic(session, other))
+    ? LEAN.pieceVariance
+    : 0;
+  const before = widened(pooled(days.map(day => widened(day, dayVariance))), musicVariance);
+  const now = widened(today, dayVariance + musicVariance);
+  const outcome = outcomeOf(before, now, session.toleranceCents);
+  const namedAgain = session.digest?.named.find(other => overlap(named, other));
+  if (namedAgain && isSigned(named) && !isSigned(namedAgain)) {
+    // Misses that now fall to both sides only cancel in the mean.
+    return {before, now, outcome: null};
+  }
+  return {before, now, outcome: outcome === 'fixed' && namedAgain ? 'better' : outcome};
 }

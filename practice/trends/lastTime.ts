@@ -9,7 +9,7 @@ import {DISTANCE, noteVarianceOf} from './course/measures';
 import {followUp, type FollowUp} from './followUp';
 import {isGoodNews} from './outcome';
 import {isCounted} from './period';
-import {subjectKey} from './subjects';
+import {overlap} from './subjects';
 
 /** So many of the counted sessions before this one that pass a test, newest first. */
 function earlierOf(
@@ -95,11 +95,12 @@ export interface Gain extends FollowUp {
 
 /** What was named last time and has clearly come closer. Takes the history oldest first. */
 export function gainsSinceLastTime(session: Session, sessions: readonly Session[]): Gain[] {
-  const seen = new Set<number>();
+  const seen: Subject[] = [];
   return lastTimesOf(session, sessions).flatMap(last =>
     (last.digest?.named ?? []).flatMap(subject => {
-      const told = !seen.has(subjectKey(subject)) && followUp(subject, [last], session);
-      seen.add(subjectKey(subject));
+      const told =
+        !seen.some(other => overlap(other, subject)) && followUp(subject, [last], session);
+      seen.push(subject);
       return told && isGoodNews(told.outcome) ? {...told, subject, outcome: told.outcome} : [];
     }),
   );

@@ -15,7 +15,7 @@ import {
   type Days,
   type Playing,
 } from './period';
-import {runsOf, type TrendPoint} from './runs';
+import {runsOf, type DatedTotals, type TrendPoint} from './runs';
 
 /** The mean signed cents of all the notes of some days. */
 export interface Lean extends Days, Estimate {
@@ -37,13 +37,14 @@ export function* followedPlayingsOf(playings: readonly Playing[]): Steps<Playing
   const step = Math.max(1, Math.ceil((days.length - first - last) / between));
   const followed: Playing[] = [];
   yield* eachInSteps(days, (day, place) => {
-    const isFollowed = place < first || place >= days.length - last || place % step === 0;
-    return isFollowed && followed.push(...during(playings, day, day));
+    if (place < first || place >= days.length - last || place % step === 0) {
+      followed.push(...during(playings, day, day));
+    }
   });
   return followed;
 }
 
-function leanOf(points: readonly TrendPoint[]): Lean {
+export function leanOf(points: readonly DatedTotals[]): Lean {
   const totals = sumTotals(points.map(point => point.totals));
   const {count} = totals;
   const standardError = spreadCents(totals) * Math.sqrt(TOTALS_DEPENDENCE / count);

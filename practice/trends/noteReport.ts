@@ -1,12 +1,13 @@
 import {mergeRows, type MeantTotals} from '../analysis';
 import type {Finding} from '../findings';
+import {placesOf, type WeakPlace} from '../places';
 import type {Steps} from '../steps';
-import {adviceOf} from './advice';
+import {adviceOver} from './advice';
 import {landingTrendOf, type LandingAverage} from './landingTrend';
 import type {Period} from './period';
 import {whatChanged, type SubjectChange} from './whatChanged';
 
-/** What a period says about single notes, fingers and leaps. */
+/** What a period says about single notes, fingers, leaps and places. */
 export interface NoteReport {
   /** The latest session's. */
   toleranceCents: number;
@@ -15,6 +16,8 @@ export interface NoteReport {
   changes: SubjectChange[];
   landings: LandingAverage[] | null;
   advice: Finding[];
+  /** They went wrong day after day, and were in tune when last played. */
+  fixedPlaces: WeakPlace[];
 }
 
 const SESSIONS_A_STEP = 100;
@@ -35,15 +38,19 @@ function* rowsOfPeriod({dated, pieceId}: Period): Steps<MeantTotals[]> {
 
 /** Takes a period of one session or more. */
 export function* noteReportOf(period: Period): Steps<NoteReport> {
-  const {dated, playings} = period;
+  const {dated, pieceId} = period;
   const {toleranceCents} = dated[dated.length - 1].session;
   const rows = yield* rowsOfPeriod(period);
-  const changes = yield* whatChanged(playings, rows, toleranceCents);
-  return {
+  const evidence = {
     toleranceCents,
     rows,
-    changes,
-    landings: landingTrendOf(dated, toleranceCents),
-    advice: yield* adviceOf(period, rows, changes, toleranceCents),
+    changes: yield* whatChanged(period, rows, toleranceCents),
+  };
+  const places = yield* placesOf(period.withLeadUp);
+  return {
+    ...evidence,
+    landings: pieceId === null ? landingTrendOf(dated, toleranceCents) : null,
+    advice: yield* adviceOver(period, evidence, places.weak),
+    fixedPlaces: places.fixed,
   };
 }

@@ -2,6 +2,7 @@ import {bisector, sum} from 'd3-array';
 import type {LocalDay} from '../calendar/localDay';
 import {firstDayOf, type Range} from '../history/range';
 import type {Piece, PlayedPiece} from '../pieces/piece';
+import {wasMostlyMasked} from '../sessions/masking';
 import type {Session} from '../sessions/session';
 import {meanAbsCents} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
@@ -24,7 +25,7 @@ export interface Dated {
 /** One piece in one session. */
 export interface Playing extends Dated {
   piece: PlayedPiece;
-  /** The days on which it had been played before. Infinite for music that is taken to be familiar. */
+  /** The days on which it had been played before. Infinite for a scale or an arpeggio, which is never new. */
   daysKnown: number;
 }
 
@@ -40,9 +41,12 @@ export interface Filter {
 export interface Period extends Filter {
   dated: Dated[];
   playings: Playing[];
+  /** Those of `dated` and of the weeks before, by which a place is judged however short the range. */
+  withLeadUp: Session[];
 }
 
-export const isCounted = (session: Session): boolean => !session.leftOut;
+export const isCounted = (session: Session): boolean =>
+  !session.leftOut && !wasMostlyMasked(session);
 
 /** A flight west can put a session on tomorrow. Only a wrong clock puts one later. */
 export const isMisdated = ({localDay}: Session, today: LocalDay): boolean => localDay > today + 1;
@@ -88,7 +92,7 @@ function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
 /** How long a piece has been known is read from so many days before a period. */
 const LOOK_BACK_DAYS = 90;
 /** What is played on the first days of a history was most likely on the stand before. */
-const FIRST_DAYS = 3;
+const ALREADY_KNOWN = {firstDays: 3, daysKnown: 10};
 
 /** Takes the history oldest first. */
 export function* periodOf(
@@ -100,12 +104,12 @@ export function* periodOf(
   const sessions: Session[] = [];
   yield* eachInSteps(history, session => {
     const isNeeded = session.localDay >= firstDay - LOOK_BACK_DAYS;
-    return (
-      isNeeded && isCounted(session) && !isMisdated(session, filter.today) && sessions.push(session)
-    );
+    if (isNeeded && isCounted(session) && !isMisdated(session, filter.today)) {
+      sessions.push(session);
+    }
   });
 
-  const period: Period = {...filter, dated: [], playings: []};
+  const period: Period = {...filter, dated: [], playings: [], withLeadUp: []};
   const exercises = new Set(pieces.filter(({kind}) => kind !== 'music').map(({id}) => id));
   const known = new Map<string, {day: LocalDay; daysKnown: number}>();
   const days = new Set<LocalDay>();
@@ -113,16 +117,21 @@ export function* periodOf(
     const day = whole.localDay;
     days.add(day);
     const session = narrowedTo(filter.pieceId, whole);
-    session?.pieces?.forEach(piece => {
+    if (!session) {
+      return;
+    }
+    period.withLeadUp.push(session);
+    session.pieces?.forEach(piece => {
       const last = known.get(piece.pieceId);
-      const isFamiliar = days.size <= FIRST_DAYS || exercises.has(piece.pieceId);
-      const daysKnown = last ? last.daysKnown + Number(day > last.day) : isFamiliar ? Infinity : 0;
+      const atFirst = days.size <= ALREADY_KNOWN.firstDays ? ALREADY_KNOWN.daysKnown : 0;
+      const soFar = last ? last.daysKnown + Number(day > last.day) : atFirst;
+      const daysKnown = exercises.has(piece.pieceId) ? Infinity : soFar;
       known.set(piece.pieceId, {day, daysKnown});
       if (day >= firstDay) {
         period.playings.push({session, time, piece, daysKnown});
       }
     });
-    if (session && day >= firstDay) {
+    if (day >= firstDay) {
       period.dated.push({session, time});
     }
   });
@@ -162,6 +171,13 @@ export function endsOf<Each extends Dated>(dated: readonly Each[]): Each[][] {
     ? days.map(day => during(dated, day))
     : [during(dated, days[0], days[length - 1]), during(dated, days[days.length - length])];
 }
+
+const FIRST_POSITION_SHARE = 0.8;
+
+/** Fingers can be named only then. */
+export const isInFirstPosition = (dated: readonly Dated[]): boolean =>
+  sum(dated, ({session}) => Number(session.digest?.inFirstPosition)) >=
+  FIRST_POSITION_SHARE * dated.length;
 
 /** With fewer days of practice, one good day would pass for progress. */
 export const MIN_PRACTICE_DAYS = 5;

@@ -1,14 +1,33 @@
+import type {Session} from '../sessions/session';
 import {sumTotals, type Totals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import type {PieceDay} from './course/observations';
 import type {Dated} from './period';
 
+export interface DatedTotals extends Dated {
+  totals: Totals;
+}
+
+/** One for each session that has some. */
+export function* totalsOfSessions(
+  dated: readonly Dated[],
+  totalsOf: (session: Session) => Totals | undefined,
+): Steps<DatedTotals[]> {
+  const points: DatedTotals[] = [];
+  yield* eachInSteps(dated, ({session, time}) => {
+    const totals = totalsOf(session);
+    if (totals) {
+      points.push({session, time, totals});
+    }
+  });
+  return points;
+}
+
 /** How some notes of one piece went in one session: the stopped ones, or one name, finger or leap. */
-export interface TrendPoint extends Dated {
-  /** Only points with the same one are compared with each other. */
+export interface TrendPoint extends DatedTotals {
+  /** Points with the same one share a level, as those of one piece do. */
   runId: string;
   daysKnown: number;
-  totals: Totals;
 }
 
 /** By their ids. Sessions of one day share that day's form, so they are merged. */

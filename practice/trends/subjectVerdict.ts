@@ -1,27 +1,28 @@
 import type {Subject} from '../analysis/digest';
 import {meanCents} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
-import {followedPlayingsOf, leanChangeOf, type Lean} from './leanChange';
+import {landedTotalsIn, landingChangeOf} from './landingChanges';
+import {followedPlayingsOf, leanChangeOf, type LeanChange} from './leanChange';
 import type {Outcome} from './outcome';
-import type {Dated, Period} from './period';
-import type {TrendPoint} from './runs';
-import {meantSeriesOf, type Series, type SeriesPoint} from './series';
-import {originOf, pointsOf} from './subjects';
+import type {Period} from './period';
+import {totalsOfSessions, type DatedTotals} from './runs';
+import {meantSeriesOf, type SeriesPoint} from './series';
+import {isSigned, originOf, pointsOf} from './subjects';
 import {verdictOf, type Verdict, type VerdictKind} from './verdict';
 
 export type SubjectVerdict = Verdict<VerdictKind | Outcome>;
 
-function* leanSeriesOf<Each extends Dated>(
-  dated: readonly Each[],
-  totalsOf: (each: Each) => TrendPoint['totals'] | undefined,
-  leans: readonly Lean[],
-): Steps<Series> {
+/** The chart's line runs level through the days before the change, and through those after it. */
+function* verdictOfLean(
+  subject: Subject,
+  dated: readonly DatedTotals[],
+  change: LeanChange | null,
+): Steps<SubjectVerdict> {
   const points: SeriesPoint[] = [];
-  yield* eachInSteps(dated, each => {
-    const {session, time} = each;
-    const totals = totalsOf(each);
-    return totals && points.push({session, time, count: totals.count, value: meanCents(totals)});
-  });
+  yield* eachInSteps(dated, ({session, time, totals}) =>
+    points.push({session, time, count: totals.count, value: meanCents(totals)}),
+  );
+  const leans = change ? [change.before, change.now] : [];
   const line = leans.flatMap(({firstDay, lastDay, cents}) =>
     [firstDay, lastDay].map(day => ({time: day + 0.5, value: cents})),
   );
@@ -29,29 +30,35 @@ function* leanSeriesOf<Each extends Dated>(
     time: (lean.firstDay + lean.lastDay + 1) / 2,
     value: lean.cents,
   }));
-  return yield* meantSeriesOf('lean', points, line, marks);
+  return {
+    kind: change?.outcome ?? 'tooEarly',
+    series: yield* meantSeriesOf(isSigned(subject) ? 'lean' : 'distance', points, line, marks),
+  };
 }
 
-/** What became of its lean, if it had one. Otherwise, whether it is getting closer. */
+/** What became of its lean, if it had one, just as What changed tells it. Otherwise, whether it is getting closer. */
 export function* verdictOfSubject(
   {dated, playings}: Period,
   subject: Subject,
   toleranceCents: number,
 ): Steps<SubjectVerdict> {
+  if (subject.kind === 'landing') {
+    const landed = yield* totalsOfSessions(dated, session => landedTotalsIn(session, subject));
+    return yield* verdictOfLean(subject, landed, landingChangeOf(landed, subject, toleranceCents));
+  }
   const followed = yield* followedPlayingsOf(playings);
   const origin = originOf(followed);
-  const [sample] = yield* pointsOf(followed, [subject], origin);
-  const change = yield* leanChangeOf(sample, toleranceCents);
-  const [points] = yield* pointsOf(playings, [subject], change ? origin : 'hand');
+  const change = yield* leanChangeOf(yield* pointsOf(followed, subject, origin), toleranceCents);
   if (change) {
-    const series = yield* leanSeriesOf(points, point => point.totals, [change.before, change.now]);
-    return {kind: change.outcome, series};
+    return yield* verdictOfLean(subject, yield* pointsOf(playings, subject, origin), change);
   }
-  const verdict = yield* verdictOf(points);
+  const verdict = yield* verdictOf(yield* pointsOf(playings, subject, 'hand'));
   if (verdict.kind !== 'tooEarly' || subject.kind !== 'note') {
     return verdict;
   }
   // An open string, or a note of no piece, still has its row in each session.
-  const rowOf = ({session}: Dated) => session.digest?.rows.find(({midi}) => midi === subject.midi);
-  return {kind: 'tooEarly', series: yield* leanSeriesOf(dated, rowOf, [])};
+  const rows = yield* totalsOfSessions(dated, ({digest}) =>
+    digest?.rows.find(({midi}) => midi === subject.midi),
+  );
+  return yield* verdictOfLean(subject, rows, null);
 }

@@ -1,48 +1,41 @@
-import type {Subject} from '../analysis/digest';
+import type {LandingSubject, Subject} from '../analysis/digest';
 import type {MeantTotals} from '../analysis/types';
-import {fingerOf} from '../music/fingerboard';
-import {addTotals, NO_TOTALS, type Totals} from '../statistics/noteTotals';
+import {sumTotals, type Totals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import type {Playing} from './period';
 import type {TrendPoint} from './runs';
+
+/** The notes whose lean a subject is. The hand, a leap and a landing have none of their own. */
+export const midisOf = (subject: Subject): number[] =>
+  subject.kind === 'finger' ? subject.midis : subject.kind === 'note' ? [subject.midi] : [];
+
+/** No two subjects share one. */
+export function subjectKey(subject: Subject): string {
+  const {kind} = subject;
+  const notes = kind === 'leap' ? [subject.fromMidi, subject.midi] : midisOf(subject);
+  return `${kind} ${kind === 'landing' ? subject.on : notes}`;
+}
+
+/** A note and the moves to it are one fault, which one Summary may name this way and the next that. */
+export const faultOf = ({on}: LandingSubject) => (typeof on === 'string' ? on : on[on.length - 1]);
+
+/** They are the same fault, or share a note. */
+export const overlap = (one: Subject, other: Subject): boolean =>
+  one.kind === 'landing' && other.kind === 'landing'
+    ? faultOf(one) === faultOf(other)
+    : subjectKey(one) === subjectKey(other) ||
+      midisOf(one).some(midi => midisOf(other).includes(midi));
+
+/** False where the cents are a distance: for landings that miss to either side. */
+export const isSigned = (subject: Subject): boolean =>
+  subject.kind !== 'landing' || subject.side !== 'either';
 
 /** If more of a note's tries may have been meant as a neighbour, its mean has no direction. */
 const MOST_UNSURE_SHARE = 1 / 3;
 
 const hasDirection = (row: MeantTotals) => row.unsureCount <= MOST_UNSURE_SHARE * row.count;
 
-const HAND_KEY = 0;
-const leapKey = ({fromMidi, midi}: {fromMidi: number; midi: number}) => 128 * fromMidi + midi;
-
-/** No two subjects share one: fingers are 1 to 4, and notes begin at 55. */
-export function subjectKey(subject: Subject): number {
-  switch (subject.kind) {
-    case 'hand':
-      return HAND_KEY;
-    case 'finger':
-      return subject.finger;
-    case 'note':
-      return subject.midi;
-    case 'leap':
-      return leapKey(subject);
-  }
-}
-
-/** Visits each note, finger and leap that a playing determines, counted from the hand's centre. */
-function visitSubjects({session, piece}: Playing, visit: (key: number, totals: Totals) => void) {
-  const byFinger: Totals[] = [];
-  piece.figures.notes.filter(hasDirection).forEach(row => {
-    visit(row.midi, row);
-    const finger = session.digest?.inFirstPosition && fingerOf(row.midi, row.spelled);
-    if (finger) {
-      addTotals((byFinger[finger] ??= {...NO_TOTALS}), row);
-    }
-  });
-  byFinger.forEach((totals, finger) => visit(finger, totals));
-  piece.figures.leaps.forEach(leap => visit(leapKey(leap), leap));
-}
-
-/** The signed sums of the same notes, each so many cents higher. */
+/** The signed sums of the same notes, each so many cents higher. The others can't be worked out. */
 const raised = ({count, sumCents, sumSquaredCents}: Totals, cents: number): Totals => ({
   count,
   inTuneCount: NaN,
@@ -51,45 +44,47 @@ const raised = ({count, sumCents, sumSquaredCents}: Totals, cents: number): Tota
   sumSquaredCents: sumSquaredCents + 2 * cents * sumCents + count * cents ** 2,
 });
 
-/** Each has some forty rows. */
-const PLAYINGS_A_BATCH = 10;
+/** What leans are counted from: the open strings, or the centre of that day's stopped notes. */
+export type Origin = 'strings' | 'hand';
 
-/**
- * For each subject, a point for each playing that has such notes. From the strings, a session whose
- * hand could not be told from its pegs gives none. The hand itself is always counted so.
- */
-export function* pointsOf(
-  playings: readonly Playing[],
-  subjects: readonly Subject[],
-  from: 'strings' | 'hand',
-): Steps<TrendPoint[][]> {
-  const points = new Map(subjects.map(subject => [subjectKey(subject), [] as TrendPoint[]]));
-  function addPoints(playing: Playing) {
-    const {session, time, daysKnown, piece} = playing;
-    const hand = session.digest?.hand;
-    const add = (key: number, totals: Totals) =>
-      points.get(key)?.push({session, time, daysKnown, runId: piece.pieceId, totals});
-    if (piece.figures.fromStrings?.count) {
-      add(HAND_KEY, piece.figures.fromStrings);
-    }
-    if (from === 'hand') {
-      visitSubjects(playing, add);
-    } else if (hand) {
-      visitSubjects(
-        playing,
-        (key, totals) => points.has(key) && add(key, raised(totals, hand.cents)),
-      );
-    }
-  }
-  yield* eachInSteps(playings, addPoints, PLAYINGS_A_BATCH);
-  return subjects.map(subject => points.get(subjectKey(subject)) ?? []);
-}
-
-/** Leans are counted from the strings if this share of the playing allows it. */
+/** Leans are counted from the strings if this share of the playing tells them from the hand. */
 const FROM_STRINGS_SHARE = 0.75;
 
-export const originOf = (playings: readonly Playing[]): 'strings' | 'hand' =>
-  playings.filter(({session}) => session.digest?.hand).length >=
-  FROM_STRINGS_SHARE * playings.length
-    ? 'strings'
-    : 'hand';
+export function originOf(playings: readonly Playing[]): Origin {
+  const telling = playings.filter(({session}) => session.digest?.hand);
+  return telling.length >= FROM_STRINGS_SHARE * playings.length ? 'strings' : 'hand';
+}
+
+/** Null if the playing does not determine it. The hand itself is always counted from the strings. */
+function totalsIn({session, piece: {figures}}: Playing, subject: Subject, origin: Origin) {
+  if (subject.kind === 'hand') {
+    return figures.fromStrings;
+  }
+  const midis = midisOf(subject);
+  const totals = sumTotals(
+    subject.kind === 'leap'
+      ? figures.leaps.filter(
+          leap => leap.fromMidi === subject.fromMidi && leap.midi === subject.midi,
+        )
+      : figures.notes.filter(row => midis.includes(row.midi) && hasDirection(row)),
+  );
+  const hand = session.digest?.hand;
+  return origin === 'hand' ? totals : hand && raised(totals, hand.cents);
+}
+
+/** A point for each playing that determines the subject. */
+export function* pointsOf(
+  playings: readonly Playing[],
+  subject: Subject,
+  origin: Origin,
+): Steps<TrendPoint[]> {
+  const points: TrendPoint[] = [];
+  yield* eachInSteps(playings, playing => {
+    const {session, time, daysKnown, piece} = playing;
+    const totals = totalsIn(playing, subject, origin);
+    if (totals?.count) {
+      points.push({session, time, daysKnown, runId: piece.pieceId, totals});
+    }
+  });
+  return points;
+}

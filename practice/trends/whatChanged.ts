@@ -1,11 +1,20 @@
-import {rollups, sort, sum} from 'd3-array';
+import {groups, rollups, sort, sum} from 'd3-array';
 import type {MeantTotals, Subject} from '../analysis';
-import {FINGERS, fingerOf} from '../music/fingerboard';
+import {fingerOf, stringOf} from '../music/fingerboard';
 import type {Steps} from '../steps';
+import {landedTotalsIn, landingChangeOf, namedLandingsOf} from './landingChanges';
 import {followedPlayingsOf, leanChangeOf, type LeanChange} from './leanChange';
 import {isGoodNews, OUTCOMES} from './outcome';
-import {during, firstRecentDay, practiceDaysOf, type Playing} from './period';
-import {originOf, pointsOf, subjectKey} from './subjects';
+import {
+  during,
+  firstRecentDay,
+  isInFirstPosition,
+  practiceDaysOf,
+  type Period,
+  type Playing,
+} from './period';
+import {totalsOfSessions} from './runs';
+import {midisOf, originOf, overlap, pointsOf} from './subjects';
 
 export interface SubjectChange extends LeanChange {
   subject: Subject;
@@ -28,66 +37,43 @@ function mostPlayedLeaps(playings: readonly Playing[]): Subject[] {
 }
 
 export const speaksFor = ({subject, midis}: SubjectChange, wanted: Subject): boolean =>
-  wanted.kind === 'note' ? midis.includes(wanted.midi) : subjectKey(subject) === subjectKey(wanted);
+  overlap(subject, wanted) || midisOf(wanted).some(midi => midis.includes(midi));
 
 export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boolean =>
   changes.some(change => change.outcome === 'fixed' && speaksFor(change, wanted));
 
-/** The same thing became of a lean to the same side. */
-function isAlike(one: SubjectChange, other: SubjectChange): boolean {
-  const when = isGoodNews(one.outcome) ? 'before' : 'now';
-  return one.outcome === other.outcome && one[when].cents * other[when].cents > 0;
-}
-
 const sizeOf = ({before, now}: SubjectChange) =>
   Math.max(Math.abs(before.cents), Math.abs(now.cents));
 
-function* changesOf(all: readonly Playing[], rows: readonly MeantTotals[], toleranceCents: number) {
-  const playings = yield* followedPlayingsOf(all);
-  const recentFrom = firstRecentDay(practiceDaysOf(playings));
-  const subjects: Subject[] = [
-    {kind: 'hand'},
-    ...FINGERS.map((finger): Subject => ({kind: 'finger', finger})),
-    ...rows.map(({midi}): Subject => ({kind: 'note', midi})),
-    ...mostPlayedLeaps(during(playings, recentFrom)),
-  ];
-  const pointsOfEach = yield* pointsOf(playings, subjects, originOf(playings));
-  const changes: SubjectChange[] = [];
-  for (const [index, subject] of subjects.entries()) {
-    const points = pointsOfEach[index];
-    const isStillPlayed = during(points, recentFrom).length > 0;
-    const change = isStillPlayed && (yield* leanChangeOf(points, toleranceCents));
-    if (change) {
-      changes.push({...change, subject, midis: subject.kind === 'note' ? [subject.midi] : []});
-    }
-    yield;
-  }
-  return changes;
+/** The notes of which the same became, where one finger stops them at one place on its strings. */
+function fingersAmong(changes: readonly SubjectChange[], rows: readonly MeantTotals[]): Subject[] {
+  const ofNotes = rows.flatMap(({midi, spelled}) => {
+    const change = changes.find(({midis}) => midis.includes(midi));
+    const finger = fingerOf(midi, spelled);
+    return change && finger ? {...change, midi, finger} : [];
+  });
+  return groups(ofNotes, ({midi, finger, outcome, before, now}) => {
+    const side = Math.sign((isGoodNews(outcome) ? before : now).cents);
+    return [finger, midi - stringOf(midi), outcome, side].join();
+  })
+    .filter(([, alike]) => alike.length > 1)
+    .map(([, alike]) => ({
+      kind: 'finger',
+      finger: alike[0].finger,
+      midis: alike.map(note => note.midi),
+    }));
 }
 
-/** A finger stands for those of its notes that share its outcome, and a note for its leaps. */
-function causesOf(changes: readonly SubjectChange[], rows: readonly MeantTotals[]) {
-  const ofNotes = (midis: readonly number[]) =>
-    changes.filter(({subject}) => subject.kind === 'note' && midis.includes(subject.midi));
-  const causes = changes.flatMap(change => {
-    const {subject, outcome} = change;
-    if (subject.kind === 'finger') {
-      const stopped = rows.filter(({midi, spelled}) => fingerOf(midi, spelled) === subject.finger);
-      const own = ofNotes(stopped.map(row => row.midi));
-      const midis = own.filter(note => isAlike(note, change)).flatMap(note => note.midis);
-      // One note alone can carry its finger's mean with it.
-      return midis.length > 1 || own.length === 0 ? {...change, midis} : [];
-    }
-    // A leap says more than its note only if it has stayed out since the note was fixed.
-    const addsTo = (note: SubjectChange) =>
-      note.outcome === 'fixed' && !isGoodNews(outcome) && change.now.firstDay >= note.now.firstDay;
-    return subject.kind !== 'leap' || ofNotes([subject.midi]).every(addsTo) ? change : [];
-  });
-  const stoodFor = ofNotes(
-    causes.flatMap(({subject, midis}) => (subject.kind === 'finger' ? midis : [])),
+/** A leap says more than its note only if it has stayed out since the note was fixed. */
+const withoutLeapsThatFollowTheirNote = (changes: readonly SubjectChange[]) =>
+  changes.filter(({subject, outcome, now}) =>
+    changes.every(
+      note =>
+        subject.kind !== 'leap' ||
+        !note.midis.includes(subject.midi) ||
+        (note.outcome === 'fixed' && !isGoodNews(outcome) && now.firstDay >= note.now.firstDay),
+    ),
   );
-  return causes.filter(change => !stoodFor.includes(change));
-}
 
 /** The hand stands for all that only went with it. */
 function withoutWhatFollowsTheHand(changes: SubjectChange[], toleranceCents: number) {
@@ -102,17 +88,75 @@ function withoutWhatFollowsTheHand(changes: SubjectChange[], toleranceCents: num
   return [{...hand, midis}, ...changes.filter(change => !follows(change))];
 }
 
-/** The leans that were fixed, got better or worse, persist or are new. One cause is listed once. */
+/** Of the hand, the notes, the fingers and the leaps that are still played. One cause is listed once. */
+function* leanChangesOf(
+  {playings: all}: Period,
+  rows: readonly MeantTotals[],
+  toleranceCents: number,
+) {
+  const playings = yield* followedPlayingsOf(all);
+  const origin = originOf(playings);
+  const recentFrom = firstRecentDay(practiceDaysOf(playings));
+  function* changesOf(subjects: readonly Subject[]): Steps<SubjectChange[]> {
+    const changes: SubjectChange[] = [];
+    for (const subject of subjects) {
+      const points = yield* pointsOf(playings, subject, origin);
+      const isStillPlayed = during(points, recentFrom).length > 0;
+      const change = isStillPlayed && (yield* leanChangeOf(points, toleranceCents));
+      if (change) {
+        changes.push({...change, subject, midis: midisOf(subject)});
+      }
+    }
+    return changes;
+  }
+
+  const single = withoutWhatFollowsTheHand(
+    withoutLeapsThatFollowTheirNote(
+      yield* changesOf([
+        {kind: 'hand'},
+        ...rows.map(({midi}): Subject => ({kind: 'note', midi})),
+        ...mostPlayedLeaps(during(playings, recentFrom)),
+      ]),
+    ),
+    toleranceCents,
+  );
+  if (!isInFirstPosition(playings)) {
+    return single;
+  }
+  const ofNotes = single.filter(({subject}) => subject.kind === 'note');
+  const ofFingers = yield* changesOf(fingersAmong(ofNotes, rows));
+  const rest = single.filter(({subject}) => !ofFingers.some(finger => speaksFor(finger, subject)));
+  return [...ofFingers, ...rest];
+}
+
+/** Landings are stored for a whole session, so one piece has none. */
+function* landingChangesOf({dated, pieceId}: Period, toleranceCents: number) {
+  const changes: SubjectChange[] = [];
+  const recentFrom = firstRecentDay(practiceDaysOf(dated));
+  for (const subject of pieceId === null ? yield* namedLandingsOf(dated) : []) {
+    const points = yield* totalsOfSessions(dated, session => landedTotalsIn(session, subject));
+    const change = landingChangeOf(points, subject, toleranceCents);
+    if (change && change.now.lastDay >= recentFrom) {
+      changes.push({...change, subject, midis: []});
+    }
+  }
+  return changes;
+}
+
+/** What was fixed, got better or worse, persists or is new. News is listed before what only persists. */
 export function* whatChanged(
-  playings: readonly Playing[],
+  period: Period,
   rows: readonly MeantTotals[],
   toleranceCents: number,
 ): Steps<SubjectChange[]> {
-  const changes = yield* changesOf(playings, rows, toleranceCents);
-  const causes = withoutWhatFollowsTheHand(causesOf(changes, rows), toleranceCents);
+  const changes = [
+    ...(yield* leanChangesOf(period, rows, toleranceCents)),
+    ...(yield* landingChangesOf(period, toleranceCents)),
+  ];
+  const bySize = (change: SubjectChange) => -sizeOf(change);
   return sort(
-    sort(causes, change => -sizeOf(change)).slice(0, MOST_LISTED),
+    sort(changes, change => change.outcome === 'persists', bySize).slice(0, MOST_LISTED),
     change => OUTCOMES.indexOf(change.outcome),
-    change => -sizeOf(change),
+    bySize,
   );
 }

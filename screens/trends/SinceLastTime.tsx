@@ -5,7 +5,7 @@ import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {Session} from '../../practice/sessions/session';
 import {gainsSinceLastTime} from '../../practice/trends/lastTime';
-import {subjectKey} from '../../practice/trends/subjects';
+import {isSigned, overlap} from '../../practice/trends/subjects';
 import {useAppSelector} from '../../store';
 
 const MOST_LINES = 2;
@@ -23,12 +23,15 @@ export function SinceLastTime({session, except}: SinceLastTimeProps) {
   const sessions = useAppSelector(({history}) => history.sessions);
   const gains = useMemo(() => gainsSinceLastTime(session, sessions), [session, sessions]);
   const lines = gains
-    .filter(({subject}) => !except || subjectKey(subject) !== subjectKey(except))
+    .filter(({subject}) => !except || !overlap(subject, except))
     .slice(0, MOST_LINES)
     .map(gain =>
       t(`trends.since.${gain.outcome}`, {
         subject: subjectInWords(gain.subject, session.digest?.rows ?? [], words),
-        change: t('trends.since.lean', leanFigures(gain, session.toleranceCents, words)),
+        change: t(
+          isSigned(gain.subject) ? 'trends.since.lean' : 'trends.since.distance',
+          leanFigures(gain, session.toleranceCents, words),
+        ),
       }),
     );
   return (

@@ -3,12 +3,15 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import {SeriesChart} from '../../charts/time/SeriesChart';
 import {Button, Detail, Dialog, Loading, Stack} from '../../controls';
+import {findingSentences} from '../../format/findings';
 import {subjectInWords, type NameOf} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {Trends} from '../../practice/trends';
+import {findingOfChange} from '../../practice/trends/advice';
 import type {NoteReport} from '../../practice/trends/noteReport';
 import {verdictOfSubject} from '../../practice/trends/subjectVerdict';
+import {speaksFor} from '../../practice/trends/whatChanged';
 import {openSummary} from '../shell/routes';
 import {useInSlices} from '../shell/useInSlices';
 import {VerdictText} from './VerdictText';
@@ -23,11 +26,12 @@ interface SubjectTrendProps {
 /** The verdict and the chart of one note, finger or leap. */
 export function SubjectTrend({
   trends,
-  report: {rows, toleranceCents},
+  report,
   subject,
   onOpenSession = openSummary,
 }: SubjectTrendProps) {
   const words = useWords();
+  const {rows, toleranceCents} = report;
   const verdict = useInSlices(
     useCallback(
       () => verdictOfSubject(trends, subject, toleranceCents),
@@ -38,6 +42,8 @@ export function SubjectTrend({
     return <Loading />;
   }
   const {series} = verdict;
+  const change = report.changes.find(each => speaksFor(each, subject));
+  const finding = change && findingOfChange(change, trends, report);
   const isLean = series.measure === 'lean';
   const titleBy = (nameOf: NameOf) =>
     words.t(isLean ? 'trends.subject.lean' : 'trends.subject.distance', {
@@ -47,6 +53,7 @@ export function SubjectTrend({
   return (
     <Stack testID="note-trend">
       <VerdictText small verdict={verdict} today={trends.today} />
+      {finding && <Detail>{findingSentences(finding, words).advice}</Detail>}
       {series.points.length > 0 && (
         <>
           <Detail>{titleBy(words.noteName)}</Detail>

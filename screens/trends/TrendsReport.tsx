@@ -58,7 +58,9 @@ const LowerSections = memo(function Lower({trends, report, onPiece}: ReportProps
   const [tapped, setTapped] = useState<Subject | null>(null);
   return (
     <>
-      {hasVerdict && <WhatChanged report={report} onPress={setTapped} />}
+      {(hasVerdict || report.changes.length > 0) && (
+        <WhatChanged report={report} onPress={setTapped} />
+      )}
       {trends.pieces.length > 0 && <Pieces trends={trends} onPress={onPiece} />}
       {hasVerdict && <AccuracyChart trends={trends} />}
       <Section title={centsTitle} help={t('trends.centsOff.help')}>
@@ -88,6 +90,7 @@ const LowerSections = memo(function Lower({trends, report, onPiece}: ReportProps
 export const TrendsReport = memo(function Report(props: ReportProps<NoteReport | null>) {
   const {trends, report} = props;
   const {t} = useWords();
+  const pieceNameOf = usePieceNamer();
   const FirstChart = trends.verdict.kind === 'tooEarly' ? AccuracyChart : VerdictChart;
   // What lies below the first screenful follows a moment later.
   const lower = useDeferredValue(props, {...props, report: null});
@@ -100,7 +103,11 @@ export const TrendsReport = memo(function Report(props: ReportProps<NoteReport |
       {report && report.rows.length > 0 && (
         <Section title={t('summary.findings.title')} help={t('trends.advice.help')}>
           {report.advice.length > 0 ? (
-            <FindingList findings={report.advice} />
+            <FindingList
+              findings={report.advice}
+              pieceNameOf={pieceNameOf}
+              onShow={place => place.sessionId && openSummary(place.sessionId, place)}
+            />
           ) : (
             <Detail>{t('trends.advice.none')}</Detail>
           )}

@@ -1,6 +1,6 @@
 import React from 'react';
 import {Heading, Prose, Stack, Strong} from '../../controls';
-import {trendVerdictInWords} from '../../format/trends';
+import {verdictInWords} from '../../format/trends';
 import {useWords} from '../../format/useWords';
 import type {LocalDay} from '../../practice/calendar/localDay';
 import type {SubjectVerdict} from '../../practice/trends/subjectVerdict';
@@ -22,7 +22,7 @@ interface VerdictTextProps {
 }
 
 export function VerdictText({verdict, today, small}: VerdictTextProps) {
-  const {title, sentence} = trendVerdictInWords(verdict, today, useWords());
+  const {title, sentence} = verdictInWords(verdict, today, useWords());
   const Name = small ? Strong : Heading;
   // Amber and blue mean sharp and flat, so only good news has a colour, and only while it is news.
   const isGreen = GOOD_NEWS.includes(verdict.kind) && staleSince(verdict.series, today) === null;

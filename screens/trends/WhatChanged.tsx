@@ -2,9 +2,10 @@ import React from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Compact, Detail, Prose, Section, Touchable, type Tone} from '../../controls';
+import {fixedPlaceLines} from '../../format/periodText';
 import {
+  changeInWords,
   daysInWords,
-  outcomeInWords,
   leanFigures,
   leansInWords,
   subjectInWords,
@@ -13,9 +14,10 @@ import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {NoteReport} from '../../practice/trends/noteReport';
 import {isGoodNews} from '../../practice/trends/outcome';
-import {subjectKey} from '../../practice/trends/subjects';
+import {isSigned, subjectKey} from '../../practice/trends/subjects';
 import type {SubjectChange} from '../../practice/trends/whatChanged';
 import {textDp} from '../../theme';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 
 // Where the three don't fit on a line, the last wraps and keeps to the right.
 const Line = styled(Touchable)`
@@ -38,11 +40,11 @@ const Outcome = styled(Compact)`
   text-align: right;
 `;
 
-function toneOf({outcome, now}: SubjectChange): Tone {
+function toneOf({subject, outcome, now}: SubjectChange): Tone {
   if (isGoodNews(outcome)) {
     return 'inTune';
   }
-  return now.cents > 0 ? 'sharp' : 'flat';
+  return !isSigned(subject) ? 'text' : now.cents > 0 ? 'sharp' : 'flat';
 }
 
 interface WhatChangedProps {
@@ -50,14 +52,16 @@ interface WhatChangedProps {
   onPress: (subject: Subject) => void;
 }
 
-export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: WhatChangedProps) {
+export function WhatChanged({report, onPress}: WhatChangedProps) {
   const words = useWords();
   const {t} = words;
+  const {changes, rows, toleranceCents} = report;
+  const fixedPlaces = fixedPlaceLines(report, usePieceNamer(), words);
 
   function lineOf(change: SubjectChange) {
     const {subject, before, now} = change;
     const leans = leansInWords(change, toleranceCents, words);
-    const outcome = outcomeInWords(change.outcome, now.cents, words);
+    const outcome = changeInWords(change, words);
     const spoken = t('trends.changed.spoken', {
       subject: subjectInWords(subject, rows, words, words.spokenNote),
       outcome,
@@ -84,11 +88,13 @@ export function WhatChanged({report: {changes, rows, toleranceCents}, onPress}: 
       title={t('trends.changed.title')}
       help={[t('trends.changed.help'), t('trends.changed.helpTouch')]}
     >
-      {changes.length > 0 ? (
-        <View>{changes.map(lineOf)}</View>
-      ) : (
-        <Detail>{t('trends.changed.none')}</Detail>
-      )}
+      {fixedPlaces.map(line => (
+        <Compact key={line} $tone="inTune">
+          {line}
+        </Compact>
+      ))}
+      {changes.length > 0 && <View>{changes.map(lineOf)}</View>}
+      {changes.length + fixedPlaces.length === 0 && <Detail>{t('trends.changed.none')}</Detail>}
     </Section>
   );
 }

@@ -89,11 +89,7 @@ const bestFitOf = (some: readonly Candidate[]) =>
   some.reduce((most, each) => Math.max(most, each.logLikelihood), -Infinity);
 
 /** Every course, with its prior probability. */
-function* coursesOf(
-  design: Design,
-  nuisance: Nuisance,
-  measure: CentsMeasure,
-): Steps<Candidate[]> {
+function* coursesOf(design: Design, nuisance: Nuisance, measure: CentsMeasure): Steps<Candidate[]> {
   const {moveVariance} = measure;
   const last = design.knotDays.length - 1;
   const {value} = columnsOf(last + 1);
@@ -109,10 +105,22 @@ function* coursesOf(
     );
     sizes.push(size);
     const squares = Math.max(0, gram.at(value, value) - size * withValue);
-    const logLikelihood = logLikelihoodOf(design, squares, gram.logDeterminant + Math.log1p(information * moveVariance));
-    const noiseScale = (design.noiseFreedom + squares) / (design.noiseFreedom + design.degreesOfFreedom);
+    const logLikelihood = logLikelihoodOf(
+      design,
+      squares,
+      gram.logDeterminant + Math.log1p(information * moveVariance),
+    );
+    const noiseScale =
+      (design.noiseFreedom + squares) / (design.noiseFreedom + design.degreesOfFreedom);
     const standardError = Math.sqrt(noiseScale / (information + 1 / moveVariance));
-    return {ramps: earlier.concat(ramp), sizes, standardError, nuisance, logLikelihood, probability: 0};
+    return {
+      ramps: earlier.concat(ramp),
+      sizes,
+      standardError,
+      nuisance,
+      logLikelihood,
+      probability: 0,
+    };
   }
   function* extend(gram: Gram, earlier: Ramp[], length: number, into: Candidate[]): Steps<void> {
     for (let from = earlier[earlier.length - 1]?.to ?? 0; from < last; from++) {

@@ -145,7 +145,11 @@ export function* designOf(
     positions,
     formVariances: slots.map(({dayCount}) => formVariance / dayCount),
     degreesOfFreedom,
-    noiseFreedom: clamp(days.length / NOISE_FREEDOM.daysForOne, NOISE_FREEDOM.least, NOISE_FREEDOM.most),
+    noiseFreedom: clamp(
+      days.length / NOISE_FREEDOM.daysForOne,
+      NOISE_FREEDOM.least,
+      NOISE_FREEDOM.most,
+    ),
     pieces,
   };
 }

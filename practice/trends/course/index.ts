@@ -158,9 +158,11 @@ export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Co
       const moving = all.filter(({candidate}) => candidate.ramps.length > 0);
       const ofLarge = sum(moving, ({candidate: {probability, sizes, standardError}}) => {
         const size = Math.abs(sizes[sizes.length - 1]);
-        return probability * (normal.cdf(size, least, standardError) + normal.cdf(-size, least, standardError));
+        return (
+          probability *
+          (normal.cdf(size, least, standardError) + normal.cdf(-size, least, standardError))
+        );
       });
-      globalThis.dbg = [ofLarge / probabilityOf(moving)];
       return ofLarge <= RULED_OUT_PROBABILITY * probabilityOf(moving);
     },
     line,

@@ -44,7 +44,10 @@ export const DISTANCE: CentsMeasure = {
   // So wide that two pieces are compared only through the days that link them.
   pieceVariance: 3 ** 2,
   newnessVariance: 0.25 ** 2,
-  paces: [{pace: 'quick', prior: 0.6}, {pace: 'slow', prior: 0.4}],
+  paces: [
+    {pace: 'quick', prior: 0.6},
+    {pace: 'slow', prior: 0.4},
+  ],
   moveVariance: 0.35 ** 2,
   // Four or five points of accuracy.
   leastMove: 0.1,
