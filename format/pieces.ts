@@ -46,3 +46,7 @@ export const lastTimeInWords = ({last}: PieceResult, {t, percent, day}: Words): 
         then: last.accuracy === null ? day(last.localDay) : percent(last.accuracy, 0),
       })
     : t('pieces.last.first');
+
+/** For shared text, which holds nothing that the player typed unless they ask for it. */
+export const withoutNames = (pieces: readonly Piece[]): Piece[] =>
+  pieces.map(piece => ({...piece, name: ''}));

@@ -2,11 +2,13 @@ import type {Finding} from '../practice/findings';
 import {accuracyPercent} from '../practice/statistics/noteTotals';
 import type {MeantTotals, Analysis} from '../practice/analysis';
 import {adviceOf, ownTuningOf, type Advised} from '../practice/report/advice';
+import type {PieceResult} from '../practice/report/pieceResults';
 import {sessionAccuracy, type Session} from '../practice/sessions/session';
 import {roundedMeanCents, intonationOfNote, doubtOf} from '../practice/report/sessionFigures';
 import {tendencyOf, type Tendency} from '../practice/report/tendency';
 import {weakestNotes} from '../practice/report/weakestNotes';
 import {centsInWords, findingSentences, notesInWords, intonationInWords} from './findings';
+import {lastTimeInWords, playingInWords} from './pieces';
 import {atA, ownTuningLines, referenceLines} from './tuning';
 import type {Words} from './words';
 
@@ -52,9 +54,27 @@ function figureLines(session: Session, advised: Advised, words: Words): string[]
   ];
 }
 
-function findingLines(findings: readonly Finding[], words: Words): string[] {
+/** How a session's pieces went, and what they are called. */
+export interface NamedResults {
+  results: readonly PieceResult[];
+  nameOf: (pieceId: string) => string;
+}
+
+export function pieceLines({results, nameOf}: NamedResults, words: Words): string[] {
+  const lines = results.map(result =>
+    words.t('share.piece', {
+      name: nameOf(result.played.pieceId),
+      accuracy: words.percent(result.accuracy, 0),
+      details:
+        playingInWords(result, words) + (result.last ? ` · ${lastTimeInWords(result, words)}` : ''),
+    }),
+  );
+  return lines.length === 0 ? [] : [words.t('pieces.title'), ...lines];
+}
+
+function findingLines(findings: readonly Finding[], words: Words, pieces?: NamedResults): string[] {
   const lines = findings
-    .map(finding => findingSentences(finding, words))
+    .map(finding => findingSentences(finding, words, words.bothSpellings, pieces?.nameOf))
     .map(({observation, advice}) => `• ${observation} ${advice}`);
   return lines.length === 0 ? [] : [words.t('summary.findings.title'), ...lines];
 }
@@ -80,10 +100,16 @@ function weakestLines(analysis: Analysis, words: Words): string[] {
  * A session as a teacher can read it, with the same findings as its screen. The label is the
  * player's own text, and is left out.
  */
-export function shareTextOf(session: Session, advised: Advised, words: Words): string {
+export function shareTextOf(
+  session: Session,
+  advised: Advised,
+  words: Words,
+  pieces?: NamedResults,
+): string {
   return [
     figureLines(session, advised, words),
-    findingLines(adviceOf(advised), words),
+    findingLines(adviceOf(advised), words, pieces),
+    pieces ? pieceLines(pieces, words) : [],
     weakestLines(advised.analysis, words),
   ]
     .filter(lines => lines.length > 0)

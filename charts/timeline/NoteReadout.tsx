@@ -8,6 +8,7 @@ import {isMove, nameOf} from '../../practice/findings/namedNote';
 import {wholeCents} from '../../practice/music/intonation';
 import {tailCentsOf} from '../../practice/report/timeline';
 import type {MeantNote} from '../../practice/analysis';
+import {endedCentsOf} from '../../practice/analysis/landings';
 import {useTextScale} from '../../theme';
 import {toneOfNote} from './Dots';
 
@@ -93,8 +94,9 @@ interface NoteDetailsProps extends ChosenProps {
 
 /** How the chosen note was reached, and how it went in the other tries. */
 export function NoteDetails({notes, index, place, toleranceCents}: NoteDetailsProps) {
-  const {t, signed} = useWords();
+  const {t, signed, number} = useWords();
   const note = notes[index];
+  const {settleMs} = note.heard;
   const tailCents = tailCentsOf(note, toleranceCents);
   const shown = (cents: number) => signed(wholeCents(cents, toleranceCents));
   const firstListed = Math.max(0, place.indexOf(index) + 1 - MOST_TRIES_LISTED);
@@ -108,7 +110,15 @@ export function NoteDetails({notes, index, place, toleranceCents}: NoteDetailsPr
     <Stack $gap={0} testID="timeline-details">
       {!note.isSure && <Detail $centred>{t('intonation.between')}</Detail>}
       {tailCents !== null && (
-        <Detail $centred>{t('charts.timeline.landed', {cents: shown(tailCents)})}</Detail>
+        <Detail $centred>
+          {settleMs
+            ? t('charts.timeline.corrected', {
+                landed: shown(tailCents),
+                ended: shown(endedCentsOf(note)),
+                seconds: number(settleMs / 1000, 2),
+              })
+            : t('charts.timeline.landed', {cents: shown(tailCents)})}
+        </Detail>
       )}
       {place.length > 1 && (
         <Detail $centred>{t('charts.timeline.tries', {cents: figures.join(' · ')})}</Detail>

@@ -12,6 +12,7 @@ import {Landings} from './Landings';
 import {NotesOnViolin, Spread, WorstNotes} from './NoteSections';
 import {OpenStrings} from './OpenStrings';
 import {Progress} from './Progress';
+import {Pieces} from './Pieces';
 import {Reference} from './Reference';
 import {Score} from './Score';
 import {SessionFigures} from './SessionFigures';
@@ -32,7 +33,7 @@ function rowsOf({digest, noteTotals}: Session, {analysis, damaged}: Report): Mea
 
 /** The answer first: the score, what to practise and the pieces. Then the figures behind it. */
 export const Sections = memo(function SummarySections(props: ShowMeProps) {
-  const {session, analysis, advice, charts, damaged} = props;
+  const {session, analysis, advice, charts, pieces, damaged} = props;
   const {t} = useWords();
   const {column, timeline, shown, show} = useShowMe(props);
   // What lies below the first screenful is drawn after it, in slices.
@@ -47,6 +48,8 @@ export const Sections = memo(function SummarySections(props: ShowMeProps) {
         <GoalsMet sessionId={session.id} />
       </Stack>
       <Findings {...{session, advice, damaged}} onShow={show} />
+      {/* Shown any sooner, the rows would move under the finger. */}
+      {advice && <Pieces sessionId={session.id} {...{pieces, analysis, damaged}} />}
       <SessionFigures {...{session, advice}} />
       {rows && <WorstNotes {...{session, analysis, rows}} />}
       {charted && (

@@ -2,26 +2,22 @@ import type {RouteProp} from '@react-navigation/native';
 import React, {useDeferredValue, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 import {Button, EmptyState, IconButton, Loading, ScrollColumn} from '../../controls';
-import {shareTextOf} from '../../format/shareText';
 import {useWords} from '../../format/useWords';
 import type {NamedPlace} from '../../practice/report/placeSpan';
 import type {Session} from '../../practice/sessions/session';
 import {selectSession, useAppSelector} from '../../store';
 import {openScreen, type StackRoutes} from '../shell/routes';
 import {Screen} from '../shell/Screen';
-import {useShareText} from '../trends/useShareText';
 import {Actions} from './Actions';
 import {LabelTitle} from './LabelTitle';
 import {Sections} from './Sections';
 import {useReport} from './useReport';
+import {useSharing} from './useSharing';
 
 function Summary({session, place}: {session: Session; place?: NamedPlace}) {
   const words = useWords();
   const report = useReport(session);
-  const {advice} = report;
-  const share = useShareText(() => (advice ? shareTextOf(session, advice, words) : ''));
-  // Shared any sooner, the text would lack its advice.
-  const sharing = {icon: 'share-variant', disabled: !advice, onPress: share} as const;
+  const {button: sharing, dialog} = useSharing(session, report.advice, report.pieces);
   const page = useRef<ScrollView>(null);
   return (
     <Screen
@@ -35,6 +31,7 @@ function Summary({session, place}: {session: Session; place?: NamedPlace}) {
           <Button label={words.t('summary.share')} {...sharing} />
         </Actions>
       </ScrollColumn>
+      {dialog}
     </Screen>
   );
 }

@@ -4,15 +4,17 @@ import type {HeardNote} from '../../pitch';
 import {analyseSession, type Analysis} from '../../practice/analysis';
 import {advise, leadingUpTo, type Advice} from '../../practice/report/advice';
 import {chartsOf, type Charts} from '../../practice/report/charts';
+import {pieceResultsOf, type PieceResult} from '../../practice/report/pieceResults';
 import type {Session} from '../../practice/sessions/session';
 import {loadNotes, useAppDispatch, useAppSelector} from '../../store';
 import {useInSlices} from '../shell/useInSlices';
 
-/** What is worked out from a session's notes. Each part is null until it is ready. */
+/** What is worked out for a session. A part is null until it is ready. */
 export interface Report {
   analysis: Analysis | null;
   advice: Advice | null;
   charts: Charts | null;
+  pieces: PieceResult[];
   /** Some of the notes could not be loaded. */
   damaged: boolean;
 }
@@ -44,5 +46,7 @@ export function useReport(session: Session): Report {
       [advised, noteCount, listenedMs],
     ),
   );
-  return {analysis, advice, charts, damaged: loaded?.damaged ?? false};
+  const sessions = useAppSelector(({history}) => history.sessions);
+  const pieces = useMemo(() => pieceResultsOf(session, sessions), [session, sessions]);
+  return {analysis, advice, charts, pieces, damaged: loaded?.damaged ?? false};
 }

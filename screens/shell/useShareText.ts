@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shareText} from '../../device/sharing';
-import {showToast} from '../shell/Toasts';
+import {showToast} from './Toasts';
 
 /** Opens the share sheet. A second tap while it opens is ignored, and cancelling says nothing. */
 export function useShareText(textOf: () => string): () => Promise<void> {
