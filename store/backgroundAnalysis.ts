@@ -32,6 +32,10 @@ const isAtRest = ({app, history, live, backup, analysis}: RootState) =>
   app.leftAtMs === null &&
   !isMicrophoneOn(live.phase);
 
+/** Its digest and its pieces are on their way. */
+export const selectIsBeingAnalysed = (state: RootState, sessionId: string): boolean =>
+  isAtRest(state) && selectPending(state).some(({id}) => id === sessionId);
+
 /** The session that is being looked at, alone; or else the newest ones, newest first. */
 function nextRound(state: RootState): Session[] {
   const pending = selectPending(state);

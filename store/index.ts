@@ -1,7 +1,7 @@
 export {cancelBackup, openBackup, restoreBackup, saveBackup} from './backup/backupActions';
 export {createAppStore} from './createAppStore';
 export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
-export {selectPendingDigests} from './backgroundAnalysis';
+export {selectIsBeingAnalysed, selectPendingDigests} from './backgroundAnalysis';
 export {subscribeToNotices, subscribeToReadings} from './events';
 export {
   addGoal,

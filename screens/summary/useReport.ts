@@ -6,7 +6,13 @@ import {advise, leadingUpTo, type Advice} from '../../practice/report/advice';
 import {chartsOf, type Charts} from '../../practice/report/charts';
 import {pieceResultsOf, type PieceResult} from '../../practice/report/pieceResults';
 import type {Session} from '../../practice/sessions/session';
-import {loadNotes, useAppDispatch, useAppSelector} from '../../store';
+import {
+  analyseFirst,
+  loadNotes,
+  selectIsBeingAnalysed,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
 import {useInSlices} from '../shell/useInSlices';
 
 /** What is worked out for a session. A part is null until it is ready. */
@@ -24,9 +30,12 @@ export function useReport(session: Session): Report {
   const dispatch = useAppDispatch();
   const [loaded, setLoaded] = useState<{notes: HeardNote[]; damaged: boolean} | null>(null);
   useEffect(() => {
+    dispatch(analyseFirst(id));
     dispatch(loadNotes(id)).then(setLoaded);
   }, [dispatch, id]);
   const recent = useAppSelector(({history}) => leadingUpTo(id, history.sessions), shallowEqual);
+  // Advice given before the pieces are known would change while it is being read.
+  const awaitsPieces = useAppSelector(state => selectIsBeingAnalysed(state, id));
 
   const analysis = useInSlices(
     useMemo(
@@ -36,7 +45,10 @@ export function useReport(session: Session): Report {
     ),
   );
   const advice = useInSlices(
-    useMemo(() => analysis && (() => advise(analysis, recent)), [analysis, recent]),
+    useMemo(
+      () => (analysis && !awaitsPieces ? () => advise(analysis, recent) : null),
+      [analysis, recent, awaitsPieces],
+    ),
   );
   // The advice is on the first screenful, so the charts wait for it.
   const advised = advice?.analysis ?? null;
