@@ -54,6 +54,7 @@ export function summaryJson({session, analysis, findings}: AdvisedSession) {
     toleranceCents: session.toleranceCents,
     temperament: session.temperament,
     durationMs: session.listenedMs,
+    maskedMs: session.maskedMs,
     noteCount: session.noteCount,
     inTuneCount: session.inTuneCount,
     accuracy: sessionAccuracy(session),

@@ -18,6 +18,10 @@ const SLIDE_DP = 14;
 /** The middle of the thumb stops about this far from each end. */
 const END_DP = 12;
 
+/** A finger that slipped sideways and then went up or down meant to scroll. */
+const isSideways = (drag: {translationX: number; translationY: number}) =>
+  Math.abs(drag.translationY) <= Math.max(SLIDE_DP, Math.abs(drag.translationX));
+
 interface NumberSliderProps {
   label: string;
   value: number;
@@ -57,11 +61,18 @@ export function NumberSlider({
   const lower = () => onChange(allowed(Math.ceil(value) - 1));
   const raise = () => onChange(allowed(Math.floor(value) + 1));
 
-  function tap(event: GestureResponderEvent) {
+  /** A browser puts its click where the finger landed, so where it lifted is checked too. */
+  function forgetIfMoved(event: GestureResponderEvent) {
     const from = landed.current;
     const {pageX = NaN, pageY = NaN} = event.nativeEvent ?? {};
-    if (from && Math.hypot(pageX - from.pageX, pageY - from.pageY) < SCROLL_DP) {
-      onChange(valueAt(from.locationX));
+    const hasStayed = from && Math.hypot(pageX - from.pageX, pageY - from.pageY) < SCROLL_DP;
+    landed.current = hasStayed ? from : null;
+  }
+
+  function tap(event: GestureResponderEvent) {
+    forgetIfMoved(event);
+    if (landed.current) {
+      onChange(valueAt(landed.current.locationX));
     }
   }
 
@@ -70,11 +81,11 @@ export function NumberSlider({
     runOnJS: true,
     activeOffsetX: [-SLIDE_DP, SLIDE_DP],
     failOffsetY: [-SCROLL_DP, SCROLL_DP],
-    onUpdate: ({x}) => setDragged(valueAt(x)),
-    onDeactivate: ({x, canceled}) => {
+    onUpdate: drag => setDragged(isSideways(drag) ? valueAt(drag.x) : null),
+    onDeactivate: drag => {
       setDragged(null);
-      if (!canceled) {
-        onChange(valueAt(x));
+      if (!drag.canceled && isSideways(drag)) {
+        onChange(valueAt(drag.x));
       }
     },
   });
@@ -121,6 +132,7 @@ export function NumberSlider({
               onPressIn={({nativeEvent}) => {
                 landed.current = {...nativeEvent};
               }}
+              onPressOut={forgetIfMoved}
               onPress={tap}
             >
               <View aria-hidden style={styles.untouchable}>

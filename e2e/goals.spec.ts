@@ -13,6 +13,8 @@ import {
 import {storedValues} from './support/storedValues';
 import {doubleTap, dragBy, PHONE} from './support/touch';
 
+const STARTED_AFRESH = /^The goal started afresh/;
+
 const targetField = (page: Page) => page.getByRole('textbox', {name: /^Target/});
 const sheet = (page: Page) => page.getByRole('dialog', {name: /goal$/});
 
@@ -20,6 +22,11 @@ const sheet = (page: Page) => page.getByRole('dialog', {name: /goal$/});
 async function fillIn(page: Page, metric: string, target: string) {
   await page.getByRole('radio', {name: metric}).click();
   await targetField(page).fill(target);
+}
+
+async function chooseLastDay(page: Page, day: string) {
+  await page.getByRole('button', {name: /^Last day/}).click();
+  await page.getByLabel('Last day', {exact: true}).fill(day);
 }
 
 async function save(page: Page) {
@@ -53,7 +60,36 @@ test('acceptance 9: Goal met', async ({openApp}) => {
   await page.getByRole('button', {name: /^Reopen: /}).click();
   await page.reload();
   await openScreen(page, 'Goals');
-  await expect(shown(page, 'No session since you set it')).toBeVisible();
+  await expect(shown(page, STARTED_AFRESH)).toBeVisible();
+});
+
+test('a goal is met on its session’s day, and reopens only with a new deadline', async ({
+  openApp,
+}) => {
+  const page = await openApp({sound: tonesOffBy([0, 0])});
+  await page.clock.install({time: new Date(2027, 2, 10, 23, 50)});
+  await page.reload();
+  await openForm(page);
+  await fillIn(page, 'Accuracy', '80');
+  await page.getByRole('switch', {name: 'Deadline'}).click();
+  await chooseLastDay(page, '2027-03-10');
+  await save(page);
+
+  await openScreen(page, 'Live');
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-count')).toHaveText('2');
+  await page.clock.setSystemTime(new Date(2027, 2, 11, 0, 5));
+  await button(page, 'Stop').click();
+  await button(page, 'Back').click();
+  await page.reload();
+  await openScreen(page, 'Goals');
+  await expect(shown(page, /^Met on .*10 Mar/)).toBeVisible();
+
+  await page.getByRole('button', {name: /^Reopen: /}).click();
+  await expect(sheet(page).getByRole('alert')).toBeInViewport();
+  await chooseLastDay(page, '2027-03-20');
+  await save(page);
+  await expect(page.getByRole('listitem')).toHaveText([/Until .*20 Mar.*started afresh/]);
 });
 
 test('a goal is made, edited, archived, brought back and deleted', async ({openApp}) => {
@@ -78,7 +114,7 @@ test('a goal is made, edited, archived, brought back and deleted', async ({openA
   await page.getByRole('switch', {name: 'Only some notes'}).click();
   await targetField(page).fill('6');
   await save(page);
-  await expect(shown(page, 'No session since you set it')).toBeVisible();
+  await expect(shown(page, STARTED_AFRESH)).toBeVisible();
 
   await openScreen(page, 'Live');
   await playSession(page, 3);
@@ -109,8 +145,7 @@ test('each faulty field says what is wrong, and weekly minutes take no scope', a
   await page.getByRole('switch', {name: 'Only some notes'}).click();
   await page.getByLabel('Highest note').selectOption({label: 'G3'});
   await page.getByRole('switch', {name: 'Deadline'}).click();
-  await page.getByRole('button', {name: /^Last day/}).click();
-  await page.getByLabel('Last day', {exact: true}).fill('2020-01-01');
+  await chooseLastDay(page, '2020-01-01');
   await button(page, 'Save').click();
   await expect(sheet(page).getByRole('alert')).toHaveText([
     'Enter a number from 1 to 100.',
@@ -120,8 +155,7 @@ test('each faulty field says what is wrong, and weekly minutes take no scope', a
 
   await fillIn(page, 'Minutes', '120');
   await expect(page.getByRole('switch', {name: 'Only some notes'})).toBeHidden();
-  await page.getByRole('button', {name: /^Last day/}).click();
-  await page.getByLabel('Last day', {exact: true}).fill('2099-12-31');
+  await chooseLastDay(page, '2099-12-31');
   expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
   await save(page);
   await expect(page.getByRole('listitem')).toHaveText([/^120 minutes a weekUntil 31 Dec 2099/]);

@@ -10,7 +10,7 @@ import {
   tonesOffBy,
 } from './support/app';
 import {storedValues} from './support/storedValues';
-import {doubleTap, dragBy, PHONE} from './support/touch';
+import {doubleTap, dragBy, dragThrough, lineTo, PHONE} from './support/touch';
 
 test('acceptance 11: Tolerance snapshot', async ({openApp}) => {
   const page = await openApp({sound: tonesOffBy([0, 15, 0, 15])});
@@ -88,12 +88,18 @@ test('a finger that lands on a slider and scrolls the page changes nothing', asy
   const page = await openApp(PHONE);
   await openScreen(page, 'Settings');
   const slider = page.getByRole('slider', {name: 'A4 reference'});
-  for (const [acrossPx, downPx] of [
-    [0, 60],
-    [0, -60],
-    [-40, -60],
+  const slipThen = (acrossPx: number, downPx: number) => [
+    ...lineTo([acrossPx, 0]),
+    ...lineTo([acrossPx, downPx], [acrossPx, 0]),
+  ];
+  for (const path of [
+    slipThen(10, -6),
+    slipThen(18, -60),
+    lineTo([0, 60]),
+    slipThen(10, -60),
+    lineTo([-40, -60]),
   ]) {
-    await dragBy(slider, 'touch', acrossPx, downPx);
+    await dragThrough(slider, 'touch', path);
     await expect(slider).toHaveAttribute('aria-valuenow', '440');
   }
   expect((await slider.boundingBox()).y).toBeLessThan(250);

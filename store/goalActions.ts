@@ -12,10 +12,17 @@ import {
   type Goal,
   type GoalTerms,
 } from '../practice/goals/goal';
-import {inWeeksOf, settleEach, withoutSession} from '../practice/goals/goalOutcome';
+import {
+  firstToMeet,
+  inWeeksOf,
+  settleEach,
+  unmetOf,
+  withoutSession,
+} from '../practice/goals/goalOutcome';
 import {localDayOf} from '../practice/calendar/localDay';
 import type {Session} from '../practice/sessions/session';
 import type {Stamp} from '../practice/calendar/timestamp';
+import {inSlices} from './inSlices';
 import {save} from './saving';
 import {goalsReplaced} from './slices/goals';
 import {nextStamp} from './stamps';
@@ -39,6 +46,13 @@ export const settleGoals =
       dispatch(goalsReplaced(settleEach(goals, sessions, localDayOf(new Date()))));
     }
   };
+
+/** Settles the goals on the whole history, which is searched in slices. */
+export const settleGoalsOnHistory = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const {goals, history} = getState();
+  const metBy = await inSlices(firstToMeet(unmetOf(goals), history.sessions));
+  dispatch(settleGoals([...(metBy?.values() ?? [])]));
+};
 
 export const reopenGoalsMetBy =
   (gone: Session): Thunk =>

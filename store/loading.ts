@@ -1,4 +1,4 @@
-import {reopenGoalsMetBy, settleGoals} from './goalActions';
+import {reopenGoalsMetBy, settleGoalsOnHistory} from './goalActions';
 import {save} from './saving';
 import {completeUnfinishedSessions, resumeUnfinishedSession} from './session/unfinishedSessions';
 import {appChanged} from './slices/app';
@@ -35,7 +35,7 @@ export const load =
     await database.loadHistory(() => dispatch(recordsLoaded(database.takeLoaded())));
     dispatch(takeLoaded());
     dispatch(historyLoaded());
-    dispatch(settleGoals(getState().history.sessions));
+    await dispatch(settleGoalsOnHistory());
     await dispatch(completeUnfinishedSessions());
   };
 

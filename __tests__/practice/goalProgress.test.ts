@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import {noteOf, sessionOf} from '../support/storedSessions';
-import {newGoal} from '../../practice/goals/goal';
+import {archived, begunAt, edited, newGoal, resumed} from '../../practice/goals/goal';
 import {settleEach} from '../../practice/goals/goalOutcome';
 import {progressOfEach} from '../../practice/goals/goalProgress';
 import {localDayOf} from '../../practice/calendar/localDay';
 import {accuracyPercent} from '../../practice/statistics/noteTotals';
+import {finish} from '../../practice/steps';
 
 // Monday 28 December 2026 begins an ISO week that runs into the new year.
 const at = (dayOfWeek: number, hour = 18, minute = 0) =>
@@ -24,7 +25,8 @@ const notes = (count: number, cents: number, midi = 69) => Array(count).fill(not
 const played = (start: Date, heard, minutes = 1) =>
   sessionOf(start.toISOString(), start, heard, {activeMs: minutes * 60_000});
 const settleGoal = (goal, sessions, today) => settleEach([goal], sessions, today)[0];
-const progressOf = (goal, sessions, today) => progressOfEach([goal], sessions, today)[0];
+const progressOf = (goal, sessions, today) =>
+  finish(progressOfEach([goal], sessions, today)).get(goal);
 const statusAfter = (goal, sessions, today = day(3)) => settleGoal(goal, sessions, today).status;
 
 test.each([
@@ -47,6 +49,35 @@ test('the first good session completed after the goal was made meets it', () => 
     metAt: sessions[1].endedAt,
     metBySessionId: sessions[1].id,
   });
+});
+
+test.each([
+  ['leftOut', {}, {leftOut: true}],
+  ['masked', {}, {maskedMs: 50_000}],
+  ['late', {deadline: '2026-12-29'}, {}],
+  ['earlier', begunAt(+at(4)), {}],
+  ['inactive', resumed(archived(goalOf({}), +at(2)), +at(4)), {}],
+])('a session that did not count gives its reason: %s', (reason, ofGoal, ofSession) => {
+  const goal = {...goalOf({}), ...ofGoal};
+  const sessions = [played(at(1), notes(5, 0)), {...played(at(3), notes(5, 0)), ...ofSession}];
+  expect(progressOf(goal, sessions, day(2))).toEqual({kind: 'notCounted', reason});
+  expect(statusAfter(goal, sessions, day(2))).toBe('active');
+});
+
+test('a masked session still adds its minutes to the week', () => {
+  const masked = {...played(at(3), notes(5, 0), 30), maskedMs: 50_000};
+  expect(statusAfter(goalOf({metric: 'weeklyMinutes', target: 30}), [masked])).toBe('met');
+});
+
+test.each([
+  ['a new deadline keeps an active goal’s progress', 'active', {deadline: '2027-02-01'}, 50],
+  ['a new target does not', 'active', {target: 70}, undefined],
+  ['nor does a new deadline for a missed goal', 'missed', {deadline: '2027-02-01'}, undefined],
+])('%s', (_, status, change, value) => {
+  const goal = {...goalOf({}), status};
+  const sessions = [played(at(3), [...notes(5, 0), ...notes(5, 30)])];
+  const changed = edited(goal, {...goal, ...change}, +at(4));
+  expect(progressOf(changed, sessions, day(4)).value).toBe(value);
 });
 
 test('a scope counts only its own notes, ends included, and needs 20 in one session', () => {
@@ -129,7 +160,8 @@ test('many goals at once are each scored on the notes of their own scope', () =>
           );
         return scores.length > 0 ? Math.max(...scores) : undefined;
       });
-      expect(progressOfEach(goals, sessions, day(3)).map(({value}) => value)).toEqual(expected);
+      const progress = finish(progressOfEach(goals, sessions, day(3)));
+      expect(goals.map(goal => progress.get(goal).value)).toEqual(expected);
     }),
     {seed: 1, numRuns: 50},
   );
@@ -169,7 +201,7 @@ test('a scoped goal is met by the first good session while it was active, whatev
       } else if (counted.length > 0) {
         expect(progress.noteCount).toBe(Math.max(...counted.map(({count}) => count)));
       } else {
-        expect(progress.kind).toBe('noSession');
+        expect(progress.kind).toBe(history.length > 0 ? 'notCounted' : 'noSession');
       }
     }),
     {seed: 1, numRuns: 200},

@@ -4,29 +4,42 @@ export const PHONE = {hasTouch: true, isMobile: true};
 
 const STEPS = 12;
 
+type Offset = [acrossPx: number, downPx: number];
+
 /** Drags from the middle of something. Playwright has no touch drag, so Chromium is asked itself. */
-export async function dragBy(target: Locator, pointer: string, acrossPx: number, downPx: number) {
+export async function dragThrough(target: Locator, pointer: string, offsets: Offset[]) {
   const page = target.page();
   const {x, y, width, height} = await target.boundingBox();
-  const at = (step: number) => ({
-    x: x + width / 2 + (acrossPx * step) / STEPS,
-    y: y + height / 2 + (downPx * step) / STEPS,
-  });
+  const [start, ...path] = [[0, 0], ...offsets].map(([acrossPx, downPx]) => ({
+    x: x + width / 2 + acrossPx,
+    y: y + height / 2 + downPx,
+  }));
   if (pointer === 'mouse') {
-    await page.mouse.move(at(0).x, at(0).y);
+    await page.mouse.move(start.x, start.y);
     await page.mouse.down();
-    await page.mouse.move(at(STEPS).x, at(STEPS).y, {steps: STEPS});
-    await page.mouse.up();
-    return;
+    for (const point of path) {
+      await page.mouse.move(point.x, point.y);
+    }
+    return page.mouse.up();
   }
   const chromium = await page.context().newCDPSession(page);
-  for (let step = 0; step <= STEPS; step++) {
-    const type = step === 0 ? 'touchStart' : 'touchMove';
-    await chromium.send('Input.dispatchTouchEvent', {type, touchPoints: [at(step)]});
+  await chromium.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [start]});
+  for (const point of path) {
+    await chromium.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [point]});
   }
   await chromium.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   await chromium.detach();
 }
+
+/** The steps of a straight line. */
+export const lineTo = ([toX, toY]: Offset, [fromX, fromY]: Offset = [0, 0]) =>
+  Array.from({length: STEPS}, (_, step): Offset => [
+    fromX + ((toX - fromX) * (step + 1)) / STEPS,
+    fromY + ((toY - fromY) * (step + 1)) / STEPS,
+  ]);
+
+export const dragBy = (target: Locator, pointer: string, acrossPx: number, downPx: number) =>
+  dragThrough(target, pointer, lineTo([acrossPx, downPx]));
 
 /** Two taps, at the right edge unless `spot` is given, stamped 150 ms apart, with time between them for the screen to change. */
 export async function doubleTap(target: Locator, spot?: {x: number; y: number}) {

@@ -91,9 +91,15 @@ export const archived = (goal: Goal, stamp: Stamp): Goal => ({
 export const unarchived = (goal: Goal, stamp: Stamp): Goal =>
   goal.metAt ? {...goal, status: 'met'} : resumed(goal, stamp);
 
-const aimOf = ({metric, target, noteScope, deadline}: GoalTerms) =>
-  [metric, target, noteScope?.minMidi, noteScope?.maxMidi, deadline].join();
+const aimOf = ({metric, target, noteScope}: GoalTerms) =>
+  [metric, target, noteScope?.minMidi, noteScope?.maxMidi].join();
 
-/** Other terms make it a new aim, even if the old one was met while they were being typed. */
-export const edited = (goal: Goal, terms: GoalTerms, stamp: Stamp): Goal =>
-  aimOf(terms) === aimOf(goal) ? goal : {...goal, ...terms, ...begunAt(stamp)};
+/**
+ * Moving an active goal's deadline keeps its progress. Any other change starts the goal afresh,
+ * even if it was met while the change was being typed.
+ */
+export function edited(goal: Goal, terms: GoalTerms, stamp: Stamp): Goal {
+  const goesOn =
+    aimOf(terms) === aimOf(goal) && (terms.deadline === goal.deadline || goal.status === 'active');
+  return {...goal, ...terms, ...(goesOn ? {} : begunAt(stamp))};
+}

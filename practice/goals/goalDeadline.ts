@@ -9,6 +9,9 @@ export const deadlineOn = (date: Date): string => formatISO(date, {representatio
 export const lastDayOf = (deadline: string | null): LocalDay =>
   deadline === null ? Infinity : localDayOf(parseISO(deadline));
 
+export const hasPassed = (deadline: string | null, today: LocalDay): boolean =>
+  today > lastDayOf(deadline);
+
 /** `isoDate` alone accepts 31 February. */
 export const deadlineSchema = v.pipe(
   v.string(),

@@ -1,20 +1,32 @@
-import {isOpen, resumed, spansUntil, type Goal} from './goal';
-import {lastDayOf} from './goalDeadline';
-import {scoreGoals, shareOfTarget} from './goalScores';
+import {least} from 'd3-array';
 import {weekStartOf, type LocalDay} from '../calendar/localDay';
-import type {Session} from '../sessions/session';
 import type {Stamp} from '../calendar/timestamp';
+import type {Session} from '../sessions/session';
+import {finish, type Steps} from '../steps';
+import {isOpen, resumed, spansUntil, type Goal} from './goal';
+import {hasPassed} from './goalDeadline';
+import {scoresOf, shareOfTarget, weeksOf} from './goalScores';
 
-function firstToMeet(goals: readonly Goal[], sessions: readonly Session[]): Map<Goal, Session> {
+/** The first session to be completed that meets each goal. */
+export function* firstToMeet(
+  goals: readonly Goal[],
+  sessions: readonly Session[],
+): Steps<Map<Goal, Session>> {
+  const weeks = yield* weeksOf(goals.length > 0 ? sessions : []);
   const metBy = new Map<Goal, Session>();
-  scoreGoals(goals, sessions, (index, session, value) => {
-    const goal = goals[index];
-    if (value !== null && shareOfTarget(goal, value) >= 1 && !metBy.has(goal)) {
-      metBy.set(goal, session);
+  for (const goal of goals) {
+    const scores = yield* scoresOf(goal, weeks);
+    const reached = scores.filter(({value}) => value !== null && shareOfTarget(goal, value) >= 1);
+    const first = least(reached, ({session}) => session.stamp);
+    if (first) {
+      metBy.set(goal, first.session);
     }
-  });
+  }
   return metBy;
 }
+
+export const unmetOf = (goals: readonly Goal[]): Goal[] =>
+  goals.filter(({metAt}) => metAt === null);
 
 /** All that bears on a goal when these sessions come or go: their own weeks. */
 export function inWeeksOf(changed: readonly Session[], history: readonly Session[]): Session[] {
@@ -31,8 +43,7 @@ export function settleEach(
   sessions: readonly Session[],
   today: LocalDay,
 ): Goal[] {
-  const unmet = goals.filter(({metAt}) => metAt === null);
-  const metBy = firstToMeet(unmet, sessions);
+  const metBy = finish(firstToMeet(unmetOf(goals), sessions));
   return goals.map(goal => {
     const session = metBy.get(goal);
     if (session) {
@@ -47,7 +58,7 @@ export function settleEach(
     if (!isOpen(goal)) {
       return goal;
     }
-    const status = today > lastDayOf(goal.deadline) ? 'missed' : 'active';
+    const status = hasPassed(goal.deadline, today) ? 'missed' : 'active';
     return status === goal.status ? goal : {...goal, status};
   });
 }
@@ -64,7 +75,7 @@ export function withoutSession(
   const inDoubt = goals.filter(({metric, metBySessionId: id}) =>
     metric === 'weeklyMinutes' ? id !== null && ids.has(id) : id === gone.id,
   );
-  const stillMet = firstToMeet(inDoubt, week);
+  const stillMet = finish(firstToMeet(inDoubt, week));
   return goals.map(goal => {
     if (!inDoubt.includes(goal) || stillMet.get(goal)?.id === goal.metBySessionId) {
       return goal;

@@ -3,10 +3,18 @@ import {shallowEqual} from 'react-redux';
 import styled from 'styled-components/native';
 import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import {isOpen, type Goal} from '../../practice/goals/goal';
-import {lastDayOf} from '../../practice/goals/goalDeadline';
+import {hasPassed, lastDayOf} from '../../practice/goals/goalDeadline';
 import type {GoalProgress} from '../../practice/goals/goalProgress';
-import {archiveGoal, deleteGoal, reopenGoal, unarchiveGoal, useAppDispatch} from '../../store';
+import {
+  archiveGoal,
+  deleteGoal,
+  reopenGoal,
+  unarchiveGoal,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
 import {aimInWords, outcomeInWords, progressInWords, scopeInWords} from './goalWords';
 
 const Track = styled.View`
@@ -33,15 +41,17 @@ const Actions = styled.View`
 
 interface GoalRowProps {
   goal: Goal;
-  /** Only an active goal has any. */
+  /** An active goal has it, once it has been worked out. */
   progress?: GoalProgress;
+  metOn?: LocalDay;
   onEdit: (edit: {goal: Goal}) => void;
 }
 
-function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
+function GoalWithActions({goal, progress, metOn, onEdit}: GoalRowProps) {
   const words = useWords();
   const {t} = words;
   const dispatch = useAppDispatch();
+  const isOverdue = useAppSelector(({app}) => hasPassed(goal.deadline, app.today));
   const [deleting, setDeleting] = useState(false);
 
   const aim = {goal: aimInWords(goal, words)};
@@ -51,11 +61,23 @@ function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
   ].filter(Boolean);
   const percent = progress?.kind === 'measured' ? Math.floor(100 * progress.fraction) : 0;
 
+  const isActive = goal.status === 'active';
+
+  // With its old deadline the goal would be missed at once, so the form asks for a new one.
+  const reopen = () => (isOverdue ? onEdit({goal}) : dispatch(reopenGoal(goal.id)));
+
+  function unarchive() {
+    dispatch(unarchiveGoal(goal.id));
+    if (isOverdue && goal.metAt === null) {
+      onEdit({goal});
+    }
+  }
+
   return (
     <Stack $gap={2} role="listitem">
       <Body>{aim.goal}</Body>
       {limits.length > 0 && <Detail>{limits.join(' · ')}</Detail>}
-      {progress && (
+      {isActive && (
         <Track
           accessible
           role="progressbar"
@@ -69,7 +91,9 @@ function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
       )}
       <Row $wrap $gap={0}>
         <Standing $tone={goal.status === 'met' ? 'inTune' : 'detail'}>
-          {progress ? progressInWords(goal, progress, words) : outcomeInWords(goal, words)}
+          {isActive
+            ? progress && progressInWords(goal, progress, words)
+            : outcomeInWords(goal, metOn, words)}
         </Standing>
         <Actions>
           {isOpen(goal) && (
@@ -85,7 +109,7 @@ function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
               label={t('goals.actions.reopen', aim)}
               icon="restart"
               tone="accent"
-              onPress={() => dispatch(reopenGoal(goal.id))}
+              onPress={reopen}
             />
           )}
           {goal.status === 'archived' ? (
@@ -93,7 +117,7 @@ function GoalWithActions({goal, progress, onEdit}: GoalRowProps) {
               label={t('goals.actions.restore', aim)}
               icon="archive-arrow-up-outline"
               tone="accent"
-              onPress={() => dispatch(unarchiveGoal(goal.id))}
+              onPress={unarchive}
             />
           ) : (
             <IconButton
@@ -130,6 +154,7 @@ export const GoalRow = memo(
   GoalWithActions,
   (shown, next) =>
     shown.goal === next.goal &&
+    shown.metOn === next.metOn &&
     shown.onEdit === next.onEdit &&
     shallowEqual(shown.progress, next.progress),
 );

@@ -9,6 +9,7 @@ import {nameDialogAround} from '../../device/dialogName';
 import {useWords} from '../../format/useWords';
 import type {Words} from '../../format/words';
 import type {Goal} from '../../practice/goals/goal';
+import {hasPassed} from '../../practice/goals/goalDeadline';
 import {readGoalForm, takesScope, type GoalDraft} from '../../practice/goals/goalForm';
 import {addGoal, editGoal, useAppDispatch, useAppSelector} from '../../store';
 import {COLUMN_DP, GUTTER_DP} from '../../theme';
@@ -95,6 +96,17 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
     sheet.current?.hide();
   }
 
+  // A deadline that has passed is what has to change, so it comes first.
+  const [isOverdue] = useState(hasPassed(original.deadline, today));
+  const deadlineField = (
+    <DeadlineField
+      deadline={draft.deadline}
+      error={errors.deadline}
+      onChange={deadline => change({deadline})}
+      onCalendarShown={() => isOverdue || scroller.current?.scrollToEnd()}
+    />
+  );
+
   return (
     <ActionSheet
       ref={sheet}
@@ -120,6 +132,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
             <Heading role="heading" aria-level={2}>
               {title}
             </Heading>
+            {isOverdue && deadlineField}
             <TargetFields
               draft={draft}
               error={wasSubmitted ? errors.target : undefined}
@@ -132,12 +145,7 @@ export function GoalSheet({goal, onClosed}: {goal?: Goal; onClosed: () => void})
                 onChange={noteScope => change({noteScope})}
               />
             )}
-            <DeadlineField
-              deadline={draft.deadline}
-              error={errors.deadline}
-              onChange={deadline => change({deadline})}
-              onCalendarShown={() => scroller.current?.scrollToEnd()}
-            />
+            {!isOverdue && deadlineField}
           </Fields>
         </SheetScrollView>
         <Footer $wrap>

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import React, {useDeferredValue, useMemo, useState} from 'react';
+import React, {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {Button, EmptyState, Loading, ScrollColumn, Section, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Goal} from '../../practice/goals/goal';
@@ -7,6 +7,7 @@ import {progressOfEach} from '../../practice/goals/goalProgress';
 import {useAppSelector} from '../../store';
 import {useHistoryInView} from '../history/useHistoryInView';
 import {Screen} from '../shell/Screen';
+import {useInSlices} from '../shell/useInSlices';
 import {GoalRow} from './GoalRow';
 import {GoalSheet} from './GoalSheet';
 
@@ -25,10 +26,13 @@ export function GoalsScreen() {
   const [editing, setEditing] = useState<{goal?: Goal} | null>(null);
 
   const active = useMemo(() => goals.filter(({status}) => status === 'active'), [goals]);
-  const progress = useMemo(
-    () => progressOfEach(active, sessions, today),
-    [active, sessions, today],
+  const progress = useInSlices(
+    useCallback(() => progressOfEach(active, sessions, today), [active, sessions, today]),
   );
+  const dayOfSession = useMemo(() => {
+    const ids = new Set(goals.map(goal => goal.metBySessionId));
+    return new Map(sessions.filter(({id}) => ids.has(id)).map(({id, localDay}) => [id, localDay]));
+  }, [goals, sessions]);
   const finished = goals.filter(({status}) => status !== 'active').reverse();
   // Each list opens on its first goals, and the others follow a moment later.
   const shownCount = useDeferredValue(Infinity, FIRST_GOALS);
@@ -39,7 +43,7 @@ export function GoalsScreen() {
   return (
     <Screen title={t('screens.Goals')}>
       <ScrollColumn>
-        {!loaded ? (
+        {!loaded || !progress ? (
           <Loading />
         ) : goals.length === 0 ? (
           <EmptyState
@@ -58,11 +62,11 @@ export function GoalsScreen() {
                 help={[t('goals.help.checked'), t('goals.help.accuracy'), t('goals.help.weeks')]}
               >
                 <Stack role="list" $gap={12}>
-                  {active.slice(0, shownCount).map((goal, index) => (
+                  {active.slice(0, shownCount).map(goal => (
                     <GoalRow
                       key={goal.id}
                       goal={goal}
-                      progress={progress[index]}
+                      progress={progress.get(goal)}
                       onEdit={setEditing}
                     />
                   ))}
@@ -73,7 +77,12 @@ export function GoalsScreen() {
               <Section title={t('goals.finished')} help={t('goals.help.reopen')}>
                 <Stack role="list" $gap={12}>
                   {finished.slice(0, shownCount).map(goal => (
-                    <GoalRow key={goal.id} goal={goal} onEdit={setEditing} />
+                    <GoalRow
+                      key={goal.id}
+                      goal={goal}
+                      metOn={dayOfSession.get(goal.metBySessionId ?? '')}
+                      onEdit={setEditing}
+                    />
                   ))}
                 </Stack>
               </Section>

@@ -1,7 +1,7 @@
 import type {Words} from '../../format/words';
 import {MIN_SCOPED_NOTES, type Goal, type NoteScope} from '../../practice/goals/goal';
 import type {GoalProgress} from '../../practice/goals/goalProgress';
-import {localDayOf} from '../../practice/calendar/localDay';
+import {localDayOf, type LocalDay} from '../../practice/calendar/localDay';
 
 const decimalsOf = (value: number) => String(value).split('.')[1]?.length ?? 0;
 
@@ -29,6 +29,9 @@ export function progressInWords(
   if (progress.kind === 'noSession') {
     return t('goals.progress.noSession');
   }
+  if (progress.kind === 'notCounted') {
+    return t(`goals.progress.notCounted.${progress.reason}`);
+  }
   if (progress.kind === 'tooFewNotes') {
     return t('goals.progress.tooFewNotes', {played: progress.noteCount, needed: MIN_SCOPED_NOTES});
   }
@@ -47,12 +50,16 @@ export function progressInWords(
   }
 }
 
-/** How a goal that is no longer active ended. */
-export function outcomeInWords({status, metAt}: Goal, {t, day}: Words): string {
+/** How a goal that is no longer active ended. `metOn` is the day of the session that met it. */
+export function outcomeInWords(
+  {status, metAt}: Goal,
+  metOn: LocalDay | undefined,
+  {t, day}: Words,
+): string {
   if (metAt === null) {
     return t(status === 'missed' ? 'goals.status.missed' : 'goals.status.archived');
   }
   return t(status === 'met' ? 'goals.status.met' : 'goals.status.archivedMet', {
-    day: day(localDayOf(new Date(metAt))),
+    day: day(metOn ?? localDayOf(new Date(metAt))),
   });
 }

@@ -3,7 +3,7 @@ import {mergeRepertoires, type Repertoire} from '../../practice/pieces';
 import {isStaleOn, withCurrentPieces} from '../../practice/sessions/recogniseSession';
 import type {Session} from '../../practice/sessions/session';
 import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings';
-import {passOverSessionsAhead, settleGoals} from '../goalActions';
+import {passOverSessionsAhead, settleGoalsOnHistory} from '../goalActions';
 import {Slicer} from '../inSlices';
 import {commitRepertoire} from '../repertoire';
 import {save} from '../saving';
@@ -99,7 +99,7 @@ export const mergeBackup =
       dispatch(sessionsDeleted(arriving.map(finalDeletion)));
       // Notes that could not be read may have been repaired.
       dispatch(failuresForgotten());
-      dispatch(settleGoals(getState().history.sessions));
+      await dispatch(settleGoalsOnHistory());
       await dispatch(save());
     }
     await saveOrFail();
