@@ -8,5 +8,22 @@ export function chromiumPath(): string {
   return process.env.CHROMIUM ?? onPath.find(path => existsSync(path)) ?? chromium.executablePath();
 }
 
-export const launchChromium = (args: string[] = []) =>
-  chromium.launch({executablePath: chromiumPath(), args});
+const DISABLED_FEATURES = [
+  // The address bar's hidden pages take more CPU time to load than the app does.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, so it repeats those that hold back input or use the network.
+  'PaintHolding',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
+export const launchChromium = (args: string[]) =>
+  chromium.launch({
+    executablePath: chromiumPath(),
+    args: [`--disable-features=${DISABLED_FEATURES}`, ...args],
+  });
