@@ -1,6 +1,6 @@
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
-import {clamp} from '../statistics/clamp';
 import type {Key} from '../music/key';
+import {ACCIDENTAL_SHARE, accidentalShareOf, accidentalWidthsOf, ANY_WIDTHS} from './accidentals';
 import {likelihoodOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
 import {probabilityInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
 import {moveWeight, type Melody} from './melody';
@@ -13,11 +13,14 @@ export interface Explanation {
   hand: Hand;
   keys: KeyPath;
   accidentalShare: number;
+  /** By pitch class, how far from its place an accidental may well lie. */
+  widthsCents: readonly number[];
 }
 
 export interface Assumptions {
   states: readonly KeyState[];
   leastScatterCents: number;
+  isKeyChosen: boolean;
 }
 
 /** A player who has named the key is taken at their word: even a precise one may then miss widely. */
@@ -26,11 +29,8 @@ const SCATTER_IN_CHOSEN_KEY_CENTS = 18;
 export const assumptionsFor = (chosenKey: Key | null): Assumptions => ({
   states: statesFor(chosenKey),
   leastScatterCents: chosenKey ? SCATTER_IN_CHOSEN_KEY_CENTS : LEAST_SCATTER_CENTS,
+  isKeyChosen: chosenKey !== null,
 });
-
-/** Even a strict tune has a wrong note now and then. Past the upper end it is in no key. */
-const ACCIDENTAL_SHARE = {least: 0.01, assumed: 0.03, most: 0.2};
-const ASSUMED_NOTES = 10;
 
 /** Another round would change next to nothing. */
 const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
@@ -38,6 +38,7 @@ const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
 /** Further than this from where the hand would put a note, a pitch is another note. */
 const REACH_CENTS = {inKey: 84, accidental: 55};
 
+/** A note this near its own place, and this far from its neighbour's, needs no weighing. */
 const PLAIN_CENTS = {own: 22, neighbour: 65};
 
 // An import is a call on Hermes, and this is asked of every note many times.
@@ -50,32 +51,38 @@ export const inRange = (midi: number): number =>
 export const noteBelow = (pitch: number, {tuningCents}: Hand): number =>
   Math.floor((pitch - tuningCents) / 100);
 
-/** A far-off note is pulled into its key, and hardly out of it: an accidental must lie near where this hand would put it. */
-export const isCandidate = (pitch: number, midi: number, hand: Hand, {shares}: KeyState): boolean =>
-  midi === inRange(midi) &&
-  Math.abs(pitch - 100 * midi - hand.expectedCents[midi]) <=
-    REACH_CENTS[shares[midi % 12] > 0 ? 'inKey' : 'accidental'];
+/** What an explanation says of the player, whatever the notes. */
+export type Manner = Pick<Explanation, 'hand' | 'accidentalShare' | 'widthsCents'>;
 
-function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number {
-  const {length} = midis;
-  let accidentals = ASSUMED_NOTES * ACCIDENTAL_SHARE.assumed;
-  for (let i = 0; i < length; i++) {
-    accidentals += states[i].shares[midis[i] % 12] === 0 ? 1 : 0;
-  }
-  const share = accidentals / (midis.length + ASSUMED_NOTES);
-  return clamp(share, ACCIDENTAL_SHARE.least, ACCIDENTAL_SHARE.most);
+/** In log odds: how much less likely an accidental is for lying off its place. */
+const strayCostOf = (pitch: number, midi: number, {hand, widthsCents}: Manner) =>
+  ((pitch - 100 * midi - hand.expectedCents[midi]) / widthsCents[midi % 12]) ** 2;
+
+/** How likely this player is to mean that note and give this pitch. A far-off note is pulled into its key, and hardly out of it. */
+export function likelihoodOfNote(
+  pitch: number,
+  midi: number,
+  state: KeyState,
+  manner: Manner,
+  isCounted: boolean,
+): number {
+  const {hand, accidentalShare} = manner;
+  const reachCents = state.shares[midi % 12] > 0 ? REACH_CENTS.inKey : REACH_CENTS.accidental;
+  return midi === inRange(midi) &&
+    Math.abs(pitch - 100 * midi - hand.expectedCents[midi]) <= reachCents
+    ? likelihoodOfPitch(hand, pitch, midi, isCounted) *
+        probabilityInKey(midi, state, accidentalShare) *
+        Math.exp(-strayCostOf(pitch, midi, manner))
+    : 0;
 }
 
 /** Names each note again from the explanation, and gives how many names changed. */
 function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
-  const {midis, certainties, hand, keys, accidentalShare} = explanation;
-  const chanceOf = (i: number, midi: number) =>
-    isCandidate(pitches[i], midi, hand, keys.states[i])
-      ? likelihoodOfPitch(hand, pitches[i], midi, midi === midis[i]) *
-        probabilityInKey(midi, keys.states[i], accidentalShare) *
-        (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
-        (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]))
-      : 0;
+  const {midis, certainties, hand, keys} = explanation;
+  const likelihoodAt = (i: number, midi: number) =>
+    likelihoodOfNote(pitches[i], midi, keys.states[i], explanation, midi === midis[i]) *
+    (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
+    (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]));
   const {expectedCents} = hand;
   const {abs} = Math;
   // Most notes lie in their key, on their name, and far from where any neighbour is expected.
@@ -96,8 +103,8 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
       continue;
     }
     const below = noteBelow(pitches[i], hand);
-    const low = chanceOf(i, below);
-    const high = chanceOf(i, below + 1);
+    const low = likelihoodAt(i, below);
+    const high = likelihoodAt(i, below + 1);
     const midi = inRange(low > high ? below : below + 1);
     certainties[i] = (low > high ? low : high) / (low + high) || 0;
     changes += midi === midis[i] ? 0 : 1;
@@ -107,14 +114,13 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
 }
 
 /** How well the explanation explains the melody. */
-export function logLikelihoodOf(
-  {pitches, breaks}: Melody,
-  {midis, hand, keys}: Explanation,
-): number {
+export function logLikelihoodOf({pitches, breaks}: Melody, explanation: Explanation): number {
+  const {midis, hand, keys} = explanation;
   let total = keys.logLikelihood - hand.cost;
   for (let i = 0, {length} = pitches; i < length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
     total += Math.log(move * likelihoodOfPitch(hand, pitches[i], midis[i], true));
+    total -= strayCostOf(pitches[i], midis[i], explanation);
   }
   return total;
 }
@@ -126,7 +132,7 @@ export function logLikelihoodOf(
 export function explanationOf(
   melody: Melody,
   midis: Uint8Array,
-  {states, leastScatterCents}: Assumptions,
+  {states, leastScatterCents, isKeyChosen}: Assumptions,
   rounds: number,
   assumedAccidentalShare = ACCIDENTAL_SHARE.assumed,
 ): Explanation {
@@ -140,7 +146,10 @@ export function explanationOf(
     const fittedShare = accidentalShare;
     accidentalShare = accidentalShareOf(midis, keys);
     const hand = handOf(melody.pitches, midis, leastScatterCents);
-    const explanation = {midis, certainties, hand, keys, accidentalShare};
+    const widthsCents = isKeyChosen
+      ? accidentalWidthsOf(melody.pitches, hand, states[0])
+      : ANY_WIDTHS;
+    const explanation = {midis, certainties, hand, keys, accidentalShare, widthsCents};
     const changes = rename(melody, explanation);
     const isSettled =
       changes <= SETTLED.changedShare * midis.length &&

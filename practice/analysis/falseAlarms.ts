@@ -2,8 +2,9 @@ import type {Estimate} from '../statistics/RobustFit';
 import {pValueOf} from '../statistics/significance';
 
 /**
- * For each kind of term, the share of sessions in which chance alone may name one, and the least
- * size that a teacher would mention. With places and landings, they are met in under 5 % of sessions.
+ * For each kind of term, the significance level that all its terms share, and the least size that a
+ * teacher would mention. Chance must pass both, so with places and landings it names anything in
+ * under 5 % of sessions: `npm run bench -- findings` measures that.
  */
 const TESTS = {
   /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
@@ -13,7 +14,7 @@ const TESTS = {
   notesOnString: {share: 0.001, leastCents: 10},
   finger: {share: 0.01, leastCents: 8},
   /** About the smallest step that a trained ear hears in a melody. */
-  note: {share: 0.022, leastCents: 6},
+  note: {share: 0.04, leastCents: 6},
   /** One note, reached from above against from below. */
   approach: {share: 0.003, leastCents: 8},
   /** A drift, and all notes coming down. */

@@ -26,10 +26,12 @@ interface Name {
   note: MeantNote;
   cents: number[];
   pureFifthsCents: number;
+  /** How many were reached by step. */
+  stepCount: number;
 }
 
-/** Before any note is heard, in log odds. Harmonics are rare in first position. */
-const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicInFirstPosition: -5};
+/** Before any note is heard, in log odds. A scale does not run through a harmonic. */
+const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicByStep: -8};
 /** From 20 to 1 on, a note counts as evidence of its string. */
 const SURELY_OPEN_LOG_ODDS = 3;
 /** Third position reaches no lower. */
@@ -41,8 +43,9 @@ export const pureFifthsCentsOf = ({midi, spelled, heard}: MeantNote): number =>
 
 function* namesOf(placings: readonly Placing[]): Steps<Name[]> {
   const names: Name[] = [];
-  yield* eachInSteps(placings, ({note, midi, cents}) => {
-    const name = (names[midi] ??= {midi, note, cents: [], pureFifthsCents: 0});
+  yield* eachInSteps(placings, ({note, midi, cents, interval}) => {
+    const name = (names[midi] ??= {midi, note, cents: [], pureFifthsCents: 0, stepCount: 0});
+    name.stepCount += interval !== 0 && Math.abs(interval) <= 2 ? 1 : 0;
     name.note = note.spelled === null ? name.note : note;
     name.pureFifthsCents +=
       (pureFifthsCentsOf(note) - name.pureFifthsCents) / name.cents.push(cents);
@@ -129,7 +132,6 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
     surelyStopped.map(name => stoppedMeanOf(name, samples[name.midi], staysLow)),
   );
 
-  const harmonicLogOdds = PRIOR_LOG_ODDS[staysLow ? 'harmonicInFirstPosition' : 'harmonic'];
   const judged = names.flatMap(name =>
     doubtful
       .filter(({midi}) => midi === name.midi)
@@ -140,8 +142,17 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
           {...expected, cents: expected.cents + cents, scatterCents: scatter.open},
           {...first.expectStopped(name), scatterCents: scatter.stopped},
         );
-        const prior = midi === string ? PRIOR_LOG_ODDS.open : harmonicLogOdds;
-        return {name, isString: midi === string, logOdds: logOdds + prior, isUnstopped};
+        const isString = midi === string;
+        const isByStep = 3 * name.stepCount > name.cents.length;
+        return {
+          name,
+          isString,
+          logOdds:
+            logOdds + PRIOR_LOG_ODDS[isString ? 'open' : isByStep ? 'harmonicByStep' : 'harmonic'],
+          // A string may be anywhere, but no harmonic is as sharp as its name.
+          isUnstopped: (own: number) =>
+            isUnstopped(own) && (isString || own < expected.cents + cents / 2),
+        };
       }),
   );
   yield;

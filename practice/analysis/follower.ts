@@ -4,12 +4,10 @@ import {spell, type Key, type Spelled} from '../music/key';
 import {targetCents} from '../music/temperament';
 import {finish, type Steps} from '../steps';
 import {analyseSession} from './analyseSession';
-import {assumptionsFor, isCandidate, noteBelow} from './explanation';
-import {likelihoodOfPitch} from './hand';
-import {keysOnPath, probabilityInKey} from './keyPath';
+import {assumptionsFor, likelihoodOfNote, noteBelow} from './explanation';
+import {keysOnPath} from './keyPath';
 import {LEAST_TELLING_NOTES, meaningsOf, SURE_PROBABILITY} from './meaning';
 import {melodyOf} from './melody';
-import {tuningOfferOf, type TuningOffer} from './tuningOffer';
 import type {Analysis, Conditions} from './types';
 
 /** What a sounding pitch was meant as. */
@@ -66,7 +64,6 @@ export function createFollower(conditions: Conditions) {
   let strokes: HeardNote[] = [];
   let understood = understand(recent, conditions.key);
   let newCount = 0;
-  let offer: TuningOffer | null | undefined;
 
   function current() {
     if (newCount > STALE_SHARE * recent.length) {
@@ -78,13 +75,10 @@ export function createFollower(conditions: Conditions) {
 
   /** The likelier of the two notes that the pitch lies between, and its probability. */
   function likeliestNote(pitch: number) {
-    const {hand, accidentalShare, keyState} = current();
-    const below = noteBelow(pitch, hand);
+    const manner = current();
+    const below = noteBelow(pitch, manner.hand);
     const [low, high] = [below, below + 1].map(midi =>
-      isCandidate(pitch, midi, hand, keyState)
-        ? likelihoodOfPitch(hand, pitch, midi, false) *
-          probabilityInKey(midi, keyState, accidentalShare)
-        : 0,
+      likelihoodOfNote(pitch, midi, manner.keyState, manner, false),
     );
     return {
       midi: low > high ? below : below + 1,
@@ -115,7 +109,6 @@ export function createFollower(conditions: Conditions) {
         recent.shift();
       }
       newCount += 1;
-      offer = undefined;
     },
 
     /** The chosen key, or else the one that the evidence is strong for. */
@@ -148,11 +141,5 @@ export function createFollower(conditions: Conditions) {
 
     /** What the Summary would make of the notes so far. */
     analyse,
-
-    /** What could be said about the pegs now. Ask in a rest, and say each once. */
-    tuningOffer(): TuningOffer | null {
-      offer = offer === undefined ? tuningOfferOf(finish(analyse())) : offer;
-      return offer;
-    },
   };
 }

@@ -8,14 +8,15 @@ import {
   logLikelihoodOf,
   type Explanation,
   type Assumptions,
+  type Manner,
 } from './explanation';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
-import {centreOf, type Hand} from './hand';
+import {centreOf} from './hand';
 import {keysOnPath, type KeyState} from './keyPath';
 import {excerptsOf, partOf, type Melody} from './melody';
 
 /** What the player meant by each note. */
-export interface Meanings {
+export interface Meanings extends Manner {
   midis: Uint8Array;
   isSure: Uint8Array;
   /** The likeliest key at each note. */
@@ -24,8 +25,6 @@ export interface Meanings {
   spelling: ReadonlySet<KeyState>;
   /** The chosen key, or else the one that most notes are clearly in. */
   key: Key | null;
-  hand: Hand;
-  accidentalShare: number;
   /** Notes that a nearly as good explanation names otherwise. */
   disputed: ReadonlySet<number>;
 }
@@ -100,7 +99,7 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
   const excerpts = excerptsOf(melody);
   const explanations = yield* search(excerpts, assumptions);
   const [best] = explanations;
-  const {hand, accidentalShare} = best;
+  const {hand, accidentalShare, widthsCents} = best;
   const disputed = disputedNotes(explanations);
   const isTelling = chosenKey !== null || length >= LEAST_TELLING_NOTES;
   const [midis, isSure] = [new Uint8Array(length), new Uint8Array(length)];
@@ -145,5 +144,5 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
   );
   const key =
     chosenKey ?? (keys[0]?.isClear && 2 * keys[0].count >= length ? keys[0].state.key : null);
-  return {midis, isSure, states, spelling, key, hand, accidentalShare, disputed};
+  return {midis, isSure, states, spelling, key, hand, accidentalShare, widthsCents, disputed};
 }

@@ -1,6 +1,7 @@
 import {sum} from 'd3-array';
 import {OPEN_STRING_MIDIS, type HeardNote} from '../../pitch';
 import {isOpenString} from '../music/fingerboard';
+import {clamp} from '../statistics/clamp';
 
 /** After a longer silence the hand starts afresh. */
 const PHRASE_GAP_MS = 1500;
@@ -8,7 +9,7 @@ const PHRASE_GAP_MS = 1500;
 export const follows = (note: HeardNote, before: HeardNote): boolean =>
   note.startMs - before.startMs - before.durationMs <= PHRASE_GAP_MS;
 
-/** Music has runs of D, A and E too, perhaps stopped, but seldom so long and so slow. */
+/** Music has runs of D, A and E too, perhaps stopped, but seldom so long and so slow, or twice as long. */
 const TUNING_MS = {run: 4000, stroke: 600};
 
 /**
@@ -21,7 +22,7 @@ export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array):
   const beginsPhrase = (i: number) => i === 0 || i === length || !follows(heard[i], heard[i - 1]);
   function soundsLikeTuning(from: number, to: number) {
     const ms = sum(heard.slice(from, to), note => note.durationMs);
-    const isSlow = ms >= Math.max(TUNING_MS.run, (to - from) * TUNING_MS.stroke);
+    const isSlow = ms >= clamp((to - from) * TUNING_MS.stroke, TUNING_MS.run, 2 * TUNING_MS.run);
     return new Set(midis.subarray(from, to)).size >= (isSlow ? 2 : OPEN_STRING_MIDIS.length);
   }
   for (let from = 0, to = 1; from < length; from = to++) {

@@ -47,9 +47,22 @@ export function* undoRetunings(
   }
   const strokes: number[][] = [];
 
+  /** A peg may be turned unheard after the last stroke. The open strings of the music then count. */
+  function forgetStaleStrokes(after: readonly number[][]) {
+    const moved = OPEN_STRING_MIDIS.filter(string => strokes[string] && after[string]?.length > 1)
+      .map(string => ({string, ...sampleOf(after[string])}))
+      .filter(
+        ({string, cents}) => Math.abs(cents - sampleOf(strokes[string]).cents) >= LEAST_TURN_CENTS,
+      );
+    if (wereOpen(moved, after)) {
+      moved.forEach(({string}) => delete strokes[string]);
+    }
+  }
+
   function undoTurns(from: number, to: number): boolean {
     const run = centsByMidi(from, to, true);
     const before = centsByMidi(from - NEARBY_NOTES, from, false);
+    const after = centsByMidi(to, to + NEARBY_NOTES, false);
     const moved = OPEN_STRING_MIDIS.filter(string => run[string]).flatMap(string => {
       const earlierStrokes = [...(strokes[string] ?? []), run[string][0]];
       strokes[string] = settled(run[string]);
@@ -65,7 +78,7 @@ export function* undoRetunings(
     const turned = moved.filter(({isProven}) => isProven || wereOpen(unproven, before));
     for (const {string, cents} of turned) {
       const isStoppedOnIt = (midi: number) => midi !== string && stringOf(midi) === string;
-      const [old, now] = [before, centsByMidi(to, to + NEARBY_NOTES, false)].map(side =>
+      const [old, now] = [before, after].map(side =>
         mean(side.filter((_, midi) => isStoppedOnIt(midi)).flat()),
       );
       // Fingers that made up for the old tuning did not move with the peg.
@@ -77,6 +90,7 @@ export function* undoRetunings(
         offsets[i] += shifts[notes[i].midi];
       }
     }
+    forgetStaleStrokes(after);
     return turned.length > 0 && before.length > 0;
   }
 

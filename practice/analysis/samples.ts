@@ -1,4 +1,4 @@
-import {sum} from 'd3-array';
+import {median, sum} from 'd3-array';
 
 /** Where some placings lay. A few slips move neither the centre nor the scatter. */
 export interface Sample {
@@ -42,9 +42,11 @@ export function sampleOf(cents: readonly number[]): Sample {
 /** How many placings an assumed scatter is worth. */
 const ASSUMED_COUNT = 4;
 
-/** The scatter that the samples share, drawn towards an assumed one while they are few. */
+/** The scatter that the samples share, drawn towards an assumed one while they are few. One wild sample counts as twice the usual. */
 export function pooledScatter(samples: readonly Sample[], assumedCents: number): number {
-  const squares = sum(samples, ({count, scatterCents}) => (count - 1) * scatterCents ** 2);
+  const mostCents =
+    2 * (median(samples, one => (one.count > 3 ? one.scatterCents : NaN)) ?? Infinity);
+  const squares = sum(samples, one => (one.count - 1) * Math.min(one.scatterCents, mostCents) ** 2);
   const freedom = sum(samples, ({count}) => count - 1);
   return Math.sqrt((squares + ASSUMED_COUNT * assumedCents ** 2) / (freedom + ASSUMED_COUNT));
 }

@@ -95,12 +95,13 @@ export function midisOf(finding: Finding): number[] {
   return finding.kind === 'place' ? finding.midis : 'midi' in finding ? [finding.midi] : [];
 }
 
-/** Drops a finding whose first note is named by an earlier one, so one cause gives one finding. */
+/** Drops a finding whose notes an earlier one names, so one cause gives one finding. */
 export function oneForEachNote(findings: readonly Finding[]): Finding[] {
   const named = new Set<number>();
   return findings.filter(finding => {
     const midis = midisOf(finding);
-    const isNew = !named.has(midis[0]);
+    const shown = finding.kind === 'place' ? [finding.midi] : midis;
+    const isNew = !shown.some(midi => named.has(midi));
     midis.forEach(midi => isNew && named.add(midi));
     return isNew;
   });

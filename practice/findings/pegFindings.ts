@@ -6,8 +6,11 @@ import type {Finding} from './finding';
 import {handFindings} from './noteFindings';
 import type {Table} from './shownTable';
 
-/** Once the whole violin is to be retuned, a string is singled out only if it is this far from the rest. */
+/** Once the whole violin is to be retuned, a string is singled out only if it is this far from the rest, and from true. */
 const APART_FROM_MISTUNED_CENTS = 15;
+
+/** "Everything" is off only if the fingers are within this part of the strings' offset from them. */
+const MOST_HAND_PART = 0.4;
 
 /** A drift, or a hand that is flat coming down, moves the mean of all notes by a little over half its size. */
 const slopeCents = (faults: readonly Finding[]) =>
@@ -23,6 +26,7 @@ export function pegAndHandFindings(
 ): Finding[] {
   const {tuning, hand, notes, rows, referenceCents} = analysis;
   const {cents, differs, retunedAtMs} = tuning;
+  const suggestedA4Hz = usualA4Of(tuning);
   const explainedCents = slopeCents(faults);
   const findings = [
     ...(hand && Math.abs(hand.cents) > explainedCents
@@ -32,7 +36,11 @@ export function pegAndHandFindings(
       .filter(
         string =>
           string.isOff &&
-          Math.abs(string.cents) >= (differs ? APART_FROM_MISTUNED_CENTS : explainedCents),
+          Math.abs(string.cents) > analysis.conditions.toleranceCents &&
+          (differs && suggestedA4Hz === null
+            ? Math.min(Math.abs(string.cents), Math.abs(string.cents + cents)) >=
+              APART_FROM_MISTUNED_CENTS
+            : Math.abs(string.cents) >= explainedCents),
       )
       .map((string): Finding => ({
         kind: 'openString',
@@ -46,13 +54,13 @@ export function pegAndHandFindings(
       })),
   ];
   if (differs && Math.abs(cents) > explainedCents) {
-    const mistuning = {cents, suggestedA4Hz: usualA4Of(tuning), cost: notes.length * cents ** 2};
+    const mistuning = {cents, suggestedA4Hz, cost: notes.length * cents ** 2};
     const heardStrings = tuning.source === 'strings';
     const fingersGoAlong =
       hand !== null &&
       referenceCents !== 0 &&
       findings.length === 0 &&
-      2 * Math.abs(hand.cents) < Math.abs(cents) &&
+      Math.abs(hand.cents / cents) < MOST_HAND_PART &&
       faults.every(({kind}) => kind !== 'finger');
     findings.push(
       heardStrings && !fingersGoAlong

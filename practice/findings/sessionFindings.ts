@@ -60,7 +60,8 @@ function rankOf(finding: Finding, table: Table): number {
     const {midi, midis, cents, spans} = finding;
     const {sumCents, count} = table.rowOf(midi);
     const elsewhereCents = (sumCents - cents * spans.length) / (count - spans.length);
-    const isBetterElsewhere = count > spans.length && elsewhereCents / cents < ELSEWHERE_PART;
+    const countThere = finding.over === 'tries' ? finding.count : spans.length;
+    const isBetterElsewhere = count > countThere && elsewhereCents / cents < ELSEWHERE_PART;
     const takesOthersAlong = new Set(midis.filter(other => !table.isFine(other))).size > 2;
     return takesOthersAlong ? 1 : isBetterElsewhere ? 3 : 5;
   }

@@ -1,0 +1,146 @@
+import {randomNormal} from 'd3-random';
+import {stoppedStringOf} from '../../practice/music/fingerboard';
+import {asHeard} from '../../synth/intentions';
+import {createRandom} from '../../synth/random';
+import {found, G_MAJOR_FIRST_POSITION, read, said, tags, upAndDown} from '../support/advice';
+import {times} from '../support/melodies';
+
+const IN_G = times(4, upAndDown(G_MAJOR_FIRST_POSITION));
+const IN_F = times(8, upAndDown([60, 62, 64, 65, 67, 69, 70, 72, 74, 76, 77]));
+const THIRD_POSITION = times(6, upAndDown([67, 69, 71, 72, 74, 76, 78, 79, 81, 83, 84, 86]));
+const STROKES = [69, 69, 62, 62, 55, 55, 76, 76];
+
+/** `fourths` is the share of D4, A4 and E5 that is stopped. `strokes` says when the strings are tuned. */
+function play(seed, midis, manner) {
+  const {violin = 0, strings = {}, hand = 0, leans = {}, fourths = 0, strokes} = manner;
+  const random = createRandom(seed);
+  const normal = randomNormal.source(random)();
+  const open = midi => ({midi, offCents: violin + (strings[midi] ?? 0) + 1.5 * normal()});
+  const music = midis.map(midi =>
+    midi === 55 || (STROKES.includes(midi) && random() >= fourths)
+      ? open(midi)
+      : {
+          midi,
+          offCents:
+            violin +
+            (strings[stoppedStringOf(midi)] ?? 0) +
+            hand +
+            (leans[midi] ?? 0) +
+            6 * normal(),
+        },
+  );
+  const tuning = STROKES.map(open);
+  const parts = {before: [tuning, music], after: [music, tuning]}[strokes] ?? [music];
+  return parts.flatMap((part, i) =>
+    asHeard(part).map(note => ({...note, startMs: note.startMs + 100_000 * i})),
+  );
+}
+
+const PLAYERS = 20;
+
+/** What holds for nineteen players in twenty fails this once in 3,000 draws. */
+function expectUsually(midis, manner, holds) {
+  const failing = Array.from({length: PLAYERS}, (_, seed) => play(seed, midis, manner)).filter(
+    notes => !holds(tags(notes).join(), notes),
+  );
+  expect(failing.slice(PLAYERS / 4).map(notes => tags(notes).join())).toEqual([]);
+}
+
+describe.each([0, 0.5, 1])('with %d of D4, A4 and E5 stopped', fourths => {
+  test.each([
+    [12, 'before'],
+    [12, 'after'],
+    [-25, 'before'],
+    [25, 'after'],
+  ])('a hand %i cents off, with true strings played %s, is the hand', (hand, strokes) => {
+    expectUsually(IN_G, {hand, fourths, strokes}, told => told === 'handPosition');
+  });
+
+  test.each([55, 62, 69, 76])('string %i, 30 cents flat, is that string', midi => {
+    const manner = {strings: {[midi]: -30}, fourths, strokes: 'before'};
+    expectUsually(IN_G, manner, told => told === `openString ${midi}`);
+  });
+
+  test.each([-30, 14])('a violin %i cents off is the violin', violin => {
+    expectUsually(IN_G, {violin, fourths, strokes: 'after'}, told => told === 'tuningOffset');
+  });
+
+  test.each([15, -20])('with no tuning, the open G shows a hand %i cents off', hand => {
+    expectUsually(IN_G, {hand, fourths}, told => told === 'handPosition');
+  });
+});
+
+test.each([
+  [8, 2.5],
+  [-12, -3],
+  [20, 0],
+])('strings at %d and fingers at %d are the strings, and not the fingers', (violin, fingers) => {
+  expectUsually(IN_G, {violin, hand: fingers - violin}, told => told === 'openStrings');
+});
+
+describe.each([-25, 18])('third position, %i cents off,', hand => {
+  test('is the hand once the strings were heard', () => {
+    const manner = {hand, fourths: 1, strokes: 'before'};
+    expectUsually(THIRD_POSITION, manner, told => told === 'handPosition');
+  });
+
+  test('blames neither the pegs nor the hand without them, and says how to find out', () => {
+    expectUsually(
+      THIRD_POSITION,
+      {hand, fourths: 1},
+      (_, notes) => read(notes).hand === null && /Play the four open strings/.test(said(notes)[0]),
+    );
+  });
+});
+
+test('a larger error is never excused where a smaller one is blamed', () => {
+  for (let seed = 0; seed < 6; seed++) {
+    const isBlamed = [10, 15, 20, 25, 30, 40].map(cents =>
+      found(play(seed, IN_F, {leans: {70: -cents}})).some(
+        finding => finding.midi === 70 || finding.notes?.some(({midi}) => midi === 70),
+      ),
+    );
+    expect(isBlamed).toEqual([...isBlamed].sort());
+    expect(isBlamed[2]).toBe(true);
+  }
+});
+
+describe('the fifth partial is 14 cents flat by nature', () => {
+  const harmonics = (strings, extraCents) =>
+    asHeard(
+      times(8, strings).flatMap((string, i) =>
+        [
+          [12, 0],
+          [19, 2],
+          [24, 0],
+          [28, -13.7 + extraCents],
+        ].map(([semitones, cents], k) => ({
+          midi: string + semitones,
+          offCents: cents + Math.sin(i + 3 * k),
+        })),
+      ),
+    );
+
+  test.each([[[55]], [[62]], [[69]], [[55, 62, 69]]])('and is no fault on %j', strings => {
+    expect(tags(harmonics(strings, 0))).toEqual([]);
+  });
+
+  test('but a B5 that is stopped as flat in first position is one', () => {
+    expectUsually(times(2, IN_G), {leans: {83: -16}}, told => told === 'biasedNote 83');
+  });
+
+  test('and a B5 that is true is not taken for one', () => {
+    const tries = [-36, -22, 0].flatMap((cents, attempt) =>
+      [69, 73, 76, 81, 83, 86, 85, 83, 81].map((midi, i) => ({
+        midi,
+        offCents: (midi > 83 ? cents : 0) + Math.sin(attempt + 2 * i),
+      })),
+    );
+    const shown = read(asHeard(tries)).notes.filter(({midi}) => midi === 83);
+    expect(Math.max(...shown.map(({cents}) => Math.abs(cents)))).toBeLessThan(3);
+  });
+});
+
+test('a true violin and a true hand are blamed for nothing', () => {
+  expectUsually(IN_G, {fourths: 0.5, strokes: 'before'}, told => told === '');
+});
