@@ -25,6 +25,7 @@ const MAY_IMPORT = {
   cli: ['pitch', 'practice', 'format', 'device', 'store'],
 };
 const TOOLS = ['bench', 'e2e', 'scripts', '__tests__'];
+const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 const FREE_OF_REACT = ['pitch', 'practice', 'synth', 'cli'];
 
 /** Unlike `no-restricted-imports`, a selector also sees `import()` and `require`. */
@@ -55,7 +56,16 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['build/', 'android/', 'ios/'],
+  plugins: ['import'],
+  settings: {
+    'import/extensions': SOURCE_EXTENSIONS,
+    'import/resolver': {node: {extensions: SOURCE_EXTENSIONS}},
+    'import/ignore': ['node_modules'],
+  },
+  rules: {'import/no-cycle': ['error', {ignoreExternal: true, disableScc: true}]},
   overrides: [
+    // TypeScript checks this itself, and allows overloads.
+    {files: ['*.ts'], rules: {'no-dupe-class-members': 'off'}},
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.mts', '*.tsx'],
@@ -63,7 +73,7 @@ module.exports = {
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
     {
-      files: ['*.mjs'],
+      files: ['*.mjs', 'scripts/*.js'],
       env: {node: true, es2022: true},
       parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
     },

@@ -2,13 +2,8 @@ import {createWords} from '../../format/words';
 import {i18n} from '../../locales';
 import {newSession} from '../../practice/sessions/session';
 import {DEFAULT_SETTINGS, LANGUAGES} from '../../practice/sessions/settings';
+import {flatten, PLURAL_ENDING} from '../support/localeKeys';
 
-const PLURAL_ENDING = /_(zero|one|two|few|many|other)$/;
-
-const flatten = (tree, prefix = '') =>
-  Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
 const stringsOf = language =>
   Object.fromEntries(flatten(i18n.getResourceBundle(language, 'translation')));
 const placeholdersIn = text => [...new Set(text.match(/{{.*?}}/g))].sort();

@@ -1,0 +1,19 @@
+/**
+ * `knip` finds what nothing imports. `knip --production` starts from the entries marked "!", and so
+ * finds what only tests and benchmarks keep alive.
+ */
+module.exports = ({production}) => ({
+  entry: [
+    'cli/main.ts!',
+    'web/{main.ts,vite.config.mts}!',
+    '**/*.web.{ts,tsx}!',
+    '**/*.d.ts!',
+    'bench/*.{bench,hermes,node}.ts',
+    'scripts/*.{js,mjs,ts}',
+  ],
+  project: ['**/*.{js,mjs,ts,mts,tsx}!', '!{__tests__,bench,e2e,scripts,synth}/**!'],
+  // A module may export one of its own steps for a test, and the types of its own signatures.
+  ignoreExportsUsedInFile: production || {interface: true, type: true},
+  // Reached by path, or through React Native's ESLint configuration.
+  ignoreDependencies: ['hermes-engine-cli', '@typescript-eslint/parser'],
+});
