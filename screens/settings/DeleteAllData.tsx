@@ -3,16 +3,20 @@ import {useTranslation} from 'react-i18next';
 import {Button, Dialog, Prose, Row, Section} from '../../controls';
 import {i18n} from '../../locales';
 import {deleteAllData, useAppDispatch} from '../../store';
+import {useAnnouncement} from '../shell/announce';
 import {showToast} from '../shell/Toasts';
 
 function TwoQuestions({onConfirm, onClose}: {onConfirm: () => void; onClose: () => void}) {
   const {t} = useTranslation();
   const [question, setQuestion] = useState<'first' | 'last'>('first');
   const isLast = question === 'last';
+  const message = t(`settings.data.${question}.message`);
+  // The dialog stays up and only its words change, which a screen reader would not notice.
+  useAnnouncement(isLast && message);
 
   return (
     <Dialog title={t(`settings.data.${question}.title`)} onClose={onClose}>
-      <Prose aria-live="polite">{t(`settings.data.${question}.message`)}</Prose>
+      <Prose role="alert">{message}</Prose>
       <Row $wrap>
         <Button grow label={t('common.cancel')} onPress={onClose} />
         <Button
