@@ -1,20 +1,14 @@
 import fc from 'fast-check';
-import {piecesOf, sessionsOfPiece} from '../../practice/history/labels';
+import {recentLabels} from '../../practice/history/labels';
 import {sessionSearch} from '../../practice/history/search';
 import {sessionOn} from '../support/sessionOn';
 
 const searched = (sessions, typed) => sessionSearch(sessions, id => id)(typed);
 const labelled = labels => labels.map(label => sessionOn('2027-01-04T10:00', {label}));
 
-test('labels that differ in case or width are one piece, named as it was last spelled', () => {
+test('labels that differ in case or width are one, as it was last spelled', () => {
   const sessions = labelled(['kreutzer 2', 'Scales', '', 'Ｋreutzer ２', 'Kreutzer 2']);
-  expect(piecesOf(sessions)).toEqual([
-    {key: 'kreutzer 2', label: 'Kreutzer 2'},
-    {key: '', label: ''},
-    {key: 'scales', label: 'Scales'},
-  ]);
-  expect(sessionsOfPiece(sessions, 'kreutzer 2')).toHaveLength(3);
-  expect(sessionsOfPiece(sessions, '')).toEqual([sessions[2]]);
+  expect(recentLabels(sessions)).toEqual(['Kreutzer 2', 'Scales']);
 });
 
 test.each([
@@ -26,8 +20,8 @@ test.each([
   ['F♯ minor', 'F# minor', 1],
   ['B♭ major', 'B major', 2],
   ['バッハ', 'パッハ', 2],
-])('"%s" and "%s" are %i piece(s)', (one, other, count) => {
-  expect(piecesOf(labelled([one, other]))).toHaveLength(count);
+])('"%s" and "%s" are %i label(s)', (one, other, count) => {
+  expect(recentLabels(labelled([one, other]))).toHaveLength(count);
 });
 
 describe('letters and numbers in a search match whole', () => {

@@ -2,8 +2,9 @@ import {shareTextOf} from '../../format/shareText';
 import {findingsOf} from '../../practice/findings';
 import {analyseSession} from '../../practice/analysis';
 import {finish} from '../../practice/steps';
+import {asHeard} from '../../synth/intentions';
 import {playedSession} from '../../synth/playedSession';
-import {english, G_MAJOR_FIRST_POSITION, heardFrom} from '../support/advice';
+import {english, G_MAJOR_FIRST_POSITION, G_MAJOR_OCTAVE, heardFrom, read} from '../support/advice';
 import {notesAt, times} from '../support/melodies';
 
 function shared(notes, occasion = {}, withFindings = true) {
@@ -61,4 +62,43 @@ test('a tuning that nobody chooses stays among the advice', () => {
     heardFrom(times(3, G_MAJOR_FIRST_POSITION), {tuningCents: -25, scatterCents: 0}),
   );
   expect(text).toMatch(/What to practise\n• .*2[45] cents flat/);
+});
+
+test('flat strings and flatter fingers are called flat throughout', () => {
+  const notes = heardFrom(times(4, G_MAJOR_OCTAVE), {
+    tuningCents: -25,
+    biasOf: midi => (midi === 55 || midi === 62 ? 0 : -28),
+  });
+  const text = shared(notes);
+  expect(text).toMatch(/Tendency in cents: \+[\d.]+\n.*you were 4\d cents flat/);
+  expect(text).not.toMatch(/sharp|higher/);
+});
+
+test.each([14, -25])(
+  "a pitch %i cents off with no open string is not called the violin's",
+  cents => {
+    const aFlatMajor = [56, 58, 60, 61, 63, 65, 67, 68, 70, 72];
+    const text = shared(heardFrom(times(6, aFlatMajor), {tuningCents: cents, scatterCents: 8}));
+    expect(text).toMatch(/You played at A = 4\d\d\..*open strings[^]*Weakest[^]*your own A/);
+    expect(text).not.toMatch(/violin's|your violin/i);
+  },
+);
+
+test('strokes played while tuning are not among the weakest notes', () => {
+  const peg = (midi: number) => [-40, -30, -20, -12, 0, 0].map(offCents => ({midi, offCents}));
+  const music = times(6, [71, 72, 74, 78]).map(midi => ({midi, offCents: midi === 72 ? 14 : 0}));
+  const text = shared(asHeard([...[69, 62, 55, 76].flatMap(peg), ...music]));
+  expect(text.match(/^[A-G]♯?\d(?=:)/gm)).toEqual(['C5']);
+});
+
+test.each([
+  ['maskedMs', /^.*\nA louder sound hid/],
+  ['faintMs', /^.*\nMost of the playing was too faint/],
+])('with more %s than was scored, the text begins with a warning', (field, warning) => {
+  const notes = notesAt([0, 0, 0]);
+  const advised = {analysis: read(notes), findings: []};
+  const textAt = (ms: number) =>
+    shareTextOf({...playedSession(notes), [field]: ms}, advised, english);
+  expect(textAt(60_000)).toMatch(warning);
+  expect(textAt(100)).not.toMatch(warning);
 });

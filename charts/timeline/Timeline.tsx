@@ -12,6 +12,7 @@ import {Scrubber} from '../time/Scrubber';
 import {centsScale, heightOf, plotHeightIn, timeScale} from './layout';
 import {NoteDetails, NoteStepper} from './NoteReadout';
 import {NoteMarks} from './NoteMarks';
+import {PlaceShade} from './PlaceShade';
 import {Plot, showsBars} from './Plot';
 import {
   isInView,
@@ -122,6 +123,7 @@ export function Timeline({data, shown}: TimelineProps) {
         <ChartFrame testID="timeline" heightDp={heightOf(data, plotDp)} description={description}>
           {() => (
             <>
+              {shown && <PlaceShade span={shown} {...scales} />}
               <Plot {...{data, view, scales}} />
               <NoteMarks {...{data, view, scales, chosen, place}} />
             </>

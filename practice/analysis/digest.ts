@@ -49,6 +49,8 @@ export interface Digest {
   key: Key | null;
   /** What `rows` are counted from: the violin's tuning, from the session's A, or 0. */
   referenceCents: number;
+  /** The percentage of notes in tune at the A that they were played at. */
+  ownAccuracy: number;
   /** The hand's centre, from the open strings. Null if the two could not be told apart. */
   hand: Estimate | null;
   /** Where each stopped note lay, from the hand's centre. */
@@ -139,6 +141,7 @@ export const digestSchema: v.GenericSchema<unknown, Digest> = v.object({
   version: v.number(),
   key: v.nullable(keySchema),
   referenceCents: v.pipe(v.number(), v.finite()),
+  ownAccuracy: v.number(),
   hand: v.nullable(v.object(ESTIMATE)),
   terms: listSchema(3, termAt, term => isNote(term.midi)),
   rows: listSchema(ROW_LENGTH, rowAt, isPossibleRow),

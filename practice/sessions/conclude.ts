@@ -15,6 +15,7 @@ function digestOf(analysis: Analysis, findings: Finding[]): Digest {
     version: DIGEST_VERSION,
     key: analysis.key,
     referenceCents: toHundredths(analysis.referenceCents),
+    ownAccuracy: analysis.tuning.accuracy,
     ...termsOf(analysis),
     rows: analysis.rows,
     inFirstPosition: analysis.inFirstPosition,

@@ -1,9 +1,12 @@
 import React, {memo, useCallback} from 'react';
 import {View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
-import {Body, Detail, Icon, Row, Touchable} from '../../controls';
+import {Body, Detail, Icon, Row, Touchable, type Glyph} from '../../controls';
+import {atA} from '../../format/tuning';
 import {useWords} from '../../format/useWords';
+import type {Words} from '../../format/words';
 import {INTONATIONS} from '../../practice/music/intonation';
+import {doubtOf} from '../../practice/report/sessionFigures';
 import {accuracyPercent} from '../../practice/statistics/noteTotals';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
 import {deleteSession, useAppDispatch} from '../../store';
@@ -34,6 +37,31 @@ const Bar = styled.View<{$faded: boolean}>`
   margin-top: 5px;
 `;
 
+/** Many violins lie a hertz from the setting. Only a tuning that costs so many points gets a line. */
+const NOTED_TUNING_PERCENT = 15;
+
+/** Why a session's accuracy is not to be taken at its face, if it is not. */
+function caveatOf(session: Session, words: Words): {glyph: Glyph; text: string} | null {
+  const {t, percent} = words;
+  const {digest} = session;
+  const doubt = doubtOf(session);
+  if (session.leftOut) {
+    return {glyph: 'eye-off-outline', text: t('summary.leaveOut.done')};
+  }
+  if (doubt) {
+    return {glyph: 'alert-outline', text: t(`summary.${doubt}.title`)};
+  }
+  if (
+    digest?.referenceCents &&
+    digest.ownAccuracy >= sessionAccuracy(session) + NOTED_TUNING_PERCENT
+  ) {
+    const a4Hz = Math.round(session.a4Hz * 2 ** (digest.referenceCents / 1200));
+    const inTune = t('summary.inTuneAt', atA(a4Hz, words));
+    return {glyph: 'music-note', text: `${percent(digest.ownAccuracy)} ${inTune}`};
+  }
+  return null;
+}
+
 interface SessionRowProps {
   session: Session;
   /** Accuracy at another tolerance than the latest can't be compared, so such a row names its own. */
@@ -44,7 +72,8 @@ export const SessionRow = memo(function HistoryRow({
   session,
   usualToleranceCents,
 }: SessionRowProps) {
-  const {t, moment, duration, percent} = useWords();
+  const words = useWords();
+  const {t, moment, duration, percent} = words;
   const theme = useTheme();
   const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
@@ -70,6 +99,7 @@ export const SessionRow = memo(function HistoryRow({
     sharp: percent(accuracyPercent(counts.sharp, noteCount), 0),
     tolerance: toleranceCents,
   };
+  const caveat = caveatOf(session, words);
   const details = [
     ...(label ? [facts.date] : []),
     facts.duration,
@@ -83,7 +113,7 @@ export const SessionRow = memo(function HistoryRow({
         <>
           <Opener
             testID="history-row"
-            aria-label={`${t('history.row.spoken', facts)}${leftOut ? ` ${t('history.row.leftOut')}` : ''}`}
+            aria-label={`${t('history.row.spoken', facts)}${caveat ? ` ${caveat.text}` : ''}`}
             accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
             onAccessibilityAction={({nativeEvent}) =>
               nativeEvent.actionName === 'delete' && remove()
@@ -94,13 +124,13 @@ export const SessionRow = memo(function HistoryRow({
               <Body numberOfLines={2} $tone={leftOut ? 'detail' : 'text'}>
                 {label || facts.date}
               </Body>
-              <Accuracy $tone={leftOut ? 'detail' : 'text'}>{facts.accuracy}</Accuracy>
+              <Accuracy $tone={caveat ? 'detail' : 'text'}>{facts.accuracy}</Accuracy>
             </Row>
             <Detail numberOfLines={hasLargeText ? 5 : 3}>{details.join(' · ')}</Detail>
-            {leftOut && (
+            {caveat && (
               <Row $gap={4}>
-                <Icon glyph="eye-off-outline" sizeDp={18} tone="detail" />
-                <Detail>{t('history.row.leftOut')}</Detail>
+                <Icon glyph={caveat.glyph} sizeDp={18} tone="detail" />
+                <Detail $tone="text">{caveat.text}</Detail>
               </Row>
             )}
             <Bar $faded={leftOut}>

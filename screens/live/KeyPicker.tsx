@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import {Button, Detail, Dialog, Dropdown, Icon, Prose, Stack, Touchable} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {isSameKey, KEYS, type Key} from '../../practice/music/key';
-import {piecesOf} from '../../practice/history/labels';
+import {recentLabels} from '../../practice/history/labels';
 import {keyOfLabel} from '../../practice/sessions/sessionKey';
 import {
   acceptKey,
@@ -44,10 +44,9 @@ function RecentPieces({onChoose}: {onChoose: (key: Key | null, label: string) =>
   const keyByHand = useAppSelector(({live}) => (live.label === '' ? live.key : null));
   const pieces = useMemo(
     () =>
-      piecesOf(sessions)
-        .filter(({label}) => label !== '')
+      recentLabels(sessions)
         .slice(0, RECENT_PIECES)
-        .map(({label}) => ({label, key: keyOfLabel(sessions, label)})),
+        .map(label => ({label, key: keyOfLabel(sessions, label)})),
     [sessions],
   );
   return (

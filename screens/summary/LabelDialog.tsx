@@ -2,7 +2,7 @@ import React, {useMemo, useState} from 'react';
 import {Button, Detail, Dialog, Field, Row, Stack, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {labelKey, MAX_LABEL_CHARACTERS} from '../../practice/sessions/label';
-import {piecesOf} from '../../practice/history/labels';
+import {recentLabels} from '../../practice/history/labels';
 import {useAppSelector} from '../../store';
 
 const MOST_OFFERED = 5;
@@ -17,11 +17,11 @@ export function LabelDialog({label, onSave, onCancel}: LabelDialogProps) {
   const {t} = useWords();
   const [typed, setTyped] = useState(label);
   const sessions = useAppSelector(({history}) => history.sessions);
-  const pieces = useMemo(() => piecesOf(sessions), [sessions]);
+  const labels = useMemo(() => recentLabels(sessions), [sessions]);
   const ownKey = labelKey(label);
   const wanted = typed === label ? '' : labelKey(typed);
-  const offered = pieces
-    .filter(({key}) => key !== '' && key !== ownKey && key.includes(wanted))
+  const offered = labels
+    .filter(other => labelKey(other) !== ownKey && labelKey(other).includes(wanted))
     .slice(0, MOST_OFFERED);
   const save = () => onSave(typed);
 
@@ -49,8 +49,8 @@ export function LabelDialog({label, onSave, onCancel}: LabelDialogProps) {
         <Stack>
           <Detail>{t('summary.label.recent')}</Detail>
           <Row $wrap>
-            {offered.map(piece => (
-              <Button key={piece.key} label={piece.label} onPress={() => onSave(piece.label)} />
+            {offered.map(other => (
+              <Button key={other} label={other} onPress={() => onSave(other)} />
             ))}
           </Row>
         </Stack>

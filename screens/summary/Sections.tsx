@@ -11,8 +11,8 @@ import {Findings} from './Findings';
 import {Landings} from './Landings';
 import {NotesOnViolin, Spread, WorstNotes} from './NoteSections';
 import {OpenStrings} from './OpenStrings';
-import {Progress} from './Progress';
 import {Pieces} from './Pieces';
+import {Progress} from './Progress';
 import {Reference} from './Reference';
 import {Score} from './Score';
 import {SessionFigures} from './SessionFigures';
@@ -44,7 +44,7 @@ export const Sections = memo(function SummarySections(props: ShowMeProps) {
     <Stack $gap={20} ref={column} collapsable={false}>
       <Stack>
         <Score session={session} analysis={analysis} />
-        {advice && !doubtOf(session) && <Progress session={session} places={advice.places} />}
+        {advice && !doubtOf(session) && <Progress session={session} {...advice} />}
         <GoalsMet sessionId={session.id} />
       </Stack>
       <Findings {...{session, advice, damaged}} onShow={show} />
