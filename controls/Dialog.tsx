@@ -1,6 +1,6 @@
-import React, {type PropsWithChildren} from 'react';
+import React, {type ComponentType, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {KeyboardAvoidingView, Modal, ScrollView, type ModalProps} from 'react-native';
 import styled from 'styled-components/native';
 import {GUTTER_DP} from '../theme';
 import {Button} from './Button';
@@ -29,12 +29,19 @@ const Card = styled.View`
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** What holds it above the screen. */
+  host?: ComponentType<ModalProps>;
 }
 
 /** Shown while it is mounted. */
-export function Dialog({title, onClose, children}: PropsWithChildren<DialogProps>) {
+export function Dialog({
+  title,
+  onClose,
+  host: Host = Modal,
+  children,
+}: PropsWithChildren<DialogProps>) {
   return (
-    <Modal
+    <Host
       transparent
       aria-label={title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
@@ -52,7 +59,7 @@ export function Dialog({title, onClose, children}: PropsWithChildren<DialogProps
           </ScrollView>
         </Card>
       </Scrim>
-    </Modal>
+    </Host>
   );
 }
 

@@ -8,14 +8,18 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import {fromByteArray, toByteArray} from 'base64-js';
-import Share from 'react-native-share';
 import type {IncomingFile, OutgoingFile} from './backupFileTypes';
 
 const FOLDER = `${CachesDirectoryPath}/backup`;
 
-/** The app that a backup is shared with reads it later, so it is removed only by the next need. */
 export async function removeWorkingFiles(): Promise<void> {
   if (await exists(FOLDER)) {
     await unlink(FOLDER);
@@ -28,18 +32,30 @@ async function freshPath(name: string) {
   return `${FOLDER}/${name}`;
 }
 
+function nullIfCancelled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return null;
+  }
+  throw error;
+}
+
 export async function createOutgoingFile(name: string): Promise<OutgoingFile> {
   const path = await freshPath(name);
   return {
     append: bytes => appendFile(path, fromByteArray(bytes), 'base64'),
+    // Not the share sheet: on Android that can't tell a save from a cancel.
     async handOver() {
-      const url = `file://${path}`;
-      const {success} = await Share.open({
-        url,
-        type: 'application/octet-stream',
-        failOnCancel: false,
-      });
-      return success;
+      const saved = await saveDocuments({
+        sourceUris: [encodeURI(`file://${path}`)],
+        fileName: name,
+        mimeType: 'application/octet-stream',
+        copy: true,
+      }).catch(nullIfCancelled);
+      // Android reports a copy that failed here, without rejecting.
+      if (saved?.[0].error) {
+        throw new Error(saved[0].error);
+      }
+      return saved !== null;
     },
     discard: removeWorkingFiles,
   };
@@ -62,12 +78,7 @@ async function copyOf(uri: string) {
 
 /** Any file may be picked, whatever its name. Gives null if the player picked none. */
 export async function pickIncomingFile(): Promise<IncomingFile | null> {
-  const picked = await pick().catch(error => {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
-    }
-    throw error;
-  });
+  const picked = await pick().catch(nullIfCancelled);
   if (!picked) {
     return null;
   }

@@ -1,8 +1,9 @@
 /** A file that is written in order, and then handed to the player. */
 export interface OutgoingFile {
   append(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  /** Gives false if the player backed out of the share sheet. */
+  /** Lets the player choose where it is saved. Gives false if they backed out. */
   handOver(): Promise<boolean>;
+  /** Only for a file that was not handed over. */
   discard(): Promise<void>;
 }
 

@@ -6,13 +6,10 @@ export async function shareText(text: string): Promise<ShareOutcome> {
     await navigator.clipboard.writeText(text);
     return 'copied';
   }
-  try {
-    await navigator.share({text});
-    return 'shared';
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') {
-      return 'cancelled';
+  await navigator.share({text}).catch(error => {
+    if (!(error instanceof DOMException && error.name === 'AbortError')) {
+      throw error;
     }
-    throw error;
-  }
+  });
+  return 'offered';
 }

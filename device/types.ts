@@ -22,7 +22,8 @@ export type OpenAudioStream = (handlers: AudioStreamHandlers) => Microphone;
 /** `undetermined`: a request would show the system's prompt. `denied`: only its settings help. */
 export type MicrophoneAccess = 'granted' | 'undetermined' | 'denied';
 
-export type ShareOutcome = 'shared' | 'copied' | 'cancelled';
+/** `offered`: the share sheet was shown. Android does not tell what the player did with it. */
+export type ShareOutcome = 'offered' | 'copied';
 
 export interface DatePickerProps {
   label: string;

@@ -78,3 +78,27 @@ test('History’s search and period do not survive "Delete all data"', async ({o
   await expect(page.getByRole('radio', {name: 'All'})).toBeChecked();
   await expect(page.getByTestId('history-row')).toHaveCount(3);
 });
+
+test('after a month, a line leads to the backup, and what is said of it does not go stale', async ({
+  openApp,
+}) => {
+  const page = await openApp({query: '?demo&history=70'});
+  const reminder = page.getByRole('button', {name: /^No backup for over a month/});
+  // The second time, Settings is already mounted and has been scrolled away.
+  for (let visit = 0; visit < 2; visit++) {
+    await openScreen(page, 'History');
+    await pauseBetweenTaps(page);
+    await reminder.click();
+    await expect(button(page, 'Save a backup')).toBeInViewport();
+    await page.getByRole('slider').first().scrollIntoViewIfNeeded();
+  }
+  await pauseBetweenTaps(page);
+  await button(page, 'Save a backup').click();
+  await expect(shown(page, 'Backup saved.')).toBeVisible();
+  await openScreen(page, 'History');
+  await expect(page.getByTestId('history-row').first()).toBeVisible();
+  await expect(reminder).toHaveCount(0);
+  await openScreen(page, 'Settings');
+  await expect(shown(page, /^Last backup: /)).toBeVisible();
+  await expect(shown(page, 'Backup saved.')).toHaveCount(0);
+});

@@ -1,4 +1,5 @@
 export {cancelBackup, openBackup, restoreBackup, saveBackup} from './backup/backupActions';
+export {selectIsBackupDue} from './backup/isBackupDue';
 export {createAppStore} from './createAppStore';
 export {deleteAllData, deleteSession, endUndo, selectUndoCount, undoDelete} from './deleteActions';
 export {selectIsBeingAnalysed, selectPendingDigests} from './backgroundAnalysis';
@@ -24,5 +25,6 @@ export {pauseSession, stopSession} from './session/sessionActions';
 export {changeSettings} from './settingsActions';
 export {analyseFirst} from './slices/analysis';
 export {dismissStorageNotice, selectStorageNotice} from './slices/app';
+export {dismissBackupOutcome} from './slices/backup';
 export {RECENT_NOTE_COUNT, selectIsAsking, selectLiveKey} from './slices/live';
 export {selectPieces} from './slices/pieces';

@@ -60,3 +60,35 @@ test('a screen that throws shows a way back, and the session goes on', async () 
   expect(phone.microphone.isOn).toBe(true);
   expect(textOf('live-count')).toBe('2');
 });
+
+test('a backup is saved with no dialog under the system’s sheet, and restores on a new phone', async () => {
+  const old = await launchApp();
+  await old.tap('Start');
+  await old.play(tonesOffBy(0));
+  await old.tap('Stop');
+  await old.tap('Back');
+  await old.open('Settings');
+  let answer;
+  old.phone.files.answerSave = () => new Promise(resolve => (answer = resolve));
+  for (const [choice, status] of [
+    ['cancel', /^No backup saved yet/],
+    ['save', /^Last backup/],
+  ] as const) {
+    await old.tap('Save a backup');
+    expect(old.screen().queryByRole('button', {name: 'Cancel'})).toBeNull();
+    await old.after(() => answer(choice));
+    expect(old.screen().queryByText(status)).not.toBeNull();
+  }
+
+  const {phone, screen, tap, open} = await launchApp();
+  phone.files.toPick = old.phone.files.saved.get('violin-intonation-2027-03-10.backup');
+  await open('Settings');
+  await tap('Restore a backup');
+  // On iOS the picker may still be closing, and a Modal would then never be presented.
+  const modals = screen().UNSAFE_queryAllByType(require('react-native').Modal);
+  expect(modals.filter(({props}) => props.visible !== false)).toHaveLength(
+    phone.os === 'ios' ? 0 : 1,
+  );
+  await tap('Restore');
+  expect(screen().queryByText(/^Sessions added: 1/)).not.toBeNull();
+});

@@ -7,7 +7,7 @@ function boot() {
   return {phone, ...require('../../device/backupFile')};
 }
 
-test('a backup is written in parts, shared as a file, and stays until the next need', async () => {
+test('a backup is written in parts, saved where the player says, and stays until the next need', async () => {
   const {phone, createOutgoingFile, removeWorkingFiles} = boot();
   for (const name of ['first.backup', 'second.backup']) {
     const file = await createOutgoingFile(name);
@@ -16,17 +16,26 @@ test('a backup is written in parts, shared as a file, and stays until the next n
     expect(await file.handOver()).toBe(true);
   }
   const path = '/caches/backup/second.backup';
-  expect(JSON.stringify(phone.shareSheet.mock.lastCall)).toContain(`"file://${path}"`);
+  expect([...phone.files.saved]).toEqual([
+    ['first.backup', Buffer.from(BYTES)],
+    ['second.backup', Buffer.from(BYTES)],
+  ]);
   expect([...phone.files.contents]).toEqual([[path, Buffer.from(BYTES)]]);
   await removeWorkingFiles();
   expect(phone.files.contents.size).toBe(0);
 });
 
-test('backing out of the share sheet or the picker is no failure', async () => {
+test('backing out of saving or picking is no failure', async () => {
   const {phone, createOutgoingFile, pickIncomingFile} = boot();
-  phone.shareSheet.mockResolvedValue({success: false, message: ''});
+  phone.files.answerSave = async () => 'cancel';
   expect(await (await createOutgoingFile('one.backup')).handOver()).toBe(false);
   expect(await pickIncomingFile()).toBeNull();
+});
+
+test('a copy that failed is not taken for a save', async () => {
+  const {phone, createOutgoingFile} = boot();
+  phone.files.answerSave = async () => 'unwritable';
+  await expect((await createOutgoingFile('one.backup')).handOver()).rejects.toThrow('No output');
 });
 
 test.each([true, false])(

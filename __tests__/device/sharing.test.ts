@@ -7,14 +7,14 @@ function boot() {
 
 test('hands the text to the share sheet as it is', async () => {
   const {shareSheet, shareText} = boot();
-  expect(await shareText('70.0 % <in tune> & F♯5')).toBe('shared');
+  expect(await shareText('70.0 % <in tune> & F♯5')).toBe('offered');
   expect(shareSheet.mock.calls[0][0].message).toBe('70.0 % <in tune> & F♯5');
 });
 
 test('cancelling is no error', async () => {
   const {shareSheet, shareText} = boot();
   shareSheet.mockResolvedValue({success: false, message: 'CANCELED'});
-  expect(await shareText('text')).toBe('cancelled');
+  expect(await shareText('text')).toBe('offered');
 });
 
 test('a failure is passed on', async () => {

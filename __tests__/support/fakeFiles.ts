@@ -1,7 +1,7 @@
 const CACHES = '/caches';
 
 /** The native halves of the file system and the document picker, written from their sources. */
-export function createFakeFiles() {
+export function createFakeFiles(os: string) {
   const folders = new Set([CACHES]);
   const files = {
     contents: new Map<string, Buffer>(),
@@ -9,6 +9,10 @@ export function createFakeFiles() {
     toPick: null as Buffer | null,
     /** The picker reports no size for some providers. */
     reportsSize: true,
+    /** The player's answer to "save as". `unwritable` is a place that takes no bytes. */
+    answerSave: async (): Promise<'save' | 'cancel' | 'unwritable'> => 'save',
+    /** The files that were saved outside the app, by name. */
+    saved: new Map<string, Buffer>(),
   };
   const {contents} = files;
 
@@ -55,10 +59,44 @@ export function createFakeFiles() {
     },
   };
 
+  const cancelled = () => Object.assign(new Error('user canceled'), {code: 'OPERATION_CANCELED'});
+  let exported;
+
+  async function askWhereToSave({sourceUris: [uri], fileName}) {
+    const answer = await files.answerSave();
+    if (answer === 'cancel') {
+      throw cancelled();
+    }
+    const path = decodeURI(uri).replace('file://', '');
+    exported = {path, answer, name: os === 'ios' ? path.split('/').pop() : fileName};
+  }
+
   const RNDocumentPicker = {
+    /** Android asks in one call and copies in another. iOS does both in the second. */
+    async saveDocument(options) {
+      if (!options.mimeType) {
+        throw new Error('MIME type could not be determined from the URI');
+      }
+      await askWhereToSave(options);
+      return {uri: 'content://drive/1'};
+    },
+    async writeDocuments(options) {
+      if (os === 'ios') {
+        await askWhereToSave(options);
+      }
+      const {path, answer, name} = exported;
+      if (answer === 'unwritable') {
+        return [{name, error: 'No output stream found for destination file'}];
+      }
+      files.saved.set(name, bytesAt(path));
+      if (os === 'ios' && !options.copy) {
+        contents.delete(path);
+      }
+      return [{name, error: null}];
+    },
     async pick() {
       if (!files.toPick) {
-        throw Object.assign(new Error('user canceled'), {code: 'OPERATION_CANCELED'});
+        throw cancelled();
       }
       const size = files.reportsSize ? files.toPick.length : null;
       return [

@@ -27,7 +27,7 @@ export function bootPhone({
     isAllowed: () => phone.access === 'granted',
   });
   const stateListeners = new Set<(state: string) => void>();
-  const {files, nativeModules: fileModules} = createFakeFiles();
+  const {files, nativeModules: fileModules} = createFakeFiles(Platform.OS);
   let refusals = 0;
 
   const phone = {
@@ -41,7 +41,10 @@ export function bootPhone({
     openedSettings: Linking.openSettings,
     isKeptAwake: false,
     showsSplash: true,
-    shareSheet: jest.fn(async _options => ({success: true, message: ''})),
+    /** A real share. On Android, RNShareImpl.java reports most of them as it does a cancel. */
+    shareSheet: jest.fn(async _options =>
+      Platform.OS === 'ios' ? {success: true, message: ''} : {success: false, message: 'CANCELED'},
+    ),
     /** Android's date dialog. It stays open unless a test answers for it. */
     dateDialog: jest.fn(_options => new Promise(() => {})),
     setAppState(state: 'active' | 'inactive' | 'background') {

@@ -5,6 +5,7 @@ import {useWords} from '../../format/useWords';
 import {SORT_ORDERS, type SortOrder} from '../../practice/history/historyList';
 import type {Range} from '../../practice/history/range';
 import {textDp} from '../../theme';
+import {BackupReminder} from '../settings/BackupReminder';
 import {openScreen} from '../shell/routes';
 import {Screen} from '../shell/Screen';
 import {ChosenSessions} from './ChosenSessions';
@@ -64,6 +65,7 @@ const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
 
   return (
     <Screen title={t('screens.History')} tools={tools}>
+      <BackupReminder />
       {!loaded ? (
         <Loading />
       ) : sessions.length > 0 ? (

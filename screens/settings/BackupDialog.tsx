@@ -1,6 +1,7 @@
 import React from 'react';
 import styled from 'styled-components/native';
 import {Body, Button, Detail, Dialog, Row, Stack} from '../../controls';
+import {Overlay} from '../../device/Overlay';
 import {useWords} from '../../format/useWords';
 import {localDayOf} from '../../practice/calendar/localDay';
 import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
@@ -54,20 +55,20 @@ function Contents({savedAt, sessionCount, newSessionCount, goalCount, days}: Pic
   );
 }
 
-/** One dialog for all steps, since iOS cannot show a second while the first is still leaving. */
+/** One dialog for all steps. It is taken down while the system asks where to save the file. */
 export function BackupDialog() {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const step = useAppSelector(({backup}) => backup.step);
   const contents = useAppSelector(({backup}) => backup.contents);
-  if (step === 'idle') {
+  if (step === 'idle' || step === 'handingOver') {
     return null;
   }
-  const title = t(`backup.step.${step === 'sharing' ? 'saving' : step}`);
+  const title = t(`backup.step.${step}`);
   const cancel = () => dispatch(cancelBackup());
   const isConfirming = step === 'confirming' && contents;
   return (
-    <Dialog title={title} onClose={cancel}>
+    <Dialog title={title} onClose={cancel} host={Overlay}>
       {isConfirming ? <Contents {...contents} /> : <Progress label={title} />}
       <Row $wrap>
         <Button grow label={t('common.cancel')} onPress={cancel} />

@@ -1,4 +1,5 @@
 import React from 'react';
+import {View} from 'react-native';
 import {Choice, Field, Rule, ScrollColumn, Section, Toggle} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {THEMES} from '../../practice/sessions/settings';
@@ -7,6 +8,7 @@ import {BackupSection} from './BackupSection';
 import {DeleteAllData} from './DeleteAllData';
 import {Help} from './Help';
 import {ScoringSettings} from './ScoringSettings';
+import {useScrollToBackup} from './useScrollToBackup';
 import {useSetting} from './useSetting';
 import {WordingSettings} from './WordingSettings';
 
@@ -14,9 +16,10 @@ export function SettingsScreen() {
   const {t} = useWords();
   const theme = useSetting('theme');
   const keepAwake = useSetting('keepAwake');
+  const {scroller, onBackupLayout} = useScrollToBackup();
   return (
     <Screen title={t('screens.Settings')}>
-      <ScrollColumn>
+      <ScrollColumn ref={scroller}>
         <ScoringSettings />
         <Rule />
         <WordingSettings />
@@ -36,7 +39,9 @@ export function SettingsScreen() {
           />
         </Section>
         <Rule />
-        <BackupSection />
+        <View onLayout={onBackupLayout}>
+          <BackupSection />
+        </View>
         <Rule />
         <DeleteAllData />
         <Rule />

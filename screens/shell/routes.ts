@@ -7,7 +7,9 @@ import {
 import type {NamedPlace} from '../../practice/report/placeSpan';
 
 export type MainScreen = 'Live' | 'History' | 'Trends' | 'Goals' | 'Settings';
-export type DrawerRoutes = Record<MainScreen, undefined>;
+export type DrawerRoutes = Record<Exclude<MainScreen, 'Settings'>, undefined> & {
+  Settings: {showsBackup: boolean} | undefined;
+};
 
 export type StackRoutes = {
   Main: NavigatorScreenParams<DrawerRoutes>;
@@ -27,6 +29,11 @@ export const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 
 export const openScreen = (screen: MainScreen) =>
   navigation.dispatch(StackActions.popTo('Main', {screen}));
+
+export const openBackupSettings = () =>
+  navigation.dispatch(
+    StackActions.popTo('Main', {screen: 'Settings', params: {showsBackup: true}}),
+  );
 
 /** With a place, it opens on that part of the timeline. */
 export const openSummary = (sessionId: string, place?: NamedPlace) =>

@@ -3,7 +3,13 @@ import {createOutgoingFile, pickIncomingFile} from '../../device/backupFile';
 import {endUndo} from '../deleteActions';
 import {retryStorage} from '../loading';
 import {changeSettings} from '../settingsActions';
-import {backupEnded, backupMoved, type BackupOutcome, type BackupStep} from '../slices/backup';
+import {
+  backupEnded,
+  backupMoved,
+  dismissBackupOutcome,
+  type BackupOutcome,
+  type BackupStep,
+} from '../slices/backup';
 import type {RootState, Thunk} from '../state';
 import {BackupError, type BackupFault} from './BackupError';
 import type {OnProgress} from './progress';
@@ -59,7 +65,7 @@ export const saveBackup =
       const {settings, goals, pieces, history, app} = getState();
       const records = {settings, goals, pieces, sessions: history.sessions};
       const {isWhole} = await writeBackup(records, database.notes, file, onProgress);
-      dispatch(backupMoved({step: 'sharing'}));
+      dispatch(backupMoved({step: 'handingOver'}));
       if (!(await file.handOver())) {
         throw new BackupError('cancelled');
       }
@@ -85,6 +91,7 @@ export const openBackup = (): Thunk<Promise<void>> => async (dispatch, getState,
   if (!isFree(getState())) {
     return;
   }
+  dispatch(dismissBackupOutcome());
   try {
     const file = await pickIncomingFile();
     if (!file || !isFree(getState())) {
@@ -135,7 +142,7 @@ export const restoreBackup =
 /** Work in hand ends at its next session. What a restore has added by then stays. */
 export const cancelBackup = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const {step} = getState().backup;
-  if (step === 'confirming' || step === 'sharing') {
+  if (step === 'confirming') {
     await dispatch(endRestore(null));
   } else if (step !== 'idle') {
     dispatch(backupMoved({isCancelled: true}));

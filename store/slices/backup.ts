@@ -3,7 +3,8 @@ import type {BackupFault} from '../backup/BackupError';
 import type {BackupContents} from '../backup/checkBackup';
 import {allDeleted} from './shared';
 
-export type BackupStep = 'idle' | 'saving' | 'sharing' | 'checking' | 'confirming' | 'restoring';
+export type BackupStep =
+  'idle' | 'saving' | 'handingOver' | 'checking' | 'confirming' | 'restoring';
 
 export interface BackupOutcome {
   kind: 'saved' | 'savedInPart' | 'restored' | 'stopped' | Exclude<BackupFault, 'cancelled'>;
@@ -36,7 +37,7 @@ const initialState: BackupState = {
 
 export const {
   reducer: backup,
-  actions: {backupMoved, backupEnded},
+  actions: {backupMoved, backupEnded, dismissBackupOutcome},
 } = createSlice({
   name: 'backup',
   initialState,
@@ -48,6 +49,9 @@ export const {
       ...initialState,
       outcome: payload,
     }),
+    dismissBackupOutcome: state => {
+      state.outcome = null;
+    },
   },
   extraReducers: builder => builder.addCase(allDeleted, () => initialState),
 });

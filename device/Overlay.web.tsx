@@ -1,0 +1,1 @@
+export {Modal as Overlay} from 'react-native';
