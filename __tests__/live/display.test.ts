@@ -7,6 +7,7 @@ import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {TEMPERAMENTS} from '../../practice/music/temperament';
 import {displayOf} from '../../screens/live/display';
 import {remarkOn, toneOf, wordFor} from '../../screens/live/wording';
+import {melody, times} from '../support/melodies';
 
 const words = createWords('en', DEFAULT_SETTINGS);
 const G_MAJOR = {signature: 1, mode: 'major'};
@@ -119,6 +120,22 @@ describe('a flat A that is nearer to G♯', () => {
       word: 'very flat',
     });
   });
+});
+
+test.each([-55, -70, -95])('an open G at %d is never called sharp or in tune', cents => {
+  const pitch = {midi: 54, cents: cents + 100, hint: 'outOfRange'};
+  expect(shown(pitch)).toMatchObject({word: 'G3? Very flat', tone: 'text'});
+  expect(shown(pitch, judgeOf({key: G_MAJOR}))).toMatchObject({note: 'G3', cents, tone: 'flat'});
+});
+
+test('with Flats in Settings and no clear key, every name has flats', () => {
+  const flats = createWords('en', {...DEFAULT_SETTINGS, spelling: 'flats'});
+  const judge = judgeOf();
+  melody(times(2, [61, 62, 63, 64, 65, 66, 67, 68, 69, 70]), () => 0).forEach(judge.follower.add);
+  const {pitch} = displayOf(readingOf({midi: F_SHARP_4, cents: 0}), judge);
+  expect(flats.noteName(pitch.midi, pitch.spelled)).toBe('G♭4');
+  expect(judge.follower.meaningOf(F_SHARP_4, 0).spelled).toBeNull();
+  expect(remarkOn({pitch, hint: F4}, null, flats)).toBe('between F and G♭');
 });
 
 test('a note outside the chosen key is marked, though in tune', () => {

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import {HOP_MS} from '../../pitch';
+import {createFollower} from '../../practice/analysis';
+import {displayOf} from '../../screens/live/display';
 import {createGlowTimer} from '../../screens/live/glowTimer';
+import {heardNote, PLAIN_TERMS} from '../../synth/player';
 
 /** Each stretch is [ms, intonation, midi], or [ms] for silence. Gives each change of the glow. */
 function changesIn(stretches) {
@@ -30,6 +33,21 @@ test('it lights after a third of a second, and goes out soon after the correctio
     {side: 'flat', atMs: expect.closeTo(337, -1)},
     {side: null, atMs: expect.closeTo(1150, -1)},
   ]);
+});
+
+test.each([
+  ['an A that is 35 sharp', [], [69, 35], 'sharp'],
+  ['a D that is 21 flat', [[55, -39]], [62, -21], 'flat'],
+  ['a beginner’s first A, which may be a sharp G♯', [[55, -20]], [57, -54], null],
+  ['an open G that is 70 flat', [], [55, -70], 'flat'],
+])('%s, after %j, glows only to a side that is sure', (_, before, [meant, offCents], side) => {
+  const follower = createFollower(PLAIN_TERMS);
+  before.forEach(([midi, cents]) => follower.add(heardNote(midi, cents, 0, 700)));
+  const midi = meant + Math.round(offCents / 100);
+  const reading = {kind: 'pitch', midi, cents: offCents + 100 * (meant - midi), second: null};
+  const {pitch} = displayOf(reading, {follower, toleranceCents: 10, key: null});
+  const glowAt = createGlowTimer();
+  expect([0, 400].map(atMs => glowAt(atMs, pitch))).toEqual([null, side]);
 });
 
 test('quick notes never light it, however far off they all are', () => {

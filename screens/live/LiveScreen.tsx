@@ -22,6 +22,7 @@ import {useDisplay} from './useDisplay';
 import {selectTolerance, useJudge} from './useJudge';
 import {useLiveState} from './useLiveState';
 import {useRest} from './useRest';
+import {useTask} from './useTask';
 import {memoizeWords} from './wording';
 
 function Parts({layout, isCovered}: {layout: Layout; isCovered: boolean}) {
@@ -33,13 +34,14 @@ function Parts({layout, isCovered}: {layout: Layout; isCovered: boolean}) {
   const {displays, glows} = useDisplay(judgeOfReadings);
   const liveFeed = useLiveState();
   const {isResting, news} = useRest(judge, isFocused && !isCovered);
+  const task = useTask(isFocused);
 
   return (
     <>
       {judge ? (
         <>
           <Glow box={layout.glow} feed={glows} />
-          <Stage box={layout.stage} feed={displays} news={news} />
+          <Stage box={layout.stage} feed={displays} news={news} reminder={isResting ? task?.instruction : undefined} />
           <Needle box={layout.needle} feed={displays} toleranceCents={toleranceCents} />
           {layout.trace && (
             <Trace box={layout.trace} judge={judgeOfReadings} toleranceCents={toleranceCents} />
@@ -48,7 +50,7 @@ function Parts({layout, isCovered}: {layout: Layout; isCovered: boolean}) {
         </>
       ) : (
         <>
-          <Today box={layout.beforeStart.today} />
+          <Today box={layout.beforeStart.today} task={task} />
           <Needle box={layout.beforeStart.needle} feed={displays} toleranceCents={toleranceCents} />
         </>
       )}

@@ -10,7 +10,7 @@ import {TryPanel} from './TryPanel';
 
 const MESSAGE_DP = 132;
 const OFFER_UNDER_TRY = {leastDp: 84, share: 0.36};
-const GAP_DP = 4;
+const GAP_SHARE = 0.035;
 
 function OfferMessage({box, offer}: {box: Box; offer: Offer}) {
   const dispatch = useAppDispatch();
@@ -54,7 +54,8 @@ export function RestPanel({box, banner, news}: RestPanelProps) {
     return <TryPanel box={box} result={lastTry} />;
   }
   const offerDp = Math.max(OFFER_UNDER_TRY.leastDp, OFFER_UNDER_TRY.share * box.height);
-  const [upper, lower] = rowsOf(box, [box.height - offerDp - GAP_DP, offerDp], GAP_DP);
+  const gapDp = GAP_SHARE * box.height;
+  const [upper, lower] = rowsOf(box, [box.height - offerDp - gapDp, offerDp], gapDp);
   return (
     <>
       <TryPanel box={upper} result={lastTry} />

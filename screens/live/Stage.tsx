@@ -43,10 +43,12 @@ interface StageProps {
   box: Box;
   feed: Feed<Display>;
   news: RestNews | null;
+  /** The day's task, for a rest that has no news. */
+  reminder?: string;
 }
 
 /** The top of a running session: the note and how it lies, or in a rest what there is to say. */
-export function Stage({box, feed, news}: StageProps) {
+export function Stage({box, feed, news, reminder}: StageProps) {
   const words = useWords();
   const {t} = words;
   const theme = useTheme();
@@ -71,7 +73,7 @@ export function Stage({box, feed, news}: StageProps) {
 
   const withoutPitch = t(paused ? 'live.paused' : 'live.noPitch');
   const remarkOf = lruMemoize((display: Display) =>
-    hasPanel ? '' : isSlowToOpen ? t('live.hint.opening') : remarkOn(display, key, words),
+    hasPanel ? '' : isSlowToOpen ? t('live.hint.opening') : (reminder ?? remarkOn(display, key, words)),
   );
   const remarkLook = lruMemoize((text: string) => ({
     text,

@@ -1,14 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {taskSentences} from '../../format/task';
 import {useWords} from '../../format/useWords';
+import type {Words} from '../../format/words';
 import {useTextScale} from '../../theme';
-import {usePieceNamer} from '../pieces/usePieceNamer';
 import type {Box} from './box';
 import {fitParagraphs} from './fit';
 import {SizedText} from './FittedText';
-import {useTask} from './useTask';
+import type {ShownTask} from './useTask';
 
 const GAP_DP = 8;
 const INSET_DP = 4;
@@ -20,24 +18,18 @@ const LINES = [
   {usualDp: 16, leastDp: 13, tone: 'detail', weight: 'regular', testID: 'live-evidence'},
 ] as const;
 
-function useTexts(): string[] {
-  const words = useWords();
-  const {t} = words;
-  const nameOfPiece = usePieceNamer();
-  const task = useTask(useIsFocused());
-  if (!task) {
-    // The greeting waits too, or it would flash up before a task.
-    const greeting = task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : [];
-    return [t('live.today'), ...greeting];
+function textsOf(task: ShownTask, {t}: Words): string[] {
+  if (task) {
+    return [task.heading, task.instruction, task.advice, task.evidence];
   }
-  const said = taskSentences(task, words, nameOfPiece);
-  return [said.heading, said.instruction, said.advice, said.evidence];
+  // The greeting waits too, or it would flash up before a task.
+  return [t('live.today'), ...(task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : [])];
 }
 
 /** What Live says before Start: the task for today, or a greeting. */
-export function Today({box}: {box: Box}) {
+export function Today({box, task}: {box: Box; task: ShownTask}) {
   const textScale = useTextScale();
-  const lines = useTexts().map((text, line) => ({
+  const lines = textsOf(task, useWords()).map((text, line) => ({
     ...LINES[line],
     text,
     wantedDp: LINES[line].usualDp * textScale,

@@ -9,6 +9,9 @@ import {pureIntervalCents} from '../../practice/music/temperament';
 /** Nearer than this to pure, a double stop beats too slowly to be heard on a note of usual length. */
 const PURE_WITHIN_CENTS = 4;
 
+/** A pitch that is nearer than this to a note is seldom a miss of its neighbour. */
+const DOUBTFUL_FROM_CENTS = 25;
+
 /** What a pitch is judged by. */
 export interface Judge {
   follower: Follower;
@@ -48,6 +51,8 @@ export interface ShownPitch extends SpelledNote {
   isInKey: boolean;
   /** Only when the pitch is nearer to a neighbour than to the note that was meant. */
   farOff: (SpelledNote & {direction: 'flat' | 'sharp'; finger: Finger | null}) | null;
+  /** It may as well be the neighbouring note, missed from the other side. */
+  isInDoubt: boolean;
   doubleStop: DoubleStop | null;
   /** Off its own target only because it is tuned pure to the other string, which is in tune. */
   isTunedPure: boolean;
@@ -130,6 +135,7 @@ export function displayOf(reading: Reading, judge: Judge): Display {
             finger: meant.finger,
           }
         : null,
+      isInDoubt: !meant.isSure && Math.abs(reading.cents) >= DOUBTFUL_FROM_CENTS,
       doubleStop,
       isTunedPure:
         second !== null &&

@@ -6,7 +6,6 @@ import {subscribeToReadings} from '../../store';
 import {createFeed} from './direct/feed';
 import {BLANK_DISPLAY, displayOf, showsTheSame, type Judge} from './display';
 import {createGlowTimer, type Side} from './glowTimer';
-import {feedbackOf} from './wording';
 
 /** Readings reach the screen through these feeds, past both Redux and React. They are blank without a judge. */
 export function useDisplay(judge: Judge | null) {
@@ -28,8 +27,7 @@ export function useDisplay(judge: Judge | null) {
       if (display !== displays.current()) {
         displays.show(display);
       }
-      const {pitch} = display;
-      const side = glowAt(reading.atMs, pitch && {midi: pitch.midi, intonation: feedbackOf(pitch)});
+      const side = glowAt(reading.atMs, display.pitch);
       if (side !== glows.current()) {
         glows.show(side);
       }

@@ -1,9 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
-import {recentOf, taskFor, type Task} from '../../practice/task';
+import {taskSentences} from '../../format/task';
+import {useWords} from '../../format/useWords';
+import {recentOf, taskFor} from '../../practice/task';
 import {useAppSelector} from '../../store';
 import type {RootState} from '../../store/state';
+import {usePieceNamer} from '../pieces/usePieceNamer';
 import {useInSlices} from '../shell/useInSlices';
 
 const selectRecent = createSelector(
@@ -11,8 +14,13 @@ const selectRecent = createSelector(
   recentOf,
 );
 
-/** The task for the next session, or null if there is none. Undefined until that is known. */
-export function useTask(isWanted: boolean): Task | null | undefined {
+/** Null if there is no task, and undefined until that is known. */
+export type ShownTask = ReturnType<typeof taskSentences> | null | undefined;
+
+/** The task for the next session, in words. While it is not wanted anew, the last one stands. */
+export function useTask(isWanted: boolean): ShownTask {
+  const words = useWords();
+  const nameOfPiece = usePieceNamer();
   const loaded = useAppSelector(({history}) => history.loaded);
   const recent = useAppSelector(selectRecent, shallowEqual);
   const localDay = useAppSelector(({app}) => app.today);
@@ -24,5 +32,6 @@ export function useTask(isWanted: boolean): Task | null | undefined {
       },
     [recent, localDay, toleranceCents],
   );
-  return useInSlices(loaded && isWanted ? work : null)?.task;
+  const task = useInSlices(loaded && isWanted ? work : null)?.task;
+  return useMemo(() => task && taskSentences(task, words, nameOfPiece), [task, words, nameOfPiece]);
 }

@@ -34,8 +34,7 @@ export function toneOf(pitch: ShownPitch | null): Tone {
   if (!pitch) {
     return 'detail';
   }
-  const {intonation} = pitch;
-  return intonation === 'inTune' || intonation === feedbackOf(pitch) ? intonation : 'text';
+  return pitch.intonation === feedbackOf(pitch) ? pitch.intonation : 'text';
 }
 
 /** The word under the number. */
