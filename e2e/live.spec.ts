@@ -93,18 +93,26 @@ test('"Nothing heard" goes when the next session starts', async ({openApp}) => {
   await expect(shown(page, /Nothing heard/)).toBeHidden({timeout: 2000});
 });
 
-test('Stop in silence keeps the chosen key, and its toast leaves the counters in view', async ({openApp}) => {
+test('Stop in silence keeps the chosen key, and its toast leaves the counters in view', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await page.getByTestId('live-key').click();
   await page.getByRole('combobox', {name: 'Key'}).selectOption({label: 'D major'});
   await button(page, 'Done').click();
-  for (const [width, height] of [[320, 568], [568, 320]]) {
+  for (const [width, height] of [
+    [320, 568],
+    [568, 320],
+  ]) {
     await page.setViewportSize({width, height});
     await button(page, 'Start').click();
     await button(page, 'Stop').click();
     const toast = page.getByRole('alert').filter({hasText: 'Nothing heard'});
     await toast.hover();
-    const [{y, height: toastDp}, counter] = await Promise.all([toast.boundingBox(), page.getByTestId('live-count').boundingBox()]);
+    const [{y, height: toastDp}, counter] = await Promise.all([
+      toast.boundingBox(),
+      page.getByTestId('live-count').boundingBox(),
+    ]);
     expect(y + toastDp).toBeLessThan(counter.y);
     await expect(page.getByTestId('live-key')).toHaveText('D major');
   }

@@ -117,7 +117,8 @@ export class SessionMeter {
   }
 
   nameAs(key: Key | null, label: string): void {
-    this.changeTerms({key, label}, this.hasAllNotes);
+    // Only pure fifths have targets that depend on the key.
+    this.changeTerms({key, label}, this.hasAllNotes && this.counted.temperament !== 'equal');
   }
 
   private changeTerms(change: Partial<Session>, countAgain: boolean) {

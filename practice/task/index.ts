@@ -49,7 +49,7 @@ function* habitTasks(sessions: readonly Session[], toleranceCents: number): Step
       missCount >= Math.max(LEAST_MISSED_DAYS, LEAST_MISSED_SHARE * missed.length) &&
       missed.slice(-LEAST_MISSED_DAYS).includes(true);
     return isLasting && !isMended(fault, sessions)
-      ? {fault, missCount, dayCount: missed.length}
+      ? {fault, missCount, dayCount: missed.length, evidence: sessions}
       : [];
   });
 }
@@ -65,9 +65,21 @@ function* candidatesOf(recent: readonly Session[], toleranceCents: number): Step
   const {weak} = yield* placesOf(recent);
   return [
     ...habits,
-    ...weak.map(fault => ({fault, missCount: fault.missCount, dayCount: fault.count})),
+    ...weak.map(fault => ({
+      fault,
+      missCount: fault.missCount,
+      dayCount: fault.count,
+      evidence: recent,
+    })),
   ];
 }
+
+/** A habit's cost counts every note, but a place's only one playing a day, of about this many. */
+const USUAL_TRIES = 3;
+
+const costliest = (tasks: Task[]) =>
+  greatest(tasks, ({fault}: Task) => fault.cost * (fault.kind === 'place' ? USUAL_TRIES : 1)) ??
+  null;
 
 /** More playing may add a note to a finger or a place, or take one away. */
 export function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
@@ -95,7 +107,6 @@ export function* taskFor(
 ): Steps<Task | null> {
   const recent = recentOf(sessions, localDay);
   yield;
-  const costliest = (tasks: Task[]) => greatest(tasks, (task: Task) => task.fault.cost) ?? null;
   const tasks = yield* candidatesOf(recent, toleranceCents);
   const beforeToday = recent.filter(session => session.localDay < localDay);
   const first =
@@ -141,6 +152,6 @@ export function* taskReportOf(
     result:
       fault.kind === 'place'
         ? resultOfPlace(fault, session, places)
-        : resultOfHabit(fault, recentOf(earlier, session.localDay), session, task.dayCount),
+        : resultOfHabit(fault, task.evidence, session),
   };
 }

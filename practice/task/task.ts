@@ -1,5 +1,6 @@
 import type {Finding} from '../findings';
 import type {WeakPlace} from '../places';
+import type {Session} from '../sessions/session';
 
 /** A lean of the whole hand, of a finger or of a note. */
 export type Habit = Extract<Finding, {kind: 'handPosition' | 'finger' | 'biasedNote'}>;
@@ -10,6 +11,8 @@ export interface Task {
   /** Of the last so many days on which its notes were played, it showed on `missCount`. */
   dayCount: number;
   missCount: number;
+  /** The sessions that it rests on, oldest first. */
+  evidence: readonly Session[];
 }
 
 export type TaskResult =

@@ -41,7 +41,12 @@ function Parts({layout, isCovered}: {layout: Layout; isCovered: boolean}) {
       {judge ? (
         <>
           <Glow box={layout.glow} feed={glows} />
-          <Stage box={layout.stage} feed={displays} news={news} reminder={isResting ? task?.instruction : undefined} />
+          <Stage
+            box={layout.stage}
+            feed={displays}
+            news={news}
+            reminder={isResting ? task?.instruction : undefined}
+          />
           <Needle box={layout.needle} feed={displays} toleranceCents={toleranceCents} />
           {layout.trace && (
             <Trace box={layout.trace} judge={judgeOfReadings} toleranceCents={toleranceCents} />

@@ -73,7 +73,11 @@ export function Stage({box, feed, news, reminder}: StageProps) {
 
   const withoutPitch = t(paused ? 'live.paused' : 'live.noPitch');
   const remarkOf = lruMemoize((display: Display) =>
-    hasPanel ? '' : isSlowToOpen ? t('live.hint.opening') : (reminder ?? remarkOn(display, key, words)),
+    hasPanel
+      ? ''
+      : isSlowToOpen
+        ? t('live.hint.opening')
+        : (reminder ?? remarkOn(display, key, words)),
   );
   const remarkLook = lruMemoize((text: string) => ({
     text,

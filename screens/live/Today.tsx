@@ -23,7 +23,10 @@ function textsOf(task: ShownTask, {t}: Words): string[] {
     return [task.heading, task.instruction, task.advice, task.evidence];
   }
   // The greeting waits too, or it would flash up before a task.
-  return [t('live.today'), ...(task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : [])];
+  return [
+    t('live.today'),
+    ...(task === null ? [t('live.welcome'), t('live.hint.beforeStart')] : []),
+  ];
 }
 
 /** What Live says before Start: the task for today, or a greeting. */

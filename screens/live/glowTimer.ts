@@ -17,7 +17,8 @@ export function createGlowTimer() {
 
   return (atMs: number, pitch: ShownPitch | null): Side | null => {
     // A player who sees only the glow can't tell that it speaks of another note than the meant one.
-    const note = pitch && !pitch.isInDoubt ? {midi: pitch.midi, intonation: feedbackOf(pitch)} : null;
+    const note =
+      pitch && !pitch.isInDoubt ? {midi: pitch.midi, intonation: feedbackOf(pitch)} : null;
     if (note?.midi !== held?.midi || note?.intonation !== held?.intonation) {
       held = note && {...note, sinceMs: atMs};
     }

@@ -34,7 +34,8 @@ export function toneOf(pitch: ShownPitch | null): Tone {
   if (!pitch) {
     return 'detail';
   }
-  return pitch.intonation === feedbackOf(pitch) ? pitch.intonation : 'text';
+  const {intonation} = pitch;
+  return intonation === 'inTune' || intonation === feedbackOf(pitch) ? intonation : 'text';
 }
 
 /** The word under the number. */
