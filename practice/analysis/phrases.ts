@@ -12,6 +12,9 @@ export const follows = (note: HeardNote, before: HeardNote): boolean =>
 /** Music has runs of D, A and E too, perhaps stopped, but seldom so long and so slow, or twice as long. */
 const TUNING_MS = {run: 4000, stroke: 600};
 
+/** A peg that slips takes its string to another note, so a phrase of tuning may hold a few. */
+const WITH_STRAYS = {openShare: 0.7, mostNotes: 40};
+
 /**
  * 1 for each stroke of tuning: open strings alone, as phrases of their own or in long bows on
  * several strings, or all four in a row.
@@ -35,6 +38,19 @@ export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array):
       if (!isAlone && ((beginsPhrase(from) && beginsPhrase(to)) || soundsLikeTuning(from, to))) {
         isTuning.fill(1, from, to);
       }
+    }
+  }
+  for (let from = 0, to = 1; from < length; from = to++) {
+    while (!beginsPhrase(to)) {
+      to += 1;
+    }
+    const phrase = midis.subarray(from, to);
+    const open = phrase.length <= WITH_STRAYS.mostNotes ? phrase.filter(isOpenString) : [];
+    if (open.length >= WITH_STRAYS.openShare * phrase.length && new Set(open).size > 2) {
+      isTuning.set(
+        phrase.map(midi => Number(isOpenString(midi))),
+        from,
+      );
     }
   }
   return isTuning;
