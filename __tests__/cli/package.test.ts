@@ -21,16 +21,19 @@ const {inputs} = buildSync({
   write: false,
 }).metafile;
 
-test('the tarball holds every file that analyze and web reach', () => {
-  const [{files}] = JSON.parse(
-    execSync('npm pack --dry-run --json', {cwd: ROOT, encoding: 'utf8'}),
-  );
-  const packed = new Set(files.map(file => file.path));
-  const reached = Object.keys(inputs).map(path => path.replace(/\?.*/, ''));
+const reached = Object.keys(inputs).map(path => path.replace(/\?.*/, ''));
+const [{files}] = JSON.parse(execSync('npm pack --dry-run --json', {cwd: ROOT, encoding: 'utf8'}));
+const packed: string[] = files.map(file => file.path);
+
+test('the tarball holds every file that the commands reach', () => {
   expect(reached).toEqual(expect.arrayContaining(['App.tsx', 'pitch/index.ts']));
   expect(
-    [...reached, 'web/index.html', 'assets/logo.svg'].filter(path => !packed.has(path)),
+    [...reached, 'web/index.html', 'assets/logo.svg'].filter(path => !packed.includes(path)),
   ).toEqual([]);
+});
+
+test('of the simulations, it holds only the demo’s', () => {
+  expect(packed.filter(path => path.startsWith('synth/') && !reached.includes(path))).toEqual([]);
 });
 
 test('every package that they import is in `dependencies`', () => {
