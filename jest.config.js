@@ -23,6 +23,8 @@ const shared = {
   sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Array', 'Float64Array'],
 };
 
+const transform = options => ({'\\.(m?js|tsx?)$': ['<rootDir>/scripts/jestTransform.js', options]});
+
 const ON_BOTH_PHONES = '**/__tests__/{app,device}/*.test.{ts,tsx}';
 const ON_ONE_PHONE = '**/__tests__/*/{onPhone.test.ts,projects.test.ts,*.test.tsx}';
 
@@ -32,7 +34,7 @@ const phone = (platform, testMatch) => ({
   displayName: platform,
   testMatch,
   preset: '@react-native/jest-preset',
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: transform({onPhone: true}),
   resolver: 'react-native-reanimated/jest/resolver',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
 });
@@ -41,7 +43,7 @@ const node = {
   ...shared,
   displayName: 'node',
   testMatch: ['**/__tests__/*/*.test.ts', `!${ON_BOTH_PHONES}`, `!${ON_ONE_PHONE}`],
-  transform: {'\\.(m?js|tsx?)$': '<rootDir>/scripts/jestTransform.js'},
+  transform: transform({onPhone: false}),
 };
 
 module.exports = {
