@@ -1,5 +1,5 @@
 import {OPEN_STRING_MIDIS} from '../pitch';
-import type {SpelledNote} from '../practice/findings/finding';
+import type {SpelledNote} from '../practice/findings/namedNote';
 import {isOpenString, stoppedStringOf, type Finger} from '../practice/music/fingerboard';
 import type {Words} from './words';
 

@@ -1,5 +1,5 @@
 import {clamp} from '../statistics/clamp';
-import type {Hand} from './hand';
+import type {PitchModel} from './pitchModel';
 import type {KeyPath, KeyState} from './keyPath';
 
 /** Even a strict tune has a wrong note now and then. Past the upper end it is in no key. */
@@ -35,7 +35,7 @@ export const ANY_WIDTHS: readonly number[] = new Array(12).fill(Infinity);
  */
 export function accidentalWidthsOf(
   pitches: Float64Array,
-  {expectedCents}: Hand,
+  {expectedCents}: PitchModel,
   {shares, key}: KeyState,
 ): number[] {
   const plainCounts = shares.map(() => 0);

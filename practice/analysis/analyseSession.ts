@@ -3,7 +3,7 @@ import {OPEN_STRING_MIDIS, toTenths, type HeardNote} from '../../pitch';
 import {isOpenString, stoppedStringOf} from '../music/fingerboard';
 import {spell, type Key} from '../music/key';
 import {FIFTH_PARTIAL_CENTS, pureIntervalPart, targetCents} from '../music/temperament';
-import {accuracyPercent, countNote, NO_TOTALS, roundSums} from '../statistics/noteTotals';
+import {accuracyPercent, countNote, NO_TOTALS} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import {fitNotes, pureFifthsCentsOf} from './fit';
 import {meaningsOf, type Meanings} from './meaning';
@@ -57,7 +57,7 @@ export function* analyseSession(
     const cents = 100 * (note.midi - midi) + note.cents;
     const isTunedToPartner = note.partnerCents !== undefined && !isOpenString(midi);
     offsets[i] = isTunedToPartner
-      ? cents - pureIntervalPart(cents - meanings.hand.tuningCents, note.partnerCents ?? 0)
+      ? cents - pureIntervalPart(cents - meanings.model.tuningCents, note.partnerCents ?? 0)
       : cents;
     notes.push({
       heard: note,
@@ -77,7 +77,7 @@ export function* analyseSession(
   const referenceCents = referenceOf(fit, tuning);
   const byString = new Map(OPEN_STRING_MIDIS.map(string => [string, fit.carriedCents(string)]));
   const carried = Array.from({length: 128}, (_, midi) => byString.get(stoppedStringOf(midi)) ?? 0);
-  const [atOwnTuning, fingered] = [{...NO_TOTALS}, {...NO_TOTALS}];
+  const atOwnTuning = {...NO_TOTALS};
   const scored = [...heard];
   yield* eachInSteps(notes, (note, i) => {
     const {midi, isOpen} = note;
@@ -91,7 +91,6 @@ export function* analyseSession(
     if (!isOpen) {
       note.fingerCents =
         offsets[i] - tuning.cents - carried[midi] - fit.style.strength * pureFifthsCentsOf(note);
-      countNote(fingered, note.fingerCents, toleranceCents);
     }
     if (temperament !== 'equal') {
       scored[i] = {
@@ -112,6 +111,5 @@ export function* analyseSession(
     notes,
     scored,
     rows: yield* tableOf(notes, toleranceCents),
-    fingered: roundSums(fingered),
   };
 }

@@ -1,16 +1,16 @@
 import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
 import type {Key} from '../music/key';
 import {ACCIDENTAL_SHARE, accidentalShareOf, accidentalWidthsOf, ANY_WIDTHS} from './accidentals';
-import {likelihoodOfPitch, handOf, LEAST_SCATTER_CENTS, type Hand} from './hand';
+import {likelihoodOfPitch, pitchModelOf, LEAST_SCATTER_CENTS, type PitchModel} from './pitchModel';
 import {probabilityInKey, keyPathOf, statesFor, type KeyPath, type KeyState} from './keyPath';
 import {moveWeight, type Melody} from './melody';
 
-/** One way to explain a melody: the meant notes, their keys and the hand that played them. */
+/** One way to explain a melody: the meant notes, their keys, and where the player puts each. */
 export interface Explanation {
   midis: Uint8Array;
   /** For each note, the probability that it was meant so, if the rest of the explanation is right. */
   certainties: Float64Array;
-  hand: Hand;
+  model: PitchModel;
   keys: KeyPath;
   accidentalShare: number;
   /** By pitch class, how far from its place an accidental may well lie. */
@@ -48,15 +48,15 @@ export const inRange = (midi: number): number =>
   midi < LOWEST ? LOWEST : midi > HIGHEST ? HIGHEST : midi;
 
 /** The note just below the pitch, at the violin's tuning. It and the next one up are the candidates. */
-export const noteBelow = (pitch: number, {tuningCents}: Hand): number =>
+export const noteBelow = (pitch: number, {tuningCents}: PitchModel): number =>
   Math.floor((pitch - tuningCents) / 100);
 
 /** What an explanation says of the player, whatever the notes. */
-export type Manner = Pick<Explanation, 'hand' | 'accidentalShare' | 'widthsCents'>;
+export type Manner = Pick<Explanation, 'model' | 'accidentalShare' | 'widthsCents'>;
 
 /** In log odds: how much less likely an accidental is for lying off its place. */
-const strayCostOf = (pitch: number, midi: number, {hand, widthsCents}: Manner) =>
-  ((pitch - 100 * midi - hand.expectedCents[midi]) / widthsCents[midi % 12]) ** 2;
+const strayCostOf = (pitch: number, midi: number, {model, widthsCents}: Manner) =>
+  ((pitch - 100 * midi - model.expectedCents[midi]) / widthsCents[midi % 12]) ** 2;
 
 /** How likely this player is to mean that note and give this pitch. A far-off note is pulled into its key, and hardly out of it. */
 export function likelihoodOfNote(
@@ -66,11 +66,11 @@ export function likelihoodOfNote(
   manner: Manner,
   isCounted: boolean,
 ): number {
-  const {hand, accidentalShare} = manner;
+  const {model, accidentalShare} = manner;
   const reachCents = state.shares[midi % 12] > 0 ? REACH_CENTS.inKey : REACH_CENTS.accidental;
   return midi === inRange(midi) &&
-    Math.abs(pitch - 100 * midi - hand.expectedCents[midi]) <= reachCents
-    ? likelihoodOfPitch(hand, pitch, midi, isCounted) *
+    Math.abs(pitch - 100 * midi - model.expectedCents[midi]) <= reachCents
+    ? likelihoodOfPitch(model, pitch, midi, isCounted) *
         probabilityInKey(midi, state, accidentalShare) *
         Math.exp(-strayCostOf(pitch, midi, manner))
     : 0;
@@ -78,12 +78,12 @@ export function likelihoodOfNote(
 
 /** Names each note again from the explanation, and gives how many names changed. */
 function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
-  const {midis, certainties, hand, keys} = explanation;
+  const {midis, certainties, model, keys} = explanation;
   const likelihoodAt = (i: number, midi: number) =>
     likelihoodOfNote(pitches[i], midi, keys.states[i], explanation, midi === midis[i]) *
     (breaks[i] ? 1 : moveWeight(midi - midis[i - 1], pitches[i] - pitches[i - 1])) *
     (breaks[i + 1] ? 1 : moveWeight(midi - midis[i + 1], pitches[i] - pitches[i + 1]));
-  const {expectedCents} = hand;
+  const {expectedCents} = model;
   const {abs} = Math;
   // Most notes lie in their key, on their name, and far from where any neighbour is expected.
   const isPlain = (i: number) => {
@@ -102,7 +102,7 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
       certainties[i] = 1;
       continue;
     }
-    const below = noteBelow(pitches[i], hand);
+    const below = noteBelow(pitches[i], model);
     const low = likelihoodAt(i, below);
     const high = likelihoodAt(i, below + 1);
     const midi = inRange(low > high ? below : below + 1);
@@ -115,18 +115,18 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
 
 /** How well the explanation explains the melody. */
 export function logLikelihoodOf({pitches, breaks}: Melody, explanation: Explanation): number {
-  const {midis, hand, keys} = explanation;
-  let total = keys.logLikelihood - hand.cost;
+  const {midis, model, keys} = explanation;
+  let total = keys.logLikelihood - model.cost;
   for (let i = 0, {length} = pitches; i < length; i++) {
     const move = breaks[i] ? 1 : moveWeight(midis[i] - midis[i - 1], pitches[i] - pitches[i - 1]);
-    total += Math.log(move * likelihoodOfPitch(hand, pitches[i], midis[i], true));
+    total += Math.log(move * likelihoodOfPitch(model, pitches[i], midis[i], true));
     total -= strayCostOf(pitches[i], midis[i], explanation);
   }
   return total;
 }
 
 /**
- * From a first guess at the names, fits the keys and the hand to the names and the names to them,
+ * From a first guess at the names, fits the keys and the model to the names and the names to them,
  * in turn, until nothing changes or `rounds` are up (hard expectation-maximisation).
  */
 export function explanationOf(
@@ -145,20 +145,20 @@ export function explanationOf(
     const keys = keyPathOf({midis, breaks: melody.breaks}, states, accidentalShare);
     const fittedShare = accidentalShare;
     accidentalShare = accidentalShareOf(midis, keys);
-    const hand = handOf(melody.pitches, midis, leastScatterCents);
+    const model = pitchModelOf(melody.pitches, midis, leastScatterCents);
     const widthsCents = isKeyChosen
-      ? accidentalWidthsOf(melody.pitches, hand, states[0])
+      ? accidentalWidthsOf(melody.pitches, model, states[0])
       : ANY_WIDTHS;
-    const explanation = {midis, certainties, hand, keys, accidentalShare, widthsCents};
+    const explanation = {midis, certainties, model, keys, accidentalShare, widthsCents};
     const changes = rename(melody, explanation);
     const isSettled =
       changes <= SETTLED.changedShare * midis.length &&
       Math.abs(accidentalShare - fittedShare) < SETTLED.accidentalShare;
     if (isSettled || round === rounds) {
-      // The hand must count each note under the name that it ends with.
+      // The model must count each note under the name that it ends with.
       return changes === 0
         ? explanation
-        : {...explanation, hand: handOf(melody.pitches, midis, leastScatterCents)};
+        : {...explanation, model: pitchModelOf(melody.pitches, midis, leastScatterCents)};
     }
   }
 }

@@ -3,10 +3,10 @@ import {pValueOf} from '../statistics/significance';
 
 /**
  * For each kind of term, the significance level that all its terms share, and the least size that a
- * teacher would mention. Chance must pass both, so with places and landings it names anything in
+ * teacher would mention. Chance must pass both, so with weak places it names anything in
  * under 5 % of sessions: `npm run bench -- findings` measures that.
  */
-const TESTS = {
+export const TESTS = {
   /** Over the 4 cents by which pure fifths lower the G string, and under the 8 of A = 442. */
   tuning: {share: 0.002, leastCents: 5},
   string: {share: 0.001, leastCents: 8},
@@ -23,6 +23,8 @@ const TESTS = {
   distance: {share: 0.003, leastCents: 3},
   /** One note's scatter against the others'. */
   scatter: {share: 0.001, leastCents: 4},
+  /** Notes that slide home. The start of a bow stroke alone bends the pitch by less. */
+  landing: {share: 0.005, leastCents: 12},
 } as const;
 
 /** A standard error that rests on few degrees of freedom names them. */

@@ -2,11 +2,12 @@ import {LOWEST_MIDI} from '../../pitch';
 import {isOpenString, staysInFirstPosition, stoppingFingerOf} from '../music/fingerboard';
 import {pythagoreanCents} from '../music/temperament';
 import {eachInSteps, type Steps} from '../steps';
-import {fitTerms, type OpenMean, type StoppedMean, type Terms} from './model';
+import {fitTerms} from './model';
+import type {OpenMean, StoppedMean, Terms} from './terms';
 import {placingsOf, type Placing} from './placings';
 import {undoRetunings} from './retuning';
 import {pooledScatter, sampleOf, USUAL_SCATTER_CENTS, type Sample} from './samples';
-import type {MeantNote} from './types';
+import type {MeantNote} from './meantNote';
 import {UNSTOPPED_NOTES, weighUnstopped} from './unstopped';
 
 /** The terms of a session, and what they were fitted to. */

@@ -57,7 +57,7 @@ function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
   };
 }
 
-/** The analysis of a session while it runs. It reads the latest notes only, so its cost never grows. */
+/** Names notes, and analyses a session, while it runs. It uses the latest notes only, so its cost never grows. */
 export function createFollower(conditions: Conditions) {
   const notes: HeardNote[] = [];
   const recent: HeardNote[] = [];
@@ -76,7 +76,7 @@ export function createFollower(conditions: Conditions) {
   /** The likelier of the two notes that the pitch lies between, and its probability. */
   function likeliestNote(pitch: number) {
     const manner = current();
-    const below = noteBelow(pitch, manner.hand);
+    const below = noteBelow(pitch, manner.model);
     const [low, high] = [below, below + 1].map(midi =>
       likelihoodOfNote(pitch, midi, manner.keyState, manner, false),
     );

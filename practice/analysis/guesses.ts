@@ -2,7 +2,7 @@ import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {isOpenString} from '../music/fingerboard';
 import {inRange, type Explanation} from './explanation';
-import {FINGER} from './hand';
+import {FINGER} from './pitchModel';
 
 /** First guesses at the meant notes. Each is improved by itself, so one of them has to be roughly right. */
 
@@ -76,8 +76,8 @@ export function evenGuesses(pitches: Float64Array): Uint8Array[] {
   ];
 }
 
-const offsetAt = (pitches: Float64Array, {midis, hand}: Explanation, i: number) =>
-  pitches[i] - 100 * midis[i] - hand.tuningCents;
+const offsetAt = (pitches: Float64Array, {midis, model}: Explanation, i: number) =>
+  pitches[i] - 100 * midis[i] - model.tuningCents;
 
 const LEAST_FAR_NOTES = 3;
 
@@ -102,7 +102,7 @@ export function fingerGuesses(pitches: Float64Array, explanation: Explanation): 
       nearestNotes(
         pitches,
         midi =>
-          explanation.hand.tuningCents +
+          explanation.model.tuningCents +
           (FINGER[midi] === Math.abs(suspect) ? Math.sign(suspect) * WRONG_FINGER_CENTS : 0),
       ),
     );
@@ -114,14 +114,14 @@ const LEAST_FAR_SHARE = 1 / 3;
 
 /** A name's far-off notes, in every octave, were meant as its neighbour. */
 export function noteGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
-  const {midis, hand} = explanation;
+  const {midis, model} = explanation;
   const offsetOf = (i: number) => offsetAt(pitches, explanation, i);
   const far = range(pitches.length).filter(i => Math.abs(offsetOf(i)) >= FAR_CENTS);
   const isHabit = (same: number[]) =>
     same.length >=
     Math.max(
       LEAST_FAR_NOTES,
-      LEAST_FAR_SHARE * sum(new Set(same.map(i => midis[i])), midi => hand.counts[midi]),
+      LEAST_FAR_SHARE * sum(new Set(same.map(i => midis[i])), midi => model.counts[midi]),
     );
   const habits = groups(far, i => Math.sign(offsetOf(i)) * (1 + (midis[i] % 12)))
     .map(([, same]) => same)

@@ -6,7 +6,7 @@ export type {LeapTotals} from './leaps';
 export {createFollower} from './follower';
 export type {Follower, Meaning} from './follower';
 export {analyseSession} from './analyseSession';
-export {fingeredRows, mergeRows} from './rows';
+export {mergeRows} from './rows';
 export {tuningOfferOf} from './tuningOffer';
 export type {TuningOffer} from './tuningOffer';
 export type * from './types';

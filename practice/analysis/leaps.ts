@@ -2,7 +2,7 @@ import {sort} from 'd3-array';
 import {isOpenString} from '../music/fingerboard';
 import {countNote, NO_TOTALS, roundSums, type Totals} from '../statistics/noteTotals';
 import {follows} from './phrases';
-import type {MeantNote} from './types';
+import type {MeantNote} from './meantNote';
 
 /** The totals of the notes reached by one leap. */
 export interface LeapTotals extends Totals {

@@ -11,7 +11,7 @@ import {
   type Manner,
 } from './explanation';
 import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
-import {centreOf} from './hand';
+import {centreOf} from './pitchModel';
 import {keysOnPath, type KeyState} from './keyPath';
 import {excerptsOf, partOf, type Melody} from './melody';
 
@@ -76,7 +76,7 @@ function* search(melody: Melody, assumptions: Assumptions): Steps<Scored[]> {
 }
 
 function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
-  const {counts, sumsCents, tuningCents} = best.hand;
+  const {counts, sumsCents, tuningCents} = best.model;
   const disputed = new Set<number>();
   for (const rival of rivals) {
     const differing = new Float64Array(counts.length);
@@ -92,14 +92,14 @@ function disputedNotes([best, ...rivals]: Scored[]): Set<number> {
   return disputed;
 }
 
-/** Infers the keys, the violin's tuning and the hand's habits together. docs/advice.md has the model. */
+/** Names each note, inferring the keys and the player's habits with it. docs/advice.md has the method. */
 export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanings> {
   const {length} = melody.pitches;
   const assumptions = assumptionsFor(chosenKey);
   const excerpts = excerptsOf(melody);
   const explanations = yield* search(excerpts, assumptions);
   const [best] = explanations;
-  const {hand, accidentalShare, widthsCents} = best;
+  const {model, accidentalShare, widthsCents} = best;
   const disputed = disputedNotes(explanations);
   const isTelling = chosenKey !== null || length >= LEAST_TELLING_NOTES;
   const [midis, isSure] = [new Uint8Array(length), new Uint8Array(length)];
@@ -112,7 +112,7 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
         ? best
         : explanationOf(
             part,
-            nearestNotes(part.pitches, midi => centreOf(hand, midi)),
+            nearestNotes(part.pitches, midi => centreOf(model, midi)),
             assumptions,
             FINAL_ROUNDS,
             accidentalShare,
@@ -124,7 +124,7 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
         isSure[from + i] = 1;
       } else {
         const nearest = inRange(
-          Math.round((pitch - (isTelling ? explanation.hand.tuningCents : 0)) / 100),
+          Math.round((pitch - (isTelling ? explanation.model.tuningCents : 0)) / 100),
         );
         midis[from + i] = nearest;
         isSure[from + i] = !isTelling && Math.abs(pitch - 100 * nearest) < AMBIGUOUS_CENTS ? 1 : 0;
@@ -144,5 +144,5 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
   );
   const key =
     chosenKey ?? (keys[0]?.isClear && 2 * keys[0].count >= length ? keys[0].state.key : null);
-  return {midis, isSure, states, spelling, key, hand, accidentalShare, widthsCents, disputed};
+  return {midis, isSure, states, spelling, key, model, accidentalShare, widthsCents, disputed};
 }

@@ -1,6 +1,6 @@
 import {eachInSteps, type Steps} from '../steps';
 import {intervalTo} from './leaps';
-import type {MeantNote} from './types';
+import type {MeantNote} from './meantNote';
 
 /** One placing of a finger. Further strokes on it repeat its error, and are no new evidence. */
 export interface Placing {

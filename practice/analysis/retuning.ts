@@ -5,7 +5,7 @@ import {isOpenString, stringOf} from '../music/fingerboard';
 import {nearerZero} from '../statistics/clamp';
 import type {Steps} from '../steps';
 import {pooledScatter, sampleOf, USUAL_SCATTER_CENTS, type Sample} from './samples';
-import type {MeantNote} from './types';
+import type {MeantNote} from './meantNote';
 
 /** A peg that moves a string by less was not turned. */
 const LEAST_TURN_CENTS = 10;

@@ -1,5 +1,4 @@
 import {greatest, rollups, sum} from 'd3-array';
-import {isOpenString} from '../music/fingerboard';
 import {addTotals, countNote, NO_TOTALS, roundSums, sumTotals} from '../statistics/noteTotals';
 import type {MeantTotals, MeantNote} from './types';
 
@@ -42,6 +41,3 @@ export const mergeRows = (tables: readonly (readonly MeantTotals[])[]): MeantTot
     addTotals(row, more);
     row.unsureCount += more.unsureCount;
   });
-
-export const fingeredRows = (rows: readonly MeantTotals[]): MeantTotals[] =>
-  rows.filter(({midi}) => !isOpenString(midi));

@@ -1,8 +1,9 @@
 import type {HeardNote} from '../../pitch';
 import type {Key, Spelled} from '../music/key';
-import type {NoteTotals, Totals} from '../statistics/noteTotals';
+import type {NoteTotals} from '../statistics/noteTotals';
 import type {Estimate} from '../statistics/RobustFit';
 import type {Fit} from './fit';
+import type {MeantNote} from './meantNote';
 import type {Temperament} from '../music/temperament';
 
 /** What a session was played under. */
@@ -14,27 +15,7 @@ export interface Conditions {
   key: Key | null;
 }
 
-export type {Estimate};
-
-/** A note as the player meant it. */
-export interface MeantNote {
-  heard: HeardNote;
-  midi: number;
-  /** Null where no key is clear. */
-  spelled: Spelled | null;
-  /** From the meant note's target, counted from the analysis's reference. It may pass ±50. */
-  cents: number;
-  /** Where the finger came down, counted in the same way. Null if that was not measured. */
-  landedCents: number | null;
-  /** What the left hand answers for: the offset without the tuning, the string and the style. No setting moves it. */
-  fingerCents: number;
-  /** False if a neighbour may have been meant. It then keeps the nearest name, and has no direction. */
-  isSure: boolean;
-  /** It was likelier an open string than a stopped note. */
-  isOpen: boolean;
-  /** It lies in a run of open strings alone, as when tuning. */
-  isTuning: boolean;
-}
+export type {Estimate, MeantNote};
 
 /** The totals of one meant note. */
 export interface MeantTotals extends NoteTotals {
@@ -87,6 +68,4 @@ export interface Analysis {
   scored: readonly HeardNote[];
   /** Lowest first. */
   rows: MeantTotals[];
-  /** The fingered notes against the violin's own tuning. Retuning the violin does not move these. */
-  fingered: Totals;
 }

@@ -1,11 +1,11 @@
 import {least, median, sort, sum} from 'd3-array';
 import {hypgeom} from 'jstat';
 import type {Digest, LandedSums, LandingSubject} from '../analysis/digest';
+import {TESTS} from '../analysis/falseAlarms';
 import {endedCentsOf, landingOf} from '../analysis/landings';
 import {intervalTo, LEAP_SEMITONES} from '../analysis/leaps';
 import type {MeantNote, Analysis} from '../analysis/types';
 import {isMove, nameOf, type NamedNote} from './namedNote';
-import {FALSE_ALARM_SHARE, LEAST_CENTS} from './thresholds';
 
 type Scope = {scope: 'all' | 'leaps'} | ({scope: 'note'} & NamedNote);
 
@@ -58,7 +58,8 @@ function arrivalsOf({notes, conditions}: Analysis): Arrival[] {
     const landing = landingOf(note, conditions.toleranceCents);
     if (landing && landedCents !== null) {
       const slid =
-        landing === 'corrected' && Math.abs(landedCents - endedCentsOf(note)) >= LEAST_CENTS.slide;
+        landing === 'corrected' &&
+        Math.abs(landedCents - endedCentsOf(note)) >= TESTS.landing.leastCents;
       arrivals.push({note, before: notes[index - 1], landedCents, slid});
     }
   });
@@ -102,10 +103,10 @@ function worstGroupOf(arrivals: readonly Arrival[]): Group | undefined {
     const [hits, count] = [hitsIn(group.arrivals), group.arrivals.length];
     return hits < Math.max(LEAST_HITS.some, LEAST_SHARE * count)
       ? []
-      : {group, chance: hypgeom.sf(hits - 1, arrivals.length, allHits, count), hits};
+      : {group, pValue: hypgeom.sf(hits - 1, arrivals.length, allHits, count), hits};
   });
-  const sure = tested.filter(({chance}) => chance < FALSE_ALARM_SHARE.landing / groups.length);
-  return least(sure, (a, b) => a.chance - b.chance || b.hits - a.hits)?.group;
+  const sure = tested.filter(({pValue}) => pValue < TESTS.landing.share / groups.length);
+  return least(sure, (a, b) => a.pValue - b.pValue || b.hits - a.hits)?.group;
 }
 
 function findingOf({scope, arrivals}: Group): BadLanding {

@@ -120,6 +120,9 @@ function* approachFindings(
   });
 }
 
+/** With this share of its fingered notes in tune, a session has no general weakness to work on. */
+const CLEAN_SHARE = 0.97;
+
 /** What depends on the time, the direction, the interval or the length of a stopped note. */
 export function* contextFindings(analysis: Analysis, table: Table): Steps<Finding[]> {
   const placings = analysis.fit.placings.filter(({note}) => note.isSure && !note.isOpen);
@@ -140,7 +143,7 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
     ['quickNotes', yield* slopeOf(placings, distances, isQuick, STRETCHES.quick)],
     ['tiring', yield* slopeOf(placings, distances, lateness, STRETCHES.quick)],
   ] as const;
-  return [
+  const general = [
     ...slopes
       .filter(([, slope]) => passes('slope', slope, slopes.length))
       .map(([kind, {cents, count}]) => ({kind, cents, cost: (count * cents ** 2) / 2})),
@@ -148,6 +151,12 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
     ...hardships
       .filter(([, slope]) => slope.cents > 0 && passes('distance', slope, hardships.length / 2))
       .map(([kind, {cents, count}]) => ({kind, furtherCents: cents, cost: 3 * count * cents ** 2})),
+  ];
+  const inTune = offsets.filter(
+    cents => Math.abs(cents + handCents) <= analysis.conditions.toleranceCents,
+  );
+  return [
+    ...(inTune.length < CLEAN_SHARE * offsets.length ? general : []),
     ...(yield* approachFindings(
       placings,
       analysis,

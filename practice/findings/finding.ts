@@ -1,13 +1,8 @@
 import type {Finger} from '../music/fingerboard';
-import type {Spelled} from '../music/key';
 import type {Subject} from '../analysis/digest';
 import type {WeakPlace} from '../places/place';
 import {landedOn, type BadLanding} from './badLandings';
-
-export interface SpelledNote {
-  midi: number;
-  spelled: Spelled | null;
-}
+import type {SpelledNote} from './namedNote';
 
 interface OfNote extends SpelledNote {
   /** How many notes the finding rests on. */

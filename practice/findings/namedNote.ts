@@ -1,6 +1,11 @@
 import {intervalTo} from '../analysis/leaps';
 import type {MeantNote} from '../analysis/types';
-import type {SpelledNote} from './finding';
+import type {Spelled} from '../music/key';
+
+export interface SpelledNote {
+  midi: number;
+  spelled: Spelled | null;
+}
 
 /** A note, or the move to it from another. */
 export interface NamedNote extends SpelledNote {

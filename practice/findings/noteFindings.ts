@@ -1,7 +1,7 @@
 import {median, sum} from 'd3-array';
 import {AMBIGUOUS_CENTS} from '../../pitch';
 import {passes} from '../analysis/falseAlarms';
-import type {NoteMean, SharedTerm, Terms} from '../analysis/model';
+import type {NoteMean, SharedTerm, Terms} from '../analysis/terms';
 import type {Sample} from '../analysis/samples';
 import type {Estimate, MeantTotals} from '../analysis/types';
 import type {Finger} from '../music/fingerboard';

@@ -9,8 +9,6 @@ import {betweenFindings, leanFindings, scatterFindings} from './noteFindings';
 import {pegAndHandFindings} from './pegFindings';
 import {tableOf, type Table} from './shownTable';
 
-/** With this share of its fingered notes in tune, a session has no general weakness to work on. */
-const CLEAN_SHARE = 0.97;
 /** Fewer notes that all lie between two names may be one slide. */
 const LEAST_UNCLEAR_NOTES = 12;
 
@@ -73,19 +71,17 @@ function rankOf(finding: Finding, table: Table): number {
  * `places` are judged by its own tries alone, unless they are given.
  */
 export function* findingsOf(analysis: Analysis, places?: readonly WeakPlace[]): Steps<Finding[]> {
-  const {notes, rows, fingered, conditions} = analysis;
+  const {notes, rows, conditions} = analysis;
   const unsureCount = sum(rows, row => row.unsureCount);
   if (unsureCount >= Math.max(LEAST_UNCLEAR_NOTES, notes.length / 2)) {
     return [{kind: 'tuningUnclear', cost: sum(rows, row => row.sumSquaredCents)}];
   }
   const table = tableOf(rows, conditions.toleranceCents, analysis);
-  const isClean = fingered.inTuneCount >= CLEAN_SHARE * fingered.count;
-  const ofContexts = yield* contextFindings(analysis, table);
   const weakPlaces = places ?? (yield* placesOf([], analysis)).weak;
   const candidates = [
     ...leanFindings(judgedTerms(analysis), table),
     ...betweenFindings(rows),
-    ...ofContexts.filter(finding => !isClean || 'midi' in finding),
+    ...(yield* contextFindings(analysis, table)),
     ...scatterFindings(analysis.fit.stopped, table),
     // A place that is off to one side is left out if the table has its note off to the other.
     ...weakPlaces.filter(({midi, cents}) => !table.agrees(midi, -cents)),

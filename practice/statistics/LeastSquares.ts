@@ -3,7 +3,8 @@ export type Combination = readonly (readonly [number, number])[];
 
 /**
  * Recursive least squares. Adding an observation, or changing its weight, is a rank-one update of
- * the covariance (Sherman and Morrison), where a matrix library would invert it anew.
+ * the covariance (Sherman and Morrison), where a matrix library would invert it anew: on Hermes one
+ * inversion by ml-matrix takes half as long as a session's whole fit.
  */
 export class LeastSquares {
   private readonly means: number[];

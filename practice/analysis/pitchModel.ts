@@ -3,10 +3,10 @@ import {HIGHEST_MIDI, LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
 import {fingerOf, FINGERS, isOpenString, stringOf} from '../music/fingerboard';
 
 /**
- * Where a player puts each note. Its offset is the sum of the violin's tuning, part of its string's
- * own, a shift of the whole hand, its finger's bias and a bias of its own.
+ * Roughly where a player puts each note, by medians. It serves only to name notes, for which it is
+ * made hundreds of times. All that is said to the player comes from the fit in model.ts.
  */
-export interface Hand {
+export interface PitchModel {
   tuningCents: number;
   /** By MIDI number: the offset that the rest of the playing predicts, and the note's own count and sum. */
   expectedCents: Float64Array;
@@ -22,6 +22,7 @@ const USUAL = {tuning: 24, string: 8, hand: 14, finger: 22, note: 10};
 
 /** Further off than this, the same playing is better heard a semitone away, in another key. */
 const FURTHEST_CENTS = {violin: 50, hand: 56};
+/** Next to nothing up to `furthestCents`, and then steep. */
 const wallCost = (cents: number, furthestCents: number) => (cents / furthestCents) ** 12;
 
 /** In log odds, by Student's t with three degrees of freedom: a large part is rare, but possible. */
@@ -52,7 +53,7 @@ const sharedCents = (offsets: number[]) =>
 function variancesOf(
   pitches: Float64Array,
   midis: Uint8Array,
-  {counts, sumsCents}: Pick<Hand, 'counts' | 'sumsCents'>,
+  {counts, sumsCents}: Pick<PitchModel, 'counts' | 'sumsCents'>,
   leastFingeredCents: number,
 ): number[] {
   const squares = byMidi(() => 0);
@@ -78,8 +79,12 @@ function variancesOf(
   });
 }
 
-/** The hand that played these pitches, if they were meant as these notes. */
-export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCents: number): Hand {
+/** The model of these pitches, if they were meant as these notes. */
+export function pitchModelOf(
+  pitches: Float64Array,
+  midis: Uint8Array,
+  leastScatterCents: number,
+): PitchModel {
   const counts = new Float64Array(HIGHEST_MIDI + 1);
   const sumsCents = new Float64Array(counts.length);
   for (let i = 0, {length} = pitches; i < length; i++) {
@@ -126,28 +131,28 @@ export function handOf(pitches: Float64Array, midis: Uint8Array, leastScatterCen
 }
 
 /** Where the hand puts the note: its mean, or where it is expected if it was hardly played. */
-export const centreOf = ({counts, sumsCents, expectedCents}: Hand, midi: number): number =>
+export const centreOf = ({counts, sumsCents, expectedCents}: PitchModel, midi: number): number =>
   (sumsCents[midi] + expectedCents[midi]) / (counts[midi] + 1);
 
 /**
- * How likely this hand is to give this pitch for that note: Student's t with seven degrees of
- * freedom, since slips are common. A pitch that the hand already counts as that note is left out
+ * How likely the player is to give this pitch for that note: Student's t with seven degrees of
+ * freedom, since slips are common. A pitch that the model already counts as that note is left out
  * of its own evidence.
  */
 export function likelihoodOfPitch(
-  hand: Hand,
+  model: PitchModel,
   pitch: number,
   midi: number,
   isCounted: boolean,
 ): number {
   const offCents = pitch - 100 * midi;
-  const variance = hand.variances[midi];
+  const variance = model.variances[midi];
   const expectedWeight = variance / (USUAL.note * USUAL.note);
-  const weight = hand.counts[midi] - (isCounted ? 1 : 0) + expectedWeight;
+  const weight = model.counts[midi] - (isCounted ? 1 : 0) + expectedWeight;
   const centre =
-    (hand.sumsCents[midi] -
+    (model.sumsCents[midi] -
       (isCounted ? offCents : 0) +
-      expectedWeight * hand.expectedCents[midi]) /
+      expectedWeight * model.expectedCents[midi]) /
     weight;
   const spread = variance + variance / weight;
   const height = 1 / (1 + ((offCents - centre) * (offCents - centre)) / (7 * spread));
