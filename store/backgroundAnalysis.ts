@@ -1,5 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {HeardNote} from '../pitch';
 import {findPiece, tidyRepertoire} from '../practice/pieces';
+import {conclusionOf} from '../practice/sessions/conclude';
 import {awaitsAnalysis, recogniseSession} from '../practice/sessions/recogniseSession';
 import type {Session} from '../practice/sessions/session';
 import {Slicer} from './inSlices';
@@ -54,21 +56,25 @@ const analyseRound =
     const remade = new Map<Session, Session>();
     let repertoire = base;
 
-    /** Gives false if the session's notes can't be read. */
+    function* analysisOf(session: Session, notes: readonly HeardNote[]) {
+      return database.hasUnreadPieces
+        ? {...(yield* conclusionOf(session, notes)), repertoire}
+        : yield* recogniseSession(repertoire, session, notes);
+    }
+
+    /** Gives false if the session can't be finished, because something can't be read. */
     async function analyse(session: Session) {
       const blocks = await database.notes.readBlocks(session);
       const loaded = await slicer.run(notesOfBlocks(blocks, session), isWanted);
-      if (loaded && !loaded.damaged) {
-        const done = await slicer.run(
-          recogniseSession(repertoire, session, loaded.notes),
-          isWanted,
-        );
-        if (done) {
-          remade.set(session, done.session);
-          repertoire = done.repertoire;
-        }
+      if (loaded?.damaged) {
+        return false;
       }
-      return !loaded?.damaged;
+      const done = loaded && (await slicer.run(analysisOf(session, loaded.notes), isWanted));
+      if (done) {
+        remade.set(session, done.session);
+        repertoire = done.repertoire;
+      }
+      return !done || !awaitsAnalysis(done.session);
     }
 
     for (const session of nextRound(getState())) {

@@ -32,7 +32,9 @@ export const setSessionKey =
   async (dispatch, getState) => {
     const session = selectSession(getState(), id);
     if (session && !isSameKey(session.key, key)) {
-      dispatch(sessionsChanged([{...session, key, isScoreFinal: false, digest: null}]));
+      dispatch(
+        sessionsChanged([{...session, key, isScoreFinal: false, digest: null, pieces: null}]),
+      );
       dispatch(analyseFirst(id));
       await dispatch(saveSession());
     }

@@ -1,6 +1,7 @@
 import {reopenGoalsMetBy, settleGoalsOnHistory} from './goalActions';
 import {save} from './saving';
 import {completeUnfinishedSessions, resumeUnfinishedSession} from './session/unfinishedSessions';
+import {failuresForgotten} from './slices/analysis';
 import {appChanged} from './slices/app';
 import {historyLoaded, sessionsDeleted} from './slices/history';
 import {recordsLoaded} from './slices/shared';
@@ -46,6 +47,7 @@ export const retryStorage =
     await opening;
     if (getState().app.hasUnread) {
       await dispatch(load());
+      dispatch(failuresForgotten());
     }
     return dispatch(save());
   };

@@ -38,12 +38,12 @@ export const joinPieces = (keptId: string, otherId: string) =>
 /** The piece's other sessions are then recognised again in the background. */
 export const splitPiece =
   (sessionId: string, pieceId: string, span: pieces.TimeSpan): Thunk<Promise<void>> =>
-  async dispatch => {
+  async (dispatch, _, {database}) => {
     const {notes, damaged} = await dispatch(loadNotes(sessionId));
 
     function* split(state: RootState): Steps<RepertoireChange> {
       const session = selectSession(state, sessionId);
-      if (!session || damaged) {
+      if (!session || damaged || database.hasUnreadPieces) {
         return {repertoire: state.pieces};
       }
       const analysis = yield* analyseSession(session, notes);

@@ -51,10 +51,18 @@ test.each([
   expect(key === 'goals' ? goals : history.sessions).toEqual([]);
 });
 
-test.each([{0: -1}, {0: 0.5}, {1: 0}, {2: 101}, {3: -501}, {3: '7'}, {4: null}, {5: 0.5}, {8: 0}])(
-  'a packed note changed by %j is left out, and reported',
-  async change => {
-    const app = await launchWithChanged('notes:s0', change);
-    expect(await app.dispatch(loadNotes('s0'))).toEqual({notes: [], damaged: true});
-  },
-);
+test.each([
+  {0: -1},
+  {0: 0.5},
+  {1: 0},
+  {2: 101},
+  {3: -501},
+  {3: '7'},
+  {4: null},
+  {5: 0.5},
+  {8: 0.5},
+  {9: 0},
+])('a packed note changed by %j is left out, and reported', async change => {
+  const app = await launchWithChanged('notes:s0', change);
+  expect(await app.dispatch(loadNotes('s0'))).toEqual({notes: [], damaged: true});
+});

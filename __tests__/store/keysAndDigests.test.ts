@@ -1,8 +1,9 @@
 import {play, practise} from '../support/scriptedSessions';
-import {launch, settle} from '../support/storeHarness';
+import {catchUp, launch, settle} from '../support/storeHarness';
 import {storageWith} from '../support/storedSessions';
 import {DIGEST_VERSION} from '../../practice/analysis';
 import {
+  analyseFirst,
   changeSettings,
   chooseKey,
   deleteSession,
@@ -30,6 +31,7 @@ test('a key and label chosen before Start survive a kill, and end with the sessi
   expect(app.getState().live).toMatchObject({key: A_MAJOR, label: 'Scale'});
   await app.dispatch(chooseKey(D_MINOR));
   await app.dispatch(stopSession());
+  await catchUp(app);
   expect(app.getState()).toMatchObject({
     live: {key: null, label: ''},
     history: {sessions: [{key: D_MINOR, label: 'Scale', digest: {key: D_MINOR}}]},
@@ -96,6 +98,34 @@ describe('missing digests', () => {
     expect(selectPendingDigests((await launch(app.storage)).getState())).toBe(0);
   });
 
+  test('are made only after Stop has saved the session', async () => {
+    const app = await launch();
+    await practise(app, [0]);
+    expect(app.storage.json('sessions')).toMatchObject([{digest: null}]);
+    await round();
+    expect(app.storage.json('sessions')).toMatchObject([{digest: {version: DIGEST_VERSION}}]);
+  });
+
+  test('begin with the session that is being looked at', async () => {
+    const app = await launch(await storageWith(3));
+    app.dispatch(analyseFirst('s0'));
+    await round();
+    expect(app.getState().history.sessions.filter(({digest}) => digest)).toMatchObject([
+      {id: 's0'},
+    ]);
+  });
+
+  test('give way as soon as the app listens', async () => {
+    const storage = await storageWith(5);
+    const getItem = async key => {
+      await (key === 'notes:s2' && app.dispatch(startSession()));
+      return storage.getItem(key);
+    };
+    const app = await launch({...storage, getItem});
+    await round();
+    expect(selectPendingDigests(app.getState())).toBe(3);
+  });
+
   test('wait while the app listens', async () => {
     const app = await launch(await storageWith(2));
     await app.dispatch(startSession());
@@ -122,6 +152,7 @@ describe('missing digests', () => {
   test('include those of another version', async () => {
     const app = await launch();
     await practise(app, [0]);
+    await catchUp(app);
     const [stored] = app.storage.json('sessions');
     stored.digest.version -= 1;
     app.storage.values.set('sessions', JSON.stringify([stored]));

@@ -260,5 +260,9 @@ const step = fc.record({
 test('no completed session is lost, doubled or half-deleted in 1,000 random histories', async () => {
   // 29 steps of a minute stay within the half hour after which a restored session is completed.
   const history = fc.array(step, {maxLength: 29, size: 'max'});
-  await fc.assert(fc.asyncProperty(history, runHistory), {seed: 4, numRuns: 1000});
+  await fc.assert(fc.asyncProperty(history, runHistory), {
+    seed: 4,
+    numRuns: 1000,
+    endOnFailure: true,
+  });
 });

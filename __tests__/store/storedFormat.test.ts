@@ -127,7 +127,7 @@ test('a change rewrites one page, and order survives Undo across pages', async (
   const app = await launch(storage);
   const setMany = jest.spyOn(storage, 'setMany');
   await app.dispatch(labelSession('s1001', '  Bach   Partita '));
-  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([['sessions:10']]);
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([['sessions:100']]);
 
   await app.dispatch(deleteSession('s5'));
   await app.dispatch(undoDelete());

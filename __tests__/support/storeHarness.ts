@@ -1,6 +1,14 @@
 import {AppState} from 'react-native';
 import {SAMPLE_RATE_HZ} from '../../pitch/limits';
-import {createAppStore, openApp, subscribeToNotices} from '../../store';
+import {
+  createAppStore,
+  openApp,
+  openBackup,
+  restoreBackup,
+  saveBackup,
+  selectPendingDigests,
+  subscribeToNotices,
+} from '../../store';
 import {createMemoryStorage} from './memoryStorage';
 
 /** The phone as the store sees it through device/. */
@@ -123,4 +131,30 @@ export async function launch(storage = createMemoryStorage()) {
   await app.opened;
   await settle();
   return app;
+}
+
+/** Lets the background analyse every session that waits, and then tidy the pieces. */
+export async function catchUp(app) {
+  for (let idleTurns = 0, turns = 0; idleTurns < 3; turns++) {
+    expect(turns).toBeLessThan(100);
+    await settle();
+    jest.advanceTimersByTime(0);
+    idleTurns = selectPendingDigests(app.getState()) > 0 ? 0 : idleTurns + 1;
+  }
+  await settle();
+  return app;
+}
+
+/** Saves a backup, and gives the file. */
+export async function saved(app): Promise<Buffer> {
+  await app.dispatch(saveBackup());
+  return phone.savedBackup;
+}
+
+export async function restore(app, file: Buffer) {
+  phone.fileToPick = file;
+  await app.dispatch(openBackup());
+  await app.dispatch(restoreBackup());
+  await settle();
+  return app.getState().backup.outcome;
 }

@@ -25,7 +25,7 @@ export interface Records {
 }
 
 /** Keeps a page of the largest sessions under 1 MB, and a usual one quick to read and to write. */
-const LARGE_RECORDS_PER_PAGE = 10;
+export const LARGE_RECORDS_PER_PAGE = 10;
 
 const NO_RECORDS: Records = {
   settings: DEFAULT_SETTINGS,
@@ -72,6 +72,11 @@ export class Database {
   /** Something is stored that has not been read, and loading again may find it. */
   get hasUnread(): boolean {
     return !this.isListed || this.parts().some(part => part.hasUnread);
+  }
+
+  /** Music that is learnt meanwhile could take the id of an unread piece, and overwrite its name. */
+  get hasUnreadPieces(): boolean {
+    return this.pieces.hasUnread;
   }
 
   /** Reads what Live needs: all but the history and the notes. It skips what it has read before. */
