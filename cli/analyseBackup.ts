@@ -1,6 +1,5 @@
 import {analyseSession, type Analysis} from '../practice/analysis';
 import {tidyRepertoire, type Repertoire} from '../practice/pieces';
-import {advise, leadingUpTo, type Advice} from '../practice/report/advice';
 import {
   awaitsAnalysis,
   isStaleOn,
@@ -14,18 +13,13 @@ import type {LoadedBackup} from './loadBackup';
 /** About 100 MB. The analyses of more notes are made a second time instead of being kept. */
 const MOST_KEPT_NOTES = 300_000;
 
-/** What the Summary of one session rests on. */
-export interface Summary extends Advice {
-  session: Session;
-  /** Some of its notes are not in the backup. */
-  damaged: boolean;
-}
-
 export interface AnalysedBackup {
   /** Oldest first. */
   sessions: Session[];
   pieces: Repertoire;
-  summaryOf(session: Session): Summary;
+  analysisOf(session: Session): Analysis;
+  /** Some of its notes could not be read when the backup was saved. */
+  isDamaged(session: Session): boolean;
 }
 
 /** What the app holds once it has restored a backup and caught up, newest session first. */
@@ -57,10 +51,8 @@ export function analyseBackup(backup: LoadedBackup): AnalysedBackup {
   return {
     sessions,
     pieces: finish(tidyRepertoire(repertoire, sessions)),
-    summaryOf(session) {
-      const {notes, damaged} = backup.notesOf(session);
-      const analysis = kept.get(session.id) ?? finish(analyseSession(session, notes));
-      return {session, damaged, ...finish(advise(analysis, leadingUpTo(session.id, sessions)))};
-    },
+    analysisOf: session =>
+      kept.get(session.id) ?? finish(analyseSession(session, backup.notesOf(session).notes)),
+    isDamaged: session => backup.notesOf(session).damaged,
   };
 }

@@ -1,7 +1,16 @@
 import {periodTextOf} from '../format/periodText';
+import {pieceNamer} from '../format/pieces';
+import {progressSentences} from '../format/progress';
+import {pieceLines} from '../format/shareText';
+import {taskResultSentence} from '../format/task';
 import {localDayOf} from '../practice/calendar/localDay';
+import {advise, adviseOnTask, leadingUpTo} from '../practice/report/advice';
+import {pieceResultsOf} from '../practice/report/pieceResults';
+import {doubtOf} from '../practice/report/sessionFigures';
+import type {Session} from '../practice/sessions/session';
 import {finish} from '../practice/steps';
 import {latestDaysOf, rangeWithATrend, trendsOf} from '../practice/trends';
+import {gainsSinceLastTime} from '../practice/trends/lastTime';
 import {noteReportOf} from '../practice/trends/noteReport';
 import {analyseBackup, type AnalysedBackup} from './analyseBackup';
 import {piecesJson, placesJson, summaryJson} from './jsonReport';
@@ -31,9 +40,11 @@ async function printJson(backup: AnalysedBackup) {
   await write('{"sessions":[');
   for (const [index, session] of backup.sessions.entries()) {
     const {id, startedAt, label, leftOut} = session;
-    const summary = backup.summaryOf(session);
+    const recent = leadingUpTo(id, backup.sessions);
+    const summary = {session, ...finish(advise(backup.analysisOf(session), recent))};
     const entry = {
       ...{id, startedAt, label, leftOut},
+      damaged: backup.isDamaged(session),
       ...summaryJson(summary),
       pieces: piecesJson(summary),
       places: placesJson(summary),
@@ -41,19 +52,39 @@ async function printJson(backup: AnalysedBackup) {
     await write((index > 0 ? ',' : '') + JSON.stringify(entry));
   }
   const verdict = wholeTrendsOf(backup)?.verdict.kind ?? 'tooEarly';
-  await print(`],"verdict":${JSON.stringify(verdict)}}`);
+  const nameOf = pieceNamer(backup.pieces, words);
+  const names = Object.fromEntries(backup.pieces.map(({id}) => [id, nameOf(id)]));
+  await print(`],"pieceNames":${JSON.stringify(names)},"verdict":${JSON.stringify(verdict)}}`);
+}
+
+function summaryText(session: Session, backup: AnalysedBackup, nameOf: (id: string) => string) {
+  const {sessions} = backup;
+  const title = [words.moment(session, true), session.label, session.leftOut && 'not in Trends'];
+  const recent = leadingUpTo(session.id, sessions);
+  const summary = {session, ...finish(adviseOnTask(backup.analysisOf(session), recent))};
+  const gains = gainsSinceLastTime(session, sessions);
+  return textReport(title.filter(Boolean).join(' · '), summary, {
+    progressLines: [
+      summary.taskReport ? taskResultSentence(summary.taskReport, words, nameOf) : [],
+      doubtOf(session) ? [] : progressSentences(summary, gains, words, nameOf),
+      backup.isDamaged(session) ? words.t('summary.damaged') : [],
+    ].flat(),
+    pieceLines: pieceLines({results: pieceResultsOf(session, sessions), nameOf}, words),
+    nameOfPiece: nameOf,
+  });
 }
 
 async function printText(backup: AnalysedBackup) {
-  const summaries = backup.sessions.map(session => {
-    const title = [words.moment(session, true), session.label, session.leftOut && 'not in Trends'];
-    return textReport(title.filter(Boolean).join(' · '), backup.summaryOf(session));
-  });
   const trends = wholeTrendsOf(backup);
-  const period = trends
-    ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), backup.pieces, words))
-    : 'Too few sessions for a trend.';
-  await write([`${period}\n`, ...summaries.reverse()].join('\n────────\n\n'));
+  await print(
+    trends
+      ? plainText(periodTextOf(trends, finish(noteReportOf(trends)), backup.pieces, words))
+      : 'Too few sessions for a trend.',
+  );
+  const nameOf = pieceNamer(backup.pieces, words);
+  for (const session of [...backup.sessions].reverse()) {
+    await write(`\n────────\n\n${summaryText(session, backup, nameOf)}`);
+  }
 }
 
 export async function review(args: string[]): Promise<void> {

@@ -47,8 +47,10 @@ function figureLines({session, ...advised}: AdvisedSession): string[] {
   ];
 }
 
-function findingLines(findings: readonly Finding[]): string[] {
-  const sentences = findings.map(finding => findingSentences(finding, words));
+function findingLines(findings: readonly Finding[], history?: FromHistory): string[] {
+  const sentences = findings.map(finding =>
+    findingSentences(finding, words, undefined, history?.nameOfPiece),
+  );
   return [
     t('summary.findings.title'),
     ...sentences.flatMap(({observation, advice}) => [`- ${observation}`, `  ${advice}`]),
@@ -84,8 +86,15 @@ export const plainText = (text: string): string =>
     .map(printable)
     .join('\n');
 
+/** What a Summary can say only where the earlier sessions are known. */
+interface FromHistory {
+  progressLines: string[];
+  pieceLines: string[];
+  nameOfPiece: (pieceId: string) => string;
+}
+
 /** The app's Summary, in its own English words. */
-export function textReport(title: string, advised: AdvisedSession): string {
+export function textReport(title: string, advised: AdvisedSession, history?: FromHistory): string {
   const {session, analysis} = advised;
   const findings = adviceOf(advised);
   const facts = [
@@ -96,10 +105,12 @@ export function textReport(title: string, advised: AdvisedSession): string {
   ];
   const sections = [
     [facts.join(' · ')],
-    ...(session.noteCount > 0 ? [figureLines(advised)] : []),
-    ...(findings.length > 0 ? [findingLines(findings)] : []),
-    ...(session.noteCount > 0 ? [tableLines(analysis)] : []),
-  ];
+    session.noteCount > 0 ? figureLines(advised) : [],
+    history?.progressLines ?? [],
+    findings.length > 0 ? findingLines(findings, history) : [],
+    history?.pieceLines ?? [],
+    session.noteCount > 0 ? tableLines(analysis) : [],
+  ].filter(lines => lines.length > 0);
   const report = sections.map(lines => `${lines.join('\n')}\n`).join('\n');
   return `${printable(title)}\n${plainText(report)}`;
 }

@@ -4,6 +4,7 @@ import {findingsOf, isOrdinaryTuning, type Finding} from '../findings';
 import {LOOK_BACK_DAYS, placesOf, type Places} from '../places';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
+import {taskReportOf, type TaskReport} from '../task';
 
 /** A session's analysis, and what was found in it. */
 export interface Advised {
@@ -29,6 +30,16 @@ export function leadingUpTo(sessionId: string, history: readonly Session[]): Ses
 export function* advise(analysis: Analysis, sessions: readonly Session[]): Steps<Advice> {
   const places = yield* placesOf(sessions, analysis);
   return {analysis, places, findings: yield* findingsOf(analysis, places.weak)};
+}
+
+export interface TaskAdvice extends Advice {
+  taskReport: TaskReport | null;
+}
+
+/** As one piece of work, so that the Summary's first screenful is laid out once. */
+export function* adviseOnTask(analysis: Analysis, sessions: readonly Session[]): Steps<TaskAdvice> {
+  const advice = yield* advise(analysis, sessions);
+  return {...advice, taskReport: yield* taskReportOf(sessions, advice.places)};
 }
 
 /** The A at which a session was played, where that is not the A that scored it. */

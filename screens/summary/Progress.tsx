@@ -1,14 +1,12 @@
-import React from 'react';
+import React, {useMemo} from 'react';
 import {Compact, Icon, Row} from '../../controls';
+import {progressSentences, type SessionProgress} from '../../format/progress';
 import {taskResultSentence} from '../../format/task';
 import {useWords} from '../../format/useWords';
-import {subjectsOf} from '../../practice/findings';
-import type {Places} from '../../practice/places';
-import type {Session} from '../../practice/sessions/session';
-import {isSameFault, type TaskReport} from '../../practice/task';
+import type {TaskReport} from '../../practice/task';
+import {gainsSinceLastTime} from '../../practice/trends/lastTime';
+import {useAppSelector} from '../../store';
 import {usePieceNamer} from '../pieces/usePieceNamer';
-import {SinceLastTime} from '../trends/SinceLastTime';
-import {FixedPlaces} from './FixedPlaces';
 
 function TaskLine({report}: {report: TaskReport}) {
   const sentence = taskResultSentence(report, useWords(), usePieceNamer());
@@ -23,20 +21,20 @@ function TaskLine({report}: {report: TaskReport}) {
   );
 }
 
-interface ProgressProps {
-  session: Session;
-  places: Places;
-  taskReport: TaskReport | null;
-}
-
 /** How the day's task went, and then whatever else has come closer. */
-export function Progress({session, places, taskReport}: ProgressProps) {
-  const fault = taskReport?.task.fault;
+export function Progress(progress: SessionProgress) {
+  const {session, taskReport} = progress;
+  const sessions = useAppSelector(({history}) => history.sessions);
+  const gains = useMemo(() => gainsSinceLastTime(session, sessions), [session, sessions]);
+  const sentences = progressSentences(progress, gains, useWords(), usePieceNamer());
   return (
     <>
       {taskReport && <TaskLine report={taskReport} />}
-      <SinceLastTime session={session} except={fault && subjectsOf(fault)[0]} />
-      <FixedPlaces places={places.fixed.filter(place => !fault || !isSameFault(place, fault))} />
+      {sentences.map((sentence, index) => (
+        <Compact key={index} $tone="inTune" testID="summary-change">
+          {sentence}
+        </Compact>
+      ))}
     </>
   );
 }

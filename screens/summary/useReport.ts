@@ -2,11 +2,10 @@ import {useEffect, useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {HeardNote} from '../../pitch';
 import {analyseSession, type Analysis} from '../../practice/analysis';
-import {advise, leadingUpTo, type Advice} from '../../practice/report/advice';
+import {adviseOnTask, leadingUpTo, type TaskAdvice} from '../../practice/report/advice';
 import {chartsOf, type Charts} from '../../practice/report/charts';
 import {pieceResultsOf, type PieceResult} from '../../practice/report/pieceResults';
 import type {Session} from '../../practice/sessions/session';
-import {taskReportOf, type TaskReport} from '../../practice/task';
 import {
   analyseFirst,
   loadNotes,
@@ -19,17 +18,11 @@ import {useInSlices} from '../shell/useInSlices';
 /** What is worked out for a session. A part is null until it is ready. */
 export interface Report {
   analysis: Analysis | null;
-  advice: (Advice & {taskReport: TaskReport | null}) | null;
+  advice: TaskAdvice | null;
   charts: Charts | null;
   pieces: PieceResult[];
   /** Some of the notes could not be loaded. */
   damaged: boolean;
-}
-
-/** As one piece of work, so that the first screenful is laid out once. */
-function* adviseOnTask(analysis: Analysis, recent: readonly Session[]) {
-  const advice = yield* advise(analysis, recent);
-  return {...advice, taskReport: yield* taskReportOf(recent, advice.places)};
 }
 
 export function useReport(session: Session): Report {
