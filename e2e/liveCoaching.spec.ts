@@ -6,6 +6,7 @@ import {playViolin} from '../synth/violin';
 import {button, expect, pauseBetweenTaps, shown, test} from './support/app';
 import {feedMicrophone} from './support/fedMicrophone';
 import {replaceStored} from './support/replaceStored';
+import {storedDaysOfSharpFinger} from './support/sharpFinger';
 
 const G_MAJOR = [55, 57, 59, 60, 62, 64, 66, 67, 69, 71, 72, 74, 76, 78, 79];
 const FIRST_FINGER = [57, 64, 71, 78];
@@ -45,6 +46,27 @@ async function chooseKey(page: Page, label: string) {
   await page.getByRole('combobox', {name: 'Key'}).selectOption({label});
   await button(page, 'Done').click();
 }
+
+test('the task shows before Start and in a rest, and the Summary says how it went', async ({openApp}) => {
+  const page = await openApp();
+  await expect(part(page, 'task')).toHaveText('Play what you like');
+  await replaceStored(page, await storedDaysOfSharpFinger());
+  const task = 'Place your 2nd finger lower on G, D, A and E';
+  await expect(part(page, 'task')).toHaveText(task);
+  await expect(part(page, 'evidence')).toHaveText('Sharp on each of your last 3 days');
+
+  const hear = await start(page);
+  await hear(REST);
+  await expect(part(page, 'hint')).toHaveText(task);
+  for (let round = 0; round < 3; round++) {
+    await hear(scale());
+  }
+  await button(page, 'Stop').click();
+  await expect(page.getByTestId('summary-task')).toHaveText('Task: 2nd finger on G, D, A and E. In tune now!');
+  await expect(page.getByTestId('summary-change')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(part(page, 'task')).toHaveText('Play what you like');
+});
 
 test('each try is shown beside the earlier ones in the rest after it, with no touch', async ({
   openApp,
@@ -101,7 +123,8 @@ test('a beginner’s flat A is named, and one tap on the key shows it as an A', 
 test('a violin at 443 is offered its A, which measures the session again', async ({openApp}) => {
   const page = await openApp();
   const hear = await start(page);
-  await hear(join(scale(undefined, 443), scale(undefined, 443)));
+  await hear(playViolin([69, 62, 55, 62, 69, 76].map(midi => ({midi, ms: 900})), {a4Hz: 443}));
+  await hear(join(REST, scale(undefined, 443)));
   await expect(part(page, 'offer')).toContainText(/Your open strings sound like A\s=\s443/);
   await expect(part(page, 'accuracy')).toHaveText(/^\d?\d\.\d\s%$/);
   await button(page, 'Use 443').click();

@@ -9,6 +9,7 @@ import {button, expect, test} from './support/app';
 import {feedMicrophone} from './support/fedMicrophone';
 import {inspectLive} from './support/liveFaults';
 import {replaceStored} from './support/replaceStored';
+import {storedDaysOfSharpFinger} from './support/sharpFinger';
 
 const SIZES = [
   [320, 568],
@@ -44,6 +45,7 @@ const MOMENTS = [
     sound: join(tones(LONG_NAMES), held(80, -45)),
     shows: ['hint', 'accuracy'],
   },
+  {name: 'the task in a rest', sound: silence(1500), shows: ['recent']},
   {
     name: 'a double stop',
     sound: join(
@@ -81,6 +83,7 @@ for (const textScale of TEXT_SCALES) {
     const page = await openApp({textScale});
     await widenText(page);
     const hear = await feedMicrophone(page);
+    const history = await storedDaysOfSharpFinger();
     const faults = [];
 
     for (const language of LANGUAGES) {
@@ -104,10 +107,9 @@ for (const textScale of TEXT_SCALES) {
 
         const settings = {...DEFAULT_SETTINGS, language, spelling};
         const inFull = spelling === DEFAULT_SETTINGS.spelling;
-        await replaceStored(page, [['settings', JSON.stringify(versioned(settings))]]);
-        if (inFull) {
-          await inspect('before Start', false);
-        }
+        await replaceStored(page, [...(inFull ? history : []), ['settings', JSON.stringify(versioned(settings))]]);
+        await page.getByTestId(inFull ? 'live-evidence' : 'live-task').waitFor();
+        await inspect(inFull ? 'the task' : 'the greeting', false);
         await button(page, createWords(language, settings).t('live.start')).click();
         for (const {name, sound, shows} of inFull ? MOMENTS : MOMENTS.slice(0, 1)) {
           await hear(sound);

@@ -23,6 +23,8 @@ const PRACTICE_DAYS = [7, 3];
 /** One day's form is no habit. */
 const LEAST_MISSED_DAYS = 2;
 const LEAST_MISSED_SHARE = 0.6;
+/** A habit that has not shown on so many practice days is gone, or its notes have left the music. */
+const CURRENT_DAYS = 2;
 
 const isEvidence = (session: Session) => isCounted(session) && !doubtOf(session);
 
@@ -47,7 +49,7 @@ function* habitTasks(sessions: readonly Session[], toleranceCents: number): Step
     const missCount = sum(missed, Number);
     const isLasting =
       missCount >= Math.max(LEAST_MISSED_DAYS, LEAST_MISSED_SHARE * missed.length) &&
-      missed.slice(-LEAST_MISSED_DAYS).includes(true);
+      missedDaysOf(fault, lastDaysOf(sessions, CURRENT_DAYS), toleranceCents).includes(true);
     return isLasting && !isMended(fault, sessions)
       ? {fault, missCount, dayCount: missed.length, evidence: sessions}
       : [];
