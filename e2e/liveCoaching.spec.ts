@@ -47,7 +47,9 @@ async function chooseKey(page: Page, label: string) {
   await button(page, 'Done').click();
 }
 
-test('the task shows before Start and in a rest, and the Summary says how it went', async ({openApp}) => {
+test('the task shows before Start and in a rest, and the Summary says how it went', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await expect(part(page, 'task')).toHaveText('Play what you like');
   await replaceStored(page, await storedDaysOfSharpFinger());
@@ -62,7 +64,9 @@ test('the task shows before Start and in a rest, and the Summary says how it wen
     await hear(scale());
   }
   await button(page, 'Stop').click();
-  await expect(page.getByTestId('summary-task')).toHaveText('Task: 2nd finger on G, D, A and E. In tune now!');
+  await expect(page.getByTestId('summary-task')).toHaveText(
+    'Task: 2nd finger on G, D, A and E. In tune now!',
+  );
   await expect(page.getByTestId('summary-change')).toBeHidden();
   await button(page, 'Back').click();
   await expect(part(page, 'task')).toHaveText('Play what you like');
@@ -123,7 +127,12 @@ test('a beginner’s flat A is named, and one tap on the key shows it as an A', 
 test('a violin at 443 is offered its A, which measures the session again', async ({openApp}) => {
   const page = await openApp();
   const hear = await start(page);
-  await hear(playViolin([69, 62, 55, 62, 69, 76].map(midi => ({midi, ms: 900})), {a4Hz: 443}));
+  await hear(
+    playViolin(
+      [69, 62, 55, 62, 69, 76].map(midi => ({midi, ms: 900})),
+      {a4Hz: 443},
+    ),
+  );
   await hear(join(REST, scale(undefined, 443)));
   await expect(part(page, 'offer')).toContainText(/Your open strings sound like A\s=\s443/);
   await expect(part(page, 'accuracy')).toHaveText(/^\d?\d\.\d\s%$/);
@@ -179,7 +188,7 @@ test('a note that stays off glows, and is named under its dot in the next rest',
   await expect(part(page, 'glow-sharp')).toBeHidden();
   await hear(holding(71, 0));
   await expect(part(page, 'glow-flat')).toBeHidden();
-  await hear(holding(73, 25));
+  await hear(holding(73, 20));
   await expect(part(page, 'glow-sharp')).toBeVisible();
   await expect(part(page, 'recent')).toHaveText('');
   await button(page, 'Pause').click();

@@ -107,7 +107,10 @@ for (const textScale of TEXT_SCALES) {
 
         const settings = {...DEFAULT_SETTINGS, language, spelling};
         const inFull = spelling === DEFAULT_SETTINGS.spelling;
-        await replaceStored(page, [...(inFull ? history : []), ['settings', JSON.stringify(versioned(settings))]]);
+        await replaceStored(page, [
+          ...(inFull ? history : []),
+          ['settings', JSON.stringify(versioned(settings))],
+        ]);
         await page.getByTestId(inFull ? 'live-evidence' : 'live-task').waitFor();
         await inspect(inFull ? 'the task' : 'the greeting', false);
         await button(page, createWords(language, settings).t('live.start')).click();

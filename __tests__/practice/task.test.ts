@@ -62,7 +62,10 @@ describe('the task', () => {
     ['one very bad day in a good week', [...days(5, plan()), leaning([C5], 45)]],
     ['a few notes a day', days(2, {...sharp, noteCount: 12})],
     ['a fault that has gone', [...days(5, sharp), ...days(2, plan())]],
-    ['a note that has left the music', [...days(5, sharp), ...days(2, plan(undefined, {midis: A_MAJOR}))]],
+    [
+      'a note that has left the music',
+      [...days(5, sharp), ...days(2, plan(undefined, {midis: A_MAJOR}))],
+    ],
     ['sessions that are left out', days(4, {...sharp, leftOut: true})],
     ['a violin at 444', days(4, plan(undefined, {pegOf: () => 16}))],
     [
