@@ -4,7 +4,8 @@ import {fingerOf} from '../../practice/music/fingerboard';
 import {isInKey, isSpellingOf, KEYS, spell} from '../../practice/music/key';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {pureIntervalCents, targetCents} from '../../practice/music/temperament';
-import {english} from '../support/advice';
+import {english, heardFrom, read} from '../support/advice';
+import {times} from '../support/melodies';
 
 const major = signature => ({signature, mode: 'major'});
 const minor = signature => ({signature, mode: 'minor'});
@@ -76,3 +77,41 @@ test('consonances have a pure size, in any octave', () => {
     null,
   ]);
 });
+
+test('of a major and its minor, the key is the one on whose tonic the phrases end', () => {
+  const keyOf = ([first, ...middle]) =>
+    read(
+      heardFrom(times(8, [first, ...middle, first])).map((note, i) => ({
+        ...note,
+        startMs: note.startMs + 3000 * Math.floor(i / (middle.length + 2)),
+      })),
+    ).key;
+  expect(keyOf([67, 64, 66, 64, 69, 71, 72, 74])).toEqual(major(1));
+  expect(keyOf([64, 67, 66, 67, 69, 71, 72, 74])).toEqual(minor(1));
+});
+
+test.each([[[70]], [[61, 63, 66]], [[68, 69, 70, 71, 72, 73, 74, 75]]])(
+  'with no clear key in %j, notes are spelled as the player set',
+  midis => {
+    const {rows} = read(heardFrom(times(8, midis)));
+    const [inFlats, inSharps] = ['flats', 'sharps'].map(spelling => {
+      const words = createWords('en', {...DEFAULT_SETTINGS, spelling});
+      return rows.map(row => words.noteName(row.midi, row.spelled)).join();
+    });
+    expect([inFlats, inSharps]).toEqual([
+      expect.stringMatching(/^[^♯]*♭[^♯]*$/),
+      expect.stringMatching(/^[^♭]*♯[^♭]*$/),
+    ]);
+  },
+);
+
+test.each([12, 20, 28])(
+  'a soloist in E major, %i cents up with high sharps, is not heard as F major far down',
+  tuningCents => {
+    const tune = times(12, [76, 75, 73, 71, 73, 75, 76, 68, 71, 66, 68, 80, 78, 70, 71, 69, 64]);
+    const biasOf = midi => 4 + 1.5 * targetCents(midi, 'pythagorean', major(4));
+    const {key, tuning} = read(heardFrom(tune, {tuningCents, scatterCents: 9, biasOf}));
+    expect(key).toEqual(major(4));
+    expect(Math.abs(tuning.cents - tuningCents)).toBeLessThan(7);
+  },
+);

@@ -33,8 +33,9 @@ interface Name {
 
 /** Before any note is heard, in log odds. A scale does not run through a harmonic. */
 const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicByStep: -8};
-/** From 20 to 1 on, a note counts as evidence of its string. */
+/** From 20 to 1 on, a note counts as evidence of its string. One that agrees with a string that was surely open needs only even odds. */
 const SURELY_OPEN_LOG_ODDS = 3;
+const AGREEING_CENTS = 4;
 /** Third position reaches no lower. */
 const C4_MIDI = 60;
 
@@ -164,9 +165,13 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
   const stopped = surelyStopped.map(name =>
     stoppedMeanOf(name, samples[name.midi], inFirstPosition),
   );
+  const surelyOpenCents = open.map(({cents}) => cents);
   const isOpen: ((cents: number) => boolean)[] = [];
   for (const {name, isString, logOdds, isUnstopped} of judged) {
-    const isSettled = logOdds > (isString ? SURELY_OPEN_LOG_ODDS : 0);
+    const needsProof =
+      isString &&
+      surelyOpenCents.every(cents => Math.abs(cents - samples[name.midi].cents) > AGREEING_CENTS);
+    const isSettled = logOdds > (needsProof ? SURELY_OPEN_LOG_ODDS : 0);
     const unstopped = isSettled ? name.cents.filter(isUnstopped) : [];
     if (isString && unstopped.length > 0) {
       open.push(openMeanOf(name.midi, sampleOf(unstopped)));

@@ -14,7 +14,7 @@ const USUAL = {string: 1.5, bowing: 1.5, hand: 3.5, notesOnString: 1.5, finger: 
 const FREE = {tuning: 40, other: 300};
 
 /** Players lie between equal temperament and pure fifths, and soloists go up to twice as far. A faint sign of it is none. */
-const STYLE = {usual: 0.3, deviation: 0.5, most: 2, leastErrors: 2};
+const STYLE = {usual: 0.3, deviation: 0.9, most: 2, leastErrors: 2};
 /** Strings are tuned in equal fifths, in pure ones, or between. */
 const STRING_FIFTHS = {usual: 0.5, deviation: 0.5};
 

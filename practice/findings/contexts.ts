@@ -143,20 +143,21 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
     ['quickNotes', yield* slopeOf(placings, distances, isQuick, STRETCHES.quick)],
     ['tiring', yield* slopeOf(placings, distances, lateness, STRETCHES.quick)],
   ] as const;
-  const general = [
+  const {toleranceCents} = analysis.conditions;
+  const inTune = offsets.filter(cents => Math.abs(cents + handCents) <= toleranceCents);
+  const isClean = inTune.length >= CLEAN_SHARE * offsets.length;
+  const matters = ({cents}: Tested) => !isClean || Math.abs(cents) > toleranceCents;
+  return [
     ...slopes
-      .filter(([, slope]) => passes('slope', slope, slopes.length))
+      .filter(([, slope]) => matters(slope) && passes('slope', slope, slopes.length))
       .map(([kind, {cents, count}]) => ({kind, cents, cost: (count * cents ** 2) / 2})),
     // Only a rise is named, and chance gives that half as often.
     ...hardships
-      .filter(([, slope]) => slope.cents > 0 && passes('distance', slope, hardships.length / 2))
+      .filter(
+        ([, slope]) =>
+          !isClean && slope.cents > 0 && passes('distance', slope, hardships.length / 2),
+      )
       .map(([kind, {cents, count}]) => ({kind, furtherCents: cents, cost: 3 * count * cents ** 2})),
-  ];
-  const inTune = offsets.filter(
-    cents => Math.abs(cents + handCents) <= analysis.conditions.toleranceCents,
-  );
-  return [
-    ...(inTune.length < CLEAN_SHARE * offsets.length ? general : []),
     ...(yield* approachFindings(
       placings,
       analysis,

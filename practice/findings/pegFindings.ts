@@ -1,4 +1,4 @@
-import {max, sum} from 'd3-array';
+import {max, mean, sum} from 'd3-array';
 import {usualA4Of} from '../analysis/tuningOffer';
 import type {Analysis} from '../analysis/types';
 import {stringOf} from '../music/fingerboard';
@@ -18,14 +18,21 @@ const slopeCents = (faults: readonly Finding[]) =>
     fault.kind === 'drift' || fault.kind === 'descending' ? 0.65 * Math.abs(fault.cents) : 0,
   ) ?? 0;
 
+/** Pure fifths take a whole flat key down. Only half of Pythagoras's drop is excused: the open strings stay. */
+function judgedHand({hand, style, stopped}: Analysis['fit']) {
+  const keyCents = mean(stopped, note => note.pureFifthsCents) ?? 0;
+  return hand && {...hand, cents: hand.cents + Math.max(0, style.strength - 0.5) * keyCents};
+}
+
 /** What is to be said of the pegs and the whole hand, beside these other `faults`. */
 export function pegAndHandFindings(
   analysis: Analysis,
   faults: readonly Finding[],
   table: Table,
 ): Finding[] {
-  const {tuning, hand, notes, rows, referenceCents} = analysis;
+  const {tuning, notes, rows, referenceCents} = analysis;
   const {cents, differs, retunedAtMs} = tuning;
+  const hand = judgedHand(analysis.fit);
   const suggestedA4Hz = usualA4Of(tuning);
   const explainedCents = slopeCents(faults);
   const findings = [
