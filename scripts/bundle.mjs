@@ -1,7 +1,7 @@
-// Makes the Android and iOS release bundles and compiles them as a phone build would.
+// Makes the Android and iOS release bundles and compiles them.
 // It catches imports that only a browser accepts, and syntax that Hermes refuses.
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, statSync} from 'node:fs';
+import {mkdirSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {dirname, join} from 'node:path';
 
@@ -24,8 +24,7 @@ for (const platform of ['android', 'ios']) {
     'bundle',
     ...options.split(' '),
   ]);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
-  console.log(
-    `${platform}: ${(statSync(`${bundle}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
-  );
+  // Optimising would take seven times as long, and refuses nothing more.
+  run(hermesc, ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  console.log(`${platform}: the bundle compiles for Hermes`);
 }

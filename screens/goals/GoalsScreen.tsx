@@ -43,7 +43,7 @@ export function GoalsScreen() {
   return (
     <Screen title={t('screens.Goals')}>
       <ScrollColumn>
-        {!loaded || !progress ? (
+        {!loaded ? (
           <Loading />
         ) : goals.length === 0 ? (
           <EmptyState
@@ -66,7 +66,7 @@ export function GoalsScreen() {
                     <GoalRow
                       key={goal.id}
                       goal={goal}
-                      progress={progress.get(goal)}
+                      progress={progress?.get(goal)}
                       onEdit={setEditing}
                     />
                   ))}
