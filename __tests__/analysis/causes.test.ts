@@ -1,5 +1,6 @@
 import {randomNormal} from 'd3-random';
 import {stoppedStringOf} from '../../practice/music/fingerboard';
+import {targetCents} from '../../practice/music/temperament';
 import {asHeard} from '../../synth/intentions';
 import {createRandom} from '../../synth/random';
 import {found, G_MAJOR_FIRST_POSITION, read, said, tags, upAndDown} from '../support/advice';
@@ -91,6 +92,33 @@ describe.each([-25, 18])('third position, %i cents off,', hand => {
       (_, notes) => read(notes).hand === null && /Play the four open strings/.test(said(notes)[0]),
     );
   });
+});
+
+test.each([
+  [{55: -35}, 0, ['openString 55']],
+  [{55: -20}, 0, ['openString 55']],
+  [{55: -30}, 12, ['openStrings', 'openString 55']],
+  [{55: 0}, 12, ['handPosition']],
+  [{55: 8, 62: 8, 69: 8, 76: 8}, 2.5, ['openStrings']],
+])('with fingers as steady as strings, %j beside %d is %j', (open, cents, expected) => {
+  const notes = IN_G.map((midi, i) => ({midi, offCents: (open[midi] ?? cents) + Math.sin(i)}));
+  expect(tags(asHeard(notes)).sort()).toEqual(expected.sort());
+});
+
+test.each([
+  [1, 0, 'pythagorean'],
+  [1.5, -6, 'handPosition,pythagorean'],
+])('in E♭, pure fifths × %d and a hand at %i are told %s', (strength, hand, expected) => {
+  const scale = [55, 56, 58, 60, 62, 63, 65, 67, 68, 70, 72, 74, 75, 77, 79, 80, 82];
+  const key = {signature: -3, mode: 'major'};
+  const leans = Object.fromEntries(
+    scale.map(midi => [midi, strength * targetCents(midi, 'pythagorean', key)]),
+  );
+  expectUsually(
+    times(4, upAndDown(scale)),
+    {hand, leans, strokes: 'before'},
+    told => told === expected,
+  );
 });
 
 test('a larger error is never excused where a smaller one is blamed', () => {

@@ -8,7 +8,7 @@ import {asHeard, played} from '../../synth/intentions';
 import {playedSession} from '../../synth/playedSession';
 import {G_MAJOR_MIDIS, simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';
-import {found, inWords, said, tags} from '../support/advice';
+import {found, inWords, read, said, tags} from '../support/advice';
 import {melody, times} from '../support/melodies';
 
 const UP_AND_DOWN = [...G_MAJOR_MIDIS, ...G_MAJOR_MIDIS.slice(1, -1).reverse()];
@@ -159,6 +159,14 @@ test('strokes on a finger that stays down are one placing', () => {
   const placings = G_MAJOR_MIDIS.map(midi => (isOpenString(midi) ? 0 : placing()));
   const strokes = G_MAJOR_MIDIS.flatMap(midi => times(8, [midi]));
   expect(tags(play((_, index) => placings[Math.floor(index / 8)], strokes))).toEqual([]);
+});
+
+test('a hand that wanders leaves each note’s mean less certain than one that jitters as far', () => {
+  const [wandering, jittering] = [0.1, 1.6].map(
+    pace =>
+      read(play((midi, i) => (isOpenString(midi) ? 0 : 10 * Math.sin(pace * i)))).fit.stopped[0],
+  );
+  expect(wandering.standardError / jittering.standardError).toBeGreaterThan(1.25);
 });
 
 test('a trifle is no finding, however many notes show it', () => {

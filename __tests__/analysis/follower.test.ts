@@ -76,6 +76,11 @@ describe('with G major chosen,', () => {
     }
   });
 
+  test('a high G♯ is one, in music with many accidentals', () => {
+    const tune = times(5, [62, 61, 62, 64, 63, 64, 66, 65, 66, 67, 69, 68, 69, 71, 70, 71]);
+    expect(shownOf(tune, 68, 30)[1]).toEqual(times(5, [68]));
+  });
+
   test.each([-20, 0, 20])('a C♯ at %i cents is one, in a tune that has C and D too', cents => {
     const tune = times(5, [72, 74, 72, 74, 62, 64, 66, 67, 69, 71, 73, 74, 72, 71, 69, 67]);
     expect(shownOf(tune, 73, cents)[1]).toEqual(times(5, [73]));

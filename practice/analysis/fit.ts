@@ -8,7 +8,7 @@ import {placingsOf, type Placing} from './placings';
 import {undoRetunings} from './retuning';
 import {pooledScatter, sampleOf, USUAL_SCATTER_CENTS, type Sample} from './samples';
 import type {MeantNote} from './meantNote';
-import {UNSTOPPED_NOTES, weighUnstopped} from './unstopped';
+import {neededLogOdds, SURE_LOG_ODDS, UNSTOPPED_NOTES, weighUnstopped} from './unstopped';
 
 /** The terms of a session, and what they were fitted to. */
 export interface Fit extends Terms {
@@ -33,9 +33,6 @@ interface Name {
 
 /** Before any note is heard, in log odds. A scale does not run through a harmonic. */
 const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicByStep: -8};
-/** From 20 to 1 on, a note counts as evidence of its string. One that agrees with a string that was surely open needs only even odds. */
-const SURELY_OPEN_LOG_ODDS = 3;
-const AGREEING_CENTS = 4;
 /** Third position reaches no lower. */
 const C4_MIDI = 60;
 
@@ -168,10 +165,8 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
   const surelyOpenCents = open.map(({cents}) => cents);
   const isOpen: ((cents: number) => boolean)[] = [];
   for (const {name, isString, logOdds, isUnstopped} of judged) {
-    const needsProof =
-      isString &&
-      surelyOpenCents.every(cents => Math.abs(cents - samples[name.midi].cents) > AGREEING_CENTS);
-    const isSettled = logOdds > (needsProof ? SURELY_OPEN_LOG_ODDS : 0);
+    const isSettled =
+      logOdds > (isString ? neededLogOdds(samples[name.midi].cents, surelyOpenCents) : 0);
     const unstopped = isSettled ? name.cents.filter(isUnstopped) : [];
     if (isString && unstopped.length > 0) {
       open.push(openMeanOf(name.midi, sampleOf(unstopped)));
@@ -181,7 +176,7 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
       const sample = isSettled
         ? sampleOf(name.cents.filter(cents => !isUnstopped(cents)))
         : samples[name.midi];
-      const isSurelyStopped = isSettled || logOdds < -SURELY_OPEN_LOG_ODDS || !isString;
+      const isSurelyStopped = isSettled || logOdds < -SURE_LOG_ODDS || !isString;
       stopped.push(stoppedMeanOf(name, sample, inFirstPosition, isSurelyStopped));
     }
     isOpen[name.midi] = logOdds > 0 ? isUnstopped : () => false;

@@ -60,14 +60,13 @@ function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
 /** Names notes, and analyses a session, while it runs. It uses the latest notes only, so its cost never grows. */
 export function createFollower(conditions: Conditions) {
   const notes: HeardNote[] = [];
-  const recent: HeardNote[] = [];
   let strokes: HeardNote[] = [];
-  let understood = understand(recent, conditions.key);
+  let understood = understand([], conditions.key);
   let newCount = 0;
 
   function current() {
-    if (newCount > STALE_SHARE * recent.length) {
-      understood = understand(recent, conditions.key);
+    if (newCount > STALE_SHARE * Math.min(notes.length, RECENT_NOTES)) {
+      understood = understand(notes.slice(-RECENT_NOTES), conditions.key);
       newCount = 0;
     }
     return understood;
@@ -105,9 +104,6 @@ export function createFollower(conditions: Conditions) {
   return {
     add(note: HeardNote): void {
       notes.push(note);
-      if (recent.push(note) > RECENT_NOTES) {
-        recent.shift();
-      }
       newCount += 1;
     },
 
@@ -126,7 +122,7 @@ export function createFollower(conditions: Conditions) {
         : likeliest.probability >= SURE_PROBABILITY && !disputed.has(likeliest.midi);
       const isStrong =
         conditions.key ||
-        (recent.length >= LEAST_TELLING_NOTES && likeliest.probability >= STRONG_PROBABILITY);
+        (notes.length >= LEAST_TELLING_NOTES && likeliest.probability >= STRONG_PROBABILITY);
       // Below the open G there is no other note to mean.
       const midi = Math.max(LOWEST_MIDI, isSure && isStrong ? likeliest.midi : nearestMidi);
       const spelled = clearKey && spell(midi, clearKey);

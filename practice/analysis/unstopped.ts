@@ -1,4 +1,4 @@
-import {greatest} from 'd3-array';
+import {greatest, min} from 'd3-array';
 import {FIFTH_PARTIAL_CENTS} from '../music/temperament';
 import type {Estimate} from '../statistics/RobustFit';
 import {sampleOf} from './samples';
@@ -111,4 +111,21 @@ export function weighUnstopped(
     logOdds: best.logLikelihood - clusterOf(placings, stopped, 1, mean, asStopped).logLikelihood,
     isUnstopped: best.holds,
   };
+}
+
+/** Odds of 20 to 1. */
+export const SURE_LOG_ODDS = 3;
+/** Strings agree within the first. Past the second, a slipped peg is likelier than a hand. */
+const APART_CENTS = {agreeing: 4, hand: 32};
+
+/**
+ * The log odds from which a D4, A4 or E5 at `cents` counts as evidence of its string. Beside a string
+ * that was surely open, even odds do, unless an off hand would explain the note as well.
+ */
+export function neededLogOdds(cents: number, surelyOpenCents: readonly number[]): number {
+  const apartCents = min(surelyOpenCents, open => Math.abs(open - cents));
+  const mayBeTheHand =
+    apartCents === undefined ||
+    (Math.min(apartCents, Math.abs(cents)) > APART_CENTS.agreeing && apartCents < APART_CENTS.hand);
+  return mayBeTheHand ? SURE_LOG_ODDS : 0;
 }

@@ -10,7 +10,10 @@ import {landedSumsOf} from '../findings/badLandings';
 import {analyseSession} from '../analysis/analyseSession';
 import type {Analysis} from '../analysis/types';
 
-function digestOf(analysis: Analysis, findings: Finding[]): Digest {
+function* digestOf(analysis: Analysis, findings: Finding[]): Steps<Digest> {
+  yield;
+  const landings = landingsOf(analysis);
+  yield;
   return {
     version: DIGEST_VERSION,
     key: analysis.key,
@@ -19,7 +22,7 @@ function digestOf(analysis: Analysis, findings: Finding[]): Digest {
     ...termsOf(analysis),
     rows: analysis.rows,
     inFirstPosition: analysis.inFirstPosition,
-    landings: landingsOf(analysis),
+    landings,
     landedSums: landedSumsOf(
       analysis,
       findings.filter(finding => finding.kind === 'landing'),
@@ -42,6 +45,8 @@ export interface Conclusion {
 export function* conclusionOf(session: Session, notes: readonly HeardNote[]): Steps<Conclusion> {
   const analysis = yield* analyseSession(session, notes);
   const findings = yield* findingsOf(analysis);
+  const digest = yield* digestOf(analysis, findings);
+  yield;
   const counted =
     !session.isScoreFinal &&
     session.temperament === 'pythagorean' &&
@@ -49,7 +54,7 @@ export function* conclusionOf(session: Session, notes: readonly HeardNote[]): St
       ? recounted(session, analysis.scored)
       : session;
   return {
-    session: {...counted, isScoreFinal: true, digest: digestOf(analysis, findings)},
+    session: {...counted, isScoreFinal: true, digest},
     analysis,
     findings,
   };
