@@ -4,7 +4,7 @@ import {localDayOf, type LocalDay} from '../practice/calendar/localDay';
 import {wholeCents} from '../practice/music/intonation';
 import {isGoodNews, OUTCOMES, type Outcome} from '../practice/trends/outcome';
 import {MIN_PRACTICE_DAYS, practiceDaysOf, type Dated, type Days} from '../practice/trends/period';
-import type {PieceProgress} from '../practice/trends/pieceProgress';
+import {ON_THE_STAND_DAYS, type PieceProgress} from '../practice/trends/pieceProgress';
 import type {Measure} from '../practice/trends/series';
 import {isSigned} from '../practice/trends/subjects';
 import type {SubjectVerdict} from '../practice/trends/subjectVerdict';
@@ -56,9 +56,6 @@ export const leansInWords = (leans: Leans, toleranceCents: number, words: Words)
 /** "52 → 66 %" */
 export const percentsInWords = (percents: readonly number[], {number, percent}: Words): string =>
   inTurn(percents.map((each, place) => (place < percents.length - 1 ? number : percent)(each, 0)));
-
-/** A piece that was played within so many days is still on the stand. */
-const ON_THE_STAND_DAYS = 3;
 
 /** "since 12 Dec", or "23 Nov – 2 Jan" for a piece that was put aside. */
 export const pieceDaysInWords = (piece: PieceProgress, today: LocalDay, words: Words): string =>

@@ -6,14 +6,10 @@ import type {Session} from '../practice/sessions/session';
 import {finish} from '../practice/steps';
 import {periodOf} from '../practice/trends/period';
 import {stoppedPointsOf, verdictOf, type VerdictKind} from '../practice/trends/verdict';
-import {playedSession, type Occasion} from './playedSession';
-import {simulateNotes, type Player} from './player';
+import {playedSession} from './playedSession';
+import {simulateNotes} from './player';
 import {createRandom, type Random} from './random';
-import type {Story} from './stories';
-
-/** A session of one piece, whose id is taken as known. There is one a day, unless `day` says otherwise. */
-export type Plan = Partial<Player> &
-  Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string};
+import type {Plan, Story} from './stories';
 
 const SCALES = 'Scales';
 

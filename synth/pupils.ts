@@ -1,7 +1,6 @@
 import {range} from 'd3-array';
-import type {Plan} from './progress';
 import type {Random} from './random';
-import {inSpells, story, type Story} from './stories';
+import {inSpells, story, type Plan, type Story} from './stories';
 
 interface Pupil {
   /** How many pieces are on the stand at a time. */

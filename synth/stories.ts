@@ -3,8 +3,12 @@ import {randomNormal} from 'd3-random';
 import {normal} from 'jstat';
 import {clamp} from '../practice/statistics/clamp';
 import type {VerdictKind} from '../practice/trends/verdict';
-import type {Plan} from './progress';
+import type {Occasion} from './playedSession';
+import type {Player} from './player';
 import type {Random} from './random';
+
+/** A session of one piece, whose id is taken as known. There is one a day, unless `day` says otherwise. */
+export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string};
 
 /** A history whose truth is known, against which the verdict of Trends is measured. */
 export interface Story {

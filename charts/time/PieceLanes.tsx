@@ -3,9 +3,11 @@ import React, {memo} from 'react';
 import styled from 'styled-components/native';
 import {Detail, Stack} from '../../controls';
 import type {PieceProgress} from '../../practice/trends/pieceProgress';
+import {labelWidthDp} from './labels';
 import type {Scales} from './scales';
 
 const MOST_LANES = 3;
+const MOST_PIECES = 60;
 /** A narrower bar is a speck, and one under the second width holds no word. */
 const LEAST_DP = {bar: 6, named: 28};
 const GAP_DP = 2;
@@ -30,15 +32,19 @@ const Name = styled(Detail).attrs({numberOfLines: 1, allowFontScaling: false})`
 
 interface PieceLanesProps {
   pieces: readonly PieceProgress[];
-  nameOf: (pieceId: string) => string;
+  /** A piece's name, and a shorter one for where that does not fit. */
+  namesOf: (pieceId: string) => {name: string; short: string};
   scales: Scales;
 }
 
 /** Bars under a chart, over the days on which the most played pieces were on the stand. */
-export const PieceLanes = memo(function Lanes({pieces, nameOf, scales}: PieceLanesProps) {
+export const PieceLanes = memo(function Lanes({pieces, namesOf, scales}: PieceLanesProps) {
   const x = scales.x.copy().clamp(true);
   const lanes: {pieceId: string; left: number; right: number}[][] = [];
-  for (const {pieceId, firstDay, lastDay} of sort(pieces, piece => -piece.noteCount)) {
+  const stints = sort(pieces, piece => -piece.noteCount).slice(0, MOST_PIECES).flatMap(piece =>
+    piece.stints.map(days => ({pieceId: piece.pieceId, ...days})),
+  );
+  for (const {pieceId, firstDay, lastDay} of stints) {
     const bar = {pieceId, left: x(firstDay), right: x(lastDay + 1) - GAP_DP};
     const free = lanes.findIndex(lane =>
       lane.every(({left, right}) => right < bar.left || left > bar.right),
@@ -48,13 +54,17 @@ export const PieceLanes = memo(function Lanes({pieces, nameOf, scales}: PieceLan
       (lanes[place] ??= []).push(bar);
     }
   }
+  function nameWithin(widthDp: number, pieceId: string) {
+    const {name, short} = namesOf(pieceId);
+    return labelWidthDp(name) <= widthDp ? name : short;
+  }
   return (
     <Stack $gap={GAP_DP} aria-hidden testID="piece-lanes">
       {lanes.map((lane, place) => (
         <Lane key={place}>
           {lane.map(({pieceId, left, right}) => (
-            <Bar key={pieceId} style={{left, width: right - left}}>
-              {right - left >= LEAST_DP.named && <Name>{nameOf(pieceId)}</Name>}
+            <Bar key={left} style={{left, width: right - left}}>
+              {right - left >= LEAST_DP.named && <Name>{nameWithin(right - left, pieceId)}</Name>}
             </Bar>
           ))}
         </Lane>

@@ -1,13 +1,31 @@
-import {sum} from 'd3-array';
+import {sort, sum} from 'd3-array';
 import {accuracyPercent, sumTotals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
-import {daysOf, endsOf, type Days, type Playing} from './period';
+import {daysOf, endsOf, practiceDaysOf, type Days, type Playing} from './period';
 
 export interface PieceProgress extends Days {
   pieceId: string;
   noteCount: number;
+  /** The times that it was on the stand, in order. */
+  stints: Days[];
   /** The percentage in tune on its first and its last days at the latest settings, or on its one day. */
   accuracies: number[];
+}
+
+/** A piece that is not played for longer than this has been put aside. */
+export const ON_THE_STAND_DAYS = 7;
+
+function stintsOf(playings: readonly Playing[]): Days[] {
+  const stints: Days[] = [];
+  for (const day of practiceDaysOf(playings)) {
+    const last = stints[stints.length - 1];
+    if (last && day - last.lastDay <= ON_THE_STAND_DAYS) {
+      last.lastDay = day;
+    } else {
+      stints.push({firstDay: day, lastDay: day});
+    }
+  }
+  return stints;
 }
 
 function progressOf(playings: readonly Playing[]): PieceProgress {
@@ -21,6 +39,7 @@ function progressOf(playings: readonly Playing[]): PieceProgress {
     pieceId: piece.pieceId,
     ...daysOf(playings),
     noteCount: sum(playings, each => each.piece.figures.all.count),
+    stints: stintsOf(playings),
     accuracies: endsOf(alike).map(end => {
       const {inTuneCount, count} = sumTotals(end.map(each => each.piece.figures.all));
       return accuracyPercent(inTuneCount, count);
@@ -28,17 +47,18 @@ function progressOf(playings: readonly Playing[]): PieceProgress {
   };
 }
 
-/** How each piece went: the last played first, and among those of one day the most played. */
+/** How each piece went, the last played first. Those of one day have no then and now, and come after. */
 export function* progressOfPieces(playings: readonly Playing[]): Steps<PieceProgress[]> {
   const byPiece = new Map<string, Playing[]>();
   yield* eachInSteps(playings, playing => {
-    const {pieceId} = playing.piece;
-    return byPiece.get(pieceId)?.push(playing) ?? byPiece.set(pieceId, [playing]);
+    const own = byPiece.get(playing.piece.pieceId) ?? [];
+    own.push(playing);
+    byPiece.set(playing.piece.pieceId, own);
   });
   const pieces: PieceProgress[] = [];
   for (const own of byPiece.values()) {
     pieces.push(progressOf(own));
     yield;
   }
-  return pieces.sort((a, b) => b.lastDay - a.lastDay || b.noteCount - a.noteCount);
+  return sort(pieces, piece => piece.firstDay === piece.lastDay, piece => -piece.lastDay, piece => -piece.noteCount);
 }

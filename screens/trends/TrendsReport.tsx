@@ -9,6 +9,7 @@ import {useWords} from '../../format/useWords';
 import type {Subject} from '../../practice/analysis';
 import type {Trends} from '../../practice/trends';
 import type {NoteReport} from '../../practice/trends/noteReport';
+import {selectPieces, useAppSelector} from '../../store';
 import {usePieceNamer} from '../pieces/usePieceNamer';
 import {openSummary} from '../shell/routes';
 import {NoteSections} from './NoteSections';
@@ -18,8 +19,15 @@ import {VerdictText} from './VerdictText';
 import {WhatChanged} from './WhatChanged';
 
 function VerdictChart({trends: {verdict, pieces}}: {trends: Trends}) {
-  const {t} = useWords();
+  const {t, keyName} = useWords();
   const nameOf = usePieceNamer();
+  const known = useAppSelector(selectPieces);
+  // Cut short, every "Piece in …" would read alike.
+  function namesOf(pieceId: string) {
+    const piece = known.find(({id}) => id === pieceId);
+    const name = nameOf(pieceId);
+    return {name, short: piece?.key && !piece.name ? keyName(piece.key) : name};
+  }
   const title = t('trends.fingers.title');
   return (
     <Section title={title} help={[t('trends.fingers.help'), t('trends.fingers.helpVerdict')]}>
@@ -27,7 +35,7 @@ function VerdictChart({trends: {verdict, pieces}}: {trends: Trends}) {
         title={title}
         series={verdict.series}
         onOpenSession={openSummary}
-        renderUnder={scales => <PieceLanes pieces={pieces} nameOf={nameOf} scales={scales} />}
+        renderUnder={scales => <PieceLanes pieces={pieces} namesOf={namesOf} scales={scales} />}
       />
     </Section>
   );
