@@ -34,7 +34,7 @@ export const piecesIn = (sessions: readonly Session[]): Piece[] =>
 export function simulateSessions(random: Random, plans: readonly Plan[]): Session[] {
   return plans.map((plan, index) => {
     const start = new Date(2026, 0, 5 + (plan.day ?? index), 8, 0, index);
-    const notes = simulateNotes(random, plan);
+    const notes = plan.notes ?? simulateNotes(random, plan);
     const {session, analysis} = finish(conclusionOf(playedSession(notes, {...plan, start}), notes));
     return {...session, pieces: [playedPiece(plan, figuresOf(analysis, analysis.notes))]};
   });

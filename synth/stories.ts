@@ -1,6 +1,7 @@
 import {range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import {normal} from 'jstat';
+import type {HeardNote} from '../pitch';
 import {clamp} from '../practice/statistics/clamp';
 import type {VerdictKind} from '../practice/trends/verdict';
 import type {Occasion} from './playedSession';
@@ -8,7 +9,7 @@ import type {Player} from './player';
 import type {Random} from './random';
 
 /** A session of one piece, whose id is taken as known. There is one a day, unless `day` says otherwise. */
-export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string};
+export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string; notes?: HeardNote[]};
 
 /** A history whose truth is known, against which the verdict of Trends is measured. */
 export interface Story {

@@ -4,6 +4,7 @@ import {finish} from '../../practice/steps';
 import {latestDaysOf, rangeWithATrend, trendsOf} from '../../practice/trends';
 import {noteReportOf} from '../../practice/trends/noteReport';
 import {times} from '../../synth/stories';
+import {simulateStudent} from '../../synth/student';
 import {leaning, off, played, trendsOver} from '../support/practiceHistories';
 import {sessionOn} from '../support/sessionOn';
 
@@ -19,8 +20,8 @@ test('no session gives no points and no weeks, and one gives no line', () => {
 });
 
 test('sessions of one day share its width, and days lie at their true distance', () => {
-  const times = ['2026-12-27T10:00', '2027-01-06T09:00', '2027-01-06T09:05'];
-  const {dated} = trends(times.map(time => sessionOn(time)));
+  const moments = ['2026-12-27T10:00', '2027-01-06T09:00', '2027-01-06T09:05'];
+  const {dated} = trends(moments.map(time => sessionOn(time)));
   expect(dated.map(point => point.time - today)).toEqual([-9.5, 0.25, 0.75]);
 });
 
@@ -35,11 +36,11 @@ test.each([
   ['America/New_York', '2026-10-31', '2026-11-01', '2026-11-02'],
   ['America/Santiago', '2026-09-05', '2026-09-06', '2026-09-07'],
 ])('the clock change in %s shifts no day or week', (zone, ...days) => {
-  const times = days.flatMap(day => [`${day}T00:30`, `${day}T23:30`]);
+  const moments = days.flatMap(day => [`${day}T00:30`, `${day}T23:30`]);
   // A running process can't change its time zone under Jest.
   const script = `
     const {sessionOn} = require('./__tests__/support/sessionOn');
-    const sessions = ${JSON.stringify(times)}.map(time => sessionOn(time, {activeMs: 1}));
+    const sessions = ${JSON.stringify(moments)}.map(time => sessionOn(time, {activeMs: 1}));
     const today = sessions[5].localDay;
     const steps = require('./practice/trends').trendsOf(sessions, [], {range: 7, pieceId: null, today});
     const {dated, weeks} = require('./practice/steps').finish(steps);
@@ -114,4 +115,31 @@ test("one piece's charts and time are its own part of each session", () => {
 test("a piece's then and now are not compared across tolerances", () => {
   const sessions = played(times(9, day => off(15, {toleranceCents: day < 5 ? 10 : 20})));
   expect(trendsOver(sessions).pieces[0].accuracies).toEqual([100, 100]);
+});
+
+test('a session that was mostly masked is left out', () => {
+  const sessions = played(times(4, () => ({noteCount: 40})));
+  sessions[2] = {...sessions[2], maskedMs: 2 * sessions[2].scoredMs};
+  expect(trendsOver(sessions)).toEqual(trendsOver(sessions.filter((_, at) => at !== 2)));
+});
+
+test('a piece that was put aside and taken up again has two stints, and one of a day comes last', () => {
+  const sessions = played([...[0, 1, 7, 20, 22].map(day => ({day})), {day: 23, piece: 'Bruch'}]);
+  const [{stints, firstDay: start}, last] = trendsOver(sessions).pieces;
+  expect(stints.map(({firstDay, lastDay}) => [firstDay - start, lastDay - start])).toEqual([[0, 7], [20, 22]]);
+  expect(last.pieceId).toBe('Bruch');
+});
+
+test('a pupil who labels nothing is shown the same weak place in every range', () => {
+  const {sessions, pieces} = simulateStudent({sessionCount: 30, now});
+  const history = sessions.map(({session}) => session);
+  const placeIn = (range, pieceId = null) => {
+    const period = finish(trendsOf(history, pieces, {range, pieceId, today}));
+    return finish(noteReportOf(period)).advice.find(({kind}) => kind === 'place');
+  };
+  const place = placeIn('all');
+  expect(place).toMatchObject({midi: 86, isShift: true, over: 'days'});
+  expect([placeIn(7), placeIn(90, place.pieceId)]).toEqual([place, place]);
+  const other = history.at(-1).pieces.find(({pieceId}) => pieceId !== place.pieceId);
+  expect(placeIn(90, other.pieceId)?.pieceId).not.toBe(place.pieceId);
 });

@@ -78,20 +78,31 @@ test('a finger stands for its notes', () => {
   expect(listOf(report)).toEqual(['1st finger better']);
 });
 
+test('the high 2nd finger is named as a teacher would, and advised on', () => {
+  const report = reportFor(times(12, day => leaning(day < 8 ? {} : {59: -18, 66: -18, 73: -18})));
+  expect(listOf(report)).toEqual(['High 2nd finger new']);
+  expect(report.advice).toMatchObject([{kind: 'finger', finger: 2}]);
+});
+
 test('a leap is listed when its note is right by step', () => {
   const midis = [62, 69, 71, 74, 76, 81];
-  const plans = times(30, day => ({
+  const reportWhere = isShortOn => reportFor(times(20, day => ({
     midis,
     scatterCents: 3,
     habit: ({midi, previousMidi, errorCents}) =>
-      errorCents + (midi === 81 && previousMidi === 74 && day < 15 ? -25 : 0),
-  }));
-  expect(listOf(reportFor(plans))).toContain('Leap D5–A5 fixed');
+      errorCents + (midi === 81 && previousMidi === 74 && isShortOn(day) ? -25 : 0),
+  })));
+  expect(listOf(reportWhere(day => day < 10))).toContain('Leap D5–A5 fixed');
+  expect(adviceOf(reportWhere(day => day >= 10))).toContain('The jump from D5 to A5 falls short');
 });
 
-test('a note that goes from −24 to −2 over several pieces is fixed', () => {
-  const plans = times(60, day =>
-    leaning({[C_SHARP_5]: -24 + (22 * day) / 59}, {piece: `Study ${Math.floor(day / 12)}`}),
+test.each([
+  ['evenly', day => day / 39, 10],
+  ['with each new piece', day => Math.floor(day / 10) / 3, 10],
+  ['in a new piece every day', day => day / 39, 1],
+])('a note that goes from −24 to −2 over several pieces, %s, is fixed', (_, shareOn, daysAPiece) => {
+  const plans = times(40, day =>
+    leaning({[C_SHARP_5]: -24 + 22 * shareOn(day)}, {piece: `Study ${Math.floor(day / daysAPiece)}`}),
   );
   expect(listOf(reportFor(plans))).toEqual(['C♯5 fixed']);
 });

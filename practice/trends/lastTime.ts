@@ -40,7 +40,7 @@ const LEAST_VARIATION = 0.06;
 const REMEMBERED = {least: 4, most: 12};
 const LEAST_NOTES = 15;
 
-/** Takes the figures of one piece, newest first. */
+/** A t-test of the last two times of one piece. Takes its figures newest first. */
 function changeOf(times: readonly Figures[]): 'closer' | 'further' | 'unclear' {
   const origin = times[0].fromStrings && times[1].fromStrings ? 'fromStrings' : 'fromHand';
   const isEnough = (totals: Totals) => totals.count >= LEAST_NOTES;
@@ -76,8 +76,9 @@ export function besideLastTime(
   if (earlier.length === 0) {
     return null;
   }
-  const times = [figures, ...earlier.flatMap(other => figuresIn(other, pieceId) ?? [])];
-  return {last: earlier[0], change: isCounted(session) ? changeOf(times) : 'unclear'};
+  const alike = earlier.filter(other => other.temperament === session.temperament);
+  const times = [figures, ...alike.flatMap(other => figuresIn(other, pieceId) ?? [])];
+  return {last: earlier[0], change: isCounted(session) && alike[0] === earlier[0] ? changeOf(times) : 'unclear'};
 }
 
 /** The last time of each of a session's pieces, and the session before it. */

@@ -1,6 +1,6 @@
 import type {LandingSubject, Subject} from '../analysis/digest';
 import type {MeantTotals} from '../analysis/types';
-import {sumTotals, type Totals} from '../statistics/noteTotals';
+import {meanCents, sumTotals, type Totals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import type {Playing} from './period';
 import type {TrendPoint} from './runs';
@@ -57,8 +57,10 @@ export function originOf(playings: readonly Playing[]): Origin {
 
 /** Null if the playing does not determine it. The hand itself is always counted from the strings. */
 function totalsIn({session, piece: {figures}}: Playing, subject: Subject, origin: Origin) {
+  const hand = session.digest?.hand;
   if (subject.kind === 'hand') {
-    return figures.fromStrings;
+    const all = sumTotals(figures.notes);
+    return hand && raised(all, hand.cents - meanCents(all));
   }
   const midis = midisOf(subject);
   const totals = sumTotals(
@@ -68,7 +70,6 @@ function totalsIn({session, piece: {figures}}: Playing, subject: Subject, origin
         )
       : figures.notes.filter(row => midis.includes(row.midi) && hasDirection(row)),
   );
-  const hand = session.digest?.hand;
   return origin === 'hand' ? totals : hand && raised(totals, hand.cents);
 }
 

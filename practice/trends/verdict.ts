@@ -46,12 +46,12 @@ function kindOf({moves, isHeld, rulesOut}: Course): VerdictKind {
   return isHeld ? 'slipped' : 'slipping';
 }
 
-/** The stopped notes. Those counted from the strings are never compared with those counted from the hand. */
+/** The stopped notes. A piece has a level of its own for each origin and temperament that it was counted in. */
 export function* stoppedPointsOf(playings: readonly Playing[]): Steps<TrendPoint[]> {
   const points: TrendPoint[] = [];
   yield* eachInSteps(playings, ({session, time, daysKnown, piece: {pieceId, figures}}) => {
     const totals = figures.fromStrings ?? figures.fromHand;
-    const runId = figures.fromStrings ? pieceId : `${pieceId} from the hand`;
+    const runId = `${pieceId} ${session.temperament} ${figures.fromStrings ? 'strings' : 'hand'}`;
     return totals.count > 0 && points.push({session, time, daysKnown, runId, totals});
   });
   return points;

@@ -10,7 +10,7 @@ export interface Ramp {
   to: number;
 }
 
-/** In good and bad spells, the form of some days together varies so many times more. */
+/** Good and bad days may come in spells. The mean form of a slot then has so many times the variance. */
 const SPELLS = [
   {prior: 0.75, spellFactor: 1},
   {prior: 0.25, spellFactor: 8},
@@ -45,7 +45,7 @@ export interface Candidate {
   probability: number;
 }
 
-/** A ramp is the difference of two hinges. */
+/** A ramp's product with a column. The ramp is the difference of two hinges, over its width. */
 const withColumn = (gram: Gram, {from, to}: Ramp, column: number) =>
   (gram.at(from, column) - gram.at(to, column)) / (to - from);
 
@@ -122,6 +122,7 @@ function* coursesOf(design: Design, nuisance: Nuisance, measure: CentsMeasure): 
       probability: 0,
     };
   }
+  /** Adds every course of `length` ramps that begins with the earlier ones. */
   function* extend(gram: Gram, earlier: Ramp[], length: number, into: Candidate[]): Steps<void> {
     for (let from = earlier[earlier.length - 1]?.to ?? 0; from < last; from++) {
       for (const width of FAMILIES[length - 1].widths) {

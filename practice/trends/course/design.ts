@@ -65,6 +65,7 @@ export interface Design {
 /** New pieces differ in what they add, by this share of its variance. */
 const OWN_NEWNESS_SHARE = 0.1;
 
+/** A degree of freedom for every week of practice, within these bounds. */
 const NOISE_FREEDOM = {daysForOne: 7, least: 2, most: 12};
 
 /** A piece's weighted sums in each slot in which it was played. */

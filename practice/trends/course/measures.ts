@@ -52,7 +52,7 @@ export const DISTANCE: CentsMeasure = {
   // Four or five points of accuracy.
   leastMove: 0.1,
   // On simulated pupils who stay the same, this names a change about one time in thirty.
-  leastProbability: 0.58,
+  leastProbability: 0.66,
 };
 
 /** Mean signed cents. */

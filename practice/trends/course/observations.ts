@@ -18,7 +18,7 @@ export type Run = readonly PieceDay[];
 
 export interface Observation extends Omit<PieceDay, 'totals'> {
   value: number;
-  /** Of all but the day's form. */
+  /** From the number of notes and the piece's own ups and downs. The day's form is not in it. */
   variance: number;
 }
 
