@@ -9,7 +9,8 @@ import type {Player} from './player';
 import type {Random} from './random';
 
 /** A session of one piece, whose id is taken as known. There is one a day, unless `day` says otherwise. */
-export type Plan = Partial<Player> & Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string; notes?: HeardNote[]};
+export type Plan = Partial<Player> &
+  Omit<Occasion, 'id' | 'start'> & {day?: number; piece?: string; notes?: HeardNote[]};
 
 /** A history whose truth is known, against which the verdict of Trends is measured. */
 export interface Story {

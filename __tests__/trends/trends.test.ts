@@ -126,13 +126,15 @@ test('a session that was mostly masked is left out', () => {
 test('a piece that was put aside and taken up again has two stints, and one of a day comes last', () => {
   const sessions = played([...[0, 1, 7, 20, 22].map(day => ({day})), {day: 23, piece: 'Bruch'}]);
   const [{stints, firstDay: start}, last] = trendsOver(sessions).pieces;
-  expect(stints.map(({firstDay, lastDay}) => [firstDay - start, lastDay - start])).toEqual([[0, 7], [20, 22]]);
+  expect(stints.map(({firstDay, lastDay}) => [firstDay - start, lastDay - start])).toEqual([
+    [0, 7],
+    [20, 22],
+  ]);
   expect(last.pieceId).toBe('Bruch');
 });
 
 test('a pupil who labels nothing is shown the same weak place in every range', () => {
-  const {sessions, pieces} = simulateStudent({sessionCount: 30, now});
-  const history = sessions.map(({session}) => session);
+  const {sessions: history, pieces} = simulateStudent({sessionCount: 30, now});
   const placeIn = (range, pieceId = null) => {
     const period = finish(trendsOf(history, pieces, {range, pieceId, today}));
     return finish(noteReportOf(period)).advice.find(({kind}) => kind === 'place');

@@ -9,7 +9,14 @@ import {drawSessions, verdictOver} from '../../synth/progress';
 import {pupilPlans} from '../../synth/pupils';
 import {createRandom} from '../../synth/random';
 import {times} from '../../synth/stories';
-import {D_MAJOR_MIDIS, english, leaning, off, played, trendsOver} from '../support/practiceHistories';
+import {
+  D_MAJOR_MIDIS,
+  english,
+  leaning,
+  off,
+  played,
+  trendsOver,
+} from '../support/practiceHistories';
 
 /** Sessions that are exactly `cents` off, so that the truth needs no statistics. */
 const exactly = (days, planOf) => {
@@ -107,7 +114,10 @@ test.each([
   ],
   ['a wider tolerance', day => off(6, {toleranceCents: day < 10 ? 5 : 20})],
   ['another label every day', day => off(6, {label: `Day ${day}`})],
-  ['a change of temperament in the settings alone', day => off(6, {temperament: day < 10 ? 'pythagorean' : 'equal'})],
+  [
+    'a change of temperament in the settings alone',
+    day => off(6, {temperament: day < 10 ? 'pythagorean' : 'equal'}),
+  ],
   [
     'a change of temperament',
     day =>
@@ -128,7 +138,9 @@ test.each([
 });
 
 test('a gain before a change of temperament still counts', () => {
-  const plans = times(24, day => day < 16 ? off(12 - 0.4 * day) : off(6, {temperament: 'pythagorean'}));
+  const plans = times(24, day =>
+    day < 16 ? off(12 - 0.4 * day) : off(6, {temperament: 'pythagorean'}),
+  );
   expect(trendsOver(played(plans)).verdict.kind).toMatch(/^improv/);
 });
 
@@ -139,18 +151,25 @@ describe('the same playing in another guise', () => {
     return [
       trends.verdict.kind,
       besideLastTime(firstAfter, firstAfter.pieces[0], sessions).change,
-      ...[...finish(noteReportOf(trends)).changes, ...gainsSinceLastTime(firstAfter, sessions)].map(({outcome}) => outcome),
+      ...[...finish(noteReportOf(trends)).changes, ...gainsSinceLastTime(firstAfter, sessions)].map(
+        ({outcome}) => outcome,
+      ),
     ].filter(word => !['steady', 'unclear', 'persists'].includes(word));
   };
   const A_FLAT_MAJOR = [56, 58, 60, 61, 63, 65, 67, 68, 70, 72, 73, 75, 77];
 
-  test.each([12, 18, -20])('a hand %i cents off, then with 4th fingers or in A♭, is no news', cents => {
-    const withOpen = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, cents])), {dayToDayVariation: 0});
-    for (const midis of [D_MAJOR_MIDIS, A_FLAT_MAJOR]) {
-      const stopped = {...withOpen, midis, habit: note => note.errorCents + cents};
-      expect(toldOf(played(times(12, day => (day < 6 ? withOpen : stopped))))).toEqual([]);
-    }
-  });
+  test.each([12, 18, -20])(
+    'a hand %i cents off, then with 4th fingers or in A♭, is no news',
+    cents => {
+      const withOpen = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, cents])), {
+        dayToDayVariation: 0,
+      });
+      for (const midis of [D_MAJOR_MIDIS, A_FLAT_MAJOR]) {
+        const stopped = {...withOpen, midis, habit: note => note.errorCents + cents};
+        expect(toldOf(played(times(12, day => (day < 6 ? withOpen : stopped))))).toEqual([]);
+      }
+    },
+  );
 
   test('double stops at ±10 and then at ±20 are no news', () => {
     const notes = simulateNotes(createRandom(1), leaning({73: -16})).map((note, at) => ({

@@ -86,12 +86,15 @@ test('the high 2nd finger is named as a teacher would, and advised on', () => {
 
 test('a leap is listed when its note is right by step', () => {
   const midis = [62, 69, 71, 74, 76, 81];
-  const reportWhere = isShortOn => reportFor(times(20, day => ({
-    midis,
-    scatterCents: 3,
-    habit: ({midi, previousMidi, errorCents}) =>
-      errorCents + (midi === 81 && previousMidi === 74 && isShortOn(day) ? -25 : 0),
-  })));
+  const reportWhere = isShortOn =>
+    reportFor(
+      times(20, day => ({
+        midis,
+        scatterCents: 3,
+        habit: ({midi, previousMidi, errorCents}) =>
+          errorCents + (midi === 81 && previousMidi === 74 && isShortOn(day) ? -25 : 0),
+      })),
+    );
   expect(listOf(reportWhere(day => day < 10))).toContain('Leap D5–A5 fixed');
   expect(adviceOf(reportWhere(day => day >= 10))).toContain('The jump from D5 to A5 falls short');
 });
@@ -100,12 +103,18 @@ test.each([
   ['evenly', day => day / 39, 10],
   ['with each new piece', day => Math.floor(day / 10) / 3, 10],
   ['in a new piece every day', day => day / 39, 1],
-])('a note that goes from −24 to −2 over several pieces, %s, is fixed', (_, shareOn, daysAPiece) => {
-  const plans = times(40, day =>
-    leaning({[C_SHARP_5]: -24 + 22 * shareOn(day)}, {piece: `Study ${Math.floor(day / daysAPiece)}`}),
-  );
-  expect(listOf(reportFor(plans))).toEqual(['C♯5 fixed']);
-});
+])(
+  'a note that goes from −24 to −2 over several pieces, %s, is fixed',
+  (_, shareOn, daysAPiece) => {
+    const plans = times(40, day =>
+      leaning(
+        {[C_SHARP_5]: -24 + 22 * shareOn(day)},
+        {piece: `Study ${Math.floor(day / daysAPiece)}`},
+      ),
+    );
+    expect(listOf(reportFor(plans))).toEqual(['C♯5 fixed']);
+  },
+);
 
 describe('a hand that lay 18 cents sharp', () => {
   const sessions = played(
@@ -127,10 +136,15 @@ describe('a hand that lay 18 cents sharp', () => {
   });
 });
 
-test('giving up the piece in which a note was flat does not fix it', () => {
-  const plans = times(24, day =>
-    day < 12 ? leaning({[C_SHARP_5]: -18}) : leaning({}, {piece: 'Easy'}),
-  );
+test('giving up the one piece in which a note was flat does not fix it', () => {
+  const plans = times(48, at => {
+    const day = Math.floor(at / 2);
+    return at % 2
+      ? leaning({}, {day, noteCount: 60})
+      : day < 12
+        ? leaning({[C_SHARP_5]: -28}, {day, piece: 'Hard'})
+        : leaning({}, {day, piece: 'Easy'});
+  });
   expect(listOf(reportFor(plans))).toEqual([]);
 });
 

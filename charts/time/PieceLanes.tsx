@@ -41,9 +41,9 @@ interface PieceLanesProps {
 export const PieceLanes = memo(function Lanes({pieces, namesOf, scales}: PieceLanesProps) {
   const x = scales.x.copy().clamp(true);
   const lanes: {pieceId: string; left: number; right: number}[][] = [];
-  const stints = sort(pieces, piece => -piece.noteCount).slice(0, MOST_PIECES).flatMap(piece =>
-    piece.stints.map(days => ({pieceId: piece.pieceId, ...days})),
-  );
+  const stints = sort(pieces, piece => -piece.noteCount)
+    .slice(0, MOST_PIECES)
+    .flatMap(piece => piece.stints.map(days => ({pieceId: piece.pieceId, ...days})));
   for (const {pieceId, firstDay, lastDay} of stints) {
     const bar = {pieceId, left: x(firstDay), right: x(lastDay + 1) - GAP_DP};
     const free = lanes.findIndex(lane =>

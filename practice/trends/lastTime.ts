@@ -78,7 +78,10 @@ export function besideLastTime(
   }
   const alike = earlier.filter(other => other.temperament === session.temperament);
   const times = [figures, ...alike.flatMap(other => figuresIn(other, pieceId) ?? [])];
-  return {last: earlier[0], change: isCounted(session) && alike[0] === earlier[0] ? changeOf(times) : 'unclear'};
+  return {
+    last: earlier[0],
+    change: isCounted(session) && alike[0] === earlier[0] ? changeOf(times) : 'unclear',
+  };
 }
 
 /** The last time of each of a session's pieces, and the session before it. */

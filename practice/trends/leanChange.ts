@@ -75,6 +75,23 @@ function sidesOf(points: readonly TrendPoint[], {fromDay, toDay}: Move): TrendPo
   ];
 }
 
+/** Some thirty leans are tested at once. */
+const ACROSS_MUSIC_STANDARD_ERRORS = 3.3;
+
+/**
+ * A lean that moves a little with each new piece fits no course. If no piece was played both then
+ * and now, the move counts once it is far larger than music alone would make it.
+ */
+function movedAcrossMusic([first, last]: readonly TrendPoint[][]): boolean {
+  const earlyRuns = new Set(first.map(({runId}) => runId));
+  const [before, now] = [first, last].map(leanOf);
+  const variance = before.standardError ** 2 + now.standardError ** 2 + 2 * LEAN.pieceVariance;
+  return (
+    !last.some(({runId}) => earlyRuns.has(runId)) &&
+    Math.abs(now.cents - before.cents) > ACROSS_MUSIC_STANDARD_ERRORS * Math.sqrt(variance)
+  );
+}
+
 /** What became of a note's, a finger's or a leap's lean. Null if it never had one. */
 export function* leanChangeOf(
   points: readonly TrendPoint[],
@@ -87,8 +104,9 @@ export function* leanChangeOf(
     return null;
   }
   const move: Move | undefined = course.moves[course.moves.length - 1];
-  const [before, now] = (move ? sidesOf(points, move) : endsOf(points)).map(leanOf);
-  const isMoveClear = move !== undefined && move.size * (now.cents - before.cents) > 0;
+  const sides = move ? sidesOf(points, move) : endsOf(points);
+  const [before, now] = sides.map(leanOf);
+  const isMoveClear = move ? move.size * (now.cents - before.cents) > 0 : movedAcrossMusic(sides);
   const outcome = outcomeOf(before, now, toleranceCents, isMoveClear);
   return outcome && {outcome, before, now};
 }

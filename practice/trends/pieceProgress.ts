@@ -60,5 +60,10 @@ export function* progressOfPieces(playings: readonly Playing[]): Steps<PieceProg
     pieces.push(progressOf(own));
     yield;
   }
-  return sort(pieces, piece => piece.firstDay === piece.lastDay, piece => -piece.lastDay, piece => -piece.noteCount);
+  return sort(
+    pieces,
+    piece => piece.firstDay === piece.lastDay,
+    piece => -piece.lastDay,
+    piece => -piece.noteCount,
+  );
 }

@@ -54,9 +54,16 @@ interface Criteria {
 }
 
 /** The likeliest candidate that agrees with what is told, and its told legs: none, one or two. */
-export function choose(candidates: readonly Candidate[], criteria: Criteria): Telling & {isHeld: boolean} {
-  const all = candidates.map(candidate => ({candidate, legs: legsOf(candidate, criteria.leastMove)}));
-  const likeliestOf = (some: Telling[]) => greatest(some, each => each.candidate.probability) ?? all[0];
+export function choose(
+  candidates: readonly Candidate[],
+  criteria: Criteria,
+): Telling & {isHeld: boolean} {
+  const all = candidates.map(candidate => ({
+    candidate,
+    legs: legsOf(candidate, criteria.leastMove),
+  }));
+  const likeliestOf = (some: Telling[]) =>
+    greatest(some, each => each.candidate.probability) ?? all[0];
   const moved = [-1, 1]
     .map(side => all.filter(each => side * lastLegOf(each)?.size > 0))
     .find(some => probabilityOf(some) >= criteria.leastProbability);
@@ -64,7 +71,10 @@ export function choose(candidates: readonly Candidate[], criteria: Criteria): Te
     return {candidate: {...likeliestOf(all).candidate, ramps: []}, legs: [], isHeld: false};
   }
   const [hasTurned, ofTurn] = decideDetail(moved, ({legs}) => legs.length > 1);
-  const [isHeld, agreeing] = decideDetail(ofTurn, each => lastLegOf(each).to <= criteria.heldFromKnot);
+  const [isHeld, agreeing] = decideDetail(
+    ofTurn,
+    each => lastLegOf(each).to <= criteria.heldFromKnot,
+  );
   const {candidate, legs} = likeliestOf(agreeing);
   return {candidate, legs: legs.slice(hasTurned ? -2 : -1), isHeld};
 }

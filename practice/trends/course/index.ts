@@ -2,13 +2,7 @@ import type {LocalDay} from '../../calendar/localDay';
 import {clamp} from '../../statistics/clamp';
 import {eachInSteps, type Steps} from '../../steps';
 import {MIN_PRACTICE_DAYS} from '../period';
-import {
-  candidatesOf,
-  sizeOf,
-  withoutRamp,
-  withoutNuisance,
-  type Candidate,
-} from './candidates';
+import {candidatesOf, sizeOf, withoutRamp, withoutNuisance, type Candidate} from './candidates';
 import {choose, probabilityOfMoveOver} from './choice';
 import {columnsOf, designOf, newnessOf, type Design} from './design';
 import type {CentsMeasure} from './measures';
@@ -88,7 +82,9 @@ export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Co
   // A typed array sorts by value. On Hermes it can be built from an array, but not an iterator.
   const days = Array.from(new Float64Array([...played]).sort());
   const design = yield* designOf(runs, days, measure);
-  const candidates = (yield* candidatesOf(design, measure)).filter(({probability}) => probability > NEGLIGIBLE_PROBABILITY);
+  const candidates = (yield* candidatesOf(design, measure)).filter(
+    ({probability}) => probability > NEGLIGIBLE_PROBABILITY,
+  );
   yield;
 
   // A level is held once it has lasted a third of the days, at least five, and past three weeks a sixth.
