@@ -124,7 +124,11 @@ describe('a flat A that is nearer to G♯', () => {
 
 test.each([-55, -70, -85])('an open G at %d is not called sharp', cents => {
   const pitch = {midi: 54, cents: cents + 100, hint: 'outOfRange'};
-  expect(shown(pitch)).toMatchObject({word: 'G3? Very flat', tone: 'text'});
+  expect(shown(pitch)).toMatchObject({
+    word: 'G3? Very flat',
+    tone: 'text',
+    remark: 'Tune your G string higher',
+  });
   expect(shown(pitch, judgeOf({key: G_MAJOR}))).toMatchObject({note: 'G3', cents, tone: 'flat'});
 });
 

@@ -1,5 +1,5 @@
 // Text is fitted by arithmetic, since measuring it on a phone takes a render and a layout.
-import {greatest, max, sort, sum} from 'd3-array';
+import {greatest, max, sum} from 'd3-array';
 import type {Size} from './box';
 
 export const LINE_EM = 1.22;
@@ -65,15 +65,12 @@ interface Paragraph {
   leastDp: number;
 }
 
-/** Smaller print grows to this share of the next larger at most, so that their order can be seen. */
-const NEXT_SIZE_SHARE = 0.85;
-
 /** The largest type in which paragraphs fit a box together. They wrap, though never inside a word. */
 export function fitParagraphs(paragraphs: readonly Paragraph[], {width, height}: Size): number[] {
   const fits = paragraphs.map(({text, wantedDp, leastDp}) => {
     const words = text.match(UNBREAKABLE) ?? [];
     const mostDp = Math.min(wantedDp, height / LINE_EM, width / (max(words, widthEm) ?? 0));
-    return {words, wantedDp, leastDp, mostDp, sizeDp: Math.max(1, Math.floor(mostDp))};
+    return {words, wantedDp, leastDp, sizeDp: Math.max(1, Math.floor(mostDp))};
   });
   const heightDp = () =>
     sum(fits, ({words, sizeDp}) => lineCount(words, width / sizeDp) * LINE_EM * sizeDp);
@@ -87,15 +84,6 @@ export function fitParagraphs(paragraphs: readonly Paragraph[], {width, height}:
       break;
     }
     next.sizeDp -= 1;
-  }
-  let ceilingDp = Infinity;
-  // The last step may have saved a whole line, which leaves room for the others to grow again.
-  for (const fit of fits.length > 1 ? sort(fits, each => -each.wantedDp) : []) {
-    do {
-      fit.sizeDp += 1;
-    } while (fit.sizeDp <= Math.min(fit.mostDp, ceilingDp) && heightDp() <= height);
-    fit.sizeDp -= 1;
-    ceilingDp = NEXT_SIZE_SHARE * fit.sizeDp;
   }
   return fits.map(fit => fit.sizeDp);
 }

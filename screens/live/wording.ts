@@ -62,6 +62,10 @@ function describe({lower, upper, widerThanPureCents: wider}: DoubleStop, words: 
 /** The line under the word. */
 export function remarkOn({pitch, hint}: Display, key: Key | null, words: Words): string {
   const {t, noteName, pitchName, keyName, fingerName} = words;
+  // No finger can play below the open G.
+  if (pitch?.farOff?.midi === LOWEST_MIDI && pitch.farOff.direction === 'flat') {
+    return t('live.hint.tuneUp', {string: pitchName(LOWEST_MIDI)});
+  }
   if (typeof hint === 'string') {
     return t(`live.hint.${hint}`, {lowest: noteName(LOWEST_MIDI), highest: noteName(HIGHEST_MIDI)});
   }
