@@ -79,12 +79,16 @@ describe('sort', () => {
   });
 
   test('every order lists each session exactly once', () => {
-    const {sessions} = simulateStudent({sessionCount: 20, now: new Date(2027, 0, 6)});
+    const student = simulateStudent({sessionCount: 20, now: new Date(2027, 0, 6)});
     fc.assert(
-      fc.property(fc.subarray(sessions), fc.constantFrom(...SORT_ORDERS), (history, order) => {
-        const listed = historyItems(history, order).flatMap(item => item.session?.id ?? []);
-        expect(listed.sort()).toEqual(history.map(session => session.id).sort());
-      }),
+      fc.property(
+        fc.subarray(student.sessions),
+        fc.constantFrom(...SORT_ORDERS),
+        (history, order) => {
+          const listed = historyItems(history, order).flatMap(item => item.session?.id ?? []);
+          expect(listed.sort()).toEqual(history.map(session => session.id).sort());
+        },
+      ),
       {seed: 1, numRuns: 30},
     );
   });

@@ -1,5 +1,4 @@
 import {greatest, max, median} from 'd3-array';
-import {BREAK_MS} from '../tries/alignment';
 import type {Line} from '../tries/melodicLine';
 import {cutSpan, sizeOf, type Span} from '../tries/spans';
 import type {Quote} from './quotes';
@@ -17,9 +16,6 @@ import {keyOf, styleOf} from './style';
 const LEAST_NEW_STEPS = 16;
 /** New steps are stored with so many around them, so that the way into them is known too. */
 const CONTEXT_STEPS = 12;
-
-const phrasesOf = (line: Line, spans: readonly Span[]) =>
-  spans.flatMap(span => cutSpan(span, step => line.restsMs[step] >= BREAK_MS));
 
 function newStretchesIn(phrase: Span, isQuoted: Uint8Array, leastSteps: number): Span[] {
   const stretches: Span[] = [];
@@ -65,7 +61,7 @@ export function learnt(
   }
   const isQuoted = new Uint8Array(line.length);
   quotes.forEach(({own}) => isQuoted.fill(1, own.from, own.to));
-  const phrases = phrasesOf(line, spans);
+  const phrases = line.phrasesIn(spans);
   const added = phrases.flatMap(phrase =>
     newStretchesIn(phrase, isQuoted, piece.melody === '' ? 1 : LEAST_NEW_STEPS),
   );

@@ -16,16 +16,6 @@ export interface Quote extends Likeness {
 const SURE_BITS = 95;
 /** A likeness by chance ends where the two go different ways. A true one ends where one of them stops. */
 const EDGE_BITS = 25;
-const MOST_LOOSE_STEPS = 2;
-
-function isNearRest({restsMs}: Line, step: number): boolean {
-  for (let at = step - MOST_LOOSE_STEPS; at <= step + MOST_LOOSE_STEPS; at++) {
-    if (restsMs[at] !== 0) {
-      return true;
-    }
-  }
-  return false;
-}
 
 /** In order. */
 export function* quotesOf(line: Line, repertoire: Repertoire): Steps<Quote[]> {
@@ -33,8 +23,8 @@ export function* quotesOf(line: Line, repertoire: Repertoire): Steps<Quote[]> {
   return (yield* likenessesOf(line, [known.line, line])).map(likeness => {
     const {own, source, sourceLine, bits} = likeness;
     const edgeCount =
-      Number(isNearRest(line, own.from) || isNearRest(sourceLine, source.from)) +
-      Number(isNearRest(line, own.to) || isNearRest(sourceLine, source.to));
+      Number(line.isNearRest(own.from) || sourceLine.isNearRest(source.from)) +
+      Number(line.isNearRest(own.to) || sourceLine.isNearRest(source.to));
     return Object.assign(likeness, {
       piece: sourceLine === line ? null : known.pieceAt(source.from),
       isSure: bits + EDGE_BITS * edgeCount >= SURE_BITS,

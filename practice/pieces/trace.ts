@@ -1,9 +1,9 @@
 import {sort} from 'd3-array';
+import type {MeantNote} from '../analysis/types';
 import {clamp} from '../statistics/clamp';
-import {BREAK_MS} from '../tries/alignment';
 import {lineOfPhrases, type Line} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
-import {cutSpan, sizeOf, type Span} from '../tries/spans';
+import {sizeOf, type Span} from '../tries/spans';
 
 // A trace is phrases between spaces. A step is two printable characters: its MIDI number, and its
 // finger's cents, counted from one code if the note's name is sure and from another if it is not.
@@ -11,28 +11,34 @@ const CENTS_A_CODE = 3;
 const MOST_CODES = 22;
 const CODES = {openString: 33, sure: 57, unsure: 102};
 
+/** NaN for an open string, unless it is so far off that it may be a finger's miss at the neighbour. */
+export const stoppedCentsOf = ({isOpen, isSure, fingerCents, cents}: MeantNote): number =>
+  !isOpen ? fingerCents : isSure ? NaN : cents;
+
 /** The steps of these spans in brief. If there is no room for all, the longest phrases are kept. */
 export function packTrace(line: SessionLine, spans: readonly Span[], mostCharacters: number) {
-  const phrases = spans.flatMap(span => cutSpan(span, step => line.restsMs[step] >= BREAK_MS));
-  const texts: string[] = [];
+  const kept: {from: number; text: string}[] = [];
   let room = mostCharacters;
-  for (const {from, to} of sort(phrases, phrase => -sizeOf(phrase))) {
+  for (const {from, to} of sort(line.phrasesIn(spans), phrase => -sizeOf(phrase))) {
     const codes: number[] = [];
     for (let step = from; step < to && codes.length + 2 <= room; step++) {
       const note = line.noteOf(step);
-      const offset = clamp(Math.round(note.fingerCents / CENTS_A_CODE), -MOST_CODES, MOST_CODES);
+      const cents = stoppedCentsOf(note);
+      const offset = clamp(Math.round(cents / CENTS_A_CODE), -MOST_CODES, MOST_CODES);
       codes.push(
         note.midi,
-        note.isOpen ? CODES.openString : (note.isSure ? CODES.sure : CODES.unsure) + offset,
+        Number.isNaN(cents) ? CODES.openString : (note.isSure ? CODES.sure : CODES.unsure) + offset,
       );
     }
     if (codes.length === 0) {
       break;
     }
-    texts.push(String.fromCharCode(...codes));
+    kept.push({from, text: String.fromCharCode(...codes)});
     room -= codes.length + 1;
   }
-  return texts.join(' ');
+  return sort(kept, ({from}) => from)
+    .map(({text}) => text)
+    .join(' ');
 }
 
 /** Some playing, step by step. */

@@ -1,24 +1,24 @@
 import {mode} from 'd3-array';
 import type {Take} from '../pieces/trace';
 import {clamp} from '../statistics/clamp';
-import type {Steps} from '../steps';
+import {eachInSteps, type Steps} from '../steps';
 
 /** The hand's own level is judged from so many steps, too many for one bad place to move. */
 const LEVEL_STEPS = 64;
 /** In a drill, a weak run may be most of the notes. So the level is the value nearest to zero between these quantiles. */
 const LEVEL_QUANTILE = 0.35;
 /** A finger that misses by more has played another note. */
-const FURTHEST_MISS_CENTS = 80;
+const FURTHEST_MISS_CENTS = 65;
 /** After a longer silence the hand starts afresh. */
 const LONGEST_GAP_MS = 1500;
 
-/** The steps of several takes, end to end. A playing of a place is the index of its first step here. */
+/** The steps of several takes, end to end. A step is known by its index here. */
 export class Evidence {
   readonly midis: number[] = [];
   /** NaN for an open string, and for a note whose name is in doubt. */
   readonly cents: number[] = [];
   /** The cents from the hand's level around the step. */
-  readonly residuals: number[] = [];
+  residuals: number[] = [];
   /** From the step before. NaN at the start of a phrase. */
   readonly semitones: number[] = [];
   private readonly heardCents: number[] = [];
@@ -48,8 +48,17 @@ export class Evidence {
     return first;
   }
 
+  /** Leaves all other steps out of the scatter and the habits. Drills of a weak place would make it look usual. */
+  *keepOnly(kept: readonly (readonly number[])[]): Steps<void> {
+    const residuals = new Array<number>(this.midis.length).fill(NaN);
+    yield* eachInSteps(kept, steps =>
+      steps.forEach(step => (residuals[step] = this.residuals[step])),
+    );
+    this.residuals = residuals;
+  }
+
   /**
-   * The playings that aimed at the place's usual note: a wrong note is no try at the right one. A
+   * Of the steps that play one note of the music, those that aimed at its usual pitch: a wrong note is no try at the right one. A
    * wide miss that was in doubt, or was taken for the neighbour, gets its name from the others.
    */
   atUsualNote(playings: number[]): number[] {

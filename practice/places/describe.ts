@@ -22,26 +22,30 @@ const HIGHEST_REACH_MIDI = 84;
 /** So many notes within reach before a higher one show that the hand had to move for it. */
 const SETTLED_STEPS = 6;
 
-/** What the player is told of a run, as seen from one of its playings in the judged take. */
+/** What the player is told of a run. */
 export function describeRun(
-  {playings, misses, length, cents, weight}: WeakRun,
-  step: number,
+  run: WeakRun,
   {midis, semitones}: Evidence,
   take: JudgedTake,
 ): WeakPlace {
-  const midi = midis[playings[0]];
-  const named = (note: number) => ({midi: note, spelled: take.spelledNear(note, step)});
-  const move = mode(misses, playing => semitones[playing] || 0);
+  const {from, to, playings, cents, cost} = run;
+  const misses = playings.filter(playing => playing.isMiss);
+  // Any one playing may have a wrong note here, or have lost one.
+  const midi = mode(playings, playing => midis[playing.from]);
+  const move = mode(
+    playings.filter(playing => midis[playing.from] === midi),
+    playing => semitones[playing.from] || 0,
+  );
+  const named = (note: number) => ({midi: note, spelled: take.spelledNear(note, from)});
   const isShift =
     midi > HIGHEST_REACH_MIDI &&
     move > 0 &&
-    midis.slice(Math.max(0, step - SETTLED_STEPS), step).every(note => note <= HIGHEST_REACH_MIDI);
-  const ownMisses = misses.filter(playing => playing < take.midis.length);
+    midis.slice(Math.max(0, from - SETTLED_STEPS), from).every(note => note <= HIGHEST_REACH_MIDI);
   return {
     kind: 'place',
     ...named(midi),
     from: isShift || Math.abs(move) >= LEAST_MOVE_SEMITONES ? named(midi - move) : null,
-    midis: midis.slice(step, step + length),
+    midis: [midi, ...midis.slice(from + 1, to)],
     isShift,
     cents,
     over: 'tries',
@@ -49,11 +53,9 @@ export function describeRun(
     missCount: misses.length,
     daysRunning: 1,
     lastWasInTune: false,
-    pieceId: take.pieceIdAt(step),
+    pieceId: take.pieceIdAt(from),
     sessionId: take.sessionId,
-    spans: ownMisses.flatMap(from =>
-      take.timesOf({from, to: Math.min(take.midis.length, from + length)}),
-    ),
-    cost: misses.length * weight,
+    spans: misses.filter(playing => playing.to <= take.midis.length).flatMap(take.timesOf),
+    cost,
   };
 }

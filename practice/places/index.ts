@@ -44,9 +44,17 @@ const tracesBefore = ({session, piece}: Occasion, occasions: Occasion[]) =>
   daysOf(piece.pieceId, occasions)
     .filter(earlier => earlier.session.localDay < session.localDay)
     .slice(1 - COMPARED_DAYS)
-    .map(earlier => earlier.piece.trace);
+    .map(earlier => earlier.piece.trace)
+    .reverse();
 
-const worst = (places: WeakPlace[]) => sort(places, place => -place.cost).slice(0, MOST_PLACES);
+/** Of places that would be told in the same words, as in a repeat, only the worst is kept. */
+const worst = (places: WeakPlace[]): WeakPlace[] =>
+  groups(
+    sort(places, place => -place.cost),
+    ({pieceId, from, midi}) => `${pieceId} ${from?.midi} ${midi}`,
+  )
+    .slice(0, MOST_PLACES)
+    .map(([, [place]]) => place);
 
 const overlap = (a: WeakPlace, b: WeakPlace) =>
   a.spans.some(one => b.spans.some(other => one.fromMs <= other.toMs && other.fromMs <= one.toMs));

@@ -1,99 +1,107 @@
-import {mean} from 'd3-array';
+import {bisectRight, mean, range, sort} from 'd3-array';
+import type {Estimate} from '../analysis/types';
 import {unpackTrace} from '../pieces/trace';
-import type {Steps} from '../steps';
+import {eachInSteps, type Steps} from '../steps';
 import {outcomeOf} from '../trends/outcome';
 import {likenessesOf} from '../tries/likenesses';
+import {overlapOf, sizeOf} from '../tries/spans';
 import {describeRun, type JudgedTake} from './describe';
 import {Evidence} from './Evidence';
-import {MOST_PLACES, type Places, type WeakPlace} from './place';
-import {centsOfRun, weakRunsOf, type WeakRun} from './weakRuns';
-
-const LEAST_MISSED_DAYS = 3;
-const LEAST_MISSED_SHARE = 0.6;
-/** Both takes are of one piece, so it takes little to tell where in it a stretch belongs. */
-const LEAST_BITS = 24;
-const STEPS_A_PAUSE = 512;
-
-/** For each step of the take, the same note of the music on each earlier day, oldest first. */
-function* earlierPlayingsOf(take: JudgedTake, traces: string[], evidence: Evidence) {
-  const playings = take.midis.map((): number[] => []);
-  for (const trace of traces) {
-    const earlier = unpackTrace(trace);
-    const first = yield* evidence.add(earlier);
-    for (const {alignment, bits} of yield* likenessesOf(take.line, [earlier.line])) {
-      for (let pair = 0; bits >= LEAST_BITS && pair < alignment.own.length; pair++) {
-        const own = playings[alignment.own[pair]];
-        // Where two likenesses overlap, the later one has reached back over a worse one.
-        own[own.length - (own[own.length - 1] >= first ? 1 : 0)] = first + alignment.source[pair];
-      }
-    }
-  }
-  return playings;
-}
+import type {FollowedPlace, Places, WeakPlace} from './place';
+import {weakRunsOf, type SameNotes, type WeakRun} from './weakRuns';
 
 export type PiecePlaces = Omit<Places, 'fixed'>;
 
-/** The places of one piece, from a take of it and its traces of earlier days, oldest first. */
+const MISSED_DAYS = {leastMisses: 3, leastMissedShare: 0.6, falseAlarmShare: 0.1};
+/** Both takes are of one piece, so it takes little to tell where in it a stretch belongs. */
+const LEAST_BITS = 24;
+
+/** Adds the traces to the evidence, and pairs each step of the take with one step of each. */
+function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
+  const paired = take.midis.map((_, step) => [step]);
+  const dayStarts: number[] = [];
+  for (const trace of traces) {
+    const earlier = unpackTrace(trace);
+    const first = yield* evidence.add(earlier);
+    dayStarts.push(first);
+    for (const {alignment, bits} of yield* likenessesOf(take.line, [earlier.line])) {
+      for (let pair = 0; bits >= LEAST_BITS && pair < alignment.own.length; pair++) {
+        const steps = paired[alignment.own[pair]];
+        // Where two likenesses overlap, the later one has reached back over a worse one.
+        const isPaired = steps[steps.length - 1] >= first;
+        steps[steps.length - (isPaired ? 1 : 0)] = first + alignment.source[pair];
+      }
+    }
+  }
+  // A note that the take has several times is judged in the longest phrase: played through, not drilled.
+  const phrases = sort(
+    take.line.phrasesIn([{from: 0, to: paired.length}]),
+    phrase => -sizeOf(phrase),
+  );
+  const isUsed = new Uint8Array(evidence.midis.length);
+  const sameNotes: number[][] = [];
+  yield* eachInSteps(
+    phrases.flatMap(({from, to}) => range(from, to)),
+    step => {
+      const steps = paired[step];
+      const isFirst = steps.filter(other => !isUsed[other]).length >= MISSED_DAYS.leastMisses;
+      const same = isFirst ? evidence.atUsualNote(steps) : [];
+      sameNotes[step] = same[0] === step ? same : [];
+      sameNotes[step].forEach(other => (isUsed[other] = 1));
+    },
+  );
+  return {sameNotes, dayOf: (step: number) => bisectRight(dayStarts, step)};
+}
+
+/** How a run that was weak before today has gone since its last miss. Nothing if it was fixed already. */
+function follow(run: WeakRun, todayCents: number, toleranceCents: number) {
+  const estimateOf = (cents: number[]): Estimate => ({
+    cents: mean(cents) ?? NaN,
+    standardError: run.standardError / Math.sqrt(cents.length),
+  });
+  const lastMiss = run.playings.findIndex(playing => playing.isMiss);
+  const cents = run.playings.map(playing => playing.cents);
+  const since = cents.slice(0, lastMiss);
+  const [before, now] = [estimateOf(cents.slice(lastMiss)), estimateOf([todayCents, ...since])];
+  return since.length > 0 && outcomeOf(before, estimateOf(since), toleranceCents) === 'fixed'
+    ? undefined
+    : {before, now, outcome: outcomeOf(before, now, toleranceCents)};
+}
+
+/** The places of one piece, from today's take of it and its traces of earlier days, newest first. */
 export function* placesOverDays(take: JudgedTake, traces: string[]): Steps<PiecePlaces> {
-  if (traces.length + 1 < LEAST_MISSED_DAYS) {
+  if (traces.length + 1 < MISSED_DAYS.leastMisses) {
     return {weak: [], followed: []};
   }
+  const {toleranceCents} = take;
   const evidence = new Evidence();
   yield* evidence.add(take);
-  const earlier = yield* earlierPlayingsOf(take, traces, evidence);
-  const places: number[][] = [];
-  for (let step = 0; step < earlier.length; step++) {
-    const playings = evidence.atUsualNote(earlier[step].concat(step));
-    if (playings.length >= LEAST_MISSED_DAYS && playings[playings.length - 1] === step) {
-      places.push(playings);
-    }
-    if (step % STEPS_A_PAUSE === 0) {
-      yield;
-    }
+  const {sameNotes, dayOf} = yield* alignDays(take, traces, evidence);
+
+  /** Each with one playing a day, newest first. */
+  function* runsAmong(notes: SameNotes): Steps<WeakRun[]> {
+    yield* evidence.keepOnly(notes);
+    return (yield* weakRunsOf(evidence, notes, {...MISSED_DAYS, toleranceCents})).map(run => ({
+      ...run,
+      playings: run.playings.filter(
+        ({from}, at, all) => !at || dayOf(from) > dayOf(all[at - 1].from),
+      ),
+    }));
+  }
+  function describe(run: WeakRun): WeakPlace {
+    const lastInTune = run.playings.findIndex(playing => !playing.isMiss);
+    const daysRunning = lastInTune < 0 ? run.playings.length : lastInTune;
+    return {...describeRun(run, evidence, take), over: 'days', daysRunning};
   }
 
-  function describe(run: WeakRun, step: number): WeakPlace {
-    const newestFirst = run.playings.slice().reverse();
-    const inTuneAt = newestFirst.findIndex(playing => !run.misses.includes(playing));
-    const daysRunning = inTuneAt < 0 ? newestFirst.length : inTuneAt;
-    return {...describeRun(run, step, evidence, take), over: 'days', daysRunning};
-  }
-  const {toleranceCents} = take;
-  const criteria = {
-    toleranceCents,
-    leastMisses: LEAST_MISSED_DAYS,
-    leastMissedShare: LEAST_MISSED_SHARE,
-  };
-  const lastOf = (playings: number[]) => playings[playings.length - 1];
-  const missedLast = (run: WeakRun) => lastOf(run.misses) === lastOf(run.playings);
-  const weak = (yield* weakRunsOf(evidence, places, criteria)).filter(missedLast);
-
-  // What was weak is judged without today, so that today's playing is a fair test of it.
-  const untilToday = places.map(playings => playings.slice(0, -1));
-  const followed = (yield* weakRunsOf(evidence, untilToday, criteria))
-    .filter(missedLast)
-    .slice(0, MOST_PLACES)
-    .map(run => {
-      const estimateOf = (playings: number[]) => ({
-        cents: mean(playings, playing => centsOfRun(evidence, playing, run.length)) ?? NaN,
-        standardError: run.standardError / Math.sqrt(playings.length),
-      });
-      const today = places
-        .filter((_, at) => lastOf(untilToday[at]) === lastOf(run.playings))
-        .map(lastOf);
-      const isStillWeak = weak.some(({playings, length}) =>
-        today.some(
-          step => step < lastOf(playings) + length && lastOf(playings) < step + run.length,
-        ),
-      );
-      const [before, now] = [estimateOf(run.playings), estimateOf(today)];
-      const outcome = outcomeOf(before, now, toleranceCents);
-      return {
-        place: describe(run, today[0]),
-        before,
-        now,
-        outcome: outcome === 'fixed' && isStillWeak ? ('better' as const) : outcome,
-      };
-    });
-  return {weak: weak.map(run => describe(run, lastOf(run.playings))), followed};
+  const weak = (yield* runsAmong(sameNotes)).filter(({playings: [today]}) => today.isMiss);
+  // What was weak is found without today, so that today's playing is a fair test of it.
+  const wasWeak = yield* runsAmong(sameNotes.map(steps => steps.slice(1)));
+  const followed = wasWeak.flatMap((run): FollowedPlace[] => {
+    const result = follow(run, mean(evidence.cents.slice(run.from, run.to)) ?? NaN, toleranceCents);
+    const isStillWeak = weak.some(other => overlapOf(run, other) > 0);
+    const outcome = result?.outcome === 'fixed' && isStillWeak ? 'better' : result?.outcome;
+    return result ? [{...result, place: describe(run), outcome: outcome ?? null}] : [];
+  });
+  return {weak: weak.map(describe), followed};
 }

@@ -6,9 +6,8 @@ import {Evidence} from './Evidence';
 import type {WeakPlace} from './place';
 import {weakRunsOf} from './weakRuns';
 
-const LEAST_MISSED_TRIES = 2;
 /** Less than over days, since a drill mends the place as it goes. */
-const LEAST_MISSED_SHARE = 0.4;
+const MISSED_TRIES = {leastMisses: 2, leastMissedShare: 0.4, falseAlarmShare: 0.008};
 
 /** The places that go wrong in the tries of one session. `take` is the whole of it. */
 export function* placesOverTries(take: JudgedTake, analysis: Analysis): Steps<WeakPlace[]> {
@@ -18,23 +17,18 @@ export function* placesOverTries(take: JudgedTake, analysis: Analysis): Steps<We
   yield* evidence.add(take);
   const stepsByNote = new Uint32Array(analysis.notes.length);
   take.line.firstNotes.forEach((note, step) => (stepsByNote[note] = step));
-  const places: number[][] = [];
+  const sameNotes = new Array<number[]>(take.midis.length).fill([]);
   for (const notes of tries.places) {
-    places.push(evidence.atUsualNote(notes.map(note => stepsByNote[note])));
+    sameNotes[stepsByNote[notes[0]]] = evidence.atUsualNote(notes.map(note => stepsByNote[note]));
     yield;
   }
-  const runs = yield* weakRunsOf(evidence, places, {
-    toleranceCents,
-    leastMisses: LEAST_MISSED_TRIES,
-    leastMissedShare: LEAST_MISSED_SHARE,
-  });
-  return runs.map(run => {
-    const last = run.playings[run.playings.length - 1];
-    const lastCents = evidence.cents.slice(last, last + run.length);
+  return (yield* weakRunsOf(evidence, sameNotes, {...MISSED_TRIES, toleranceCents})).map(run => {
+    const {from, to} = run.playings[run.playings.length - 1];
     return {
-      ...describeRun(run, run.misses[0], evidence, take),
-      lastWasInTune:
-        Number.isFinite(lastCents[0]) && !lastCents.some(cents => Math.abs(cents) > toleranceCents),
+      ...describeRun(run, evidence, take),
+      lastWasInTune: !evidence.cents
+        .slice(from, to)
+        .some(cents => Math.abs(cents) > toleranceCents),
     };
   });
 }

@@ -1,3 +1,4 @@
+import {range, sum} from 'd3-array';
 import {LEAP_SEMITONES} from '../analysis/leaps';
 import {clamp} from '../statistics/clamp';
 import type {Span} from '../tries/spans';
@@ -82,7 +83,8 @@ export function scatterOf(sums: Sums) {
     ofRun(length: number, semitonesToFirst: number) {
       const isLeap = Math.abs(semitonesToFirst) >= LEAP_SEMITONES;
       const extra = isLeap ? Math.max(0, leapVariance - variance) : 0;
-      return Math.sqrt(length * variance * (1 + (length - 1) * correlation) + extra) / length;
+      const overlaps = sum(range(1, length), lag => (length - lag) * correlation ** Math.sqrt(lag));
+      return Math.sqrt(variance * (length + 2 * overlaps) + extra) / length;
     },
   };
 }

@@ -1,11 +1,9 @@
 import {least, range} from 'd3-array';
 import type {PlayedPiece} from '../pieces/piece';
-import {unpackTrace} from '../pieces/trace';
+import {stoppedCentsOf, unpackTrace} from '../pieces/trace';
 import type {Session} from '../sessions/session';
-import {BREAK_MS} from '../tries/alignment';
 import {lineOfPhrases} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
-import {cutSpan} from '../tries/spans';
 import type {JudgedTake} from './describe';
 
 export type PlayedSession = Pick<
@@ -21,7 +19,7 @@ export const takeOfSession = (
 ): JudgedTake => ({
   line,
   midis: line.midis,
-  cents: line.firstNotes.map(at => (line.notes[at].isOpen ? NaN : line.notes[at].fingerCents)),
+  cents: line.firstNotes.map(at => stoppedCentsOf(line.notes[at])),
   isSure: line.firstNotes.map(at => line.notes[at].isSure),
   sessionId: session?.id ?? null,
   toleranceCents,
@@ -44,9 +42,8 @@ export const takeOfSession = (
 
 /** The part of a session's take that is of one piece. */
 export function takeOfPiece(whole: JudgedTake, line: SessionLine, piece: PlayedPiece): JudgedTake {
-  const phrases = piece.spans.flatMap(({fromMs, toMs}) =>
-    cutSpan(line.stepsBetween(fromMs, toMs), step => line.restsMs[step] >= BREAK_MS),
-  );
+  const spans = piece.spans.map(({fromMs, toMs}) => line.stepsBetween(fromMs, toMs));
+  const phrases = line.phrasesIn(spans);
   const steps = phrases.flatMap(({from, to}) => range(from, to));
   return {
     ...whole,

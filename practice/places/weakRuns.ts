@@ -1,15 +1,14 @@
-import {mean, range, sum} from 'd3-array';
+// Finds the runs of notes that miss in the same way whenever they are played. Runs are ranked by a
+// scan statistic, and the best are tested against how the player's other notes scatter.
+import {mean, sort, sum} from 'd3-array';
 import {normal} from 'jstat';
-import type {Steps} from '../steps';
+import {eachInSteps, type Steps} from '../steps';
+import type {Span} from '../tries/spans';
 import type {Evidence} from './Evidence';
 import {NO_SUMS, scatterOf, withSteps, type Sums} from './scatter';
 
-/** The share of sessions in which chance alone may give a place. The large miss that is also asked for keeps it far lower. */
-const FALSE_ALARM_SHARE = 0.008;
 /** In the playings that missed. A teacher would let less pass. */
 const LEAST_MISS_CENTS = 14;
-/** What is this far off every time may be the neighbour, well meant and nearly in tune. */
-const MOST_MISS_CENTS = 65;
 /** A shift that falls short takes the notes in that position with it. */
 const LONGEST_RUN = 24;
 /** A run ends before so many notes in a row that add nothing to it. */
@@ -24,80 +23,100 @@ const MOVE_WEIGHT = 1.15;
 const LEAST_OTHER_PLACES = 3;
 const LEAST_OTHER_NOTES = 8;
 /** Both bound the work. */
-const MOST_TESTED = 12;
+const MOST_TESTED = 20;
 const MOST_TESTED_PLAYINGS = 40;
-const PLAYINGS_A_PAUSE = 512;
+const STEPS_A_PAUSE = 1024;
 
-/** `length` steps from each playing's arrival at a place. */
-interface Run {
-  playings: number[];
-  length: number;
+/**
+ * For each step of the judged take, the steps of the evidence that play the same note of the music,
+ * itself among them. A note that the take has several times is listed under one of them only.
+ */
+export type SameNotes = readonly (readonly number[])[];
+
+/** Steps of the judged take. */
+interface Run extends Span {
   sign: number;
-  /** The squared cents that it puts into one playing, beyond what its notes have elsewhere. */
-  weight: number;
+  /** The squared cents that it accounts for in all its playings. */
+  cost: number;
+}
+
+/** One time that a run was played, as steps of the evidence. */
+export interface Playing extends Span {
+  cents: number;
+  /** It was out of tune, on the run's side. */
+  isMiss: boolean;
 }
 
 export interface WeakRun extends Run {
-  /** Those of the playings that were out of tune on the run's side. */
-  misses: number[];
-  /** The mean of those. */
+  /** In the evidence's order. */
+  playings: Playing[];
+  /** The mean of those that missed. */
   cents: number;
-  /** Of one playing's mean. */
+  /** Of one playing's cents. */
   standardError: number;
 }
 
-export interface Criteria {
+interface Criteria {
   toleranceCents: number;
   leastMisses: number;
   leastMissedShare: number;
+  /** The test's level. The large miss that is also asked for keeps false alarms far rarer. */
+  falseAlarmShare: number;
 }
 
-/** The mean of a run in one playing. NaN if none of its notes tells. */
-export const centsOfRun = ({cents}: Evidence, playing: number, length: number): number =>
-  mean(cents.slice(playing, playing + length)) ?? NaN;
-
-/** The mean residual so many steps into a place, less the habit of that note. NaN past the end of the phrase. */
-function excessAt(evidence: Evidence, sums: Sums, playings: number[], ahead: number): number {
-  const {midis, residuals, semitones} = evidence;
-  const midi = midis[playings[playings.length - 1] + ahead];
-  let total = 0;
-  let count = 0;
-  let reachedCount = 0;
-  for (let at = 0; at < playings.length; at++) {
-    const index = playings[at] + ahead;
-    if (midis[index] === midi && (ahead === 0 || Number.isFinite(semitones[index]))) {
-      reachedCount += 1;
-      count += Number.isNaN(residuals[index]) ? 0 : 1;
-      total += residuals[index] || 0;
-    }
-  }
-  if (2 * reachedCount <= playings.length) {
-    return NaN;
-  }
-  const elsewhereCount = sums.countsByMidi[midi] - count;
-  const habit =
-    elsewhereCount >= LEAST_OTHER_PLACES * playings.length
-      ? (sums.byMidi[midi] - total) / elsewhereCount
-      : 0;
-  return (total - (habit * total > 0 ? count * habit : 0)) / reachedCount;
+/** The summed residuals of one note of the music, less the lean that its pitch has elsewhere. */
+function excessOf(steps: readonly number[], {midis, residuals}: Evidence, sums: Sums): number {
+  const midi = midis[steps[0]];
+  const total = steps.reduce((soFar, step) => soFar + residuals[step], 0);
+  const otherCount = sums.countsByMidi[midi] - steps.length;
+  const lean = (sums.byMidi[midi] - total) / otherCount;
+  const isHabit = otherCount >= LEAST_OTHER_PLACES * steps.length && lean * total > 0;
+  return isHabit ? total - steps.length * lean : total;
 }
 
-/** The run from this place that stands out most, on the side to which its first note errs. */
-function runFrom(evidence: Evidence, sums: Sums, playings: number[]): Run | undefined {
-  let total = excessAt(evidence, sums, playings, 0);
-  if (!(Math.abs(total) >= LEAST_MISS_CENTS / 2)) {
-    return undefined;
-  }
-  const run = {playings, length: 1, sign: Math.sign(total), weight: total ** 2};
-  for (let ahead = 1; ahead < Math.min(LONGEST_RUN, run.length + MOST_IDLE_STEPS); ahead++) {
-    total += excessAt(evidence, sums, playings, ahead);
-    if (run.sign * total > 0 && total ** 2 / (ahead + 1) > run.weight) {
-      run.length = ahead + 1;
-      run.weight = total ** 2 / run.length;
+/** The run from this step that stands out most, on the side to which its first note errs. */
+function runFrom(from: number, sameNotes: SameNotes, excesses: number[], {semitones}: Evidence) {
+  const run: Run = {from, to: from + 1, sign: Math.sign(excesses[from]), cost: 0};
+  const end = Math.min(sameNotes.length, from + LONGEST_RUN);
+  for (
+    let step = from, total = 0, count = 0;
+    step < Math.min(end, run.to + MOST_IDLE_STEPS);
+    step++
+  ) {
+    if (step > from && Number.isNaN(semitones[step])) {
+      break;
+    }
+    total += excesses[step];
+    count += sameNotes[step].length;
+    if (run.sign * total > 0 && total ** 2 / count > run.cost) {
+      run.to = step + 1;
+      run.cost = total ** 2 / count;
     }
   }
-  run.weight *= Math.abs(evidence.semitones[playings[0]]) >= LEAST_MOVE_SEMITONES ? MOVE_WEIGHT : 1;
+  run.cost *= Math.abs(semitones[from]) >= LEAST_MOVE_SEMITONES ? MOVE_WEIGHT : 1;
   return run;
+}
+
+/** A playing may lack any of the run's notes. The next begins where the notes start over, jump or rest. */
+function playingsOf({from, to}: Run, sameNotes: SameNotes, {semitones}: Evidence): Span[] {
+  const played = sameNotes
+    .slice(from, to)
+    .flatMap((steps, position) => steps.map(step => ({step, position})));
+  const spans: Span[] = [];
+  sort(played, ({step}) => step).forEach(({step, position}, at, all) => {
+    const advance = position - all[at - 1]?.position;
+    const isNear = step - all[at - 1]?.step <= advance + MOST_IDLE_STEPS;
+    if (
+      advance > 0 &&
+      isNear &&
+      semitones.slice(all[at - 1].step + 1, step + 1).every(Number.isFinite)
+    ) {
+      spans[spans.length - 1].to = step + 1;
+    } else {
+      spans.push({from: step, to: step + 1});
+    }
+  });
+  return spans;
 }
 
 /** The normal score that is as rare as this value of Student's t, by Wallace's formula. */
@@ -107,81 +126,76 @@ const normalScoreOf = (t: number, freedom: number) =>
   Math.sqrt(freedom * Math.log1p(t ** 2 / freedom));
 
 /** Stouffer's combined test of all the playings lying this far to one side. */
-function testOf({playings, length, sign}: Run, evidence: Evidence, sums: Sums) {
+function testOf(playings: Span[], sign: number, evidence: Evidence, sums: Sums) {
   const {midis, residuals, semitones} = evidence;
-  // In a loop, one playing may run into the next.
-  const spans = playings.map((from, at) => ({
-    from,
-    to: playings[at + 1] > from ? Math.min(from + length, playings[at + 1]) : from + length,
-  }));
-  const scatter = scatterOf(withSteps(sums, evidence, spans, -1));
-  const standardError = scatter.ofRun(length, semitones[playings[0]]);
-  if (scatter.count < LEAST_OTHER_NOTES) {
-    return {pValue: 1, standardError};
-  }
-  const scores = spans.slice(-MOST_TESTED_PLAYINGS).map(({from, to}) => {
-    const told = range(from, to).filter(index => Number.isFinite(residuals[index]));
+  const scatter = scatterOf(withSteps(sums, evidence, playings, -1));
+  const tests = playings.slice(-MOST_TESTED_PLAYINGS).map(({from, to}) => {
     // A note that is as far off elsewhere is a habit of that note, not of this place.
-    const cents = mean(
-      told,
-      index => sign * residuals[index] - Math.max(0, sign * scatter.biasOf(midis[index])),
-    );
-    const usualCents = scatter.ofRun(told.length, semitones[from]);
-    const freedom = Math.min(TAIL_FREEDOM * told.length, scatter.count / 2);
-    return cents === undefined ? 0 : normalScoreOf(cents / usualCents, freedom);
+    const excesses = residuals
+      .slice(from, to)
+      .map((cents, at) => sign * cents - Math.max(0, sign * scatter.biasOf(midis[from + at])))
+      .filter(Number.isFinite);
+    const standardError = scatter.ofRun(excesses.length, semitones[from]);
+    const freedom = Math.min(TAIL_FREEDOM * excesses.length, scatter.count / 2);
+    return {standardError, score: normalScoreOf((mean(excesses) ?? 0) / standardError, freedom)};
   });
-  return {pValue: normal.cdf(-sum(scores) / Math.sqrt(scores.length), 0, 1), standardError};
+  const score = sum(tests, test => test.score) / Math.sqrt(tests.length);
+  return {
+    pValue: scatter.count < LEAST_OTHER_NOTES ? 1 : normal.cdf(-score, 0, 1),
+    standardError: mean(tests, test => test.standardError) ?? NaN,
+  };
 }
 
-/**
- * The runs that miss too often and too far for chance, the worst first. A place is given as its
- * playings, oldest first.
- */
+/** The runs that miss too often and too far for chance, the worst first. */
 export function* weakRunsOf(
   evidence: Evidence,
-  places: readonly number[][],
-  {toleranceCents, leastMisses, leastMissedShare}: Criteria,
+  sameNotes: SameNotes,
+  {toleranceCents, leastMisses, leastMissedShare, falseAlarmShare}: Criteria,
 ): Steps<WeakRun[]> {
   let sums = NO_SUMS;
-  for (let from = 0; from < evidence.midis.length; from += 4 * PLAYINGS_A_PAUSE) {
-    sums = withSteps(sums, evidence, [{from, to: from + 4 * PLAYINGS_A_PAUSE}], 1);
+  for (let from = 0; from < evidence.midis.length; from += STEPS_A_PAUSE) {
+    sums = withSteps(sums, evidence, [{from, to: from + STEPS_A_PAUSE}], 1);
     yield;
   }
+  const excesses: number[] = [];
+  yield* eachInSteps(sameNotes, steps =>
+    excesses.push(steps.length && excessOf(steps, evidence, sums)),
+  );
   const runs: Run[] = [];
-  for (let place = 0, work = 0; place < places.length; place++) {
-    const run = places[place].length >= leastMisses && runFrom(evidence, sums, places[place]);
-    if (run) {
-      runs.push(run);
+  let noteCount = 0;
+  yield* eachInSteps(sameNotes, ({length}, step) => {
+    noteCount += length >= leastMisses ? 1 : 0;
+    if (length >= leastMisses && Math.abs(excesses[step]) >= (length * LEAST_MISS_CENTS) / 2) {
+      runs.push(runFrom(step, sameNotes, excesses, evidence));
     }
-    if ((work += places[place].length) > PLAYINGS_A_PAUSE) {
-      work = 0;
-      yield;
-    }
-  }
+  });
 
-  // The notes chose each run's side. They chose its length too, but the runs overlap, which makes up for it.
-  const significanceLevel = FALSE_ALARM_SHARE / (2 * places.length);
-  const isTaken = new Uint8Array(evidence.midis.length);
+  // Bonferroni's correction, for a run from any note and to either side. Its length was chosen too,
+  // but runs overlap, which makes up for that.
+  const significanceLevel = falseAlarmShare / (2 * noteCount);
+  const isTaken = new Uint8Array(sameNotes.length);
   const found: WeakRun[] = [];
   let testedCount = 0;
-  for (const run of runs.sort((a, b) => b.weight - a.weight)) {
+  for (const run of runs.sort((a, b) => b.cost - a.cost)) {
     yield;
-    const {playings, length, sign} = run;
-    if (playings.some(from => isTaken.subarray(from, from + length).includes(1))) {
+    if (isTaken.subarray(run.from, run.to).includes(1)) {
       continue;
     }
-    const centsOf = (playing: number) => centsOfRun(evidence, playing, length);
-    const misses = playings.filter(playing => sign * centsOf(playing) > toleranceCents);
-    const cents = mean(misses, centsOf) ?? 0;
+    const playings = playingsOf(run, sameNotes, evidence).map(({from, to}) => {
+      const cents = mean(evidence.cents.slice(from, to)) ?? NaN;
+      return {from, to, cents, isMiss: run.sign * cents > toleranceCents};
+    });
+    const misses = playings.filter(playing => playing.isMiss);
+    const cents = mean(misses, playing => playing.cents) ?? 0;
     const isOften = misses.length >= Math.max(leastMisses, leastMissedShare * playings.length);
-    if (!isOften || Math.abs(cents) < LEAST_MISS_CENTS || Math.abs(cents) > MOST_MISS_CENTS) {
-      continue;
-    }
-    const {pValue, standardError} = testOf(run, evidence, sums);
-    if (pValue < significanceLevel) {
-      found.push({...run, misses, cents, standardError});
-      // With its neighbours, which are the same place to a player.
-      playings.forEach(from => isTaken.fill(1, Math.max(0, from - 1), from + length + 1));
+    if (isOften && Math.abs(cents) >= LEAST_MISS_CENTS) {
+      yield;
+      const {pValue, standardError} = testOf(playings, run.sign, evidence, sums);
+      if (pValue < significanceLevel) {
+        found.push({...run, playings, cents, standardError});
+        // With its neighbours, which are the same place to a player.
+        isTaken.fill(1, Math.max(0, run.from - 1), run.to + 1);
+      }
     }
     if (++testedCount === MOST_TESTED) {
       break;

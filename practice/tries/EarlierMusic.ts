@@ -22,7 +22,10 @@ export class EarlierMusic {
   private readonly placesBySeed = new Map<number, number[]>();
   private readonly starts: number[] = [];
 
-  constructor(private readonly line: Line) {}
+  constructor(
+    private readonly line: Line,
+    private readonly placesASeed = PLACES_A_SEED,
+  ) {}
 
   /** Takes the steps in order. */
   remember(step: number): void {
@@ -34,7 +37,7 @@ export class EarlierMusic {
       const seed = this.line.seedAt(first);
       const places = this.placesBySeed.get(seed);
       if (places) {
-        keepLatest(places, first, PLACES_A_SEED);
+        keepLatest(places, first, this.placesASeed);
       } else {
         this.placesBySeed.set(seed, [first]);
       }

@@ -1,5 +1,5 @@
-import {alignBackward, BREAK_MS, extendForward, type Alignment} from './alignment';
-import {Line, pairOf, REST_MS, SEED_STEPS, type TrackedNote} from './melodicLine';
+import {alignBackward, extendForward, type Alignment} from './alignment';
+import {BREAK_MS, Line, pairOf, REST_MS, SEED_STEPS, type TrackedNote} from './melodicLine';
 import {matchOf, NEEDED_BITS, type Match} from './evidence';
 import {Passages} from './passages';
 import {FRESH_STEPS, EarlierMusic} from './EarlierMusic';

@@ -1,5 +1,5 @@
 import {cross, range} from 'd3-array';
-import type {LinePair} from './melodicLine';
+import {BREAK_MS, type LinePair} from './melodicLine';
 
 /**
  * Steps of a line paired with those of its source, as in a seed-and-extend search of a
@@ -43,8 +43,6 @@ const RUN_STEP_BITS = 1.5;
 const GIVE_UP_BITS = 14;
 /** Playing on to a rest makes up for a fault just before it. */
 const REST_BITS = 4;
-/** A rest this long ends a source, and a try if its source rests there too. */
-export const BREAK_MS = 2000;
 const LONGEST_HALT_MS = 4000;
 
 /** How many steps agree from these two on. A run that ends at a rest on both sides is complete. */

@@ -1,6 +1,6 @@
 import {isOpenString} from '../music/fingerboard';
-import {BREAK_MS, type Alignment} from './alignment';
-import type {Line} from './melodicLine';
+import type {Alignment} from './alignment';
+import {BREAK_MS, type Line} from './melodicLine';
 import type {Span} from './spans';
 
 export interface Match {

@@ -2,7 +2,7 @@ import type {Steps} from '../steps';
 import {alignBackward, extendForward, type Alignment} from './alignment';
 import {EarlierMusic} from './EarlierMusic';
 import type {Span} from './spans';
-import {pairOf, type Line, type LinePair} from './melodicLine';
+import {pairOf, SEED_STEPS, type Line, type LinePair} from './melodicLine';
 
 /** A stretch of a line that is like a stretch of other music, or of the same line before it. */
 export interface Likeness {
@@ -23,8 +23,12 @@ const LEAST_BITS = 16;
 const FAULT_BITS = 2;
 /** A weaker likeness may be chance, and gives way to a better one that reaches back over it. */
 const FIRM_BITS = 60;
-/** Music with a repeat has several sources, and the longest alignment is the true one. */
-const MOST_FIRM_SOURCES = 3;
+/** Music with a repeat has several sources. The true one begins where both set out, or goes on from within so many steps of the last. */
+const GOING_ON_STEPS = 24;
+/** A lost note spoils the true source's seed, so a likeness has rivals from the seeds this far on. */
+const RIVAL_STEPS = 12;
+/** Of the places that have a seed, so many are remembered and so many tried. */
+const PLACES_A_SEED = {kept: 24, tried: 6};
 const STEPS_A_PAUSE = 128;
 
 function hasTellingRun({own, agree}: LinePair, step: number, place: number): boolean {
@@ -37,28 +41,60 @@ function hasTellingRun({own, agree}: LinePair, step: number, place: number): boo
 
 const spanOf = (steps: number[]): Span => ({from: steps[0], to: steps[steps.length - 1] + 1});
 
+const nearestOf = (steps: readonly number[], to: number) =>
+  steps
+    .slice()
+    .sort((a, b) => Math.abs(a - to) - Math.abs(b - to))
+    .slice(0, PLACES_A_SEED.tried);
+
 interface Source {
   lines: LinePair;
   seeds: EarlierMusic;
 }
 
-function bestAt(sources: Source[], step: number, seed: number, floor: number) {
+function likenessAt(lines: LinePair, step: number, place: number, floor: number): Likeness {
+  const alignment = alignBackward(lines, step, place, floor);
+  extendForward(lines, alignment, step, place);
+  const bits = alignment.bits - FAULT_BITS * alignment.faults;
+  const [own, source] = [spanOf(alignment.own), spanOf(alignment.source)];
+  return {alignment, own, source, sourceLine: lines.source, bits};
+}
+
+/** The best likeness from this step on. None reaches back over `lastFirm`. */
+function bestIn({lines, seeds}: Source, first: number, lastFirm: Likeness | undefined) {
+  const last = lastFirm?.sourceLine === lines.source ? lastFirm : undefined;
+  const lastOffset = last ? last.source.to - last.own.to : 0;
+  const triedOffsets: number[] = [];
   let best: Likeness | undefined;
-  let firmCount = 0;
-  for (let index = 0; index < sources.length && firmCount === 0; index++) {
-    const {lines, seeds} = sources[index];
-    const places = seeds.placesOf(seed);
-    for (let at = 0; at < places.length && firmCount < MOST_FIRM_SOURCES; at++) {
-      if (hasTellingRun(lines, step, places[at])) {
-        const alignment = alignBackward(lines, step, places[at], floor);
-        extendForward(lines, alignment, step, places[at]);
-        const bits = alignment.bits - FAULT_BITS * alignment.faults;
-        const own = spanOf(alignment.own);
-        if (bits > (best?.bits ?? LEAST_BITS) && own.to > step) {
-          best = {alignment, own, source: spanOf(alignment.source), sourceLine: lines.source, bits};
+  for (let step = first; step <= first + (best ? RIVAL_STEPS : 0); step += SEED_STEPS) {
+    for (const place of nearestOf(seeds.placesOf(lines.own.seedAt(step)), step + lastOffset)) {
+      const offset = place - step;
+      const isTried =
+        step > first && triedOffsets.some(tried => Math.abs(offset - tried) < SEED_STEPS);
+      if (!isTried && hasTellingRun(lines, step, place)) {
+        triedOffsets.push(offset);
+        const likeness = likenessAt(lines, step, place, lastFirm?.own.to ?? 0);
+        const {own, source, bits} = likeness;
+        const isExpected =
+          (last && Math.abs(offset - lastOffset) <= GOING_ON_STEPS) ||
+          (lines.own.isNearRest(own.from) && lines.source.isNearRest(source.from));
+        const isHere = own.from < first + SEED_STEPS && own.to > step;
+        if (isHere && isExpected && bits >= FIRM_BITS / 2) {
+          return likeness;
         }
-        firmCount += bits >= FIRM_BITS ? 1 : 0;
+        best = isHere && bits > (best?.bits ?? LEAST_BITS) ? likeness : best;
       }
+    }
+  }
+  return best;
+}
+
+function bestAt(sources: Source[], step: number, seed: number, lastFirm: Likeness | undefined) {
+  let best: Likeness | undefined;
+  for (let index = 0; index < sources.length && (best?.bits ?? 0) < FIRM_BITS; index++) {
+    if (sources[index].seeds.placesOf(seed).length > 0) {
+      const found = bestIn(sources[index], step, lastFirm);
+      best = found && found.bits > (best?.bits ?? 0) ? found : best;
     }
   }
   return best;
@@ -71,7 +107,7 @@ function bestAt(sources: Source[], step: number, seed: number, floor: number) {
 export function* likenessesOf(line: Line, sourceLines: readonly Line[]): Steps<Likeness[]> {
   const sources = sourceLines.map(source => ({
     lines: pairOf(line, source),
-    seeds: new EarlierMusic(source),
+    seeds: new EarlierMusic(source, PLACES_A_SEED.kept),
   }));
   for (const {lines, seeds} of sources) {
     for (let step = 0; lines.source !== line && step < lines.source.length; step++) {
@@ -83,8 +119,9 @@ export function* likenessesOf(line: Line, sourceLines: readonly Line[]): Steps<L
   }
   const ownSeeds = sources.find(({lines}) => lines.source === line)?.seeds;
   const found: Likeness[] = [];
-  for (let step = 0, floor = 0, pausedAt = 0; step < line.length;) {
-    const best = bestAt(sources, step, line.seedAt(step), floor);
+  let lastFirm: Likeness | undefined;
+  for (let step = 0, pausedAt = 0; step < line.length;) {
+    const best = bestAt(sources, step, line.seedAt(step), lastFirm);
     if (best) {
       while (found.length > 0 && found[found.length - 1].own.from >= best.own.from) {
         found.pop();
@@ -92,7 +129,8 @@ export function* likenessesOf(line: Line, sourceLines: readonly Line[]): Steps<L
       found.push(best);
     }
     if (best && best.bits >= FIRM_BITS) {
-      step = floor = best.own.to;
+      lastFirm = best;
+      step = best.own.to;
     }
     for (const end = best ? best.own.to : step + 1; step < end; step++) {
       ownSeeds?.remember(step);

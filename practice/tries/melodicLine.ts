@@ -1,9 +1,12 @@
 import type {HeardNote} from '../../pitch';
+import {cutSpan, type Span} from './spans';
 
 export type TrackedNote = Pick<HeardNote, 'startMs' | 'durationMs' | 'midi' | 'cents'>;
 
 /** A silence this long is a rest. A breath between phrases is shorter. */
 export const REST_MS = 1000;
+/** A rest this long is a break: what follows it is a new phrase, not the old one after a halt. */
+export const BREAK_MS = 2000;
 const BREATH_MS = 350;
 /** For someone who stops after every note, a silence counts only if it is this many times the usual. */
 const OVER_USUAL_GAP = 1.5;
@@ -85,6 +88,16 @@ export class Line {
   agree(step: number, other: number): boolean {
     const semitones = this.pitches[step] - this.pitches[other];
     return semitones <= SAME_NOTE_SEMITONES && semitones >= -SAME_NOTE_SEMITONES;
+  }
+
+  /** Whether a rest, or the line's end, lies within two steps. */
+  isNearRest(step: number): boolean {
+    return [-2, -1, 0, 1, 2].some(ahead => this.restsMs[step + ahead] !== 0);
+  }
+
+  /** These spans, cut at their breaks. */
+  phrasesIn(spans: readonly Span[]): Span[] {
+    return spans.flatMap(span => cutSpan(span, step => this.restsMs[step] >= BREAK_MS));
   }
 
   /** The first note of a step, or the number of notes for the step after the last. */
