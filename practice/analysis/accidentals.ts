@@ -2,7 +2,7 @@ import {clamp} from '../statistics/clamp';
 import type {PitchModel} from './pitchModel';
 import type {KeyPath, KeyState} from './keyPath';
 
-/** Even a strict tune has a wrong note now and then. Past the upper end it is in no key. */
+/** The share of notes outside the key. A few are wrong notes; more than `most` is music in no key. */
 export const ACCIDENTAL_SHARE = {least: 0.01, assumed: 0.03, most: 0.2};
 /** How many notes the assumed share is worth. */
 const ASSUMED_NOTES = 10;
@@ -21,10 +21,13 @@ export function accidentalShareOf(midis: Uint8Array, {states}: KeyPath): number 
   );
 }
 
-/** A pitch this near a note's place can be no other note. */
+/** A pitch this near to where a note is expected is "plain": it can be no other note. */
 const PLAIN_CENTS = {accidental: 8, inKey: 25};
-/** The width grows by `centsAPercent` for each hundredth of the notes that are plain accidentals. */
-const WIDTH = {leastCents: 10, centsAPercent: 10};
+/** The width grows by `centsPerPercent` for each hundredth of the notes that are plain accidentals. */
+const WIDTH = {leastCents: 10, centsPerPercent: 10};
+
+/** F♯ and B♭: even simple tunes borrow from the keys a fifth away. */
+const BORROWED_IN_C = [6, 10];
 
 export const ANY_WIDTHS: readonly number[] = new Array(12).fill(Infinity);
 
@@ -50,14 +53,14 @@ export function accidentalWidthsOf(
   });
   // One alone may be a wrong note.
   const percent = (100 * Math.max(0, accidentalCount - 1)) / (pitches.length + ASSUMED_NOTES);
-  // Even simple tunes borrow from the keys a fifth away, as G major does C♯ and F.
-  const borrowed = [6, 10].map(inC => (inC + 7 * (12 + (key?.signature ?? 0))) % 12);
+  const borrowed = BORROWED_IN_C.map(inC => (inC + 7 * (12 + (key?.signature ?? 0))) % 12);
+  // If both its neighbours are also played plainly, a borrowed note is no miss of either.
   const standsApart = (pitchClass: number) =>
     borrowed.includes(pitchClass) &&
     [1, 11].every(step => plainCounts[(pitchClass + step) % 12] > 1);
   return shares.map((share, pitchClass) =>
     share > 0 || standsApart(pitchClass)
       ? Infinity
-      : WIDTH.leastCents + WIDTH.centsAPercent * percent,
+      : WIDTH.leastCents + WIDTH.centsPerPercent * percent,
   );
 }

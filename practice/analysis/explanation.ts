@@ -13,7 +13,7 @@ export interface Explanation {
   model: PitchModel;
   keys: KeyPath;
   accidentalShare: number;
-  /** By pitch class, how far from its place an accidental may well lie. */
+  /** By pitch class, how far from its expected pitch an accidental may well lie. */
   widthsCents: readonly number[];
 }
 
@@ -38,13 +38,13 @@ const SETTLED = {changedShare: 0.01, accidentalShare: 0.025};
 /** Further than this from where the hand would put a note, a pitch is another note. */
 const REACH_CENTS = {inKey: 84, accidental: 55};
 
-/** A note this near its own place, and this far from its neighbour's, needs no weighing. */
+/** A pitch this near to its note's expected pitch, and this far from the next one's, is certain. */
 const PLAIN_CENTS = {own: 22, neighbour: 65};
 
-// An import is a call on Hermes, and this is asked of every note many times.
+// Local copies: on Hermes each use of an import is a call, and `clampMidi` is in the hot loop.
 const [LOWEST, HIGHEST] = [LOWEST_MIDI, HIGHEST_MIDI];
 
-export const inRange = (midi: number): number =>
+export const clampMidi = (midi: number): number =>
   midi < LOWEST ? LOWEST : midi > HIGHEST ? HIGHEST : midi;
 
 /** The note just below the pitch, at the violin's tuning. It and the next one up are the candidates. */
@@ -54,11 +54,14 @@ export const noteBelow = (pitch: number, {tuningCents}: PitchModel): number =>
 /** What an explanation says of the player, whatever the notes. */
 export type Manner = Pick<Explanation, 'model' | 'accidentalShare' | 'widthsCents'>;
 
-/** In log odds: how much less likely an accidental is for lying off its place. */
+/** In log odds: how much less likely an accidental is for lying off its expected pitch. */
 const strayCostOf = (pitch: number, midi: number, {model, widthsCents}: Manner) =>
   ((pitch - 100 * midi - model.expectedCents[midi]) / widthsCents[midi % 12]) ** 2;
 
-/** How likely this player is to mean that note and give this pitch. A far-off note is pulled into its key, and hardly out of it. */
+/**
+ * How likely this player is to mean that note and give this pitch. Notes of the key are favoured.
+ * `isCounted` says that the model was fitted with this pitch as that note.
+ */
 export function likelihoodOfNote(
   pitch: number,
   midi: number,
@@ -68,7 +71,7 @@ export function likelihoodOfNote(
 ): number {
   const {model, accidentalShare} = manner;
   const reachCents = state.shares[midi % 12] > 0 ? REACH_CENTS.inKey : REACH_CENTS.accidental;
-  return midi === inRange(midi) &&
+  return midi === clampMidi(midi) &&
     Math.abs(pitch - 100 * midi - model.expectedCents[midi]) <= reachCents
     ? likelihoodOfPitch(model, pitch, midi, isCounted) *
         probabilityInKey(midi, state, accidentalShare) *
@@ -77,7 +80,7 @@ export function likelihoodOfNote(
 }
 
 /** Names each note again from the explanation, and gives how many names changed. */
-function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
+function reassignNotes({pitches, breaks, isPinned}: Melody, explanation: Explanation): number {
   const {midis, certainties, model, keys} = explanation;
   const likelihoodAt = (i: number, midi: number) =>
     likelihoodOfNote(pitches[i], midi, keys.states[i], explanation, midi === midis[i]) *
@@ -105,7 +108,7 @@ function rename({pitches, breaks, isPinned}: Melody, explanation: Explanation): 
     const below = noteBelow(pitches[i], model);
     const low = likelihoodAt(i, below);
     const high = likelihoodAt(i, below + 1);
-    const midi = inRange(low > high ? below : below + 1);
+    const midi = clampMidi(low > high ? below : below + 1);
     certainties[i] = (low > high ? low : high) / (low + high) || 0;
     changes += midi === midis[i] ? 0 : 1;
     midis[i] = midi;
@@ -150,7 +153,7 @@ export function explanationOf(
       ? accidentalWidthsOf(melody.pitches, model, states[0])
       : ANY_WIDTHS;
     const explanation = {midis, certainties, model, keys, accidentalShare, widthsCents};
-    const changes = rename(melody, explanation);
+    const changes = reassignNotes(melody, explanation);
     const isSettled =
       changes <= SETTLED.changedShare * midis.length &&
       Math.abs(accidentalShare - fittedShare) < SETTLED.accidentalShare;

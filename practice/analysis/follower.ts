@@ -6,7 +6,7 @@ import {finish, type Steps} from '../steps';
 import {analyseSession} from './analyseSession';
 import {assumptionsFor, likelihoodOfNote, noteBelow} from './explanation';
 import {keysOnPath} from './keyPath';
-import {LEAST_TELLING_NOTES, meaningsOf, SURE_PROBABILITY} from './meaning';
+import {LEAST_NOTES_TO_RENAME, meaningsOf, SURE_PROBABILITY} from './meaning';
 import {melodyOf} from './melody';
 import type {Analysis, Conditions} from './types';
 
@@ -25,17 +25,17 @@ export interface Meaning {
 
 export type Follower = ReturnType<typeof createFollower>;
 
-/** It reads this many of the latest notes, and the key from the last few of those. */
+/** Names are inferred from this many of the latest notes, and the key from the last few of those. */
 const RECENT_NOTES = 96;
 const KEY_NOTES = 32;
 
-/** It reads them again when this share of them is new. */
+/** They are inferred again when this share of those notes is new. */
 const STALE_SHARE = 1 / 8;
 
 /** With no key chosen, a note is given another name only on this much evidence. */
 const STRONG_PROBABILITY = 0.9;
 
-/** In a rest it fits this many of the latest notes, and the last strokes of tuning before them. */
+/** `analyse` fits this many of the latest notes, and the last strokes of tuning before them. */
 const FITTED = {notes: 600, strokes: 16};
 
 function understand(recent: readonly HeardNote[], chosenKey: Key | null) {
@@ -122,7 +122,7 @@ export function createFollower(conditions: Conditions) {
         : likeliest.probability >= SURE_PROBABILITY && !disputed.has(likeliest.midi);
       const isStrong =
         conditions.key ||
-        (notes.length >= LEAST_TELLING_NOTES && likeliest.probability >= STRONG_PROBABILITY);
+        (notes.length >= LEAST_NOTES_TO_RENAME && likeliest.probability >= STRONG_PROBABILITY);
       // Below the open G there is no other note to mean.
       const midi = Math.max(LOWEST_MIDI, isSure && isStrong ? likeliest.midi : nearestMidi);
       const spelled = clearKey && spell(midi, clearKey);

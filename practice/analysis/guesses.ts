@@ -1,15 +1,15 @@
 import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
 import {isOpenString} from '../music/fingerboard';
-import {inRange, type Explanation} from './explanation';
-import {FINGER} from './pitchModel';
+import {clampMidi, type Explanation} from './explanation';
+import {FINGER_BY_MIDI} from './pitchModel';
 
-/** First guesses at the meant notes. Each is improved by itself, so one of them has to be roughly right. */
+/** Starting points for `explanationOf`. It finds only a local optimum, so one must be roughly right. */
 
-const RADIANS_A_CENT = (2 * Math.PI) / 100;
+const RADIANS_PER_CENT = (2 * Math.PI) / 100;
 const wrapped = (cents: number) => cents - 100 * Math.round(cents / 100);
 
-/** A level this far from a semitone could as well belong to the next one. */
+/** A pitch this far from a semitone could as well belong to the next one. */
 const FAR_CENTS = 25;
 
 /** A beginner's finger in the wrong place lies about this far off. */
@@ -20,52 +20,53 @@ export function nearestNotes(
   pitches: Float64Array,
   offsetOf: (midi: number) => number,
 ): Uint8Array {
-  const places = range(128).map(midi => 100 * midi + offsetOf(inRange(midi)));
+  const expected = range(128).map(midi => 100 * midi + offsetOf(clampMidi(midi)));
   const midis = new Uint8Array(pitches.length);
   for (let i = 0, {length} = pitches; i < length; i++) {
     const pitch = pitches[i];
     let midi = Math.round(pitch / 100);
-    while (pitch < (places[midi - 1] + places[midi]) / 2) {
+    while (pitch < (expected[midi - 1] + expected[midi]) / 2) {
       midi -= 1;
     }
-    while (pitch > (places[midi] + places[midi + 1]) / 2) {
+    while (pitch > (expected[midi] + expected[midi + 1]) / 2) {
       midi += 1;
     }
-    midis[i] = inRange(midi);
+    midis[i] = clampMidi(midi);
   }
   return midis;
 }
 
-/** Cents wrap round at ±50, so this is a circular mean. */
-const gatheringCents = (pitches: Float64Array) =>
+/** The mean offset from the semitones. It is circular, since cents wrap round at ±50. */
+const circularMeanCents = (pitches: Float64Array) =>
   Math.atan2(
-    sum(pitches, pitch => Math.sin(pitch * RADIANS_A_CENT)),
-    sum(pitches, pitch => Math.cos(pitch * RADIANS_A_CENT)),
-  ) / RADIANS_A_CENT;
+    sum(pitches, pitch => Math.sin(pitch * RADIANS_PER_CENT)),
+    sum(pitches, pitch => Math.cos(pitch * RADIANS_PER_CENT)),
+  ) / RADIANS_PER_CENT;
 
 const STRING_REACH_CENTS = 70;
 const STRING_WIDTH_CENTS = 12;
 
-/** The offset at which most strings have notes close together. */
+/** The violin's tuning: the offset at which notes cluster near the most open strings. */
 function stringsCents(pitches: Float64Array): number | undefined {
   const offsets = OPEN_STRING_MIDIS.map(midi =>
     pitches.map(pitch => pitch - 100 * midi).filter(cents => Math.abs(cents) < STRING_REACH_CENTS),
   );
-  const support = (level: number) =>
+  const support = (offset: number) =>
     sum(offsets, own =>
-      Math.sqrt(own.filter(cents => Math.abs(cents - level) < STRING_WIDTH_CENTS).length),
+      Math.sqrt(own.filter(cents => Math.abs(cents - offset) < STRING_WIDTH_CENTS).length),
     );
-  const level =
+  const offset =
     greatest(range(-60, 61, 10), (cents: number) => support(cents) - Math.abs(cents) / 100) ?? 0;
-  return support(level) > 0 ? level : undefined;
+  return support(offset) > 0 ? offset : undefined;
 }
 
+/** A large offset is ambiguous: +40 may be −60 from the semitone above. */
 const bothSides = (cents: number) =>
   Math.abs(cents) < FAR_CENTS ? [cents] : [cents, cents - 100 * Math.sign(cents)];
 
 /** The whole violin, or the whole hand against the strings, is off by one amount. */
-export function evenGuesses(pitches: Float64Array): Uint8Array[] {
-  const all = gatheringCents(pitches);
+export function offsetGuesses(pitches: Float64Array): Uint8Array[] {
+  const all = circularMeanCents(pitches);
   const strings = stringsCents(pitches) ?? all;
   const hands = Math.abs(all - strings) < FAR_CENTS / 2 ? [] : bothSides(wrapped(all - strings));
   return [
@@ -87,7 +88,9 @@ export function fingerGuesses(pitches: Float64Array, explanation: Explanation): 
     const cents = offsetAt(pitches, explanation, i);
     const side = Math.sign(cents);
     // A finger and its side, as one signed number.
-    return Math.abs(cents) < FAR_CENTS ? [] : -side * FINGER[inRange(explanation.midis[i] + side)];
+    return Math.abs(cents) < FAR_CENTS
+      ? []
+      : -side * FINGER_BY_MIDI[clampMidi(explanation.midis[i] + side)];
   });
   return rollups(
     suspects,
@@ -103,7 +106,9 @@ export function fingerGuesses(pitches: Float64Array, explanation: Explanation): 
         pitches,
         midi =>
           explanation.model.tuningCents +
-          (FINGER[midi] === Math.abs(suspect) ? Math.sign(suspect) * WRONG_FINGER_CENTS : 0),
+          (FINGER_BY_MIDI[midi] === Math.abs(suspect)
+            ? Math.sign(suspect) * WRONG_FINGER_CENTS
+            : 0),
       ),
     );
 }
@@ -123,6 +128,7 @@ export function noteGuesses(pitches: Float64Array, explanation: Explanation): Ui
       LEAST_FAR_NOTES,
       LEAST_FAR_SHARE * sum(new Set(same.map(i => midis[i])), midi => model.counts[midi]),
     );
+  // Grouped by pitch class and side, as one signed number.
   const habits = groups(far, i => Math.sign(offsetOf(i)) * (1 + (midis[i] % 12)))
     .map(([, same]) => same)
     .filter(isHabit);
@@ -130,7 +136,7 @@ export function noteGuesses(pitches: Float64Array, explanation: Explanation): Ui
     .slice(0, MOST_NOTE_GUESSES)
     .map(same => {
       const guess = midis.slice();
-      same.forEach(i => (guess[i] = inRange(midis[i] + Math.sign(offsetOf(i)))));
+      same.forEach(i => (guess[i] = clampMidi(midis[i] + Math.sign(offsetOf(i)))));
       return guess;
     });
 }

@@ -12,9 +12,9 @@ const DEGREE_WEIGHTS = {
 };
 
 // Costs and gains are natural logarithms of odds.
-/** Violinists start in G and D, and each accidental further is rarer. */
+/** Violinists play most in G major, and each fifth further from it is rarer. */
 const HOME_SIGNATURE = 1;
-const COST_AN_ACCIDENTAL = 0.45;
+const COST_PER_FIFTH = 0.45;
 const MINOR_COST = 0.5;
 const NO_KEY_COST = 1;
 const CHANGE_COST = 8;
@@ -22,14 +22,17 @@ const CHANGE_COST = 8;
 const TONIC_END_GAIN = 0.8;
 
 /** The key is judged for so many notes at a time, or up to the end of a phrase. */
-const BAR_NOTES = 8;
+const BLOCK_NOTES = 8;
 
+/** A key, as a state of the hidden Markov model. */
 export interface KeyState {
   /** Null for music in no key, in which all twelve notes are alike. */
   key: Key | null;
+  /** Minus its log prior. */
   cost: number;
   /** Each pitch class's share of the notes within the key; 0 for an accidental. */
   shares: number[];
+  /** How many of the twelve pitch classes lie outside the key. */
   accidentalCount: number;
   tonicClass: number;
 }
@@ -40,7 +43,7 @@ function stateOf(key: Key): KeyState {
   return {
     key,
     cost:
-      COST_AN_ACCIDENTAL * Math.abs(key.signature - HOME_SIGNATURE) +
+      COST_PER_FIFTH * Math.abs(key.signature - HOME_SIGNATURE) +
       (key.mode === 'minor' ? MINOR_COST : 0),
     shares: weights.map(weight => weight / total),
     accidentalCount: weights.filter(weight => weight === 0).length,
@@ -89,7 +92,7 @@ export interface KeyPath {
   logLikelihood: number;
 }
 
-interface Named {
+interface NamedMelody {
   midis: Uint8Array;
   breaks: Uint8Array;
 }
@@ -101,7 +104,7 @@ function addEvidence(
   scores: number[],
   states: readonly KeyState[],
   table: number[][],
-  {midis, breaks}: Named,
+  {midis, breaks}: NamedMelody,
   from: number,
   to: number,
 ) {
@@ -135,18 +138,19 @@ function bestOf(scores: number[]): number {
 
 /** The likeliest run of keys under these notes (Viterbi's algorithm). */
 export function keyPathOf(
-  notes: Named,
+  notes: NamedMelody,
   states: readonly KeyState[],
   accidentalShare: number,
 ): KeyPath {
   const {length} = notes.midis;
   const table = logProbabilities(states, accidentalShare);
   const scores = states.map(state => -state.cost);
-  // A change always comes from the best state so far, so a bar needs only that, and a bit for each state that changed.
-  const bars: {from: number; best: number; changed: number}[] = [];
+  // To trace back, a block keeps the best state before it, from which every change of key comes, and
+  // one bit for each state that was reached by a change.
+  const blocks: {from: number; best: number; changed: number}[] = [];
   const costs = states.map(state => state.cost);
   for (let from = 0, to = 1; from < length; from = to++) {
-    while (to - from < BAR_NOTES && !notes.breaks[to]) {
+    while (to - from < BLOCK_NOTES && !notes.breaks[to]) {
       to += 1;
     }
     const best = bestOf(scores);
@@ -158,13 +162,13 @@ export function keyPathOf(
         changed |= 1 << s;
       }
     }
-    bars.push({from, best, changed});
+    blocks.push({from, best, changed});
     addEvidence(scores, states, table, notes, from, to);
   }
 
   let state = bestOf(scores);
   const path = {states: new Array<KeyState>(length), logLikelihood: scores[state]};
-  bars.reduceRight((to, {from, best, changed}) => {
+  blocks.reduceRight((to, {from, best, changed}) => {
     path.states.fill(states[state], from, to);
     state = changed & (1 << state) ? best : state;
     return from;
@@ -172,11 +176,11 @@ export function keyPathOf(
   return path;
 }
 
-/** A key is clear from so many notes on, if no other is nearly as likely. The last ones settle it. */
+/** A key is clear with `leastNotes`, if its last `mostNotes` put it `logOdds` ahead of any other. */
 const CLEAR_KEY = {leastNotes: 12, mostNotes: 200, logOdds: 2.5};
 
 /** Each key on the path, and how clear it is from its own notes, the most played first. */
-export function keysOnPath(path: readonly KeyState[], notes: Named, accidentalShare: number) {
+export function keysOnPath(path: readonly KeyState[], notes: NamedMelody, accidentalShare: number) {
   const table = logProbabilities(ALL_STATES, accidentalShare);
   const tallies = new Map<KeyState, {count: number; scores: number[]}>();
   for (let to = path.length, from = to - 1; to > 0; to = from--) {
@@ -196,13 +200,13 @@ export function keysOnPath(path: readonly KeyState[], notes: Named, accidentalSh
         scores[ALL_STATES.indexOf(state)] -
           Math.max(...scores.filter((_, s) => isRival(ALL_STATES[s]))) >=
           CLEAR_KEY.logOdds;
-      const side = ({key}: KeyState) => key && key.signature < 0;
+      const hasFlats = ({key}: KeyState) => key && key.signature < 0;
       return {
         state,
         count,
         isClear: beats(other => other !== state),
         /** It is at least clear whether it has sharps or flats. */
-        isSpelled: beats(other => side(other) !== side(state)),
+        isSpelled: beats(other => hasFlats(other) !== hasFlats(state)),
       };
     })
     .sort((a, b) => b.count - a.count);

@@ -4,13 +4,13 @@ import type {Steps} from '../steps';
 import {
   explanationOf,
   assumptionsFor,
-  inRange,
+  clampMidi,
   logLikelihoodOf,
   type Explanation,
   type Assumptions,
   type Manner,
 } from './explanation';
-import {evenGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
+import {offsetGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
 import {centreOf} from './pitchModel';
 import {keysOnPath, type KeyState} from './keyPath';
 import {excerptsOf, partOf, type Melody} from './melody';
@@ -33,18 +33,18 @@ export interface Meanings extends Manner {
 export const SURE_PROBABILITY = 0.8;
 
 /**
- * Whole explanations are compared on many notes that are not independent, so they need longer odds.
- * Where the best keeps the nearest name, doubt costs only a direction, so it needs longer odds still.
+ * The lead that the best explanation needs over one that names a note otherwise. It is large, since
+ * notes are not independent, and larger for a nearest name, which the note keeps even in doubt.
  */
 const DISPUTE_LOG_ODDS = {renamed: 2, nearest: 4};
 
 /** Fewer notes show neither a key nor a habit, and keep their nearest names. */
-export const LEAST_TELLING_NOTES = 8;
+export const LEAST_NOTES_TO_RENAME = 8;
 
 const SEARCH_ROUNDS = 3;
 /** The whole melody starts from the best explanation, so one round settles it. */
 const FINAL_ROUNDS = 1;
-/** It is named in parts of at most so many notes, each a step. */
+/** A long melody is named in parts of at most so many notes, with a pause after each. */
 const PART_NOTES = 800;
 
 type Scored = Explanation & {logLikelihood: number};
@@ -67,7 +67,7 @@ function* search(melody: Melody, assumptions: Assumptions): Steps<Scored[]> {
       }
     }
   }
-  yield* improve(evenGuesses(pitches));
+  yield* improve(offsetGuesses(pitches));
   // A wrong finger can pass for the open strings, so the plainest guess is followed up too.
   const leads = new Set([found[0], found.sort(byLikelihood)[0]]);
   yield* improve([...leads].flatMap(lead => fingerGuesses(pitches, lead)));
@@ -101,7 +101,7 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
   const [best] = explanations;
   const {model, accidentalShare, widthsCents} = best;
   const disputed = disputedNotes(explanations);
-  const isTelling = chosenKey !== null || length >= LEAST_TELLING_NOTES;
+  const mayRename = chosenKey !== null || length >= LEAST_NOTES_TO_RENAME;
   const [midis, isSure] = [new Uint8Array(length), new Uint8Array(length)];
   const states: KeyState[] = [];
 
@@ -119,15 +119,15 @@ export function* meaningsOf(melody: Melody, chosenKey: Key | null): Steps<Meanin
           );
     part.pitches.forEach((pitch, i) => {
       const midi = explanation.midis[i];
-      if (isTelling && explanation.certainties[i] >= SURE_PROBABILITY && !disputed.has(midi)) {
+      if (mayRename && explanation.certainties[i] >= SURE_PROBABILITY && !disputed.has(midi)) {
         midis[from + i] = midi;
         isSure[from + i] = 1;
       } else {
-        const nearest = inRange(
-          Math.round((pitch - (isTelling ? explanation.model.tuningCents : 0)) / 100),
+        const nearest = clampMidi(
+          Math.round((pitch - (mayRename ? explanation.model.tuningCents : 0)) / 100),
         );
         midis[from + i] = nearest;
-        isSure[from + i] = !isTelling && Math.abs(pitch - 100 * nearest) < AMBIGUOUS_CENTS ? 1 : 0;
+        isSure[from + i] = !mayRename && Math.abs(pitch - 100 * nearest) < AMBIGUOUS_CENTS ? 1 : 0;
       }
     });
     states.push(...explanation.keys.states);

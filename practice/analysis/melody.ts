@@ -43,16 +43,16 @@ export function excerptsOf(melody: Melody): Melody {
   if (length <= EXCERPTS * EXCERPT_NOTES) {
     return melody;
   }
-  const places = range(EXCERPTS).flatMap(excerpt => {
+  const indices = range(EXCERPTS).flatMap(excerpt => {
     const from = Math.floor((excerpt * (length - EXCERPT_NOTES)) / (EXCERPTS - 1));
     return range(from, from + EXCERPT_NOTES);
   });
   return {
-    pitches: Float64Array.from(places, i => melody.pitches[i]),
-    breaks: Uint8Array.from([...places, length], (i, at) =>
+    pitches: Float64Array.from(indices, i => melody.pitches[i]),
+    breaks: Uint8Array.from([...indices, length], (i, at) =>
       at % EXCERPT_NOTES === 0 ? 1 : melody.breaks[i],
     ),
-    isPinned: Uint8Array.from(places, i => melody.isPinned[i]),
+    isPinned: Uint8Array.from(indices, i => melody.isPinned[i]),
   };
 }
 

@@ -17,7 +17,7 @@ export interface PitchModel {
   cost: number;
 }
 
-/** How large each part usually is, in cents. */
+/** A note's offset is a sum of these parts. This is how large each usually is, in cents. */
 const USUAL = {tuning: 24, string: 8, hand: 14, finger: 22, note: 10};
 
 /** Further off than this, the same playing is better heard a semitone away, in another key. */
@@ -31,7 +31,7 @@ const costOf = (cents: number, usualCents: number) => 2 * Math.log1p((cents / us
 /** The scatter that is assumed before any note, and how many notes that assumption is worth. */
 const ASSUMED = {fingeredCents: 14, openCents: 6, notes: 5};
 export const LEAST_SCATTER_CENTS = 5;
-/** How many notes its kind's scatter is worth to one note. */
+/** In one note's scatter, that of all fingered or all open notes weighs as much as so many notes. */
 const KIND_NOTES = 12;
 /** A slip counts as no more than 40 cents. */
 const SLIP_SQUARE = 40 ** 2;
@@ -41,15 +41,15 @@ const CARRIED_PART = 0.5;
 
 const FINGERED_MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1).filter(midi => !isOpenString(midi));
 const byMidi = <Value>(valueOf: (midi: number) => Value) => range(HIGHEST_MIDI + 1).map(valueOf);
-const STRING = byMidi(stringOf);
+const STRING_BY_MIDI = byMidi(stringOf);
 /** 0 for an open string, and above first position. */
-export const FINGER = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
+export const FINGER_BY_MIDI = byMidi(midi => (midi < LOWEST_MIDI ? 0 : (fingerOf(midi) ?? 0)));
 
-/** Each part is the median of what the parts before leave, with one vote for zero. One note alone shows none. */
+/** What some notes' offsets share: their median, shrunk by one added zero. One note shows nothing. */
 const sharedCents = (offsets: number[]) =>
   offsets.length < 2 ? 0 : (median([0, ...offsets]) ?? 0);
 
-/** By MIDI number. A note's own scatter is drawn towards that of its kind: fingered, or open. */
+/** By MIDI number. A note's own scatter is shrunk towards that of its kind: fingered, or open. */
 function variancesOf(
   pitches: Float64Array,
   midis: Uint8Array,
@@ -63,19 +63,19 @@ function variancesOf(
     squares[midi] += off * off < SLIP_SQUARE ? off * off : SLIP_SQUARE;
   }
   const freedomOf = (midi: number) => Math.max(0, counts[midi] - 1);
-  const drawn = (own: readonly number[], towards: number, weight: number) =>
+  const shrunk = (own: readonly number[], towards: number, weight: number) =>
     (sum(own, midi => squares[midi]) + weight * towards) / (sum(own, freedomOf) + weight);
   const fingered = Math.max(
     leastFingeredCents ** 2,
-    drawn(FINGERED_MIDIS, ASSUMED.fingeredCents ** 2, ASSUMED.notes),
+    shrunk(FINGERED_MIDIS, ASSUMED.fingeredCents ** 2, ASSUMED.notes),
   );
   const open = Math.max(
     LEAST_SCATTER_CENTS ** 2,
-    drawn(OPEN_STRING_MIDIS, ASSUMED.openCents ** 2, ASSUMED.notes),
+    shrunk(OPEN_STRING_MIDIS, ASSUMED.openCents ** 2, ASSUMED.notes),
   );
   return byMidi(midi => {
     const usual = isOpenString(midi) ? open : fingered;
-    return counts[midi] < 2 ? usual : Math.max(usual, drawn([midi], usual, KIND_NOTES));
+    return counts[midi] < 2 ? usual : Math.max(usual, shrunk([midi], usual, KIND_NOTES));
   });
 }
 
@@ -95,30 +95,32 @@ export function pitchModelOf(
   const open = OPEN_STRING_MIDIS.filter(midi => counts[midi] > 0);
   const fingered = FINGERED_MIDIS.filter(midi => counts[midi] > 0);
 
-  // The fingers together, and the setting, each vote like one more string.
+  // The median of the open strings, the fingered notes taken as one, and the session's A (zero).
   const ofFingers = fingered.length < 2 ? [] : [sharedCents(fingered.map(meanOf))];
   const tuningCents = median([0, ...open.map(meanOf), ...ofFingers]) ?? 0;
   const expectedCents = new Float64Array(counts.length).fill(tuningCents);
-  const left = (midi: number) => meanOf(midi) - expectedCents[midi];
+  const residualOf = (midi: number) => meanOf(midi) - expectedCents[midi];
   const shift = (cents: number, applies: (midi: number) => boolean) =>
     FINGERED_MIDIS.forEach(midi => (expectedCents[midi] += applies(midi) ? cents : 0));
 
   // A violin is never left a semitone off, so this cost has no heavy tail.
   let cost = (tuningCents / USUAL.tuning) ** 2 / 2 + wallCost(tuningCents, FURTHEST_CENTS.violin);
   for (const string of open) {
-    cost += costOf(left(string), USUAL.string);
-    shift(CARRIED_PART * left(string), midi => STRING[midi] === string);
+    cost += costOf(residualOf(string), USUAL.string);
+    shift(CARRIED_PART * residualOf(string), midi => STRING_BY_MIDI[midi] === string);
   }
-  const handCents = sharedCents(fingered.map(left));
+  const handCents = sharedCents(fingered.map(residualOf));
   shift(handCents, () => true);
   cost += costOf(handCents, USUAL.hand) + wallCost(tuningCents + handCents, FURTHEST_CENTS.hand);
   for (const finger of FINGERS) {
-    const fingerCents = sharedCents(fingered.filter(midi => FINGER[midi] === finger).map(left));
-    shift(fingerCents, midi => FINGER[midi] === finger);
+    const fingerCents = sharedCents(
+      fingered.filter(midi => FINGER_BY_MIDI[midi] === finger).map(residualOf),
+    );
+    shift(fingerCents, midi => FINGER_BY_MIDI[midi] === finger);
     cost += costOf(fingerCents, USUAL.finger);
   }
   // A note played once has paid for its offset in `likelihoodOfPitch` already.
-  cost += sum(fingered, midi => (1 - 1 / counts[midi]) * costOf(left(midi), USUAL.note));
+  cost += sum(fingered, midi => (1 - 1 / counts[midi]) * costOf(residualOf(midi), USUAL.note));
 
   const own = {counts, sumsCents};
   return {
