@@ -10,7 +10,7 @@ const anyObservations = fc.array(
     cents: fc.integer({min: -50, max: 50}),
     noiseVariance: fc.integer({min: 1, max: 50}),
     usualVariance: fc.integer({min: 0, max: 20}),
-    mayDepart: fc.constant(true),
+    mayBeOutlier: fc.constant(true),
   }),
   {minLength: 1, maxLength: 12},
 );
@@ -49,7 +49,7 @@ test('a departure is what a fit without that observation would give', () => {
   fc.assert(
     fc.property(anyObservations, ([first, ...others]) => {
       const predicted = solved(others).estimateOf(first.combination);
-      expect(solved([first, ...others]).departureOf(first)).toEqual({
+      expect(solved([first, ...others]).residualOf(first)).toEqual({
         cents: expect.closeTo(first.cents - predicted.cents, 3),
         standardError: expect.closeTo(
           Math.sqrt(predicted.standardError ** 2 + first.noiseVariance),
@@ -72,7 +72,7 @@ test('a third of the observations, however far off, hardly move the estimate', (
           cents,
           noiseVariance: 4,
           usualVariance: 5,
-          mayDepart: true,
+          mayBeOutlier: true,
         }));
         const fit = solved(observations);
         observations.forEach(() => [fit.step(observations), fit.step(observations)]);

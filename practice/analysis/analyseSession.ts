@@ -24,16 +24,16 @@ function keysOf({states}: Meanings, heard: readonly HeardNote[], {key, temperame
   );
 }
 
-const ROW_STEP_NOTES = 2000;
+const NOTES_PER_STEP = 2000;
 
 /** Strokes played while tuning are no notes to practise, unless nothing else was played. */
-function* tableOf(notes: readonly MeantNote[], toleranceCents: number): Steps<MeantTotals[]> {
+function* shownRowsOf(notes: readonly MeantNote[], toleranceCents: number): Steps<MeantTotals[]> {
   const music = notes.filter(note => !note.isTuning);
   const shown = music.length > 0 ? music : notes;
   const parts = [];
-  for (let from = 0; from < shown.length; from += ROW_STEP_NOTES) {
+  for (let from = 0; from < shown.length; from += NOTES_PER_STEP) {
     yield;
-    parts.push(rowsOf(shown.slice(from, from + ROW_STEP_NOTES), toleranceCents));
+    parts.push(rowsOf(shown.slice(from, from + NOTES_PER_STEP), toleranceCents));
   }
   return mergeRows(parts);
 }
@@ -50,6 +50,7 @@ export function* analyseSession(
   const keys = keysOf(meanings, heard, conditions);
   const isTuning = tuningStrokesOf(heard, midis);
   const notes: MeantNote[] = [];
+  // Cents from the meant note in equal temperament, less what a pure double stop needed.
   const offsets = new Float64Array(heard.length);
   yield* eachInSteps(heard, (note, i) => {
     const midi = midis[i];
@@ -63,6 +64,7 @@ export function* analyseSession(
       heard: note,
       midi,
       spelled: key && spelling.has(states[i]) ? spell(midi, key) : null,
+      // This and the next two, like `isOpen`, are set once the fit is known.
       cents: 0,
       landedCents: null,
       fingerCents: 0,
@@ -110,6 +112,6 @@ export function* analyseSession(
     fit,
     notes,
     scored,
-    rows: yield* tableOf(notes, toleranceCents),
+    rows: yield* shownRowsOf(notes, toleranceCents),
   };
 }

@@ -6,7 +6,7 @@ import {isSpellingOf, keySchema, type Key} from '../music/key';
 import type {Totals} from '../statistics/noteTotals';
 import type {Estimate, MeantTotals} from './types';
 
-/** Raise it when the analysis changes, and stored sessions are read again. */
+/** Raise it when the analysis changes: stored sessions are then analysed again. */
 export const DIGEST_VERSION = 3;
 
 export interface LandingSubject {
@@ -24,6 +24,7 @@ export type Subject =
   | {kind: 'hand'}
   | LandingSubject;
 
+/** Where one stopped note lay, from the hand's centre. */
 export interface Term extends Estimate {
   midi: number;
 }
@@ -34,7 +35,7 @@ export interface LandingCounts {
   stayedOff: number;
 }
 
-/** Where some notes came down. */
+/** Sums of the cents at which fingers first landed, and how many of them then slid into tune. */
 export type LandedSums = [
   count: number,
   slidCount: number,
@@ -62,6 +63,7 @@ export interface Digest {
   landings: LandingCounts | null;
   /** By a `LandingSubject`'s `on`, as text. */
   landedSums: Partial<Record<string, LandedSums>>;
+  /** What the session's findings asked the player to work on. */
   named: Subject[];
 }
 

@@ -15,12 +15,12 @@ export interface Fit extends Terms {
   placings: Placing[];
   open: OpenMean[];
   stopped: (StoppedMean & Sample & {isSurelyStopped: boolean})[];
-  /** Fingers can be named only then. */
+  /** Fingers can be named only in first position. */
   inFirstPosition: boolean;
   retunedAtMs: number | null;
 }
 
-/** The placings of one note name. */
+/** The placings of one note name, which here includes the octave: one MIDI number. */
 interface Name {
   midi: number;
   /** One of its notes, with a spelling if any has. */
@@ -31,12 +31,14 @@ interface Name {
   stepCount: number;
 }
 
-/** Before any note is heard, in log odds. A scale does not run through a harmonic. */
+/** The prior log odds that a note is not stopped. A scale does not run through a harmonic. */
 const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicByStep: -8};
-/** Third position reaches no lower. */
+/** Third position reaches no lower, so a stopped note below it shows first position. */
 const C4_MIDI = 60;
+/** If more of a note's placings were open, the rest are slips of the bow, and no stopped notes. */
+const ALL_OPEN_SHARE = 0.75;
 
-/** A double stop is tuned to its partner, and only a key tells a sharp from a flat. */
+/** How far pure fifths move the note. Not at all if it has no spelling, or is in a double stop. */
 export const pureFifthsCentsOf = ({midi, spelled, heard}: MeantNote): number =>
   spelled === null || heard.partnerCents !== undefined ? 0 : pythagoreanCents(midi, spelled);
 
@@ -46,14 +48,17 @@ function* namesOf(placings: readonly Placing[]): Steps<Name[]> {
     const name = (names[midi] ??= {midi, note, cents: [], pureFifthsCents: 0, stepCount: 0});
     name.stepCount += interval !== 0 && Math.abs(interval) <= 2 ? 1 : 0;
     name.note = note.spelled === null ? name.note : note;
-    name.pureFifthsCents +=
-      (pureFifthsCentsOf(note) - name.pureFifthsCents) / name.cents.push(cents);
+    name.cents.push(cents);
+    name.pureFifthsCents += (pureFifthsCentsOf(note) - name.pureFifthsCents) / name.cents.length;
   });
   return names.filter(Boolean);
 }
 
-/** Neighbouring notes err together when the hand wanders, and a mean is so many times less certain. */
-function* dependenceOf(placings: readonly Placing[], samples: readonly Sample[]): Steps<number> {
+/** By how much a wandering hand inflates a mean's variance: 1 + 2 × the lag-one autocorrelation. */
+function* varianceInflationOf(
+  placings: readonly Placing[],
+  samples: readonly Sample[],
+): Steps<number> {
   let [last, products, squares] = [0, 0, 1];
   yield* eachInSteps(placings, ({midi, cents}) => {
     const residual = cents - samples[midi].cents;
@@ -65,22 +70,23 @@ function* dependenceOf(placings: readonly Placing[], samples: readonly Sample[])
 }
 
 /**
- * Fits the terms to the notes' `offsets`, and sets each note's `isOpen`. A first fit supposes that
- * every D4, A4 and E5 was open. Each is then judged by the rest, and the fit is made again.
+ * Fits the terms to the notes' `offsets`, which it corrects in place for retuning, and sets each
+ * note's `isOpen`. A first fit supposes that every D4, A4 and E5 was open. Each is then judged by
+ * the rest, and the fit is made again.
  */
 export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): Steps<Fit> {
   const {retunedAtMs, strokes} = yield* undoRetunings(notes, offsets);
   const placings = yield* placingsOf(notes, offsets);
   const sure = placings.filter(({note}) => note.isSure);
   // If most names are in doubt, it is by one semitone for all, and they still show the tuning.
-  const telling = 2 * sure.length < placings.length ? placings : sure;
-  const names = yield* namesOf(telling);
+  const used = 2 * sure.length < placings.length ? placings : sure;
+  const names = yield* namesOf(used);
   const samples: Sample[] = [];
   for (const {midi, cents} of names) {
     samples[midi] = sampleOf(cents);
     yield;
   }
-  const dependence = yield* dependenceOf(telling, samples);
+  const varianceInflation = yield* varianceInflationOf(used, samples);
   const scatter = {
     open: pooledScatter(
       samples.filter((_, midi) => midi === LOWEST_MIDI),
@@ -114,25 +120,25 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
     finger: hasFinger && isSurelyStopped ? stoppingFingerOf(midi, note.spelled) : null,
     standardError:
       Math.max(scatter.stopped, pooledScatter([sample], scatter.stopped)) *
-      Math.sqrt(dependence / sample.count),
+      Math.sqrt(varianceInflation / sample.count),
   });
 
-  const doubtful = UNSTOPPED_NOTES.filter(({midi}) => samples[midi]);
+  const maybeUnstopped = UNSTOPPED_NOTES.filter(({midi}) => samples[midi]);
   const surelyStopped = names.filter(
-    ({midi}) => midi > LOWEST_MIDI && doubtful.every(one => one.midi !== midi),
+    ({midi}) => midi > LOWEST_MIDI && maybeUnstopped.every(one => one.midi !== midi),
   );
   const open = [
     ...strokes.flatMap((cents, midi) => openMeanOf(midi, sampleOf(cents))),
     ...(samples[LOWEST_MIDI] ? [openMeanOf(LOWEST_MIDI, samples[LOWEST_MIDI])] : []),
   ];
-  const supposed = doubtful.filter(({midi}) => isOpenString(midi) && !strokes[midi]);
+  const supposed = maybeUnstopped.filter(({midi}) => isOpenString(midi) && !strokes[midi]);
   const first = yield* fitTerms(
     [...open, ...supposed.map(({midi}) => openMeanOf(midi, samples[midi], true))],
     surelyStopped.map(name => stoppedMeanOf(name, samples[name.midi], staysLow)),
   );
 
   const judged = names.flatMap(name =>
-    doubtful
+    maybeUnstopped
       .filter(({midi}) => midi === name.midi)
       .map(({midi, string, cents}) => {
         const expected = first.expectOpen(string);
@@ -148,7 +154,7 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
           isString,
           logOdds:
             logOdds + PRIOR_LOG_ODDS[isString ? 'open' : isByStep ? 'harmonicByStep' : 'harmonic'],
-          // A string may be anywhere, but no harmonic is as sharp as its name.
+          // A harmonic is flat by nature, so it must lie nearer to that pitch than to its name.
           isUnstopped: (own: number) =>
             isUnstopped(own) && (isString || own < expected.cents + cents / 2),
         };
@@ -171,8 +177,7 @@ export function* fitNotes(notes: readonly MeantNote[], offsets: Float64Array): S
     if (isString && unstopped.length > 0) {
       open.push(openMeanOf(name.midi, sampleOf(unstopped)));
     }
-    // The few that an open string leaves over are its slips.
-    if (unstopped.length <= 0.75 * name.cents.length) {
+    if (unstopped.length <= ALL_OPEN_SHARE * name.cents.length) {
       const sample = isSettled
         ? sampleOf(name.cents.filter(cents => !isUnstopped(cents)))
         : samples[name.midi];

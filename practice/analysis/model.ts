@@ -10,25 +10,29 @@ import type {OpenMean, StoppedMean, Terms} from './terms';
 
 /** How large each term is when nothing is wrong with it, as a standard deviation in cents. */
 const USUAL = {string: 1.5, bowing: 1.5, hand: 3.5, notesOnString: 1.5, finger: 1, note: 4};
-/** The same for what may be any size. A violin is more often near the session's A than far. */
+/** The wide priors of terms that may be any size. A violin is mostly near the session's A. */
 const FREE = {tuning: 40, other: 300};
 
-/** Players lie between equal temperament and pure fifths, and soloists go up to twice as far. A faint sign of it is none. */
+/**
+ * The style's strength is 0 for equal temperament and 1 for pure fifths, and soloists reach 2. It
+ * is taken as 0 unless it lies `leastErrors` standard errors above that.
+ */
 const STYLE = {usual: 0.3, deviation: 0.9, most: 2, leastErrors: 2};
 /** Strings are tuned in equal fifths, in pure ones, or between. */
 const STRING_FIFTHS = {usual: 0.5, deviation: 0.5};
 
 /** One note alone may have been misheard, and can't tell the pegs from the hand. */
 const LEAST_OPEN_NOTES = 2;
-/** How many notes the usual size of a note's own term is worth, and the least that it becomes. */
+/** In `usualNoteCents`, how many notes the prior `USUAL.note` is worth, and its lower limit. */
 const USUAL_NOTE = {count: 2, leastCents: 1.5};
-/** Fewer different notes show no level of their own. */
-export const LEAST_NAMES = 4;
+/** Fewer different stopped notes can't show where the whole hand lies. */
+export const LEAST_NAMES_FOR_HAND = 4;
 const LEAST_NAMES_SHARING = {finger: 2, string: 3};
 
 /** The search settles in a few steps, but could in theory go round in a circle. */
 const MOST_STEPS = 40;
 
+/** The unknowns' indices. After the four strings come the terms that stopped notes share. */
 const [TUNING, HAND, STYLE_STRENGTH, FIFTHS, FIRST_STRING] = range(5);
 const FIRST_SHARED = FIRST_STRING + OPEN_STRING_MIDIS.length;
 
@@ -52,17 +56,17 @@ function notesByFinger(stopped: readonly StoppedMean[]): StoppedMean[][] {
 }
 
 /** The prior that an unknown is about `cents`. */
-const usually = (
+const priorOf = (
   unknown: number,
   cents: number,
   deviation: number,
-  mayDepart: boolean,
+  mayBeOutlier: boolean,
 ): Observation => ({
   combination: [[unknown, 1]],
   cents,
   noiseVariance: 0,
   usualVariance: deviation ** 2,
-  mayDepart,
+  mayBeOutlier,
 });
 
 /**
@@ -100,35 +104,35 @@ export function* fitTerms(
     cents: note.cents,
     noiseVariance: note.standardError ** 2,
     usualVariance: USUAL.bowing ** 2,
-    mayDepart: false,
+    mayBeOutlier: false,
   }));
   const ofStopped = stopped.map((note): Observation => ({
     combination: stoppedRow(note),
     cents: note.cents,
     noiseVariance: note.standardError ** 2,
     usualVariance: usualNoteCents ** 2,
-    mayDepart: true,
+    mayBeOutlier: true,
   }));
   const ofStrings = OPEN_STRING_MIDIS.map((midi, i) =>
-    usually(FIRST_STRING + i, 0, USUAL.string, isHeard(midi)),
+    priorOf(FIRST_STRING + i, 0, USUAL.string, isHeard(midi)),
   );
   const ofShared = shared.map((midis, i) =>
     i < onStrings.length
-      ? usually(
+      ? priorOf(
           FIRST_SHARED + i,
           0,
           USUAL.notesOnString,
           midis.length >= LEAST_NAMES_SHARING.string,
         )
-      : usually(FIRST_SHARED + i, 0, USUAL.finger, true),
+      : priorOf(FIRST_SHARED + i, 0, USUAL.finger, true),
   );
   // A few notes are counted straight from the strings, or with none heard from the session's A.
-  const hasLevel = stopped.length >= LEAST_NAMES;
-  const ofHand = usually(HAND, 0, hasLevel ? USUAL.hand : 1, hasLevel && open.length > 0);
-  const ofStyle = usually(STYLE_STRENGTH, STYLE.usual, STYLE.deviation, false);
+  const showsHand = stopped.length >= LEAST_NAMES_FOR_HAND;
+  const ofHand = priorOf(HAND, 0, showsHand ? USUAL.hand : 1, showsHand && open.length > 0);
+  const ofStyle = priorOf(STYLE_STRENGTH, STYLE.usual, STYLE.deviation, false);
   const observations = [
-    ...(hasLevel || open.length > 0 ? [] : [usually(TUNING, 0, 1, false)]),
-    usually(FIFTHS, STRING_FIFTHS.usual, STRING_FIFTHS.deviation, false),
+    ...(showsHand || open.length > 0 ? [] : [priorOf(TUNING, 0, 1, false)]),
+    priorOf(FIFTHS, STRING_FIFTHS.usual, STRING_FIFTHS.deviation, false),
     ofStyle,
     ofHand,
   ].concat(ofStrings, ofShared, ofOpen, ofStopped);
@@ -137,37 +141,38 @@ export function* fitTerms(
     range(FIRST_SHARED + shared.length).map(i => (i === TUNING ? FREE.tuning : FREE.other) ** 2),
     observations,
   );
-  for (let step = 0; step < MOST_STEPS && fit.step(observations); step++) {
-    yield;
-  }
-  const ownStyle = fit.departureOf(ofStyle);
-  const {cents: freeStrength} = fit.estimateOf(ofStyle.combination);
-  const strength =
-    STYLE.usual - ownStyle.cents < STYLE.leastErrors * ownStyle.standardError
-      ? 0
-      : Math.min(freeStrength, STYLE.most);
-  if (strength !== freeStrength) {
-    fit.add(usually(STYLE_STRENGTH, strength, 0.01, false));
+  function* rejectOutliers(): Steps<void> {
     for (let step = 0; step < MOST_STEPS && fit.step(observations); step++) {
       yield;
     }
   }
+  yield* rejectOutliers();
+  const styleResidual = fit.residualOf(ofStyle);
+  const {cents: freeStrength} = fit.estimateOf(ofStyle.combination);
+  const strength =
+    STYLE.usual - styleResidual.cents < STYLE.leastErrors * styleResidual.standardError
+      ? 0
+      : Math.min(freeStrength, STYLE.most);
+  if (strength !== freeStrength) {
+    fit.add(priorOf(STYLE_STRENGTH, strength, 0.01, false));
+    yield* rejectOutliers();
+  }
 
-  /** A term is as far from zero as the claim that it is zero is wrong. */
-  function termOf(claim: Observation): Estimate {
-    const {cents, standardError} = fit.departureOf(claim);
+  /** A term's estimate without the shrinkage of its own prior of zero. */
+  function termOf(prior: Observation): Estimate {
+    const {cents, standardError} = fit.residualOf(prior);
     return {cents: -cents, standardError};
   }
   const sharedTerms = shared.map((midis, i) => ({midis, ...termOf(ofShared[i])}));
   const hand = termOf(ofHand);
-  const isDetermined = hasLevel && sum(open, ({count}) => count) >= LEAST_OPEN_NOTES;
-  const notes = stopped.map((note, i) => ({...note, ...fit.departureOf(ofStopped[i])}));
+  const isDetermined = showsHand && sum(open, ({count}) => count) >= LEAST_OPEN_NOTES;
+  const notes = stopped.map((note, i) => ({...note, ...fit.residualOf(ofStopped[i])}));
   const usual = notes.filter((_, i) => !fit.isOutlier(ofStopped[i]));
   const noteVariance =
     (sum(usual, note => note.cents ** 2 - note.standardError ** 2) +
       USUAL_NOTE.count * USUAL.note ** 2) /
     (usual.length + USUAL_NOTE.count);
-  const isTuningAlone = isDetermined || !hasLevel;
+  const isTuningAlone = isDetermined || !showsHand;
   return {
     hand: isDetermined ? hand : null,
     tuning: fit.estimateOf(
@@ -197,7 +202,7 @@ export function* fitTerms(
     usualNoteCents: Math.sqrt(
       clamp(noteVariance, USUAL_NOTE.leastCents ** 2, (1.5 * USUAL.note) ** 2),
     ),
-    style: {strength, standardError: ownStyle.standardError},
+    style: {strength, standardError: styleResidual.standardError},
     carriedCents(string) {
       const {cents} = fit.estimateOf([[unknownOfString(string), 1]]);
       const at = onStrings.findIndex(own => stoppedStringOf(own[0].midi) === string);
@@ -211,7 +216,7 @@ export function* fitTerms(
       if (!inMusic) {
         return widened(fit.estimateOf(openRow(midi)), USUAL.bowing);
       }
-      const {cents, standardError} = fit.departureOf(inMusic);
+      const {cents, standardError} = fit.residualOf(inMusic);
       return widened({cents: inMusic.cents - cents, standardError}, USUAL.bowing);
     },
     expectStopped: note => widened(fit.estimateOf(stoppedRow(note)), USUAL.note),

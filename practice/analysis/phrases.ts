@@ -9,7 +9,7 @@ const PHRASE_GAP_MS = 1500;
 export const follows = (note: HeardNote, before: HeardNote): boolean =>
   note.startMs - before.startMs - before.durationMs <= PHRASE_GAP_MS;
 
-/** Music has runs of D, A and E too, perhaps stopped, but seldom so long and so slow, or twice as long. */
+/** Music has runs of D, A and E too, but seldom this long and slow, or twice as long at any speed. */
 const TUNING_MS = {run: 4000, stroke: 600};
 
 /** A peg that slips takes its string to another note, so a phrase of tuning may hold a few. */
@@ -40,6 +40,7 @@ export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array):
       }
     }
   }
+  // Then short phrases that are mostly open strings, on three or four of them.
   for (let from = 0, to = 1; from < length; from = to++) {
     while (!beginsPhrase(to)) {
       to += 1;

@@ -59,6 +59,7 @@ export function* undoRetunings(
     }
   }
 
+  /** For the tuning strokes from `from` up to `to`. True if a peg was turned after some music. */
   function undoTurns(from: number, to: number): boolean {
     const run = centsByMidi(from, to, true);
     const before = centsByMidi(from - NEARBY_NOTES, from, false);
@@ -69,13 +70,18 @@ export function* undoRetunings(
       const inMusic = before[string]?.length > 1 ? sampleOf(before[string]) : null;
       const oldCents = inMusic?.cents ?? run[string][0];
       const cents = sampleOf(strokes[string]).cents - oldCents;
-      const isProven =
+      // The old pitch was the string's own if it was a steady G3, or a tuning stroke lay there too.
+      const wasSurelyOpen =
         (string === LOWEST_MIDI && (inMusic?.scatterCents ?? 0) < Math.abs(cents) / 3) ||
         earlierStrokes.some(stroke => Math.abs(stroke - oldCents) < Math.abs(cents) / 3);
-      return Math.abs(cents) < LEAST_TURN_CENTS ? [] : {string, cents, inMusic, isProven};
+      return Math.abs(cents) < LEAST_TURN_CENTS ? [] : {string, cents, inMusic, wasSurelyOpen};
     });
-    const unproven = moved.flatMap(({inMusic, isProven}) => (isProven ? [] : (inMusic ?? [])));
-    const turned = moved.filter(({isProven}) => isProven || wereOpen(unproven, before));
+    const maybeStopped = moved.flatMap(({inMusic, wasSurelyOpen}) =>
+      wasSurelyOpen ? [] : (inMusic ?? []),
+    );
+    const turned = moved.filter(
+      ({wasSurelyOpen}) => wasSurelyOpen || wereOpen(maybeStopped, before),
+    );
     for (const {string, cents} of turned) {
       const isStoppedOnIt = (midi: number) => midi !== string && stringOf(midi) === string;
       const [old, now] = [before, after].map(side =>

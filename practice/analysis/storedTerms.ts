@@ -20,8 +20,8 @@ export function pooled(estimates: readonly Estimate[]): Estimate {
 }
 
 /**
- * The terms as a digest keeps them. A note's holds its finger's too, so that it can be compared
- * between two days that share the blame out differently.
+ * The terms as a digest keeps them. A note's term includes its finger's, since two days' fits may
+ * split the same error differently between the two.
  */
 export function termsOf({fit}: Analysis): Pick<Digest, 'hand' | 'terms'> {
   const {hand, tuning, style, stopped} = fit;

@@ -37,12 +37,12 @@ export interface Terms {
   hand: Estimate | null;
   /** From the session's A. With no `hand`, it holds that too. */
   tuning: Estimate;
-  /** Of those that were heard open, from the others. */
+  /** How far each string that was heard open lies from the others. */
   strings: NoteMean[];
   notesOnStrings: (SharedTerm & {string: number})[];
   fingers: (SharedTerm & {finger: Finger})[];
   notes: StoppedMean[];
-  /** How large this player's own terms of single notes usually are. */
+  /** The standard deviation of this player's `note` terms, outliers aside. */
   usualNoteCents: number;
   /** 0 for equal temperament, and 1 for pure fifths. */
   style: {strength: number; standardError: number};

@@ -2,7 +2,7 @@ import {sum} from 'd3-array';
 import {targetCents} from '../music/temperament';
 import {passes} from './falseAlarms';
 import type {Fit} from './fit';
-import {LEAST_NAMES} from './model';
+import {LEAST_NAMES_FOR_HAND} from './model';
 import type {Conditions, Tuning} from './types';
 
 /** A stray note or two, with nothing else, say nothing of the violin. */
@@ -11,8 +11,8 @@ const LEAST_NOTES = 3;
 /** What the fit says of the pegs. */
 export function tuningOf(fit: Fit, {a4Hz, temperament}: Conditions): Omit<Tuning, 'accuracy'> {
   const {tuning, hand, open, stopped} = fit;
-  const hasLevel = stopped.length >= LEAST_NAMES;
-  const source = hasLevel ? (hand ? 'strings' : 'notes') : open.length > 0 ? 'strings' : 'setting';
+  const showsHand = stopped.length >= LEAST_NAMES_FOR_HAND;
+  const source = showsHand ? (hand ? 'strings' : 'notes') : open.length > 0 ? 'strings' : 'setting';
   const differs =
     sum([...open, ...stopped], ({count}) => count) >= LEAST_NOTES && passes('tuning', tuning);
   return {
@@ -37,7 +37,7 @@ export function tuningOf(fit: Fit, {a4Hz, temperament}: Conditions): Omit<Tuning
 /** Fingers this near the session's A, and further from their strings, followed the app and not the violin. */
 const FOLLOWING_CENTS = 5;
 
-/** With too few stopped notes to judge, all is simply shown from the session's A. */
+/** What notes are counted from: the violin's tuning if the fingers clearly followed it, or else 0. */
 export function referenceOf(
   {hand, stopped}: Fit,
   {cents, differs}: Omit<Tuning, 'accuracy'>,
@@ -46,5 +46,5 @@ export function referenceOf(
     hand &&
     Math.abs(cents + hand.cents) < FOLLOWING_CENTS &&
     Math.abs(hand.cents) > FOLLOWING_CENTS;
-  return differs && stopped.length >= LEAST_NAMES && !followsSetting ? cents : 0;
+  return differs && stopped.length >= LEAST_NAMES_FOR_HAND && !followsSetting ? cents : 0;
 }

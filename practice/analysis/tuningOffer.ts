@@ -26,13 +26,14 @@ export function usualA4Of({a4Hz, differs, strings}: Tuning): number | null {
   return differs && agree && isUsual(a4Hz) ? Math.round(a4Hz) : null;
 }
 
+/** What to suggest in a rest: another A, or a peg to turn. Null if the strings call for nothing. */
 export function tuningOfferOf({tuning, notes, referenceCents}: Analysis): TuningOffer | null {
   const {strings, cents, differs} = tuning;
   if (strings.length < 2 || tuning.source !== 'strings') {
     return null;
   }
   const fromOthers = (string: OpenString) => string.cents - (differs ? 0 : cents);
-  // Its peg may have been turned since, with a stroke too few for the fit to tell.
+  // The fit lags behind a peg just turned, so the string's last note must still be half as far off.
   function isStillOff(string: OpenString) {
     const [last] = notes.filter(({midi}) => midi === string.midi).slice(-1);
     return (last.cents + referenceCents - cents) / fromOthers(string) > 1 / 2;

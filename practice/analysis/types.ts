@@ -34,7 +34,7 @@ export interface OpenString {
 
 /** How the violin itself was tuned. */
 export interface Tuning {
-  /** `notes`: no string was surely heard open, so it may be the hand. `setting`: too little was played to tell. */
+  /** What shows it. `notes`: stopped ones, so it may be the hand. `setting`: too little was played. */
   source: 'strings' | 'notes' | 'setting';
   /** From the session's A. */
   cents: number;
@@ -59,7 +59,7 @@ export interface Analysis {
   hand: Estimate | null;
   /** What `notes` and `rows` are counted from: the violin's tuning if the player followed that, or 0 for the session's A. */
   referenceCents: number;
-  /** Fingers can be named only then. */
+  /** Fingers can be named only in first position. */
   inFirstPosition: boolean;
   fit: Fit;
   /** One for each heard note, in order. */

@@ -50,6 +50,7 @@ function clusterOf(
       const off = placings[i] - centre;
       const own = share * density(off, variance);
       const membership = own / (own + others[i]);
+      // The usual weight for a t distribution: (ν + 1) / (ν + z²).
       const weight = (6 * membership) / (5 + (off * off) / variance);
       count += membership;
       weights += weight;
@@ -60,7 +61,7 @@ function clusterOf(
     centre += total / weights;
     variance = (squares + EXPECTED_COUNT * expectedVariance) / (count + EXPECTED_COUNT);
   }
-  // A string or a note can be far off, so the centre's own law has tails as heavy as t with 3.
+  // A string or a note can be far off, so the centre's prior has tails as heavy as t with 3.
   const centreVariance = expected.standardError ** 2 + variance / count;
   const ofCentre =
     Math.log(variance / count / centreVariance) / 2 -
@@ -75,7 +76,7 @@ function clusterOf(
 }
 
 /** A player uses the open string nearly always, or about half the time. */
-const UNSTOPPED_SHARES = [0.97, 0.5];
+const UNSTOPPED_SHARES = {nearlyAll: 0.97, half: 0.5};
 
 /** More placings would only make the odds surer than the model deserves. */
 const MOST_PLACINGS = 40;
@@ -94,7 +95,7 @@ export function weighUnstopped(
   const stoppedVariance = stopped.scatterCents ** 2 + stopped.standardError ** 2;
   const asStopped = (cents: number) => density(cents - stopped.cents, stoppedVariance);
   const {cents: mean, scatterCents} = sampleOf(placings);
-  const [nearlyAll, half] = UNSTOPPED_SHARES;
+  const {nearlyAll, half} = UNSTOPPED_SHARES;
   const clusters = [
     clusterOf(placings, unstopped, nearlyAll, mean, asStopped),
     clusterOf(placings, unstopped, half, unstopped.cents, asStopped),
@@ -115,7 +116,7 @@ export function weighUnstopped(
 
 /** Odds of 20 to 1. */
 export const SURE_LOG_ODDS = 3;
-/** Strings agree within the first. Past the second, a slipped peg is likelier than a hand. */
+/** Two strings within `agreeing` are in tune. Past `hand`, a slipped peg is likelier than a hand. */
 const APART_CENTS = {agreeing: 4, hand: 32};
 
 /**

@@ -105,7 +105,7 @@ function worstGroupOf(arrivals: readonly Arrival[]): Group | undefined {
       ? []
       : {group, pValue: hypgeom.sf(hits - 1, arrivals.length, allHits, count), hits};
   });
-  const sure = tested.filter(({pValue}) => pValue < TESTS.landing.share / groups.length);
+  const sure = tested.filter(({pValue}) => pValue < TESTS.landing.alpha / groups.length);
   return least(sure, (a, b) => a.pValue - b.pValue || b.hits - a.hits)?.group;
 }
 

@@ -39,20 +39,20 @@ export class LeastSquares {
     const {means, covariance} = this;
     const {length} = means;
     const {mean, variance} = this.predict(combination);
-    const shared = means.map(() => 0);
+    const crossCovariance = means.map(() => 0);
     for (let i = 0; i < combination.length; i++) {
       const coefficient = combination[i][1];
       const row = covariance[combination[i][0]];
       for (let j = 0; j < length; j++) {
-        shared[j] += coefficient * row[j];
+        crossCovariance[j] += coefficient * row[j];
       }
     }
     for (let i = 0; i < length; i++) {
-      const gain = (shared[i] * weight) / (1 + weight * variance);
+      const gain = (crossCovariance[i] * weight) / (1 + weight * variance);
       const row = covariance[i];
       means[i] += gain * (value - mean);
       for (let j = 0; j < length; j++) {
-        row[j] -= gain * shared[j];
+        row[j] -= gain * crossCovariance[j];
       }
     }
   }

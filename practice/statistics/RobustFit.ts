@@ -5,19 +5,19 @@ export interface Estimate {
   standardError: number;
 }
 
-/** A measurement. That a term is usually small is one too: a value of 0, with no noise. */
+/** A measurement, or a prior written as one: its mean as `cents`, with no noise. */
 export interface Observation {
   combination: Combination;
   cents: number;
   noiseVariance: number;
   /** How far the true value usually lies from the model's. */
   usualVariance: number;
-  /** It may be an outlier, and lie any distance away. */
-  mayDepart: boolean;
+  mayBeOutlier: boolean;
 }
 
 /** An observation is an outlier from this many standard deviations on. */
 const OUTLIER_DEVIATIONS = 2.5;
+/** An outlier keeps this variance, in squared cents, and so next to no weight. */
 const OUTLIER_VARIANCE = 60 ** 2;
 
 /**
@@ -37,13 +37,13 @@ export class RobustFit {
     this.solution.observe(observation.combination, observation.cents, this.weightOf(observation));
   }
 
-  /** Takes one step of the search. False if there was none left. */
+  /** Rejects or readmits one observation. False if none was left to change. */
   step(observations: readonly Observation[]): boolean {
     let worst: Observation | undefined;
     let mostMisfit = 0;
     observations.forEach(one => {
-      if (one.mayDepart) {
-        const {cents, standardError} = this.departureOf(one);
+      if (one.mayBeOutlier) {
+        const {cents, standardError} = this.residualOf(one);
         const excess =
           cents ** 2 / (standardError ** 2 + one.usualVariance) - OUTLIER_DEVIATIONS ** 2;
         const misfit = this.outliers.has(one) ? -excess : excess;
@@ -74,12 +74,12 @@ export class RobustFit {
   }
 
   /** How far an observation lies from what all the others predict: its leave-one-out residual. */
-  departureOf(observation: Observation): Estimate {
+  residualOf(observation: Observation): Estimate {
     const {mean, variance} = this.solution.predict(observation.combination);
-    const unexplained = 1 - variance * this.weightOf(observation);
+    const leverage = variance * this.weightOf(observation);
     return {
-      cents: (observation.cents - mean) / unexplained,
-      standardError: Math.sqrt(variance / unexplained + observation.noiseVariance),
+      cents: (observation.cents - mean) / (1 - leverage),
+      standardError: Math.sqrt(variance / (1 - leverage) + observation.noiseVariance),
     };
   }
 

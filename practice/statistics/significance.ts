@@ -19,5 +19,5 @@ export function pValueOf(
   return t === Infinity ? 0 : 2 * studentt.sf(t, degreesOfFreedom);
 }
 
-/** Neighbouring notes err together. Totals can't show how much, so two count as one. */
+/** Variance inflation: neighbouring notes err together. Totals can't show how much, so 2 is assumed. */
 export const TOTALS_DEPENDENCE = 2;
