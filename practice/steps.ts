@@ -15,14 +15,14 @@ export function finish<Result>(steps: Steps<Result>): Result {
 }
 
 /** A plain loop over so many items takes a few milliseconds on Hermes. */
-const ITEMS_A_STEP = 1000;
+const ITEMS_PER_STEP = 1000;
 
 export function* eachInSteps<Item>(
   items: readonly Item[],
   visit: (item: Item, index: number) => void,
 ): Steps<void> {
-  for (let from = 0; from < items.length; from += ITEMS_A_STEP) {
-    visitRange(items, from, Math.min(items.length, from + ITEMS_A_STEP), visit);
+  for (let from = 0; from < items.length; from += ITEMS_PER_STEP) {
+    visitRange(items, from, Math.min(items.length, from + ITEMS_PER_STEP), visit);
     yield;
   }
 }

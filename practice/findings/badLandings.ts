@@ -15,10 +15,10 @@ export type BadLanding = Scope & {
   side: 'flat' | 'sharp' | 'either';
   /** How far off those notes landed. */
   missCents: number;
-  /** So many of the `count` notes that were long enough to tell. */
+  /** How many slid, of the `count` notes that were long enough to tell. */
   hits: number;
   count: number;
-  /** When they began. */
+  /** When the first three of them began. */
   atMs: number[];
   cost: number;
 };
@@ -66,7 +66,7 @@ function arrivalsOf({notes, conditions}: Analysis): Arrival[] {
   return arrivals;
 }
 
-/** Each move before its note, so that it is named where the two are the same notes. */
+/** By move, by note, and all leaps. Moves come first, to win a tie with the note that they reach. */
 function groupsOf(arrivals: readonly Arrival[]): Group[] {
   const moves = new Map<number, Group>();
   const names = new Map<number, Group>();
@@ -128,6 +128,7 @@ function findingOf({scope, arrivals}: Group): BadLanding {
   };
 }
 
+/** The groups of notes that slide into tune more than the rest, or one finding if most notes do. */
 export function badLandingsOf(analysis: Analysis): BadLanding[] {
   const all = arrivalsOf(analysis);
   const findings: BadLanding[] = [];

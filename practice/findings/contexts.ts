@@ -11,18 +11,18 @@ import type {Table} from './shownTable';
 const QUICK_MS = 250;
 const HELD_MS = 400;
 
-/** Runs from 0 to 1, and is NaN for a placing that belongs to neither end. */
+/** A regressor from 0 to 1, such as slow to quick. NaN leaves the placing out. */
 type Context = (placing: Placing, index: number) => number;
 
-const endOf = (isOne: boolean, isZero: boolean) => (isOne ? 1 : isZero ? 0 : NaN);
-const fromAbove: Context = ({interval}) => endOf(interval < 0, interval > 0);
+const indicator = (isOne: boolean, isZero: boolean) => (isOne ? 1 : isZero ? 0 : NaN);
+const fromAbove: Context = ({interval}) => indicator(interval < 0, interval > 0);
 const afterLeap: Context = ({interval}) =>
-  endOf(Math.abs(interval) >= LEAP_SEMITONES, interval !== 0);
+  indicator(Math.abs(interval) >= LEAP_SEMITONES, interval !== 0);
 const isQuick: Context = ({note}) =>
-  endOf(note.heard.durationMs <= QUICK_MS, note.heard.durationMs >= HELD_MS);
+  indicator(note.heard.durationMs <= QUICK_MS, note.heard.durationMs >= HELD_MS);
 
-/** A hand wanders, so errors count as independent only between stretches. A slow change needs long ones. */
-const STRETCHES = {slow: 14, quick: 40};
+/** How many stretches a session is cut into. A hand wanders, so only these count as independent. */
+const STRETCHES = {long: 14, short: 40};
 
 /**
  * The slope of `values` on a context within each note name, so that a sharp note can't pass for
@@ -55,7 +55,7 @@ function* slopeOf(
   });
   const information = sum(squares);
   const cents = sum(products) / information || 0;
-  // Satterthwaite's count of the stretches that really tell.
+  // Satterthwaite's degrees of freedom, since some stretches hold more information than others.
   const freedom = information ** 2 / sum(squares, own => own ** 2) - 1;
   const misfit = sum(products, (product, i) => (product - cents * squares[i]) ** 2);
   return {
@@ -129,8 +129,8 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
   const lateness: Context = (_, i) => i / placings.length;
   const handCents = analysis.hand?.cents ?? 0;
   const offsets = placings.map(({note}) => note.fingerCents - handCents);
-  const drift = yield* slopeOf(placings, offsets, lateness, STRETCHES.slow);
-  const descending = yield* slopeOf(placings, offsets, fromAbove, STRETCHES.quick);
+  const drift = yield* slopeOf(placings, offsets, lateness, STRETCHES.long);
+  const descending = yield* slopeOf(placings, offsets, fromAbove, STRETCHES.short);
   const distances = offsets.map((cents, i) =>
     Math.abs(cents - drift.cents * (i / offsets.length - 0.5)),
   );
@@ -138,10 +138,10 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
     ['drift', drift],
     ['descending', descending],
   ] as const;
-  const hardships = [
-    ['leaps', yield* slopeOf(placings, distances, afterLeap, STRETCHES.quick)],
-    ['quickNotes', yield* slopeOf(placings, distances, isQuick, STRETCHES.quick)],
-    ['tiring', yield* slopeOf(placings, distances, lateness, STRETCHES.quick)],
+  const errorRises = [
+    ['leaps', yield* slopeOf(placings, distances, afterLeap, STRETCHES.short)],
+    ['quickNotes', yield* slopeOf(placings, distances, isQuick, STRETCHES.short)],
+    ['tiring', yield* slopeOf(placings, distances, lateness, STRETCHES.short)],
   ] as const;
   const {toleranceCents} = analysis.conditions;
   const inTune = offsets.filter(cents => Math.abs(cents + handCents) <= toleranceCents);
@@ -151,11 +151,11 @@ export function* contextFindings(analysis: Analysis, table: Table): Steps<Findin
     ...slopes
       .filter(([, slope]) => matters(slope) && passes('slope', slope, slopes.length))
       .map(([kind, {cents, count}]) => ({kind, cents, cost: (count * cents ** 2) / 2})),
-    // Only a rise is named, and chance gives that half as often.
-    ...hardships
+    // The test is one-sided, which halves the count of tests.
+    ...errorRises
       .filter(
         ([, slope]) =>
-          !isClean && slope.cents > 0 && passes('distance', slope, hardships.length / 2),
+          !isClean && slope.cents > 0 && passes('distance', slope, errorRises.length / 2),
       )
       .map(([kind, {cents, count}]) => ({kind, furtherCents: cents, cost: 3 * count * cents ** 2})),
     ...(yield* approachFindings(

@@ -66,10 +66,10 @@ export type Finding =
 
 const MAX_FINDINGS = 3;
 
-/** No habit of one note is read from fewer placings than this. */
+/** Fewer placings of one note show no habit. */
 export const LEAST_PLACINGS = 5;
 
-/** The other findings, and the table, are counted from these, and can't be read without them. */
+/** Findings that say what the other findings and the table are counted from. */
 const REFERENCE_KINDS: readonly Finding['kind'][] = [
   'tuningOffset',
   'openStrings',

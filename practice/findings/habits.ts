@@ -25,8 +25,8 @@ const overDays = (estimates: readonly Estimate[]) =>
   );
 
 /**
- * The habits of the left hand over many sessions: the same fit, on their stored terms. They agree
- * with the table of the merged rows at that tolerance. The pegs have been turned since.
+ * The habits of the left hand over many sessions: a session's fit, made on their stored terms. They
+ * agree with the table of the merged rows. Tuning is left out, since it changes from day to day.
  */
 export function habitsOf(digests: readonly Digest[], toleranceCents: number): Finding[] {
   const table = tableOf(mergeRows(digests.map(digest => digest.rows)), toleranceCents);

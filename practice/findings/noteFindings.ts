@@ -23,7 +23,7 @@ export function handFindings(
     : [];
 }
 
-/** Names the notes of a shared term that the table has off to its side. They must be two, and most. */
+/** The term's notes that the table has off to its side: at least two, with 2/3 of its playings. */
 function sharedFault({midis, cents}: SharedTerm, table: Table) {
   const off = midis.filter(midi => table.rowOf(midi).count > 1 && table.agrees(midi, cents));
   const [totals, all] = [off, midis].map(some => sumTotals(some.map(table.rowOf)));
@@ -39,6 +39,7 @@ export function leanFindings(
   table: Table,
 ): Finding[] {
   const judged = notes.filter(({count}) => count >= LEAST_PLACINGS);
+  /** The finger a semitone from each of these notes, on the side to which they must move. */
   function touchedBy(own: readonly {midi: number}[], finger: Finger, cents: number) {
     const side = Math.sign(cents);
     const touched = own.map(({midi}) =>
@@ -95,11 +96,12 @@ export function scatterFindings(
   const allCount = sum(judged, note => note.count);
   return judged.flatMap(({midi, count, scatterCents: spreadCents}) => {
     const cents = spreadCents - usualSpreadCents;
-    // The logarithm of the ratio is nearly normal. Its error here allows for heavy tails.
-    const errors = Math.log(spreadCents / usualSpreadCents) / Math.sqrt(0.8 / count + 1 / allCount);
+    // The log ratio is nearly normal. Its variance has 0.8 for the usual 0.5, to allow for heavy
+    // tails.
+    const zScore = Math.log(spreadCents / usualSpreadCents) / Math.sqrt(0.8 / count + 1 / allCount);
     return table.ratingOf(midi) === 'unsteady' &&
       spreadCents >= LEAST_SCATTER_RATIO * usualSpreadCents &&
-      passes('scatter', {cents, standardError: cents / errors}, judged.length / 2)
+      passes('scatter', {cents, standardError: cents / zScore}, judged.length / 2)
       ? {
           kind: 'scatteredNote',
           ...table.nameOf(midi),

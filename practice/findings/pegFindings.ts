@@ -12,13 +12,16 @@ const APART_FROM_MISTUNED_CENTS = 15;
 /** "Everything" is off only if the fingers are within this part of the strings' offset from them. */
 const MOST_HAND_PART = 0.4;
 
-/** A drift, or a hand that is flat coming down, moves the mean of all notes by a little over half its size. */
+/** How far a drift, or being off when descending, moves the mean of all notes: 0.65 of its size. */
 const slopeCents = (faults: readonly Finding[]) =>
   max(faults, fault =>
     fault.kind === 'drift' || fault.kind === 'descending' ? 0.65 * Math.abs(fault.cents) : 0,
   ) ?? 0;
 
-/** Pure fifths take a whole flat key down. Only half of Pythagoras's drop is excused: the open strings stay. */
+/**
+ * Pure fifths lower every stopped note of a flat key, so a flat hand can pass for that style. The
+ * open strings don't move, so a strength over 0.5 is put down to the hand.
+ */
 function judgedHand({hand, style, stopped}: Analysis['fit']) {
   const keyCents = mean(stopped, note => note.pureFifthsCents) ?? 0;
   return hand && {...hand, cents: hand.cents + Math.max(0, style.strength - 0.5) * keyCents};

@@ -12,7 +12,7 @@ import {tableOf, type Table} from './shownTable';
 /** Fewer notes that all lie between two names may be one slide. */
 const LEAST_UNCLEAR_NOTES = 12;
 
-/** Less is no style. It is no fault either, so it needs less proof than one. */
+/** Playing is said to be in pure fifths from this strength, and so many standard errors, on. */
 const PURE_FIFTHS = {leastStrength: 0.7, errors: 3};
 
 /** The terms as the session's temperament judges them: with pure fifths chosen, a weaker style is a fault. */
@@ -25,7 +25,7 @@ function judgedTerms({fit, conditions}: Analysis) {
   return {...fit, notes};
 }
 
-/** "That is no fault" is left unsaid beside a note that is blamed for going the same way. */
+/** Says that pure fifths are no fault, unless a note is blamed for leaning the way that they do. */
 function styleFindings({fit, conditions}: Analysis, faults: readonly Finding[]): Finding[] {
   const {strength, standardError} = fit.style;
   const isClear =
@@ -52,7 +52,10 @@ const RANKS: Partial<Record<Finding['kind'], number>> = {
   landing: 5,
 };
 
-/** Of several findings on one note, the one that explains it best is kept. That is the lowest here. */
+/**
+ * Of several findings on one note, the lowest rank is kept. A weak place ranks before a biased note
+ * if it takes other notes along, or if its note is better elsewhere.
+ */
 function rankOf(finding: Finding, table: Table): number {
   if (finding.kind === 'place') {
     const {midi, midis, cents, spans} = finding;

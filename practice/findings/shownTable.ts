@@ -22,7 +22,7 @@ export interface Table {
   agrees(midi: number, cents: number): boolean;
 }
 
-/** `played` pairs each meant note with how it was scored. */
+/** `played` pairs each meant note with how it was scored. Ask only about notes that have a row. */
 export function tableOf(
   rows: readonly MeantTotals[],
   toleranceCents: number,

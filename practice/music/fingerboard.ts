@@ -15,7 +15,7 @@ const IS_OPEN = Array.from({length: 128}, (_, midi) => OPEN_STRING_MIDIS.include
 
 export const isOpenString = (midi: number): boolean => IS_OPEN[midi];
 
-/** The string is not heard, so a note is placed at its lowest position: on the nearest string below. */
+/** Sound does not tell the string, so a note is put on the nearest string at or below it. */
 export const stringOf = (midi: number): number =>
   OPEN_STRING_MIDIS.reduce((below, open) => (open <= midi ? open : below));
 
@@ -23,8 +23,8 @@ export const stringOf = (midi: number): number =>
 export const stoppedStringOf = (midi: number): number => stringOf(midi - 1);
 
 /**
- * The finger that stops the note in first position. Each has a letter, so G♯4 is a high third and
- * A♭4 a low fourth. Null for an open string, and above first position.
+ * The finger that stops the note in first position. Each finger takes one letter name, so G♯4 is a
+ * high third and A♭4 a low fourth. Null for an open string, and above first position.
  */
 export function fingerOf(midi: number, spelled: Spelled | null = null): Finger | null {
   if (isOpenString(midi) || midi > TOP_OF_FIRST_POSITION_MIDI) {

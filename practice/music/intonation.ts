@@ -9,7 +9,7 @@ export function intonationOf(cents: number, toleranceCents: number): Intonation 
   return cents > 0 ? 'sharp' : 'flat';
 }
 
-/** Whole cents that agree with the verdict: 10.3 is sharp at ±10, so it shows as 11. */
+/** Whole cents that agree with `intonationOf`: 10.3 is sharp at ±10, so it shows as 11. */
 export function wholeCents(cents: number, toleranceCents: number): number {
   const size = Math.abs(cents);
   const least = size > toleranceCents ? toleranceCents + 1 : 0;

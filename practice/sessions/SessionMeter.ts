@@ -22,7 +22,7 @@ const idlePartOf = (waitMs: number) => (waitMs > LONGEST_REST_MS ? waitMs : 0);
 const withHops = (ms: number | null, hops: number) =>
   ms === null ? null : ms + Math.round(hops * HOP_MS);
 
-/** How far the notes reach, and how much of the time before that was idle. */
+/** When the last note ended, and how much of the time before that was idle. */
 interface Playing {
   endMs: number;
   idleMs: number;
@@ -112,16 +112,16 @@ export class SessionMeter {
     }
     this.pause();
     this.notes = remeasure(this.notes, this.counted.a4Hz, a4Hz);
-    this.changeTerms({a4Hz}, true);
+    this.changeConditions({a4Hz}, true);
     return true;
   }
 
   nameAs(key: Key | null, label: string): void {
     // Only pure fifths have targets that depend on the key.
-    this.changeTerms({key, label}, this.hasAllNotes && this.counted.temperament !== 'equal');
+    this.changeConditions({key, label}, this.hasAllNotes && this.counted.temperament !== 'equal');
   }
 
-  private changeTerms(change: Partial<Session>, countAgain: boolean) {
+  private changeConditions(change: Partial<Session>, countAgain: boolean) {
     this.counted = {...this.counted, ...change};
     this.follower = this.followNotes();
     if (countAgain) {

@@ -6,7 +6,7 @@ import type {Session} from './session';
 
 export const awaitsAnalysis = ({digest, pieces}: Session): boolean => !digest || !pieces;
 
-/** Gives a session its digest and its pieces, and the repertoire what they teach it. */
+/** Gives a session its digest and its pieces, and updates the repertoire with what was played. */
 export function* recogniseSession(
   repertoire: Repertoire,
   session: Session,
@@ -36,7 +36,10 @@ export function withCurrentPieces(
   return pieces === session.pieces ? session : {...session, pieces};
 }
 
-/** For the sessions of one side of a merge: a piece is stale if it is lost, or was split on the other. */
+/**
+ * After two repertoires are merged, whether a piece that a session of `side` names is stale: it is
+ * gone, or the other repertoire had split it.
+ */
 export function isStaleOn(side: Repertoire, merged: Repertoire): (pieceId: string) => boolean {
   const splitIds = new Set(
     merged

@@ -61,7 +61,10 @@ export interface Session {
   meanSignedCents: number;
   /** One row for each note name played, lowest first. */
   noteTotals: NoteTotals[];
-  /** False until it has been counted in the key that the whole of it shows, which matters in pure fifths. */
+  /**
+   * False until the score is counted in the finished session's keys, which move pure fifths'
+   * targets.
+   */
   isScoreFinal: boolean;
   /** Null until its notes have been analysed. */
   digest: Digest | null;

@@ -5,7 +5,7 @@ import {isInKey, type Key} from '../music/key';
 import {labelKey} from './label';
 import type {Session} from './session';
 
-/** A neighbouring key differs in one note of seven. Fewer than that are accidentals. */
+/** A neighbouring key differs in one note of seven: about 3 in 24. Fewer are accidentals. */
 const LAST_NOTES = 24;
 const LEAST_OUTSIDE_NOTES = 3;
 
