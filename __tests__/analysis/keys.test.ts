@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {createWords} from '../../format/words';
+import {mergeRows} from '../../practice/analysis';
 import {fingerOf} from '../../practice/music/fingerboard';
 import {isInKey, isSpellingOf, KEYS, spell} from '../../practice/music/key';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
@@ -115,3 +116,8 @@ test.each([12, 20, 28])(
     expect(Math.abs(tuning.cents - tuningCents)).toBeLessThan(7);
   },
 );
+
+test('one B♯ does not name every later C', () => {
+  const rowOf = (spelled, count) => [{...read(heardFrom(times(count, [60]))).rows[0], spelled}];
+  expect(mergeRows([rowOf(12, 1), rowOf(0, 5)])).toMatchObject([{spelled: 0, count: 6}]);
+});

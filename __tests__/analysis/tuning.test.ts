@@ -104,6 +104,20 @@ test('after a retuning, the earlier notes are judged by the tuning that they had
   expect(tags(notes)).toEqual(['retuned']);
 });
 
+test('a string that began true, slipped and was retuned was never sharp', () => {
+  const random = createRandom(1);
+  const [early, slipped] = [0, -30].map(cents =>
+    played(random, SCALES, {scatterCents: 3}).map(note => ({
+      ...note,
+      offCents: note.offCents + (stringOf(note.midi) === 55 ? cents : 0),
+    })),
+  );
+  const late = played(random, [69, 69, 62, 62, 55, 55, 76, 76, ...SCALES], {scatterCents: 3});
+  const notes = asHeard([...early, ...slipped, ...late]);
+  expect(read(notes).tuning.accuracy).toBeGreaterThan(95);
+  expect(tags(notes)).toEqual(['retuned']);
+});
+
 test('one tone is shown from the session’s A, and three fingered notes tell no tuning', () => {
   expect(read(asHeard([{midi: 69, offCents: 35}])).notes[0].cents).toBe(35);
   expect(read(heardFrom(times(9, [71, 72, 74]), {tuningCents: 15})).tuning.source).toBe('setting');

@@ -14,11 +14,18 @@ import {referenceOf, tuningOf} from './tuning';
 import type {Analysis, Conditions, MeantNote, MeantTotals} from './types';
 
 /** F♯ and G♭ major have the same notes, which pure fifths put a comma apart. The playing tells which it was. */
-function keysOf({states}: Meanings, heard: readonly HeardNote[], {key, temperament}: Conditions) {
+function keysOf(
+  {states}: Meanings,
+  heard: readonly HeardNote[],
+  isTuning: Uint8Array,
+  {key, temperament}: Conditions,
+) {
+  const centsOf = (counts: (i: number) => boolean) =>
+    mean(heard, (note, i) => (counts(i) ? note.cents : undefined)) ?? 0;
   const isInFlats =
     key === null &&
     temperament === 'pythagorean' &&
-    (mean(heard, (note, i) => (states[i].key?.signature === 6 ? note.cents : undefined)) ?? 0) < 0;
+    centsOf(i => states[i].key?.signature === 6) < centsOf(i => isTuning[i] === 1);
   return states.map(({key: own}): Key | null =>
     isInFlats && own?.signature === 6 ? {...own, signature: -6} : own,
   );
@@ -47,8 +54,8 @@ export function* analyseSession(
   const meanings = yield* meaningsOf(yield* melodyOf(heard), conditions.key);
   const {midis, isSure, states, spelling} = meanings;
   yield;
-  const keys = keysOf(meanings, heard, conditions);
   const isTuning = tuningStrokesOf(heard, midis);
+  const keys = keysOf(meanings, heard, isTuning, conditions);
   const notes: MeantNote[] = [];
   // Cents from the meant note in equal temperament, less what a pure double stop needed.
   const offsets = new Float64Array(heard.length);

@@ -1,4 +1,3 @@
-import {isOpenString} from '../music/fingerboard';
 import {intonationOf} from '../music/intonation';
 import type {LandingCounts} from './digest';
 import type {MeantNote, Analysis} from './types';
@@ -12,7 +11,7 @@ export const endedCentsOf = ({cents, heard}: MeantNote): number =>
 
 /** How a note began. Null for one too short to tell, and for an open string, where no finger lands. */
 export function landingOf(note: MeantNote, toleranceCents: number): Landing | null {
-  if (note.landedCents === null || isOpenString(note.midi)) {
+  if (note.landedCents === null || note.isOpen) {
     return null;
   }
   if (intonationOf(note.landedCents, toleranceCents) === 'inTune') {

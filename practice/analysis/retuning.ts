@@ -59,6 +59,21 @@ export function* undoRetunings(
     }
   }
 
+  /** A string may have begun true and slipped. This is the change point that fits its notes best, or 0. */
+  function slipIndexOf(string: number, turnCents: number, to: number): number {
+    const trueCents = sampleOf(strokes[string]).cents;
+    let [gain, mostGain, index] = [0, 0, 0];
+    for (let i = 0; i < to; i++) {
+      if (notes[i].midi === string) {
+        const offCents = offsets[i] - trueCents;
+        gain += Math.abs(offCents + turnCents) - Math.abs(offCents);
+        index = gain > mostGain ? i + 1 : index;
+        mostGain = Math.max(gain, mostGain);
+      }
+    }
+    return index;
+  }
+
   /** For the tuning strokes from `from` up to `to`. True if a peg was turned after some music. */
   function undoTurns(from: number, to: number): boolean {
     const run = centsByMidi(from, to, true);
@@ -92,7 +107,7 @@ export function* undoRetunings(
       const shifts = Array.from({length: 128}, (_, midi) =>
         midi === string ? cents : isStoppedOnIt(midi) ? carried : 0,
       );
-      for (let i = 0; i < from; i++) {
+      for (let i = slipIndexOf(string, cents, from); i < from; i++) {
         offsets[i] += shifts[notes[i].midi];
       }
     }

@@ -4,7 +4,7 @@ import type {MeantTotals, MeantNote} from './types';
 
 /** A pitch has two usual names, twelve fifths apart. This keeps their rows apart too. */
 const slotOf = ({midi, spelled}: Pick<MeantNote, 'midi' | 'spelled'>) =>
-  3 * midi + (spelled === null ? 0 : spelled < 0 ? 1 : 2);
+  3 * midi + (spelled === null ? 0 : spelled <= 0 ? 1 : 2);
 
 function gather<Part extends Pick<MeantNote, 'midi' | 'spelled'>>(
   lists: readonly (readonly Part[])[],

@@ -32,7 +32,7 @@ export function habitsOf(digests: readonly Digest[], toleranceCents: number): Fi
   const table = tableOf(mergeRows(digests.map(digest => digest.rows)), toleranceCents);
   const inFirstPosition =
     sum(digests, digest => Number(digest.inFirstPosition)) >= FIRST_POSITION_SHARE * digests.length;
-  const ofNotes = digests.flatMap(({terms}) => terms);
+  const ofNotes = digests.flatMap(({terms}) => terms.filter(({midi}) => table.rowOf(midi)));
   const stopped = groups(ofNotes, term => term.midi)
     .map(([midi, days]) => {
       const row = table.rowOf(midi);
@@ -50,7 +50,7 @@ export function habitsOf(digests: readonly Digest[], toleranceCents: number): Fi
   return shortlist([
     ...(hands.length > 0 ? handFindings(overDays(hands), {stopped, inFirstPosition}, table) : []),
     ...oneForEachNote([
-      ...leanFindings(finish(fitTerms([], stopped)), table),
+      ...leanFindings(finish(fitTerms([], stopped)), table, () => hands.length > 0),
       ...scatterFindings(stopped, table),
     ]),
   ]);

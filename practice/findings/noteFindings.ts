@@ -37,8 +37,15 @@ function sharedFault({midis, cents}: SharedTerm, table: Table) {
 export function leanFindings(
   {fingers, notesOnStrings, notes, strings}: Terms,
   table: Table,
+  wasHeard = (string: number) => strings.some(({midi}) => midi === string),
 ): Finding[] {
   const judged = notes.filter(({count}) => count >= LEAST_PLACINGS);
+  const offNotes = judged.filter(
+    term => passes('note', term, judged.length) && table.agrees(term.midi, term.cents),
+  );
+  /** Two notes of one finger, each off to the same side, are one thing to practise. */
+  const hasTwoOff = ({midis, cents}: SharedTerm) =>
+    offNotes.filter(note => midis.includes(note.midi) && note.cents * cents > 0).length > 1;
   /** The finger a semitone from each of these notes, on the side to which they must move. */
   function touchedBy(own: readonly {midi: number}[], finger: Finger, cents: number) {
     const side = Math.sign(cents);
@@ -49,7 +56,7 @@ export function leanFindings(
   }
   return [
     ...fingers
-      .filter(term => passes('finger', term, fingers.length))
+      .filter(term => passes('finger', term, fingers.length) || hasTwoOff(term))
       .flatMap(term =>
         sharedFault(term, table).map((fault): Finding => ({
           kind: 'finger',
@@ -65,21 +72,19 @@ export function leanFindings(
         sharedFault(term, table).map((fault): Finding => ({
           kind: 'notesOnString',
           string: term.string,
-          heardString: strings.some(({midi}) => midi === term.string),
+          heardString: wasHeard(term.string),
           ...fault,
         })),
       ),
-    ...judged
-      .filter(term => passes('note', term, judged.length) && table.agrees(term.midi, term.cents))
-      .map(({midi, finger, count, cents}): Finding => ({
-        kind: 'biasedNote',
-        ...table.nameOf(midi),
-        finger,
-        touches: finger && touchedBy([{midi}], finger, cents),
-        count: table.rowOf(midi).count,
-        cents: table.centsOf(midi),
-        cost: count * cents ** 2,
-      })),
+    ...offNotes.map(({midi, finger, count, cents}): Finding => ({
+      kind: 'biasedNote',
+      ...table.nameOf(midi),
+      finger,
+      touches: finger && touchedBy([{midi}], finger, cents),
+      count: table.rowOf(midi).count,
+      cents: table.centsOf(midi),
+      cost: count * cents ** 2,
+    })),
   ];
 }
 
