@@ -46,7 +46,7 @@ export function SessionStepper({points, index, valueText, onChoose, onOpen}: Ses
         onPress={() => onChoose(index - 1)}
       />
       <Opener aria-label={t('trends.point.open', facts)} onPress={() => onOpen(session.id)}>
-        <Strong $centred>{t('trends.point.title', facts)}</Strong>
+        <Strong $centred>{session.label ? t('trends.point.title', facts) : valueText}</Strong>
         <Detail $centred>{facts.date}</Detail>
         <Detail $centred $tone="accent">
           {t('trends.point.detail', facts)}
