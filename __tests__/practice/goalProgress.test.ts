@@ -64,9 +64,13 @@ test.each([
   expect(statusAfter(goal, sessions, day(2))).toBe('active');
 });
 
-test('a masked session still adds its minutes to the week', () => {
-  const masked = {...played(at(3), notes(5, 0), 30), maskedMs: 50_000};
-  expect(statusAfter(goalOf({metric: 'weeklyMinutes', target: 30}), [masked])).toBe('met');
+test('a masked session adds its minutes to the week, and one that is left out does not', () => {
+  const sessions = [
+    {...played(at(2), notes(5, 0), 20), leftOut: true},
+    {...played(at(3), notes(5, 0), 30), maskedMs: 50_000},
+  ];
+  const statusWith = target => statusAfter(goalOf({metric: 'weeklyMinutes', target}), sessions);
+  expect([30, 31].map(statusWith)).toEqual(['met', 'active']);
 });
 
 test.each([
