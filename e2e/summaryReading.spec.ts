@@ -40,7 +40,7 @@ test('a shift that falls short is named, and leads to its tries', async ({openAp
   await expect(timeline).toHaveAccessibleName(/Try 1, at 0:02: .* Try 3, at 0:1[89]: /);
   await expect(timeline).not.toBeInViewport({ratio: 1});
 
-  await button(page, 'Show me, at 0:05').click();
+  await button(page, 'Show me: D6').click();
   await expect(timeline).toBeInViewport({ratio: 1});
   await expect(note).toHaveText(/^0:05 · B5 → D6 · −3[345]\s¢$/);
   await expect(page.getByTestId('timeline-details')).toHaveText(/−3\d · −[12]\d · −\d$/);
@@ -136,6 +136,8 @@ test('fingers that slide home are told from clean ones', async ({openApp}) => {
   await expect(page.getByTestId('summary-accuracy')).toHaveText('100.0 %');
   await expect(page.getByTestId('landings')).toContainText(/100\s%\s*corrected/);
   await expect(page.getByTestId('finding')).toContainText(/Your fingers land 3\d\scents flat/);
+  await button(page, 'Next note').click();
+  await expect(page.getByTestId('timeline-details')).toHaveText(/^Landed at −3\d, corrected to [+−]?\d in 0\.[12]\d\ss$/);
 });
 
 test('playing that was mostly too faint says so above the score', async ({openApp}) => {
