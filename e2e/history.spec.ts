@@ -161,14 +161,16 @@ test('History opens on a screenful of rows, and the keyboard goes through the re
 
 test('search, sort and ranges', async ({openApp}) => {
   // Tall enough to hold every row at once.
-  const page = await openHistory(openApp, 30, {viewport: {width: 360, height: 3200}});
+  const page = await openHistory(openApp, 30, {viewport: {width: 600, height: 3600}});
   const search = page.getByLabel('Search');
   const sort = page.getByLabel('Sort');
   await expect(rows(page)).toHaveCount(30);
   const newestFirst = await names(page);
 
   await search.fill('minro piece');
-  await expect.poll(() => names(page)).toEqual(newestFirst.filter(name => /Piece in \S+ minor/.test(name)));
+  await expect
+    .poll(() => names(page))
+    .toEqual(newestFirst.filter(name => /Piece in \S+ minor/.test(name)));
   await search.fill('paganini');
   await button(page, 'Show all sessions').click();
   await expect(search).toHaveValue('');
@@ -241,10 +243,16 @@ test("the browser's Back closes a Summary", async ({openApp}) => {
   await expect(page.getByTestId('history-row').first()).toBeVisible();
 });
 
-for (const [width, height] of [[320, 568], [568, 320]]) {
+for (const [width, height] of [
+  [320, 568],
+  [568, 320],
+]) {
   test(`no toast covers Live's counters or Start at ${width} × ${height}`, async ({openApp}) => {
     const page = await openHistory(openApp, 2, {viewport: {width, height}});
-    await page.getByRole('button', {name: /^Delete /}).first().click();
+    await page
+      .getByRole('button', {name: /^Delete /})
+      .first()
+      .click();
     await openScreen(page, 'Live');
     const toast = await page.getByRole('alert').filter({hasText: 'Undo'}).boundingBox();
     for (const part of [page.getByTestId('live-count'), button(page, 'Start')]) {

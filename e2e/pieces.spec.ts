@@ -17,12 +17,18 @@ async function openNewest(openApp, width = 390, height = 844): Promise<Page> {
   return page;
 }
 
-test('the first screenful has the answer, and a piece is named once for all its days', async ({openApp}) => {
+test('the first screenful has the answer, and a piece is named once for all its days', async ({
+  openApp,
+}) => {
   const page = await openNewest(openApp);
   for (const part of ['summary-accuracy', 'summary-task', 'finding', 'piece-row']) {
     await expect(page.getByTestId(part).last()).toBeInViewport({ratio: 1});
   }
-  await expect(pieces(page)).toContainText([/major scale/, /last time.*\d+\s%/, /last time.*\d+\s%/]);
+  await expect(pieces(page)).toContainText([
+    /major scale/,
+    /last time.*\d+\s%/,
+    /last time.*\d+\s%/,
+  ]);
 
   const name = 'Kreutzer <b>{{2}}';
   await pieces(page).getByText(STUDY).click();
@@ -77,10 +83,16 @@ test('a name that another piece has leads to joining the two', async ({openApp})
   await expect(pieces(page).getByText('Minuet (2)')).toBeVisible();
 });
 
-test('on a small phone on its side, Show me brings the whole place into view, from Trends too', async ({openApp}) => {
+test('on a small phone on its side, Show me brings the whole place into view, from Trends too', async ({
+  openApp,
+}) => {
   const page = await openNewest(openApp, 568, 320);
   async function expectPlace() {
-    await page.getByTestId('finding').filter({visible: true}).getByText(/the shift up/).click();
+    await page
+      .getByTestId('finding')
+      .filter({visible: true})
+      .getByText(/the shift up/)
+      .click();
     await page.getByRole('button', {name: 'Show me: D6'}).click();
     await expect(page.getByTestId('timeline-note')).toContainText(/D6 · −\d\d/);
     for (const part of ['timeline-note', 'timeline-place', 'timeline']) {

@@ -35,7 +35,7 @@ test('a shift that falls short is named, and leads to its tries', async ({openAp
   await summaryOf(page, threeTries());
   const [timeline, note] = [page.getByTestId('timeline'), page.getByTestId('timeline-note')];
   await expect(page.getByTestId('finding')).toHaveText([
-    /^The shift up to D6 falls short, in 2 of 3 tries\./,
+    /^Piece in D major: the shift up to D6 falls short, in 2 of 3 tries\./,
   ]);
   await expect(timeline).toHaveAccessibleName(/Try 1, at 0:02: .* Try 3, at 0:1[89]: /);
   await expect(timeline).not.toBeInViewport({ratio: 1});
@@ -85,7 +85,11 @@ test('a violin that is tuned high is scored at its own A first, and offers that 
   const scales = [...G_MAJOR, ...G_MAJOR, ...G_MAJOR];
   await summaryOf(
     page,
-    melody(scales, () => ({cents: 16})),
+    join(
+      melody([69, 62, 55, 76, 69, 62, 55, 76], () => ({cents: 16})),
+      silence(2000),
+      melody(scales, () => ({cents: 16})),
+    ),
   );
   await expect(page.getByTestId('summary-accuracy')).toHaveText('0.0 %');
   await expect(page.getByTestId('summary-own-accuracy')).toHaveText('100.0 %');
@@ -104,6 +108,8 @@ test('a violin that is tuned high is scored at its own A first, and offers that 
   await expect(page.getByTestId('summary-accuracy')).toHaveText('0.0 %');
   await button(page, 'Back').click();
   await expect(shown(page, 'A = 444 · ±10')).toBeVisible();
+  await openScreen(page, 'History');
+  await expect(page.getByTestId('history-row')).toContainText('100.0 % in tune at A = 444');
 });
 
 test('the key spells the notes, and a chosen one is kept', async ({openApp}) => {
@@ -137,7 +143,9 @@ test('fingers that slide home are told from clean ones', async ({openApp}) => {
   await expect(page.getByTestId('landings')).toContainText(/100\s%\s*corrected/);
   await expect(page.getByTestId('finding')).toContainText(/Your fingers land 3\d\scents flat/);
   await button(page, 'Next note').click();
-  await expect(page.getByTestId('timeline-details')).toHaveText(/^Landed at −3\d, corrected to [+−]?\d in 0\.[12]\d\ss$/);
+  await expect(page.getByTestId('timeline-details')).toHaveText(
+    /^Landed at −3\d, corrected to [+−]?\d in 0\.[12]\d\ss$/,
+  );
 });
 
 test('playing that was mostly too faint says so above the score', async ({openApp}) => {
@@ -148,6 +156,8 @@ test('playing that was mostly too faint says so above the score', async ({openAp
     ['summary-doubt', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
   );
   expect(warning.y).toBeLessThan(score.y);
+  await button(page, 'History').click();
+  await expect(page.getByTestId('history-row')).toContainText('too faint');
 });
 
 test('a session is left out, and taken back', async ({openApp}) => {

@@ -29,6 +29,8 @@ test('no screen has bare text, or a style that only a browser accepts', async ()
     check();
     await tap('Stop');
     check();
+    // From iOS 26, a swipe back from anywhere would race a drag along the timeline.
+    expect(screen().UNSAFE_queryAllByProps({fullScreenSwipeEnabled: false})).not.toEqual([]);
     await tap('Back');
   }
   for (const name of ['History', 'Trends', 'Settings', 'Goals']) {

@@ -3,7 +3,9 @@ import {recentLabels} from '../../practice/history/labels';
 import {sessionSearch} from '../../practice/history/search';
 import {sessionOn} from '../support/sessionOn';
 
-const searched = (sessions, typed) => sessionSearch(sessions, id => id)(typed);
+const piecesIn = sessions =>
+  sessions.flatMap(one => one.pieces ?? []).map(one => ({id: one.pieceId}));
+const searched = (sessions, typed) => sessionSearch(sessions, piecesIn(sessions), id => id)(typed);
 const labelled = labels => labels.map(label => sessionOn('2027-01-04T10:00', {label}));
 
 test('labels that differ in case or width are one, as it was last spelled', () => {

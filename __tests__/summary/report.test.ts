@@ -1,3 +1,4 @@
+import {reachIn} from '../../charts/timeline/view';
 import {analyseSession} from '../../practice/analysis';
 import {chartsOf} from '../../practice/report/charts';
 import {timelineOf} from '../../practice/report/timeline';
@@ -24,4 +25,24 @@ test.each([
   const notes = analysis.notes.map(note => ({...note, landedCents: null, ...how}));
   const {lowCents, highCents} = finish(timelineOf({...analysis, notes}, 0));
   expect([lowCents, highCents]).toEqual(reach);
+});
+
+test('one wild note and one long tail widen the scale only close up', () => {
+  const heard = simulateNotes(createRandom(1), {noteCount: 300});
+  const analysis = finish(analyseSession(playedSession(heard), heard));
+  const wild = {100: {cents: 44}, 101: {midi: 71, landedCents: -60}};
+  const notes = analysis.notes.map((note, at) => ({
+    ...note,
+    cents: 0,
+    landedCents: null,
+    ...wild[at],
+  }));
+  const data = finish(timelineOf({...analysis, notes}, 0));
+  const reachUpTo = (last: number) =>
+    reachIn(data, {fromMs: heard[95].startMs, toMs: heard[last].startMs});
+  expect([99, 105, 299].map(reachUpTo)).toEqual([
+    [-25, 25],
+    [-60, 44],
+    [-25, 25],
+  ]);
 });

@@ -34,12 +34,13 @@ interface PlotProps {
 export const Plot = memo(function NotesInView({data, view, scales}: PlotProps) {
   const theme = useTheme();
   const {signed, clock} = useWords();
-  const {notes, played, toleranceCents, lowCents, highCents} = data;
+  const {notes, played, toleranceCents} = data;
   const {x, y, plotDp} = scales;
   const widthDp = x.range()[1] + MARGIN_DP;
   const footDp = heightOf(data, plotDp) - 4;
   const gridCents = GRID_CENTS * (y(0) - y(GRID_CENTS) < LEAST_GRID_DP ? 2 : 1);
-  const grid = range(lowCents, highCents + 1, GRID_CENTS).filter(cents => cents % gridCents === 0);
+  const [lowCents, highCents] = y.domain();
+  const grid = range(gridCents * Math.ceil(lowCents / gridCents), highCents + 1, gridCents);
   const tries = data.tries.filter(
     ({fromMs, toMs}) =>
       Math.min(toMs, view.toMs) - Math.max(fromMs, view.fromMs) >= LEAST_SEEN_SHARE * spanOf(view),

@@ -71,7 +71,7 @@ export function Timeline({data, shown}: TimelineProps) {
   const size = useChartWidth();
   const plotDp = plotHeightIn(useWindowDimensions().height);
   const scales = useMemo(
-    () => ({x: timeScale(view, size.widthDp), y: centsScale(data, plotDp), plotDp}),
+    () => ({x: timeScale(view, size.widthDp), y: centsScale(data, view, plotDp), plotDp}),
     [view, size.widthDp, data, plotDp],
   );
   const timeAt = (within: View, acrossDp: number) =>

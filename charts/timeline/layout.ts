@@ -1,7 +1,7 @@
 import {scaleLinear, type ScaleLinear} from 'd3-scale';
 import type {TimelineData} from '../../practice/report/timeline';
 import {clamp} from '../../practice/statistics/clamp';
-import type {View} from './view';
+import {reachIn, type View} from './view';
 
 const PLOT_DP = {least: 110, most: 190};
 /** What shares the screen with the plot after Show me: the header, the note's lines and the axes. */
@@ -29,8 +29,8 @@ export const plotHeightIn = (windowHeightDp: number): number =>
 export const timeScale = ({fromMs, toMs}: View, widthDp: number): Scale =>
   scaleLinear([fromMs, toMs], [LEFT_DP + MARGIN_DP, widthDp - MARGIN_DP]);
 
-export const centsScale = ({lowCents, highCents}: TimelineData, plotDp: number): Scale =>
-  scaleLinear([lowCents, highCents], [plotDp - MARGIN_DP, MARGIN_DP]).clamp(true);
+export const centsScale = (data: TimelineData, view: View, plotDp: number): Scale =>
+  scaleLinear(reachIn(data, view), [plotDp - MARGIN_DP, MARGIN_DP]).clamp(true);
 
 export const heightOf = ({tries}: TimelineData, plotDp: number): number =>
   plotDp + (tries.length > 0 ? TRIES_DP : 0) + AXIS_DP;

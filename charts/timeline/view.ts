@@ -1,4 +1,5 @@
 import {bisector} from 'd3-array';
+import {tailCentsOf, type TimelineData} from '../../practice/report/timeline';
 import {clamp} from '../../practice/statistics/clamp';
 import {REST_MS, type TrackedNote} from '../../practice/tries';
 
@@ -38,6 +39,18 @@ export const notesIn = (notes: readonly TrackedNote[], view: View): [number, num
   byStart.left(notes, view.fromMs),
   byStart.right(notes, view.toMs),
 ];
+
+/** Among so few notes each one is looked at. */
+const CLOSE_UP_NOTES = 60;
+
+/** The ends of the scale. Close up it widens, so that no wild note or tail is held at its edge. */
+export function reachIn(data: TimelineData, view: View): [number, number] {
+  const [from, to] = notesIn(data.played, view);
+  const cents = data.notes
+    .slice(from, to - from <= CLOSE_UP_NOTES ? to : from)
+    .flatMap(note => [note.cents, tailCentsOf(note, data.toleranceCents) ?? 0]);
+  return [Math.min(data.lowCents, ...cents), Math.max(data.highCents, ...cents)];
+}
 
 export const noteNearest = (notes: readonly TrackedNote[], atMs: number): number =>
   byStart.center(notes, atMs);

@@ -4,6 +4,9 @@ import type {Piece} from '../pieces/piece';
 import {labelKey} from '../sessions/label';
 import type {Session} from '../sessions/session';
 
+/** Pieces that were last played before so many sessions count as equally old. */
+const RECENT_SESSIONS = 200;
+
 /**
  * The other pieces, the likeliest to be the same music first: those of the same name, then of the
  * same kind and key, then the last played. Takes the sessions oldest first.
@@ -14,15 +17,19 @@ export function joinCandidates(
   sessions: readonly Pick<Session, 'pieces'>[],
 ): Piece[] {
   const lastPlayed = new Map<string, number>();
-  sessions.forEach((session, index) =>
-    session.pieces?.forEach(({pieceId}) => lastPlayed.set(pieceId, index)),
-  );
+  sessions
+    .slice(-RECENT_SESSIONS)
+    .forEach((session, index) =>
+      session.pieces?.forEach(({pieceId}) => lastPlayed.set(pieceId, index + 1)),
+    );
   const nameKey = labelKey(piece.name);
+  const likenessOf = ({id, name, kind, key}: Piece) =>
+    4 * Number(nameKey !== '' && labelKey(name) === nameKey) +
+    2 * Number(kind === piece.kind) +
+    Number(isSameKey(key, piece.key)) +
+    (lastPlayed.get(id) ?? 0) / (RECENT_SESSIONS + 1);
   return sort(
     pieces.filter(({id}) => id !== piece.id),
-    ({name}) => !name || labelKey(name) !== nameKey,
-    ({kind}) => kind !== piece.kind,
-    ({key}) => !isSameKey(key, piece.key),
-    ({id}) => -(lastPlayed.get(id) ?? -1),
+    other => -likenessOf(other),
   );
 }

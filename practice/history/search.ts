@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import type {Piece, PlayedPiece} from '../pieces/piece';
 import {labelKey} from '../sessions/label';
 import type {Session} from '../sessions/session';
 
@@ -75,24 +76,22 @@ export function nameSearch(namesOf: () => readonly string[]) {
 }
 
 /** Finds sessions by their label, or by the name of a piece that they hold. */
-export function sessionSearch(sessions: readonly Session[], pieceName: (id: string) => string) {
-  const pieceNames = new Map<string, string>();
-  const search = nameSearch(() => {
-    for (const {pieces} of sessions) {
-      pieces?.forEach(
-        ({pieceId}) => pieceNames.has(pieceId) || pieceNames.set(pieceId, pieceName(pieceId)),
-      );
-    }
-    return [...sessions.map(({label}) => label), ...pieceNames.values()];
-  });
+export function sessionSearch(
+  sessions: readonly Session[],
+  pieces: readonly Pick<Piece, 'id'>[],
+  nameOf: (pieceId: string) => string,
+) {
+  const search = nameSearch(() => [
+    ...sessions.map(({label}) => label).filter(Boolean),
+    ...pieces.map(({id}) => nameOf(id)),
+  ]);
   return (typed: string): readonly Session[] => {
-    const found = search(typed);
-    return found
-      ? sessions.filter(
-          ({label, pieces}) =>
-            found.has(label) ||
-            pieces?.some(({pieceId}) => found.has(pieceNames.get(pieceId) ?? '')),
-        )
-      : sessions;
+    const names = search(typed);
+    if (!names) {
+      return sessions;
+    }
+    const ids = new Set(pieces.map(({id}) => id).filter(id => names.has(nameOf(id))));
+    const isFound = (played: PlayedPiece) => ids.has(played.pieceId);
+    return sessions.filter(session => names.has(session.label) || session.pieces?.some(isFound));
   };
 }

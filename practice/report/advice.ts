@@ -18,7 +18,11 @@ export interface Advice extends Advised {
 
 /** A session, after the earlier ones that its advice rests on. Takes the history oldest first. */
 export function leadingUpTo(sessionId: string, history: readonly Session[]): Session[] {
-  const last = history.findIndex(({id}) => id === sessionId);
+  // From the end, since it is asked at every change of the store, and mostly about a new session.
+  let last = history.length - 1;
+  while (last >= 0 && history[last].id !== sessionId) {
+    last -= 1;
+  }
   let first = last;
   while (first > 0 && history[first - 1].localDay > history[last].localDay - LOOK_BACK_DAYS) {
     first -= 1;

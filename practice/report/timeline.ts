@@ -20,7 +20,7 @@ export interface TimelineData {
   tries: TryMark[];
   toleranceCents: number;
   endMs: number;
-  /** The ends of the scale, which stay as they are on zooming. */
+  /** The ends of the scale for the whole session. */
   lowCents: number;
   highCents: number;
 }

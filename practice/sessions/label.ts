@@ -8,8 +8,13 @@ export function tidyLabel(typed: string): string {
   return characters.slice(0, MAX_LABEL_CHARACTERS).join('').trimEnd();
 }
 
-/** Labels with the same key name the same piece, whatever their case, accents, spacing or width. */
+/** Plain words between single spaces. Normalising them would change nothing, and is slow on Hermes. */
+const PLAIN = /^[!-~]+( [!-~]+)*$/;
+
+/** Labels or names with the same key are the same, whatever their case, accents, spacing or width. */
 export const labelKey = (label: string): string =>
-  removeAccents(tidyLabel(label).normalize('NFKC').toLowerCase())
-    .replace(/♯/g, '#')
-    .replace(/♭/g, 'b');
+  label.length <= MAX_LABEL_CHARACTERS && PLAIN.test(label)
+    ? label.toLowerCase()
+    : removeAccents(tidyLabel(label).normalize('NFKC').toLowerCase())
+        .replace(/♯/g, '#')
+        .replace(/♭/g, 'b');

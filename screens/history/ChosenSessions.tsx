@@ -6,6 +6,7 @@ import type {LocalDay} from '../../practice/calendar/localDay';
 import {sessionsInRange, type Range} from '../../practice/history/range';
 import {sessionSearch} from '../../practice/history/search';
 import type {Session} from '../../practice/sessions/session';
+import {selectPieces, useAppSelector} from '../../store';
 import {usePieceNamer} from '../pieces/usePieceNamer';
 import {SessionList} from './SessionList';
 
@@ -38,8 +39,12 @@ export function ChosenSessions({
     () => (isOpening ? sessions.slice(-FIRST_SESSIONS) : sessions),
     [isOpening, sessions],
   );
+  const pieces = useAppSelector(selectPieces);
   const pieceName = usePieceNamer();
-  const search = useMemo(() => sessionSearch(listed, pieceName), [listed, pieceName]);
+  const search = useMemo(
+    () => sessionSearch(listed, pieces, pieceName),
+    [listed, pieces, pieceName],
+  );
   const found = useMemo(() => search(query), [search, query]);
   // The search comes first, so that a name outside the range is not swapped for one like it.
   const items = useMemo(

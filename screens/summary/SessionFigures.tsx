@@ -19,12 +19,12 @@ export function SessionFigures({session, advice}: {session: Session; advice: Adv
   const fingered = advice?.analysis.tuning.differs ? null : fingeredAccuracy(session);
   const unscored = unscoredPercent(session);
   const facts = [
-    words.moment(session),
     words.tuning(session),
     session.temperament === 'pythagorean' && t('summary.pureFifths'),
     key && words.keyName(key),
   ];
   const lines = [
+    words.moment(session),
     facts.filter(Boolean).join(' · '),
     fingered === null ? [] : t('summary.fingered', {accuracy: percent(fingered)}),
     unscored === null ? [] : t('summary.unscored', {share: percent(unscored, 0)}),
