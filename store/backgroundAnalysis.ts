@@ -51,7 +51,10 @@ const analyseRound =
   async (dispatch, getState, {database}) => {
     const slicer = new Slicer();
     const endMs = Date.now() + ROUND_MS;
-    const base = getState().pieces;
+    const {
+      pieces: base,
+      analysis: {firstId},
+    } = getState();
     const isWanted = () => isAtRest(getState()) && getState().pieces === base;
     const remade = new Map<Session, Session>();
     let repertoire = base;
@@ -82,7 +85,7 @@ const analyseRound =
       if (!(await analyse(session).catch(console.error))) {
         dispatch(analysisFailed(session.id));
       }
-      if (!isWanted() || Date.now() > endMs) {
+      if (!isWanted() || Date.now() > endMs || getState().analysis.firstId !== firstId) {
         break;
       }
     }

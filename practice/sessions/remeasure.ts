@@ -6,14 +6,20 @@ export function remeasure(notes: readonly HeardNote[], fromHz: number, toHz: num
   return notes
     .map(note => {
       const semitones = Math.round((note.cents + shiftCents) / 100);
-      const moved = (cents: number) => toTenths(cents + shiftCents - 100 * semitones);
+      const byCents = shiftCents - 100 * semitones;
+      const moved = (cents?: number) => (cents === undefined ? cents : toTenths(cents + byCents));
+      // Field by field, since a spread would make a long session freeze Hermes.
       return {
-        ...note,
+        startMs: note.startMs,
+        durationMs: note.durationMs,
         midi: note.midi + semitones,
-        cents: moved(note.cents),
-        ...(note.landedCents !== undefined && {landedCents: moved(note.landedCents)}),
-        ...(note.endedCents !== undefined && {endedCents: moved(note.endedCents)}),
-      };
+        cents: toTenths(note.cents + byCents),
+        confidence: note.confidence,
+        landedCents: moved(note.landedCents),
+        endedCents: moved(note.endedCents),
+        settleMs: note.settleMs,
+        partnerCents: note.partnerCents,
+      } satisfies Record<keyof HeardNote, unknown>;
     })
     .filter(({midi}) => midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI);
 }

@@ -36,6 +36,9 @@ const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
   useOnNotice('completed', () => setTyped(''));
   useOnNotice('allDeleted', showAll);
 
+  // A long history loads from its latest sessions, which can be shown before the rest.
+  const showsLatest = sessions.length > 0 && order === 'newest' && range === 'all' && !query;
+
   const tools = sessions.length > 0 && (
     <Filters range={range} onRange={setRange}>
       <Row $wrap>
@@ -66,7 +69,7 @@ const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
   return (
     <Screen title={t('screens.History')} tools={tools}>
       <BackupReminder />
-      {!loaded ? (
+      {!loaded && !showsLatest ? (
         <Loading />
       ) : sessions.length > 0 ? (
         <ChosenSessions {...{sessions, today, query, range, order}} onShowAll={showAll} />

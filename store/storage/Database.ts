@@ -94,10 +94,10 @@ export class Database {
     this.queue.readOnly = !this.isListed || this.settings.fromNewerVersion;
   }
 
-  /** Reads the pieces and the sessions. `onMany` is told whenever many wait to be taken. */
-  async loadHistory(onMany?: () => void): Promise<void> {
-    await this.pieces.load(onMany);
-    await this.sessions.load(onMany);
+  /** Reads the pieces, and then the sessions. `onBatch` is told when to call `takeLoaded`. */
+  async loadHistory(onBatch?: () => void): Promise<void> {
+    await this.pieces.load();
+    await this.sessions.load(onBatch);
     this.hasTriedHistory = true;
   }
 

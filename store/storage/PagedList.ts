@@ -6,8 +6,8 @@ import type {RecordFormat} from './recordFormat';
 /** The disk fetches so many pages while an earlier one is checked. */
 const PAGES_READ_AHEAD = 4;
 
-/** As many records as their owner can take in during one short task. */
-const MANY_RECORDS = 500;
+/** Records are handed over in batches: first a few screenfuls, then what fits a short task. */
+const BATCH_RECORDS = {first: 50, later: 500};
 
 interface Page<T> {
   number: number;
@@ -65,11 +65,12 @@ export class PagedList<T extends {id: string}> {
     this.damaged = false;
   }
 
-  /** Reads the unread pages in slices. `onMany` is told whenever many records wait to be taken. */
-  async load(onMany?: () => void): Promise<void> {
+  /** Reads the unread pages in slices, the latest first. `onBatch` is told when to call `takeLoaded`. */
+  async load(onBatch?: () => void): Promise<void> {
     const {unread} = this;
     const slicer = new Slicer();
-    const numbers = [...unread];
+    const numbers = [...unread].reverse();
+    let batchLength = BATCH_RECORDS.first;
     const read = (number: number) => this.store.readText(numberedKey(this.name, number));
     const reads = numbers.slice(0, PAGES_READ_AHEAD).map(read);
     for (const [index, number] of numbers.entries()) {
@@ -83,14 +84,15 @@ export class PagedList<T extends {id: string}> {
           this.add(page);
         }
       }
-      if (onMany && this.loaded.length >= MANY_RECORDS) {
+      if (onBatch && this.loaded.length >= batchLength) {
+        batchLength = BATCH_RECORDS.later;
         await slicer.pause();
-        onMany();
+        onBatch();
       }
     }
   }
 
-  /** The records that have been read since this was last called. */
+  /** The records that have been read since this was last called, in their stored order. */
   takeLoaded(): T[] {
     return this.loaded.splice(0);
   }
@@ -168,8 +170,8 @@ export class PagedList<T extends {id: string}> {
   private add(page: Page<T> | null) {
     page?.records.forEach(record => {
       this.pagesOf.set(record.id, (this.pagesOf.get(record.id) ?? []).concat(page));
-      this.loaded.push(record);
     });
+    this.loaded = Array.from(page?.records.values() ?? []).concat(this.loaded);
     if (!page || page.damaged.length > 0) {
       this.damaged = true;
     } else if (page.number === this.lastNumber) {
