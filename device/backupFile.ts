@@ -16,6 +16,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import {fromByteArray, toByteArray} from 'base64-js';
+import {AppState} from 'react-native';
 import type {IncomingFile, OutgoingFile} from './backupFileTypes';
 
 const FOLDER = `${CachesDirectoryPath}/backup`;
@@ -39,12 +40,26 @@ function nullIfCancelled(error: unknown): null {
   throw error;
 }
 
+/** Android lets no app open a screen from the background, and the picker would never answer. */
+const inForeground = () =>
+  new Promise<void>(resolve => {
+    const check = () => {
+      if (AppState.currentState !== 'background') {
+        subscription.remove();
+        resolve();
+      }
+    };
+    const subscription = AppState.addEventListener('change', check);
+    check();
+  });
+
 export async function createOutgoingFile(name: string): Promise<OutgoingFile> {
   const path = await freshPath(name);
   return {
     append: bytes => appendFile(path, fromByteArray(bytes), 'base64'),
     // Not the share sheet: on Android that can't tell a save from a cancel.
     async handOver() {
+      await inForeground();
       const saved = await saveDocuments({
         sourceUris: [encodeURI(`file://${path}`)],
         fileName: name,

@@ -7,6 +7,7 @@ import type {Session} from '../practice/sessions/session';
 import {Slicer} from './inSlices';
 import {commitRepertoire} from './repertoire';
 import {analysisFailed} from './slices/analysis';
+import {selectUndoable} from './slices/history';
 import {isMicrophoneOn} from './slices/live';
 import type {RootState, Thunk} from './state';
 import {notesOfBlocks} from './storage/NoteStore';
@@ -27,7 +28,7 @@ const selectPending = createSelector(
 /** How many sessions still lack their digest or their pieces. */
 export const selectPendingDigests = (state: RootState): number => selectPending(state).length;
 
-const isAtRest = ({app, history, live, backup, analysis}: RootState) =>
+const isIdle = ({app, history, live, backup, analysis}: RootState) =>
   history.loaded &&
   backup.step === 'idle' &&
   analysis.editCount === 0 &&
@@ -36,7 +37,7 @@ const isAtRest = ({app, history, live, backup, analysis}: RootState) =>
 
 /** Its digest and its pieces are on their way. */
 export const selectIsBeingAnalysed = (state: RootState, sessionId: string): boolean =>
-  isAtRest(state) && selectPending(state).some(({id}) => id === sessionId);
+  isIdle(state) && selectPending(state).some(({id}) => id === sessionId);
 
 /** The session that is being looked at, alone; or else the newest ones, newest first. */
 function nextRound(state: RootState): Session[] {
@@ -55,7 +56,7 @@ const analyseRound =
       pieces: base,
       analysis: {firstId},
     } = getState();
-    const isWanted = () => isAtRest(getState()) && getState().pieces === base;
+    const isWanted = () => isIdle(getState()) && getState().pieces === base;
     const remade = new Map<Session, Session>();
     let repertoire = base;
 
@@ -98,10 +99,9 @@ const analyseRound =
 const tidy = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
   const slicer = new Slicer();
   const {pieces, history} = getState();
-  const undoable = history.deletions.flatMap(({session}) => session ?? []);
   const repertoire = await slicer.run(
-    tidyRepertoire(pieces, undoable.concat(history.sessions)),
-    () => isAtRest(getState()) && getState().history.sessions === history.sessions,
+    tidyRepertoire(pieces, selectUndoable(getState()).concat(history.sessions)),
+    () => isIdle(getState()) && getState().history.sessions === history.sessions,
   );
   const isLost = (pieceId: string) => !findPiece(pieces, pieceId);
   return (
@@ -109,7 +109,7 @@ const tidy = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
   );
 };
 
-/** Gives a store subscriber that makes the missing digests and pieces whenever the app is at rest. */
+/** Gives a store subscriber that makes the missing digests and pieces whenever the app is idle. */
 export const analyseInBackground = (): Thunk<() => void> => (dispatch, getState) => {
   let isBusy = false;
   let tidied = getState().history;
@@ -117,7 +117,7 @@ export const analyseInBackground = (): Thunk<() => void> => (dispatch, getState)
   function nextJob() {
     const state = getState();
     const {history, app} = state;
-    if (!isAtRest(state)) {
+    if (!isIdle(state)) {
       return null;
     }
     if (selectPendingDigests(state) > 0) {

@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import {setKeepAwake} from '../device/keepAwake';
 import {askToKeepStorage, storage as deviceStorage} from '../device/storage';
 import {analyseInBackground} from './backgroundAnalysis';
-import {forgetUnheardNotices} from './events';
+import {forgetUndeliveredNotices} from './events';
 import {setOnScreen} from './inSlices';
 import {save} from './saving';
 import {isMicrophoneOn} from './slices/live';
@@ -30,7 +30,7 @@ export function createAppStore(storage: KeyValueStorage = deviceStorage) {
       }),
     devTools: false,
   });
-  forgetUnheardNotices();
+  forgetUndeliveredNotices();
   setOnScreen(true);
 
   function follow<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void) {

@@ -4,7 +4,7 @@ import {reopenGoalsMetBy} from './goalActions';
 import {addSessions, selectSession} from './historyActions';
 import {saveSession} from './saving';
 import {discardSession} from './session/sessionActions';
-import {sessionsDeleted} from './slices/history';
+import {selectUndoable, sessionsDeleted} from './slices/history';
 import {allDeleted} from './slices/shared';
 import type {RootState, Thunk} from './state';
 import {finalDeletion} from './storage/DeletedNotes';
@@ -12,13 +12,11 @@ import {finalDeletion} from './storage/DeletedNotes';
 /** Well past the time for which Undo is shown. */
 const LONGEST_UNDO_MS = 60_000;
 
-const undoable = ({history}: RootState) => history.deletions.flatMap(({session}) => session ?? []);
-
-export const selectUndoCount = (state: RootState): number => undoable(state).length;
+export const selectUndoCount = (state: RootState): number => selectUndoable(state).length;
 
 /** Makes every delete so far final, and frees its notes. */
 export const endUndo = (): Thunk => (dispatch, getState) => {
-  const sessions = undoable(getState());
+  const sessions = selectUndoable(getState());
   if (sessions.length > 0) {
     dispatch(sessionsDeleted(sessions.map(finalDeletion)));
   }
@@ -41,7 +39,7 @@ export const deleteSession =
 
 /** Brings back every session that is on offer. */
 export const undoDelete = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const sessions = undoable(getState());
+  const sessions = selectUndoable(getState());
   if (sessions.length > 0) {
     // Their pieces may have been joined or split meanwhile.
     dispatch(addSessions(sessions.map(session => ({...session, pieces: null}))));

@@ -25,22 +25,22 @@ function subscribe<Name extends keyof Events>(name: Name, listener: (event: Even
 export const subscribeToReadings = (listener: (reading: Reading) => void) =>
   subscribe('reading', listener);
 
-/** A session can be completed at launch, before any screen is there to hear of it. */
-const unheard: Notice[] = [];
+/** A session can be completed at launch, before any screen is there to show it. */
+const undelivered: Notice[] = [];
 
 export function subscribeToNotices(listener: (notice: Notice) => void): () => void {
   const unsubscribe = subscribe('notice', listener);
-  unheard.splice(0).forEach(notice => listener(notice));
+  undelivered.splice(0).forEach(notice => listener(notice));
   return unsubscribe;
 }
 
 export function notify(notice: Notice): void {
   if (!events.all.get('notice')?.length) {
-    unheard.push(notice);
+    undelivered.push(notice);
   }
   events.emit('notice', notice);
 }
 
-export function forgetUnheardNotices(): void {
-  unheard.length = 0;
+export function forgetUndeliveredNotices(): void {
+  undelivered.length = 0;
 }

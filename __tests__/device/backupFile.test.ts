@@ -38,6 +38,18 @@ test('a copy that failed is not taken for a save', async () => {
   await expect((await createOutgoingFile('one.backup')).handOver()).rejects.toThrow('No output');
 });
 
+test('a backup that is finished in the background waits for the player', async () => {
+  const {phone, createOutgoingFile} = boot();
+  const file = await createOutgoingFile('one.backup');
+  await file.append(BYTES);
+  phone.setAppState('background');
+  const handingOver = file.handOver();
+  await new Promise(resolve => setImmediate(resolve));
+  expect(phone.files.saved.size).toBe(0);
+  phone.setAppState('active');
+  expect(await handingOver).toBe(true);
+});
+
 test.each([true, false])(
   'a picked file is read from a copy (size given: %s)',
   async reportsSize => {

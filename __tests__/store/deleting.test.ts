@@ -1,5 +1,6 @@
 import {historyIds, practise} from '../support/scriptedSessions';
 import {launch, MINUTE_MS, settle} from '../support/storeHarness';
+import {storageWith} from '../support/storedSessions';
 import {
   addGoal,
   deleteSession,
@@ -92,4 +93,16 @@ test('a delete that is written ahead of what does not fit holds after a kill', a
   const next = await launch(app.storage);
   expect([historyIds(next), noteKeys(next), next.storage.json('sessions')]).toEqual([[], [], []]);
   expect(next.getState().goals).toMatchObject([{status: 'active'}]);
+});
+
+test('an Undo that finds no room, and then another delete, leave no notes without an owner', async () => {
+  const app = await launch(await storageWith(2));
+  await app.dispatch(deleteSession('s0'));
+  const {setMany} = app.storage;
+  app.storage.setMany = entries => (entries.sessions ? Promise.reject() : setMany(entries));
+  await app.dispatch(undoDelete());
+  await app.dispatch(deleteSession('s1'));
+  app.storage.setMany = setMany;
+  expect(historyIds(await launch(app.storage))).toEqual([]);
+  expect([...app.storage.values.keys()].filter(key => key.startsWith('notes:'))).toEqual([]);
 });

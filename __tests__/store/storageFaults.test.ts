@@ -228,6 +228,14 @@ describe('while the history is still loading', () => {
     }
   });
 
+  test('the latest sessions come first', async () => {
+    const app = startLaunch(await storageWith(150));
+    let first = [];
+    app.subscribe(() => (first = first.length > 0 ? first : historyIds(app)));
+    await app.opened;
+    expect(first).toEqual(historyIds(app).slice(100));
+  });
+
   test('"delete all" is not undone by the pages that arrive after it', async () => {
     const {app, storage, finishLoading} = await launchSlowly();
     await app.dispatch(deleteAllData());

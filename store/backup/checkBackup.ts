@@ -4,7 +4,7 @@ import type {Repertoire} from '../../practice/pieces';
 import {Slicer} from '../inSlices';
 import {rowsOfBlock} from '../storage/NoteStore';
 import type {OnProgress} from './progress';
-import {readBackup, sound, type OnSession} from './readBackup';
+import {readBackup, requireIntact, type OnSession} from './readBackup';
 
 export interface BackupContents {
   savedAt: string;
@@ -25,9 +25,9 @@ export async function checkBackup(
   const days = {first: Infinity, last: -Infinity};
   const {savedAt, goals, pieces, readSessions} = await readBackup(file, slicer);
   await readSessions(async (session, blocks) => {
-    sound(!ids.has(session.id));
+    requireIntact(!ids.has(session.id));
     for (const [block, text] of blocks.entries()) {
-      sound(text === null || rowsOfBlock(text, block, session));
+      requireIntact(text === null || rowsOfBlock(text, block, session));
       await slicer.pause();
     }
     ids.add(session.id);

@@ -24,7 +24,8 @@ function recordIn(line: string): unknown {
   }
 }
 
-export function sound<Value>(value: Value | null | false): Value {
+/** Refuses the file as damaged if a check failed or a value is missing. */
+export function requireIntact<Value>(value: Value | null | false): Value {
   if (!value) {
     throw new BackupError('damaged');
   }
@@ -66,7 +67,7 @@ async function readHeader(lines: LineReader) {
   if (isFromNewerVersion(stored)) {
     throw new BackupError('newer');
   }
-  const header = sound<Header>(v.is(headerSchema, stored) && stored);
+  const header = requireIntact<Header>(v.is(headerSchema, stored) && stored);
   if (Math.max(header.goalCount + header.sessionCount, header.pieceCount ?? 0) > MOST_RECORDS) {
     throw new BackupError('oversized');
   }
@@ -109,14 +110,14 @@ export async function readBackup(file: IncomingFile, slicer: Slicer): Promise<Op
   }
 
   const nextRecord = async <T>(format: RecordFormat<T>) =>
-    sound(format.unpack(recordIn(await nextLine())));
+    requireIntact(format.unpack(recordIn(await nextLine())));
 
   async function nextRecords<T extends {id: string}>(format: RecordFormat<T>, count: number) {
     const records: T[] = [];
     while (records.length < count) {
       records.push(await nextRecord(format));
     }
-    sound(new Set(records.map(({id}) => id)).size === count);
+    requireIntact(new Set(records.map(({id}) => id)).size === count);
     return records;
   }
 
@@ -124,7 +125,7 @@ export async function readBackup(file: IncomingFile, slicer: Slicer): Promise<Op
     for (let count = 0; count < sessionCount; count++) {
       const session = await nextRecord(sessionFormat);
       // With a colon, its notes could take the keys of another session's.
-      sound(!session.id.includes(':'));
+      requireIntact(!session.id.includes(':'));
       const blocks: NoteBlocks = [];
       while (blocks.length < blockCountOf(session.noteCount)) {
         const line = await nextLine();
@@ -133,11 +134,11 @@ export async function readBackup(file: IncomingFile, slicer: Slicer): Promise<Op
       await onSession(session, blocks);
       onProgress(lines.fraction);
     }
-    sound(ahead === null);
+    requireIntact(ahead === null);
   }
 
   const settings = unpackSettings(recordIn(await nextLine()));
-  sound(!settings.damaged);
+  requireIntact(!settings.damaged);
   const goals = await nextRecords(goalFormat, goalCount);
   const pieces = await nextRecords(pieceFormat, pieceCount);
   return {savedAt, settings: settings.fields, goals, pieces, readSessions};

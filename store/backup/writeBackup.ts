@@ -48,9 +48,9 @@ export async function writeBackup(
     await write(JSON.stringify(sessionFormat.pack(session)));
     const blocks = await notes.readBlocks(session);
     for (const [block, text] of blocks.entries()) {
-      const isSound = text !== null && rowsOfBlock(text, block, session) !== null;
-      isWhole &&= isSound;
-      await write(isSound ? text.replace(/[\r\n]/g, '') : 'null');
+      const isIntact = text !== null && rowsOfBlock(text, block, session) !== null;
+      isWhole &&= isIntact;
+      await write(isIntact ? text.replace(/[\r\n]/g, '') : 'null');
     }
     onProgress((blocksDone += blocks.length) / blockCount);
   }

@@ -12,7 +12,7 @@ interface AppState {
   /** When the app went to the background, by the clock; null while it is in front. */
   leftAtMs: number | null;
   storageProblem: StorageProblem | null;
-  /** Something stored has not been read, though it may be sound. */
+  /** Something stored has not been read, though it may be intact. */
   hasUnread: boolean;
   /** A write failed, and some changes exist only in memory. */
   unsaved: boolean;

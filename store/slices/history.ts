@@ -29,6 +29,10 @@ export const deletionsFinished = createAction<Deletion[]>('history/deletionsFini
 export const checkpointTaken = createAction<Session>('history/checkpointTaken');
 export const checkpointDropped = createAction<string>('history/checkpointDropped');
 
+/** The deleted sessions that Undo would bring back. */
+export const selectUndoable = (state: {history: HistoryState}): Session[] =>
+  state.history.deletions.flatMap(({session}) => session ?? []);
+
 /** The same list if none of its ids is among `gone`. */
 function without<T extends {id: string}>(list: T[], gone: readonly {id: string}[]): T[] {
   const ids = new Set(gone.map(({id}) => id));

@@ -19,6 +19,7 @@ export const finalDeletion = ({id, noteCount}: NoteOwner): Deletion => ({id, not
 export class DeletedNotes {
   private deletions: readonly Deletion[] = [];
   private readonly inMemory = new Map<string, NoteBlocks>();
+  private isUndoUnsaved = false;
 
   constructor(
     private readonly queue: WriteQueue,
@@ -35,9 +36,17 @@ export class DeletedNotes {
     const before = new Set(this.deletions);
     const now = new Map(deletions.map(deletion => [deletion.id, deletion]));
     this.deletions = deletions;
+    this.isUndoUnsaved &&= !this.queue.isEmpty;
+    // `makeRoom` may write a new deletion's page ahead. If an Undo went out with that page, and
+    // without its session, a kill would leave notes that nothing owns.
+    if (this.isUndoUnsaved && deletions.length > before.size) {
+      this.list.beginPage();
+      this.isUndoUnsaved = false;
+    }
     for (const undone of [...before].filter(({id}) => !now.has(id))) {
       this.notes.writeBlocks(undone, this.inMemory.get(undone.id) ?? []);
       this.inMemory.delete(undone.id);
+      this.isUndoUnsaved ||= undone.session !== undefined;
     }
     for (const final of deletions.filter(deletion => isFinal(deletion) && !before.has(deletion))) {
       this.notes.remove(final);

@@ -80,7 +80,7 @@ export class NoteStore {
     return Promise.all(noteKeysOf(owner).map(key => this.queue.get(key).catch(() => null)));
   }
 
-  /** Takes from a sound copy the blocks that are missing or damaged. */
+  /** Takes from an intact copy the blocks that are missing or damaged. */
   async repair(owner: NoteOwner, copy: NoteBlocks): Promise<void> {
     const needed = (await this.readBlocks(owner)).map((text, block) =>
       text === copy[block] || rowsOfBlock(text, block, owner) ? null : copy[block],

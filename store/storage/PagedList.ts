@@ -133,7 +133,12 @@ export class PagedList<T extends {id: string}> {
     this.followed = records;
   }
 
-  /** The keys of all its pages. */
+  /** Later records go to a new page. */
+  beginPage(): void {
+    this.lastPage = null;
+  }
+
+  /** The keys of the pages that hold records. */
   keys(): string[] {
     const numbers = new Set([...this.pagesOf.values()].flat().map(({number}) => number));
     return [...numbers].map(number => numberedKey(this.name, number));

@@ -32,7 +32,7 @@ export class SettingsRecord {
     return this.layers.some(({stored}) => !stored);
   }
 
-  /** Damage under a sound layer has been repaired. */
+  /** Damage under an intact layer has been repaired. */
   get damaged(): boolean {
     return this.layers[this.layers.length - 1]?.stored?.damaged ?? false;
   }
