@@ -1,4 +1,5 @@
-import {gzipSync} from 'node:zlib';
+import {readFileSync} from 'node:fs';
+import {gunzipSync, gzipSync} from 'node:zlib';
 import {createRandom} from '../../synth/random';
 import {simulateNotes} from '../../synth/player';
 import {backupOf} from '../support/backups';
@@ -48,6 +49,15 @@ test('the text has the verdict and every Summary, and obeys no escape in a label
   expect(stdout).not.toContain('\u001b');
 });
 
+test('a backup of release 2.1.0 is read, also unpacked, and its labels name its pieces', () => {
+  const path = require.resolve('../fixtures/release-2.1.0.backup');
+  const [{sessions, pieceNames}] = reportsOf(run(['review', '--json', path]).stdout);
+  const names = sessions.at(-1).pieces.map(({piece}) => pieceNames[piece]);
+  expect([...new Set(names)]).toEqual(['Kreutzer 2', 'Ševčík 音階 🎻']);
+  const {stdout} = run(['review', write('unpacked', gunzipSync(readFileSync(path)))]);
+  expect(stdout).toMatch(/Kreutzer 2.*last time/);
+});
+
 test('a backup without sessions has no verdict yet', async () => {
   const {stdout} = run(['review', '--json', write('new.backup', await backupOf([]))]);
   expect(reportsOf(stdout)).toMatchObject([{verdict: 'tooEarly', sessions: []}]);
@@ -56,8 +66,9 @@ test('a backup without sessions has no verdict yet', async () => {
 test.each([
   ['no such file', () => 'absent.backup'],
   ['is not a backup', () => write('other.gz', gzipSync('{}\n'))],
+  ['is a zip', () => write('pupil.zip', Buffer.concat([Buffer.from('PK\x03\x04'), file]))],
   ['is cut off', () => write('half.backup', file.subarray(0, file.length / 2))],
-])('a file that %s gets one line, and nothing else is printed', (cause, nameOf) => {
+])('a bad file gets one line, and nothing else is printed: %s', (cause, nameOf) => {
   const {status, stdout, stderr} = run(['review', '--json', nameOf()]);
   expect([status, stdout, linesOf(stderr)]).toEqual([1, '', [expect.stringContaining(cause)]]);
 });
