@@ -2,11 +2,16 @@ import {mean, range} from 'd3-array';
 import {randomNormal} from 'd3-random';
 import {taskResultSentence, taskSentences} from '../../format/task';
 import {isOpenString, stringOf} from '../../practice/music/fingerboard';
+import {placesOf} from '../../practice/places';
+import {recogniseSession} from '../../practice/sessions/recogniseSession';
 import {finish} from '../../practice/steps';
 import {taskFor, taskReportOf} from '../../practice/task';
+import {playedSession} from '../../synth/playedSession';
 import {simulateSessions} from '../../synth/progress';
 import {createRandom} from '../../synth/random';
+import {musicOn, playThrough} from '../../synth/stand';
 import {english} from '../support/advice';
+import {mostByLuck} from '../support/rates';
 
 const G_MAJOR = [55, 57, 59, 60, 62, 64, 66, 67, 69, 71, 72, 74, 76, 78, 79, 81, 83];
 const A_MAJOR = [57, 59, 61, 62, 64, 66, 68, 69, 71, 73, 74, 76, 78, 80, 81];
@@ -100,7 +105,7 @@ describe('the task', () => {
       const plans = range(5).map(() => ofDay(range(128).map(normal)));
       return Number(taskAfter(played(plans, seed)) !== null);
     };
-    expect(mean(range(20), hasTask)).toBeLessThan(0.3);
+    expect(mean(range(20), hasTask)).toBeLessThan(mostByLuck(0.03, 20));
   });
 });
 
@@ -153,6 +158,34 @@ describe('the next Summary', () => {
       const plans = range(5).map(() => leaning(FIRST_FINGER, lean(), {noteCount: 150}));
       return Number(['fixed', 'better'].includes(reportOn(played(plans, seed))?.result));
     };
-    expect(mean(range(20), isPraised)).toBeLessThan(0.3);
+    expect(mean(range(20), isPraised)).toBeLessThan(mostByLuck(0.05, 20));
   });
+});
+
+test('a shift that falls short every day is the task, until a session finds it in tune', () => {
+  const random = createRandom(1);
+  const study = musicOn(0, 1).find(({weakPlace}) => weakPlace);
+  const sessions = [];
+  let repertoire = [];
+  function practise(day: number, cents: number, midis = study.midis) {
+    const music = [{...study, midis, weakPlace: {...study.weakPlace, cents}}];
+    const notes = playThrough(random, music, {scatterCents: 4});
+    const start = new Date(2026, 2, day, 8 + sessions.length);
+    const known = finish(recogniseSession(repertoire, playedSession(notes, {start}), notes));
+    repertoire = known.repertoire;
+    sessions.push(known.session);
+    const report = finish(taskReportOf(sessions, finish(placesOf(sessions, known.analysis))));
+    return report && taskResultSentence(report, english, () => 'Kayser 9');
+  }
+
+  [1, 2, 3, 4].forEach(day => practise(day, -30));
+  expect(taskSentences(taskAfter(sessions), english, () => 'Kayser 9')).toEqual({
+    heading: 'Today · Kayser 9',
+    instruction: 'Land the shift up to D6',
+    advice: 'Shift slowly on the old finger, and stop to listen.',
+    evidence: 'Flat on each of your last 4 days',
+  });
+  expect(practise(5, -30)).toBe('Task: D6 in Kayser 9. Still flat.');
+  expect(practise(5, 0, study.midis.slice(0, 90))).toBe('Task: D6 in Kayser 9. In tune now!');
+  expect(taskAfter(sessions, 0)).toBeNull();
 });

@@ -56,6 +56,31 @@ function* habitTasks(sessions: readonly Session[], toleranceCents: number): Step
   });
 }
 
+/** Places take each day's fullest playing of a piece, but the task must heed the last one too. */
+const withLastPlayings = (sessions: readonly Session[]): Session[] =>
+  sessions.map((session, index) => {
+    const playedLater = sessions
+      .slice(index + 1)
+      .flatMap(later => (later.localDay === session.localDay && later.pieces) || [])
+      .map(piece => piece.pieceId);
+    const pieces = (session.pieces ?? []).filter(piece => !playedLater.includes(piece.pieceId));
+    return {...session, pieces};
+  });
+
+/** A habit's cost counts every note, but a place's only one playing a day, of about this many. */
+const USUAL_TRIES = 3;
+
+const costOf = (fault: Task['fault']) => fault.cost * (fault.kind === 'place' ? USUAL_TRIES : 1);
+
+const costliest = (tasks: Task[]) => greatest(tasks, (task: Task) => costOf(task.fault)) ?? null;
+
+/** A note that is hardly played elsewhere is off because its place is, and is mended with it. */
+const isPartOf = (place: WeakPlace, fault: Task['fault']) =>
+  fault.kind === 'biasedNote' &&
+  place.midis.includes(fault.midi) &&
+  place.cents * fault.cents > 0 &&
+  fault.cost <= costOf(place);
+
 function* candidatesOf(recent: readonly Session[], toleranceCents: number): Steps<Task[]> {
   let habits: Task[] = [];
   for (const dayCount of PRACTICE_DAYS) {
@@ -65,23 +90,14 @@ function* candidatesOf(recent: readonly Session[], toleranceCents: number): Step
     }
   }
   const {weak} = yield* placesOf(recent);
+  const {fixed} = yield* placesOf(withLastPlayings(recent));
   return [
-    ...habits,
-    ...weak.map(fault => ({
-      fault,
-      missCount: fault.missCount,
-      dayCount: fault.count,
-      evidence: recent,
-    })),
+    ...habits.filter(({fault}) => ![...weak, ...fixed].some(place => isPartOf(place, fault))),
+    ...weak
+      .filter(place => !fixed.some(other => isSameFault(place, other)))
+      .map(fault => ({fault, missCount: fault.missCount, dayCount: fault.count, evidence: recent})),
   ];
 }
-
-/** A habit's cost counts every note, but a place's only one playing a day, of about this many. */
-const USUAL_TRIES = 3;
-
-const costliest = (tasks: Task[]) =>
-  greatest(tasks, ({fault}: Task) => fault.cost * (fault.kind === 'place' ? USUAL_TRIES : 1)) ??
-  null;
 
 /** More playing may add a note to a finger or a place, or take one away. */
 export function isSameFault(a: Task['fault'], b: Task['fault']): boolean {
