@@ -1,5 +1,6 @@
 import React, {useMemo, useState} from 'react';
 import {Button, Detail, Dialog, MessageBox, Row, Toggle} from '../../controls';
+import {Overlay} from '../../device/Overlay';
 import {withoutNames} from '../../format/pieces';
 import {useWords} from '../../format/useWords';
 import type {Piece} from '../../practice/pieces';
@@ -23,8 +24,15 @@ export function ShareDialog({title, textOf, onClose}: ShareDialogProps) {
     [textOf, pieces, withNames],
   );
   const share = useShareText(() => text);
+
+  /** On iOS the overlay would cover the system's sheet. */
+  function closeAndShare() {
+    onClose();
+    share();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={onClose} host={Overlay}>
       {pieces.some(({name}) => name !== '') && (
         <Toggle
           label={t('trends.share.names')}
@@ -35,13 +43,12 @@ export function ShareDialog({title, textOf, onClose}: ShareDialogProps) {
       )}
       <Row $wrap>
         <Button grow label={t('common.cancel')} onPress={onClose} />
-        {/* iOS shows the sheet over the dialog, which must stay until the sheet has gone. */}
         <Button
           grow
           label={t('summary.share')}
           icon="share-variant"
           disabled={text === ''}
-          onPress={() => share().then(onClose)}
+          onPress={closeAndShare}
         />
       </Row>
       <MessageBox $tone="detail">
