@@ -137,6 +137,11 @@ describe('the next Summary', () => {
     expect(['persists', 'unclear']).toContain(reportOn(played([...week, today])).result);
   });
 
+  test('does not say "in tune" of a note that a sharp string leaves sharp in the table', () => {
+    const sharpA = plan(undefined, {pegOf: midi => (stringOf(midi) === 69 ? 20 : 0)});
+    expect(reportOn(played([...days(4, leaning([C5], 26)), sharpA])).result).toBe('better');
+  });
+
   test('does not judge the whole hand without open strings', () => {
     const sharpHand = days(
       4,
