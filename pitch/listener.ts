@@ -1,10 +1,11 @@
 import {createFrame} from './frames/frame';
-import {GATE_DB} from './limits';
+import {GATE_DB, HOP_MS} from './limits';
 import {createDisplay} from './live/display';
 import {createTranscriber} from './notes/transcriber';
 import {updatePriors} from './tracks/priors';
 import {createCosts} from './tracks/costs';
 import {createPairing} from './tracks/doubleStop';
+import {createMetronome} from './tracks/metronome';
 import {createPath} from './tracks/path';
 import {createTracks} from './tracks/tracks';
 import type {HeardNote, Listener, ListenerOptions} from './types';
@@ -21,7 +22,8 @@ export function createListener(options: ListenerOptions): Listener {
   const priors = {piano: 0, speech: 0};
   const tracks = createTracks(a4Hz);
   const costs = createCosts(tracks.all);
-  const transcriber = createTranscriber(priors, onNote);
+  const metronome = createMetronome();
+  const transcriber = createTranscriber(priors, {a4Hz, drone: frame.drone, metronome}, onNote);
   const path = createPath(tracks.all, costs, transcriber.add);
   const partnerOf = createPairing(tracks.all);
   const display = createDisplay(frame, priors, a4Hz, toleranceCents);
@@ -32,9 +34,11 @@ export function createListener(options: ListenerOptions): Listener {
     frame.update();
     tracks.update(frame);
     updatePriors(priors, tracks.all);
+    metronome.update(tracks.all, hop * HOP_MS);
     costs.update();
     const lead = path.update();
     const second = partnerOf(lead);
+    frame.drone.isBesideNote = second !== null;
     const reading = display.read(hop, lead, second);
     const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
     frame.floor.learn(

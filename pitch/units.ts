@@ -2,6 +2,9 @@ import {HOP_MS} from './limits';
 
 export const hopsIn = (ms: number) => Math.round(ms / HOP_MS);
 
+/** Few bows last longer, so a tone that does may be a machine's. */
+export const LONGEST_BOW_HOPS = hopsIn(3000);
+
 /** Decibels as a ratio of powers, and back. */
 export const fromDb = (db: number) => 10 ** (db / 10);
 export const dbOf = (power: number) => 10 * Math.log10(power + 1e-20);

@@ -11,7 +11,7 @@ export const createCandidate = () => ({
   loudness: 0,
   /** The share of its loudness that has just appeared. */
   novelty: 0,
-  /** The share of its power in its strongest partial: 1 for a beep. */
+  /** The share of its power in odd harmonics: 1 for a beep. */
   purity: 0,
   /** How far its partials lie from exact harmonics, in cents. */
   inharmonicity: 0,
@@ -48,7 +48,7 @@ export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
   function claim(candidate: Candidate, roughHz: number) {
     const mostSlackHz = MOST_SLACK_OF_SPACING * roughHz;
     let count = 0;
-    let topPower = 0;
+    let oddPower = 0;
     let sumPower = 0;
     let novelPower = 0;
     let sumLoudness = 0;
@@ -68,7 +68,7 @@ export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
         votesHz[count] = partialHz / harmonic;
         // A high harmonic measures the fundamental more finely.
         voteWeights[count++] = (itsLoudness * harmonic) / (1 + blurred * blurred);
-        topPower = itsPower > topPower ? itsPower : topPower;
+        oddPower += harmonic & 1 ? itsPower : 0;
         sumPower += itsPower;
         novelPower += itsPower * itsNovelty;
         sumLoudness += itsLoudness;
@@ -80,7 +80,7 @@ export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
     candidate.novelPower = novelPower;
     candidate.loudness = sumLoudness;
     candidate.novelty = novelLoudness / sumLoudness;
-    candidate.purity = topPower / sumPower;
+    candidate.purity = oddPower / sumPower;
   }
 
   function tuned(roughHz: number): number {

@@ -3,6 +3,8 @@ import {fromDb} from '../units';
 import {createNoiseFloor} from './noiseFloor';
 import {createPartials} from './partials';
 import {createCandidates} from './candidates';
+import {createDrone} from './drone';
+import {createTransform} from './spectrum';
 import {createWindow} from './window';
 
 const GATE_POWER = fromDb(GATE_DB);
@@ -19,9 +21,14 @@ export type Frame = ReturnType<typeof createFrame>;
 export function createFrame(gainDb: number, onHop: () => void) {
   const window = createWindow(10 ** (gainDb / 20), onHop);
   const floor = createNoiseFloor();
-  const partials = createPartials(window.coarse, floor.powers);
+  const transform = createTransform();
+  const drone = createDrone(transform, floor.powers);
+  const partials = createPartials((spectrum, earlier) => {
+    transform.writePowers(window.coarse, spectrum);
+    drone.removeFrom(spectrum, earlier);
+  }, floor.powers);
   const candidates = createCandidates(partials);
-  const frame = {window, floor, partials, candidates, isTooHigh: false, update, standsOut};
+  const frame = {window, floor, drone, partials, candidates, isTooHigh: false, update, standsOut};
 
   function update() {
     partials.update();
@@ -30,7 +37,7 @@ export function createFrame(gainDb: number, onHop: () => void) {
       candidates.count = 0;
     }
     frame.isTooHigh =
-      partials.windowPower < ALIAS_SHARE * window.hopPower && window.hopPower > GATE_POWER;
+      partials.windowPower + drone.cancelledPower < ALIAS_SHARE * window.hopPower && window.hopPower > GATE_POWER;
     if (frame.isTooHigh && candidates.count > 0) {
       candidates.count = 1;
       candidates.loudest = candidates.all[0];

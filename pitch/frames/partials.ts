@@ -1,5 +1,5 @@
 import {fromDb} from '../units';
-import {BIN_HZ, BINS, createTransform, FIRST_BIN} from './spectrum';
+import {BIN_HZ, BINS, FIRST_BIN} from './spectrum';
 
 /** Peaks this far under the strongest are mostly bow noise. */
 const WEAKEST_SHARE = fromDb(-35);
@@ -22,8 +22,10 @@ const LAST_PEAK_BIN = BINS - 4;
 export type Partials = ReturnType<typeof createPartials>;
 
 /** The peaks of the window's spectrum, lowest first. Powers are shares of full scale. */
-export function createPartials(coarse: Float64Array, floorPowers: Float64Array) {
-  const transform = createTransform();
+export function createPartials(
+  writeSpectrum: (spectrum: Float64Array, eightHopsAgo: Float64Array) => void,
+  floorPowers: Float64Array,
+) {
   const spectra = Array.from({length: KEPT_SPECTRA}, () => new Float64Array(BINS));
   const column = () => new Float64Array(BINS / 2);
   const partials = {
@@ -97,7 +99,7 @@ export function createPartials(coarse: Float64Array, floorPowers: Float64Array) 
   function update() {
     hops++;
     const spectrum = spectrumAgo(0);
-    transform(coarse, spectrum);
+    writeSpectrum(spectrum, spectrumAgo(8));
     let strongest = 0;
     let sum = 0;
     for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {

@@ -131,15 +131,30 @@ function unpack(re: Float64Array, im: Float64Array, powers: Float64Array) {
   }
 }
 
-/** Makes a function that writes the power spectrum of the coarse window. */
+export type Transform = ReturnType<typeof createTransform>;
+
+/** The Fourier transform of the coarse window. */
 export function createTransform() {
   const re = new Float64Array(BINS);
   const im = new Float64Array(BINS);
-  return (signal: Float64Array, powers: Float64Array) => {
-    pack(signal, re, im);
-    for (let span = 4; span < BINS; span *= 4) {
-      joinInFours(re, im, span);
-    }
-    unpack(re, im, powers);
+  return {
+    writePowers(signal: Float64Array, powers: Float64Array) {
+      pack(signal, re, im);
+      for (let span = 4; span < BINS; span *= 4) {
+        joinInFours(re, im, span);
+      }
+      unpack(re, im, powers);
+    },
+
+    /** Writes the complex values of the newest transform's bins, from `first` to `last`. */
+    writeBins(first: number, last: number, binsRe: Float64Array, binsIm: Float64Array) {
+      for (let bin = first; bin <= last; bin++) {
+        const mirror = BINS - bin;
+        const oddRe = im[bin] + im[mirror];
+        const oddIm = re[mirror] - re[bin];
+        binsRe[bin] = re[bin] + re[mirror] + oddRe * COSINES[bin] - oddIm * SINES[bin];
+        binsIm[bin] = im[bin] - im[mirror] + oddRe * SINES[bin] + oddIm * COSINES[bin];
+      }
+    },
   };
 }

@@ -1,5 +1,5 @@
 import type {Candidate} from '../frames/candidate';
-import {fromDb, hopsIn} from '../units';
+import {fromDb, hopsIn, LONGEST_BOW_HOPS} from '../units';
 
 const MAINS_HZ = [50, 60];
 
@@ -16,9 +16,6 @@ const LEAST_HOPS = {faint: hopsIn(45), outOfRange: hopsIn(140)};
 
 /** It is remembered through a change of note. */
 const HOLD_HOPS = hopsIn(115);
-
-/** This is longer than most bows: a tone that lasts so long is a fan or a fridge. */
-const PATIENCE_HOPS = hopsIn(3000);
 
 type Kind = keyof typeof STEADY_SHARE;
 
@@ -52,12 +49,12 @@ export function createUnscoredTone() {
         runHz = candidate.hz;
         runHops = 0;
       }
-      tone.hz = ++runHops < PATIENCE_HOPS ? candidate.hz : 0;
+      tone.hz = ++runHops < LONGEST_BOW_HOPS ? candidate.hz : 0;
       if (runHops >= LEAST_HOPS[kind]) {
         tone.kind = kind;
         idleHops = 0;
       }
-    } else if (runHops < PATIENCE_HOPS) {
+    } else if (runHops < LONGEST_BOW_HOPS) {
       runHops = 0;
     }
     tone.kind = idleHops > HOLD_HOPS ? null : tone.kind;

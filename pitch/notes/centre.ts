@@ -1,11 +1,11 @@
 // A finished note's pitches, one for each hop, give its centre, its landing and its steadiness.
 import {meanOf, medianOf, quantileOf, spreadOf, type Series} from '../series';
 import {hopsIn} from '../units';
+import {glideCentsOf, LONGEST_SWING_HOPS} from './glide';
 import {landingOf} from './landing';
 
-/** Half a cycle of vibrato, from 8.6 Hz down to 4.3 Hz. */
-const SHORTEST_HALF_HOPS = hopsIn(60);
-const LONGEST_HALF_HOPS = hopsIn(115);
+/** Half a cycle of the fastest vibrato, 8.6 Hz. */
+const SHORTEST_SWING_HOPS = hopsIn(60);
 
 /** Fewer pairs than this can look steady by chance. */
 const LEAST_PAIRS = 5;
@@ -45,10 +45,10 @@ function motionOf(pitches: Series, apart: number): number {
 
 /** In hops; 0 without vibrato. */
 function halfCycleOf(pitches: Series): number {
-  const longest = Math.min(LONGEST_HALF_HOPS, pitches.length - LEAST_PAIRS);
+  const longest = Math.min(LONGEST_SWING_HOPS, pitches.length - LEAST_PAIRS);
   let leastMotion = MOST_MOTION_LEFT * motionOf(pitches, 0);
   let halfCycle = 0;
-  for (let apart = SHORTEST_HALF_HOPS; apart <= longest; apart++) {
+  for (let apart = SHORTEST_SWING_HOPS; apart <= longest; apart++) {
     const motion = motionOf(pitches, apart);
     if (motion < leastMotion) {
       leastMotion = motion;
@@ -97,14 +97,11 @@ export function measurePitches(pitches: Series) {
   const from = Math.max(0, Math.min(shiftHops, middles.length - 1));
   const centre = centreOf(pitches.subarray(from), (isEven ? middles : pitches).subarray(from));
   const moves = middles.subarray(1).map((pitch, i) => pitch - middles[i]);
-  const half = middles.length >> 1;
   return {
     centre,
     landing: landingOf(pitches, middles, centre, from > 0),
-    /** The centre line's usual move from hop to hop, in cents: its size, and with its sign. */
+    /** The centre line's usual move from hop to hop, in cents. */
     wander: median(moves.map(Math.abs)),
-    glide: median(moves),
-    /** From the first half of the line to the second. */
-    travel: medianOf(middles, half, middles.length) - medianOf(middles, 0, half),
+    glideCents: glideCentsOf(middles),
   };
 }

@@ -5,9 +5,8 @@ import type {Segment} from './segment';
 /** What a segment is, judged alone. */
 export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
 
-/** 80 ms, less what the edges can be out by. A bow's attack also takes a moment to show. */
-const SHORTEST_BEEP_MS = 76;
-const SHORTEST_MS = 68;
+/** 80 ms, less what the edges can be out by. */
+const SHORTEST_MS = 74;
 
 /** A finger holds a string at one length, while a voice wanders by this many cents a hop, at C5. */
 const SPEECH_WANDER_CENTS = 3.5;
@@ -21,9 +20,8 @@ const HOP_WEIGHT = 0.01;
 const MOST_SPEECH_SCORE = 0.55;
 const SPEECH_WEIGHT = 1.2;
 
-/** A slide keeps going one way, in cents a hop, so that its two halves lie this far apart. */
-const SLIDE_GLIDE_CENTS = 2.5;
-const SLIDE_TRAVEL_CENTS = 28;
+/** A short note can glide this far, on one swing of a vibrato. */
+const MOST_GLIDE_CENTS = 20;
 
 /** No violin string misfits this much. Once a piano is known, far less marks a note as the piano's. */
 const MOST_STIFFNESS_CENTS = 9;
@@ -35,9 +33,6 @@ export const speechScore = ({wander, centre, hops}: Segment) =>
   (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
   HOP_WEIGHT * hops;
 
-const isSlide = ({isCutBefore, glide, travel}: Segment) =>
-  isCutBefore && Math.abs(glide) > SLIDE_GLIDE_CENTS && Math.abs(travel) > SLIDE_TRAVEL_CENTS;
-
 const mostStiffnessCents = (piano: number) =>
   MOST_STIFFNESS_CENTS * (PIANO_STIFFNESS_CENTS / MOST_STIFFNESS_CENTS) ** piano;
 
@@ -45,13 +40,13 @@ export function classify(segment: Segment, {speech, piano}: Priors): SegmentClas
   if (segment.power < GATE_DB || segment.confidence < GATE_CONFIDENCE) {
     return 'gated';
   }
-  if (segment.endMs - segment.startMs < (segment.isBeep ? SHORTEST_BEEP_MS : SHORTEST_MS)) {
+  if (segment.endMs - segment.startMs < SHORTEST_MS) {
     return 'short';
   }
   if (speechScore(segment) + SPEECH_WEIGHT * speech > MOST_SPEECH_SCORE) {
     return 'spoken';
   }
-  if (isSlide(segment)) {
+  if (segment.glideCents > MOST_GLIDE_CENTS) {
     return 'sliding';
   }
   return segment.stiffness > mostStiffnessCents(piano) ? 'struck' : 'note';

@@ -4,6 +4,7 @@ import {stiffnessOf} from '../tracks/struck';
 import {hopsIn} from '../units';
 import {measurePitches} from './centre';
 import {msAt, type Contour} from './contour';
+import {withoutSlides} from './glide';
 import {spanOf} from './span';
 
 /** A pitch is found some 25 ms into a stroke, so little more of the attack needs leaving out. */
@@ -34,7 +35,8 @@ export function segmentOf(contour: Contour, to: number) {
   if (pitches.length < LEAST_HOPS) {
     return null;
   }
-  const {centre, landing, wander, glide, travel} = measurePitches(pitches);
+  const rest = withoutSlides(pitches);
+  const {centre, landing, wander, glideCents} = measurePitches(pitches.subarray(rest.from, rest.to));
   const intervals = contour.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
   return {
     startMs,
@@ -46,11 +48,10 @@ export function segmentOf(contour: Contour, to: number) {
     centre,
     landing: landing && {
       ...landing,
-      settleMs: landing.settleMs && msAt(contour, readFrom) - startMs + landing.settleMs,
+      settleMs: landing.settleMs && msAt(contour, readFrom + rest.from) - startMs + landing.settleMs,
     },
     wander,
-    glide,
-    travel,
+    glideCents,
     /** Hops with a second string, and the interval to it. */
     pairedHops: intervals.length,
     interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,

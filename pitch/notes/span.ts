@@ -2,6 +2,7 @@
 // goes from none to all, and is half when the edge is in the middle. So the amplitude of a first or
 // last hop tells where in its window the edge lay.
 import {highestOf, type Series} from '../series';
+import {BEEP_OVER_DB, BEEP_PURITY} from '../tracks/metronome';
 import {FORGETTING_DB} from '../tracks/tracks';
 import {hopsIn} from '../units';
 import {msAt, type Contour} from './contour';
@@ -14,10 +15,6 @@ const SPEAKING_HOPS = hopsIn(70);
 
 /** A sound has not begun, or is over, this far under its peak. */
 const OVER_DB = 20;
-
-/** A beep has one partial and stops dead, so whatever follows 8 dB down is the room. */
-const BEEP_PURITY = 0.995;
-const BEEP_OVER_DB = 8;
 
 const overhangMs = (underDb: number) => (10 ** (-underDb / 20) - 0.5) * PASSAGE_MS;
 

@@ -9,8 +9,8 @@ const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;
 
 /** A step is looked for between a quick note's length, a cycle of vibrato, and two cycles. */
-const WIDTHS_HOPS = [70, 160, 370].map(hopsIn);
-const SHORTEST_HOPS = hopsIn(70);
+const WIDTHS_HOPS = [45, 70, 160, 370].map(hopsIn);
+const SHORTEST_HOPS = hopsIn(45);
 
 /**
  * A pitch that moves m cents a hop, as vibrato does, can by itself put the means of two stretches

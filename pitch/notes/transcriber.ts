@@ -4,11 +4,11 @@ import {copyHop} from '../tracks/history';
 import {REACH_CENTS, type Track} from '../tracks/tracks';
 import type {HeardNote} from '../types';
 import {cutContour, REVIEW_HOPS, skip} from './segmentation';
-import {isDrone} from './drone';
+import {sourceOf, type Machines} from './attribution';
 import {createContour, msAt, type Contour} from './contour';
 import {withPart, type LongNote} from './longNote';
 import {createReporter} from './reporter';
-import type {Segment} from './segment';
+import {segmentOf, type Segment} from './segment';
 import {speechScore, classify} from './classify';
 
 type OnNote = (note: HeardNote) => void;
@@ -31,20 +31,22 @@ function copyOf(contour: Contour): Contour {
 }
 
 /** Turns the path into notes, each once its whole course is known. */
-export const createTranscriber = (priors: Priors, onNote: OnNote) =>
-  transcriberOf(priors, createReporter(onNote), createContour(), null, null);
+export const createTranscriber = (priors: Priors, machines: Machines, onNote: OnNote) =>
+  transcriberOf(priors, machines, createReporter(onNote), createContour(), [], null);
 
 function transcriberOf(
   priors: Priors,
+  machines: Machines,
   reporter: ReturnType<typeof createReporter>,
   contour: Contour,
-  lastTrack: Track | null,
+  /** Notes whose source is not known yet, and those after them. */
+  waiting: Segment[],
   longNote: LongNote | null,
 ): Transcriber {
   function judge(segment: Segment) {
     const kind = classify(segment, priors);
     if (kind === 'note') {
-      reporter.add(segment);
+      waiting.push(segment);
     }
     if (kind !== 'gated' && kind !== 'short') {
       updateSpeechPrior(priors, speechScore(segment));
@@ -62,19 +64,37 @@ function transcriberOf(
     }
   }
 
-  function endContour(index: number) {
-    if (isDrone(contour, lastTrack!, index)) {
+  function attribute(nowMs: number) {
+    while (waiting.length > 0) {
+      const source = sourceOf(waiting[0], machines, nowMs);
+      if (source === 'unknown') {
+        return;
+      }
+      const segment = waiting.shift()!;
+      if (source === 'player') {
+        reporter.add(segment);
+      }
+    }
+  }
+
+  /** A note in unison with a drone continues its contour, and begins where the drone is removed. */
+  function dropDrone(nowMs: number) {
+    const segment = longNote?.whole ?? segmentOf(contour, contour.count);
+    if (segment !== null && sourceOf(segment, machines, nowMs) === 'drone') {
       longNote = null;
       skip(contour, contour.count);
     }
-    cutContour(contour, true, onSegment);
   }
 
   return {
     add(track, index) {
+      const nowMs = (contour.firstHop + contour.count) * HOP_MS;
+      if (machines.drone.wasFoundAt(nowMs)) {
+        dropDrone(nowMs);
+      }
       const {count, pitch} = contour;
       if (count > 0 && (!track || Math.abs(track.pitch[index] - pitch[count - 1]) > REACH_CENTS)) {
-        endContour(index);
+        cutContour(contour, true, onSegment);
       }
       if (track === null) {
         contour.firstHop++;
@@ -84,21 +104,23 @@ function transcriberOf(
           cutContour(contour, false, onSegment);
         }
       }
-      lastTrack = track;
-      reporter.pass(longNote?.whole.startMs ?? msAt(contour, -1));
+      attribute(nowMs);
+      reporter.pass(waiting[0]?.startMs ?? longNote?.whole.startMs ?? msAt(contour, -1));
     },
 
     finish() {
       cutContour(contour, true, onSegment);
+      attribute(Infinity);
       reporter.release((contour.firstHop - 1) * HOP_MS);
     },
 
     fork: onNote =>
       transcriberOf(
         {...priors},
+        machines,
         createReporter(onNote, {...reporter.state}),
         copyOf(contour),
-        lastTrack,
+        [...waiting],
         longNote,
       ),
   };

@@ -1,0 +1,87 @@
+// A loudspeaker's tone keeps its phase, so its next frame can be predicted and subtracted. That
+// uncovers a violin's partial even in the same bins (adaptive noise cancelling).
+import {fromDb, hopsIn} from '../units';
+import {BINS, FIRST_BIN, type Transform} from './spectrum';
+
+/** A sinusoid is fitted to this much of its past, so that a note beside it hardly moves it. */
+const MEMORY_HOPS = hopsIn(3000);
+
+/** It is locked in a hop whose error is under this. A larger error counts as no more than this. */
+const LOCKED_ERROR = fromDb(-20);
+
+/** The benefit is averaged over a slow beat. */
+const BENEFIT_HOPS = hopsIn(400);
+
+/** `place` is its frequency, in bins. */
+export const createSinusoid = (bin: number, place: number) => ({
+  bin,
+  place,
+  /** Its complex value at `bin` in the newest frame. */
+  re: 0,
+  im: 0,
+  fittedHops: 0,
+  /** Hops in which the prediction was right, less those in which subtracting it did harm. */
+  lockedHops: 0,
+  /** The power that subtracting it lately took away, as a share of its own: 1 at best. */
+  benefit: 0,
+});
+export type Sinusoid = ReturnType<typeof createSinusoid>;
+
+export function createCanceller({writeBins}: Transform) {
+  const binsRe = new Float64Array(BINS);
+  const binsIm = new Float64Array(BINS);
+
+  /** One hop of a phase-locked loop, with the gains of a least-squares line through the phases. */
+  function follow(sinusoid: Sinusoid) {
+    const {bin} = sinusoid;
+    writeBins(bin, bin, binsRe, binsIm);
+    if (sinusoid.fittedHops++ === 0) {
+      sinusoid.re = binsRe[bin];
+      sinusoid.im = binsIm[bin];
+      return;
+    }
+    // A hop is a quarter of the window, so each bin of frequency is a quarter of a turn.
+    const cos = Math.cos((sinusoid.place * Math.PI) / 2);
+    const sin = Math.sin((sinusoid.place * Math.PI) / 2);
+    const re = sinusoid.re * cos - sinusoid.im * sin;
+    const im = sinusoid.re * sin + sinusoid.im * cos;
+    const power = re * re + im * im + 1e-20;
+    // The error as a share of the prediction: along it, and across it.
+    const gainError = (binsRe[bin] * re + binsIm[bin] * im) / power - 1;
+    const phaseError = (binsIm[bin] * re - binsRe[bin] * im) / power;
+    const error = gainError * gainError + phaseError * phaseError;
+    const hops = Math.min(MEMORY_HOPS, sinusoid.fittedHops + 3);
+    const step = (error < LOCKED_ERROR ? 4 : (4 * LOCKED_ERROR) / error) / hops;
+    sinusoid.re = re + step * (binsRe[bin] - re);
+    sinusoid.im = im + step * (binsIm[bin] - im);
+    sinusoid.place += (step * phaseError) / hops;
+    sinusoid.benefit += (1 + 2 * gainError - sinusoid.benefit) / Math.min(hops, BENEFIT_HOPS);
+    if (error < LOCKED_ERROR) {
+      sinusoid.lockedHops = Math.min(MEMORY_HOPS, sinusoid.lockedHops + 1);
+    } else if (sinusoid.benefit < 0 && --sinusoid.lockedHops <= 0) {
+      sinusoid.fittedHops = sinusoid.lockedHops = sinusoid.benefit = 0;
+    }
+  }
+
+  /** Takes the sinusoids out of the newest power spectrum, as far as the window's first side lobe. */
+  function subtract(sinusoids: Sinusoid[], spectrum: Float64Array) {
+    const reach = FIRST_BIN;
+    for (let i = 0; i < sinusoids.length; i++) {
+      writeBins(sinusoids[i].bin - reach, sinusoids[i].bin + reach, binsRe, binsIm);
+    }
+    for (let i = 0; i < sinusoids.length; i++) {
+      const {bin, place, re, im} = sinusoids[i];
+      // Under a Hann window, a sine's value d bins away goes as 1 / (d − d³).
+      const offset = place - bin || 1e-6;
+      const scale = offset - offset * offset * offset;
+      for (let at = bin - reach, away = offset + reach; at <= bin + reach; at++, away--) {
+        const share = scale / (away - away * away * away);
+        const leftRe = (binsRe[at] -= share * re);
+        const leftIm = (binsIm[at] -= share * im);
+        spectrum[at] = leftRe * leftRe + leftIm * leftIm;
+      }
+    }
+  }
+
+  return {follow, subtract};
+}

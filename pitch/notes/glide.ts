@@ -1,0 +1,45 @@
+// A pitch that is still travelling is no note, and no part of one, however slow the slide.
+import type {Series} from '../series';
+import {hopsIn} from '../units';
+
+/** Half a cycle of the slowest vibrato, 4.3 Hz. A pitch that goes one way for longer is sliding. */
+export const LONGEST_SWING_HOPS = hopsIn(115);
+
+/** In cents a hop: a semitone in four seconds. */
+const SLOWEST_SLIDE_CENTS = 0.3;
+
+/** The length of the slide at one end of the pitches, or 0. `step` is 1 from the start, −1 from the end. */
+function slideHopsAt(pitches: Series, edge: number, step: number): number {
+  // Pitches are compared four hops apart, where their windows no longer overlap.
+  const moveAt = (hops: number) =>
+    (pitches[edge + step * (hops + 4)] - pitches[edge + step * hops]) / 4;
+  const direction = Math.sign(moveAt(0));
+  let hops = 0;
+  while (direction * moveAt(hops) > SLOWEST_SLIDE_CENTS) {
+    hops++;
+  }
+  return hops > LONGEST_SWING_HOPS ? hops : 0;
+}
+
+/** The stretch of the pitches that is left without a slide to it, and a slide away from it. */
+export function withoutSlides(pitches: Series): {from: number; to: number} {
+  const {length} = pitches;
+  const from = slideHopsAt(pitches, 0, 1);
+  const to = length - slideHopsAt(pitches, length - 1, -1);
+  return to - from > LONGEST_SWING_HOPS ? {from, to} : {from: 0, to: length};
+}
+
+/**
+ * The cents that a line would cover at the pace of its slowest third, or slowest cycle of vibrato.
+ * That is most of a slide's way, and nothing for a line that rests or turns back anywhere.
+ */
+export function glideCentsOf(line: Series): number {
+  const {length} = line;
+  const width = Math.min(Math.ceil(length / 3), 2 * LONGEST_SWING_HOPS);
+  const direction = Math.sign(line[length - 1] - line[0]);
+  let least = Infinity;
+  for (let i = width; i < length && least > 0; i++) {
+    least = Math.min(least, direction * (line[i] - line[i - width]));
+  }
+  return (Math.max(0, least) * length) / width;
+}
