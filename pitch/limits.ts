@@ -20,6 +20,9 @@ export const HIGHEST_HZ = 3600;
 export const GATE_DB = -50;
 export const GATE_CONFIDENCE = 0.85;
 
+/** A shorter sound is no note. */
+export const SHORTEST_NOTE_MS = 80;
+
 /** G3, D4, A4 and E5: their pitch is set by the pegs, not by a finger. */
 export const OPEN_STRING_MIDIS: readonly number[] = [55, 62, 69, 76];
 

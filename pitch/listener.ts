@@ -21,7 +21,7 @@ export function createListener(options: ListenerOptions): Listener {
   const frame = createFrame(options.gainDb ?? 0, onHop);
   const priors = {piano: 0, speech: 0};
   const tracks = createTracks(a4Hz);
-  const costs = createCosts(tracks.all);
+  const costs = createCosts(tracks.all, priors);
   const metronome = createMetronome();
   const transcriber = createTranscriber(priors, {a4Hz, drone: frame.drone, metronome}, onNote);
   const path = createPath(tracks.all, costs, transcriber.add);

@@ -1,6 +1,9 @@
-import {HOP_MS} from './limits';
+import {HOP_MS, SHORTEST_NOTE_MS} from './limits';
 
 export const hopsIn = (ms: number) => Math.round(ms / HOP_MS);
+
+/** A sound's length is measured to within half a hop. */
+export const isTooShort = (ms: number) => ms < SHORTEST_NOTE_MS - HOP_MS / 2;
 
 /** Few bows last longer, so a tone that does may be a machine's. */
 export const LONGEST_BOW_HOPS = hopsIn(3000);

@@ -4,7 +4,7 @@ import {isInRange} from '../frames/candidates';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
 import {medianOf} from '../series';
 import type {Priors} from '../tracks/priors';
-import {hasStayed, type Track} from '../tracks/tracks';
+import {hasStayed, ONSET_NOVELTY, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
 import {fromDb, hopsIn} from '../units';
 import {createHints} from './hints';
@@ -15,9 +15,6 @@ import {createUnscoredTone} from './unscored';
 
 /** This far under its peak the bow has let go, and the pitch is no longer the player's to correct. */
 const RELEASED_DB = 9;
-
-/** Unless this share of it is new: that is the next stroke. */
-const NEW_NOVELTY = 0.6;
 
 /** Under −80 dBFS a pitch is too distant to be the player's. */
 const AUDIBLE_DB = -80;
@@ -45,7 +42,7 @@ const mayBePiano = ({inharmonicity, count, ageHops}: Track) =>
   ageHops < PROOF_HOPS || medianOf(inharmonicity, count - PROOF_HOPS, count) > PROOF_CENTS;
 
 const isReleased = ({power, peakPower, novelty, count}: Track) =>
-  power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < NEW_NOVELTY;
+  power[count - 1] < peakPower - RELEASED_DB && novelty[count - 1] < ONSET_NOVELTY;
 
 /** Decides what Live shows. */
 export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, toleranceCents: number) {
@@ -55,6 +52,8 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
   const secondNote = createSecondNote();
   const hintFor = createHints();
   let shownAtHop = -Infinity;
+  let wasShown = false;
+  let cents = 0;
 
   const isBelievable = (track: Track) =>
     !(priors.speech > LEAST_PRIOR && mayBeSpeech(track)) &&
@@ -88,11 +87,14 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
       return {kind: unscored.kind ?? (frame.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
     }
     const {midi, pitch, rawPitch, ageHops} = needle;
+    if (needle.movedAtHop === hop) {
+      cents = toTenths(steady(atMs, midi, centsFrom(midi, pitch), ageHops, wasShown));
+    }
     return {
       kind: 'pitch',
       atMs,
       midi,
-      cents: toTenths(steady(atMs, midi, centsFrom(midi, pitch), ageHops)),
+      cents,
       rawCents: toTenths(rawPitch - 100 * midi),
       second: secondNote(hop, midi, second),
       hint: null,
@@ -120,6 +122,7 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
       const missedGate = isTooSoft ? 'faint' : !isLoud && isOutOfRange() ? 'outOfRange' : null;
       unscored.hear(missedGate, frame.candidates.loudest);
       const reading = readingAt(hop, second);
+      wasShown = reading.kind === 'pitch';
       reading.hint = hintFor(reading);
       return reading;
     },

@@ -1,3 +1,5 @@
+import {isTooShort} from '../units';
+
 /** A colour stays this long, which is less than anyone needs to react to it. */
 const COLOUR_STAYS_MS = 100;
 
@@ -25,15 +27,18 @@ export function createHysteresis(toleranceCents: number) {
     return side === 0 ? Math.sign(cents) * toleranceCents : side * (toleranceCents + 0.1);
   }
 
-  return function steady(atMs: number, midi: number, cents: number, ageHops: number): number {
+  return function steady(atMs: number, midi: number, cents: number, ageHops: number, wasShown: boolean): number {
     const isNew = ageHops === 1 || midi !== shownMidi;
+    const colourMs = atMs - colourSinceMs;
     let next = cents;
-    if (sideOf(cents) === sideOf(shownCents) && ageHops > 1) {
+    if (sideOf(cents) === sideOf(shownCents) && wasShown) {
       agreedAtMs = atMs;
     } else {
       const nearest = inShownColour(cents);
       const isHovering = Math.abs(cents - nearest) < EDGE_CENTS && atMs - agreedAtMs < EDGE_MS;
-      if (!isNew && (isHovering || atMs - colourSinceMs < COLOUR_STAYS_MS)) {
+      // What is over too soon to have been a note was the attack of the one that follows.
+      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < COLOUR_STAYS_MS;
+      if (wasShown && isKept) {
         next = nearest;
       } else {
         colourSinceMs = agreedAtMs = atMs;

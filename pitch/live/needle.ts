@@ -55,12 +55,11 @@ const HOLD_HOPS = hopsIn(100);
 export function createNeedle(window: SoundWindow, a4Hz: number) {
   const centre = createRunningCentre();
   const yin = {hz: 0, confidence: 0};
-  const needle = {midi: 0, pitch: 0, rawPitch: 0, ageHops: 0, isUp, follow};
+  const needle = {midi: 0, pitch: 0, rawPitch: 0, ageHops: 0, movedAtHop: -Infinity, isUp, follow};
   let swingCents = 0;
-  let lastHop = -Infinity;
 
   function isUp(hop: number): boolean {
-    return hop - lastHop < HOLD_HOPS;
+    return hop - needle.movedAtHop < HOLD_HOPS;
   }
 
   const isSwinging = (hop: number) =>
@@ -128,7 +127,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
     if (isFilling || Math.abs(needle.pitch - 100 * needle.midi) > reachCents) {
       needle.midi = midiOf(needle.pitch);
     }
-    lastHop = hop;
+    needle.movedAtHop = hop;
   }
 
   return needle;

@@ -1,12 +1,11 @@
 import {GATE_CONFIDENCE, GATE_DB} from '../limits';
 import type {Priors} from '../tracks/priors';
+import {isTooShort} from '../units';
+import {LONGEST_SWING_HOPS} from './glide';
 import type {Segment} from './segment';
 
 /** What a segment is, judged alone. */
 export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
-
-/** 80 ms, less what the edges can be out by. */
-const SHORTEST_MS = 74;
 
 /** A finger holds a string at one length, while a voice wanders by this many cents a hop, at C5. */
 const SPEECH_WANDER_CENTS = 3.5;
@@ -33,6 +32,9 @@ export const speechScore = ({wander, centre, hops}: Segment) =>
   (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
   HOP_WEIGHT * hops;
 
+const isSlide = ({glideCents, isCutBefore, hops}: Segment) =>
+  glideCents > MOST_GLIDE_CENTS && (isCutBefore || hops > LONGEST_SWING_HOPS);
+
 const mostStiffnessCents = (piano: number) =>
   MOST_STIFFNESS_CENTS * (PIANO_STIFFNESS_CENTS / MOST_STIFFNESS_CENTS) ** piano;
 
@@ -40,13 +42,13 @@ export function classify(segment: Segment, {speech, piano}: Priors): SegmentClas
   if (segment.power < GATE_DB || segment.confidence < GATE_CONFIDENCE) {
     return 'gated';
   }
-  if (segment.endMs - segment.startMs < SHORTEST_MS) {
+  if (isTooShort(segment.endMs - segment.startMs)) {
     return 'short';
   }
   if (speechScore(segment) + SPEECH_WEIGHT * speech > MOST_SPEECH_SCORE) {
     return 'spoken';
   }
-  if (segment.glideCents > MOST_GLIDE_CENTS) {
+  if (isSlide(segment)) {
     return 'sliding';
   }
   return segment.stiffness > mostStiffnessCents(piano) ? 'struck' : 'note';

@@ -1,12 +1,9 @@
 import {centsFrom, midiOf, toTenths} from '../cents';
-import {HIGHEST_MIDI, LOWEST_MIDI} from '../limits';
+import {HIGHEST_MIDI, LOWEST_MIDI, SHORTEST_NOTE_MS} from '../limits';
 import {PAIRED_HOPS} from '../tracks/doubleStop';
 import type {HeardNote} from '../types';
 import {mayGiveWay, NEIGHBOUR_MS, soleNoteOf} from './neighbours';
 import type {Segment} from './segment';
-
-/** No note is reported as shorter than this. */
-const SHORTEST_MS = 80;
 
 function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
   const {centre, landing, pairedHops, hops} = segment;
@@ -41,7 +38,7 @@ export function createReporter(
     }
     state.isWaiting = false;
     const startMs = Math.round(Math.max(last.startMs, state.freeFromMs));
-    const endMs = Math.max(startMs + SHORTEST_MS, Math.round(last.endMs));
+    const endMs = Math.max(startMs + SHORTEST_NOTE_MS, Math.round(last.endMs));
     const note = noteOf(last, startMs, endMs);
     if (note.midi >= LOWEST_MIDI && note.midi <= HIGHEST_MIDI && endMs <= nowMs) {
       state.freeFromMs = endMs;

@@ -1,4 +1,6 @@
 // What the path pays. The unit is a hop spent on a candidate that is plainly not the player's.
+import {PAIRED_HOPS} from './doubleStop';
+import type {Priors} from './priors';
 import {MOST_TRACKS, type Track} from './tracks';
 
 /** The path's state while nobody plays. The others are the indexes of the tracks. */
@@ -23,12 +25,15 @@ const COST_PER_SOFTER_DB = 0.16;
 const ECHO_DB = 6;
 const ECHO_FALL_DB = 0.4;
 
+/** Of two bowed strings, the one that moves is the melody. The held one, the pedal, loses merit. */
+const PEDAL_DB = 10;
+
 const SILENCE_DB = -200;
 
 export type Costs = ReturnType<typeof createCosts>;
 
 /** For each state, in the newest hop: the cost of being in it, and of going to it from another. */
-export function createCosts(tracks: Track[]) {
+export function createCosts(tracks: Track[], priors: Priors) {
   const ofHop = new Float64Array(REST + 1);
   const ofEntry = new Float64Array(REST + 1);
   const merits = new Float64Array(REST + 1);
@@ -36,7 +41,8 @@ export function createCosts(tracks: Track[]) {
 
   function update() {
     const i = tracks[0].count - 1;
-    let best = (merits[REST] = SILENCE_DB);
+    let best = SILENCE_DB;
+    let loudestDb = Infinity;
     echoDb -= ECHO_FALL_DB;
     for (let t = 0; t < REST; t++) {
       const track = tracks[t];
@@ -47,12 +53,15 @@ export function createCosts(tracks: Track[]) {
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
         ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
-        merits[t] = level + NOVEL_DB * novelty - INHARMONICITY_DB * track.inharmonicity[i];
-        merits[REST] = track.loudest[i] - REST_DB;
-        best = Math.max(best, merits[t], merits[REST]);
+        const pedalDb = PEDAL_DB * (1 - priors.piano) * Math.min(1, track.pedalHops / PAIRED_HOPS);
+        merits[t] = level - pedalDb + NOVEL_DB * novelty - INHARMONICITY_DB * track.inharmonicity[i];
+        loudestDb = Math.min(loudestDb, track.loudest[i] - pedalDb);
+        best = Math.max(best, merits[t]);
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;
       }
     }
+    merits[REST] = loudestDb < Infinity ? loudestDb - REST_DB : SILENCE_DB;
+    best = Math.max(best, merits[REST]);
     for (let state = 0; state <= REST; state++) {
       const underDb = best - merits[state];
       ofHop[state] = underDb < FULL_COST_DB ? underDb / FULL_COST_DB : 1;

@@ -4,6 +4,7 @@ import {MOST_TRACKS, type Track} from './tracks';
 /** A string that is bowed stays near the loudest candidate, and near its own peak. */
 const UNDER_LOUDEST_DB = 14;
 const SAG_DB = 5;
+const LATER_HOPS = 24;
 
 /** Two that do so for this long are a double stop, and not a note beside the last one's echo. */
 export const PAIRED_HOPS = hopsIn(140);
@@ -42,6 +43,9 @@ export function createPairing(tracks: Track[]) {
       const other = tracks[t];
       one.partner[i] = other.pitch[i] - one.pitch[i];
       other.partner[i] = -one.partner[i];
+      if (Math.abs(one.noteHops - other.noteHops) > LATER_HOPS) {
+        (one.noteHops > other.noteHops ? one : other).pedalHops++;
+      }
       if (Math.min(bowedHops[first], bowedHops[t]) >= PAIRED_HOPS) {
         partner = lead === one ? other : lead === other ? one : partner;
       }

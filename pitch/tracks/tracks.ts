@@ -19,6 +19,9 @@ const MOST_PATIENCE_HOPS = hopsIn(230);
 /** A peak is forgotten at 13 dB a second, which is faster than a diminuendo. */
 export const FORGETTING_DB = 0.15;
 
+/** A sound of which this share is new is an onset. */
+export const ONSET_NOVELTY = 0.6;
+
 /** Loudness is a fourth root of power. */
 const loudnessToDb = (loudness: number) => 4 * dbOf(loudness + 1e-4);
 
@@ -29,6 +32,10 @@ export const createTrack = () => ({
   /** 0 while the track is not in use. */
   ageHops: 0,
   loudestHops: 0,
+  /** Since its last onset. */
+  noteHops: 0,
+  /** Of those, the hops in which a later note was bowed beside it. */
+  pedalHops: 0,
   /** For how long it has not been heard. */
   missedHops: 0,
   /** Its highest power, slowly forgotten. */
@@ -60,6 +67,8 @@ function hear(track: Track, candidate: Candidate, pitch: number) {
   track.power[i] = dbOf(candidate.power);
   track.level[i] = loudnessToDb(candidate.loudness);
   track.novelty[i] = candidate.novelty;
+  track.noteHops = track.ageHops > 1 && candidate.novelty < ONSET_NOVELTY ? track.noteHops + 1 : 0;
+  track.pedalHops = track.noteHops > 0 ? track.pedalHops : 0;
   track.purity[i] = candidate.purity;
   track.inharmonicity[i] = candidate.inharmonicity;
   track.peakPower = Math.max(track.peakPower - FORGETTING_DB, track.power[i]);
