@@ -23,10 +23,17 @@ export function createListener(options: ListenerOptions): Listener {
   const tracks = createTracks(a4Hz);
   const costs = createCosts(tracks.all, priors);
   const metronome = createMetronome();
-  const transcriber = createTranscriber(priors, {a4Hz, drone: frame.drone, metronome}, onNote);
+  const display = createDisplay(frame, priors, a4Hz, toleranceCents);
+  const transcriber = createTranscriber(
+    priors,
+    {a4Hz, drone: frame.drone, metronome},
+    (note, peakDb) => {
+      display.masking.addNote(peakDb);
+      onNote(note);
+    },
+  );
   const path = createPath(tracks.all, costs, transcriber.add);
   const partnerOf = createPairing(tracks.all);
-  const display = createDisplay(frame, priors, a4Hz, toleranceCents);
   let hop = 0;
 
   function onHop() {
@@ -38,7 +45,6 @@ export function createListener(options: ListenerOptions): Listener {
     costs.update();
     const lead = path.update();
     const second = partnerOf(lead);
-    frame.drone.isBesideNote = second !== null;
     const reading = display.read(hop, lead, second);
     const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
     frame.floor.learn(

@@ -2,6 +2,9 @@ import {HOP_MS, SHORTEST_NOTE_MS} from './limits';
 
 export const hopsIn = (ms: number) => Math.round(ms / HOP_MS);
 
+/** A sound fills the window after this many hops, 46 ms. Windows so far apart share no sound. */
+export const WINDOW_HOPS = 4;
+
 /** A sound's length is measured to within half a hop. */
 export const isTooShort = (ms: number) => ms < SHORTEST_NOTE_MS - HOP_MS / 2;
 

@@ -3,7 +3,7 @@ import {fromDb} from '../units';
 import {createNoiseFloor} from './noiseFloor';
 import {createPartials} from './partials';
 import {createCandidates} from './candidates';
-import {createDrone} from './drone';
+import {createDrone} from '../drone/drone';
 import {createTransform} from './spectrum';
 import {createWindow} from './window';
 
@@ -22,7 +22,7 @@ export function createFrame(gainDb: number, onHop: () => void) {
   const window = createWindow(10 ** (gainDb / 20), onHop);
   const floor = createNoiseFloor();
   const transform = createTransform();
-  const drone = createDrone(transform, floor.powers);
+  const drone = createDrone(transform, floor);
   const partials = createPartials((spectrum, earlier) => {
     transform.writePowers(window.coarse, spectrum);
     drone.removeFrom(spectrum, earlier);
@@ -37,7 +37,8 @@ export function createFrame(gainDb: number, onHop: () => void) {
       candidates.count = 0;
     }
     frame.isTooHigh =
-      partials.windowPower + drone.cancelledPower < ALIAS_SHARE * window.hopPower && window.hopPower > GATE_POWER;
+      partials.windowPower + drone.cancelledPower < ALIAS_SHARE * window.hopPower &&
+      window.hopPower > GATE_POWER;
     if (frame.isTooHigh && candidates.count > 0) {
       candidates.count = 1;
       candidates.loudest = candidates.all[0];

@@ -15,9 +15,18 @@ const FALL_SHARE = 0.25;
 const PARTIAL_BINS = 2.5;
 const PARTIAL_SWAY = 0.02;
 
+export type NoiseFloor = ReturnType<typeof createNoiseFloor>;
+
 /** What the room sounds like without the notes being played: noise, hum, a drone. */
 export function createNoiseFloor() {
-  const floor = {powers: new Float64Array(BINS), power: 0, learn};
+  const floor = {
+    powers: new Float64Array(BINS),
+    /** The spectrum of a drone that can't be subtracted. The floor stays at least that high. */
+    drone: null as Float64Array | null,
+    /** The sum of the bins that are not the drone's. */
+    power: 0,
+    learn,
+  };
   const spared = new Uint8Array(BINS);
   let hops = 0;
 
@@ -37,7 +46,7 @@ export function createNoiseFloor() {
     spared.fill(0);
     spare(playedHz);
     spare(alsoPlayedHz);
-    const {powers} = floor;
+    const {powers, drone} = floor;
     let sum = 0;
     for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {
       const heard = spectrum[bin];
@@ -48,8 +57,9 @@ export function createNoiseFloor() {
         power = power > heard * ENTRY_SHARE ? power * CLIMB : heard * ENTRY_SHARE * CLIMB;
         power = power < heard ? power : heard;
       }
-      powers[bin] = power;
-      sum += power;
+      const least = drone === null ? 0 : drone[bin];
+      powers[bin] = power > least ? power : least;
+      sum += power > 2 * least ? power : 0;
     }
     floor.power = sum;
   }

@@ -1,5 +1,5 @@
 import {fromDb} from '../units';
-import {BIN_HZ, BINS, FIRST_BIN} from './spectrum';
+import {BIN_HZ, BINS, FIRST_BIN, shiftOf} from './spectrum';
 
 /** Peaks this far under the strongest are mostly bow noise. */
 const WEAKEST_SHARE = fromDb(-35);
@@ -72,10 +72,9 @@ export function createPartials(
       if (ownShare <= 0) {
         continue;
       }
-      // Under a Hann window, the heights of three bins fix a sine's frequency exactly.
       const left = sqrt(larger(0, below) / top);
       const right = sqrt(larger(0, above) / top);
-      const shift = (2 * (right - left)) / (left + 2 + right);
+      const shift = shiftOf(left, right);
       hz[count] = (bin + shift) * BIN_HZ;
       blur[count] = left + right - (4 + 2 * shift * shift) / (4 - shift * shift);
 

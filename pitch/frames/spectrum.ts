@@ -8,6 +8,12 @@ export const BIN_HZ = COARSE_RATE_HZ / COARSE_SAMPLES;
 /** 65 Hz. Lower bins hold only rumble and the knocks of a music stand. */
 export const FIRST_BIN = 3;
 
+/**
+ * Under a Hann window, the heights of three bins fix a sine's frequency exactly. Takes the amplitudes
+ * beside a peak, as shares of its own, and gives the sine's distance from the peak's bin.
+ */
+export const shiftOf = (left: number, right: number) => (2 * (right - left)) / (left + 2 + right);
+
 const turn = (index: number) => (2 * Math.PI * index) / COARSE_SAMPLES;
 const table = (valueAt: (index: number) => number) =>
   Float64Array.from({length: COARSE_SAMPLES}, (_, index) => valueAt(index));

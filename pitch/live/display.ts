@@ -8,6 +8,7 @@ import {hasStayed, ONSET_NOVELTY, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
 import {fromDb, hopsIn} from '../units';
 import {createHints} from './hints';
+import {createMasking} from './masking';
 import {createNeedle} from './needle';
 import {createSecondNote} from './secondNote';
 import {createHysteresis} from './hysteresis';
@@ -22,7 +23,7 @@ const AUDIBLE_DB = -80;
 /** A pitch under the gate that has fallen this far from its peak is a note dying away. */
 const DYING_DB = 6;
 
-/** From this belief on, a sound must first show that it is not the priors's. */
+/** From this belief on, a sound must first show that it is not the piano's or a speaker's. */
 const LEAST_PRIOR = 0.1;
 
 /** Beside a piano, it shows for this long the exact harmonics that a bow gives. */
@@ -50,12 +51,14 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
   const steady = createHysteresis(toleranceCents);
   const unscored = createUnscoredTone();
   const secondNote = createSecondNote();
+  const masking = createMasking(frame);
   const hintFor = createHints();
   let shownAtHop = -Infinity;
   let wasShown = false;
   let cents = 0;
 
   const isBelievable = (track: Track) =>
+    !track.isBeat &&
     !(priors.speech > LEAST_PRIOR && mayBeSpeech(track)) &&
     !(priors.piano > LEAST_PRIOR && mayBePiano(track));
 
@@ -83,8 +86,11 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
 
   function readingAt(hop: number, second: Track | null): Reading {
     const atMs = hop * HOP_MS;
-    if (!needle.isUp(hop)) {
-      return {kind: unscored.kind ?? (frame.standsOut() ? 'unclear' : 'silent'), atMs, hint: null};
+    const hasPitch = needle.isUp(hop);
+    masking.update(hasPitch);
+    if (!hasPitch) {
+      const kind = unscored.kind ?? (frame.standsOut() ? 'unclear' : 'silent');
+      return {kind: masking.isMasked ? 'masked' : kind, atMs, hint: null};
     }
     const {midi, pitch, rawPitch, ageHops} = needle;
     if (needle.movedAtHop === hop) {
@@ -103,6 +109,7 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
 
   return {
     unscored,
+    masking,
 
     /** Call it every hop, with the lead and the other string of a double stop. */
     read(hop: number, lead: Track | null, second: Track | null): Reading {
@@ -123,7 +130,7 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
       unscored.hear(missedGate, frame.candidates.loudest);
       const reading = readingAt(hop, second);
       wasShown = reading.kind === 'pitch';
-      reading.hint = hintFor(reading);
+      reading.hint = hintFor(reading, masking.isTooLoud);
       return reading;
     },
   };

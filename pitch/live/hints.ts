@@ -25,8 +25,10 @@ function causeIn(reading: Reading): Hint | null {
     : null;
 }
 
+/** A note that gets through a louder sound does not show that the others do. */
 const contradicts = (reading: Reading, hint: Hint) =>
   reading.kind === 'pitch' &&
+  hint !== 'masked' &&
   (typeof hint !== 'number' ||
     Math.abs(100 * (reading.midi - hint) + reading.cents - 50) > 50 - SETTLED_CENTS);
 
@@ -38,9 +40,9 @@ export function createHints() {
   let cause: Hint | null = null;
   let causeSinceMs = 0;
 
-  return function hintFor(reading: Reading): Hint | null {
+  return function hintFor(reading: Reading, isTooLoud: boolean): Hint | null {
     const {atMs} = reading;
-    const current = causeIn(reading);
+    const current = isTooLoud ? 'masked' : causeIn(reading);
     if (current !== cause) {
       cause = current;
       causeSinceMs = atMs;

@@ -18,6 +18,8 @@ export function createHysteresis(toleranceCents: number) {
   let colourSinceMs = 0;
   let agreedAtMs = 0;
   let shownMidi = 0;
+  /** The note that was up before this colour. */
+  let interruptedMidi = 0;
 
   const sideOf = (cents: number) => (Math.abs(cents) <= toleranceCents ? 0 : Math.sign(cents));
 
@@ -27,7 +29,13 @@ export function createHysteresis(toleranceCents: number) {
     return side === 0 ? Math.sign(cents) * toleranceCents : side * (toleranceCents + 0.1);
   }
 
-  return function steady(atMs: number, midi: number, cents: number, ageHops: number, wasShown: boolean): number {
+  return function steady(
+    atMs: number,
+    midi: number,
+    cents: number,
+    ageHops: number,
+    wasShown: boolean,
+  ): number {
     const isNew = ageHops === 1 || midi !== shownMidi;
     const colourMs = atMs - colourSinceMs;
     let next = cents;
@@ -37,11 +45,14 @@ export function createHysteresis(toleranceCents: number) {
       const nearest = inShownColour(cents);
       const isHovering = Math.abs(cents - nearest) < EDGE_CENTS && atMs - agreedAtMs < EDGE_MS;
       // What is over too soon to have been a note was the attack of the one that follows.
-      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < COLOUR_STAYS_MS;
+      const isKept = isNew
+        ? isTooShort(colourMs) && midi !== interruptedMidi
+        : isHovering || colourMs < COLOUR_STAYS_MS;
       if (wasShown && isKept) {
         next = nearest;
       } else {
         colourSinceMs = agreedAtMs = atMs;
+        interruptedMidi = wasShown && midi !== shownMidi ? shownMidi : 0;
       }
     }
     const isTremble =

@@ -1,8 +1,9 @@
 import {GATE_CONFIDENCE, GATE_DB} from '../limits';
 import type {Priors} from '../tracks/priors';
-import {isTooShort} from '../units';
+import {hopsIn, isTooShort} from '../units';
 import {LONGEST_SWING_HOPS} from './glide';
 import type {Segment} from './segment';
+import {NEAR_CENTS} from './steps';
 
 /** What a segment is, judged alone. */
 export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
@@ -19,21 +20,25 @@ const HOP_WEIGHT = 0.01;
 const MOST_SPEECH_SCORE = 0.55;
 const SPEECH_WEIGHT = 1.2;
 
-/** A short note can glide this far, on one swing of a vibrato. */
-const MOST_GLIDE_CENTS = 20;
+/** A sliding finger that is unsteady seems to stop on its way, but not for this long. */
+const SHORTEST_STOP_HOPS = hopsIn(450);
 
 /** No violin string misfits this much. Once a piano is known, far less marks a note as the piano's. */
 const MOST_STIFFNESS_CENTS = 9;
 const PIANO_STIFFNESS_CENTS = 1.5;
 
 /** On a logarithmic scale: above 0 for a sound that is more like speech than like playing. */
-export const speechScore = ({wander, centre, hops}: Segment) =>
-  Math.log(wander / SPEECH_WANDER_CENTS) -
-  (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
-  HOP_WEIGHT * hops;
+export const speechScore = ({wander, centre, hops, isPlucked}: Segment) =>
+  isPlucked
+    ? 0
+    : Math.log(wander / SPEECH_WANDER_CENTS) -
+      (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
+      HOP_WEIGHT * hops;
 
-const isSlide = ({glideCents, isCutBefore, hops}: Segment) =>
-  glideCents > MOST_GLIDE_CENTS && (isCutBefore || hops > LONGEST_SWING_HOPS);
+/** A short stroke may be no more than one swing of a vibrato, which also goes one way. */
+const isSlide = ({glideCents, isOnTheWay, isCutBefore, hops}: Segment) =>
+  (isOnTheWay && hops < SHORTEST_STOP_HOPS) ||
+  (glideCents > NEAR_CENTS && (isCutBefore || hops > LONGEST_SWING_HOPS));
 
 const mostStiffnessCents = (piano: number) =>
   MOST_STIFFNESS_CENTS * (PIANO_STIFFNESS_CENTS / MOST_STIFFNESS_CENTS) ** piano;

@@ -1,6 +1,7 @@
 // A pitch that is still travelling is no note, and no part of one, however slow the slide.
-import type {Series} from '../series';
-import {hopsIn} from '../units';
+import {highestOf, meanOf, type Series} from '../series';
+import {hopsIn, WINDOW_HOPS} from '../units';
+import type {Contour} from './contour';
 
 /** Half a cycle of the slowest vibrato, 4.3 Hz. A pitch that goes one way for longer is sliding. */
 export const LONGEST_SWING_HOPS = hopsIn(115);
@@ -8,11 +9,24 @@ export const LONGEST_SWING_HOPS = hopsIn(115);
 /** In cents a hop: a semitone in four seconds. */
 const SLOWEST_SLIDE_CENTS = 0.3;
 
+/** A finger that drops on the string moves the pitch by more than this in one hop. */
+const STEP_MOTION_CENTS = 16;
+
+/** 1 if the pitch slides up through a cut at this hop, −1 if down, and 0 if it steps or stays. */
+export function slideThrough({pitch, motion, count}: Contour, at: number): number {
+  const from = Math.max(0, at - 2 * LONGEST_SWING_HOPS);
+  const to = Math.min(count, at + 2 * LONGEST_SWING_HOPS);
+  if (at === count || highestOf(motion, from, to) > STEP_MOTION_CENTS) {
+    return 0;
+  }
+  const pace = (2 * (meanOf(pitch, at, to) - meanOf(pitch, from, at))) / (to - from);
+  return Math.abs(pace) > SLOWEST_SLIDE_CENTS ? Math.sign(pace) : 0;
+}
+
 /** The length of the slide at one end of the pitches, or 0. `step` is 1 from the start, −1 from the end. */
 function slideHopsAt(pitches: Series, edge: number, step: number): number {
-  // Pitches are compared four hops apart, where their windows no longer overlap.
   const moveAt = (hops: number) =>
-    (pitches[edge + step * (hops + 4)] - pitches[edge + step * hops]) / 4;
+    (pitches[edge + step * (hops + WINDOW_HOPS)] - pitches[edge + step * hops]) / WINDOW_HOPS;
   const direction = Math.sign(moveAt(0));
   let hops = 0;
   while (direction * moveAt(hops) > SLOWEST_SLIDE_CENTS) {

@@ -1,18 +1,16 @@
 // A sound that passes for a note alone may still be part of its neighbour.
+import {ONSET_NOVELTY} from '../tracks/tracks';
 import type {Segment} from './segment';
 
 /** A longer sound is no attack or echo, and nor is one after a longer gap. */
 const SHORT_MS = 200;
 export const NEIGHBOUR_MS = 150;
 
-/** A sound with a second string through this share of it is a chord's. */
-const PAIRED_SHARE = 0.25;
+/** A sound with a second string through this share of it is a chord's. Less is the last note's echo. */
+const PAIRED_SHARE = 0.4;
 
 /** A spread chord goes up by a third or more. */
 const SPREAD_CENTS = 250;
-
-/** The other string of a double stop is a new note only with an onset as clear as this. */
-const NEW_STRING_ONSET = 0.7;
 
 /** A sound that came to light without growing, and is this much softer, was there before. */
 const LEAST_ONSET = 0.33;
@@ -40,7 +38,7 @@ const isNear = (a: number, b: number) => Math.abs(a - b) < 50;
 const weightDbOf = (segment: Segment) =>
   segment.power + 20 * Math.log10(lengthOf(segment)) - ROUGH_DB * segment.stiffness;
 
-function maskingDbAcross(cents: number): number {
+function leastLeadDbAcross(cents: number): number {
   const isOvertone = OVERTONES_CENTS.some(overtone => isNear(overtone, Math.abs(cents)));
   return isOvertone ? OVERTONE_DB : isNear(cents, 0) ? UNISON_DB : STRANGER_DB;
 }
@@ -62,11 +60,11 @@ export function soleNoteOf(earlier: Segment, later: Segment): Segment | null {
       return later;
     }
     const isOtherString =
-      isPaired(earlier) && isNear(cents, earlier.interval) && later.onset < NEW_STRING_ONSET;
-    const isMasked =
+      isPaired(earlier) && isNear(cents, earlier.interval) && later.onset < ONSET_NOVELTY;
+    const isAttackOrEcho =
       isShort(light) &&
-      weightDbOf(heavy) - weightDbOf(light) > maskingDbAcross(cents) + GAP_DB_PER_MS * gapMs;
-    if (isOtherString || isMasked) {
+      weightDbOf(heavy) - weightDbOf(light) > leastLeadDbAcross(cents) + GAP_DB_PER_MS * gapMs;
+    if (isOtherString || isAttackOrEcho) {
       return heavy;
     }
   }

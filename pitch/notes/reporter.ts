@@ -5,6 +5,9 @@ import type {HeardNote} from '../types';
 import {mayGiveWay, NEIGHBOUR_MS, soleNoteOf} from './neighbours';
 import type {Segment} from './segment';
 
+/** `peakDb` is the note's level at its loudest, in dBFS. */
+export type OnNote = (note: HeardNote, peakDb: number) => void;
+
 function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
   const {centre, landing, pairedHops, hops} = segment;
   const midi = midiOf(centre);
@@ -27,7 +30,7 @@ function noteOf(segment: Segment, startMs: number, endMs: number): HeardNote {
 
 /** Reports notes in order and without overlap. One that may give way first waits for its neighbour. */
 export function createReporter(
-  onNote: (note: HeardNote) => void,
+  onNote: OnNote,
   state = {last: null as Segment | null, isWaiting: false, freeFromMs: 0},
 ) {
   /** The note is not stretched past `nowMs`, where the sound ends. */
@@ -42,7 +45,7 @@ export function createReporter(
     const note = noteOf(last, startMs, endMs);
     if (note.midi >= LOWEST_MIDI && note.midi <= HIGHEST_MIDI && endMs <= nowMs) {
       state.freeFromMs = endMs;
-      onNote(note);
+      onNote(note, last.power);
     }
   }
 

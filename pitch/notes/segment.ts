@@ -1,10 +1,10 @@
 import {HOP_MS} from '../limits';
 import {highestOf, medianOf} from '../series';
-import {stiffnessOf} from '../tracks/struck';
+import {isPlucked, stiffnessOf} from '../tracks/struck';
 import {hopsIn} from '../units';
 import {measurePitches} from './centre';
 import {msAt, type Contour} from './contour';
-import {withoutSlides} from './glide';
+import {slideThrough, withoutSlides} from './glide';
 import {spanOf} from './span';
 
 /** A pitch is found some 25 ms into a stroke, so little more of the attack needs leaving out. */
@@ -36,22 +36,28 @@ export function segmentOf(contour: Contour, to: number) {
     return null;
   }
   const rest = withoutSlides(pitches);
-  const {centre, landing, wander, glideCents} = measurePitches(pitches.subarray(rest.from, rest.to));
+  const {centre, landing, wander, glideCents} = measurePitches(
+    pitches.subarray(rest.from, rest.to),
+  );
   const intervals = contour.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
   return {
     startMs,
     endMs,
     isCutBefore: contour.isCutBefore,
     isBeep,
+    isPlucked: isPlucked(contour, first, last + 1),
     /** The hops that its pitch was read on. */
     hops: pitches.length,
     centre,
     landing: landing && {
       ...landing,
-      settleMs: landing.settleMs && msAt(contour, readFrom + rest.from) - startMs + landing.settleMs,
+      settleMs:
+        landing.settleMs && msAt(contour, readFrom + rest.from) - startMs + landing.settleMs,
     },
     wander,
     glideCents,
+    /** The pitch slid into it, and on out of it in the same direction. */
+    isOnTheWay: contour.slideBefore !== 0 && contour.slideBefore === slideThrough(contour, to),
     /** Hops with a second string, and the interval to it. */
     pairedHops: intervals.length,
     interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,

@@ -2,6 +2,7 @@ import {MOST_HOPS} from '../series';
 import {forget} from '../tracks/history';
 import {hopsIn} from '../units';
 import type {Contour} from './contour';
+import {slideThrough} from './glide';
 import {entryOverOpenString} from './openStrings';
 import {segmentOf, type Segment} from './segment';
 import {firstStepOf} from './steps';
@@ -23,6 +24,7 @@ type OnSegment = (segment: Segment | null, isPart: boolean) => void;
 /** Drops the contour's hops before `to`. */
 export function skip(contour: Contour, to: number) {
   contour.isCutBefore = to < contour.count;
+  contour.slideBefore = slideThrough(contour, to);
   contour.firstHop += to;
   forget(contour, to);
 }

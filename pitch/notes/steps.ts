@@ -5,10 +5,10 @@ import type {Contour} from './contour';
 
 /** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
 const FAR_CENTS = 56;
-const NEAR_CENTS = 22;
+export const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;
 
-/** A step is looked for between a quick note's length, a cycle of vibrato, and two cycles. */
+/** A step is looked for between stretches as long as a trill's note, a quick note, a cycle of vibrato, and two cycles. */
 const WIDTHS_HOPS = [45, 70, 160, 370].map(hopsIn);
 const SHORTEST_HOPS = hopsIn(45);
 

@@ -2,16 +2,13 @@ import {HOP_MS} from '../limits';
 import {updateSpeechPrior, type Priors} from '../tracks/priors';
 import {copyHop} from '../tracks/history';
 import {REACH_CENTS, type Track} from '../tracks/tracks';
-import type {HeardNote} from '../types';
 import {cutContour, REVIEW_HOPS, skip} from './segmentation';
 import {sourceOf, type Machines} from './attribution';
 import {createContour, msAt, type Contour} from './contour';
 import {withPart, type LongNote} from './longNote';
-import {createReporter} from './reporter';
+import {createReporter, type OnNote} from './reporter';
 import {segmentOf, type Segment} from './segment';
 import {speechScore, classify} from './classify';
-
-type OnNote = (note: HeardNote) => void;
 
 export interface Transcriber {
   /** Takes the next hop of the path. */
@@ -23,7 +20,8 @@ export interface Transcriber {
 }
 
 function copyOf(contour: Contour): Contour {
-  const copy = {...createContour(), firstHop: contour.firstHop, isCutBefore: contour.isCutBefore};
+  const {firstHop, isCutBefore, slideBefore} = contour;
+  const copy = {...createContour(), firstHop, isCutBefore, slideBefore};
   while (copy.count < contour.count) {
     copyHop(contour, copy.count, copy);
   }

@@ -8,7 +8,7 @@ export const REST = MOST_TRACKS;
 
 /** A candidate's merit is its level, raised while it is new and lowered for each cent of inharmonicity. */
 const NOVEL_DB = 10;
-const INHARMONICITY_DB = 0.6;
+const INHARMONICITY_DB = 0.4;
 
 /** A rest has the merit of a candidate this far under the loudest, which may be no violin at all. */
 const REST_DB = 9;
@@ -26,7 +26,7 @@ const ECHO_DB = 6;
 const ECHO_FALL_DB = 0.4;
 
 /** Of two bowed strings, the one that moves is the melody. The held one, the pedal, loses merit. */
-const PEDAL_DB = 10;
+const PEDAL_DB = 14;
 
 const SILENCE_DB = -200;
 
@@ -43,6 +43,8 @@ export function createCosts(tracks: Track[], priors: Priors) {
     const i = tracks[0].count - 1;
     let best = SILENCE_DB;
     let loudestDb = Infinity;
+    // Beside a piano, inharmonicity tells more: alone, a violin gets some from any hall.
+    const inharmonicityDb = INHARMONICITY_DB * (1 + priors.piano / 2);
     echoDb -= ECHO_FALL_DB;
     for (let t = 0; t < REST; t++) {
       const track = tracks[t];
@@ -53,9 +55,12 @@ export function createCosts(tracks: Track[], priors: Priors) {
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
         ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
-        const pedalDb = PEDAL_DB * (1 - priors.piano) * Math.min(1, track.pedalHops / PAIRED_HOPS);
-        merits[t] = level - pedalDb + NOVEL_DB * novelty - INHARMONICITY_DB * track.inharmonicity[i];
-        loudestDb = Math.min(loudestDb, track.loudest[i] - pedalDb);
+        const accompanyingDb = track.isBeat
+          ? 2 * PEDAL_DB
+          : PEDAL_DB * (1 - priors.piano) * Math.min(1, track.pedalHops / PAIRED_HOPS);
+        merits[t] =
+          level - accompanyingDb + NOVEL_DB * novelty - inharmonicityDb * track.inharmonicity[i];
+        loudestDb = Math.min(loudestDb, track.loudest[i] - accompanyingDb);
         best = Math.max(best, merits[t]);
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;
       }

@@ -61,6 +61,9 @@ export function createMetronome() {
     }
   }
 
+  /** Whether a metronome is going, and beeps on this pitch. */
+  const beepsAt = (pitch: number) => isBeating && beeps.some(isAt(pitch));
+
   return {
     /** Call it every hop. */
     update(tracks: Track[], nowMs: number) {
@@ -70,14 +73,17 @@ export function createMetronome() {
         isBeating &&= beeps.length > 0;
       }
       for (let t = 0; t < tracks.length; t++) {
-        const {ageHops} = tracks[t];
-        if (ageHops > 0 && ageHops * HOP_MS < LONGEST_BEEP_MS) {
-          hear(tracks[t], nowMs);
+        const track = tracks[t];
+        const {ageHops, count, purity, pitch} = track;
+        const isYoung = ageHops > 0 && ageHops * HOP_MS < LONGEST_BEEP_MS;
+        if (isYoung) {
+          hear(track, nowMs);
         }
+        // A beep's edges spread its spectrum, so less purity is asked here.
+        track.isBeat =
+          isYoung && purity[count - 1] > BEEP_PURITY ** 10 && beepsAt(pitch[count - 1]);
       }
     },
-
-    /** Whether a metronome is going, and beeps on this pitch. */
-    beepsAt: (pitch: number) => isBeating && beeps.some(isAt(pitch)),
+    beepsAt,
   };
 }

@@ -1,7 +1,7 @@
 // A bow locks a string's partials into exact harmonics. A struck string's are stretched by its
 // stiffness, and it only decays. So does a plucked violin string, but several times faster.
-import {GATE_DB} from '../limits';
-import {medianOf} from '../series';
+import {GATE_DB, SHORTEST_NOTE_MS} from '../limits';
+import {highestOf, medianOf} from '../series';
 import {hopsIn} from '../units';
 import type {History} from './history';
 import type {Track} from './tracks';
@@ -13,14 +13,26 @@ const STRIKE_CENTS = 4.8;
 
 /** From the first half of those hops to the second, a piano's string falls within these limits. */
 const LEAST_FALL_DB = 0.3;
-const MOST_FALL_DB = 6;
+const MOST_FALL_DB = 4.5;
 
-/** Vibrato in an echo misfits too, so a inharmonicity counts less when the pitch moves this much a hop. */
+/** A plucked string is loudest as it fills the window, and this much softer from 80 ms on. */
+const PLUCK_FALL_DB = 4;
+
+/** Vibrato in an echo misfits too, so inharmonicity counts less when the pitch moves this much a hop. */
 const STILL_CENTS = 1;
 
 /** How much the hops look like a stiff string's, in cents of inharmonicity. */
 export const stiffnessOf = ({inharmonicity, motion}: History, from: number, to: number) =>
   medianOf(inharmonicity, from, to) / Math.sqrt(1 + medianOf(motion, from, to) / STILL_CENTS);
+
+/** Whether the hops have the envelope of a plucked string, which neither a syllable nor a piano has. */
+export function isPlucked({comb}: History, from: number, to: number): boolean {
+  const later = from + hopsIn(SHORTEST_NOTE_MS);
+  return (
+    later < to &&
+    highestOf(comb, from, from + FILLING_HOPS + 1) - highestOf(comb, later, to) > PLUCK_FALL_DB
+  );
+}
 
 /** Whether a track has just shown itself to be a piano's. */
 export function isStrike(track: Track): boolean {
@@ -34,6 +46,7 @@ export function isStrike(track: Track): boolean {
   return (
     fallDb > LEAST_FALL_DB &&
     fallDb < MOST_FALL_DB &&
+    !isPlucked(track, count - STRIKE_HOPS, count) &&
     stiffnessOf(track, from, count) > STRIKE_CENTS
   );
 }

@@ -20,7 +20,7 @@ const MOST_PATIENCE_HOPS = hopsIn(230);
 export const FORGETTING_DB = 0.15;
 
 /** A sound of which this share is new is an onset. */
-export const ONSET_NOVELTY = 0.6;
+export const ONSET_NOVELTY = 0.7;
 
 /** Loudness is a fourth root of power. */
 const loudnessToDb = (loudness: number) => 4 * dbOf(loudness + 1e-4);
@@ -36,6 +36,8 @@ export const createTrack = () => ({
   noteHops: 0,
   /** Of those, the hops in which a later note was bowed beside it. */
   pedalHops: 0,
+  /** It is a beep of a metronome that is known to be going. */
+  isBeat: false,
   /** For how long it has not been heard. */
   missedHops: 0,
   /** Its highest power, slowly forgotten. */
@@ -67,7 +69,7 @@ function hear(track: Track, candidate: Candidate, pitch: number) {
   track.power[i] = dbOf(candidate.power);
   track.level[i] = loudnessToDb(candidate.loudness);
   track.novelty[i] = candidate.novelty;
-  track.noteHops = track.ageHops > 1 && candidate.novelty < ONSET_NOVELTY ? track.noteHops + 1 : 0;
+  track.noteHops = track.ageHops > 1 && track.novelty[i] < ONSET_NOVELTY ? track.noteHops + 1 : 0;
   track.pedalHops = track.noteHops > 0 ? track.pedalHops : 0;
   track.purity[i] = candidate.purity;
   track.inharmonicity[i] = candidate.inharmonicity;
@@ -88,18 +90,21 @@ export function createTracks(a4Hz: number) {
   const all = Array.from({length: MOST_TRACKS}, createTrack);
   const comb = createComb();
 
-  function nearestTo(pitch: number): Track | null {
-    let nearest = null;
-    let leastCents = REACH_CENTS;
+  /** The loudest in reach, and not the nearest: a wide vibrato swings through its own echo's track. */
+  function continuedBy(pitch: number): Track | null {
+    let loudest = null;
+    let mostDb = -Infinity;
     for (let t = 0; t < MOST_TRACKS; t++) {
       const track = all[t];
       if (track.ageHops > 0) {
-        const cents = Math.abs(pitch - track.pitch[track.count - (track.missedHops > 0 ? 2 : 1)]);
-        nearest = cents < leastCents ? track : nearest;
-        leastCents = cents < leastCents ? cents : leastCents;
+        const i = track.count - (track.missedHops > 0 ? 2 : 1);
+        if (track.level[i] >= mostDb && Math.abs(pitch - track.pitch[i]) < REACH_CENTS) {
+          loudest = track;
+          mostDb = track.level[i];
+        }
       }
     }
-    return nearest;
+    return loudest;
   }
 
   /** Takes a track that is not in use, or else the one that is least likely to be heard again. */
@@ -126,7 +131,7 @@ export function createTracks(a4Hz: number) {
       const candidate = candidates.all[v];
       if (isInRange(candidate)) {
         const pitch = pitchOf(candidate.hz, a4Hz);
-        const track = nearestTo(pitch) ?? begin();
+        const track = continuedBy(pitch) ?? begin();
         if (track.missedHops > 0) {
           hear(track, candidate, pitch);
           track.loudestHops += candidate === candidates.loudest ? 1 : 0;

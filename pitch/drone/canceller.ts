@@ -1,13 +1,10 @@
 // A loudspeaker's tone keeps its phase, so its next frame can be predicted and subtracted. That
 // uncovers a violin's partial even in the same bins (adaptive noise cancelling).
-import {fromDb, hopsIn} from '../units';
-import {BINS, FIRST_BIN, type Transform} from './spectrum';
+import {fromDb, hopsIn, LONGEST_BOW_HOPS} from '../units';
+import {BINS, FIRST_BIN, type Transform} from '../frames/spectrum';
 
-/** A sinusoid is fitted to this much of its past, so that a note beside it hardly moves it. */
-const MEMORY_HOPS = hopsIn(3000);
-
-/** It is locked in a hop whose error is under this. A larger error counts as no more than this. */
-const LOCKED_ERROR = fromDb(-20);
+/** A sinusoid is locked in a hop if subtracting it leaves less than this. A larger error is another sound. */
+export const RESIDUAL_SHARE = fromDb(-20);
 
 /** The benefit is averaged over a slow beat. */
 const BENEFIT_HOPS = hopsIn(400);
@@ -24,8 +21,17 @@ export const createSinusoid = (bin: number, place: number) => ({
   lockedHops: 0,
   /** The power that subtracting it lately took away, as a share of its own: 1 at best. */
   benefit: 0,
+  /** The share that subtracting it usually leaves: more when it wavers, or the player moves about. */
+  residual: 0,
 });
 export type Sinusoid = ReturnType<typeof createSinusoid>;
+
+/** No bow holds a string's phase for this long. */
+export const ELECTRONIC_HOPS = hopsIn(700);
+
+export const isLocked = ({lockedHops}: Sinusoid) => lockedHops >= ELECTRONIC_HOPS / 2;
+export const isElectronic = ({lockedHops, benefit}: Sinusoid) =>
+  lockedHops >= ELECTRONIC_HOPS && benefit > 0.5;
 
 export function createCanceller({writeBins}: Transform) {
   const binsRe = new Float64Array(BINS);
@@ -50,14 +56,16 @@ export function createCanceller({writeBins}: Transform) {
     const gainError = (binsRe[bin] * re + binsIm[bin] * im) / power - 1;
     const phaseError = (binsIm[bin] * re - binsRe[bin] * im) / power;
     const error = gainError * gainError + phaseError * phaseError;
-    const hops = Math.min(MEMORY_HOPS, sinusoid.fittedHops + 3);
-    const step = (error < LOCKED_ERROR ? 4 : (4 * LOCKED_ERROR) / error) / hops;
+    // The fit outlasts a bow, so that a note beside the sinusoid hardly moves it.
+    const hops = Math.min(LONGEST_BOW_HOPS, sinusoid.fittedHops + 3);
+    const step = (error < RESIDUAL_SHARE ? 4 : (4 * RESIDUAL_SHARE) / error) / hops;
     sinusoid.re = re + step * (binsRe[bin] - re);
     sinusoid.im = im + step * (binsIm[bin] - im);
     sinusoid.place += (step * phaseError) / hops;
     sinusoid.benefit += (1 + 2 * gainError - sinusoid.benefit) / Math.min(hops, BENEFIT_HOPS);
-    if (error < LOCKED_ERROR) {
-      sinusoid.lockedHops = Math.min(MEMORY_HOPS, sinusoid.lockedHops + 1);
+    sinusoid.residual += error < 10 * RESIDUAL_SHARE ? (error - sinusoid.residual) / hops : 0;
+    if (error < RESIDUAL_SHARE) {
+      sinusoid.lockedHops = Math.min(LONGEST_BOW_HOPS, sinusoid.lockedHops + 1);
     } else if (sinusoid.benefit < 0 && --sinusoid.lockedHops <= 0) {
       sinusoid.fittedHops = sinusoid.lockedHops = sinusoid.benefit = 0;
     }

@@ -1,0 +1,144 @@
+// A steady tone on its own is a note. One that goes on while a note is played over it is a drone,
+// and is taken out of the spectrum. An electronic one keeps its phase, and is subtracted. One that
+// wavers, such as a recorded cello, becomes part of the noise floor.
+import type {NoiseFloor} from '../frames/noiseFloor';
+import {BIN_HZ, type Transform} from '../frames/spectrum';
+import {HOP_MS} from '../limits';
+import {highestOf, lowestOf} from '../series';
+import {hopsIn, LONGEST_BOW_HOPS} from '../units';
+import {
+  createCanceller,
+  ELECTRONIC_HOPS,
+  isElectronic,
+  isLocked,
+  RESIDUAL_SHARE,
+  type Sinusoid,
+} from './canceller';
+import {createSpectrogram, REVIEW_HOPS} from './spectrogram';
+import {
+  CLEAR_CHANGE,
+  createSteadyTones,
+  ESTABLISHED_HOPS,
+  isSounding,
+  type SteadyTone,
+} from './steadyTones';
+
+/** A tone is a pitch's harmonic within 8 cents. */
+const HARMONIC_SLACK = 0.0046;
+
+const isUndecided = ({droneFromMs, missedHops}: SteadyTone) =>
+  droneFromMs === 0 && missedHops === 0;
+const outlastsBow = ({ageHops, steadyHops}: SteadyTone) =>
+  ageHops >= LONGEST_BOW_HOPS && steadyHops >= ageHops / 2;
+
+/** Makes a function that gives the power that a sound has kept up for longer than a beep or a click. */
+function createSustain() {
+  const powers = new Float64Array(ESTABLISHED_HOPS / REVIEW_HOPS + 1);
+  return (power: number) => {
+    powers.copyWithin(1, 0)[0] = power;
+    const least = lowestOf(powers, 0, powers.length);
+    return CLEAR_CHANGE * power > highestOf(powers, 0, powers.length) ? least : 0;
+  };
+}
+
+export type Drone = ReturnType<typeof createDrone>;
+
+export function createDrone(transform: Transform, floor: NoiseFloor) {
+  const canceller = createCanceller(transform);
+  const spectrogram = createSpectrogram();
+  const tones = createSteadyTones(spectrogram);
+  const {all} = tones;
+  const cancelled: Sinusoid[] = [];
+  const sustainedBeside = createSustain();
+  const sustainedAnywhere = createSustain();
+  const drone = {
+    /** The power that was subtracted from the newest spectrum. */
+    cancelledPower: 0,
+    removeFrom,
+    /** Whether a tone proved to be a drone's in the hop that ended at this time. */
+    wasFoundAt: (ms: number) => ms <= lastFoundMs && all.some(tone => tone.droneFromMs === ms),
+    wasHeardAt,
+    mayBeAt,
+  };
+  let hop = 0;
+  let lastFoundMs = 0;
+
+  function findDroneTones() {
+    const beside = sustainedBeside(tones.enteredPower);
+    // Only a tone that never changes by itself can show a note in unison by beating with it.
+    const anywhere = sustainedAnywhere(tones.enteredPower + tones.beatingPower);
+    const loudest = all.reduce(
+      (most, tone) => (tone.ageHops >= ELECTRONIC_HOPS ? Math.max(most, tone.top) : most),
+      0,
+    );
+    const playedOver = all.find(tone => {
+      const power = isElectronic(tone.sinusoid) ? anywhere : outlastsBow(tone) ? beside : 0;
+      return power > RESIDUAL_SHARE * loudest && isUndecided(tone);
+    });
+    if (playedOver) {
+      lastFoundMs = hop * HOP_MS;
+      // The tones that began with it are its other partials.
+      all
+        .filter(tone => isUndecided(tone) && tone.ageHops >= playedOver.ageHops - ESTABLISHED_HOPS)
+        .forEach(tone => (tone.droneFromMs = lastFoundMs));
+    }
+    if (!all.some(tone => tone.droneFromMs > 0 && !isLocked(tone.sinusoid))) {
+      floor.drone = null;
+    } else if (playedOver || floor.drone === null) {
+      floor.drone = spectrogram.median();
+    }
+  }
+
+  /** The floor may have learnt a tone that is now subtracted, and would hide a note in unison. */
+  function lowerFloorUnder({sinusoid: {bin, residual}, top}: SteadyTone) {
+    const power = top * Math.max(RESIDUAL_SHARE, CLEAR_CHANGE * residual);
+    floor.powers.fill(power, bin - 1, bin + 2);
+    floor.drone?.fill(power, bin - 1, bin + 2);
+  }
+
+  /** Call it every hop, with the power spectrum and what was left of that of `REVIEW_HOPS` ago. */
+  function removeFrom(spectrum: Float64Array, earlier: Float64Array) {
+    const isReview = ++hop % REVIEW_HOPS === 0;
+    if (isReview) {
+      spectrogram.add(spectrum);
+      tones.review(spectrum, earlier);
+      findDroneTones();
+    }
+    drone.cancelledPower = cancelled.length = 0;
+    for (let i = 0; i < all.length && all[i].steadyHops >= ESTABLISHED_HOPS; i++) {
+      const tone = all[i];
+      canceller.follow(tone.sinusoid);
+      // To subtract a drone that has just been switched off would add a tone.
+      if (tone.droneFromMs > 0 && isLocked(tone.sinusoid) && isSounding(tone, spectrum, earlier)) {
+        cancelled.push(tone.sinusoid);
+        drone.cancelledPower += tone.below + tone.top + tone.above;
+        if (isReview) {
+          lowerFloorUnder(tone);
+        }
+      }
+    }
+    canceller.subtract(cancelled, spectrum);
+  }
+
+  /** The first two harmonics, as a loudspeaker may give next to nothing of a low fundamental. */
+  const tonesAt = (hz: number) =>
+    all.filter(({sinusoid}) => {
+      const ratio = (sinusoid.place * BIN_HZ) / hz;
+      return Math.abs(ratio / (ratio < 1.5 ? 1 : 2) - 1) < HARMONIC_SLACK;
+    });
+
+  /** Whether a drone on this pitch was still in the spectrum at that time. */
+  function wasHeardAt(hz: number, atMs: number): boolean {
+    return atMs < lastFoundMs && tonesAt(hz).some(tone => tone.droneFromMs > atMs);
+  }
+
+  /** Whether a tone on this pitch still sounds, and is halfway to proving a drone's. */
+  function mayBeAt(hz: number): boolean {
+    return tonesAt(hz).some(
+      tone =>
+        isUndecided(tone) && (isLocked(tone.sinusoid) || tone.steadyHops >= LONGEST_BOW_HOPS / 2),
+    );
+  }
+
+  return drone;
+}

@@ -1,0 +1,115 @@
+// Keeps a list of the spectrum's peaks that don't change, as a drone's don't.
+import {BINS, FIRST_BIN, shiftOf} from '../frames/spectrum';
+import {GATE_DB} from '../limits';
+import {fromDb, hopsIn} from '../units';
+import {createSinusoid, isElectronic} from './canceller';
+import {REVIEW_HOPS, type Spectrogram} from './spectrogram';
+
+/** From one review to the next, a steady peak's three bins change by less than this share. */
+const MOST_CHANGE = 0.2;
+
+/** A tone that was steady for this long outlives being disturbed by another, and as long a gap. */
+export const ESTABLISHED_HOPS = hopsIn(280);
+
+/** A partial has come, or gone, when its power has changed by this factor. */
+export const CLEAR_CHANGE = fromDb(6);
+
+function createTone(spectrum: Float64Array, bin: number) {
+  const below = spectrum[bin - 1];
+  const top = spectrum[bin];
+  const above = spectrum[bin + 1];
+  const shift = shiftOf(Math.sqrt(Math.abs(below / top)), Math.sqrt(Math.abs(above / top)));
+  return {
+    sinusoid: createSinusoid(bin, bin + shift),
+    /** The usual power of its three bins. */
+    below,
+    top,
+    above,
+    ageHops: 0,
+    steadyHops: 0,
+    missedHops: 0,
+    /** When it proved to be a drone's; 0 until then. */
+    droneFromMs: 0,
+  };
+}
+export type SteadyTone = ReturnType<typeof createTone>;
+
+/**
+ * A note in unison beats with the tone, and can empty its bin for a moment. That note is still in
+ * the `earlier` spectrum, from which the drone was subtracted.
+ */
+export const isSounding = (
+  {sinusoid: {bin}, top}: SteadyTone,
+  spectrum: Float64Array,
+  earlier: Float64Array,
+) => CLEAR_CHANGE * spectrum[bin] > top || CLEAR_CHANGE * earlier[bin] > top;
+
+export function createSteadyTones(spectrogram: Spectrogram) {
+  /** Oldest first. */
+  const all: SteadyTone[] = [];
+  const isTaken = new Uint8Array(BINS);
+  const tones = {
+    all,
+    /** The power of the peaks that have come in the last half second. */
+    enteredPower: 0,
+    /** About the power of whatever beats with the electronic tones. */
+    beatingPower: 0,
+    review,
+  };
+
+  /** Says whether the tone lives on. */
+  function reviewTone(tone: SteadyTone, spectrum: Float64Array, earlier: Float64Array): boolean {
+    const {bin} = tone.sinusoid;
+    const below = spectrum[bin - 1] - tone.below;
+    const top = spectrum[bin] - tone.top;
+    const above = spectrum[bin + 1] - tone.above;
+    const change = Math.abs(below) + Math.abs(top) + Math.abs(above);
+    tone.ageHops += REVIEW_HOPS;
+    tone.missedHops = isSounding(tone, spectrum, earlier) ? 0 : tone.missedHops + REVIEW_HOPS;
+    if (change < MOST_CHANGE * (tone.below + tone.top + tone.above)) {
+      tone.steadyHops += REVIEW_HOPS;
+      tone.below += MOST_CHANGE * below;
+      tone.top += MOST_CHANGE * top;
+      tone.above += MOST_CHANGE * above;
+      return true;
+    }
+    tones.beatingPower +=
+      isElectronic(tone.sinusoid) && tone.droneFromMs === 0 ? change / CLEAR_CHANGE : 0;
+    return tone.steadyHops >= ESTABLISHED_HOPS && tone.missedHops <= ESTABLISHED_HOPS;
+  }
+
+  function reviewPeaks(spectrum: Float64Array) {
+    const last = spectrogram.ago(REVIEW_HOPS);
+    const old = spectrogram.ago(2 * ESTABLISHED_HOPS);
+    // Several partials this weak could pass the level gate together.
+    const weakest = fromDb(GATE_DB - 9);
+    for (let bin = FIRST_BIN + 1, end = BINS - FIRST_BIN; bin < end; bin++) {
+      const top = spectrum[bin];
+      if (top > weakest && top > spectrum[bin - 1] && top >= spectrum[bin + 1]) {
+        tones.enteredPower +=
+          top > CLEAR_CHANGE * (old[bin - 1] + old[bin] + old[bin + 1]) ? top : 0;
+        if (isTaken[bin] === 0 && Math.abs(top - last[bin]) < MOST_CHANGE * top) {
+          all.push(createTone(spectrum, bin));
+        }
+      }
+    }
+  }
+
+  function review(spectrum: Float64Array, earlier: Float64Array) {
+    let count = 0;
+    tones.enteredPower = tones.beatingPower = 0;
+    isTaken.fill(0);
+    for (let i = 0; i < all.length; i++) {
+      const tone = all[i];
+      if (reviewTone(tone, spectrum, earlier)) {
+        const {bin} = tone.sinusoid;
+        isTaken[bin - 1] = isTaken[bin] = isTaken[bin + 1] = 1;
+        all[count++] = tone;
+      }
+    }
+    all.length = count;
+    reviewPeaks(spectrum);
+  }
+
+  return tones;
+}
