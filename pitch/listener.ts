@@ -2,13 +2,14 @@ import {createFrame} from './frames/frame';
 import {GATE_DB, HOP_MS} from './limits';
 import {createDisplay} from './live/display';
 import {createTranscriber} from './notes/transcriber';
-import {updatePriors} from './tracks/priors';
+import {LEAST_PRIOR, updatePriors} from './tracks/priors';
 import {createCosts} from './tracks/costs';
 import {createPairing} from './tracks/doubleStop';
 import {createMetronome} from './tracks/metronome';
 import {createPath} from './tracks/path';
 import {createTracks} from './tracks/tracks';
 import type {HeardNote, Listener, ListenerOptions} from './types';
+import {WINDOW_HOPS} from './units';
 
 const DEFAULT_TOLERANCE_CENTS = 10;
 
@@ -18,8 +19,8 @@ export function createListener(options: ListenerOptions): Listener {
   if (!Number.isFinite(a4Hz) || a4Hz <= 0) {
     throw new RangeError(`A4 must be a frequency in hertz, not ${a4Hz}.`);
   }
-  const frame = createFrame(options.gainDb ?? 0, onHop);
   const priors = {piano: 0, speech: 0};
+  const frame = createFrame(options.gainDb ?? 0, onHop, () => priors.piano > LEAST_PRIOR);
   const tracks = createTracks(a4Hz);
   const costs = createCosts(tracks.all, priors);
   const metronome = createMetronome();
@@ -41,11 +42,13 @@ export function createListener(options: ListenerOptions): Listener {
     frame.update();
     tracks.update(frame);
     updatePriors(priors, tracks.all);
-    metronome.update(tracks.all, hop * HOP_MS);
+    const isBeeping = metronome.update(tracks.all, hop * HOP_MS);
     costs.update();
     const lead = path.update();
     const second = partnerOf(lead);
-    const reading = display.read(hop, lead, second);
+    // A beep's abrupt edges splatter over the spectrum, which starts short-lived tracks.
+    const isOfBeat = lead !== null && (lead.isBeat || (isBeeping && lead.ageHops <= WINDOW_HOPS));
+    const reading = display.read(hop, isOfBeat ? null : lead, second);
     const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
     frame.floor.learn(
       frame.partials.spectrum,

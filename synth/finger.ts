@@ -5,7 +5,7 @@ import type {Stroke, TimedNote} from './score';
 /** A finger that drops on a sounding string changes its pitch this fast. */
 const FINGER_DROP_MS = 8;
 
-/** A finger that rolls into tune takes this long. */
+/** A finger that rolls into tune takes this long, unless given. */
 export const CORRECTION_MS = 40;
 
 const VIBRATO_GROWTH_MS = 80;
@@ -17,7 +17,8 @@ const {exp, sin, PI} = Math;
 
 function fingeredCents({midi, cents = 0, correction, vibrato}: TimedNote, intoMs: number): number {
   const corrected = correction
-    ? (correction.cents - cents) * ease(intoMs - correction.atMs, CORRECTION_MS)
+    ? (correction.cents - cents) *
+      ease(intoMs - correction.atMs, correction.overMs ?? CORRECTION_MS)
     : 0;
   const swing = vibrato
     ? vibrato.cents * ease(intoMs, VIBRATO_GROWTH_MS) * sin((2 * PI * vibrato.hz * intoMs) / 1000)

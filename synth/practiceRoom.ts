@@ -12,6 +12,7 @@ export interface PracticeRoom {
 
 export const BEDROOM: PracticeRoom = {decayMs: 350, echoDb: -6};
 export const TILED_ROOM: PracticeRoom = {decayMs: 700, echoDb: -3};
+export const HALL: PracticeRoom = {decayMs: 1600, echoDb: -6};
 
 const REFLECTIONS = 160;
 

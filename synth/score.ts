@@ -13,7 +13,7 @@ export interface PlayedNote {
   /** A slurred note that the finger slides to takes this long to arrive. */
   slideMs?: number;
   /** The finger moves to `cents`, beginning `atMs` into the note. */
-  correction?: {atMs: number; cents: number};
+  correction?: {atMs: number; cents: number; overMs?: number};
   /** Bowed, unless given. */
   touch?: 'plucked' | 'harmonic';
   /** Time in which the string dies away by 60 dB, once the bow has left it. */

@@ -5,7 +5,11 @@ import {series, trackOf, vibrato} from './made';
 
 /** `show` holds a lead for some hops, and gives the kind of the last reading. */
 function showing(beliefs = {}, candidate = {}, confidence = 1) {
-  const frame = createFrame(0, () => {});
+  const frame = createFrame(
+    0,
+    () => {},
+    () => false,
+  );
   Object.assign(frame.candidates, {count: 1, confidence});
   Object.assign(frame.candidates.loudest, {hz: 330, power: 0.001}, candidate);
   const display = createDisplay(frame, {piano: 0, speech: 0, ...beliefs}, 440, 10);

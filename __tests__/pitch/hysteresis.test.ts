@@ -16,7 +16,7 @@ function after(steps, feed) {
 
 function numbers(...steps) {
   const steady = createHysteresis(10);
-  return after(steps, (cents, hop) => steady(hop * HOP_MS, 69, cents, hop));
+  return after(steps, (cents, hop) => steady(hop * HOP_MS, 69, cents, hop, hop > 1));
 }
 
 function hints(...steps) {
@@ -36,9 +36,14 @@ test('hovering at the edge keeps the colour, but staying there or a correction c
   expect(numbers([5, 300], [11, 50], [11, 150], [30, 200], [4, 10])).toEqual([5, 10, 11, 30, 4]);
 });
 
-test('a new note has its own colour at once', () => {
+test.each([
+  ['a new note has its own colour at once', 90, 72, 0],
+  ['the note after a false start keeps its colour', 30, 72, 10.1],
+])('%s', (_, afterMs, midi, cents) => {
   const steady = createHysteresis(10);
-  expect([steady(10, 69, 20, 1), steady(20, 69, 20, 2), steady(30, 71, 0, 1)]).toEqual([20, 20, 0]);
+  steady(0, 69, 0, 1, false);
+  steady(500, 71, 20, 1, true);
+  expect(steady(500 + afterMs, midi, 0, 1, true)).toBe(cents);
 });
 
 test('"between" names the lower note from either side, and never flashes', () => {

@@ -63,6 +63,6 @@ export const series = (hops: number, value): number[] =>
 export function segment(centre: number, startMs: number, ms: number, changes = {}) {
   const times = {startMs, endMs: startMs + ms, hops: Math.round(ms / 11.6), pairedHops: 0};
   const sound = {power: -20, onset: 1, confidence: 1, stiffness: 1};
-  const course = {wander: 0.5, glide: 0, travel: 0};
+  const course = {wander: 0.5, glideCents: 0};
   return {centre, isCutBefore: false, isBeep: false, ...times, ...sound, ...course, ...changes};
 }

@@ -22,7 +22,7 @@ describe('a span', () => {
     const free = spanOf(contour, 21);
     expect(free.startMs).toBeCloseTo(msAt(contour, 0), 0);
     expect(Math.abs(free.endMs - msAt(contour, 20) - 15)).toBeLessThan(3);
-    const cut = spanOf({...contour, isCutBefore: true}, 20);
+    const cut = spanOf({...contour, restHops: 0}, 20);
     expect([cut.startMs, cut.endMs]).toEqual([msAt(contour, -0.5), msAt(contour, 19.5)]);
   });
 });

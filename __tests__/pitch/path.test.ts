@@ -10,10 +10,10 @@ const NAMES = 'abcdef';
  * Each run is a number of hops and the candidates in them, by the name of their track. It gives the
  * settled path and Live's leads, one letter a hop and a dot for a rest.
  */
-function follow(runs: [hops: number, candidates?: object][]) {
+function follow(runs: [hops: number, candidates?: object][], piano = 0) {
   const tracks = Array.from({length: MOST_TRACKS}, createTrack);
   const nameOf = track => NAMES[tracks.indexOf(track)] ?? '.';
-  const costs = createCosts(tracks);
+  const costs = createCosts(tracks, {piano, speech: 0});
   let settled = '';
   let leads = '';
   const settle = track => (settled += nameOf(track));
@@ -72,13 +72,13 @@ test('a note begins at its onset, before it is the loudest', () => {
 test.each([
   ['a little louder', -18, 'a'],
   ['clearly louder', -14, 'b'],
-])('of two candidates, one that misfits and is %s gives the path', (_, db, path) => {
+])('beside a piano, a candidate that is inharmonic and %s gives the path', (_, db, path) => {
   const b = {db, inharmonicity: 7};
   const runs: [number, object][] = [
     [4, {a: NEW, b: {...b, ...NEW}}],
     [30, {a: {}, b}],
   ];
-  expect(inShort(follow(runs).settled)).toBe(path);
+  expect(inShort(follow(runs, 1).settled)).toBe(path);
 });
 
 test('a candidate far under a sound that is no violin is a rest', () => {

@@ -16,7 +16,10 @@ const ELEVEN_A_SECOND_MS = 1000 / 11;
 const line = (midis: number[], manner: Omit<PlayedNote, 'midi'>) => offTune(phrase(midis, manner));
 
 // Alone, the last stroke of such a run would sound for less than 80 ms, so it is held.
-const BOWED_RUN = [...line(SCALE, {ms: ELEVEN_A_SECOND_MS}), {midi: 93, ms: 300}];
+const BOWED_RUN = [
+  ...line(SCALE, {ms: ELEVEN_A_SECOND_MS}).map((note, i) => (i ? note : {...note, ms: 300})),
+  {midi: 93, ms: 300},
+];
 const TRILL = Array.from({length: 12}, (_, i) => 71 + (i % 2));
 const LOW_VIBRATO = {ms: 280, vibrato: {cents: 25, hz: 6}};
 

@@ -63,11 +63,18 @@ test.each([
   expect(reported([segment(6400, 0, ms, {pairedHops, interval: 386})])[0].partnerCents).toBe(cents);
 });
 
+const never = () => false;
+const NO_MACHINES = {
+  a4Hz: 440,
+  drone: {wasFoundAt: never, wasHeardAt: never, mayBeAt: never},
+  metronome: {beepsAt: never},
+};
+
 /** Writes down a path: each track from its first hop to its last, and a number as a rest. */
 function written(...path) {
   const priors = {piano: 0, speech: 0};
   const midis = [];
-  const transcriber = createTranscriber(priors, note => midis.push(note.midi));
+  const transcriber = createTranscriber(priors, NO_MACHINES, note => midis.push(note.midi));
   path.forEach(each =>
     series(each.count ?? each, i => transcriber.add(each.count ? each : null, i)),
   );

@@ -6,8 +6,8 @@ import {BINS, FIRST_BIN, type Transform} from '../frames/spectrum';
 /** A sinusoid is locked in a hop if subtracting it leaves less than this. A larger error is another sound. */
 export const RESIDUAL_SHARE = fromDb(-20);
 
-/** The benefit is averaged over a slow beat. */
-const BENEFIT_HOPS = hopsIn(400);
+/** The benefit and the phase noise are averaged over a slow beat. */
+const BEAT_HOPS = hopsIn(400);
 
 /** `place` is its frequency, in bins. */
 export const createSinusoid = (bin: number, place: number) => ({
@@ -23,6 +23,8 @@ export const createSinusoid = (bin: number, place: number) => ({
   benefit: 0,
   /** The share that subtracting it usually leaves: more when it wavers, or the player moves about. */
   residual: 0,
+  /** The mean square of the recent errors of phase, in radians. */
+  phaseNoise: 0,
 });
 export type Sinusoid = ReturnType<typeof createSinusoid>;
 
@@ -30,8 +32,10 @@ export type Sinusoid = ReturnType<typeof createSinusoid>;
 export const ELECTRONIC_HOPS = hopsIn(700);
 
 export const isLocked = ({lockedHops}: Sinusoid) => lockedHops >= ELECTRONIC_HOPS / 2;
+/** A partial within 10 dB of it sounds in its bin. */
+export const isBeating = ({phaseNoise}: Sinusoid) => phaseNoise > 5 * RESIDUAL_SHARE;
 export const isElectronic = ({lockedHops, benefit}: Sinusoid) =>
-  lockedHops >= ELECTRONIC_HOPS && benefit > 0.5;
+  lockedHops >= ELECTRONIC_HOPS && Math.abs(benefit - 1) < 0.5;
 
 export function createCanceller({writeBins}: Transform) {
   const binsRe = new Float64Array(BINS);
@@ -62,12 +66,13 @@ export function createCanceller({writeBins}: Transform) {
     sinusoid.re = re + step * (binsRe[bin] - re);
     sinusoid.im = im + step * (binsIm[bin] - im);
     sinusoid.place += (step * phaseError) / hops;
-    sinusoid.benefit += (1 + 2 * gainError - sinusoid.benefit) / Math.min(hops, BENEFIT_HOPS);
+    sinusoid.benefit += (1 + 2 * gainError - sinusoid.benefit) / Math.min(hops, BEAT_HOPS);
+    sinusoid.phaseNoise += (phaseError * phaseError - sinusoid.phaseNoise) / BEAT_HOPS;
     sinusoid.residual += error < 10 * RESIDUAL_SHARE ? (error - sinusoid.residual) / hops : 0;
     if (error < RESIDUAL_SHARE) {
       sinusoid.lockedHops = Math.min(LONGEST_BOW_HOPS, sinusoid.lockedHops + 1);
     } else if (sinusoid.benefit < 0 && --sinusoid.lockedHops <= 0) {
-      sinusoid.fittedHops = sinusoid.lockedHops = sinusoid.benefit = 0;
+      sinusoid.fittedHops = sinusoid.lockedHops = sinusoid.benefit = sinusoid.phaseNoise = 0;
     }
   }
 

@@ -5,7 +5,7 @@ import type {NoiseFloor} from '../frames/noiseFloor';
 import {BIN_HZ, type Transform} from '../frames/spectrum';
 import {HOP_MS} from '../limits';
 import {highestOf, lowestOf} from '../series';
-import {hopsIn, LONGEST_BOW_HOPS} from '../units';
+import {LONGEST_BOW_HOPS} from '../units';
 import {
   createCanceller,
   ELECTRONIC_HOPS,
@@ -26,31 +26,30 @@ import {
 /** A tone is a pitch's harmonic within 8 cents. */
 const HARMONIC_SLACK = 0.0046;
 
+/** Higher partials are shared by so many notes that one can be handed on from note to note. */
+const HIGHEST_PROOF_HZ = 1400;
+
 const isUndecided = ({droneFromMs, missedHops}: SteadyTone) =>
   droneFromMs === 0 && missedHops === 0;
-const outlastsBow = ({ageHops, steadyHops}: SteadyTone) =>
-  ageHops >= LONGEST_BOW_HOPS && steadyHops >= ageHops / 2;
-
-/** Makes a function that gives the power that a sound has kept up for longer than a beep or a click. */
-function createSustain() {
-  const powers = new Float64Array(ESTABLISHED_HOPS / REVIEW_HOPS + 1);
-  return (power: number) => {
-    powers.copyWithin(1, 0)[0] = power;
-    const least = lowestOf(powers, 0, powers.length);
-    return CLEAR_CHANGE * power > highestOf(powers, 0, powers.length) ? least : 0;
-  };
-}
+const outlastsBow = ({sinusoid, ageHops, steadyHops}: SteadyTone) =>
+  sinusoid.place * BIN_HZ < HIGHEST_PROOF_HZ &&
+  ageHops >= LONGEST_BOW_HOPS &&
+  steadyHops >= ageHops / 2;
 
 export type Drone = ReturnType<typeof createDrone>;
 
-export function createDrone(transform: Transform, floor: NoiseFloor) {
+export function createDrone(
+  transform: Transform,
+  floor: NoiseFloor,
+  isPianoPlaying: () => boolean,
+) {
   const canceller = createCanceller(transform);
   const spectrogram = createSpectrogram();
   const tones = createSteadyTones(spectrogram);
   const {all} = tones;
   const cancelled: Sinusoid[] = [];
-  const sustainedBeside = createSustain();
-  const sustainedAnywhere = createSustain();
+  /** `tones.enteredPower` at the last reviews, newest first. */
+  const entered = new Float64Array(ESTABLISHED_HOPS / REVIEW_HOPS + 1);
   const drone = {
     /** The power that was subtracted from the newest spectrum. */
     cancelledPower: 0,
@@ -63,18 +62,30 @@ export function createDrone(transform: Transform, floor: NoiseFloor) {
   let hop = 0;
   let lastFoundMs = 0;
 
-  function findDroneTones() {
-    const beside = sustainedBeside(tones.enteredPower);
-    // Only a tone that never changes by itself can show a note in unison by beating with it.
-    const anywhere = sustainedAnywhere(tones.enteredPower + tones.beatingPower);
-    const loudest = all.reduce(
-      (most, tone) => (tone.ageHops >= ELECTRONIC_HOPS ? Math.max(most, tone.top) : most),
-      0,
+  /** The power that a new sound has kept up for longer than a beep, a click or an echo does. */
+  function sustainedPower(): number {
+    entered.copyWithin(1, 0)[0] = tones.enteredPower;
+    const isHeld = CLEAR_CHANGE * entered[0] > highestOf(entered, 0, entered.length);
+    return isHeld ? lowestOf(entered, 0, entered.length) : 0;
+  }
+
+  /** A strong tone that no bow makes, with a note beside it or in unison with it. */
+  function findPlayedOver(): SteadyTone | undefined {
+    const old = all.filter(tone => tone.ageHops >= ELECTRONIC_HOPS);
+    const loudest = old.reduce((most, tone) => Math.max(most, tone.top), 0);
+    // A piano that plays over a long, still note does not make it a drone.
+    const isBesideNote = sustainedPower() > RESIDUAL_SHARE * loudest && !isPianoPlaying();
+    return old.find(
+      tone =>
+        isUndecided(tone) &&
+        tone.top > loudest / CLEAR_CHANGE ** 2 &&
+        (isElectronic(tone.sinusoid) || outlastsBow(tone)) &&
+        (isBesideNote || tone.beatingHops >= ESTABLISHED_HOPS),
     );
-    const playedOver = all.find(tone => {
-      const power = isElectronic(tone.sinusoid) ? anywhere : outlastsBow(tone) ? beside : 0;
-      return power > RESIDUAL_SHARE * loudest && isUndecided(tone);
-    });
+  }
+
+  function findDroneTones() {
+    const playedOver = findPlayedOver();
     if (playedOver) {
       lastFoundMs = hop * HOP_MS;
       // The tones that began with it are its other partials.
@@ -96,12 +107,12 @@ export function createDrone(transform: Transform, floor: NoiseFloor) {
     floor.drone?.fill(power, bin - 1, bin + 2);
   }
 
-  /** Call it every hop, with the power spectrum and what was left of that of `REVIEW_HOPS` ago. */
-  function removeFrom(spectrum: Float64Array, earlier: Float64Array) {
+  /** Call it every hop, with the power spectrum. */
+  function removeFrom(spectrum: Float64Array) {
     const isReview = ++hop % REVIEW_HOPS === 0;
     if (isReview) {
       spectrogram.add(spectrum);
-      tones.review(spectrum, earlier);
+      tones.review(spectrum);
       findDroneTones();
     }
     drone.cancelledPower = cancelled.length = 0;
@@ -109,7 +120,7 @@ export function createDrone(transform: Transform, floor: NoiseFloor) {
       const tone = all[i];
       canceller.follow(tone.sinusoid);
       // To subtract a drone that has just been switched off would add a tone.
-      if (tone.droneFromMs > 0 && isLocked(tone.sinusoid) && isSounding(tone, spectrum, earlier)) {
+      if (tone.droneFromMs > 0 && isLocked(tone.sinusoid) && isSounding(tone, spectrum)) {
         cancelled.push(tone.sinusoid);
         drone.cancelledPower += tone.below + tone.top + tone.above;
         if (isReview) {

@@ -1,8 +1,9 @@
 // Keeps a list of the spectrum's peaks that don't change, as a drone's don't.
-import {BINS, FIRST_BIN, shiftOf} from '../frames/spectrum';
+import {BINS, FIRST_BIN, shiftOf, SWAY_SHARE} from '../frames/spectrum';
 import {GATE_DB} from '../limits';
+import {highestOf} from '../series';
 import {fromDb, hopsIn} from '../units';
-import {createSinusoid, isElectronic} from './canceller';
+import {createSinusoid, isBeating, isElectronic} from './canceller';
 import {REVIEW_HOPS, type Spectrogram} from './spectrogram';
 
 /** From one review to the next, a steady peak's three bins change by less than this share. */
@@ -28,21 +29,17 @@ function createTone(spectrum: Float64Array, bin: number) {
     ageHops: 0,
     steadyHops: 0,
     missedHops: 0,
+    /** For how long a note in unison has beaten with it. Only an electronic tone can tell. */
+    beatingHops: 0,
     /** When it proved to be a drone's; 0 until then. */
     droneFromMs: 0,
   };
 }
 export type SteadyTone = ReturnType<typeof createTone>;
 
-/**
- * A note in unison beats with the tone, and can empty its bin for a moment. That note is still in
- * the `earlier` spectrum, from which the drone was subtracted.
- */
-export const isSounding = (
-  {sinusoid: {bin}, top}: SteadyTone,
-  spectrum: Float64Array,
-  earlier: Float64Array,
-) => CLEAR_CHANGE * spectrum[bin] > top || CLEAR_CHANGE * earlier[bin] > top;
+/** A note in unison beats with the tone, and can all but empty its bin for a moment. */
+export const isSounding = ({sinusoid, top}: SteadyTone, spectrum: Float64Array) =>
+  spectrum[sinusoid.bin] > top / (isBeating(sinusoid) ? CLEAR_CHANGE ** 5 : CLEAR_CHANGE);
 
 export function createSteadyTones(spectrogram: Spectrogram) {
   /** Oldest first. */
@@ -52,29 +49,36 @@ export function createSteadyTones(spectrogram: Spectrogram) {
     all,
     /** The power of the peaks that have come in the last half second. */
     enteredPower: 0,
-    /** About the power of whatever beats with the electronic tones. */
-    beatingPower: 0,
     review,
   };
 
   /** Says whether the tone lives on. */
-  function reviewTone(tone: SteadyTone, spectrum: Float64Array, earlier: Float64Array): boolean {
-    const {bin} = tone.sinusoid;
+  function reviewTone(tone: SteadyTone, spectrum: Float64Array): boolean {
+    const {sinusoid} = tone;
+    const {bin} = sinusoid;
     const below = spectrum[bin - 1] - tone.below;
     const top = spectrum[bin] - tone.top;
     const above = spectrum[bin + 1] - tone.above;
     const change = Math.abs(below) + Math.abs(top) + Math.abs(above);
     tone.ageHops += REVIEW_HOPS;
-    tone.missedHops = isSounding(tone, spectrum, earlier) ? 0 : tone.missedHops + REVIEW_HOPS;
-    if (change < MOST_CHANGE * (tone.below + tone.top + tone.above)) {
+    tone.missedHops = isSounding(tone, spectrum) ? 0 : tone.missedHops + REVIEW_HOPS;
+    tone.beatingHops = isBeating(sinusoid) ? tone.beatingHops : 0;
+    const mostChange = MOST_CHANGE * (tone.below + tone.top + tone.above);
+    if (change < mostChange) {
       tone.steadyHops += REVIEW_HOPS;
       tone.below += MOST_CHANGE * below;
       tone.top += MOST_CHANGE * top;
       tone.above += MOST_CHANGE * above;
       return true;
     }
-    tones.beatingPower +=
-      isElectronic(tone.sinusoid) && tone.droneFromMs === 0 ? change / CLEAR_CHANGE : 0;
+    // A beat moves both level and phase. A tone that is turned up, or retuned, moves only one.
+    if (
+      isElectronic(sinusoid) &&
+      isBeating(sinusoid) &&
+      Math.abs(below + top + above) > 2 * mostChange
+    ) {
+      tone.beatingHops += REVIEW_HOPS;
+    }
     return tone.steadyHops >= ESTABLISHED_HOPS && tone.missedHops <= ESTABLISHED_HOPS;
   }
 
@@ -86,8 +90,10 @@ export function createSteadyTones(spectrogram: Spectrogram) {
     for (let bin = FIRST_BIN + 1, end = BINS - FIRST_BIN; bin < end; bin++) {
       const top = spectrum[bin];
       if (top > weakest && top > spectrum[bin - 1] && top >= spectrum[bin + 1]) {
-        tones.enteredPower +=
-          top > CLEAR_CHANGE * (old[bin - 1] + old[bin] + old[bin + 1]) ? top : 0;
+        // A partial that has moved by 35 cents belongs to a note that was corrected.
+        const reach = 1 + ((bin * SWAY_SHARE + 0.5) | 0);
+        const before = highestOf(old, bin - reach, Math.min(BINS, bin + reach + 1));
+        tones.enteredPower += top > 2 * CLEAR_CHANGE * before ? top : 0;
         if (isTaken[bin] === 0 && Math.abs(top - last[bin]) < MOST_CHANGE * top) {
           all.push(createTone(spectrum, bin));
         }
@@ -95,13 +101,13 @@ export function createSteadyTones(spectrogram: Spectrogram) {
     }
   }
 
-  function review(spectrum: Float64Array, earlier: Float64Array) {
+  function review(spectrum: Float64Array) {
     let count = 0;
-    tones.enteredPower = tones.beatingPower = 0;
+    tones.enteredPower = 0;
     isTaken.fill(0);
     for (let i = 0; i < all.length; i++) {
       const tone = all[i];
-      if (reviewTone(tone, spectrum, earlier)) {
+      if (reviewTone(tone, spectrum)) {
         const {bin} = tone.sinusoid;
         isTaken[bin - 1] = isTaken[bin] = isTaken[bin + 1] = 1;
         all[count++] = tone;

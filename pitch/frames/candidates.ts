@@ -3,7 +3,7 @@ import type {Partials} from './partials';
 import {createPeriodSearch} from './period';
 import {createCandidate, createHarmonicFit, type Candidate} from './candidate';
 
-const MOST_VOICES = 3;
+const MOST_CANDIDATES = 3;
 
 /** What is left when candidates explain all but 2 % is bow noise, and not worth a search. */
 const LEAST_LEFT_SHARE = 0.02;
@@ -20,7 +20,7 @@ export function createCandidates(partials: Partials) {
   const unclaimed = new Float64Array(partials.hz.length);
   const findFundamentalHz = createPeriodSearch(partials, unclaimed);
   const take = createHarmonicFit(partials, unclaimed);
-  const all = Array.from({length: MOST_VOICES}, createCandidate);
+  const all = Array.from({length: MOST_CANDIDATES}, createCandidate);
   const candidates = {
     all,
     count: 0,
@@ -57,7 +57,7 @@ export function createCandidates(partials: Partials) {
     let count = 0;
     unclaimed.set(partials.loudness);
     candidates.loudest = all[0];
-    while (count < MOST_VOICES && left > leastLeft) {
+    while (count < MOST_CANDIDATES && left > leastLeft) {
       const candidate = all[count];
       const fromHz = topHz();
       const roughHz = fromHz && findFundamentalHz(fromHz, count === 0 ? heldHz : 0);

@@ -1,11 +1,10 @@
 import type {Partials} from './partials';
-import {BIN_HZ, BINS} from './spectrum';
+import {BIN_HZ, BINS, SWAY_SHARE} from './spectrum';
 
 const TEETH = 10;
 
-/** A tooth is as wide as a partial, and 35 cents more on each side for vibrato and its echo. */
+/** A tooth is as wide as a partial, and wider for vibrato and its echo. */
 const PARTIAL_BINS = 1.5;
-const SWAY = 0.02;
 
 /** The shares are those of the harmonics that the octave and the twelfth have too. */
 export const createComb = () => ({loudness: 0, evenShare: 0, thirdShare: 0});
@@ -23,7 +22,7 @@ export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
   let third = 0;
   for (let tooth = 1; tooth <= TEETH; tooth++) {
     const middle = tooth * spacing;
-    const widest = PARTIAL_BINS + SWAY * middle;
+    const widest = PARTIAL_BINS + SWAY_SHARE * middle;
     const reach = widest < spacing / 2 ? widest : spacing / 2;
     const last = (middle + reach) | 0;
     if (last >= BINS) {

@@ -18,14 +18,14 @@ const ALIAS_SHARE = 0.01;
 export type Frame = ReturnType<typeof createFrame>;
 
 /** From samples to the candidates in each window. It knows nothing of notes. */
-export function createFrame(gainDb: number, onHop: () => void) {
+export function createFrame(gainDb: number, onHop: () => void, isPianoPlaying: () => boolean) {
   const window = createWindow(10 ** (gainDb / 20), onHop);
   const floor = createNoiseFloor();
   const transform = createTransform();
-  const drone = createDrone(transform, floor);
-  const partials = createPartials((spectrum, earlier) => {
+  const drone = createDrone(transform, floor, isPianoPlaying);
+  const partials = createPartials(spectrum => {
     transform.writePowers(window.coarse, spectrum);
-    drone.removeFrom(spectrum, earlier);
+    drone.removeFrom(spectrum);
   }, floor.powers);
   const candidates = createCandidates(partials);
   const frame = {window, floor, drone, partials, candidates, isTooHigh: false, update, standsOut};

@@ -1,19 +1,15 @@
-import {fromDb} from '../units';
-import {BIN_HZ, BINS, FIRST_BIN} from './spectrum';
+import {fromDb, WINDOW_HOPS} from '../units';
+import {BIN_HZ, BINS, FIRST_BIN, SWAY_SHARE} from './spectrum';
 
-/** Windows four hops apart share no sound, so each is a new look at the room. */
-const HOPS_PER_LOOK = 4;
-
-/** A steady sound enters far under its level and climbs with each look: it is learnt in 0.7 s. */
+/** A steady sound enters far under its level and climbs with each new window: it is learnt in 0.7 s. */
 const ENTRY_SHARE = fromDb(-25);
 const CLIMB = fromDb(1.75);
 
 /** The floor gives way gradually, so that it rests near the mean of noise and not in its gaps. */
 const FALL_SHARE = 0.25;
 
-/** A partial covers two bins on each side, and vibrato moves it by up to 2 %. */
+/** A partial covers two bins on each side. */
 const PARTIAL_BINS = 2.5;
-const PARTIAL_SWAY = 0.02;
 
 export type NoiseFloor = ReturnType<typeof createNoiseFloor>;
 
@@ -33,14 +29,14 @@ export function createNoiseFloor() {
   function spare(hz: number) {
     const spacing = hz / BIN_HZ;
     for (let bin = spacing; spacing > 0 && bin < BINS; bin += spacing) {
-      const reach = PARTIAL_BINS + PARTIAL_SWAY * bin;
+      const reach = PARTIAL_BINS + SWAY_SHARE * bin;
       spared.fill(1, Math.max(0, Math.ceil(bin - reach)), Math.ceil(bin + reach));
     }
   }
 
   /** Learns nothing from the harmonics of the strings being played, however long they are held. */
   function learn(spectrum: Float64Array, playedHz: number, alsoPlayedHz: number) {
-    if (++hops % HOPS_PER_LOOK !== 0) {
+    if (++hops % WINDOW_HOPS !== 0) {
       return;
     }
     spared.fill(0);

@@ -23,7 +23,7 @@ export type Partials = ReturnType<typeof createPartials>;
 
 /** The peaks of the window's spectrum, lowest first. Powers are shares of full scale. */
 export function createPartials(
-  writeSpectrum: (spectrum: Float64Array, eightHopsAgo: Float64Array) => void,
+  writeSpectrum: (spectrum: Float64Array) => void,
   floorPowers: Float64Array,
 ) {
   const spectra = Array.from({length: KEPT_SPECTRA}, () => new Float64Array(BINS));
@@ -98,7 +98,7 @@ export function createPartials(
   function update() {
     hops++;
     const spectrum = spectrumAgo(0);
-    writeSpectrum(spectrum, spectrumAgo(8));
+    writeSpectrum(spectrum);
     let strongest = 0;
     let sum = 0;
     for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {

@@ -8,6 +8,9 @@ export const BIN_HZ = COARSE_RATE_HZ / COARSE_SAMPLES;
 /** 65 Hz. Lower bins hold only rumble and the knocks of a music stand. */
 export const FIRST_BIN = 3;
 
+/** Vibrato or a correction moves a partial by up to this share of its frequency, 35 cents. */
+export const SWAY_SHARE = 0.02;
+
 /**
  * Under a Hann window, the heights of three bins fix a sine's frequency exactly. Takes the amplitudes
  * beside a peak, as shares of its own, and gives the sine's distance from the peak's bin.

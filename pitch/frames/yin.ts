@@ -29,12 +29,13 @@ export function measurePeriod(
   guessHz: number,
   result: YinResult,
   periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ)),
+  passes = MOST_PASSES,
 ) {
   const from = WINDOW_SAMPLES - HOP_SAMPLES;
   let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
   result.hz = guessHz;
   result.confidence = 0;
-  for (let pass = 0; pass < MOST_PASSES; pass++) {
+  for (let pass = 0; pass < passes; pass++) {
     // Step 2, the difference function, at three neighbouring lags in one pass.
     let shorter = 0;
     let middle = 0;
@@ -80,8 +81,12 @@ const SLACKS = [0.1, 0];
 export function preferShorterPeriod(window: SoundWindow, result: YinResult) {
   for (let i = 0; i < DIVISORS.length; i++) {
     const hz = DIVISORS[i] * result.hz;
-    measurePeriod(window, hz, divided, 1);
-    if (hz < HIGHEST_HZ && divided.confidence >= result.confidence - SLACKS[i]) {
+    if (hz >= HIGHEST_HZ) {
+      continue;
+    }
+    // The period is known exactly by now, so one pass finds the dip if there is one.
+    measurePeriod(window, hz, divided, 1, 1);
+    if (divided.confidence >= result.confidence - SLACKS[i]) {
       result.hz = hz;
     }
   }

@@ -3,7 +3,7 @@ import type {Frame} from '../frames/frame';
 import {isInRange} from '../frames/candidates';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
 import {medianOf} from '../series';
-import type {Priors} from '../tracks/priors';
+import {LEAST_PRIOR, type Priors} from '../tracks/priors';
 import {hasStayed, ONSET_NOVELTY, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
 import {fromDb, hopsIn} from '../units';
@@ -23,10 +23,7 @@ const AUDIBLE_DB = -80;
 /** A pitch under the gate that has fallen this far from its peak is a note dying away. */
 const DYING_DB = 6;
 
-/** From this belief on, a sound must first show that it is not the piano's or a speaker's. */
-const LEAST_PRIOR = 0.1;
-
-/** Beside a piano, it shows for this long the exact harmonics that a bow gives. */
+/** Beside a piano, a sound must first show for this long the exact harmonics that a bow gives. */
 const PROOF_HOPS = hopsIn(35);
 const PROOF_CENTS = 3.2;
 
@@ -58,7 +55,6 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
   let cents = 0;
 
   const isBelievable = (track: Track) =>
-    !track.isBeat &&
     !(priors.speech > LEAST_PRIOR && mayBeSpeech(track)) &&
     !(priors.piano > LEAST_PRIOR && mayBePiano(track));
 

@@ -8,7 +8,6 @@ const EDGE_CENTS = 3.2;
 const EDGE_MS = 150;
 
 /** A number that only trembles by a cent changes no more often than this, so that it can be read. */
-const TREMBLE_CENTS = 1;
 const TREMBLE_EVERY_MS = 120;
 
 /** Makes a function that keeps a note's number and its colour from flickering. */
@@ -18,8 +17,7 @@ export function createHysteresis(toleranceCents: number) {
   let colourSinceMs = 0;
   let agreedAtMs = 0;
   let shownMidi = 0;
-  /** The note that was up before this colour. */
-  let interruptedMidi = 0;
+  let lastCents = 0;
 
   const sideOf = (cents: number) => (Math.abs(cents) <= toleranceCents ? 0 : Math.sign(cents));
 
@@ -38,27 +36,28 @@ export function createHysteresis(toleranceCents: number) {
   ): number {
     const isNew = ageHops === 1 || midi !== shownMidi;
     const colourMs = atMs - colourSinceMs;
+    // A pitch that is moving fast would give a colour that is out of date at once.
+    const isPassing = Math.abs(cents - lastCents) > EDGE_CENTS;
+    lastCents = cents;
     let next = cents;
     if (sideOf(cents) === sideOf(shownCents) && wasShown) {
       agreedAtMs = atMs;
     } else {
       const nearest = inShownColour(cents);
-      const isHovering = Math.abs(cents - nearest) < EDGE_CENTS && atMs - agreedAtMs < EDGE_MS;
+      const isHovering =
+        (isPassing || Math.abs(cents - nearest) < EDGE_CENTS) && atMs - agreedAtMs < EDGE_MS;
       // What is over too soon to have been a note was the attack of the one that follows.
-      const isKept = isNew
-        ? isTooShort(colourMs) && midi !== interruptedMidi
-        : isHovering || colourMs < COLOUR_STAYS_MS;
+      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < COLOUR_STAYS_MS;
       if (wasShown && isKept) {
         next = nearest;
       } else {
         colourSinceMs = agreedAtMs = atMs;
-        interruptedMidi = wasShown && midi !== shownMidi ? shownMidi : 0;
       }
     }
     const isTremble =
       !isNew &&
       sideOf(next) === sideOf(shownCents) &&
-      Math.abs(Math.round(next) - Math.round(shownCents)) <= TREMBLE_CENTS &&
+      Math.abs(Math.round(next) - Math.round(shownCents)) <= 1 &&
       atMs - shownSinceMs < TREMBLE_EVERY_MS;
     if (!isTremble) {
       shownSinceMs = isNew || Math.round(next) !== Math.round(shownCents) ? atMs : shownSinceMs;

@@ -1,7 +1,7 @@
 // Playing that is hidden can't be heard, so it is inferred: a note was scored, and from then on
 // there has been a sound without a pitch that is louder than the player's notes.
 import type {Frame} from '../frames/frame';
-import {BIN_HZ, BINS} from '../frames/spectrum';
+import {BIN_HZ, BINS, FIRST_BIN} from '../frames/spectrum';
 import {LOWEST_HZ} from '../limits';
 import {sumOf} from '../series';
 import {fromDb, hopsIn, LONGEST_BOW_HOPS} from '../units';
@@ -16,8 +16,7 @@ const AVERAGING_HOPS = hopsIn(300);
 const PHRASE_HOPS = hopsIn(10_000);
 
 /** Rumble and hum lie under the violin's range, and hide nothing. */
-const powerInRange = (spectrum: Float64Array) =>
-  sumOf(spectrum, Math.ceil(LOWEST_HZ / BIN_HZ), BINS);
+const rumbleOf = (spectrum: Float64Array) => sumOf(spectrum, FIRST_BIN, LOWEST_HZ / BIN_HZ);
 
 export function createMasking({partials, floor, candidates}: Frame) {
   const masking = {
@@ -50,7 +49,10 @@ export function createMasking({partials, floor, candidates}: Frame) {
       return;
     }
     const playingPower = fromDb(playingDb ?? USUAL_PLAYING_DB);
-    const power = powerInRange(partials.spectrum) - (floor.drone ? powerInRange(floor.drone) : 0);
+    const power =
+      partials.windowPower -
+      rumbleOf(partials.spectrum) -
+      (floor.drone ? sumOf(floor.drone, 0, BINS) - rumbleOf(floor.drone) : 0);
     otherPower += (power - otherPower) / AVERAGING_HOPS;
     loudHops = power < playingPower / 4 ? 0 : loudHops + 1;
     if (loudHops === 0 && otherPower < playingPower / 4) {

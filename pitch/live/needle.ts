@@ -3,7 +3,7 @@ import type {SoundWindow} from '../frames/window';
 import {measurePeriod, preferShorterPeriod} from '../frames/yin';
 import {GATE_CONFIDENCE} from '../limits';
 import {hasStayed, type Track} from '../tracks/tracks';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import {createRunningCentre, VIBRATO_HOPS} from './runningCentre';
 
 /** A pitch this far from the centre, and beyond its swing, is another note. */
@@ -21,8 +21,7 @@ const UNKNOWN_SWING_HOPS = hopsIn(130);
 const UNKNOWN_SWING_CENTS = 35;
 const MOST_VIBRATO_MOTION_CENTS = 32;
 
-/** Until a note fills the window, YIN reads it on the newest samples, and it is shown as it comes. */
-const FILLING_HOPS = hopsIn(45);
+/** The bow's first bite is off pitch, and is left out of the note's centre. */
 const ATTACK_HOPS = hopsIn(25);
 
 /**
@@ -49,9 +48,12 @@ const NAME_REACH_CENTS = 58;
 const NAMING_REACH_CENTS = 52;
 
 /** The last pitch stays up this long, through a change of bow or a click. */
-const HOLD_HOPS = hopsIn(100);
+export const HOLD_HOPS = hopsIn(100);
 
-/** Follows the lead's pitch, as promptly as the sound allows. */
+/**
+ * Follows the lead's pitch, as promptly as the sound allows. Until a note fills the window, YIN reads
+ * it on the newest samples, and it is shown as it comes.
+ */
 export function createNeedle(window: SoundWindow, a4Hz: number) {
   const centre = createRunningCentre();
   const yin = {hz: 0, confidence: 0};
@@ -63,11 +65,11 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
   }
 
   const isSwinging = (hop: number) =>
-    isUp(hop) && needle.ageHops > FILLING_HOPS + VIBRATO_HOPS && centre.swing > LEAST_SWING_CENTS;
+    isUp(hop) && needle.ageHops > WINDOW_HOPS + VIBRATO_HOPS && centre.swing > LEAST_SWING_CENTS;
 
   function isJump(pitch: number, motion: number): boolean {
     const isSwingUnknown =
-      needle.ageHops > FILLING_HOPS &&
+      needle.ageHops > WINDOW_HOPS &&
       motion < MOST_VIBRATO_MOTION_CENTS &&
       centre.count < UNKNOWN_SWING_HOPS;
     const roomCents = SWING_SHARE * swingCents + (isSwingUnknown ? UNKNOWN_SWING_CENTS : 0);
@@ -103,7 +105,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
     const isNew = !isUp(hop) || isJump(pitch, track.motion[i]);
     const isBelieved =
       track.confidence[i] >= GATE_CONFIDENCE && (!isNew || hasHeldStill(hop, track));
-    const isYinWanted = !isBelieved || isNew || needle.ageHops < FILLING_HOPS;
+    const isYinWanted = !isBelieved || isNew || needle.ageHops < WINDOW_HOPS;
     return (isYinWanted && newestPitch(hop, track)) || (isBelieved ? pitch : 0);
   }
 
@@ -120,7 +122,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
     }
     centre.add(pitch);
     swingCents = Math.max(centre.swing, swingCents * SWING_KEPT);
-    const isFilling = needle.ageHops <= FILLING_HOPS;
+    const isFilling = needle.ageHops <= WINDOW_HOPS;
     const reachCents = needle.ageHops === VIBRATO_HOPS ? NAMING_REACH_CENTS : NAME_REACH_CENTS;
     needle.rawPitch = pitch;
     needle.pitch = isFilling ? pitch : centre.pitch;

@@ -4,10 +4,7 @@ import type {Track} from '../tracks/tracks';
 import type {PitchReading} from '../types';
 import {hopsIn} from '../units';
 
-/** Its pitch is the mean of about a cycle of vibrato. */
-const MEAN_HOPS = hopsIn(185);
-
-/** It changes no more often than this, and outlasts its string by as long. */
+/** Its pitch is the mean of this long, a cycle of vibrato. It changes no more often, and outlasts its string by as long. */
 const STAY_HOPS = hopsIn(160);
 
 /** Makes a function that gives the other note of a double stop, steadily enough to be read. */
@@ -26,7 +23,7 @@ export function createSecondNote() {
       if (note === null || hop - measuredHop >= STAY_HOPS) {
         const pitch = meanOf(
           track.pitch,
-          track.count - Math.min(track.ageHops, MEAN_HOPS),
+          track.count - Math.min(track.ageHops, STAY_HOPS),
           track.count,
         );
         const midi = midiOf(pitch);

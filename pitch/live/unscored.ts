@@ -1,5 +1,6 @@
 import type {Candidate} from '../frames/candidate';
 import {fromDb, hopsIn, LONGEST_BOW_HOPS} from '../units';
+import {HOLD_HOPS} from './needle';
 
 const MAINS_HZ = [50, 60];
 
@@ -13,9 +14,6 @@ const LOUDEST_HUM_POWER = fromDb(-20);
 /** A tone is one that stays within 15 cents, or 60 if it may be a soft violin with vibrato. */
 const STEADY_SHARE = {faint: 0.035, outOfRange: 0.009};
 const LEAST_HOPS = {faint: hopsIn(45), outOfRange: hopsIn(140)};
-
-/** It is remembered through a change of note. */
-const HOLD_HOPS = hopsIn(115);
 
 type Kind = keyof typeof STEADY_SHARE;
 

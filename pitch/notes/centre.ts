@@ -33,6 +33,9 @@ const SHIFTED_CENTS = 90;
 
 const median = (values: Series) => medianOf(values, 0, values.length);
 
+const usualMoveOf = (line: Series) =>
+  median(line.subarray(1).map((pitch, i) => Math.abs(pitch - line[i])));
+
 /** The mean move from hop to hop, of the midpoint of two pitches that are `apart` hops apart. */
 function motionOf(pitches: Series, apart: number): number {
   let sum = 0;
@@ -96,12 +99,15 @@ export function measurePitches(pitches: Series) {
   const shiftHops = pitches.findIndex(pitch => Math.abs(pitch - usual) < SHIFTED_CENTS);
   const from = Math.max(0, Math.min(shiftHops, middles.length - 1));
   const centre = centreOf(pitches.subarray(from), (isEven ? middles : pitches).subarray(from));
-  const moves = middles.subarray(1).map((pitch, i) => pitch - middles[i]);
   return {
     centre,
     landing: landingOf(pitches, middles, centre, from > 0),
     /** The centre line's usual move from hop to hop, in cents. */
-    wander: median(moves.map(Math.abs)),
+    wander: usualMoveOf(middles),
+    /** How far the pitch keeps from its centre, less what a vibrato of its speed would explain. */
+    strayCents:
+      median(pitches.map(pitch => Math.abs(pitch - centre))) -
+      (LONGEST_SWING_HOPS / Math.PI) * usualMoveOf(pitches),
     glideCents: glideCentsOf(middles),
   };
 }

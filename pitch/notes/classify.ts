@@ -3,16 +3,16 @@ import type {Priors} from '../tracks/priors';
 import {hopsIn, isTooShort} from '../units';
 import {LONGEST_SWING_HOPS} from './glide';
 import type {Segment} from './segment';
-import {NEAR_CENTS} from './steps';
+import {FAR_CENTS, NEAR_CENTS} from './steps';
 
 /** What a segment is, judged alone. */
-export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'sliding' | 'struck';
+export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'moving' | 'struck';
 
 /** A finger holds a string at one length, while a voice wanders by this many cents a hop, at C5. */
 const SPEECH_WANDER_CENTS = 3.5;
 const SPEECH_PITCH = 7200;
 
-/** Syllables are low and short. These take from the likeness for each octave, and each hop. */
+/** Syllables are low and short. These lower the speech score for each octave, and each hop. */
 const OCTAVE_WEIGHT = 0.8;
 const HOP_WEIGHT = 0.01;
 
@@ -23,7 +23,7 @@ const SPEECH_WEIGHT = 1.2;
 /** A sliding finger that is unsteady seems to stop on its way, but not for this long. */
 const SHORTEST_STOP_HOPS = hopsIn(450);
 
-/** No violin string misfits this much. Once a piano is known, far less marks a note as the piano's. */
+/** No violin string is this inharmonic. Once a piano is known, far less marks a note as the piano's. */
 const MOST_STIFFNESS_CENTS = 9;
 const PIANO_STIFFNESS_CENTS = 1.5;
 
@@ -40,6 +40,9 @@ const isSlide = ({glideCents, isOnTheWay, isCutBefore, hops}: Segment) =>
   (isOnTheWay && hops < SHORTEST_STOP_HOPS) ||
   (glideCents > NEAR_CENTS && (isCutBefore || hops > LONGEST_SWING_HOPS));
 
+/** The notes of a trill that were too quick to be cut apart lie on either side of their centre. */
+const isTrill = ({strayCents}: Segment) => strayCents > FAR_CENTS / 2;
+
 const mostStiffnessCents = (piano: number) =>
   MOST_STIFFNESS_CENTS * (PIANO_STIFFNESS_CENTS / MOST_STIFFNESS_CENTS) ** piano;
 
@@ -53,8 +56,8 @@ export function classify(segment: Segment, {speech, piano}: Priors): SegmentClas
   if (speechScore(segment) + SPEECH_WEIGHT * speech > MOST_SPEECH_SCORE) {
     return 'spoken';
   }
-  if (isSlide(segment)) {
-    return 'sliding';
+  if (isSlide(segment) || isTrill(segment)) {
+    return 'moving';
   }
   return segment.stiffness > mostStiffnessCents(piano) ? 'struck' : 'note';
 }

@@ -8,7 +8,9 @@ export const createContour = () => ({
   firstHop: 1,
   /** It begins at a stroke or a step, and not after a rest or a leap. */
   isCutBefore: false,
-  /** If that cut lay in a slide: 1 on the way up, −1 on the way down. Otherwise 0. */
+  /** The length of the rest before it: 0 after a leap or a cut. */
+  restHops: Infinity,
+  /** If it begins at a cut in a slide: 1 on the way up, −1 on the way down. Otherwise 0. */
   slideBefore: 0,
 });
 export type Contour = ReturnType<typeof createContour>;

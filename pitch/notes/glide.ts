@@ -16,30 +16,38 @@ const STEP_MOTION_CENTS = 16;
 export function slideThrough({pitch, motion, count}: Contour, at: number): number {
   const from = Math.max(0, at - 2 * LONGEST_SWING_HOPS);
   const to = Math.min(count, at + 2 * LONGEST_SWING_HOPS);
-  if (at === count || highestOf(motion, from, to) > STEP_MOTION_CENTS) {
+  if (
+    at === count ||
+    highestOf(motion, Math.max(0, at - WINDOW_HOPS), Math.min(count, at + WINDOW_HOPS)) >
+      STEP_MOTION_CENTS
+  ) {
     return 0;
   }
   const pace = (2 * (meanOf(pitch, at, to) - meanOf(pitch, from, at))) / (to - from);
   return Math.abs(pace) > SLOWEST_SLIDE_CENTS ? Math.sign(pace) : 0;
 }
 
-/** The length of the slide at one end of the pitches, or 0. `step` is 1 from the start, −1 from the end. */
-function slideHopsAt(pitches: Series, edge: number, step: number): number {
-  const moveAt = (hops: number) =>
-    (pitches[edge + step * (hops + WINDOW_HOPS)] - pitches[edge + step * hops]) / WINDOW_HOPS;
-  const direction = Math.sign(moveAt(0));
+/**
+ * For how many hops the pitches keep moving in `direction`, read from `edge` in steps of `step`.
+ * Distant pitches are compared, so that a tremor does not end the slide.
+ */
+function slideHopsAt(pitches: Series, edge: number, step: number, direction: number): number {
+  const pitchAt = (hops: number) => direction * pitches[edge + step * hops];
   let hops = 0;
-  while (direction * moveAt(hops) > SLOWEST_SLIDE_CENTS) {
+  while (
+    pitchAt(hops + LONGEST_SWING_HOPS) - pitchAt(hops) >
+    (SLOWEST_SLIDE_CENTS / 2) * LONGEST_SWING_HOPS
+  ) {
     hops++;
   }
   return hops > LONGEST_SWING_HOPS ? hops : 0;
 }
 
-/** The stretch of the pitches that is left without a slide to it, and a slide away from it. */
-export function withoutSlides(pitches: Series): {from: number; to: number} {
+/** The pitches between the end of one slide and the start of the next. See `slideThrough`. */
+export function betweenSlides(pitches: Series, slideBefore: number, slideAfter: number) {
   const {length} = pitches;
-  const from = slideHopsAt(pitches, 0, 1);
-  const to = length - slideHopsAt(pitches, length - 1, -1);
+  const from = slideHopsAt(pitches, 0, 1, slideBefore);
+  const to = length - slideHopsAt(pitches, length - 1, -1, -slideAfter);
   return to - from > LONGEST_SWING_HOPS ? {from, to} : {from: 0, to: length};
 }
 

@@ -3,7 +3,7 @@
 import {midiOf} from '../cents';
 import {OPEN_STRING_MIDIS} from '../limits';
 import {meanOf, medianOf, rangeOf} from '../series';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 
 /** Each of the two notes lasts at least this long. */
@@ -11,9 +11,6 @@ const LEAST_HOPS = hopsIn(160);
 
 /** A string's harmonics take this long to find their balance. */
 const SPOKEN_HOPS = hopsIn(280);
-
-/** The last hops hold the release, or the next note. */
-const RELEASE_HOPS = hopsIn(45);
 
 /** Under an overtone, the string's own harmonics leave their top and die, while the others hold. */
 const TOP_DB = 1.5;
@@ -48,7 +45,7 @@ function overtoneAt({comb}: Contour, shares: Float64Array, last: number): number
     last - at >= LEAST_HOPS &&
     ownDb(last) < topDb - DIED_DB &&
     sharedDb(last) > sharedDb(at) - HELD_DB;
-  return isBowedOver ? at - RELEASE_HOPS : 0;
+  return isBowedOver ? at - WINDOW_HOPS : 0;
 }
 
 function unisonAt({pitch, inharmonicity}: Contour, last: number): number {
@@ -69,7 +66,8 @@ function unisonAt({pitch, inharmonicity}: Contour, last: number): number {
 
 /** The note, if any, that was bowed over an open string in the hops before `to`. */
 export function entryOverOpenString(contour: Contour, to: number): Entry | null {
-  const last = to - 1 - RELEASE_HOPS;
+  // The last window holds the release, or the next note.
+  const last = to - 1 - WINDOW_HOPS;
   if (last < 2 * LEAST_HOPS || !OPEN_STRING_MIDIS.includes(midiOf(contour.pitch[LEAST_HOPS]))) {
     return null;
   }

@@ -1,10 +1,10 @@
 import {HOP_MS} from '../limits';
 import {highestOf, medianOf} from '../series';
 import {isPlucked, stiffnessOf} from '../tracks/struck';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import {measurePitches} from './centre';
 import {msAt, type Contour} from './contour';
-import {slideThrough, withoutSlides} from './glide';
+import {betweenSlides, slideThrough} from './glide';
 import {spanOf} from './span';
 
 /** A pitch is found some 25 ms into a stroke, so little more of the attack needs leaving out. */
@@ -13,9 +13,6 @@ const RELEASE_MS = 9;
 
 /** Less than this is not worth measuring. */
 const LEAST_HOPS = hopsIn(35);
-
-/** An onset shows within this time. */
-const ONSET_HOPS = hopsIn(90);
 
 /** The contour between two cuts: a sound that may be a note. */
 export type Segment = NonNullable<ReturnType<typeof segmentOf>>;
@@ -35,8 +32,9 @@ export function segmentOf(contour: Contour, to: number) {
   if (pitches.length < LEAST_HOPS) {
     return null;
   }
-  const rest = withoutSlides(pitches);
-  const {centre, landing, wander, glideCents} = measurePitches(
+  const slideAfter = slideThrough(contour, to);
+  const rest = betweenSlides(pitches, contour.slideBefore, slideAfter);
+  const {centre, landing, wander, glideCents, strayCents} = measurePitches(
     pitches.subarray(rest.from, rest.to),
   );
   const intervals = contour.partner.subarray(readFrom, readTo).filter(interval => interval !== 0);
@@ -56,15 +54,16 @@ export function segmentOf(contour: Contour, to: number) {
     },
     wander,
     glideCents,
+    strayCents,
     /** The pitch slid into it, and on out of it in the same direction. */
-    isOnTheWay: contour.slideBefore !== 0 && contour.slideBefore === slideThrough(contour, to),
+    isOnTheWay: slideAfter !== 0 && slideAfter === contour.slideBefore,
     /** Hops with a second string, and the interval to it. */
     pairedHops: intervals.length,
     interval: intervals.length > 0 ? medianOf(intervals, 0, intervals.length) : 0,
     /** At its loudest. */
     power: highestOf(contour.power, 0, to),
     confidence: medianOf(contour.confidence, readFrom, readTo),
-    onset: highestOf(contour.novelty, 0, Math.min(to, first + ONSET_HOPS)),
+    onset: highestOf(contour.novelty, 0, Math.min(to, first + 2 * WINDOW_HOPS)),
     stiffness: stiffnessOf(contour, readFrom, readTo),
   };
 }

@@ -1,19 +1,17 @@
-import {MOST_HOPS} from '../series';
+import {GATE_DB} from '../limits';
+import {highestOf, MOST_HOPS} from '../series';
 import {forget} from '../tracks/history';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 import {slideThrough} from './glide';
 import {entryOverOpenString} from './openStrings';
 import {segmentOf, type Segment} from './segment';
 import {firstStepOf} from './steps';
 import {firstStrokeOf} from './strokes';
+import {HINDSIGHT_HOPS} from '../tracks/path';
 
-/**
- * A contour that still sounds is looked at this often, and cut only with over a cycle of vibrato to
- * spare.
- */
+/** A contour that still sounds is searched for cuts this often. */
 export const REVIEW_HOPS = hopsIn(185);
-const HINDSIGHT_HOPS = hopsIn(280);
 
 /** A note that is about to outlast the memory is measured in parts of this length. */
 const PART_HOPS = hopsIn(2000);
@@ -25,6 +23,8 @@ type OnSegment = (segment: Segment | null, isPart: boolean) => void;
 export function skip(contour: Contour, to: number) {
   contour.isCutBefore = to < contour.count;
   contour.slideBefore = slideThrough(contour, to);
+  const hasSounded = to > WINDOW_HOPS && highestOf(contour.power, 0, to) > GATE_DB;
+  contour.restHops = hasSounded || contour.isCutBefore ? 0 : contour.restHops + to;
   contour.firstHop += to;
   forget(contour, to);
 }

@@ -4,7 +4,7 @@
 import {highestOf, type Series} from '../series';
 import {BEEP_OVER_DB, BEEP_PURITY} from '../tracks/metronome';
 import {FORGETTING_DB} from '../tracks/tracks';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import {msAt, type Contour} from './contour';
 
 /** The straight line that best fits that passage takes this long. */
@@ -42,9 +42,10 @@ export function spanOf(contour: Contour, to: number) {
     first,
     last,
     isBeep,
+    // Straight after another note, the hops between the two are this one's scratchy attack.
     startMs:
-      contour.isCutBefore && first === 0
-        ? msAt(contour, -0.5)
+      contour.restHops < WINDOW_HOPS && first === 0
+        ? msAt(contour, -0.5 - contour.restHops)
         : msAt(contour, first) - overhangMs(firstUnderDb),
     endMs:
       to < contour.count && last === to - 1

@@ -1,16 +1,15 @@
 import {midiOf} from '../cents';
 import {medianOf, MOST_HOPS, rangeOf} from '../series';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 
 /** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
-const FAR_CENTS = 56;
+export const FAR_CENTS = 56;
 export const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;
 
 /** A step is looked for between stretches as long as a trill's note, a quick note, a cycle of vibrato, and two cycles. */
 const WIDTHS_HOPS = [45, 70, 160, 370].map(hopsIn);
-const SHORTEST_HOPS = hopsIn(45);
 
 /**
  * A pitch that moves m cents a hop, as vibrato does, can by itself put the means of two stretches
@@ -56,9 +55,9 @@ function isStep({pitch, motion}: Contour, at: number, to: number, width: number,
 function largestStep(contour: Contour, to: number, width: number): number {
   let largest = NEAR_CENTS;
   let largestAt = 0;
-  let last = stepAt(SHORTEST_HOPS - 1, to, width);
-  let size = stepAt(SHORTEST_HOPS, to, width);
-  for (let at = SHORTEST_HOPS; at <= to - SHORTEST_HOPS; at++) {
+  let last = stepAt(WINDOW_HOPS - 1, to, width);
+  let size = stepAt(WINDOW_HOPS, to, width);
+  for (let at = WINDOW_HOPS; at <= to - WINDOW_HOPS; at++) {
     const next = stepAt(at + 1, to, width);
     if (size > largest && size >= last && size >= next && isStep(contour, at, to, width, size)) {
       largest = size;
@@ -73,7 +72,7 @@ function largestStep(contour: Contour, to: number, width: number): number {
 /** The first hop before `to` at which the finger goes to another note, or 0. */
 export function firstStepOf(contour: Contour, to: number): number {
   const {pitch} = contour;
-  if (to < 2 * SHORTEST_HOPS || rangeOf(pitch, 0, to) < NEAR_CENTS) {
+  if (to < 2 * WINDOW_HOPS || rangeOf(pitch, 0, to) < NEAR_CENTS) {
     return 0;
   }
   for (let i = 0, sum = 0; i < to; i++) {

@@ -1,11 +1,10 @@
 // A change of bow stops the string for a moment. Its level dips under what it was before and after,
 // and its partials scatter as it starts again.
 import {highestOf, lowestOf, medianOf, MOST_HOPS, sumOf} from '../series';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 
-/** A dip is the lowest point this far on each side, and is measured against the level this far. */
-const DIP_HOPS = hopsIn(45);
+/** A dip is the lowest point within a window on each side, and is measured against the level this far. */
 const SIDE_HOPS = hopsIn(395);
 
 /** The room fills a dip, so the level without its echo has a share in the curve. */
@@ -19,8 +18,8 @@ const LEAST_DEPTH_DB = 3;
 const SCRATCH_DB = 0.7;
 
 /**
- * Vibrato dips and misfits too, as it sweeps the harmonics across the resonances of body and room.
- * So more evidence is needed, the more the pitch moves and misfits around the dip.
+ * Vibrato makes dips and inharmonicity too, as it sweeps the harmonics across the resonances of body and room.
+ * So more evidence is needed, the more motion and inharmonicity there is around the dip.
  */
 const NEEDED_DB = 2.6;
 const MOTION_DB = 5;
@@ -49,11 +48,11 @@ function isStroke({motion, inharmonicity, blank, count}: Contour, at: number): b
     return false;
   }
   const depthDb = Math.min(medianOf(curve, from, at - 2), medianOf(curve, at + 3, to)) - curve[at];
-  const blankHops = sumOf(blank, Math.max(0, at - 2 * DIP_HOPS), at + DIP_HOPS);
+  const blankHops = sumOf(blank, Math.max(0, at - 2 * WINDOW_HOPS), at + WINDOW_HOPS);
   if (depthDb < LEAST_DEPTH_DB || (blankHops > 0 && blankHops <= MOST_DROPPED_HOPS)) {
     return false;
   }
-  const scratchCents = highestOf(inharmonicity, at - 3, at + DIP_HOPS + 1);
+  const scratchCents = highestOf(inharmonicity, at - 3, at + WINDOW_HOPS + 1);
   const unrestDb =
     MOTION_DB * Math.log1p(medianOf(motion, from, to)) +
     INHARMONICITY_DB * medianOf(inharmonicity, from, to);
@@ -63,12 +62,12 @@ function isStroke({motion, inharmonicity, blank, count}: Contour, at: number): b
 /** The first hop at which the bow begins a new stroke, or 0. */
 export function firstStrokeOf(contour: Contour): number {
   drawCurve(contour);
-  for (let at = DIP_HOPS + 1, end = contour.count - DIP_HOPS; at < end; at++) {
+  for (let at = WINDOW_HOPS + 1, end = contour.count - WINDOW_HOPS; at < end; at++) {
     const level = curve[at];
     const isBottom =
       level < curve[at + 1] &&
       level <= curve[at - 1] &&
-      level <= lowestOf(curve, at - DIP_HOPS, at + DIP_HOPS + 1);
+      level <= lowestOf(curve, at - WINDOW_HOPS, at + WINDOW_HOPS + 1);
     if (isBottom && isStroke(contour, at)) {
       return at;
     }

@@ -20,8 +20,8 @@ export interface Transcriber {
 }
 
 function copyOf(contour: Contour): Contour {
-  const {firstHop, isCutBefore, slideBefore} = contour;
-  const copy = {...createContour(), firstHop, isCutBefore, slideBefore};
+  const {firstHop, isCutBefore, restHops, slideBefore} = contour;
+  const copy = {...createContour(), firstHop, isCutBefore, restHops, slideBefore};
   while (copy.count < contour.count) {
     copyHop(contour, copy.count, copy);
   }
@@ -96,6 +96,7 @@ function transcriberOf(
       }
       if (track === null) {
         contour.firstHop++;
+        contour.restHops++;
       } else {
         copyHop(track, index, contour);
         if ((contour.firstHop + contour.count) % REVIEW_HOPS === 0) {

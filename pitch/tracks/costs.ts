@@ -1,5 +1,5 @@
 // What the path pays. The unit is a hop spent on a candidate that is plainly not the player's.
-import {PAIRED_HOPS} from './doubleStop';
+import {PAIRED_HOPS, UNDER_LOUDEST_DB} from './doubleStop';
 import type {Priors} from './priors';
 import {MOST_TRACKS, type Track} from './tracks';
 
@@ -25,10 +25,17 @@ const COST_PER_SOFTER_DB = 0.16;
 const ECHO_DB = 6;
 const ECHO_FALL_DB = 0.4;
 
-/** Of two bowed strings, the one that moves is the melody. The held one, the pedal, loses merit. */
-const PEDAL_DB = 14;
-
 const SILENCE_DB = -200;
+
+/**
+ * The merit that a track loses as an accompaniment. Of two bowed strings the one that moves is the
+ * melody, however soft, and the held one is a pedal. Beside a piano, the one that moves may be the
+ * piano.
+ */
+function accompanyingDbOf({isBeat, pedalHops}: Track, {piano}: Priors): number {
+  const pedalShare = pedalHops < PAIRED_HOPS ? pedalHops / PAIRED_HOPS : 1;
+  return UNDER_LOUDEST_DB * (isBeat ? 2 : pedalShare * (1 - piano));
+}
 
 export type Costs = ReturnType<typeof createCosts>;
 
@@ -55,9 +62,7 @@ export function createCosts(tracks: Track[], priors: Priors) {
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
         ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
-        const accompanyingDb = track.isBeat
-          ? 2 * PEDAL_DB
-          : PEDAL_DB * (1 - priors.piano) * Math.min(1, track.pedalHops / PAIRED_HOPS);
+        const accompanyingDb = accompanyingDbOf(track, priors);
         merits[t] =
           level - accompanyingDb + NOVEL_DB * novelty - inharmonicityDb * track.inharmonicity[i];
         loudestDb = Math.min(loudestDb, track.loudest[i] - accompanyingDb);

@@ -2,16 +2,15 @@ import {hopsIn} from '../units';
 import {MOST_TRACKS, type Track} from './tracks';
 
 /** A string that is bowed stays near the loudest candidate, and near its own peak. */
-const UNDER_LOUDEST_DB = 14;
+export const UNDER_LOUDEST_DB = 14;
 const SAG_DB = 5;
-const LATER_HOPS = 24;
 
 /** Two that do so for this long are a double stop, and not a note beside the last one's echo. */
 export const PAIRED_HOPS = hopsIn(140);
 
 /**
  * Makes a function to call every hop. It writes down the interval between two strings that are
- * bowed together, and gives the lead's partner once they have lasted.
+ * bowed together, and which of them is a pedal. It gives the lead's partner once they have lasted.
  */
 export function createPairing(tracks: Track[]) {
   const bowedHops = new Float64Array(MOST_TRACKS);
@@ -43,7 +42,8 @@ export function createPairing(tracks: Track[]) {
       const other = tracks[t];
       one.partner[i] = other.pitch[i] - one.pitch[i];
       other.partner[i] = -one.partner[i];
-      if (Math.abs(one.noteHops - other.noteHops) > LATER_HOPS) {
+      // The strings of one chord begin closer together than this.
+      if (Math.abs(one.noteHops - other.noteHops) > 2 * PAIRED_HOPS) {
         (one.noteHops > other.noteHops ? one : other).pedalHops++;
       }
       if (Math.min(bowedHops[first], bowedHops[t]) >= PAIRED_HOPS) {

@@ -7,8 +7,8 @@ import type {Track} from './tracks';
 
 const STATES = REST + 1;
 
-/** A hop is settled once this much later sound has had its say. They are settled a few at a time. */
-const HINDSIGHT_HOPS = hopsIn(280);
+/** A hop is settled once this much later sound is known, over a cycle of vibrato. They are settled a few at a time. */
+export const HINDSIGHT_HOPS = hopsIn(280);
 const BATCH_HOPS = 8;
 
 /** Live can't wait for a note to earn its price. For it the newest hop and an onset count extra. */

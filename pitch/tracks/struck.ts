@@ -2,13 +2,12 @@
 // stiffness, and it only decays. So does a plucked violin string, but several times faster.
 import {GATE_DB, SHORTEST_NOTE_MS} from '../limits';
 import {highestOf, medianOf} from '../series';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import type {History} from './history';
 import type {Track} from './tracks';
 
 /** A track is tested once, at this age, on the hops since it filled the window. */
 const STRIKE_HOPS = hopsIn(185);
-const FILLING_HOPS = 3;
 const STRIKE_CENTS = 4.8;
 
 /** From the first half of those hops to the second, a piano's string falls within these limits. */
@@ -30,7 +29,7 @@ export function isPlucked({comb}: History, from: number, to: number): boolean {
   const later = from + hopsIn(SHORTEST_NOTE_MS);
   return (
     later < to &&
-    highestOf(comb, from, from + FILLING_HOPS + 1) - highestOf(comb, later, to) > PLUCK_FALL_DB
+    highestOf(comb, from, from + WINDOW_HOPS) - highestOf(comb, later, to) > PLUCK_FALL_DB
   );
 }
 
@@ -40,7 +39,7 @@ export function isStrike(track: Track): boolean {
   if (ageHops !== STRIKE_HOPS || track.missedHops > 0 || peakPower < GATE_DB) {
     return false;
   }
-  const from = count - STRIKE_HOPS + FILLING_HOPS;
+  const from = count - STRIKE_HOPS + WINDOW_HOPS - 1;
   const middle = (from + count) >> 1;
   const fallDb = medianOf(comb, from, middle) - medianOf(comb, middle, count);
   return (
