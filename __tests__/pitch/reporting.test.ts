@@ -67,7 +67,7 @@ const never = () => false;
 const NO_MACHINES = {
   a4Hz: 440,
   drone: {wasFoundAt: never, wasHeardAt: never, mayBeAt: never},
-  metronome: {beepsAt: never},
+  metronome: {hasBeepedAt: never, isGoing: never},
 };
 
 /** Writes down a path: each track from its first hop to its last, and a number as a rest. */

@@ -90,7 +90,9 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
     }
     const {midi, pitch, rawPitch, ageHops} = needle;
     if (needle.movedAtHop === hop) {
-      cents = toTenths(steady(atMs, midi, centsFrom(midi, pitch), ageHops, wasShown));
+      cents = toTenths(
+        steady(atMs, midi, centsFrom(midi, pitch), ageHops, wasShown, rawPitch - pitch),
+      );
     }
     return {
       kind: 'pitch',

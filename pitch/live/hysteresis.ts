@@ -10,7 +10,10 @@ const EDGE_MS = 150;
 /** A number that only trembles by a cent changes no more often than this, so that it can be read. */
 const TREMBLE_EVERY_MS = 120;
 
-/** Makes a function that keeps a note's number and its colour from flickering. */
+/**
+ * Makes a function that keeps a note's number and its colour from flickering.
+ * `lagCents` is how far the newest hop's pitch lies from the smoothed `cents`.
+ */
 export function createHysteresis(toleranceCents: number) {
   let shownCents = 0;
   let shownSinceMs = 0;
@@ -33,11 +36,12 @@ export function createHysteresis(toleranceCents: number) {
     cents: number,
     ageHops: number,
     wasShown: boolean,
+    lagCents = 0,
   ): number {
     const isNew = ageHops === 1 || midi !== shownMidi;
     const colourMs = atMs - colourSinceMs;
     // A pitch that is moving fast would give a colour that is out of date at once.
-    const isPassing = Math.abs(cents - lastCents) > EDGE_CENTS;
+    const isPassing = Math.min(Math.abs(cents - lastCents), Math.abs(lagCents)) > EDGE_CENTS;
     lastCents = cents;
     let next = cents;
     if (sideOf(cents) === sideOf(shownCents) && wasShown) {

@@ -6,7 +6,7 @@ import {hopsIn} from '../units';
  * apart, one of 7.2 Hz. Together they leave under a tenth of any between 4.5 and 8 Hz.
  */
 export const VIBRATO_HOPS = 22;
-const CYCLE_HOPS = 16;
+export const CYCLE_HOPS = 16;
 
 /** A median follows a moved finger in half of this time, and outvotes a scratch. */
 const MEDIAN_HOPS = hopsIn(130);

@@ -3,8 +3,9 @@ import {meanOf} from '../series';
 import type {Track} from '../tracks/tracks';
 import type {PitchReading} from '../types';
 import {hopsIn} from '../units';
+import {CYCLE_HOPS} from './runningCentre';
 
-/** Its pitch is the mean of this long, a cycle of vibrato. It changes no more often, and outlasts its string by as long. */
+/** It changes no more often than this, and outlasts its string by as long. */
 const STAY_HOPS = hopsIn(160);
 
 /** Makes a function that gives the other note of a double stop, steadily enough to be read. */
@@ -23,7 +24,7 @@ export function createSecondNote() {
       if (note === null || hop - measuredHop >= STAY_HOPS) {
         const pitch = meanOf(
           track.pitch,
-          track.count - Math.min(track.ageHops, STAY_HOPS),
+          track.count - Math.min(track.ageHops, CYCLE_HOPS),
           track.count,
         );
         const midi = midiOf(pitch);
