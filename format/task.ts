@@ -32,8 +32,8 @@ function subjectOf({fault}: Task, words: Words, nameOfPiece: PieceNamer): string
     return t('task.subject.hand');
   }
   if (fault.kind === 'place') {
-    const note = noteName(fault.midi, fault.spelled);
-    return t('task.subject.place', {note, piece: nameOfPiece(fault.pieceId ?? '')});
+    // No note is named, since the advice below may now begin the same place at its neighbour.
+    return t('task.subject.place', {piece: nameOfPiece(fault.pieceId ?? '')});
   }
   if (fault.kind === 'biasedNote' && fault.finger === null) {
     return noteName(fault.midi, fault.spelled);

@@ -190,7 +190,9 @@ test('a shift that falls short every day is the task, until a session finds it i
     advice: 'Shift slowly on the old finger, and stop to listen.',
     evidence: 'Flat on each of your last 4 days',
   });
-  expect(practise(5, -30)).toBe('Task: D6 in Kayser 9. Still flat.');
-  expect(practise(5, 0, study.midis.slice(0, 90))).toBe('Task: D6 in Kayser 9. In tune now!');
+  expect(practise(5, -30)).toBe('Task: Kayser 9, the hard place. Still flat.');
+  expect(practise(5, 0, study.midis.slice(0, 90))).toBe(
+    'Task: Kayser 9, the hard place. In tune now!',
+  );
   expect(taskAfter(sessions, 0)).toBeNull();
 });
