@@ -6,6 +6,7 @@
 export class Gram {
   /** How much the effects that were swept out widen what the model could have predicted. */
   logDeterminant = 0;
+  /** The matrix is symmetric, so only its lower triangle is kept up. */
   private readonly products: Float64Array;
 
   constructor(private readonly size: number) {
@@ -13,18 +14,22 @@ export class Gram {
   }
 
   at(row: number, column: number): number {
-    return this.products[row * this.size + column];
+    return this.products[row < column ? column * this.size + row : row * this.size + column];
   }
 
   column(index: number): Float64Array {
-    return this.products.slice(index * this.size, (index + 1) * this.size);
+    const column = new Float64Array(this.size);
+    for (let row = 0; row < this.size; row++) {
+ column[row] = this.at(row, index);
+}
+ return column;
   }
 
   addRow(values: Float64Array, weight: number): void {
     const {products, size} = this;
     for (let row = 0; row < size; row++) {
       const weighted = weight * values[row];
-      for (let column = 0, at = row * size; weighted !== 0 && column < size; column++) {
+      for (let column = 0, at = row * size; weighted !== 0 && column <= row; column++) {
         products[at++] += weighted * values[column];
       }
     }

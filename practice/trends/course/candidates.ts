@@ -1,8 +1,8 @@
 import {range, sum} from 'd3-array';
 import type {Steps} from '../../steps';
-import {columnsOf, MOST_KNOTS, type Design} from './design';
+import {columnsOf, type Design} from './design';
 import type {Gram} from './Gram';
-import type {CentsMeasure, Pace} from './measures';
+import {DISTANCE, type CentsMeasure, type Pace} from './measures';
 
 /** Level until one knot, then rising evenly by 1 until a later one, then level again. */
 export interface Ramp {
@@ -20,7 +20,7 @@ const SPELLS = [
 const PRIOR = {level: 0.5, line: 0.25};
 /** For courses of one, two and three ramps: their prior probability, and the ramps' widths in knots. */
 const FAMILIES = [
-  {prior: 0.16, widths: range(1, MOST_KNOTS)},
+  {prior: 0.16, widths: range(1, DISTANCE.mostKnots)},
   {prior: 0.07, widths: [1, 2, 4, 7]},
   {prior: 0.02, widths: [1, 2, 4]},
 ];

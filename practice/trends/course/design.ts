@@ -12,8 +12,6 @@ import {Gram} from './Gram';
 import type {CentsMeasure, Pace} from './measures';
 import {observationsOf, type Observation, type Run} from './observations';
 
-/** The course may bend at so many days, so ten years cost no more to search than two weeks. */
-export const MOST_KNOTS = 14;
 /** However long the history, the last knots lie this close, so that "now" means now. */
 const LAST_GAPS_DAYS = [5, 8, 16, 32];
 /** In days of playing a new piece. */
@@ -24,9 +22,9 @@ export const newnessOf = (daysKnown: number, pace: Pace): number =>
   2 ** (-daysKnown / NEWNESS_HALF_LIFE[pace]);
 
 /** Places among the days of practice. Idle days take no room, so a break is a step and no slope. */
-function knotsOf(dayCount: number): number[] {
+function knotsOf(dayCount: number, mostKnots: number): number[] {
   const knots = [dayCount - 1];
-  for (let gaps = Math.min(MOST_KNOTS, dayCount) - 1; gaps > 0; gaps--) {
+  for (let gaps = Math.min(mostKnots, dayCount) - 1; gaps > 0; gaps--) {
     const gap = Math.min(knots[0] / gaps, LAST_GAPS_DAYS[knots.length - 1] ?? Infinity);
     knots.unshift(knots[0] - Math.round(gap));
   }
@@ -101,7 +99,7 @@ export function* designOf(
   measure: CentsMeasure,
 ): Steps<Design> {
   const {pieces, formVariance} = yield* observationsOf(runs, measure);
-  const knots = knotsOf(days.length);
+  const knots = knotsOf(days.length, measure.mostKnots);
   const columns = columnsOf(knots.length);
   const positionAt = scaleLinear(knots, range(knots.length));
   const positions = new Map<LocalDay, number>();

@@ -22,6 +22,8 @@ export interface CentsMeasure {
   paces: {pace: Pace; prior: number}[];
   /** Of a change in the player, if there is one. */
   moveVariance: number;
+  /** The course may bend on so many days, so ten years cost no more to search than two weeks. */
+  mostKnots: number;
   /** A smaller change is no news, however many sessions prove it. */
   leastMove: number;
   /** A change is named from this posterior probability. */
@@ -43,12 +45,13 @@ export const DISTANCE: CentsMeasure = {
   interceptVariance: 10 ** 2,
   // So wide that two pieces are compared only through the days that link them.
   pieceVariance: 3 ** 2,
-  newnessVariance: 0.25 ** 2,
+  newnessVariance: 0.15 ** 2,
   paces: [
     {pace: 'quick', prior: 0.6},
     {pace: 'slow', prior: 0.4},
   ],
   moveVariance: 0.35 ** 2,
+  mostKnots: 14,
   // Four or five points of accuracy.
   leastMove: 0.1,
   // On simulated pupils who stay the same, this names a change about one time in thirty.
@@ -67,9 +70,11 @@ export const LEAN: CentsMeasure = {
   newnessVariance: 2 ** 2,
   paces: [{pace: 'quick', prior: 1}],
   moveVariance: 12 ** 2,
+  // One note shows less detail, and there are many to fit.
+  mostKnots: 10,
   leastMove: LEAST_MOVE_CENTS,
   // Some thirty notes, fingers and leaps are tested at once.
-  leastProbability: 0.9,
+  leastProbability: 0.8,
 };
 
 /** A few notes can't show how they vary, so this many typical ones are pooled with them. */
