@@ -3,9 +3,9 @@ import type {Places} from '../practice/places';
 import type {Session} from '../practice/sessions/session';
 import {isSameFault, type TaskReport} from '../practice/task';
 import type {Gain} from '../practice/trends/lastTime';
-import {isSigned, overlap} from '../practice/trends/subjects';
+import {overlap} from '../practice/trends/subjects';
 import {fixedPlaceSentence} from './places';
-import {leanFigures, subjectInWords} from './trends';
+import {subjectInWords} from './trends';
 import type {Words} from './words';
 
 const MOST_GAINS = 2;
@@ -32,10 +32,6 @@ export function progressSentences(
     .map(gain =>
       t(`trends.since.${gain.outcome}`, {
         subject: subjectInWords(gain.subject, session.digest?.rows ?? [], words),
-        change: t(
-          isSigned(gain.subject) ? 'trends.since.lean' : 'trends.since.distance',
-          leanFigures(gain, session.toleranceCents, words),
-        ),
       }),
     );
   const fixed = places.fixed

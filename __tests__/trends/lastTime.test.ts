@@ -80,6 +80,18 @@ describe('what was named last time', () => {
     expect(gainsOf(played([inF(20), inA]))).toEqual([]);
   });
 
+  test('is only better while the table still has it flat', () => {
+    const sessions = played([cSharp(-25), cSharp(-2)]);
+    const row = sessions[1].digest.rows.find(({midi}) => midi === C_SHARP_5);
+    Object.assign(row, {
+      inTuneCount: 0,
+      sumCents: -14 * row.count,
+      sumAbsCents: 14 * row.count,
+      sumSquaredCents: 200 * row.count,
+    });
+    expect(gainsOf(sessions)).toEqual([[note, 'better']]);
+  });
+
   test('is followed up when its piece is next played', () => {
     const other = cSharp(0, {piece: 'Bruch', featured: {midi: C_SHARP_5, times: 0}});
     expect(gainsOf(played([cSharp(-18), other, cSharp(0)]))).toEqual([[note, 'fixed']]);

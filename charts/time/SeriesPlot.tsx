@@ -1,3 +1,4 @@
+import {mean, range} from 'd3-array';
 import {curveMonotoneX, line} from 'd3-shape';
 import React, {memo} from 'react';
 import {Path, Rect} from 'react-native-svg';
@@ -12,6 +13,9 @@ import {SERIES_HEIGHT_DP, type Scales} from './scales';
 
 /** With more points than this, the lines between them would hide the smoothed one. */
 const MOST_JOINED_POINTS = 60;
+
+/** More would only fill the same cloud, so of a longer history every second or third is drawn. */
+const MOST_DOTS = 2000;
 
 /** All the dots as one path. Those that fall within a dot's width of another are drawn once. */
 function dotsPath(points: readonly Sample[], {x, y}: Scales, sizeDp: number): string {
@@ -56,12 +60,15 @@ export const SeriesPlot = memo(function Plot({
   const smoothedPath = runs.map(run => curved(run.line)).join('');
   const joined = points.length <= MOST_JOINED_POINTS;
   const dotDp = joined ? 6 : points.length <= 10 * MOST_JOINED_POINTS ? 4 : 2;
-  const meanCount = points.reduce((sum, point) => sum + point.count, 0) / points.length;
+  const drawn = range(points.length - 1, -1, -Math.ceil(points.length / MOST_DOTS))
+    .map(at => points[at])
+    .reverse();
+  const meanCount = mean(drawn, point => point.count) ?? 0;
   const isFaint = (point: CountedSample) => point.count < FAINT_SHARE * meanCount;
   const dots = (faint: boolean) => (
     <Path
       d={dotsPath(
-        points.filter(point => isFaint(point) === faint),
+        drawn.filter(point => isFaint(point) === faint),
         scales,
         dotDp,
       )}

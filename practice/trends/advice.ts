@@ -90,6 +90,8 @@ export function findingOfChange(
 
 /** One day's form is no habit. */
 const LEAST_DAYS = 3;
+/** More add nothing but time. */
+const MOST_SESSIONS = 42;
 /** A lean has faded when the last days show less than this share of it. */
 const FADED_SHARE = 0.5;
 
@@ -108,7 +110,7 @@ function presentHabitsOf({dated}: Period, {changes, toleranceCents}: Evidence): 
     );
   }
   return habitsOf(
-    recent.flatMap(({digest}) => digest ?? []),
+    recent.slice(-MOST_SESSIONS).flatMap(({digest}) => digest ?? []),
     toleranceCents,
   ).filter(
     habit =>
@@ -136,10 +138,10 @@ export function* adviceOver(
   ].slice(0, MOST_ADVISED);
   const isOld = ({outcome}: SubjectChange) => outcome === 'persists';
   for (const change of sort(evidence.changes, isOld, ({now}) => -now.count * now.cents ** 2)) {
-    const isAdvised = advice.some(
-      given =>
-        (given.kind !== 'place' || change.subject.kind === 'leap') &&
-        subjectsOf(given).some(subject => speaksFor(change, subject)),
+    const isAdvised = advice.some(given =>
+      given.kind === 'place' && change.subject.kind === 'note'
+        ? given.midis.includes(change.subject.midi) && given.cents * change.now.cents > 0
+        : subjectsOf(given).some(subject => speaksFor(change, subject)),
     );
     const finding = findingOfChange(change, period, evidence);
     if (finding && !isAdvised && (!isOld(change) || advice.length < MOST_ADVISED)) {

@@ -2,6 +2,7 @@ import {groups, mean, variance} from 'd3-array';
 import type {Subject} from '../analysis/digest';
 import {pooled} from '../analysis/storedTerms';
 import type {Estimate} from '../analysis/types';
+import {tableOf} from '../findings/shownTable';
 import type {Session} from '../sessions/session';
 import {meanCents, sumTotals, type Totals} from '../statistics/noteTotals';
 import {LEAN, noteVarianceOf} from './course/measures';
@@ -86,6 +87,13 @@ function asPlayedIn(session: Session, subject: Subject): Subject | null {
 const isOtherMusic = ({pieces: one}: Session, {pieces: other}: Session) =>
   one?.length && other?.length && !one.some(a => other.some(b => a.pieceId === b.pieceId));
 
+/** The Summary's table, which allows for no style or string, has most of its notes off to that side. */
+function isOffInTable(subject: Subject, cents: number, {digest, toleranceCents}: Session): boolean {
+  const rows = digest?.rows.filter(({midi}) => midisOf(subject).includes(midi)) ?? [];
+  const table = tableOf(rows, toleranceCents);
+  return 2 * rows.filter(({midi}) => table.agrees(midi, cents)).length > rows.length;
+}
+
 /** How a subject went in a session, beside some earlier ones. Null if either side does not determine it. */
 export function followUp(
   named: Subject,
@@ -116,5 +124,6 @@ export function followUp(
     // Misses that now fall to both sides only cancel in the mean.
     return {before, now, outcome: null};
   }
-  return {before, now, outcome: outcome === 'fixed' && namedAgain ? 'better' : outcome};
+  const isStillShown = namedAgain || isOffInTable(named, before.cents, session);
+  return {before, now, outcome: outcome === 'fixed' && isStillShown ? 'better' : outcome};
 }

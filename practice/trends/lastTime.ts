@@ -11,6 +11,9 @@ import {isGoodNews} from './outcome';
 import {isCounted} from './period';
 import {overlap} from './subjects';
 
+/** That is a year or more. A piece that was last played before them is as good as new. */
+const SESSIONS_SEARCHED = 1000;
+
 /** So many of the counted sessions before this one that pass a test, newest first. */
 function earlierOf(
   session: Session,
@@ -23,7 +26,8 @@ function earlierOf(
   while (index >= 0 && sessions[index].id !== session.id) {
     index--;
   }
-  while (--index >= 0 && earlier.length < most) {
+  const first = Math.max(0, index - SESSIONS_SEARCHED);
+  while (--index >= first && earlier.length < most) {
     if (isWanted(sessions[index]) && isCounted(sessions[index])) {
       earlier.push(sessions[index]);
     }

@@ -51,8 +51,9 @@ export function leanOf(points: readonly DatedTotals[]): Lean {
   return {...daysOf(points), count, cents: meanCents(totals), standardError};
 }
 
-/** A lean rests on so many days at the least. */
+/** A lean rests on so many days and notes at the least. */
 const LEAST_DAYS = 3;
+const LEAST_NOTES = 8;
 
 /** Every outcome begins or ends with a noticeable lean. Most notes never have one, and need no fit. */
 function everLeans(points: readonly TrendPoint[], toleranceCents: number): boolean {
@@ -76,7 +77,7 @@ function sidesOf(points: readonly TrendPoint[], {fromDay, toDay}: Move): TrendPo
 }
 
 /** Some thirty leans are tested at once. */
-const ACROSS_MUSIC_STANDARD_ERRORS = 3.3;
+const ACROSS_MUSIC_STANDARD_ERRORS = 2.6;
 
 /**
  * A lean that moves a little with each new piece fits no course. If no piece was played both then
@@ -108,5 +109,5 @@ export function* leanChangeOf(
   const [before, now] = sides.map(leanOf);
   const isMoveClear = move ? move.size * (now.cents - before.cents) > 0 : movedAcrossMusic(sides);
   const outcome = outcomeOf(before, now, toleranceCents, isMoveClear);
-  return outcome && {outcome, before, now};
+  return Math.min(before.count, now.count) < LEAST_NOTES ? null : outcome && {outcome, before, now};
 }

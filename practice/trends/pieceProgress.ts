@@ -1,4 +1,4 @@
-import {sort, sum} from 'd3-array';
+import {sort} from 'd3-array';
 import {accuracyPercent, sumTotals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import {daysOf, endsOf, practiceDaysOf, type Days, type Playing} from './period';
@@ -28,17 +28,21 @@ function stintsOf(playings: readonly Playing[]): Days[] {
   return stints;
 }
 
-function progressOf(playings: readonly Playing[]): PieceProgress {
+function* progressOf(playings: readonly Playing[]): Steps<PieceProgress> {
   const {piece, session: latest} = playings[playings.length - 1];
-  const alike = playings.filter(
-    ({session}) =>
-      session.toleranceCents === latest.toleranceCents &&
-      session.temperament === latest.temperament,
-  );
+  const alike: Playing[] = [];
+  let noteCount = 0;
+  yield* eachInSteps(playings, playing => {
+    const {toleranceCents, temperament} = playing.session;
+    noteCount += playing.piece.figures.all.count;
+    if (toleranceCents === latest.toleranceCents && temperament === latest.temperament) {
+      alike.push(playing);
+    }
+  });
   return {
     pieceId: piece.pieceId,
     ...daysOf(playings),
-    noteCount: sum(playings, each => each.piece.figures.all.count),
+    noteCount,
     stints: stintsOf(playings),
     accuracies: endsOf(alike).map(end => {
       const {inTuneCount, count} = sumTotals(end.map(each => each.piece.figures.all));
@@ -57,8 +61,7 @@ export function* progressOfPieces(playings: readonly Playing[]): Steps<PieceProg
   });
   const pieces: PieceProgress[] = [];
   for (const own of byPiece.values()) {
-    pieces.push(progressOf(own));
-    yield;
+    pieces.push(yield* progressOf(own));
   }
   return sort(
     pieces,

@@ -1,5 +1,6 @@
 import type {LandingSubject, Subject} from '../analysis/digest';
 import type {MeantTotals} from '../analysis/types';
+import {isOpenString} from '../music/fingerboard';
 import {meanCents, sumTotals, type Totals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
 import type {Playing} from './period';
@@ -33,7 +34,9 @@ export const isSigned = (subject: Subject): boolean =>
 /** If more of a note's tries may have been meant as a neighbour, its mean has no direction. */
 const MOST_UNSURE_SHARE = 1 / 3;
 
-const hasDirection = (row: MeantTotals) => row.unsureCount <= MOST_UNSURE_SHARE * row.count;
+/** A D4, A4 or E5 is taken as stopped because it was off, so those tries would show a false lean. */
+const showsItsLean = (row: MeantTotals) =>
+  !isOpenString(row.midi) && row.unsureCount <= MOST_UNSURE_SHARE * row.count;
 
 /** The signed sums of the same notes, each so many cents higher. The others can't be worked out. */
 const raised = ({count, sumCents, sumSquaredCents}: Totals, cents: number): Totals => ({
@@ -68,7 +71,7 @@ function totalsIn({session, piece: {figures}}: Playing, subject: Subject, origin
       ? figures.leaps.filter(
           leap => leap.fromMidi === subject.fromMidi && leap.midi === subject.midi,
         )
-      : figures.notes.filter(row => midis.includes(row.midi) && hasDirection(row)),
+      : figures.notes.filter(row => midis.includes(row.midi) && showsItsLean(row)),
   );
   return origin === 'hand' ? totals : hand && raised(totals, hand.cents);
 }

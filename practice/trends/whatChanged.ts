@@ -23,11 +23,12 @@ export interface SubjectChange extends LeanChange {
 }
 
 const MOST_LEAPS = 8;
+const PLAYINGS_FOR_LEAPS = 100;
 const MOST_LISTED = 10;
 
 function mostPlayedLeaps(playings: readonly Playing[]): Subject[] {
   const leaps = rollups(
-    playings.flatMap(({piece}) => piece.figures.leaps),
+    playings.slice(-PLAYINGS_FOR_LEAPS).flatMap(({piece}) => piece.figures.leaps),
     same => ({...same[0], count: sum(same, leap => leap.count)}),
     ({fromMidi, midi}) => `${fromMidi} ${midi}`,
   );

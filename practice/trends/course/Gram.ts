@@ -20,9 +20,9 @@ export class Gram {
   column(index: number): Float64Array {
     const column = new Float64Array(this.size);
     for (let row = 0; row < this.size; row++) {
- column[row] = this.at(row, index);
-}
- return column;
+      column[row] = this.at(row, index);
+    }
+    return column;
   }
 
   addRow(values: Float64Array, weight: number): void {

@@ -66,7 +66,7 @@ export const LEAN: CentsMeasure = {
   leastDayVariance: 1.5 ** 2,
   interceptVariance: 100 ** 2,
   // A lean goes with the player from piece to piece, but each key and fingering adds its own.
-  pieceVariance: 3.5 ** 2,
+  pieceVariance: 4.5 ** 2,
   newnessVariance: 2 ** 2,
   paces: [{pace: 'quick', prior: 1}],
   moveVariance: 12 ** 2,
