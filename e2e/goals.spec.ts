@@ -224,7 +224,9 @@ test('in landscape a finger scrolls the form to its deadline', async ({openApp})
   const page = await openApp({...PHONE, viewport: {width: 740, height: 320}});
   await openForm(page);
   const deadline = page.getByRole('switch', {name: 'Deadline'});
-  await page.getByRole('radio', {name: 'Cents off'}).tap();
+  // A trial tap waits for the sheet to come to rest.
+  await button(page, 'Save').tap({trial: true});
+  await pauseBetweenTaps(page);
   await expect(deadline).not.toBeInViewport();
   await dragBy(shown(page, /^Target/), 'touch', 0, -130);
   await dragBy(shown(page, /^Met when/), 'touch', 0, -80);
