@@ -35,8 +35,14 @@ function earlierOf(
   return earlier;
 }
 
-const figuresIn = ({pieces}: Session, pieceId: string) =>
-  pieces?.find(piece => piece.pieceId === pieceId)?.figures;
+// A plain loop: for a new piece it is asked of every session, and `find` is slow on Hermes.
+function figuresIn({pieces}: Session, pieceId: string): Figures | undefined {
+  for (let at = 0; pieces && at < pieces.length; at++) {
+    if (pieces[at].pieceId === pieceId) {
+      return pieces[at].figures;
+    }
+  }
+}
 
 /** The share by which a piece's mean error differs from one time to the next, at the least. */
 const LEAST_VARIATION = 0.06;
