@@ -1,6 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
-import {button, expect, openScreen, pauseBetweenTaps, test} from './support/app';
+import {subDays} from 'date-fns/subDays';
+import {createMemoryStorage} from '../__tests__/support/memoryStorage';
+import {writeHistory} from '../store/storage/writeHistory';
+import {asHeard} from '../synth/intentions';
+import {playedSession} from '../synth/playedSession';
+import {createRandom} from '../synth/random';
+import {composeStudy} from '../synth/repertoire';
+import {button, expect, openScreen, pauseBetweenTaps, shown, test} from './support/app';
+import {replaceStored} from './support/replaceStored';
 
 /** The simulated student's present study, in which a shift falls short every day. */
 const STUDY = 'Piece in D major';
@@ -9,8 +17,8 @@ const pieces = (page: Page) => page.getByTestId('piece-row').filter({visible: tr
 const sessions = (page: Page) => page.getByTestId('history-row');
 const violations = async (page: Page) => (await new AxeBuilder({page}).analyze()).violations;
 
-async function openNewest(openApp, width = 390, height = 844): Promise<Page> {
-  const page = await openApp({query: '?demo&history=12', viewport: {width, height}});
+async function openNewest(openApp): Promise<Page> {
+  const page = await openApp({query: '?demo&history=12', viewport: {width: 390, height: 844}});
   await openScreen(page, 'History');
   await sessions(page).first().click();
   await expect(pieces(page)).toHaveCount(3);
@@ -83,31 +91,47 @@ test('a name that another piece has leads to joining the two', async ({openApp})
   await expect(pieces(page).getByText('Minuet (2)')).toBeVisible();
 });
 
-test('on a small phone on its side, Show me brings the whole place into view, from Trends too', async ({
+/** A week of one study, with three notes flat in it every day. The app has yet to analyse it. */
+async function weekWithWeakPlace() {
+  const random = createRandom(2);
+  const study = composeStudy(createRandom(3), 63, false, 160);
+  const history = [6, 5, 4, 3, 2, 1].map(daysAgo => {
+    const notes = asHeard(
+      study.map((midi, at) => ({
+        midi,
+        offCents: 8 * (random() - 0.5) - (at >= 80 && at < 83 ? 30 : 0),
+      })),
+    );
+    return {session: playedSession(notes, {start: subDays(new Date(), daysAgo)}), notes};
+  });
+  const storage = createMemoryStorage();
+  await writeHistory(storage, history);
+  return storage.values;
+}
+
+test('at 568 × 320, Show me brings the whole place into view, and Delete leads back to Trends', async ({
   openApp,
 }) => {
-  const page = await openNewest(openApp, 568, 320);
-  async function expectPlace() {
-    await page
-      .getByTestId('finding')
-      .filter({visible: true})
-      .getByText(/the shift up/)
-      .click();
-    await page.getByRole('button', {name: 'Show me: D6'}).click();
-    await expect(page.getByTestId('timeline-note')).toContainText(/D6 · −\d\d/);
+  const page = await openApp({viewport: {width: 568, height: 320}});
+  await replaceStored(page, await weekWithWeakPlace());
+  async function showPlace() {
+    await expect(shown(page, /^Piece in E♭ major: .* 6 days running/)).toBeVisible();
+    await page.getByRole('button', {name: /^Show me/}).click();
+    await expect(page.getByTestId('timeline-note')).toContainText(/−[23]\d/);
     for (const part of ['timeline-note', 'timeline-place', 'timeline']) {
       await expect(page.getByTestId(part)).toBeInViewport({ratio: 0.99});
     }
   }
+  await openScreen(page, 'History');
+  await expect(sessions(page).first()).toBeInViewport({ratio: 1});
+  await sessions(page).first().click();
   const title = await page.getByTestId('summary-label').boundingBox();
   expect(2 * title.y + title.height).toBeLessThan(60);
-  await expectPlace();
+  await showPlace();
 
   await button(page, 'Back').click();
-  await expect(sessions(page).nth(1)).toBeInViewport({ratio: 0.5});
   await openScreen(page, 'Trends');
-  await expectPlace();
-
+  await showPlace();
   await button(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await expect(page.getByRole('heading', {name: 'Trends'})).toBeVisible();

@@ -1,5 +1,6 @@
 import {reachIn} from '../../charts/timeline/view';
 import {analyseSession} from '../../practice/analysis';
+import {whyNoAdvice} from '../../practice/report/advice';
 import {chartsOf} from '../../practice/report/charts';
 import {timelineOf} from '../../practice/report/timeline';
 import {finish} from '../../practice/steps';
@@ -45,4 +46,15 @@ test('one wild note and one long tail widen the scale only close up', () => {
     [-60, 44],
     [-25, 25],
   ]);
+});
+
+test.each([
+  [{noteCount: 300}, undefined, 'none'],
+  [{noteCount: 300}, 'fixed', 'none'],
+  [{noteCount: 300}, 'persists', 'task'],
+  [{noteCount: 30}, 'persists', 'task'],
+  [{noteCount: 30}, 'unheard', 'tooFew'],
+  [{noteCount: 300, maskedMs: 2, scoredMs: 1}, undefined, 'tooFew'],
+])('with %j and a task that is %s, no advice is explained as %s', (session, result, why) => {
+  expect(whyNoAdvice(session, {taskReport: result && {result}})).toBe(why);
 });

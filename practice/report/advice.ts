@@ -5,6 +5,7 @@ import {LOOK_BACK_DAYS, placesOf, type Places} from '../places';
 import type {Session} from '../sessions/session';
 import type {Steps} from '../steps';
 import {taskReportOf, type TaskReport} from '../task';
+import {doubtOf} from './sessionFigures';
 
 /** A session's analysis, and what was found in it. */
 export interface Advised {
@@ -70,3 +71,17 @@ export function ownTuningOf({tuning}: Analysis): OwnTuning | null {
 /** What to practise. An ordinary tuning is told on a line of its own instead. */
 export const adviceOf = ({findings}: Advised): readonly Finding[] =>
   findings.filter(finding => !isOrdinaryTuning(finding));
+
+/** In a shorter session, finding nothing says little about the playing. */
+const TELLING_NOTE_COUNT = 60;
+
+/** A task rests on several days, so it can still be open when one session's notes prove no fault. */
+export function whyNoAdvice(
+  session: Session,
+  {taskReport}: TaskAdvice,
+): 'task' | 'tooFew' | 'none' {
+  if (taskReport && ['persists', 'better', 'overshot'].includes(taskReport.result)) {
+    return 'task';
+  }
+  return session.noteCount < TELLING_NOTE_COUNT || doubtOf(session) ? 'tooFew' : 'none';
+}

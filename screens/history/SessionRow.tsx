@@ -56,8 +56,8 @@ function caveatOf(session: Session, words: Words): {glyph: Glyph; text: string} 
     digest.ownAccuracy >= sessionAccuracy(session) + NOTED_TUNING_PERCENT
   ) {
     const a4Hz = Math.round(session.a4Hz * 2 ** (digest.referenceCents / 1200));
-    const inTune = t('summary.inTuneAt', atA(a4Hz, words));
-    return {glyph: 'music-note', text: `${percent(digest.ownAccuracy)} ${inTune}`};
+    const accuracy = percent(digest.ownAccuracy);
+    return {glyph: 'music-note', text: t('history.row.atOwnA', {accuracy, ...atA(a4Hz, words)})};
   }
   return null;
 }

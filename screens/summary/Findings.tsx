@@ -3,15 +3,11 @@ import {FindingList} from '../../charts/FindingList';
 import {Loading, MessageBox, Prose, Section} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {WeakPlace} from '../../practice/places';
-import {adviceOf} from '../../practice/report/advice';
-import {doubtOf} from '../../practice/report/sessionFigures';
+import {adviceOf, whyNoAdvice} from '../../practice/report/advice';
 import type {Session} from '../../practice/sessions/session';
 import {usePieceNamer} from '../pieces/usePieceNamer';
 import {BeginnerTip} from './BeginnerTip';
 import type {Report} from './useReport';
-
-/** In a shorter session, finding nothing says little about the playing. */
-const TELLING_NOTE_COUNT = 60;
 
 interface FindingsProps extends Pick<Report, 'advice' | 'damaged'> {
   session: Session;
@@ -24,9 +20,8 @@ function Found({session, advice, damaged, onShow}: FindingsProps) {
   if (!advice) {
     return <Loading />;
   }
-  const {notes, tuning} = advice.analysis;
   const findings = adviceOf(advice);
-  const nothing = notes.length < TELLING_NOTE_COUNT || doubtOf(session) ? 'tooFew' : 'none';
+  const nothing = whyNoAdvice(session, advice);
   return (
     <>
       {findings.length > 0 && <FindingList {...{findings, pieceNameOf, onShow}} />}
@@ -35,7 +30,7 @@ function Found({session, advice, damaged, onShow}: FindingsProps) {
           <Prose>{damaged ? t('summary.damaged') : t(`summary.findings.${nothing}`)}</Prose>
         </MessageBox>
       )}
-      <BeginnerTip session={session} tuning={tuning} />
+      <BeginnerTip session={session} tuning={advice.analysis.tuning} />
     </>
   );
 }

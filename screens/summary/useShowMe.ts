@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject} from 'react';
+import {useCallback, useEffect, useRef, useState, type RefObject} from 'react';
 import type {ScrollView, View} from 'react-native';
 import type {TimeSpan} from '../../practice/pieces/piece';
 import {spanOfPlace, type NamedPlace} from '../../practice/report/placeSpan';
@@ -28,12 +28,14 @@ export function useShowMe({session, advice, charts, page, place}: ShowMeProps) {
     },
     [advice, session],
   );
-  const showAsked = useEffectEvent(show);
+  // Only once: a later change of the session must not scroll the page again.
+  const answered = useRef<NamedPlace>(undefined);
   useEffect(() => {
-    if (place && isDrawn) {
-      showAsked(place);
+    if (place && isDrawn && answered.current !== place) {
+      answered.current = place;
+      show(place);
     }
-  }, [place, isDrawn]);
+  }, [place, isDrawn, show]);
 
   useEffect(() => {
     if (shown && isDrawn && column.current) {
