@@ -121,6 +121,28 @@ test.each([
   );
 });
 
+test.each([
+  [62, STROKES],
+  [69, [55, 62, 69, 76]],
+])('a stopped %i that adjoins the strokes %j is no turn of a peg', (tonic, strokes) => {
+  const scale = [...times(2, upAndDown([0, 2, 4, 5, 7, 9, 11, 12])), 0];
+  const music = scale.map((step, i) => ({midi: tonic + step, offCents: 14 + 3 * Math.sin(i)}));
+  const tuning = strokes.map(midi => ({midi, offCents: 0}));
+  expect(tags(asHeard([...music, ...tuning, ...music]))).toEqual(['handPosition']);
+});
+
+test('a flat hand high up is no flat E string, if that was never heard open', () => {
+  const strokes = asHeard([69, 62, 69, 62].map(midi => ({midi, offCents: 0})));
+  expectUsually(
+    times(3, upAndDown([74, 76, 78, 79, 81, 83, 85, 86])),
+    {hand: -25, fourths: 1},
+    (_, notes) =>
+      !/open|tuning/.test(
+        tags([...strokes, ...notes.map(note => ({...note, startMs: note.startMs + 9000}))]).join(),
+      ),
+  );
+});
+
 test('a larger error is never excused where a smaller one is blamed', () => {
   for (let seed = 0; seed < 6; seed++) {
     const isBlamed = [10, 15, 20, 25, 30, 40].map(cents =>

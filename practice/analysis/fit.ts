@@ -1,6 +1,7 @@
 import {LOWEST_MIDI} from '../../pitch';
 import {isOpenString, staysInFirstPosition, stoppingFingerOf} from '../music/fingerboard';
 import {pythagoreanCents} from '../music/temperament';
+import {clamp} from '../statistics/clamp';
 import {eachInSteps, type Steps} from '../steps';
 import {fitTerms} from './model';
 import type {OpenMean, StoppedMean, Terms} from './terms';
@@ -33,6 +34,8 @@ interface Name {
 
 /** The prior log odds that a note is not stopped. A scale does not run through a harmonic. */
 const PRIOR_LOG_ODDS = {open: 1, harmonic: 0, harmonicByStep: -8};
+/** A slower wander moves all notes alike, and cancels where they are compared. */
+const MOST_INFLATION = 1.5;
 /** Third position reaches no lower, so a stopped note below it shows first position. */
 const C4_MIDI = 60;
 /** If more of a note's placings were open, the rest are slips of the bow, and no stopped notes. */
@@ -66,7 +69,7 @@ function* varianceInflationOf(
     squares += residual * residual;
     last = residual;
   });
-  return 1 + Math.max(0, (2 * products) / squares);
+  return 1 + clamp((2 * products) / squares, 0, MOST_INFLATION - 1);
 }
 
 /**

@@ -28,6 +28,14 @@ export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array):
     const isSlow = ms >= clamp((to - from) * TUNING_MS.stroke, TUNING_MS.run, 2 * TUNING_MS.run);
     return new Set(midis.subarray(from, to)).size >= (isSlow ? 2 : OPEN_STRING_MIDIS.length);
   }
+  /** Music that adjoins the strokes may begin or end on a stopped D, A or E. Its string was then bowed apart from it, or it has the music's pace. */
+  function isOfMusic(edge: number, inMusic: number, from: number, to: number) {
+    const unlike = (i: number) => Math.abs(Math.log(heard[edge].durationMs / heard[i].durationMs));
+    return (
+      midis.subarray(from, to).includes(midis[edge]) ||
+      2 * unlike(inMusic) < unlike(2 * edge - inMusic)
+    );
+  }
   for (let from = 0, to = 1; from < length; from = to++) {
     if (isOpenString(midis[from])) {
       while (isOpenString(midis[to]) && !beginsPhrase(to)) {
@@ -36,7 +44,13 @@ export function tuningStrokesOf(heard: readonly HeardNote[], midis: Uint8Array):
       // One note between rests may be a stopped long tone, unless more open strings stand beside it.
       const isAlone = to - from === 1 && !isOpenString(midis[from - 1]) && !isOpenString(midis[to]);
       if (!isAlone && ((beginsPhrase(from) && beginsPhrase(to)) || soundsLikeTuning(from, to))) {
-        isTuning.fill(1, from, to);
+        const first =
+          !beginsPhrase(from) && isOfMusic(from, from - 1, from + 1, to) ? from + 1 : from;
+        isTuning.fill(
+          1,
+          first,
+          !beginsPhrase(to) && isOfMusic(to - 1, to, first, to - 1) ? to - 1 : to,
+        );
       }
     }
   }

@@ -121,12 +121,15 @@ const APART_CENTS = {agreeing: 4, hand: 32};
 
 /**
  * The log odds from which a D4, A4 or E5 at `cents` counts as evidence of its string. Beside a string
- * that was surely open, even odds do, unless an off hand would explain the note as well.
+ * that was surely open, even odds do. But where it would blame a peg for what an off hand explains as
+ * well, it needs the most.
  */
 export function neededLogOdds(cents: number, surelyOpenCents: readonly number[]): number {
   const apartCents = min(surelyOpenCents, open => Math.abs(open - cents));
+  if (apartCents === undefined) {
+    return SURE_LOG_ODDS;
+  }
   const mayBeTheHand =
-    apartCents === undefined ||
-    (Math.min(apartCents, Math.abs(cents)) > APART_CENTS.agreeing && apartCents < APART_CENTS.hand);
-  return mayBeTheHand ? SURE_LOG_ODDS : 0;
+    Math.min(apartCents, Math.abs(cents)) > APART_CENTS.agreeing && apartCents < APART_CENTS.hand;
+  return mayBeTheHand ? 1.7 * SURE_LOG_ODDS : 0;
 }

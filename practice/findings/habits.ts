@@ -32,7 +32,7 @@ export function habitsOf(digests: readonly Digest[], toleranceCents: number): Fi
   const table = tableOf(mergeRows(digests.map(digest => digest.rows)), toleranceCents);
   const inFirstPosition =
     sum(digests, digest => Number(digest.inFirstPosition)) >= FIRST_POSITION_SHARE * digests.length;
-  const ofNotes = digests.flatMap(({terms}) => terms.filter(({midi}) => table.rowOf(midi)));
+  const ofNotes = digests.flatMap(({terms}) => terms);
   const stopped = groups(ofNotes, term => term.midi)
     .map(([midi, days]) => {
       const row = table.rowOf(midi);

@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import type {HeardNote} from '../../pitch';
 import {intonationOf} from '../music/intonation';
 import type {MeantTotals} from '../analysis/types';
@@ -7,6 +8,7 @@ import {
   intonationOfNote,
   type NoteIntonation,
 } from '../report/sessionFigures';
+import {NO_TOTALS} from '../statistics/noteTotals';
 
 /** What the player sees of each note beside the findings, which none of them may contradict. */
 export interface Table {
@@ -28,13 +30,20 @@ export function tableOf(
   toleranceCents: number,
   played?: {notes: readonly {midi: number}[]; scored: readonly HeardNote[]},
 ): Table {
-  const rowsByMidi: MeantTotals[] = [];
+  // A place or a stored term may name a note that these rows lack.
+  const rowsByMidi = range(128).map((midi): MeantTotals => ({
+    midi,
+    spelled: null,
+    unsureCount: 0,
+    ...NO_TOTALS,
+  }));
   rows.forEach(row => (rowsByMidi[row.midi] = row));
-  const missed = new Uint8Array(128).fill(played ? 0 : 1);
+  const missed = Uint8Array.from(rowsByMidi, row => Number(!played && row.count > 0));
   played?.scored.forEach((note, i) => {
     const {midi} = played.notes[i];
     if (
       !missed[midi] &&
+      rowsByMidi[midi].count > 0 &&
       (note.midi !== midi || intonationOf(note.cents, toleranceCents) !== 'inTune')
     ) {
       missed[midi] = 1;
