@@ -42,7 +42,8 @@ export const settleGoals =
   (dispatch, getState) => {
     const {goals, history} = getState();
     if (history.loaded) {
-      const sessions = inWeeksOf(arrived, history.sessions);
+      const mayMeetAny = arrived.length > 0 && unmetOf(goals).length > 0;
+      const sessions = mayMeetAny ? inWeeksOf(arrived, history.sessions) : [];
       dispatch(goalsReplaced(settleEach(goals, sessions, localDayOf(new Date()))));
     }
   };

@@ -15,6 +15,8 @@ import {
   splitPiece,
   undoDelete,
 } from '../../store';
+import {Slicer} from '../../store/inSlices';
+import {commitRepertoire} from '../../store/repertoire';
 import {createRandom} from '../../synth/random';
 import {musicOn, playThrough} from '../../synth/stand';
 
@@ -121,9 +123,17 @@ describe.each([
     expect(names(await catchUp(other))).toEqual([...expected, ...expected.slice(0, 2)]);
   });
 
-  test('outlasts a launch in which the pieces could not be read', async () => {
+  test('reaches a session that Undo brings back', async () => {
+    const app = await withDays();
+    await app.dispatch(deleteSession('s3'));
+    await choose(app);
+    await app.dispatch(undoDelete());
+    expect(names(await catchUp(app))).toEqual(expected);
+  });
+
+  test.each(['pieces', 'sessions'])('outlasts a launch in which the %s could not be read', async key => {
     const storage = withOldDigests((await chosen()).app.storage);
-    storage.unreadableKeys.add('pieces');
+    storage.unreadableKeys.add(key);
     const app = await opened(storage);
     storage.unreadableKeys.clear();
     await app.dispatch(retryStorage());
@@ -163,6 +173,14 @@ test.each([
   const app = await opened(storage);
   expect(names(app)).toEqual(['', '', '', '']);
   expect(pieceIn(app, 's1')).toBe(pieceIn(app, 's3'));
+});
+
+test('a delete is not undone by a change of pieces that was under way', async () => {
+  const app = await withDays(DAYS.slice(0, 1));
+  const {pieces} = app.getState();
+  const committing = app.dispatch(commitRepertoire(pieces, {repertoire: pieces}, new Slicer()));
+  app.dispatch(deleteSession('s1'));
+  expect([await committing, app.getState().history.sessions]).toEqual([true, []]);
 });
 
 test('"delete all" is not undone by an analysis that was under way', async () => {

@@ -59,6 +59,14 @@ test('a backup of release 2.1.0 restores whole, and its labels name its pieces',
   expect(unlabelled.pieces.map(nameOf)).toEqual(['Kreutzer 2', 'Ševčík 音階 🎻']);
 });
 
+test('a score in pure fifths stays, although today’s analysis would count it otherwise', async () => {
+  const sessions = second.stored.sessions.replaceAll('"equal"', '"pythagorean"');
+  const app = await catchUp(await launch(createMemoryStorage({...second.stored, sessions, running: '[]'})));
+  expect(app.getState().history.sessions).toMatchObject(
+    second.shown.history.sessions.map(({noteTotals}) => ({noteTotals})),
+  );
+});
+
 test('the long pages of format 2 are broken up, and no kill loses or doubles a session', async () => {
   const [session] = JSON.parse(second.stored.running);
   const ids = Array.from({length: 130}, (_, index) => `s${1000 + index}`);
