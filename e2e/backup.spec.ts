@@ -10,6 +10,7 @@ import {
   test,
   tonesOffBy,
 } from './support/app';
+import {replaceStored} from './support/replaceStored';
 import {storedValues} from './support/storedValues';
 
 async function pickFile(page: Page, buffer: Buffer) {
@@ -101,4 +102,16 @@ test('after a month, a line leads to the backup, and what is said of it does not
   await openScreen(page, 'Settings');
   await expect(shown(page, /^Last backup: /)).toBeVisible();
   await expect(shown(page, 'Backup saved.')).toHaveCount(0);
+});
+
+test('a store of release 2.1.0 opens, and its sessions get their pieces', async ({openApp}) => {
+  const {stored} = JSON.parse(
+    readFileSync(require.resolve('../__tests__/fixtures/release-2.1.0.json'), 'utf8'),
+  );
+  const page = await openApp();
+  await replaceStored(page, Object.entries({...stored, running: '[]'}));
+  await openScreen(page, 'History');
+  await expect(page.getByTestId('history-row')).toHaveCount(5);
+  // The latest session has no label. Its pieces are named after those of earlier days.
+  await expect(page.getByTestId('history-row').first()).toContainText(/Kreutzer 2.*Ševčík/);
 });

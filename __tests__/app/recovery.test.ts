@@ -81,7 +81,7 @@ test('a backup is saved with no dialog under the system’s sheet, and restores 
   }
 
   const {phone, screen, tap, open} = await launchApp();
-  phone.files.toPick = old.phone.files.saved.get('violin-intonation-2027-03-10.backup');
+  [phone.files.toPick] = old.phone.files.saved.values();
   await open('Settings');
   await tap('Restore a backup');
   // On iOS the picker may still be closing, and a Modal would then never be presented.

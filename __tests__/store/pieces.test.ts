@@ -131,14 +131,17 @@ describe.each([
     expect(names(await catchUp(app))).toEqual(expected);
   });
 
-  test.each(['pieces', 'sessions'])('outlasts a launch in which the %s could not be read', async key => {
-    const storage = withOldDigests((await chosen()).app.storage);
-    storage.unreadableKeys.add(key);
-    const app = await opened(storage);
-    storage.unreadableKeys.clear();
-    await app.dispatch(retryStorage());
-    expect(names(await catchUp(app))).toEqual(expected);
-  });
+  test.each(['pieces', 'sessions'])(
+    'outlasts a launch in which the %s could not be read',
+    async key => {
+      const storage = withOldDigests((await chosen()).app.storage);
+      storage.unreadableKeys.add(key);
+      const app = await opened(storage);
+      storage.unreadableKeys.clear();
+      await app.dispatch(retryStorage());
+      expect(names(await catchUp(app))).toEqual(expected);
+    },
+  );
 });
 
 test('where both phones named a piece, this one’s name stays', async () => {
@@ -173,6 +176,16 @@ test.each([
   const app = await opened(storage);
   expect(names(app)).toEqual(['', '', '', '']);
   expect(pieceIn(app, 's1')).toBe(pieceIn(app, 's3'));
+});
+
+test('a piece stays while its only session is on a page that could not be read', async () => {
+  const {storage} = await withDays(DAYS.slice(0, 2));
+  const [first, second] = storage.json('sessions');
+  storage.values.set('sessions', JSON.stringify([first]));
+  storage.values.set('sessions:1', JSON.stringify([second]));
+  storage.unreadableKeys.add('sessions');
+  await opened(storage);
+  expect(storage.json('pieces')).toHaveLength(2);
 });
 
 test('a delete is not undone by a change of pieces that was under way', async () => {

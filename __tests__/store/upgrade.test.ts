@@ -61,7 +61,9 @@ test('a backup of release 2.1.0 restores whole, and its labels name its pieces',
 
 test('a score in pure fifths stays, although today’s analysis would count it otherwise', async () => {
   const sessions = second.stored.sessions.replaceAll('"equal"', '"pythagorean"');
-  const app = await catchUp(await launch(createMemoryStorage({...second.stored, sessions, running: '[]'})));
+  const app = await catchUp(
+    await launch(createMemoryStorage({...second.stored, sessions, running: '[]'})),
+  );
   expect(app.getState().history.sessions).toMatchObject(
     second.shown.history.sessions.map(({noteTotals}) => ({noteTotals})),
   );
