@@ -11,11 +11,11 @@ import {recognise, type Recognition} from './recognise';
 import {
   findPiece,
   freshId,
+  lineOfMelody,
   melodyOf,
   newPiece,
   OPENING_STEPS,
-  stretchesOf,
-  unpackMidis,
+  packMidis,
   type Pin,
   type Repertoire,
 } from './repertoire';
@@ -71,18 +71,16 @@ const LEAST_UNLEARNT_STEPS = 12;
 
 /** A melody without the music of `part`. */
 function* unlearnt(melody: string, part: Line): Steps<string> {
-  const stretches = stretchesOf(melody);
-  const line = lineOfPhrases(stretches.map(unpackMidis));
+  const line = lineOfMelody(melody);
   const isTaken = new Uint8Array(line.length);
   for (const {own} of yield* likenessesOf(line, [part])) {
     isTaken.fill(Number(sizeOf(own) >= LEAST_UNLEARNT_STEPS), own.from, own.to);
   }
   const isCut = (step: number) => line.opensPhrase[step] || isTaken[step] !== isTaken[step - 1];
-  const text = stretches.join('');
   return melodyOf(
     cutSpan({from: 0, to: line.length}, isCut)
       .filter(span => !isTaken[span.from] && sizeOf(span) >= LEAST_UNLEARNT_STEPS)
-      .map(({from, to}) => text.slice(from, to)),
+      .map(({from, to}) => packMidis(line.midis.slice(from, to))),
   );
 }
 

@@ -1,32 +1,14 @@
-import {bisectRight, greatest, median, pairs, sort} from 'd3-array';
-import {degreeOf} from '../music/key';
+import {bisectRight, greatest, pairs, sort} from 'd3-array';
 import type {Steps} from '../steps';
 import {REST_MS} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
 import {overlapOf, sizeOf} from '../tries/spans';
+import {linkDrills} from './drills';
 import {Groups, type Group} from './Groups';
+import {goesOn, LEAST_PIECE_STEPS} from './neighbours';
 import type {Quote} from './quotes';
-import {packMidis, type KnownPiece} from './repertoire';
+import type {KnownPiece} from './repertoire';
 import type {Segment} from './segments';
-import {keyOf, styleDistance, styleOf} from './style';
-
-/** Fewer steps are no piece of their own, and too few to show a style. */
-const LEAST_PIECE_STEPS = 16;
-/**
- * How unlike two neighbours may be and still be one piece, by the silence between them. Of two
- * parts of one étude nine in ten lie within the first distance and half within the second. Of two
- * études, one in five and one in fifty do. A wrong cut mends itself when the player next plays
- * through it, and a wrong link doesn't, so these lean towards cutting.
- */
-const NEIGHBOURS = [
-  {mostGapMs: 2500, mostDistance: 0.15},
-  {mostGapMs: 8000, mostDistance: 0.04},
-];
-/** After a halt, a player goes back by a few notes, or by a few bars. */
-const RESTART_STEPS = {least: 5, most: 24};
-/** A style is judged by so many steps. */
-const STYLE_STEPS = 400;
-const FINAL_LENGTHENING = 1.4;
 
 /** So many steps of a segment were heard before, in a known piece or in an earlier segment. */
 interface Link {
@@ -52,7 +34,7 @@ function linksOf(segments: readonly Segment[], starts: number[], quote: Quote): 
 }
 
 /** Unsure quotes count when together they cover this much of new music, with so many bits. */
-const LEAST_COVER = {share: 0.6, bits: 30, shareOfShort: 0.85};
+const LEAST_COVER = {share: 0.55, bits: 30, shareOfShort: 0.85};
 /** Each quote had this much choice of where to begin and what to quote. */
 const CHOICE_BITS = 10;
 
@@ -72,67 +54,14 @@ function* linkByCover(groups: Groups, links: readonly Link[]): Steps<void> {
     const freshSteps = own.stepCount - (bySource.get(own)?.stepCount ?? 0);
     bySource.delete(own);
     const best = greatest(bySource.values(), (a, b) => a.bits - b.bits);
-    const isPractised = best && groups.of(best.link.source).stepCount > 2 * freshSteps;
     const leastShare =
-      isPractised || (best && best.bits >= LEAST_COVER.bits)
-        ? LEAST_COVER.share
-        : LEAST_COVER.shareOfShort;
+      LEAST_COVER[(best?.bits ?? 0) >= LEAST_COVER.bits ? 'share' : 'shareOfShort'];
     return best && best.stepCount >= leastShare * freshSteps ? [best.link] : [];
   });
   for (const {segment, source} of chosen) {
     groups.link(groups.of(segment), groups.of(source));
     yield;
   }
-}
-
-function styleOfGroup({midis}: SessionLine, {segments}: Group) {
-  const stretches: number[][] = [];
-  for (let index = 0, left = STYLE_STEPS; index < segments.length && left > 0; index++) {
-    const {from, to} = segments[index];
-    stretches.push(midis.slice(Math.max(0, from - 1), Math.min(to, from + left)));
-    left -= to - from;
-  }
-  return styleOf(stretches);
-}
-
-/** Whether a segment ends as a piece does: on a long tonic. */
-function endsOnFinal(line: SessionLine, {to}: Segment, group: Group): boolean {
-  const notes = line.notesIn({from: Math.max(0, to - LEAST_PIECE_STEPS), to});
-  const {midi, heard} = notes[notes.length - 1];
-  if (heard.durationMs < FINAL_LENGTHENING * (median(notes, note => note.heard.durationMs) ?? 0)) {
-    return false;
-  }
-  const key = keyOf(styleOfGroup(line, group), midi);
-  return key !== null && degreeOf(midi, key) === 0;
-}
-
-function isRestart({midis}: SessionLine, step: number): boolean {
-  const before = packMidis(midis.slice(Math.max(0, step - RESTART_STEPS.most), step));
-  const after = packMidis(midis.slice(step, step + RESTART_STEPS.most));
-  return (
-    before.includes(after.slice(0, RESTART_STEPS.least)) &&
-    after.includes(before.slice(-RESTART_STEPS.least))
-  );
-}
-
-/** Whether the music after a silence goes on from the music before it. */
-function goesOn(line: SessionLine, groups: Groups, before: Segment, after: Segment): boolean {
-  const [a, b] = [groups.of(before), groups.of(after)];
-  if (a === b || (a.pieces.length > 0 && b.pieces.length > 0)) {
-    return false;
-  }
-  const gapMs = line.gapMsBefore(after.from);
-  const terms = NEIGHBOURS.find(({mostGapMs}) => gapMs <= mostGapMs);
-  if (Math.min(a.stepCount, b.stepCount) < LEAST_PIECE_STEPS) {
-    return terms !== undefined;
-  }
-  return (
-    isRestart(line, after.from) ||
-    (terms !== undefined &&
-      (terms === NEIGHBOURS[0] || a.pieces.length + b.pieces.length === 0) &&
-      !(gapMs >= REST_MS && endsOnFinal(line, before, a)) &&
-      styleDistance(styleOfGroup(line, a), styleOfGroup(line, b)) <= terms.mostDistance)
-  );
 }
 
 /** Sorts a session's segments into pieces: by what is sure first, and by guesses last. */
@@ -165,18 +94,17 @@ export function* groupsOf(
   function* linkNeighbours(leastGapMs: number, mostGapMs: number): Steps<void> {
     for (const [before, after] of neighbours) {
       const gapMs = line.gapMsBefore(after.from);
-      if (!line.opensPhrase[after.from]) {
+      if (gapMs >= leastGapMs && gapMs < mostGapMs && goesOn(line, groups, before, after)) {
         groups.join(groups.of(before), groups.of(after));
-      } else if (gapMs >= leastGapMs && gapMs < mostGapMs && goesOn(line, groups, before, after)) {
-        groups.link(groups.of(before), groups.of(after));
       }
       yield;
     }
   }
-  yield* linkNeighbours(0, REST_MS);
+  yield* linkNeighbours(-Infinity, REST_MS);
   yield* linkByCover(groups, links);
   yield* linkNeighbours(REST_MS, Infinity);
   yield* linkByCover(groups, links);
+  yield* linkDrills(line, groups, segments);
   return Array.from(new Set(segments.map(segment => groups.of(segment)))).filter(
     ({pieces, stepCount}) => pieces.length > 0 || stepCount >= LEAST_PIECE_STEPS,
   );

@@ -1,7 +1,7 @@
 import {bisectRight, sort, sum} from 'd3-array';
 import type {Steps} from '../steps';
-import {lineOfPhrases, type Line} from '../tries/melodicLine';
-import {packMidis, stretchesOf, unpackMidis, type KnownPiece, type Repertoire} from './repertoire';
+import {Line} from '../tries/melodicLine';
+import {lineOfMelody, packMidis, type KnownPiece, type Repertoire} from './repertoire';
 
 /** The melodies of the pieces that a line may hold, as one line to match it with. */
 export interface KnownMusic {
@@ -64,7 +64,7 @@ function markWords(words: Map<string, Word>, piece: KnownPiece, mostStride: numb
  * The likeliest first. It is the line that is indexed, and the repertoire that is scanned, so
  * there is no index to build at launch, to hold in memory or to keep up to date.
  */
-function* candidatesFor(line: Line, repertoire: Repertoire): Steps<KnownPiece[]> {
+export function* candidatesFor(line: Line, repertoire: Repertoire): Steps<KnownPiece[]> {
   const words = yield* wordsOf(line);
   const stepCount = sum(repertoire, piece => piece.melody.length);
   const stride = Math.min(WORD_STEPS, Math.ceil(stepCount / WORDS_SAMPLED));
@@ -99,12 +99,12 @@ function* candidatesFor(line: Line, repertoire: Repertoire): Steps<KnownPiece[]>
 export function* knownMusicFor(line: Line, repertoire: Repertoire): Steps<KnownMusic> {
   const pieces: KnownPiece[] = [];
   const starts: number[] = [];
-  const known = lineOfPhrases([]);
+  const known = new Line();
   for (const piece of yield* candidatesFor(line, repertoire)) {
     if (known.length < MOST_KNOWN_STEPS.fixed + MOST_KNOWN_STEPS.aStep * line.length) {
       pieces.push(piece);
       starts.push(known.length);
-      lineOfPhrases(stretchesOf(piece.melody).map(unpackMidis), known);
+      lineOfMelody(piece.melody, known);
       yield;
     }
   }

@@ -1,4 +1,4 @@
-import {greatest, max, median} from 'd3-array';
+import {greatest, max, median, sort} from 'd3-array';
 import type {Line} from '../tries/melodicLine';
 import {cutSpan, sizeOf, type Span} from '../tries/spans';
 import type {Quote} from './quotes';
@@ -14,13 +14,31 @@ import {keyOf, styleOf} from './style';
 
 /** Fewer new steps in a known piece are slips. */
 const LEAST_NEW_STEPS = 16;
+const LEAST_KNOWN_BITS = 24;
 /** New steps are stored with so many around them, so that the way into them is known too. */
 const CONTEXT_STEPS = 12;
+/** A new piece with no stretch of that many new steps is known by so many of its phrases. */
+const FIRST_PHRASES = 4;
 
-function newStretchesIn(phrase: Span, isQuoted: Uint8Array, leastSteps: number): Span[] {
+/** What need not be learnt. Of music that two phrases share, that is the later copy, or the one in a drill. */
+function knownSteps(line: Line, phrases: Span[], quotes: readonly Quote[]): Uint8Array {
+  const phraseSizes = line.phraseSizesIn(phrases);
+  const isKnown = new Uint8Array(line.length);
+  for (const {own, source, piece, bits} of quotes) {
+    const isDrillFirst = !piece && phraseSizes[source.from] < phraseSizes[own.from] / 2;
+    const copy = isDrillFirst ? source : own;
+    // A few bars of a long phrase may be only like the others.
+    if (bits >= LEAST_KNOWN_BITS || 2 * sizeOf(copy) > phraseSizes[copy.from]) {
+      isKnown.fill(1, copy.from, copy.to);
+    }
+  }
+  return isKnown;
+}
+
+function newStretchesIn(phrase: Span, isKnown: Uint8Array): Span[] {
   const stretches: Span[] = [];
-  for (const run of cutSpan(phrase, step => isQuoted[step] !== isQuoted[step - 1])) {
-    if (!isQuoted[run.from] && sizeOf(run) >= leastSteps) {
+  for (const run of cutSpan(phrase, step => isKnown[step] !== isKnown[step - 1])) {
+    if (!isKnown[run.from] && sizeOf(run) >= LEAST_NEW_STEPS) {
       const from = Math.max(phrase.from, run.from - CONTEXT_STEPS);
       const to = Math.min(phrase.to, run.to + CONTEXT_STEPS);
       const last = stretches[stretches.length - 1];
@@ -59,12 +77,12 @@ export function learnt(
       ? piece
       : {...piece, opening: outlineOf(line, greatest(tries, sizeOf) ?? spans[0])};
   }
-  const isQuoted = new Uint8Array(line.length);
-  quotes.forEach(({own}) => isQuoted.fill(1, own.from, own.to));
   const phrases = line.phrasesIn(spans);
-  const added = phrases.flatMap(phrase =>
-    newStretchesIn(phrase, isQuoted, piece.melody === '' ? 1 : LEAST_NEW_STEPS),
-  );
+  const isKnown = knownSteps(line, phrases, quotes);
+  const added = phrases.flatMap(phrase => newStretchesIn(phrase, isKnown));
+  if (piece.melody === '' && added.length === 0) {
+    added.push(...sort(phrases, phrase => -sizeOf(phrase)).slice(0, FIRST_PHRASES));
+  }
   const texts = added.map(({from, to}) => packMidis(line.midis.slice(from, to)));
   const melody = melodyOf([piece.melody, ...texts.filter(text => !piece.melody.includes(text))]);
   if (melody === piece.melody && piece.opening.length > 0) {

@@ -61,6 +61,8 @@ function quotesWithin({pieces}: Group, spans: Span[], quotes: Quote[], stepCount
   );
 }
 
+const longestFirst = (pieces: KnownPiece[]) => sort(pieces, piece => -piece.melody.length);
+
 const largest = <Item>(items: Item[], most: number, size: (item: Item) => number) =>
   new Set(sort(items, item => -size(item)).slice(0, most));
 
@@ -92,7 +94,7 @@ export function* recognise(
     const times = spans.map(span => line.timesOf(span));
     const within = quotesWithin(group, spans, quotes, line.length);
     const [first = newPiece({id: freshId(repertoire, sessionId, times[0].fromMs)}), ...others] =
-      sort(group.pieces, piece => -piece.melody.length);
+      longestFirst(group.pieces);
     yield;
     const piece = learnt(others.reduce(joined, first), line, spans, within);
     known = withPiece(known, piece, others);
@@ -112,7 +114,7 @@ export function* recognise(
     });
   }
   for (const {id} of known.filter(piece => piece !== findPiece(repertoire, piece.id))) {
-    known = yield* withFragmentsOf(id, known);
+    known = yield* withSameMusicJoined(id, known);
   }
   return {played: rejoined(played, known), repertoire: known, staleIds: []};
 }
@@ -120,20 +122,19 @@ export function* recognise(
 /** A drill that was heard before the rest of its piece was taken for a piece, not long ago. */
 const RECENT_PIECES = 24;
 
-/** Joins to a piece that has grown the fragments that it now turns out to hold. */
-function* withFragmentsOf(id: string, repertoire: Repertoire): Steps<Repertoire> {
+/** Joins a piece that has grown to those that now turn out to be the same music. */
+function* withSameMusicJoined(id: string, repertoire: Repertoire): Steps<Repertoire> {
   const piece = findPiece(repertoire, id);
-  if (!piece) {
+  if (piece?.kind !== 'music') {
     return repertoire;
   }
-  const smaller = repertoire
+  const recent = repertoire
     .slice(-RECENT_PIECES)
-    .filter(other => 2 * other.melody.length < piece.melody.length && !other.isNamedByPlayer);
-  return (yield* sameMusicAs(piece, smaller)).reduce(
-    (all, fragment) =>
-      mayJoin(findPiece(all, id) ?? piece, fragment) ? joinPieces(all, id, fragment.id) : all,
-    repertoire,
-  );
+    .filter(other => other !== piece && mayJoin(piece, other));
+  return (yield* sameMusicAs(piece, recent)).reduce((all, other) => {
+    const [longer, shorter] = longestFirst([findPiece(all, id) ?? piece, other]);
+    return mayJoin(longer, shorter) ? joinPieces(all, longer.id, shorter.id) : all;
+  }, repertoire);
 }
 
 /** The repertoire with a piece added or brought up to date, and without those that it took in. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {keySchema} from '../music/key';
+import {lineOfPhrases, type Line} from '../tries/melodicLine';
 import type {Piece, TimeSpan} from './piece';
 
 /** A part of a session that the player gave to a piece. */
@@ -68,6 +69,9 @@ export function unpackMidis(stretch: string): number[] {
   return midis;
 }
 
+export const lineOfMelody = (melody: string, addedTo?: Line): Line =>
+  lineOfPhrases(stretchesOf(melody).map(unpackMidis), addedTo);
+
 export const melodyOf = (stretches: readonly string[]): string =>
   stretches.filter(Boolean).join(' ').slice(0, MOST_MELODY_STEPS);
 
@@ -96,13 +100,15 @@ export function freshId(repertoire: Repertoire, sessionId: string, fromMs: numbe
 const wasSplitFrom = (piece: KnownPiece, other: KnownPiece) =>
   piece.apartFrom.some(id => id === other.id || other.formerIds.includes(id));
 
+export const wereSplit = (a: KnownPiece, b: KnownPiece): boolean =>
+  wasSplitFrom(a, b) || wasSplitFrom(b, a);
+
 /** Whether the app may join two pieces unasked. Two names, like a split, say that they are two. */
 export const mayJoin = (a: KnownPiece, b: KnownPiece): boolean =>
   a.kind === 'music' &&
   b.kind === 'music' &&
   !(a.isNamedByPlayer && b.isNamedByPlayer && a.name !== b.name) &&
-  !wasSplitFrom(a, b) &&
-  !wasSplitFrom(b, a);
+  !wereSplit(a, b);
 
 const union = <Item>(a: readonly Item[], b: readonly Item[]) => Array.from(new Set([...a, ...b]));
 

@@ -1,27 +1,33 @@
-import {range, rollups} from 'd3-array';
+import {sum} from 'd3-array';
 import type {Steps} from '../steps';
-import {lineOfPhrases} from '../tries/melodicLine';
+import {likenessesOf} from '../tries/likenesses';
 import {sizeOf} from '../tries/spans';
-import {quotesOf, type Quote} from './quotes';
-import {stretchesOf, unpackMidis, type KnownPiece, type Repertoire} from './repertoire';
+import {candidatesFor} from './knownMusic';
+import {isInOtherKey, quoteOf} from './quotes';
+import {lineOfMelody, type KnownPiece, type Repertoire} from './repertoire';
 
-/** Two melodies are the same music if they share this much of the shorter. */
-const SAME_SHARE = 0.6;
+/** Two melodies are the same music if they share this much of the shorter: surely, or nearly all in one stretch. */
+const SAME_SHARE = {sure: 0.5, inOneStretch: 0.8};
+const MOST_COMPARED = 6;
 
 /** Those of `others` that are a part of this piece, or that it is a part of. */
 export function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<KnownPiece[]> {
-  if (others.length === 0) {
-    return [];
+  const line = lineOfMelody(piece.melody);
+  const same: KnownPiece[] = [];
+  for (const other of (yield* candidatesFor(line, others)).slice(0, MOST_COMPARED)) {
+    const [shorter, longer] = [line, lineOfMelody(other.melody)].sort(
+      (a, b) => a.length - b.length,
+    );
+    const quotes = (yield* likenessesOf(shorter, [longer]))
+      .filter(likeness => !isInOtherKey(shorter, likeness))
+      .map(likeness => quoteOf(shorter, likeness, null));
+    const sureSteps = sum(quotes, ({own, isSure}) => (isSure ? sizeOf(own) : 0));
+    if (
+      sureSteps >= SAME_SHARE.sure * shorter.length ||
+      quotes.some(({own}) => sizeOf(own) >= SAME_SHARE.inOneStretch * shorter.length)
+    ) {
+      same.push(other);
+    }
   }
-  const line = lineOfPhrases(stretchesOf(piece.melody).map(unpackMidis));
-  const leastStepsOf = (other: KnownPiece) =>
-    SAME_SHARE * Math.min(line.length, other.melody.length);
-  const quotes = (yield* quotesOf(line, others)).filter(
-    quote => quote.piece && (quote.isSure || sizeOf(quote.source) >= leastStepsOf(quote.piece)),
-  );
-  const stepsIn = (some: Quote[]) =>
-    new Set(some.flatMap(({source}) => range(source.from, source.to))).size;
-  return rollups(quotes, stepsIn, quote => quote.piece).flatMap(([other, stepCount]) =>
-    other && stepCount >= leastStepsOf(other) ? [other] : [],
-  );
+  return same;
 }

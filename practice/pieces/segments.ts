@@ -3,7 +3,7 @@ import {isOpenString} from '../music/fingerboard';
 import type {Steps} from '../steps';
 import type {SessionLine} from '../tries/SessionLine';
 import {cutSpan, overlapOf, sizeOf, type Span} from '../tries/spans';
-import {exercisesOf, isClear, type Exercise} from './exercises';
+import {exercisesIn, type Exercise} from './exercises';
 import type {Quote} from './quotes';
 import {findPiece, newPiece, type KnownPiece, type Repertoire} from './repertoire';
 
@@ -20,18 +20,35 @@ const LEAST_TUNING_MS = 5000;
 
 const byEnd = bisector((quote: Quote) => quote.own.to);
 
-/**
- * A run belongs to a piece if the piece goes on from it, if the player split it from the scale, or
- * if it is not quite a scale and is found in a piece that is being practised.
- */
-const isPartOfPiece = (exercise: Exercise, quote: Quote, practised: Set<KnownPiece | null>) =>
-  quote.piece !== null &&
-  2 * overlapOf(quote.own, exercise) > sizeOf(exercise) &&
-  ((quote.isSure && sizeOf(quote.own) > sizeOf(exercise) + SEAM_STEPS) ||
-    quote.piece.apartFrom.includes(exercise.id) ||
-    (!isClear(exercise) &&
-      sizeOf(quote.own) >= sizeOf(exercise) - 2 &&
-      practised.has(quote.piece)));
+/** Those of the runs that are played as exercises, and not as a few bars of a piece. */
+function* trueExercises(
+  runs: Exercise[],
+  quotes: readonly Quote[],
+  repertoire: Repertoire,
+): Steps<Exercise[]> {
+  const practised = new Set(quotes.filter(quote => quote.isSure).map(quote => quote.piece));
+  const provenIds = new Set<string>();
+  const exercises: Exercise[] = [];
+  for (const run of runs) {
+    const holders = quotes
+      .slice(byEnd.right(quotes, run.from), byEnd.left(quotes, run.to) + 1)
+      .filter(({own, piece}) => piece && 2 * overlapOf(own, run) > sizeOf(run));
+    const goesOn = holders.some(
+      ({own, isSure}) => isSure && sizeOf(own) > sizeOf(run) + SEAM_STEPS,
+    );
+    const wasSplitOff = holders.some(({piece}) => piece?.apartFrom.includes(run.id));
+    const mayBeDrill = holders.some(({piece}) => practised.has(piece));
+    if (!goesOn && !wasSplitOff && (run.isClear || !mayBeDrill)) {
+      exercises.push(run);
+      if (run.isClear && (run.isComplete || !mayBeDrill || findPiece(repertoire, run.id))) {
+        provenIds.add(run.id);
+      }
+    }
+    yield;
+  }
+  // A poor try counts beside a good one.
+  return exercises.filter(({id}) => provenIds.has(id));
+}
 
 /** Open strings alone, from rest to rest or for a long time. */
 function tuningsOf(line: SessionLine): Span[] {
@@ -68,19 +85,17 @@ export function* segmentsOf(
 ): Steps<{segments: Segment[]; exercises: Exercise[]}> {
   const owners = new Array<KnownPiece | 'tuning' | null>(line.length).fill(null);
   tuningsOf(line).forEach(({from, to}) => owners.fill('tuning', from, to));
-  const practised = new Set(quotes.filter(quote => quote.isSure).map(quote => quote.piece));
-  const exercises: Exercise[] = [];
+  const betweenTunings = cutSpan(
+    {from: 0, to: line.length},
+    step => owners[step] !== owners[step - 1],
+  );
+  const runs = yield* exercisesIn(line, betweenTunings);
+  const exercises = yield* trueExercises(runs, quotes, repertoire);
   const met = new Map<string, KnownPiece>();
-  for (const exercise of yield* exercisesOf(line)) {
-    const {id, kind, key, from, to} = exercise;
-    const near = quotes.slice(byEnd.right(quotes, from), byEnd.left(quotes, to) + 1);
-    if (!near.some(quote => isPartOfPiece(exercise, quote, practised))) {
-      const piece = findPiece(repertoire, id) ?? met.get(id) ?? newPiece({id, kind, key});
-      met.set(id, piece);
-      owners.fill(piece, from, to);
-      exercises.push(exercise);
-    }
-    yield;
+  for (const {id, kind, key, from, to} of exercises) {
+    const piece = findPiece(repertoire, id) ?? met.get(id) ?? newPiece({id, kind, key});
+    met.set(id, piece);
+    owners.fill(piece, from, to);
   }
   for (const piece of repertoire.filter(({pins}) => pins.length > 0)) {
     for (const pin of piece.pins.filter(one => one.sessionId === sessionId)) {

@@ -6,7 +6,7 @@ import {
   findPiece,
   joined,
   joinPieces,
-  mayJoin,
+  wereSplit,
   type KnownPiece,
   type Repertoire,
 } from './repertoire';
@@ -23,7 +23,7 @@ export function* mergeRepertoires(own: Repertoire, restored: Repertoire): Steps<
     );
     const [alike] = same ? [] : yield* sameMusicAs(piece, unmatched);
     const twin = alike && findPiece(merged, alike.id);
-    const kept = same ?? (twin && mayJoin(twin, piece) ? twin : undefined);
+    const kept = same ?? (twin && !wereSplit(twin, piece) ? twin : undefined);
     if (kept) {
       const isSplitHere = (one: KnownPiece) => !findPiece(own, one.id);
       // Only a split makes a piece forget music, and the side that knows of it has the right melody.

@@ -100,6 +100,13 @@ export class Line {
     return spans.flatMap(span => cutSpan(span, step => this.restsMs[step] >= BREAK_MS));
   }
 
+  /** For each step of these spans, how many steps its phrase has. */
+  phraseSizesIn(spans: readonly Span[]): Uint32Array {
+    const sizes = new Uint32Array(this.length);
+    this.phrasesIn(spans).forEach(({from, to}) => sizes.fill(to - from, from, to));
+    return sizes;
+  }
+
   /** The first note of a step, or the number of notes for the step after the last. */
   noteAt(step: number): number {
     return this.firstNotes[step] ?? this.noteCount;
