@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import {noise} from '../synth/room';
 import type {PlayedNote} from '../synth/score';
-import {join, silence, type Sound} from '../synth/sound';
+import {join, mix, silence, type Sound} from '../synth/sound';
 import {playViolin} from '../synth/violin';
 import {button, expect, openScreen, pauseBetweenTaps, shown, test} from './support/app';
 import {feedMicrophone} from './support/fedMicrophone';
@@ -148,17 +149,33 @@ test('fingers that slide home are told from clean ones', async ({openApp}) => {
   );
 });
 
-test('playing that was mostly too faint says so above the score', async ({openApp}) => {
-  const page = await openApp();
-  const faint = melody(G_MAJOR).map(sample => sample / 150);
-  await summaryOf(page, join(faint, silence(500), melody([71, 74, 79])));
-  const [warning, score] = await Promise.all(
-    ['summary-doubt', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
+const quietScale = (levelDb: number) =>
+  playViolin(
+    G_MAJOR.map(midi => ({midi, ms: 500})),
+    {levelDb},
   );
-  expect(warning.y).toBeLessThan(score.y);
-  await button(page, 'History').click();
-  await expect(page.getByTestId('history-row')).toContainText('too faint');
-});
+const DOUBTFUL_SOUNDS = {
+  'too faint': () =>
+    join(
+      melody(G_MAJOR).map(sample => sample / 150),
+      silence(500),
+      melody([71, 74, 79]),
+    ),
+  'louder sound': () => mix(quietScale(-32), join(silence(1600), noise(6000, -14))),
+};
+
+for (const [cause, sound] of Object.entries(DOUBTFUL_SOUNDS)) {
+  test(`"${cause}" is said above the score, and in History`, async ({openApp}) => {
+    const page = await openApp();
+    await summaryOf(page, sound());
+    const [warning, score] = await Promise.all(
+      ['summary-doubt', 'summary-accuracy'].map(id => page.getByTestId(id).boundingBox()),
+    );
+    expect(warning.y).toBeLessThan(score.y);
+    await button(page, 'History').click();
+    await expect(page.getByTestId('history-row')).toContainText(cause);
+  });
+}
 
 test('a session is left out, and taken back', async ({openApp}) => {
   const page = await openApp();

@@ -49,6 +49,7 @@ test.each([
   ['played worse', [tidy, loose], /^last time was better \(100\s%\)$/],
   ['after a day that is left out', [tidy, {...loose, leftOut: true}, tidy], /^last time 100\s%$/],
   ['after another tolerance', [{...loose, toleranceCents: 25}, loose], /^last time 1 Mar 2020$/],
+  ['after another temperament', [{...loose, temperament: 'pythagorean'}, loose], /1 Mar 2020/],
   ['closer, but no more often in tune', [{notes: missingBy(() => 7)}, tidy], /^last time 100\s%$/],
 ])('a piece %s', (_, days, sentence) => {
   const {sessions, last} = practise(days);

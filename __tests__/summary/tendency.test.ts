@@ -31,7 +31,9 @@ test.each([10, 300])('a lean is seldom named by chance in %i notes', noteCount =
 });
 
 test.each([-65, 65])('two notes in eight at %i cents give the mean as they were meant', cents => {
-  expect(tendency({biasOf: midi => (midi === 57 || midi === 64 ? cents : 0)})).toEqual({
+  const manner = {biasOf: midi => (midi === 57 || midi === 64 ? cents : 0)};
+  expect(tendency(manner, [{kind: 'handPosition', cents: -cents}]).meantCents).toBeNull();
+  expect(tendency(manner)).toEqual({
     lean: 'none',
     meantCents: expect.closeTo(cents / 4, -0.5),
   });

@@ -6,6 +6,7 @@ export const RING_DP = 7.5;
 /** A tail begins this far to the left of its dot. */
 export const TAIL_DP = 9;
 const NAME_HEIGHT_DP = 13;
+const BETWEEN_NAMES_DP = 4;
 /** From the middle of a dot, clear of the ring that it may get. */
 const NAME_GAP_DP = RING_DP + 1;
 
@@ -35,7 +36,7 @@ const boxOfDot = ({xDp, yDp, tailYDp}: Dot): Box => ({
 export function placeNames(dots: readonly Dot[], widthDp: number, plotDp: number) {
   const taken = dots.map(boxOfDot);
   return dots.flatMap(({name, xDp, yDp}) => {
-    const nameDp = labelWidthDp(name);
+    const nameDp = labelWidthDp(name) + BETWEEN_NAMES_DP;
     const left = clamp(xDp - nameDp / 2, LEFT_DP, widthDp - nameDp);
     const box = [yDp - NAME_GAP_DP - NAME_HEIGHT_DP, yDp + NAME_GAP_DP]
       .map(top => ({left, right: left + nameDp, top, bottom: top + NAME_HEIGHT_DP}))

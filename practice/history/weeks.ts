@@ -10,7 +10,7 @@ export interface Week {
   inTuneCount: number;
 }
 
-export const emptyWeek = (monday: LocalDay): Week => ({
+const emptyWeek = (monday: LocalDay): Week => ({
   monday,
   sessions: [],
   activeMs: 0,

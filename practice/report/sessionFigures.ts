@@ -29,7 +29,7 @@ export function unscoredPercent({soundingMs, scoredMs}: Session): number | null 
     : Math.min(95, 5 * Math.round((20 * unscoredMs) / soundingMs));
 }
 
-export const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
+const wasMostlyFaint = ({faintMs, scoredMs}: Session): boolean => (faintMs ?? 0) > scoredMs;
 
 /** Why the score rests on a small part of the playing, if it does. */
 export function doubtOf(session: Session): 'masked' | 'faint' | null {

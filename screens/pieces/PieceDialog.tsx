@@ -1,11 +1,12 @@
 import React, {useMemo, useState} from 'react';
-import {Button, Dialog, Field, Row, Rule, Stack, TextField} from '../../controls';
+import {Button, Dialog, Rule, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {Analysis} from '../../practice/analysis';
 import {partsOf, type Piece, type PlayedPiece} from '../../practice/pieces';
-import {labelKey, MAX_LABEL_CHARACTERS} from '../../practice/sessions/label';
+import {labelKey} from '../../practice/sessions/label';
 import {renamePiece, selectPieces, useAppDispatch, useAppSelector} from '../../store';
 import {JoinForm} from './JoinForm';
+import {NameForm} from './NameForm';
 import {SplitForm} from './SplitForm';
 import {usePieceNamer} from './usePieceNamer';
 
@@ -58,23 +59,15 @@ export function PieceDialog({sessionId, piece, played, analysis, onClose}: Piece
       {step === 'split' && <SplitForm {...{sessionId, played, parts}} onDone={onClose} />}
       {step === 'name' && (
         <>
-          <Field label={t('pieces.edit.name')} note={t('pieces.edit.note')}>
-            <TextField
-              label={t('pieces.edit.name')}
-              placeholder={t('summary.label.example')}
-              value={typed}
-              maxLength={MAX_LABEL_CHARACTERS}
-              autoFocus={piece.kind === 'music' && piece.name === ''}
-              autoCorrect={false}
-              returnKeyType="done"
-              onChangeText={setTyped}
-              onSubmitEditing={save}
-            />
-          </Field>
-          <Row $wrap>
-            <Button grow label={t('common.cancel')} onPress={onClose} />
-            <Button grow label={t('common.save')} onPress={save} />
-          </Row>
+          <NameForm
+            label={t('pieces.edit.name')}
+            note={t('pieces.edit.note')}
+            value={typed}
+            autoFocus={piece.kind === 'music' && piece.name === ''}
+            onChangeText={setTyped}
+            onSave={save}
+            onCancel={onClose}
+          />
           {(pieces.length > 1 || canSplit) && <Rule />}
           <Stack>
             {pieces.length > 1 && (

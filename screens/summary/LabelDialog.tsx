@@ -1,9 +1,10 @@
 import React, {useMemo, useState} from 'react';
-import {Button, Detail, Dialog, Field, Row, Stack, TextField} from '../../controls';
+import {Button, Detail, Dialog, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
-import {labelKey, MAX_LABEL_CHARACTERS} from '../../practice/sessions/label';
+import {labelKey} from '../../practice/sessions/label';
 import {recentLabels} from '../../practice/history/labels';
 import {useAppSelector} from '../../store';
+import {NameForm} from '../pieces/NameForm';
 
 const MOST_OFFERED = 5;
 
@@ -28,23 +29,15 @@ export function LabelDialog({label, onSave, onCancel}: LabelDialogProps) {
   // The system's back gesture keeps what was typed. Only Cancel throws it away.
   return (
     <Dialog title={t('summary.label.title')} onClose={save}>
-      <Field label={t('summary.label.field')} note={t('summary.label.note')}>
-        <TextField
-          label={t('summary.label.field')}
-          placeholder={t('summary.label.example')}
-          value={typed}
-          maxLength={MAX_LABEL_CHARACTERS}
-          autoFocus
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={setTyped}
-          onSubmitEditing={save}
-        />
-      </Field>
-      <Row $wrap>
-        <Button grow label={t('common.cancel')} onPress={onCancel} />
-        <Button grow label={t('common.save')} onPress={save} />
-      </Row>
+      <NameForm
+        label={t('summary.label.field')}
+        note={t('summary.label.note')}
+        value={typed}
+        autoFocus
+        onChangeText={setTyped}
+        onSave={save}
+        onCancel={onCancel}
+      />
       {offered.length > 0 && (
         <Stack>
           <Detail>{t('summary.label.recent')}</Detail>
