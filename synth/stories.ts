@@ -21,7 +21,7 @@ export interface Story {
 }
 
 /** The scatter that puts this percentage of notes within 10 cents. */
-export const scatterFor = (accuracy: number): number => 10 / normal.inv(0.5 + accuracy / 200, 0, 1);
+const scatterFor = (accuracy: number): number => 10 / normal.inv(0.5 + accuracy / 200, 0, 1);
 
 export const times = (count: number, planOf: (index: number) => Plan): Plan[] =>
   range(count).map(index => ({piece: 'Scales', ...planOf(index)}));
