@@ -1,4 +1,5 @@
 import {range} from 'd3-array';
+import {followUp} from '../../practice/trends/followUp';
 import {besideLastTime, gainsSinceLastTime} from '../../practice/trends/lastTime';
 import {outcomeOf} from '../../practice/trends/outcome';
 import {drawSessions} from '../../synth/progress';
@@ -111,6 +112,13 @@ describe('a hand that lies 18 cents sharp', () => {
     dayToDayVariation: 0,
   });
   const allStopped = {...sharp, habit: note => note.errorCents + 18};
+
+  test('does not make a note better by dropping out of its lean', () => {
+    const plan = {...sharp, habit: note => sharp.habit(note) + (note.midi === C_SHARP_5 ? 20 : 0)};
+    const [before, now] = played([plan, plan]);
+    const told = followUp({kind: 'note', midi: C_SHARP_5}, [before], withoutHand(now));
+    expect(told.outcome).toBe('persists');
+  });
 
   test('is fixed when it comes down', () => {
     const sessions = played([sharp, leaning({})]);

@@ -88,6 +88,26 @@ test('the chart leaves out what a piece adds for being new', () => {
   expect(Math.max(...series.points.map(({value}) => value))).toBeLessThan(9);
 });
 
+test('pieces that are each learnt over weeks, with no scale beside them, are no gain', () => {
+  const verdict = verdictFor(2 * 84, index => {
+    const [day, stand] = [Math.floor(index / 2), index % 2];
+    const age = day + 7 + 14 * stand;
+    return {
+      day,
+      piece: `${stand}.${Math.floor(age / 28)}`,
+      cents: 8 * 1.4 ** (2 ** (-(age % 28) / 7)),
+    };
+  });
+  expect(verdict.kind).toMatch(/steady|unclear/);
+});
+
+test.each([
+  ['days that differ wildly', 8, day => ({cents: [8, 14, 6, 12, 7, 15, 8, 10][day]})],
+  ['pieces that no day links', 30, day => ({cents: 8, piece: `Study ${Math.floor(day / 3)}`})],
+])('%s are neither steady nor a change', (_, days, planOf) => {
+  expect(verdictFor(days, planOf).kind).toBe('unclear');
+});
+
 test('a gain on a piece that was put aside still counts', () => {
   const verdict = verdictFor(90, day =>
     day < 45 ? {cents: 16 * 0.5 ** (day / 44)} : {cents: 20, piece: 'Bruch'},
@@ -116,7 +136,8 @@ test.each([
   ['another label every day', day => off(6, {label: `Day ${day}`})],
   [
     'a change of temperament in the settings alone',
-    day => off(6, {temperament: day < 10 ? 'pythagorean' : 'equal'}),
+    day =>
+      off(6, {key: {signature: 1, mode: 'major'}, temperament: day < 10 ? 'pythagorean' : 'equal'}),
   ],
   [
     'a change of temperament',

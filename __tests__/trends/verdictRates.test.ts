@@ -26,6 +26,11 @@ test('luck, spells and freak days are seldom taken for a change', () => {
   expect(rateOf(STORIES_OF_NO_CHANGE, 'falseChange', 12)).toBeLessThanOrEqual(7);
 });
 
+test('long, strong spells are seldom taken for a change', () => {
+  const spells = STORIES_OF_NO_CHANGE.filter(({name}) => name.includes('long, strong'));
+  expect(rateOf(spells, 'falseChange', 80)).toBeLessThanOrEqual(20);
+});
+
 test('ninety flat days are steady nine times in ten', () => {
   const flat = story([], 'flat', () => times(90, () => ({})));
   expect(rateOf([flat], 'steady', 100)).toBeGreaterThanOrEqual(90);

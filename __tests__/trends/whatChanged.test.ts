@@ -156,6 +156,12 @@ test.each([4, 8, 15])('a violin that was %i cents flat, then tuned, fixes nothin
   expect(listOf(reportFor(plans))).toEqual(['C♯5 persists']);
 });
 
+test('an A4 that is mostly open gets no lean from the tries that were not', () => {
+  const plan = leaning({});
+  const habit = note => (note.midi === 69 && note.errorCents > 1.5 ? 25 : plan.habit(note));
+  expect(listOf(reportFor(times(12, () => ({...plan, habit}))))).toEqual([]);
+});
+
 test('a player without habits is seldom told of one', () => {
   const plans = times(20, () => leaning({}, {scatterCents: 12, noteCount: 100}));
   const told = times(20, () => ({})).filter((_, seed) => reportFor(plans, seed).changes.length > 0);

@@ -7,9 +7,6 @@ import type {Candidate, Ramp} from './candidates';
 /** Neighbouring ramps that are told as one move. */
 type Leg = Ramp & {size: number};
 
-/** A first move of under half the size of the next, opposite one is only the run-up to it. */
-const RUN_UP_SHARE = 0.5;
-
 /** The last two. Ramps that go the same way are one leg, and small ones are none. */
 function legsOf({ramps, sizes}: Candidate, leastMove: number): Leg[] {
   const legs: Leg[] = [];
@@ -17,8 +14,7 @@ function legsOf({ramps, sizes}: Candidate, leastMove: number): Leg[] {
     const size = sizes[place];
     const last = legs[legs.length - 1];
     const isSmall = Math.abs(size) < leastMove;
-    const isAfterRunUp = legs.length === 1 && Math.abs(last.size) < RUN_UP_SHARE * Math.abs(size);
-    if (last && (last.size * size > 0 || isAfterRunUp || isSmall)) {
+    if (last && (last.size * size > 0 || isSmall)) {
       last.size += size;
       last.to = isSmall ? last.to : to;
     } else {

@@ -40,10 +40,9 @@ export const columnsOf = (knotCount: number) => ({
   quick: knotCount + 1,
   slow: knotCount + 2,
   level: knotCount + 3,
-  ownNewness: knotCount + 4,
-  intercept: knotCount + 5,
-  firstForm: knotCount + 6,
-  count: 2 * knotCount + 6,
+  intercept: knotCount + 4,
+  firstForm: knotCount + 5,
+  count: 2 * knotCount + 5,
 });
 
 export interface Design {
@@ -59,9 +58,6 @@ export interface Design {
   noiseFreedom: number;
   pieces: Observation[][];
 }
-
-/** New pieces differ in what they add, by this share of its variance. */
-const OWN_NEWNESS_SHARE = 0.1;
 
 /** A degree of freedom for every week of practice, within these bounds. */
 const NOISE_FREEDOM = {daysForOne: 7, least: 2, most: 12};
@@ -124,7 +120,7 @@ export function* designOf(
       row[0] = position;
       row[knots.length - 1] = 0;
       row[columns.value] = sums.value / weight;
-      row[columns.quick] = row[columns.ownNewness] = sums.quick / weight;
+      row[columns.quick] = sums.quick / weight;
       row[columns.slow] = sums.slow / weight;
       row[columns.intercept] = row[columns.level] = row[columns.firstForm + slot] = 1;
       // The part of the variance that the whole slot shares has its own column.
@@ -132,9 +128,7 @@ export function* designOf(
       degreesOfFreedom += 1;
     });
     gram.sweepColumn(columns.level, measure.pieceVariance);
-    gram.sweepColumn(columns.ownNewness, OWN_NEWNESS_SHARE * measure.newnessVariance);
     gram.clearColumn(columns.level);
-    gram.clearColumn(columns.ownNewness);
     degreesOfFreedom -= 1;
   }
   gram.sweepColumn(columns.intercept, measure.interceptVariance);
