@@ -14,7 +14,7 @@ function run(script) {
   });
 }
 
-// The browser tests hear their sound in real time, so the rest take only the CPU that they leave.
-run('test:browser');
+['test:browser', 'test:phones', 'test:bundles', 'lint'].forEach(run);
+// These can use any number of cores, so they take whatever the others leave.
 setPriority(constants.priority.PRIORITY_LOW);
-['lint', 'test:node', 'test:phones', 'test:bundles'].forEach(run);
+run('test:node');

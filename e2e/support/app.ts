@@ -1,16 +1,30 @@
 import {expect, test as base, type Page} from '@playwright/test';
 import {hzOf} from '../../synth/sound';
 import {sineTones} from '../../synth/tones';
-import {openBrowser, type AppOptions} from './browser';
+import {launchBrowser, openBrowser, type AppOptions} from './browser';
 
 export {expect};
 
+type Browser = Awaited<ReturnType<typeof launchBrowser>>;
+
 /** `openApp` gives a page with empty storage. An uncaught or logged error fails the test. */
-export const test = base.extend<{openApp: (options?: AppOptions) => Promise<Page>}>({
-  openApp: async ({}, provide) => {
+export const test = base.extend<
+  {openApp: (options?: AppOptions) => Promise<Page>},
+  {usualBrowser: Browser}
+>({
+  usualBrowser: [
+    async ({}, provide) => {
+      const browser = await launchBrowser();
+      await provide(browser);
+      await browser.close();
+    },
+    {scope: 'worker'},
+  ],
+  openApp: async ({usualBrowser}, provide) => {
     const opened = [];
-    await provide(async options => {
-      opened.push(await openBrowser(process.env.APP_ADDRESS, options));
+    await provide(async (options = {}) => {
+      const open = opened.length > 0 || options.textScale ? openBrowser : usualBrowser.openApp;
+      opened.push(await open(process.env.APP_ADDRESS, options));
       return opened.at(-1).page;
     });
     await Promise.all(opened.map(app => app.close()));

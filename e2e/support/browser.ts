@@ -21,45 +21,54 @@ export interface AppOptions extends BrowserContextOptions {
   textScale?: number;
 }
 
-/** Opens the app in a Chromium of its own, since a browser has one microphone file for life. */
-export async function openBrowser(address: string, options: AppOptions = {}) {
-  const {
-    sound = silence(0),
-    sampleRateHz = SAMPLE_RATE_HZ,
-    microphone = 'granted',
-    query = '',
-    textScale = 1,
-    ...contextOptions
-  } = options;
+/** A Chromium has one text size and one microphone file for life, so it holds one app at a time. */
+export async function launchBrowser(textScale = 1) {
   const folder = mkdtempSync(joinPath(tmpdir(), 'microphone-'));
   const file = joinPath(folder, 'sound.wav');
-  const wave = new WaveFile();
-  wave.fromScratch(1, sampleRateHz, '16', toPcm(join(silence(LEAD_IN_MS), sound, silence(500))));
-  writeFileSync(file, wave.toBuffer());
-
   const browser = await launchChromium([
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${file}%noloop`,
     `--blink-settings=defaultFontSize=${16 * textScale}`,
   ]);
-  const context = await browser.newContext({
-    viewport: {width: 360, height: 740},
-    locale: 'en-GB',
-    ...contextOptions,
-  });
-  if (microphone !== 'prompt') {
-    await context.grantPermissions(microphone === 'granted' ? ['microphone'] : []);
+
+  async function openApp(address: string, options: Omit<AppOptions, 'textScale'>) {
+    const {
+      sound = silence(0),
+      sampleRateHz = SAMPLE_RATE_HZ,
+      microphone = 'granted',
+      query = '',
+      ...contextOptions
+    } = options;
+    const wave = new WaveFile();
+    wave.fromScratch(1, sampleRateHz, '16', toPcm(join(silence(LEAD_IN_MS), sound, silence(500))));
+    writeFileSync(file, wave.toBuffer());
+
+    const context = await browser.newContext({
+      viewport: {width: 360, height: 740},
+      locale: 'en-GB',
+      ...contextOptions,
+    });
+    if (microphone !== 'prompt') {
+      await context.grantPermissions(microphone === 'granted' ? ['microphone'] : []);
+    }
+    const page = await context.newPage();
+    const errors: string[] = [];
+    context.on('weberror', thrown => errors.push(String(thrown.error().stack)));
+    context.on('console', message => message.type() === 'error' && errors.push(message.text()));
+    await page.goto(address + query);
+    await page.getByTestId('live-state').waitFor({timeout: 90_000});
+    return {page, errors, close: () => context.close()};
   }
-  const page = await context.newPage();
-  const errors: string[] = [];
-  context.on('weberror', thrown => errors.push(String(thrown.error().stack)));
-  context.on('console', message => message.type() === 'error' && errors.push(message.text()));
-  await page.goto(address + query);
-  await page.getByTestId('live-state').waitFor({timeout: 90_000});
 
   async function close() {
     await browser.close();
     rmSync(folder, {recursive: true});
   }
-  return {page, errors, close};
+  return {openApp, close};
+}
+
+/** Opens the app in a Chromium of its own. */
+export async function openBrowser(address: string, {textScale, ...options}: AppOptions = {}) {
+  const {openApp, close} = await launchBrowser(textScale);
+  return {...(await openApp(address, options)), close};
 }
