@@ -1,3 +1,5 @@
+import {hzOf, join, silence} from '../../synth/sound';
+import {sineTones} from '../../synth/tones';
 import {launchApp, tonesOffBy} from '../support/phoneApp';
 
 /** A length or a shorthand that was left as CSS, which only a browser understands. */
@@ -42,4 +44,27 @@ test('no screen has bare text, or a style that only a browser accepts', async ()
   await toggle(/Deadline/, true);
   await tap('Cancel');
   check();
+});
+
+test("a phone can draw a Summary's pieces and their dialog", async () => {
+  const {screen, tap, play} = await launchApp();
+  const check = () => expect([screen().toJSON()].flat().flatMap(browserOnlyParts)).toEqual([]);
+  const steps = [0, 2, 4, 5, 7, 9, 11, 12, 11, 9, 7, 5, 4, 2, 0];
+  const scaleOn = (tonic: number) =>
+    join(
+      sineTones(steps.map(step => ({hz: hzOf(tonic + step), ms: 200, restMs: 0}))),
+      silence(2000),
+    );
+
+  await tap('Start');
+  await play(join(...[69, 69, 60].map(scaleOn)));
+  await tap('Stop');
+  await play(silence(300));
+  for (const step of ['Join with another piece', 'Split off a part']) {
+    await tap(/^A major scale/);
+    check();
+    await tap(step);
+    check();
+    await tap('Cancel');
+  }
 });

@@ -14,6 +14,7 @@ import {playedSession} from '../../synth/playedSession';
 import {createRandom} from '../../synth/random';
 import {composeStudy} from '../../synth/repertoire';
 import {english, read} from '../support/advice';
+import {times} from '../support/melodies';
 
 const STUDY = composeStudy(createRandom(3), 63, false, 160);
 const PLACE = {from: 80, to: 83};
@@ -55,6 +56,17 @@ test.each([
   const {sessions, last} = practise(days);
   expect(pieceResultsOf(last, sessions).map(result => lastTimeInWords(result, english))).toEqual([
     expect.stringMatching(sentence),
+  ]);
+});
+
+test('a flat hand does not look better on a day without open strings', () => {
+  const tuning = times(3, [69, 62, 55, 76]).map(midi => ({midi, offCents: 0}));
+  const flat = STUDY.map(midi => ({midi, offCents: -20}));
+  const {sessions, last} = practise(
+    [[...tuning, ...flat], flat].map(day => ({notes: asHeard(day)})),
+  );
+  expect(pieceResultsOf(last, sessions)).toMatchObject([
+    {accuracy: 100, last: {accuracy: null, change: 'unclear'}},
   ]);
 });
 

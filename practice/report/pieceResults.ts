@@ -6,7 +6,7 @@ import {besideLastTime} from '../trends/lastTime';
 
 interface LastTime {
   localDay: LocalDay;
-  /** Null if it was scored by another tolerance or temperament. */
+  /** Null if it was counted in another way than today's. */
   accuracy: number | null;
   change: 'closer' | 'further' | 'unclear';
 }
@@ -23,6 +23,14 @@ export interface PieceResult {
 const accuracyOf = ({figures: {all}}: PlayedPiece) =>
   Math.round((100 * all.inTuneCount) / all.count);
 
+/** With no open string heard, a hand that is off is taken for the tuning, and its notes for in tune. */
+const isCountedFromHand = ({digest}: Session) => !digest?.hand && digest?.referenceCents !== 0;
+
+const areCountedAlike = (a: Session, b: Session) =>
+  a.toleranceCents === b.toleranceCents &&
+  a.temperament === b.temperament &&
+  isCountedFromHand(a) === isCountedFromHand(b);
+
 function lastTimeOf(
   session: Session,
   played: PlayedPiece,
@@ -33,8 +41,8 @@ function lastTimeOf(
   if (!beside || !then) {
     return null;
   }
-  const {localDay, toleranceCents, temperament} = beside.last;
-  if (toleranceCents !== session.toleranceCents || temperament !== session.temperament) {
+  const {localDay} = beside.last;
+  if (!areCountedAlike(session, beside.last)) {
     return {localDay, accuracy: null, change: beside.change};
   }
   const accuracy = accuracyOf(then);
