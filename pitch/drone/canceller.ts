@@ -76,9 +76,10 @@ export function createCanceller({writeBins}: Transform) {
     }
   }
 
-  /** Takes the sinusoids out of the newest power spectrum, as far as the window's first side lobe. */
-  function subtract(sinusoids: Sinusoid[], spectrum: Float64Array) {
+  /** Takes the sinusoids out of the newest spectrum, up to their first side lobes. Gives the power taken. */
+  function subtract(sinusoids: Sinusoid[], spectrum: Float64Array): number {
     const reach = FIRST_BIN;
+    let taken = 0;
     for (let i = 0; i < sinusoids.length; i++) {
       writeBins(sinusoids[i].bin - reach, sinusoids[i].bin + reach, binsRe, binsIm);
     }
@@ -91,9 +92,10 @@ export function createCanceller({writeBins}: Transform) {
         const share = scale / (away - away * away * away);
         const leftRe = (binsRe[at] -= share * re);
         const leftIm = (binsIm[at] -= share * im);
-        spectrum[at] = leftRe * leftRe + leftIm * leftIm;
+        taken += spectrum[at] - (spectrum[at] = leftRe * leftRe + leftIm * leftIm);
       }
     }
+    return taken;
   }
 
   return {follow, subtract};

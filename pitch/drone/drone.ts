@@ -2,7 +2,7 @@
 // and is taken out of the spectrum. An electronic one keeps its phase, and is subtracted. One that
 // wavers, such as a recorded cello, becomes part of the noise floor.
 import type {NoiseFloor} from '../frames/noiseFloor';
-import {BIN_HZ, type Transform} from '../frames/spectrum';
+import {BIN_HZ, BINS, FIRST_BIN, type Spectrum, type Transform} from '../frames/spectrum';
 import {HOP_MS} from '../limits';
 import {highestOf, lowestOf} from '../series';
 import {LONGEST_BOW_HOPS} from '../units';
@@ -64,7 +64,6 @@ export function createDrone(
 
   /** The power that a new sound has kept up for longer than a beep, a click or an echo does. */
   function sustainedPower(): number {
-    entered.copyWithin(1, 0)[0] = tones.enteredPower;
     const isHeld = CLEAR_CHANGE * entered[0] > highestOf(entered, 0, entered.length);
     return isHeld ? lowestOf(entered, 0, entered.length) : 0;
   }
@@ -108,12 +107,16 @@ export function createDrone(
   }
 
   /** Call it every hop, with the power spectrum. */
-  function removeFrom(spectrum: Float64Array) {
+  function removeFrom(newest: Spectrum) {
+    const spectrum = newest.powers;
     const isReview = ++hop % REVIEW_HOPS === 0;
     if (isReview) {
       spectrogram.add(spectrum);
       tones.review(spectrum);
-      findDroneTones();
+      entered.copyWithin(1, 0)[0] = tones.enteredPower;
+      if (floor.drone !== null || all[0]?.ageHops >= ELECTRONIC_HOPS) {
+        findDroneTones();
+      }
     }
     drone.cancelledPower = cancelled.length = 0;
     for (let i = 0; i < all.length && all[i].steadyHops >= ESTABLISHED_HOPS; i++) {
@@ -128,7 +131,10 @@ export function createDrone(
         }
       }
     }
-    canceller.subtract(cancelled, spectrum);
+    if (cancelled.length > 0) {
+      newest.sum -= canceller.subtract(cancelled, spectrum);
+      newest.strongest = highestOf(spectrum, FIRST_BIN, BINS);
+    }
   }
 
   /** The first two harmonics, as a loudspeaker may give next to nothing of a low fundamental. */

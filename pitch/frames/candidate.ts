@@ -39,43 +39,53 @@ const CENTS_PER_SHARE = 1200 / Math.LN2;
 /** Makes a function that claims the partials of a fundamental, and measures them as one candidate. */
 export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
   const {hz, power, loudness, novelty, blur} = partials;
-  /** For each partial of the candidate: its harmonic, the fundamental it votes for, and its weight. */
+  /** For each partial of the candidate: its index, its harmonic, the fundamental it votes for, and its weight. */
+  const members = new Uint8Array(hz.length);
   const harmonics = new Float64Array(hz.length);
   const votesHz = new Float64Array(hz.length);
   const voteWeights = new Float64Array(hz.length);
   let voteCount = 0;
 
-  function claim(candidate: Candidate, roughHz: number) {
+  /** Fills `members` with the unclaimed partials that lie near harmonics of `roughHz`. */
+  function findMembers(roughHz: number) {
     const mostSlackHz = MOST_SLACK_OF_SPACING * roughHz;
     let count = 0;
+    for (let i = 0, end = partials.count; i < end; i++) {
+      const partialHz = hz[i];
+      const offHz = partialHz - ((partialHz / roughHz + 0.5) | 0) * roughHz;
+      const missHz = offHz < 0 ? -offHz : offHz;
+      if (missHz < mostSlackHz && missHz < SLACK_HZ + SLACK_SHARE * partialHz && unclaimed[i] > 0) {
+        members[count++] = i;
+      }
+    }
+    voteCount = count;
+  }
+
+  function claim(candidate: Candidate, roughHz: number) {
     let oddPower = 0;
     let sumPower = 0;
     let novelPower = 0;
     let sumLoudness = 0;
     let novelLoudness = 0;
-    for (let i = 0, end = partials.count; i < end; i++) {
+    for (let vote = 0, end = voteCount; vote < end; vote++) {
+      const i = members[vote];
       const partialHz = hz[i];
       const harmonic = (partialHz / roughHz + 0.5) | 0;
-      const offHz = partialHz - harmonic * roughHz;
-      const missHz = offHz < 0 ? -offHz : offHz;
-      if (missHz < SLACK_HZ + SLACK_SHARE * partialHz && missHz < mostSlackHz && unclaimed[i] > 0) {
-        const itsPower = power[i];
-        const itsLoudness = loudness[i];
-        const itsNovelty = novelty[i];
-        const blurred = blur[i] / TOLERATED_BLUR;
-        unclaimed[i] = 0;
-        harmonics[count] = harmonic;
-        votesHz[count] = partialHz / harmonic;
-        // A high harmonic measures the fundamental more finely.
-        voteWeights[count++] = (itsLoudness * harmonic) / (1 + blurred * blurred);
-        oddPower += harmonic & 1 ? itsPower : 0;
-        sumPower += itsPower;
-        novelPower += itsPower * itsNovelty;
-        sumLoudness += itsLoudness;
-        novelLoudness += itsLoudness * itsNovelty;
-      }
+      const itsPower = power[i];
+      const itsLoudness = loudness[i];
+      const itsNovelty = novelty[i];
+      const blurred = blur[i] / TOLERATED_BLUR;
+      unclaimed[i] = 0;
+      harmonics[vote] = harmonic;
+      votesHz[vote] = partialHz / harmonic;
+      // A high harmonic measures the fundamental more finely.
+      voteWeights[vote] = (itsLoudness * harmonic) / (1 + blurred * blurred);
+      oddPower += harmonic & 1 ? itsPower : 0;
+      sumPower += itsPower;
+      novelPower += itsPower * itsNovelty;
+      sumLoudness += itsLoudness;
+      novelLoudness += itsLoudness * itsNovelty;
     }
-    voteCount = count;
     candidate.power = sumPower;
     candidate.novelPower = novelPower;
     candidate.loudness = sumLoudness;
@@ -123,6 +133,7 @@ export function createHarmonicFit(partials: Partials, unclaimed: Float64Array) {
 
   /** Says whether there was anything to take. */
   return function take(candidate: Candidate, roughHz: number): boolean {
+    findMembers(roughHz);
     claim(candidate, roughHz);
     if (voteCount > 0) {
       candidate.hz = tuned(roughHz);

@@ -17,15 +17,17 @@ type Comb = ReturnType<typeof createComb>;
 export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
   const {sqrt} = Math;
   const spacing = hz / BIN_HZ;
+  const sway = SWAY_SHARE;
+  const end = BINS;
   let loudness = 1e-9;
   let even = 0;
   let third = 0;
   for (let tooth = 1; tooth <= TEETH; tooth++) {
     const middle = tooth * spacing;
-    const widest = PARTIAL_BINS + SWAY_SHARE * middle;
+    const widest = PARTIAL_BINS + sway * middle;
     const reach = widest < spacing / 2 ? widest : spacing / 2;
     const last = (middle + reach) | 0;
-    if (last >= BINS) {
+    if (last >= end) {
       break;
     }
     let power = 0;

@@ -1,5 +1,5 @@
 import {fromDb} from '../units';
-import {BIN_HZ, BINS, FIRST_BIN, shiftOf} from './spectrum';
+import {BIN_HZ, BINS, FIRST_BIN, shiftOf, type Spectrum} from './spectrum';
 
 /** Peaks this far under the strongest are mostly bow noise. */
 const WEAKEST_SHARE = fromDb(-35);
@@ -23,7 +23,7 @@ export type Partials = ReturnType<typeof createPartials>;
 
 /** The peaks of the window's spectrum, lowest first. Powers are shares of full scale. */
 export function createPartials(
-  writeSpectrum: (spectrum: Float64Array) => void,
+  writeSpectrum: (spectrum: Spectrum) => void,
   floorPowers: Float64Array,
 ) {
   const spectra = Array.from({length: KEPT_SPECTRA}, () => new Float64Array(BINS));
@@ -45,35 +45,45 @@ export function createPartials(
     windowPower: 0,
     update,
   };
+  const newest = {powers: spectra[0], sum: 0, strongest: 0};
+  const peakBins = new Uint8Array(BINS / 2);
   let hops = KEPT_SPECTRA;
   const spectrumAgo = (count: number) => spectra[(hops - count) % KEPT_SPECTRA];
 
-  function findPeaks(spectrum: Float64Array, weakest: number) {
+  /** Fills `peakBins`, and gives their number. Hermes runs this loop far quicker on its own. */
+  function findPeaks(spectrum: Float64Array, weakest: number): number {
+    let count = 0;
+    for (let bin = FIRST_BIN, end = LAST_PEAK_BIN; bin < end; bin++) {
+      const top = spectrum[bin];
+      if (top >= weakest && top >= spectrum[bin + 1]) {
+        if (top > spectrum[bin - 1] && top > FLOOR_MARGIN * floorPowers[bin]) {
+          peakBins[count++] = bin;
+        }
+        // The next bin is lower, and so no peak.
+        bin++;
+      }
+    }
+    return count;
+  }
+
+  function measurePeaks(spectrum: Float64Array, weakest: number) {
+    const peakCount = findPeaks(spectrum, weakest);
     const {hz, power, loudness, novelty, blur} = partials;
     const {sqrt} = Math;
     const ago4 = spectrumAgo(4);
     const ago8 = spectrumAgo(8);
     // A peak then enters gradually, and not with a jump.
     const leastLoudness = sqrt(sqrt(weakest)) / 2;
-    let count = 0;
     let totalPower = 0;
     let novelPower = 0;
-    for (let bin = FIRST_BIN, end = LAST_PEAK_BIN; bin < end; bin++) {
-      const top = spectrum[bin];
-      if (top < weakest) {
-        continue;
-      }
+    for (let count = 0; count < peakCount; count++) {
+      const bin = peakBins[count];
       const below = spectrum[bin - 1];
+      const top = spectrum[bin];
       const above = spectrum[bin + 1];
-      if (top <= below || top < above) {
-        continue;
-      }
       const ownShare = 1 - (FLOOR_MARGIN * floorPowers[bin]) / top;
-      if (ownShare <= 0) {
-        continue;
-      }
-      const left = sqrt(larger(0, below) / top);
-      const right = sqrt(larger(0, above) / top);
+      const left = below > 0 ? sqrt(below / top) : 0;
+      const right = above > 0 ? sqrt(above / top) : 0;
       const shift = shiftOf(left, right);
       hz[count] = (bin + shift) * BIN_HZ;
       blur[count] = left + right - (4 + 2 * shift * shift) / (4 - shift * shift);
@@ -81,42 +91,31 @@ export function createPartials(
       const whole = below + top + above;
       const then4 = ago4[bin] / top;
       const then8 = ago8[bin] / top;
-      const echoShare = larger(ECHO_AFTER_4_HOPS * then4, ECHO_AFTER_8_HOPS * then8);
-      const fresh = whole * larger(ownShare - echoShare, LEAST_FRESH_SHARE * ownShare);
-      const novelShare = larger(0, 1 - larger(then4, then8));
-      loudness[count] = larger(0, sqrt(sqrt(fresh)) - leastLoudness);
+      // On Hermes a comparison is several times as quick as Math.max.
+      const echo4 = ECHO_AFTER_4_HOPS * then4;
+      const echo8 = ECHO_AFTER_8_HOPS * then8;
+      const freshShare = ownShare - (echo4 > echo8 ? echo4 : echo8);
+      const leastShare = LEAST_FRESH_SHARE * ownShare;
+      const itsLoudness = sqrt(sqrt(whole * (freshShare > leastShare ? freshShare : leastShare)));
+      const oldShare = then4 > then8 ? then4 : then8;
+      const novelShare = oldShare < 1 ? 1 - oldShare : 0;
+      loudness[count] = itsLoudness > leastLoudness ? itsLoudness - leastLoudness : 0;
       novelty[count] = novelShare;
       totalPower += power[count] = whole * ownShare;
       novelPower += whole * ownShare * novelShare;
-      count++;
     }
-    partials.count = count;
+    partials.count = peakCount;
     partials.totalPower = totalPower;
     partials.novelPower = novelPower;
   }
 
   function update() {
     hops++;
-    const spectrum = spectrumAgo(0);
-    writeSpectrum(spectrum);
-    let strongest = 0;
-    let sum = 0;
-    for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {
-      const power = spectrum[bin];
-      sum += power;
-      if (power > strongest) {
-        strongest = power;
-      }
-    }
-    partials.spectrum = spectrum;
-    partials.windowPower = sum;
-    findPeaks(spectrum, larger(strongest * WEAKEST_SHARE, WEAKEST_POWER));
+    partials.spectrum = newest.powers = spectrumAgo(0);
+    writeSpectrum(newest);
+    partials.windowPower = newest.sum;
+    measurePeaks(newest.powers, Math.max(newest.strongest * WEAKEST_SHARE, WEAKEST_POWER));
   }
 
   return partials;
-}
-
-/** Hermes inlines this, and not Math.max. */
-function larger(a: number, b: number): number {
-  return a > b ? a : b;
 }

@@ -48,10 +48,13 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
   const free = new Float64Array(MOST_HARMONICS + 2);
   let bestHz = 0;
   let bestScore = 0;
+  /** The last score, with high harmonics counted in full. */
+  let fittedLoudness = 0;
 
   function scoreUpTo(highest: number): number {
     const all = sounding;
     let score = free[1];
+    let fitted = score;
     for (let harmonic = 2; harmonic <= highest; harmonic++) {
       const own = free[harmonic];
       if (own > 0) {
@@ -59,9 +62,12 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
         const above = all[harmonic + 1];
         const most = MOST_PROMINENCE * (below > above ? below : above);
         const trust = harmonic > TRUSTED_HARMONICS ? TRUSTED_HARMONICS / harmonic : 1;
-        score += (own < most ? own : most) * trust;
+        const counted = own < most ? own : most;
+        fitted += counted;
+        score += counted * trust;
       }
     }
+    fittedLoudness = fitted;
     return score;
   }
 
@@ -90,7 +96,9 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
       }
     }
     const hasRoot = own[1] > 0 || (tryHz >= LOWEST_HZ && own[5] + own[7] > 0);
-    const score = scoreUpTo(highest) * favour * (hasRoot ? 1 : ROOTLESS_FAVOUR);
+    const rootFavour = hasRoot ? 1 : ROOTLESS_FAVOUR;
+    const score = scoreUpTo(highest) * favour * rootFavour;
+    fittedLoudness *= rootFavour;
     if (score > bestScore) {
       bestScore = score;
       bestHz = sumHz / sumHarmonics;
@@ -108,7 +116,10 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
     if (heldHz > 0) {
       consider(heldHz, HELD_FAVOUR);
     }
-    if (bestScore > ENOUGH_SHARE * sumOf(unclaimed, 0, partials.count)) {
+    if (
+      bestScore > 0 &&
+      HELD_FAVOUR * fittedLoudness > ENOUGH_SHARE * sumOf(unclaimed, 0, partials.count)
+    ) {
       return bestHz;
     }
     for (let cycles = 1; cycles <= mostCycles; cycles++) {

@@ -36,27 +36,27 @@ export function measurePeriod(
   result.hz = guessHz;
   result.confidence = 0;
   for (let pass = 0; pass < passes; pass++) {
-    // Step 2, the difference function, at three neighbouring lags in one pass.
+    // Step 2, the difference function, at three neighbouring lags in one pass. Every second sample
+    // is enough for the sums, as a violin has next to no power above 11 kHz.
     let shorter = 0;
     let middle = 0;
     let longer = 0;
     let products = 0;
-    let oldest = samples[from - lag - 1];
-    let older = samples[from - lag];
-    for (let i = from, back = lag - 1, end = WINDOW_SAMPLES; i < end; i++) {
+    let earlier = samples[from - lag - 1];
+    for (let i = from, back = lag - 1, end = WINDOW_SAMPLES; i < end; i += 2) {
       const sample = samples[i];
-      let difference = sample - oldest;
+      let difference = sample - earlier;
       longer += difference * difference;
-      difference = sample - older;
+      earlier = samples[i - lag];
+      difference = sample - earlier;
       middle += difference * difference;
-      products += sample * older;
-      oldest = older;
-      older = samples[i - back];
-      difference = sample - older;
+      products += sample * earlier;
+      earlier = samples[i - back];
+      difference = sample - earlier;
       shorter += difference * difference;
     }
     // Step 3 divides by the mean difference, which is the energy of both stretches.
-    const energy = middle + 2 * (products - HOP_SAMPLES * offset * offset);
+    const energy = middle + 2 * (products - (HOP_SAMPLES / 2) * offset * offset);
     // Step 5, parabolic interpolation.
     const curvature = shorter - 2 * middle + longer;
     const downhill = shorter < longer ? -LONGEST_MOVE : LONGEST_MOVE;

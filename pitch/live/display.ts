@@ -82,9 +82,7 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
 
   function readingAt(hop: number, second: Track | null): Reading {
     const atMs = hop * HOP_MS;
-    const hasPitch = needle.isUp(hop);
-    masking.update(hasPitch);
-    if (!hasPitch) {
+    if (!needle.isUp(hop)) {
       const kind = unscored.kind ?? (frame.standsOut() ? 'unclear' : 'silent');
       return {kind: masking.isMasked ? 'masked' : kind, atMs, hint: null};
     }
@@ -126,6 +124,7 @@ export function createDisplay(frame: Frame, priors: Priors, a4Hz: number, tolera
         isFaint(hop, track);
       const missedGate = isTooSoft ? 'faint' : !isLoud && isOutOfRange() ? 'outOfRange' : null;
       unscored.hear(missedGate, frame.candidates.loudest);
+      masking.update(needle.isUp(hop), lead);
       const reading = readingAt(hop, second);
       wasShown = reading.kind === 'pitch';
       reading.hint = hintFor(reading, masking.isTooLoud);

@@ -2,8 +2,9 @@
 // there has been a sound without a pitch that is louder than the player's notes.
 import type {Frame} from '../frames/frame';
 import {BIN_HZ, BINS, FIRST_BIN} from '../frames/spectrum';
-import {LOWEST_HZ} from '../limits';
+import {GATE_CONFIDENCE, LOWEST_HZ} from '../limits';
 import {sumOf} from '../series';
+import type {Track} from '../tracks/tracks';
 import {fromDb, hopsIn, LONGEST_BOW_HOPS} from '../units';
 
 /** A violin on a music stand, in dBFS, until the player's own level is known. */
@@ -40,11 +41,16 @@ export function createMasking({partials, floor, candidates}: Frame) {
     hopsSinceNote = 0;
   }
 
+  /** One held pitch that is nearly all of the sound may be the violin, even while it is not shown. */
+  const isAlone = ({ageHops, power, count}: Track) =>
+    ageHops > AVERAGING_HOPS / 2 &&
+    fromDb(power[count - 1]) > GATE_CONFIDENCE * partials.totalPower;
+
   /** Call it every hop. */
-  function update(hasPitch: boolean) {
+  function update(hasPitch: boolean, lead: Track | null) {
     hopsSinceNote++;
     masking.isMasked = masking.isTooLoud = false;
-    if (hasPitch) {
+    if (hasPitch || (lead !== null && isAlone(lead))) {
       otherPower = Math.min(otherPower, partials.windowPower - candidates.loudest.power);
       return;
     }

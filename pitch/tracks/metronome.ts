@@ -72,6 +72,14 @@ export function createMetronome() {
     return Math.abs(gapsMs[1] / beats - gapsMs[0]) < 2 * HOP_MS;
   }
 
+  function add(beep: Beep) {
+    // An echo can make one beep end twice.
+    if (beeps.every(({atMs}) => Math.abs(beep.atMs - atMs) >= LONGEST_BEEP_MS)) {
+      isGoing ||= isOnBeat(beep);
+      beeps.push(beep);
+    }
+  }
+
   /** A beep's edges spread its spectrum, so less is asked of one hop than of the whole. */
   const isBeatOrItsEcho = ({isBeat, noteHops, count, power, peakPower, purity, pitch}: Track) =>
     noteHops * HOP_MS < 2 * LONGEST_BEEP_MS &&
@@ -92,10 +100,8 @@ export function createMetronome() {
         const track = tracks[t];
         if (track.ageHops > 0) {
           const beep = beepEndedIn(track, nowMs);
-          // An echo can make one beep end twice.
-          if (beep && !beeps.some(({atMs}) => Math.abs(beep.atMs - atMs) < LONGEST_BEEP_MS)) {
-            isGoing ||= isOnBeat(beep);
-            beeps.push(beep);
+          if (beep !== null) {
+            add(beep);
           }
           track.isBeat = isGoing && isBeatOrItsEcho(track);
           isBeeping ||= track.isBeat && track.noteHops * HOP_MS < LONGEST_BEEP_MS;
