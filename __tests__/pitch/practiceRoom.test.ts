@@ -27,11 +27,11 @@ describe.each([
   ['a tiled room', TILED_ROOM],
 ])('in %s', (_, room) => {
   test.each`
-    what                       | played                                                                     | allowedCents
-    ${'a scale'}               | ${offTune(phrase(TUNE, {ms: 300}))}                                        | ${1}
-    ${'a run that turns back'} | ${offTune(phrase([69, 72, 69, 74, 69, 76, 69], {ms: 150, slurred: true}))} | ${3}
-    ${'vibrato'}               | ${offTune(phrase([64, 71, 78], {ms: 900, vibrato: {cents: 35, hz: 6}}))}   | ${3}
-    ${'strokes on one note'}   | ${phrase([66, 66, 66, 66], {ms: 200, restMs: 60})}                         | ${1}
+    what                       | played                                                                                  | allowedCents
+    ${'a scale'}               | ${offTune(phrase(TUNE, {ms: 300}))}                                                     | ${1}
+    ${'a run that turns back'} | ${offTune(phrase([69, 72, 69, 74, 69, 76, 69], {ms: 150, slurred: true, ringMs: 120}))} | ${3}
+    ${'vibrato'}               | ${offTune(phrase([64, 71, 78], {ms: 900, vibrato: {cents: 35, hz: 6}}))}                | ${3}
+    ${'strokes on one note'}   | ${phrase([66, 66, 66, 66], {ms: 200, restMs: 60})}                                      | ${1}
   `('$what is heard note for note', ({played, allowedCents}) => {
     expectScored(hearInRoom(inPracticeRoom(playViolin(played), room)), played, allowedCents);
   });

@@ -22,7 +22,7 @@ test('the fast transform gives the powers of the plain one, with their sum and t
       const signal = Float64Array.from(samples);
       const spectrum = {powers: new Float64Array(BINS), sum: 0, strongest: 0};
       createTransform().writePowers(signal, spectrum);
-      const powers = spectrum.powers.slice(FIRST_BIN);
+      const powers = spectrum.powers.slice(FIRST_BIN, BINS - FIRST_BIN + 1);
       const errors = powers.map((power, i) => Math.abs(power - powerAt(signal, FIRST_BIN + i)));
       expect(Math.max(...errors)).toBeLessThan(1e-12);
       expect(spectrum.sum).toBeCloseTo(

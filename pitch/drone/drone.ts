@@ -144,9 +144,13 @@ export function createDrone(
       return Math.abs(ratio / (ratio < 1.5 ? 1 : 2) - 1) < HARMONIC_SLACK;
     });
 
-  /** Whether a drone on this pitch was still in the spectrum at that time. */
+  /** A drone on this pitch is in the spectrum until it is found, and again while it dies away. */
   function wasHeardAt(hz: number, atMs: number): boolean {
-    return atMs < lastFoundMs && tonesAt(hz).some(tone => tone.droneFromMs > atMs);
+    const wasDying = ({missedHops}: SteadyTone) =>
+      missedHops > 0 && atMs > (hop - missedHops - ESTABLISHED_HOPS) * HOP_MS;
+    return tonesAt(hz).some(
+      tone => tone.droneFromMs > 0 && (tone.droneFromMs > atMs || wasDying(tone)),
+    );
   }
 
   /** Whether a tone on this pitch still sounds, and is halfway to proving a drone's. */

@@ -33,7 +33,7 @@ export function createFrame(gainDb: number, onHop: () => void, isPianoPlaying: (
   function update() {
     partials.update();
     candidates.update();
-    if (partials.totalPower < ABOVE_FLOOR_SHARE * floor.power) {
+    if (partials.totalPower < ABOVE_FLOOR_SHARE * floor.broadbandPower) {
       candidates.count = 0;
     }
     frame.isTooHigh =

@@ -19,8 +19,9 @@ export function createNoiseFloor() {
     powers: new Float64Array(BINS),
     /** The spectrum of a drone that can't be subtracted. The floor stays at least that high. */
     drone: null as Float64Array | null,
-    /** The sum of the bins that are not the drone's. */
     power: 0,
+    /** The same without its peaks, which hide nothing that lies between them. */
+    broadbandPower: 0,
     learn,
   };
   const spared = new Uint8Array(BINS);
@@ -44,6 +45,7 @@ export function createNoiseFloor() {
     spare(alsoPlayedHz);
     const {powers, drone} = floor;
     let sum = 0;
+    let broadband = 0;
     for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {
       const heard = spectrum[bin];
       let power = powers[bin];
@@ -54,10 +56,12 @@ export function createNoiseFloor() {
         power = power < heard ? power : heard;
       }
       const least = drone === null ? 0 : drone[bin];
-      powers[bin] = power > least ? power : least;
-      sum += power > 2 * least ? power : 0;
+      sum += powers[bin] = power > least ? power : least;
+      const beside = 2 * powers[bin - FIRST_BIN];
+      broadband += power < beside ? power : beside;
     }
     floor.power = sum;
+    floor.broadbandPower = broadband;
   }
 
   return floor;

@@ -17,7 +17,7 @@ export const SWAY_SHARE = 0.02;
  */
 export const shiftOf = (left: number, right: number) => (2 * (right - left)) / (left + 2 + right);
 
-/** A power spectrum, with the sum and the largest of its bins from `FIRST_BIN` on. */
+/** A power spectrum, with the sum and the largest of its bins from `FIRST_BIN` to as near the top. */
 export interface Spectrum {
   powers: Float64Array;
   sum: number;
@@ -183,7 +183,7 @@ function unpack(re: Float64Array, im: Float64Array, spectrum: Spectrum) {
   const cosines = COSINES;
   const sines = SINES;
   const first = FIRST_BIN;
-  for (let low = FIRST_BIN - 1, high = BINS - low; low <= high; low++, high--) {
+  for (let low = 1, high = BINS - low; low <= high; low++, high--) {
     const lowRe = re[low];
     const lowIm = im[low];
     const highRe = re[high];

@@ -1,5 +1,5 @@
 // A finished note's pitches, one for each hop, give its centre, its landing and its steadiness.
-import {meanOf, medianOf, quantileOf, spreadOf, type Series} from '../series';
+import {meanOf, medianOf, quantileOf, type Series} from '../series';
 import {hopsIn} from '../units';
 import {glideCentsOf, LONGEST_SWING_HOPS} from './glide';
 import {landingOf} from './landing';
@@ -21,8 +21,8 @@ const LONG_HOPS = hopsIn(570);
 const EVEN_MOTION_LEFT = 0.25;
 
 /** A room prolongs one side of a wide vibrato, but leaves its turning points where they are. */
-const WIDE_CENTS = 40;
-const TURN_SHARE = 0.03;
+const WIDE_CENTS = 47;
+const TURN_SHARE = 0.02;
 const SAME_TURNS_CENTS = 7;
 
 /** The median of a few hops jumps about, so this share is cut from each end and the rest averaged. */
@@ -76,7 +76,10 @@ const betweenTurns = (pitches: Series, from: number, to: number) =>
  */
 function centreOf(pitches: Series, middles: Series): number {
   const {length} = pitches;
-  if (length >= LONG_HOPS && spreadOf(pitches, 0, length) > WIDE_CENTS) {
+  if (
+    length >= LONG_HOPS &&
+    quantileOf(pitches, 0, length, 0.9) - quantileOf(pitches, 0, length, 0.1) > WIDE_CENTS
+  ) {
     const early = betweenTurns(pitches, 0, length >> 1);
     const late = betweenTurns(pitches, length >> 1, length);
     // A correction also leaves two extremes, but not in both halves.

@@ -28,12 +28,14 @@ const MOST_STIFFNESS_CENTS = 9;
 const PIANO_STIFFNESS_CENTS = 1.5;
 
 /** On a logarithmic scale: above 0 for a sound that is more like speech than like playing. */
-export const speechScore = ({wander, centre, hops, isPlucked}: Segment) =>
-  isPlucked
-    ? 0
-    : Math.log(wander / SPEECH_WANDER_CENTS) -
-      (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
-      HOP_WEIGHT * hops;
+export function speechScore({wander, centre, hops, isPlucked}: Segment): number {
+  const score =
+    Math.log(wander / SPEECH_WANDER_CENTS) -
+    (OCTAVE_WEIGHT * (centre - SPEECH_PITCH)) / 1200 -
+    HOP_WEIGHT * hops;
+  // A plucked string soon sinks into its own echo, and then seems to wander too.
+  return isPlucked ? score - SPEECH_WEIGHT : score;
+}
 
 /** A short stroke may be no more than one swing of a vibrato, which also goes one way. */
 const isSlide = ({glideCents, isOnTheWay, isCutBefore, hops}: Segment) =>

@@ -1,5 +1,6 @@
 import {HOP_MS} from '../limits';
-import {highestOf, medianOf} from '../series';
+import {highestOf, lowestOf, medianOf} from '../series';
+import {UNDER_LOUDEST_DB} from '../tracks/doubleStop';
 import {isPlucked, stiffnessOf} from '../tracks/struck';
 import {hopsIn, WINDOW_HOPS} from '../units';
 import {measurePitches} from './centre';
@@ -14,6 +15,15 @@ const RELEASE_MS = 9;
 /** Less than this is not worth measuring. */
 const LEAST_HOPS = hopsIn(35);
 
+/** Leaves out the hops in which the track was not heard, or another sound covered it for a moment. */
+function clearPitchesOf({pitch, level, loudest}: Contour, from: number, to: number) {
+  const coveredDb = level
+    .subarray(from, to)
+    .map((own, i) => (own > -Infinity ? loudest[from + i] - own : Infinity));
+  const mostDb = lowestOf(coveredDb, 0, to - from) + UNDER_LOUDEST_DB;
+  return pitch.subarray(from, to).filter((_, i) => coveredDb[i] < mostDb);
+}
+
 /** The contour between two cuts: a sound that may be a note. */
 export type Segment = NonNullable<ReturnType<typeof segmentOf>>;
 
@@ -26,9 +36,7 @@ export function segmentOf(contour: Contour, to: number) {
   const hopAt = (ms: number) => Math.ceil((ms - msAt(contour, 0)) / HOP_MS);
   const readFrom = Math.max(first, hopAt(startMs + ATTACK_MS));
   const readTo = Math.min(last + 1, hopAt(endMs - RELEASE_MS));
-  const pitches = contour.pitch
-    .subarray(readFrom, Math.max(readFrom, readTo))
-    .filter((_, i) => contour.power[readFrom + i] > -Infinity);
+  const pitches = clearPitchesOf(contour, readFrom, Math.max(readFrom, readTo));
   if (pitches.length < LEAST_HOPS) {
     return null;
   }
