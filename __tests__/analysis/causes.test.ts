@@ -1,5 +1,5 @@
 import {randomNormal} from 'd3-random';
-import {stoppedStringOf} from '../../practice/music/fingerboard';
+import {stoppedStringOf, stringOf} from '../../practice/music/fingerboard';
 import {targetCents} from '../../practice/music/temperament';
 import {asHeard} from '../../synth/intentions';
 import {createRandom} from '../../synth/random';
@@ -142,6 +142,38 @@ test('a flat hand high up is no flat E string, if that was never heard open', ()
       ),
   );
 });
+
+test.each([62, 69, 76])(
+  'string %i, sinking after it was tuned, is no fault of a finger',
+  string => {
+    expectUsually(times(2, IN_G), {strokes: 'before'}, (_, notes) => {
+      const sunk = notes.map((note, i) => ({
+        ...note,
+        cents:
+          note.cents -
+          (i >= STROKES.length && stringOf(note.midi) === string ? Math.min(30, i / 4) : 0),
+      }));
+      return (
+        /string is \d+ cents flat|Play the open/.test(said(sunk)[0]) &&
+        !/finger/.test(said(sunk).join())
+      );
+    });
+  },
+);
+
+test.each([-50, -60, -70])(
+  'an E string %i cents off takes its notes along, under their names',
+  cents => {
+    const scales = times(4, upAndDown([69, 71, 73, 74, 76, 78, 80, 81]));
+    expectUsually(
+      scales,
+      {strings: {76: cents}, strokes: 'before'},
+      (told, notes) =>
+        told === 'openString 76' &&
+        read(notes).notes.filter((note, i) => note.midi !== notes[i].meantMidi).length < 4,
+    );
+  },
+);
 
 test('a larger error is never excused where a smaller one is blamed', () => {
   for (let seed = 0; seed < 6; seed++) {

@@ -1,8 +1,8 @@
 import {greatest, groups, mean, range, rollups, sort, sum} from 'd3-array';
 import {OPEN_STRING_MIDIS} from '../../pitch';
-import {isOpenString} from '../music/fingerboard';
+import {isOpenString, stringOf} from '../music/fingerboard';
 import {clampMidi, type Explanation} from './explanation';
-import {FINGER_BY_MIDI} from './pitchModel';
+import {centreOf, FINGER_BY_MIDI} from './pitchModel';
 
 /** Starting points for `explanationOf`. It finds only a local optimum, so one must be roughly right. */
 
@@ -139,4 +139,15 @@ export function noteGuesses(pitches: Float64Array, explanation: Explanation): Ui
       same.forEach(i => (guess[i] = clampMidi(midis[i] + Math.sign(offsetOf(i)))));
       return guess;
     });
+}
+
+/** The strings that are far off have taken their notes along. */
+export function stringGuesses(pitches: Float64Array, {model}: Explanation): Uint8Array[] {
+  const slipOf = (string: number) => {
+    const cents = centreOf(model, string) - model.tuningCents;
+    return Math.abs(cents) < FAR_CENTS ? 0 : cents;
+  };
+  return OPEN_STRING_MIDIS.some(slipOf)
+    ? [nearestNotes(pitches, midi => model.tuningCents + slipOf(stringOf(midi)))]
+    : [];
 }

@@ -10,7 +10,7 @@ import {
   type Assumptions,
   type Manner,
 } from './explanation';
-import {offsetGuesses, fingerGuesses, nearestNotes, noteGuesses} from './guesses';
+import {offsetGuesses, fingerGuesses, nearestNotes, noteGuesses, stringGuesses} from './guesses';
 import {centreOf} from './pitchModel';
 import {keysOnPath, type KeyState} from './keyPath';
 import {excerptsOf, partOf, type Melody} from './melody';
@@ -72,6 +72,7 @@ function* search(melody: Melody, assumptions: Assumptions): Steps<Scored[]> {
   const leads = new Set([found[0], found.sort(byLikelihood)[0]]);
   yield* improve([...leads].flatMap(lead => fingerGuesses(pitches, lead)));
   yield* improve(noteGuesses(pitches, found.sort(byLikelihood)[0]));
+  yield* improve(stringGuesses(pitches, found.sort(byLikelihood)[0]));
   return found.sort(byLikelihood);
 }
 

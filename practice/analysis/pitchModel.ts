@@ -1,6 +1,7 @@
 import {median, range, sum} from 'd3-array';
 import {HIGHEST_MIDI, LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
 import {fingerOf, FINGERS, isOpenString, stringOf} from '../music/fingerboard';
+import {nearerZero} from '../statistics/clamp';
 
 /**
  * Roughly where a player puts each note, by medians. It serves only to name notes, for which it is
@@ -35,9 +36,6 @@ export const LEAST_SCATTER_CENTS = 5;
 const KIND_NOTES = 12;
 /** A slip counts as no more than 40 cents. */
 const SLIP_SQUARE = 40 ** 2;
-
-/** The ear makes up for about half of a string that is off. */
-const CARRIED_PART = 0.5;
 
 const FINGERED_MIDIS = range(LOWEST_MIDI, HIGHEST_MIDI + 1).filter(midi => !isOpenString(midi));
 const byMidi = <Value>(valueOf: (midi: number) => Value) => range(HIGHEST_MIDI + 1).map(valueOf);
@@ -107,7 +105,12 @@ export function pitchModelOf(
   let cost = (tuningCents / USUAL.tuning) ** 2 / 2 + wallCost(tuningCents, FURTHEST_CENTS.violin);
   for (const string of open) {
     cost += costOf(residualOf(string), USUAL.string);
-    shift(CARRIED_PART * residualOf(string), midi => STRING_BY_MIDI[midi] === string);
+    // The ear may make up for a string that is off, so its notes carry only what they share with it.
+    const ofNotes = fingered.filter(midi => STRING_BY_MIDI[midi] === string).map(residualOf);
+    shift(
+      nearerZero(median([residualOf(string) / 2, ...ofNotes]) ?? 0, residualOf(string)),
+      midi => STRING_BY_MIDI[midi] === string,
+    );
   }
   const handCents = sharedCents(fingered.map(residualOf));
   shift(handCents, () => true);

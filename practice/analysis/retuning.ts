@@ -1,4 +1,4 @@
-import {mean, sum} from 'd3-array';
+import {mean, median, sum} from 'd3-array';
 import {centralF} from 'jstat';
 import {LOWEST_MIDI, OPEN_STRING_MIDIS} from '../../pitch';
 import {isOpenString, stringOf} from '../music/fingerboard';
@@ -27,6 +27,21 @@ function wereOpen(samples: readonly Sample[], centsByMidi: readonly number[][]) 
   );
 }
 
+/** A string at `cents` stands apart from the other strings' notes, and its own notes go with it. */
+function takesItsNotesAlong(string: number, cents: number, centsByMidi: readonly number[][]) {
+  const [own, others] = [true, false].map(
+    isOwn =>
+      median(
+        centsByMidi
+          .filter((_, midi) => !isOpenString(midi) && (stringOf(midi) === string) === isOwn)
+          .flat(),
+      ) ?? NaN,
+  );
+  return (
+    Math.abs(cents - others) >= 1.5 * LEAST_TURN_CENTS && (own - others) / (cents - others) > 2 / 3
+  );
+}
+
 /**
  * Moves the `offsets` from before each turn of a peg to where they would lie on the violin as it
  * was left, so that one fit describes the session. Gives the time of the last turn, and by MIDI
@@ -47,16 +62,16 @@ export function* undoRetunings(
   }
   const strokes: number[][] = [];
 
-  /** A peg may be turned unheard after the last stroke. The open strings of the music then count. */
+  /** A peg may slip, or be turned unheard, after the last stroke. The open strings of the music then count. */
   function forgetStaleStrokes(after: readonly number[][]) {
     const moved = OPEN_STRING_MIDIS.filter(string => strokes[string] && after[string]?.length > 1)
       .map(string => ({string, ...sampleOf(after[string])}))
       .filter(
         ({string, cents}) => Math.abs(cents - sampleOf(strokes[string]).cents) >= LEAST_TURN_CENTS,
       );
-    if (wereOpen(moved, after)) {
-      moved.forEach(({string}) => delete strokes[string]);
-    }
+    moved
+      .filter(one => wereOpen(moved, after) || takesItsNotesAlong(one.string, one.cents, after))
+      .forEach(({string}) => delete strokes[string]);
   }
 
   /** A string may have begun true and slipped. This is the change point that fits its notes best, or 0. */
@@ -94,8 +109,11 @@ export function* undoRetunings(
     const maybeStopped = moved.flatMap(({inMusic, wasSurelyOpen}) =>
       wasSurelyOpen ? [] : (inMusic ?? []),
     );
+    // Such a string vouches for those that moved as it did.
     const turned = moved.filter(
-      ({wasSurelyOpen}) => wasSurelyOpen || wereOpen(maybeStopped, before),
+      ({cents}) =>
+        moved.some(one => one.wasSurelyOpen && Math.abs(one.cents - cents) < LEAST_TURN_CENTS) ||
+        wereOpen(maybeStopped, before),
     );
     for (const {string, cents} of turned) {
       const isStoppedOnIt = (midi: number) => midi !== string && stringOf(midi) === string;
@@ -116,14 +134,19 @@ export function* undoRetunings(
   }
 
   let retunedAtMs: number | null = null;
+  let tunedUpTo = 0;
   for (let from = 0, to = 1; from < notes.length; from = to++) {
     if (notes[from].isTuning) {
       while (notes[to]?.isTuning) {
         to += 1;
       }
       retunedAtMs = undoTurns(from, to) ? notes[from].heard.startMs : retunedAtMs;
+      tunedUpTo = to;
       yield;
     }
   }
+  forgetStaleStrokes(
+    centsByMidi(Math.max(tunedUpTo, notes.length - 3 * NEARBY_NOTES), notes.length, false),
+  );
   return {retunedAtMs, strokes};
 }

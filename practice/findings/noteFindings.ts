@@ -43,6 +43,11 @@ export function leanFindings(
   const offNotes = judged.filter(
     term => passes('note', term, judged.length) && table.agrees(term.midi, term.cents),
   );
+  /** If it may be the peg, the note of the open string is no fault of a 4th finger. */
+  const withOpenNote = (term: SharedTerm & {string: number}) =>
+    !wasHeard(term.string) && table.agrees(term.string, term.cents)
+      ? {...term, midis: [term.string, ...term.midis]}
+      : term;
   /** Two notes of one finger, each off to the same side, are one thing to practise. */
   const hasTwoOff = ({midis, cents}: SharedTerm) =>
     offNotes.filter(note => midis.includes(note.midi) && note.cents * cents > 0).length > 1;
@@ -69,7 +74,7 @@ export function leanFindings(
     ...notesOnStrings
       .filter(term => term.midis.length > 2 && passes('notesOnString', term, notesOnStrings.length))
       .flatMap(term =>
-        sharedFault(term, table).map((fault): Finding => ({
+        sharedFault(withOpenNote(term), table).map((fault): Finding => ({
           kind: 'notesOnString',
           string: term.string,
           heardString: wasHeard(term.string),

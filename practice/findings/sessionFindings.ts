@@ -81,9 +81,13 @@ export function* findingsOf(analysis: Analysis, places?: readonly WeakPlace[]): 
   }
   const table = tableOf(rows, conditions.toleranceCents, analysis);
   const weakPlaces = places ?? (yield* placesOf([], analysis)).weak;
+  const leans = leanFindings(judgedTerms(analysis), table);
+  const leantTowards = leans.flatMap(lean =>
+    midisOf(lean).map(midi => midi + Math.sign(table.centsOf(midi))),
+  );
   const candidates = [
-    ...leanFindings(judgedTerms(analysis), table),
-    ...betweenFindings(rows),
+    ...leans,
+    ...betweenFindings(rows).filter(finding => !leantTowards.includes(midisOf(finding)[0])),
     ...(yield* contextFindings(analysis, table)),
     ...scatterFindings(analysis.fit.stopped, table),
     // A place that is off to one side is left out if the table has its note off to the other.
