@@ -15,9 +15,13 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import {fromByteArray, toByteArray} from 'base64-js';
+import {toByteArray} from 'base64-js';
 import {AppState} from 'react-native';
 import type {IncomingFile, OutgoingFile} from './backupFileTypes';
+import {latin1Of} from './latin1';
+
+// Hermes has it, but React Native's types do not. Base64 in JavaScript took a quarter of a backup's time.
+declare const btoa: (latin1: string) => string;
 
 const FOLDER = `${CachesDirectoryPath}/backup`;
 
@@ -56,7 +60,7 @@ const inForeground = () =>
 export async function createOutgoingFile(name: string): Promise<OutgoingFile> {
   const path = await freshPath(name);
   return {
-    append: bytes => appendFile(path, fromByteArray(bytes), 'base64'),
+    append: bytes => appendFile(path, btoa(latin1Of(bytes)), 'base64'),
     // Not the share sheet: on Android that can't tell a save from a cancel.
     async handOver() {
       await inForeground();

@@ -11,7 +11,6 @@ export {
   editGoal,
   reopenGoal,
   selectGoalsMetBy,
-  settleGoals,
   unarchiveGoal,
 } from './goalActions';
 export {labelSession, leaveOut, loadNotes, selectSession, setSessionKey} from './historyActions';

@@ -25,6 +25,13 @@ test('a backup is written in parts, saved where the player says, and stays until
   expect(phone.files.contents.size).toBe(0);
 });
 
+test('a part of any length and any bytes is written as it is', async () => {
+  const {phone, createOutgoingFile} = boot();
+  const long = Buffer.alloc(300_001, BYTES);
+  await (await createOutgoingFile('long.backup')).append(long);
+  expect(phone.files.contents.get('/caches/backup/long.backup').equals(long)).toBe(true);
+});
+
 test('backing out of saving or picking is no failure', async () => {
   const {phone, createOutgoingFile, pickIncomingFile} = boot();
   phone.files.answerSave = async () => 'cancel';

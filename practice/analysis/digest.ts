@@ -67,7 +67,7 @@ export interface Digest {
   named: Subject[];
 }
 
-const packTotals = (totals: Totals) => [
+export const packTotals = (totals: Totals) => [
   totals.count,
   totals.inTuneCount,
   totals.sumCents,
@@ -130,7 +130,7 @@ const listSchema = <Item>(
     v.check(items => items.every(isPossible)),
   );
 
-const isNote = (midi: number) =>
+export const isNote = (midi: number) =>
   Number.isInteger(midi) && midi >= LOWEST_MIDI && midi <= HIGHEST_MIDI;
 const isPossibleRow = ({midi, spelled, count}: MeantTotals) =>
   isNote(midi) && count > 0 && (spelled === null || isSpellingOf(midi, spelled));

@@ -3,7 +3,7 @@ import {range} from 'd3-array';
 
 // Gzip (RFC 1952) as one deflate block (RFC 1951) of literals, under a Huffman code that is chosen
 // beforehand for rows of numbers. Measured numbers hardly repeat, so zlib packs them little better,
-// and on Hermes it takes six times as long.
+// and on Hermes it takes several times as long.
 
 const END_OF_BLOCK = 256;
 

@@ -8,6 +8,7 @@ import {
   ZStream,
 } from 'pako';
 import type {IncomingFile} from '../../device/backupFileTypes';
+import {latin1Of} from '../../device/latin1';
 import {BackupError} from './BackupError';
 import {FILE_CHUNK_BYTES, MOST_LINE_BYTES} from './backupFormat';
 
@@ -30,7 +31,7 @@ const ARCHIVE_SIGNATURES = [
 
 const BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 
-/** Hermes has no `TextDecoder`. Lines are read a byte to a character, which is right for numbers. */
+/** Lines are read a byte to a character. That is right for notes; any other line needs this. */
 export const fromUtf8 = (line: string): string =>
   /[\x80-\xff]/.test(line) ? decodeURIComponent(escape(line)) : line;
 
@@ -101,7 +102,7 @@ export class LineReader {
   }
 
   private split(bytes: Uint8Array) {
-    let text: string = Reflect.apply(String.fromCharCode, null, bytes);
+    let text = latin1Of(bytes);
     if (!this.hasBegun) {
       if (ARCHIVE_SIGNATURES.some(([signature, at]) => text.startsWith(signature, at))) {
         throw new BackupError('archive');

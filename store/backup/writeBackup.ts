@@ -10,6 +10,10 @@ import type {OnProgress} from './progress';
 import {APP_MARK, MOST_RECORDS, type Header} from './backupFormat';
 import {LineWriter} from './LineWriter';
 
+/** Stored JSON may hold line breaks. It seldom does, and a regular expression is slow on Hermes. */
+const onOneLine = (json: string) =>
+  json.includes('\n') || json.includes('\r') ? json.replace(/[\r\n]/g, '') : json;
+
 /** One session's notes are in memory at a time. Gives whether all of them could be read. */
 export async function writeBackup(
   {settings, goals, pieces, sessions}: Pick<Records, 'settings' | 'goals' | 'pieces' | 'sessions'>,
@@ -50,7 +54,7 @@ export async function writeBackup(
     for (const [block, text] of blocks.entries()) {
       const isIntact = text !== null && rowsOfBlock(text, block, session) !== null;
       isWhole &&= isIntact;
-      await write(isIntact ? text.replace(/[\r\n]/g, '') : 'null');
+      await write(isIntact ? onOneLine(text) : 'null');
     }
     onProgress((blocksDone += blocks.length) / blockCount);
   }

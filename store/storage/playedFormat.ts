@@ -1,4 +1,4 @@
-import {HIGHEST_MIDI, LOWEST_MIDI} from '../../pitch';
+import {isNote, packTotals} from '../../practice/analysis/digest';
 import type {Figures} from '../../practice/analysis/figures';
 import {isSpellingOf} from '../../practice/music/key';
 import type {PlayedPiece} from '../../practice/pieces';
@@ -9,14 +9,6 @@ import {isStored} from './upgrades';
 
 // A long history holds millions of these numbers: too many for a schema, or for an object a row.
 // So a piece's tables of notes and leaps stay text until something reads them.
-
-const packTotals = (totals: Totals) => [
-  totals.count,
-  totals.inTuneCount,
-  totals.sumCents,
-  totals.sumAbsCents,
-  totals.sumSquaredCents,
-];
 
 const totalsOf = (row: number[]): Totals => ({
   count: row[0],
@@ -31,8 +23,6 @@ const areNumbers = (value: unknown): value is number[] =>
 
 const isRow = (value: unknown): value is number[] =>
   areNumbers(value) && value.length >= 5 && isWholeWithin(value[1], 0, value[0]);
-
-const isNote = (midi: number) => isWholeWithin(midi, LOWEST_MIDI, HIGHEST_MIDI);
 
 const packTables = ({notes, leaps}: Figures) => ({
   notes: JSON.stringify(
