@@ -5,7 +5,7 @@ import {latestDaysOf, rangeWithATrend, trendsOf} from '../../practice/trends';
 import {noteReportOf} from '../../practice/trends/noteReport';
 import {times} from '../../synth/stories';
 import {simulateStudent} from '../../synth/student';
-import {leaning, off, played, trendsOver} from '../support/practiceHistories';
+import {D_MAJOR_MIDIS, leaning, off, played, trendsOver} from '../support/practiceHistories';
 import {sessionOn} from '../support/sessionOn';
 
 const now = new Date('2027-01-06T20:00');
@@ -115,6 +115,13 @@ test("one piece's charts and time are its own part of each session", () => {
 test("a piece's then and now are not compared across tolerances", () => {
   const sessions = played(times(9, day => off(15, {toleranceCents: day < 5 ? 10 : 20})));
   expect(trendsOver(sessions).pieces[0].accuracies).toEqual([100, 100]);
+});
+
+test("a piece's then and now are not compared once an off hand passes for the tuning", () => {
+  const flat = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, -20])));
+  const sessions = played(times(9, day => (day < 6 ? flat : {...flat, habit: note => note.errorCents - 20})));
+  const [then, latest] = trendsOver(sessions).pieces[0].accuracies;
+  expect(Math.abs(latest - then)).toBeLessThan(10);
 });
 
 test('a session that was mostly masked is left out', () => {

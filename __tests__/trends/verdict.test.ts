@@ -135,11 +135,6 @@ test.each([
   ['a wider tolerance', day => off(6, {toleranceCents: day < 10 ? 5 : 20})],
   ['another label every day', day => off(6, {label: `Day ${day}`})],
   [
-    'a change of temperament in the settings alone',
-    day =>
-      off(6, {key: {signature: 1, mode: 'major'}, temperament: day < 10 ? 'pythagorean' : 'equal'}),
-  ],
-  [
     'a change of temperament',
     day =>
       day < 10
@@ -156,6 +151,11 @@ test.each([
     20,
     6,
   ]);
+});
+
+test('a fine player who only changes the setting is not slipping', () => {
+  const plans = times(20, day => off(2, {key: {signature: 1, mode: 'major'}, temperament: day < 10 ? 'equal' : 'pythagorean'}));
+  expect(trendsOver(played(plans)).verdict.kind).toMatch(/steady|unclear/);
 });
 
 test('a gain before a change of temperament still counts', () => {

@@ -67,6 +67,12 @@ test('a note that overshoots is not fixed, and one that came back is new again',
   expect(outcomes(day => (day < 15 || day > 35 ? -18 : 0))).toEqual(['C♯5 new']);
 });
 
+test('a lean that came back within days is compared with the good ones, and advised on as it is now', () => {
+  const report = reportFor(times(16, day => exactly(day < 6 || day > 11 ? -25 : 0)));
+  expect(listOf(report)).toEqual(['C♯5 new']);
+  expect(adviceOf(report)).toMatch(/25.cents flat/);
+});
+
 test('a note that was fixed ten days ago is fixed, however long the history', () => {
   const plans = times(200, day => leaning({[C_SHARP_5]: day < 190 ? -18 : 0}, {noteCount: 80}));
   expect(listOf(reportFor(plans))).toEqual(['C♯5 fixed']);
@@ -157,9 +163,11 @@ test.each([4, 8, 15])('a violin that was %i cents flat, then tuned, fixes nothin
 });
 
 test('an A4 that is mostly open gets no lean from the tries that were not', () => {
-  const plan = leaning({});
-  const habit = note => (note.midi === 69 && note.errorCents > 1.5 ? 25 : plan.habit(note));
-  expect(listOf(reportFor(times(12, () => ({...plan, habit}))))).toEqual([]);
+  const sessions = played(times(8, () => leaning({[C_SHARP_5]: 25})));
+  sessions.forEach(({pieces: [{figures}]}) => {
+    figures.notes = figures.notes.map(row => (row.midi === C_SHARP_5 ? {...row, midi: 69} : row));
+  });
+  expect(listOf(reportOf(sessions))).toEqual([]);
 });
 
 test('a player without habits is seldom told of one', () => {

@@ -3,10 +3,11 @@ import type {LocalDay} from '../calendar/localDay';
 import type {PlayedPiece} from '../pieces/piece';
 import type {Session} from '../sessions/session';
 import {besideLastTime} from '../trends/lastTime';
+import {areScoredAlike} from '../trends/pieceProgress';
 
 interface LastTime {
   localDay: LocalDay;
-  /** Null if it was counted in another way than today's. */
+  /** Null if it can't be compared with this session's. */
   accuracy: number | null;
   change: 'closer' | 'further' | 'unclear';
 }
@@ -23,14 +24,6 @@ export interface PieceResult {
 const accuracyOf = ({figures: {all}}: PlayedPiece) =>
   Math.round((100 * all.inTuneCount) / all.count);
 
-/** With no open string heard, a hand that is off is taken for the tuning, and its notes for in tune. */
-const isCountedFromHand = ({digest}: Session) => !digest?.hand && digest?.referenceCents !== 0;
-
-const areCountedAlike = (a: Session, b: Session) =>
-  a.toleranceCents === b.toleranceCents &&
-  a.temperament === b.temperament &&
-  isCountedFromHand(a) === isCountedFromHand(b);
-
 function lastTimeOf(
   session: Session,
   played: PlayedPiece,
@@ -42,7 +35,7 @@ function lastTimeOf(
     return null;
   }
   const {localDay} = beside.last;
-  if (!areCountedAlike(session, beside.last)) {
+  if (!areScoredAlike(beside.last, session)) {
     return {localDay, accuracy: null, change: beside.change};
   }
   const accuracy = accuracyOf(then);

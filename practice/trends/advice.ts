@@ -95,13 +95,13 @@ const MOST_SESSIONS = 42;
 /** A lean has faded when the last days show less than this share of it. */
 const FADED_SHARE = 0.5;
 
-/** The habits of the latest days, since the last thing got better, but for those that are fixed or have faded. */
+/** The habits of the latest days, since the last thing changed, but for those that are fixed or have faded. */
 function presentHabitsOf({dated}: Period, {changes, toleranceCents}: Evidence): Finding[] {
   const days = practiceDaysOf(dated);
   const sessionsFrom = (day: number) => during(dated, day).map(({session}) => session);
   const [lastDaysFrom] = days.slice(-LEAST_DAYS);
-  const gainDays = changes.filter(({outcome}) => isGoodNews(outcome)).map(({now}) => now.firstDay);
-  const recent = sessionsFrom(Math.min(lastDaysFrom, Math.max(firstRecentDay(days), ...gainDays)));
+  const moveDays = changes.filter(({outcome}) => outcome !== 'persists').map(({now}) => now.firstDay);
+  const recent = sessionsFrom(Math.min(lastDaysFrom, Math.max(firstRecentDay(days), ...moveDays)));
 
   function hasFaded(finding: Finding, subject: Subject) {
     const late = dailyLeans(subject, sessionsFrom(lastDaysFrom));

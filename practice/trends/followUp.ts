@@ -3,6 +3,7 @@ import type {Subject} from '../analysis/digest';
 import {pooled} from '../analysis/storedTerms';
 import type {Estimate} from '../analysis/types';
 import {tableOf} from '../findings/shownTable';
+import {isOpenString} from '../music/fingerboard';
 import type {Session} from '../sessions/session';
 import {meanCents, sumTotals, type Totals} from '../statistics/noteTotals';
 import {LEAN, noteVarianceOf} from './course/measures';
@@ -124,6 +125,9 @@ export function followUp(
     // Misses that now fall to both sides only cancel in the mean.
     return {before, now, outcome: null};
   }
-  const isStillShown = namedAgain || isOffInTable(named, before.cents, session);
-  return {before, now, outcome: outcome === 'fixed' && isStillShown ? 'better' : outcome};
+  if (outcome === 'fixed' && isOffInTable(named, before.cents, session)) {
+    // An A4 that is still off may only have been put down to its string this time.
+    return {before, now, outcome: midisOf(named).some(isOpenString) ? null : 'better'};
+  }
+  return {before, now, outcome: outcome === 'fixed' && namedAgain ? 'better' : outcome};
 }

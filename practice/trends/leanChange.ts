@@ -64,14 +64,16 @@ function everLeans(points: readonly TrendPoint[], toleranceCents: number): boole
   });
 }
 
-/** The days up to a move, and the latest ones after it. */
-function sidesOf(points: readonly TrendPoint[], {fromDay, toDay}: Move): TrendPoint[][] {
+/** The days up to the last move, since the one before it, and the latest ones after it. */
+function sidesOf(points: readonly TrendPoint[], moves: readonly Move[]): TrendPoint[][] {
+  const [{fromDay, toDay}, earlier] = [...moves].reverse();
   const days = practiceDaysOf(points);
   const least = Math.min(LEAST_DAYS, Math.floor(days.length / 2));
   const before = clamp(days.filter(day => day <= fromDay).length, least, days.length - least);
   const after = clamp(days.filter(day => day >= toDay).length, least, days.length - before);
+  const sinceEarlier = earlier ? Math.min(days.indexOf(earlier.toDay), before - least) : 0;
   return [
-    during(points, days[Math.max(0, before - RECENT_DAYS)], days[before - 1]),
+    during(points, days[Math.max(sinceEarlier, before - RECENT_DAYS)], days[before - 1]),
     during(points, days[days.length - Math.min(RECENT_DAYS, after)]),
   ];
 }
@@ -105,7 +107,7 @@ export function* leanChangeOf(
     return null;
   }
   const move: Move | undefined = course.moves[course.moves.length - 1];
-  const sides = move ? sidesOf(points, move) : endsOf(points);
+  const sides = move ? sidesOf(points, course.moves) : endsOf(points);
   const [before, now] = sides.map(leanOf);
   const isMoveClear = move ? move.size * (now.cents - before.cents) > 0 : movedAcrossMusic(sides);
   const outcome = outcomeOf(before, now, toleranceCents, isMoveClear);

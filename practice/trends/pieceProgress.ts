@@ -1,19 +1,35 @@
 import {sort} from 'd3-array';
+import type {Session} from '../sessions/session';
 import {accuracyPercent, sumTotals} from '../statistics/noteTotals';
 import {eachInSteps, type Steps} from '../steps';
-import {daysOf, endsOf, practiceDaysOf, type Days, type Playing} from './period';
+import {LEAST_MOVE_CENTS} from './outcome';
+import {daysOf, endsOf, practiceDaysOf, RECENT_DAYS, type Days, type Playing} from './period';
 
 export interface PieceProgress extends Days {
   pieceId: string;
   noteCount: number;
   /** The times that it was on the stand, in order. */
   stints: Days[];
-  /** The percentage in tune on its first and its last days at the latest settings, or on its one day. */
+  /** The percentage in tune on its first and its last days that were scored alike, or on its one day. */
   accuracies: number[];
 }
 
 /** A piece that is not played for longer than this has been put aside. */
 export const ON_THE_STAND_DAYS = 7;
+
+/**
+ * Whether two sessions' accuracies can be compared. Where the hand can't be told from the pegs, its
+ * offset passes for the tuning and costs nothing, so that is no match for a day when it was clearly off.
+ */
+export function areScoredAlike(one: Session, other: Session): boolean {
+  const [hand, otherHand] = [one.digest?.hand, other.digest?.hand];
+  const hiddenCents = hand && otherHand ? 0 : ((hand ?? otherHand)?.cents ?? 0);
+  return (
+    one.toleranceCents === other.toleranceCents &&
+    one.temperament === other.temperament &&
+    Math.abs(hiddenCents) < LEAST_MOVE_CENTS
+  );
+}
 
 function stintsOf(playings: readonly Playing[]): Days[] {
   const stints: Days[] = [];
@@ -29,13 +45,13 @@ function stintsOf(playings: readonly Playing[]): Days[] {
 }
 
 function* progressOf(playings: readonly Playing[]): Steps<PieceProgress> {
-  const {piece, session: latest} = playings[playings.length - 1];
+  const newestFirst = playings.slice(-RECENT_DAYS).reverse();
+  const {piece, session: latest} = newestFirst.find(({session}) => session.digest?.hand) ?? newestFirst[0];
   const alike: Playing[] = [];
   let noteCount = 0;
   yield* eachInSteps(playings, playing => {
-    const {toleranceCents, temperament} = playing.session;
     noteCount += playing.piece.figures.all.count;
-    if (toleranceCents === latest.toleranceCents && temperament === latest.temperament) {
+    if (areScoredAlike(playing.session, latest)) {
       alike.push(playing);
     }
   });
