@@ -119,7 +119,9 @@ test("a piece's then and now are not compared across tolerances", () => {
 
 test("a piece's then and now are not compared once an off hand passes for the tuning", () => {
   const flat = leaning(Object.fromEntries(D_MAJOR_MIDIS.map(midi => [midi, -20])));
-  const sessions = played(times(9, day => (day < 6 ? flat : {...flat, habit: note => note.errorCents - 20})));
+  const sessions = played(
+    times(9, day => (day < 6 ? flat : {...flat, habit: note => note.errorCents - 20})),
+  );
   const [then, latest] = trendsOver(sessions).pieces[0].accuracies;
   expect(Math.abs(latest - then)).toBeLessThan(10);
 });

@@ -108,6 +108,12 @@ test.each([
   expect(verdictFor(days, planOf).kind).toBe('unclear');
 });
 
+test('one good week is a spell, for a player whose weeks differ', () => {
+  const weeks = [1, 1.08, 0.93, 1.07, 0.94, 1.08, 1, 0.92, 1.07, 0.95, 1.08, 1, 0.87];
+  const planOf = day => ({cents: 8 * weeks[Math.floor(day / 7)], noteCount: 3000});
+  expect(verdictFor(90, planOf).kind).toBe('steady');
+});
+
 test('a gain on a piece that was put aside still counts', () => {
   const verdict = verdictFor(90, day =>
     day < 45 ? {cents: 16 * 0.5 ** (day / 44)} : {cents: 20, piece: 'Bruch'},
@@ -154,7 +160,9 @@ test.each([
 });
 
 test('a fine player who only changes the setting is not slipping', () => {
-  const plans = times(20, day => off(2, {key: {signature: 1, mode: 'major'}, temperament: day < 10 ? 'equal' : 'pythagorean'}));
+  const plans = times(20, day =>
+    off(2, {key: {signature: 1, mode: 'major'}, temperament: day < 10 ? 'equal' : 'pythagorean'}),
+  );
   expect(trendsOver(played(plans)).verdict.kind).toMatch(/steady|unclear/);
 });
 

@@ -100,7 +100,9 @@ function presentHabitsOf({dated}: Period, {changes, toleranceCents}: Evidence): 
   const days = practiceDaysOf(dated);
   const sessionsFrom = (day: number) => during(dated, day).map(({session}) => session);
   const [lastDaysFrom] = days.slice(-LEAST_DAYS);
-  const moveDays = changes.filter(({outcome}) => outcome !== 'persists').map(({now}) => now.firstDay);
+  const moveDays = changes
+    .filter(({outcome}) => outcome !== 'persists')
+    .map(({now}) => now.firstDay);
   const recent = sessionsFrom(Math.min(lastDaysFrom, Math.max(firstRecentDay(days), ...moveDays)));
 
   function hasFaded(finding: Finding, subject: Subject) {

@@ -46,7 +46,8 @@ function stintsOf(playings: readonly Playing[]): Days[] {
 
 function* progressOf(playings: readonly Playing[]): Steps<PieceProgress> {
   const newestFirst = playings.slice(-RECENT_DAYS).reverse();
-  const {piece, session: latest} = newestFirst.find(({session}) => session.digest?.hand) ?? newestFirst[0];
+  const {piece, session: latest} =
+    newestFirst.find(({session}) => session.digest?.hand) ?? newestFirst[0];
   const alike: Playing[] = [];
   let noteCount = 0;
   yield* eachInSteps(playings, playing => {
