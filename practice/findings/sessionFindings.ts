@@ -1,6 +1,7 @@
 import {sort, sum} from 'd3-array';
 import type {Analysis} from '../analysis/types';
 import {placesOf, type WeakPlace} from '../places';
+import {NO_TOTALS} from '../statistics/noteTotals';
 import type {Steps} from '../steps';
 import {badLandingsOf} from './badLandings';
 import {contextFindings} from './contexts';
@@ -59,7 +60,8 @@ const RANKS: Partial<Record<Finding['kind'], number>> = {
 function rankOf(finding: Finding, table: Table): number {
   if (finding.kind === 'place') {
     const {midi, midis, cents, spans} = finding;
-    const {sumCents, count} = table.rowOf(midi);
+    // Today's miss may be so wide that the table has it under the neighbour.
+    const {sumCents, count} = table.rowOf(midi) ?? NO_TOTALS;
     const elsewhereCents = (sumCents - cents * spans.length) / (count - spans.length);
     const countThere = finding.over === 'tries' ? finding.count : spans.length;
     const isBetterElsewhere = count > countThere && elsewhereCents / cents < ELSEWHERE_PART;
