@@ -184,6 +184,17 @@ describe('other music is another piece', () => {
     );
   }
 
+  test('so are a beginner’s songs, each played three times on a day of its own', () => {
+    const {sessions} = diaryOf([...SONGS, ...SONGS].map(song => sung([song, song, song], 4000)));
+    const ids = sessions.map(({pieces}) => pieces.map(({pieceId}) => pieceId).join());
+    expect(ids.map(id => ids.indexOf(id))).toEqual([...SONGS.keys(), ...SONGS.keys()]);
+  });
+
+  test('and so they are with every note of one length', () => {
+    const even = SONGS.map(song => song.replace(/-/g, ''));
+    expect(diaryOf([sung(even, 4000)]).repertoire).toHaveLength(SONGS.length);
+  });
+
   test.each([3000, 12_000])('a beginner’s songs are told apart, %i ms after each other', gapMs => {
     const {sessions} = diaryOf([
       sung(SONGS, gapMs),

@@ -6,13 +6,15 @@ import {SEED_STEPS} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
 import type {Span} from '../tries/spans';
 import type {Group, Groups} from './Groups';
-import {endsOnFinal} from './neighbours';
+import {endsOnFinal, LEAST_PIECE_STEPS} from './neighbours';
 import {packMidis} from './repertoire';
 import type {Segment} from './segments';
 
-const MOST_DRILL_STEPS = 40;
-/** What ends as a piece does may be a short song, and those share many seeds with each other. */
-const LEAST_COVER = {usual: 0.6, withFinal: 0.8};
+const SHORT_DRILL = {mostSteps: 20, leastCover: 0.6};
+/** This may be a whole song instead, and songs share many seeds. So it must not end as a piece does. */
+const LONG_DRILL = {mostSteps: 40, leastCover: 0.7};
+/** A phrase of the piece must be this many times as long. */
+const LEAST_LENGTH_RATIO = 2;
 /** Both bound the work. */
 const SEGMENTS_AROUND = 20;
 const MOST_SEGMENT_STEPS = 1000;
@@ -33,10 +35,12 @@ function coverOf(part: string, whole: string): number {
   return covered / part.length;
 }
 
+/** `sizes` has the steps of a group without its repeats. */
 export function* linkDrills(
   line: SessionLine,
   groups: Groups,
   segments: readonly Segment[],
+  sizes: ReadonlyMap<Group, number>,
 ): Steps<void> {
   const phraseSizes = line.phraseSizesIn([{from: 0, to: line.length}]);
   const seen = new Set<Group>();
@@ -52,21 +56,25 @@ export function* linkDrills(
     );
     const partsOf = (group: Group) => around.filter(other => groups.of(other) === group);
     const own = partsOf(drill);
-    const size = max(drill.segments, ({from}) => phraseSizes[from]) ?? 0;
-    if (size > MOST_DRILL_STEPS) {
+    const longest = max(drill.segments, ({from}) => phraseSizes[from]) ?? 0;
+    const size = Math.min(longest, sizes.get(drill) ?? longest);
+    const isShort = size <= SHORT_DRILL.mostSteps;
+    if (
+      !isShort &&
+      (size > LONG_DRILL.mostSteps || endsOnFinal(line, own[own.length - 1], drill))
+    ) {
       continue;
     }
-    const text = textOf(line, own).slice(0, 2 * MOST_DRILL_STEPS);
+    const text = textOf(line, own).slice(0, 2 * LONG_DRILL.mostSteps);
     const longer = around.filter(
-      ({from}) => phraseSizes[from] > Math.max(1.5 * size, MOST_DRILL_STEPS),
+      ({from}) => phraseSizes[from] > LEAST_LENGTH_RATIO * Math.max(size, LEAST_PIECE_STEPS),
     );
     const covers = Array.from(new Set(longer.map(other => groups.of(other))), group => {
       const melodies = group.pieces.map(({melody}) => melody);
       return {group, cover: coverOf(text, [...melodies, textOf(line, partsOf(group))].join(' '))};
     });
     const best = greatest(covers, (a, b) => a.cover - b.cover);
-    const hasFinal = endsOnFinal(line, own[own.length - 1], drill);
-    if (best && best.cover >= LEAST_COVER[hasFinal ? 'withFinal' : 'usual']) {
+    if (best && best.cover >= (isShort ? SHORT_DRILL : LONG_DRILL).leastCover) {
       groups.link(drill, best.group);
     }
     yield;

@@ -1,4 +1,5 @@
-import {bisectRight, greatest, pairs, sort} from 'd3-array';
+import {bisectRight, greatest, groups as groupBy, max, pairs, sort, sum} from 'd3-array';
+import {clamp} from '../statistics/clamp';
 import type {Steps} from '../steps';
 import {REST_MS} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
@@ -6,7 +7,7 @@ import {overlapOf, sizeOf} from '../tries/spans';
 import {linkDrills} from './drills';
 import {Groups, type Group} from './Groups';
 import {goesOn, LEAST_PIECE_STEPS} from './neighbours';
-import type {Quote} from './quotes';
+import {SURE_BITS, type Quote} from './quotes';
 import type {KnownPiece} from './repertoire';
 import type {Segment} from './segments';
 
@@ -34,33 +35,66 @@ function linksOf(segments: readonly Segment[], starts: number[], quote: Quote): 
 }
 
 /** Unsure quotes count when together they cover this much of new music, with so many bits. */
-const LEAST_COVER = {share: 0.55, bits: 30, shareOfShort: 0.85};
+const LEAST_COVER = {share: 0.55, bits: 30, shareWithFewerBits: 0.85};
 /** Each quote had this much choice of where to begin and what to quote. */
 const CHOICE_BITS = 10;
+const LEAST_SUPPORT_SHARE = 0.4;
+const MOST_LOOPED_STEPS = 120;
+
+const stepsOf = (links: Link[]) => sum(links, link => link.stepCount);
+
+const bitsOf = (links: Link[]) =>
+  CHOICE_BITS +
+  sum(links, ({quote, stepCount}) => ((quote.bits - CHOICE_BITS) * stepCount) / sizeOf(quote.own));
+
+/** Each group with its links, and with how many steps it has that are no further tries at its own music. */
+function linksByGroup(groups: Groups, links: readonly Link[], phraseSizes: Uint32Array) {
+  return groupBy(links, link => groups.of(link.segment)).map(([group, own]) => {
+    const repeats = own.filter(({source, quote}) => !quote.piece && groups.of(source) === group);
+    const longest = max(group.segments, ({from}) => phraseSizes[from]) ?? 0;
+    // A long phrase that keeps quoting itself is a study, and a short one is a drill with no breaks.
+    const least = longest > MOST_LOOPED_STEPS ? longest : Math.min(longest, group.stepCount / 4);
+    const size = clamp(least, group.stepCount - stepsOf(repeats), group.stepCount);
+    return {group, own, size};
+  });
+}
 
 /** Links each group of new music to the group that most of it was heard in, if there is one. */
-function* linkByCover(groups: Groups, links: readonly Link[]): Steps<void> {
-  const covers = new Map<Group, Map<Group, {link: Link; stepCount: number; bits: number}>>();
-  for (const link of links) {
-    const [own, source] = [groups.of(link.segment), groups.of(link.source)];
-    const bySource = covers.get(own) ?? new Map();
-    const cover = bySource.get(source) ?? {link, stepCount: 0, bits: CHOICE_BITS};
-    cover.stepCount += link.stepCount;
-    cover.bits += ((link.quote.bits - CHOICE_BITS) * link.stepCount) / sizeOf(link.quote.own);
-    covers.set(own, bySource.set(source, cover));
+function* linkByCover(
+  groups: Groups,
+  links: readonly Link[],
+  phraseSizes: Uint32Array,
+): Steps<void> {
+  const chosen: Link[] = [];
+  for (const {group, own, size} of linksByGroup(groups, links, phraseSizes)) {
     yield;
-  }
-  const chosen = Array.from(covers).flatMap(([own, bySource]) => {
-    const freshSteps = own.stepCount - (bySource.get(own)?.stepCount ?? 0);
-    bySource.delete(own);
-    const best = greatest(bySource.values(), (a, b) => a.bits - b.bits);
+    const covers = groupBy(own, link => groups.of(link.source)).flatMap(([source, some]) =>
+      source === group ? [] : [some],
+    );
+    const best = greatest(covers, bitsOf) ?? [];
     const leastShare =
-      LEAST_COVER[(best?.bits ?? 0) >= LEAST_COVER.bits ? 'share' : 'shareOfShort'];
-    return best && best.stepCount >= leastShare * freshSteps ? [best.link] : [];
-  });
+      LEAST_COVER[bitsOf(best) >= LEAST_COVER.bits ? 'share' : 'shareWithFewerBits'];
+    if (stepsOf(best) >= leastShare * size) {
+      chosen.push(best[0]);
+    }
+  }
   for (const {segment, source} of chosen) {
     groups.link(groups.of(segment), groups.of(source));
     yield;
+  }
+}
+
+/** A few bars that are like a known piece must not draw a whole new one into it. Such a group is new music after all. */
+function dropUnsupported(groups: Groups, links: readonly Link[], phraseSizes: Uint32Array): void {
+  for (const {group, own, size} of linksByGroup(groups, links, phraseSizes)) {
+    const known = own.filter(({source, quote}) => quote.piece && groups.of(source) === group);
+    const isSupported =
+      known.some(
+        ({quote, stepCount}) => quote.bits >= SURE_BITS && stepCount >= LEAST_PIECE_STEPS,
+      ) ||
+      stepsOf(known) >= LEAST_SUPPORT_SHARE * size ||
+      group.segments.some(segment => segment.piece);
+    group.pieces = isSupported ? group.pieces : [];
   }
 }
 
@@ -71,6 +105,7 @@ export function* groupsOf(
   quotes: readonly Quote[],
 ): Steps<Group[]> {
   const groups = new Groups();
+  const phraseSizes = line.phraseSizesIn([{from: 0, to: line.length}]);
   const starts = segments.map(segment => segment.from);
   for (const segment of segments) {
     groups.link(groups.of(segment), groups.of(segment.piece ?? segment));
@@ -101,10 +136,14 @@ export function* groupsOf(
     }
   }
   yield* linkNeighbours(-Infinity, REST_MS);
-  yield* linkByCover(groups, links);
+  yield* linkByCover(groups, links, phraseSizes);
   yield* linkNeighbours(REST_MS, Infinity);
-  yield* linkByCover(groups, links);
-  yield* linkDrills(line, groups, segments);
+  yield* linkByCover(groups, links, phraseSizes);
+  const sizes = new Map(
+    linksByGroup(groups, links, phraseSizes).map(({group, size}) => [group, size]),
+  );
+  yield* linkDrills(line, groups, segments, sizes);
+  dropUnsupported(groups, links, phraseSizes);
   return Array.from(new Set(segments.map(segment => groups.of(segment)))).filter(
     ({pieces, stepCount}) => pieces.length > 0 || stepCount >= LEAST_PIECE_STEPS,
   );

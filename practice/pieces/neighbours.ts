@@ -11,17 +11,18 @@ import {keyOf, styleDistance, styleOf} from './style';
 /** Fewer steps are no piece of their own, and too few to show a style. */
 export const LEAST_PIECE_STEPS = 16;
 /**
- * How unlike two neighbours may be and still be one piece, by the silence between them. Of two
- * parts of one étude nine in ten lie within 0.15 and half within 0.04. Of two études, one in five
- * and one in fifty do. A wrong cut mends itself when the player next plays through it, and a wrong
- * link doesn't, so these lean towards cutting. At most `mostKnown` of the two may be known pieces.
+ * How unlike in style two neighbours may be and still be one piece, by the silence between them.
+ * Nine in ten pairs of parts of one étude lie within 0.15, and one in five pairs of études. A wrong
+ * cut mends itself when the player next plays through it, and a wrong link doesn't, so a longer
+ * silence is always a cut.
  */
 const SILENCES = [
-  {mostMs: 0, mostDistance: 0.2, mostKnown: 2},
-  {mostMs: REST_MS, mostDistance: 0.35, mostKnown: 1},
-  {mostMs: 2500, mostDistance: 0.15, mostKnown: 1},
-  {mostMs: 8000, mostDistance: 0.04, mostKnown: 0},
+  {mostMs: 0, mostDistance: 0.2},
+  {mostMs: REST_MS, mostDistance: 0.35},
+  {mostMs: 2500, mostDistance: 0.15},
 ];
+/** A few notes belong to the music within this time of them. */
+const SCRAP_MS = 8000;
 /** After a halt, a player goes back by a few notes, or by a few bars. */
 const RESTART_STEPS = {least: 5, most: 24};
 /** A style is judged by so many steps. */
@@ -70,19 +71,19 @@ export function goesOn(
   after: Segment,
 ): boolean {
   const [a, b] = [groups.of(before), groups.of(after)];
-  const knownCount = Math.sign(a.pieces.length) + Math.sign(b.pieces.length);
+  const areBothKnown = a.pieces.length > 0 && b.pieces.length > 0;
   const gapMs = line.opensPhrase[after.from] ? line.gapMsBefore(after.from) : 0;
   const silence = SILENCES.find(({mostMs}) => gapMs <= mostMs);
+  if (Math.min(a.stepCount, b.stepCount) < LEAST_PIECE_STEPS) {
+    return gapMs <= SCRAP_MS && !areBothKnown;
+  }
   if (a === b || (gapMs >= REST_MS && endsOnFinal(line, before, a))) {
     return false;
   }
-  if (Math.min(a.stepCount, b.stepCount) < LEAST_PIECE_STEPS) {
-    return silence !== undefined && knownCount < 2;
-  }
   return (
-    (knownCount < 2 && isRestart(line, after.from)) ||
+    (!areBothKnown && isRestart(line, after.from)) ||
     (silence !== undefined &&
-      knownCount <= silence.mostKnown &&
+      (gapMs === 0 || !areBothKnown) &&
       styleDistance(styleOfGroup(line, a), styleOfGroup(line, b)) <= silence.mostDistance)
   );
 }

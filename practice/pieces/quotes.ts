@@ -14,7 +14,7 @@ export interface Quote extends Likeness {
 }
 
 /** Different études share up to about 60 bits, in runs and broken chords. */
-const SURE_BITS = 95;
+export const SURE_BITS = 95;
 /** A likeness by chance ends where the two go different ways. A true one ends where one of them stops. */
 const EDGE_BITS = 25;
 

@@ -10,7 +10,7 @@ import {lineOfMelody, type KnownPiece, type Repertoire} from './repertoire';
 const SAME_SHARE = {sure: 0.5, inOneStretch: 0.8};
 const MOST_COMPARED = 6;
 
-/** Those of `others` that are a part of this piece, or that it is a part of. */
+/** Those of `others` that are a part of this piece, or else the one that it is a part of. */
 export function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<KnownPiece[]> {
   const line = lineOfMelody(piece.melody);
   const same: KnownPiece[] = [];
@@ -29,5 +29,7 @@ export function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<Known
       same.push(other);
     }
   }
-  return same;
+  // Two pieces that both hold a fragment are not therefore one.
+  const holder = same.find(other => other.melody.length > piece.melody.length);
+  return holder ? [holder] : same;
 }

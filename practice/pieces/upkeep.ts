@@ -18,12 +18,13 @@ export function* mergeRepertoires(own: Repertoire, restored: Repertoire): Steps<
   let merged = own;
   const added: KnownPiece[] = [];
   for (const piece of restored) {
-    const [same, ...joinedThere] = [piece.id, ...piece.formerIds].flatMap(
-      id => findPiece(merged, id) ?? [],
+    const byId = [piece.id, ...piece.formerIds].flatMap(id => findPiece(merged, id) ?? []);
+    const byMusic = byId.length > 0 ? [] : yield* sameMusicAs(piece, unmatched);
+    const [kept, ...joinedThere] = byId.concat(
+      byMusic
+        .flatMap(({id}) => findPiece(merged, id) ?? [])
+        .filter(twin => !wereSplit(twin, piece)),
     );
-    const [alike] = same ? [] : yield* sameMusicAs(piece, unmatched);
-    const twin = alike && findPiece(merged, alike.id);
-    const kept = same ?? (twin && !wereSplit(twin, piece) ? twin : undefined);
     if (kept) {
       const isSplitHere = (one: KnownPiece) => !findPiece(own, one.id);
       // Only a split makes a piece forget music, and the side that knows of it has the right melody.

@@ -29,6 +29,8 @@ const GOING_ON_STEPS = 24;
 const RIVAL_STEPS = 12;
 /** Of the places that have a seed, so many are remembered and so many tried. */
 const PLACES_A_SEED = {kept: 24, tried: 6};
+/** A later source line must give this many times the bits of an earlier one. */
+const LATER_SOURCE_RATIO = 1.5;
 const STEPS_A_PAUSE = 128;
 
 function hasTellingRun({own, agree}: LinePair, step: number, place: number): boolean {
@@ -94,7 +96,7 @@ function bestAt(sources: Source[], step: number, seed: number, lastFirm: Likenes
   for (let index = 0; index < sources.length && (best?.bits ?? 0) < FIRM_BITS; index++) {
     if (sources[index].seeds.placesOf(seed).length > 0) {
       const found = bestIn(sources[index], step, lastFirm);
-      best = found && found.bits > (best?.bits ?? 0) ? found : best;
+      best = found && found.bits > LATER_SOURCE_RATIO * (best?.bits ?? 0) ? found : best;
     }
   }
   return best;
