@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {hzOf, join, silence} from '../synth/sound';
+import {noise} from '../synth/room';
+import {hzOf, join, mix, silence} from '../synth/sound';
 import {sineTones} from '../synth/tones';
 import {playViolin} from '../synth/violin';
 import {themes} from '../theme/colours';
@@ -164,6 +165,14 @@ test('hints name a note between two, one out of range, and a faint sound', async
     'Only G3 to E7 is scored',
     'Too faint: move the phone closer',
   ]);
+});
+
+test('a noise that drowns the playing is named on Live, with what to do', async ({openApp}) => {
+  const scale = [69, 71, 73, 74, 76, 78, 80, 81].map(midi => ({midi, ms: 400}));
+  const sound = mix(playViolin(scale, {levelDb: -32}), join(silence(1000), noise(8000, -14)));
+  const page = await openApp({sound});
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('live-hint')).toHaveText(/^Too noisy: turn/);
 });
 
 test('a session goes on through rotation and other screens, with the settings it began with', async ({

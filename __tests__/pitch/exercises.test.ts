@@ -1,7 +1,7 @@
 // What teachers set for intonation: a drone, a metronome, slow shifts, trills and double stops.
 import {BEDROOM, HALL, inPracticeRoom, TILED_ROOM} from '../../synth/practiceRoom';
 import {noise, withEcho} from '../../synth/room';
-import {hzOf, mix} from '../../synth/sound';
+import {hzOf, join, mix, silence} from '../../synth/sound';
 import {SAWTOOTH, sineTones} from '../../synth/tones';
 import {playViolin} from '../../synth/violin';
 import {
@@ -39,6 +39,11 @@ describe('a metronome', () => {
     expectScored(hearAtHome(playViolin(played), beeps(12, beep)), played, 2);
   });
 
+  test('makes no drone of a long, still note', () => {
+    const played = after(2000, offTune(phrase([57, 64], {ms: 4000})));
+    expectScored(hearAtHome(playViolin(played), beeps(21, {ms: 100})), played, 2);
+  });
+
   test('leaves the needle alone once its beat is known', () => {
     const heard = hearAtHome(beeps(8, {ms: 100}));
     expect(heard.notes).toEqual([]);
@@ -70,6 +75,29 @@ describe('a drone', () => {
     const notes = heard.notes.filter(({midi: name}) => name !== 64);
     expect(notes.map(note => note.midi)).toEqual([66, 67, 69, 74, 62]);
     notes.forEach((note, i) => expect(centsApart(note, played[i + 1])).toBeLessThan(3));
+  });
+
+  test('is found under short strokes too', () => {
+    const played = after(
+      2000,
+      phrase([64, 66, 67, 69, 71, 73, 71, 69, 67, 66], {ms: 220, restMs: 180}),
+    );
+    const drone = sineTones([{hz: hzOf(62), ms: 6500, levelDb: -20}]);
+    const midis = midisOf(hearAtHome(playViolin(played), drone));
+    expect(midis).not.toContain(62);
+    expect(midis.slice(-5)).toEqual([73, 71, 69, 67, 66]);
+  });
+
+  test('is not scored up to a noise that hides it, long before the playing', () => {
+    const drone = sineTones([{hz: hzOf(62), ms: 8500, levelDb: -30}]);
+    const cough = join(silence(2000), noise(250, -8));
+    const violin = playViolin([{midi: 66, ms: 1200, restMs: 7000}]);
+    expect(midisOf(hearAtHome(violin, drone, cough))).toEqual([66]);
+  });
+
+  test.each([1, 2])('is not a partial that long notes on violin %d hand on', seed => {
+    const played = phrase([76, 69, 62, 55], {ms: 3800});
+    expectScored(hearAtHome(playViolin(played, {seed})), played, 2);
   });
 
   test('that wavers, as a recorded cello does, is not scored either', () => {

@@ -4,7 +4,7 @@
 import type {NoiseFloor} from '../frames/noiseFloor';
 import {BIN_HZ, BINS, FIRST_BIN, type Spectrum, type Transform} from '../frames/spectrum';
 import {HOP_MS} from '../limits';
-import {highestOf, lowestOf} from '../series';
+import {highestOf, lowestOf, quantileOf} from '../series';
 import {LONGEST_BOW_HOPS} from '../units';
 import {
   createCanceller,
@@ -19,6 +19,7 @@ import {
   CLEAR_CHANGE,
   createSteadyTones,
   ESTABLISHED_HOPS,
+  hasLostSibling,
   isSounding,
   type SteadyTone,
 } from './steadyTones';
@@ -38,6 +39,7 @@ const outlastsBow = ({sinusoid, ageHops, steadyHops}: SteadyTone) =>
 
 export type Drone = ReturnType<typeof createDrone>;
 
+/** Finds drones, removes them from each spectrum, and tells the later stages where they sounded. */
 export function createDrone(
   transform: Transform,
   floor: NoiseFloor,
@@ -48,8 +50,8 @@ export function createDrone(
   const tones = createSteadyTones(spectrogram);
   const {all} = tones;
   const cancelled: Sinusoid[] = [];
-  /** `tones.enteredPower` at the last reviews, newest first. */
-  const entered = new Float64Array(ESTABLISHED_HOPS / REVIEW_HOPS + 1);
+  /** `tones.enteredPower` at the reviews of the last 1.5 s, newest first. */
+  const entered = new Float64Array(Math.round(LONGEST_BOW_HOPS / 2 / REVIEW_HOPS));
   const drone = {
     /** The power that was subtracted from the newest spectrum. */
     cancelledPower: 0,
@@ -62,10 +64,19 @@ export function createDrone(
   let hop = 0;
   let lastFoundMs = 0;
 
-  /** The power that a new sound has kept up for longer than a beep, a click or an echo does. */
-  function sustainedPower(): number {
-    const isHeld = CLEAR_CHANGE * entered[0] > highestOf(entered, 0, entered.length);
-    return isHeld ? lowestOf(entered, 0, entered.length) : 0;
+  /**
+   * The power of the new sound over a tone, if it lasts longer than beeps, clicks or an echo do: one
+   * note that is held, or short ones that fill two fifths of the time.
+   */
+  function powerPlayedOver({ageHops}: SteadyTone): number {
+    const held = ESTABLISHED_HOPS / REVIEW_HOPS + 1;
+    const isHeld = CLEAR_CHANGE * entered[0] > highestOf(entered, 0, held);
+    const usual = quantileOf(entered, 0, entered.length, 0.6);
+    // The tone's own entry must have left the list.
+    const isRepeated =
+      ageHops > entered.length * REVIEW_HOPS + ESTABLISHED_HOPS &&
+      2 * CLEAR_CHANGE * usual > highestOf(entered, 0, entered.length);
+    return Math.max(isHeld ? lowestOf(entered, 0, held) : 0, isRepeated ? usual : 0);
   }
 
   /** A strong tone that no bow makes, with a note beside it or in unison with it. */
@@ -73,13 +84,15 @@ export function createDrone(
     const old = all.filter(tone => tone.ageHops >= ELECTRONIC_HOPS);
     const loudest = old.reduce((most, tone) => Math.max(most, tone.top), 0);
     // A piano that plays over a long, still note does not make it a drone.
-    const isBesideNote = sustainedPower() > RESIDUAL_SHARE * loudest && !isPianoPlaying();
+    const isBesideNote = (tone: SteadyTone) =>
+      !isPianoPlaying() && powerPlayedOver(tone) > RESIDUAL_SHARE * loudest;
     return old.find(
       tone =>
         isUndecided(tone) &&
         tone.top > loudest / CLEAR_CHANGE ** 2 &&
         (isElectronic(tone.sinusoid) || outlastsBow(tone)) &&
-        (isBesideNote || tone.beatingHops >= ESTABLISHED_HOPS),
+        (isBesideNote(tone) || tone.beatingHops >= ESTABLISHED_HOPS) &&
+        !hasLostSibling(tone, old),
     );
   }
 
@@ -157,7 +170,9 @@ export function createDrone(
   function mayBeAt(hz: number): boolean {
     return tonesAt(hz).some(
       tone =>
-        isUndecided(tone) && (isLocked(tone.sinusoid) || tone.steadyHops >= LONGEST_BOW_HOPS / 2),
+        isUndecided(tone) &&
+        (isLocked(tone.sinusoid) ||
+          Math.min(tone.ageHops, tone.steadyHops) >= LONGEST_BOW_HOPS / 2),
     );
   }
 

@@ -3,7 +3,7 @@ import {BINS, FIRST_BIN, shiftOf, SWAY_SHARE} from '../frames/spectrum';
 import {GATE_DB} from '../limits';
 import {highestOf} from '../series';
 import {fromDb, hopsIn} from '../units';
-import {createSinusoid, isBeating, isElectronic} from './canceller';
+import {createSinusoid, ELECTRONIC_HOPS, isBeating, isElectronic} from './canceller';
 import {REVIEW_HOPS, type Spectrogram} from './spectrogram';
 
 /** From one review to the next, a steady peak's three bins change by less than this share. */
@@ -40,6 +40,18 @@ export type SteadyTone = ReturnType<typeof createTone>;
 /** A note in unison beats with the tone, and can all but empty its bin for a moment. */
 export const isSounding = ({sinusoid, top}: SteadyTone, spectrum: Float64Array) =>
   spectrum[sinusoid.bin] > top / (isBeating(sinusoid) ? CLEAR_CHANGE ** 5 : CLEAR_CHANGE);
+
+/**
+ * Whether a partial that began with the tone, and is not far weaker, has stopped. The tone's source
+ * has then stopped too, and what sounds in its bin is a partial of the next note.
+ */
+export const hasLostSibling = (tone: SteadyTone, all: SteadyTone[]) =>
+  all.some(
+    ({missedHops, ageHops, top}) =>
+      missedHops > 0 &&
+      Math.abs(ageHops - tone.ageHops) <= 2 * ESTABLISHED_HOPS &&
+      2 * CLEAR_CHANGE * top > tone.top,
+  );
 
 export function createSteadyTones(spectrogram: Spectrogram) {
   /** Oldest first. */
@@ -101,6 +113,12 @@ export function createSteadyTones(spectrogram: Spectrogram) {
     }
   }
 
+  function restartSiblingsOf(ended: SteadyTone) {
+    all
+      .filter(tone => tone.droneFromMs === 0 && hasLostSibling(tone, [ended]))
+      .forEach(tone => (tone.ageHops = tone.sinusoid.lockedHops = 0));
+  }
+
   function review(spectrum: Float64Array) {
     let count = 0;
     tones.enteredPower = 0;
@@ -111,6 +129,8 @@ export function createSteadyTones(spectrogram: Spectrogram) {
         const {bin} = tone.sinusoid;
         isTaken[bin - 1] = isTaken[bin] = isTaken[bin + 1] = 1;
         all[count++] = tone;
+      } else if (tone.ageHops > ELECTRONIC_HOPS) {
+        restartSiblingsOf(tone);
       }
     }
     all.length = count;

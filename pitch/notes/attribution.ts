@@ -12,6 +12,9 @@ export interface Machines {
   metronome: Pick<Metronome, 'hasBeepedAt' | 'isGoing'>;
 }
 
+/** Time to switch on a drone and pick up the violin. */
+const LONGEST_WAIT_MS = 30_000;
+
 type Source = 'player' | 'drone' | 'metronome' | 'unknown';
 
 export function sourceOf(segment: Segment, machines: Machines, nowMs: number): Source {
@@ -25,5 +28,8 @@ export function sourceOf(segment: Segment, machines: Machines, nowMs: number): S
   if (segment.isBeep && endMs - startMs < 2 * LONGEST_BEEP_MS && metronome.hasBeepedAt(centre)) {
     return metronome.isGoing() ? 'metronome' : playerAfter(2 * SLOWEST_BEAT_MS);
   }
-  return drone.mayBeAt(hz) ? playerAfter(SLOWEST_BEAT_MS) : 'player';
+  // A cough can end a drone's segment long before the playing begins. A short one is likelier a note.
+  return drone.mayBeAt(hz)
+    ? playerAfter(Math.min(LONGEST_WAIT_MS, 10 * (endMs - startMs)))
+    : 'player';
 }

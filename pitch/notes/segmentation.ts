@@ -11,7 +11,7 @@ import {firstStrokeOf} from './strokes';
 import {HINDSIGHT_HOPS} from '../tracks/path';
 
 /** A contour that still sounds is searched for cuts this often. */
-export const REVIEW_HOPS = hopsIn(185);
+export const CUTTING_HOPS = hopsIn(185);
 
 /** A note that is about to outlast the memory is measured in parts of this length. */
 const PART_HOPS = hopsIn(2000);
@@ -57,7 +57,7 @@ export function cutContour(contour: Contour, isOver: boolean, onSegment: OnSegme
     const to = firstCutOf(contour) || contour.count;
     if (to <= contour.count - sparedHops) {
       takeStretch(contour, to, onSegment);
-    } else if (contour.count >= MOST_HOPS - REVIEW_HOPS) {
+    } else if (contour.count >= MOST_HOPS - CUTTING_HOPS) {
       take(contour, PART_HOPS, onSegment, true);
     } else {
       return;

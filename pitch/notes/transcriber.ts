@@ -2,7 +2,7 @@ import {HOP_MS} from '../limits';
 import {updateSpeechPrior, type Priors} from '../tracks/priors';
 import {copyHop} from '../tracks/history';
 import {REACH_CENTS, type Track} from '../tracks/tracks';
-import {cutContour, REVIEW_HOPS, skip} from './segmentation';
+import {cutContour, CUTTING_HOPS, skip} from './segmentation';
 import {sourceOf, type Machines} from './attribution';
 import {createContour, msAt, type Contour} from './contour';
 import {withPart, type LongNote} from './longNote';
@@ -99,7 +99,7 @@ function transcriberOf(
         contour.restHops++;
       } else {
         copyHop(track, index, contour);
-        if ((contour.firstHop + contour.count) % REVIEW_HOPS === 0) {
+        if ((contour.firstHop + contour.count) % CUTTING_HOPS === 0) {
           cutContour(contour, false, onSegment);
         }
       }

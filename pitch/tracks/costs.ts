@@ -65,6 +65,7 @@ export function createCosts(tracks: Track[], priors: Priors) {
         const accompanyingDb = accompanyingDbOf(track, priors);
         merits[t] =
           level - accompanyingDb + NOVEL_DB * novelty - inharmonicityDb * track.inharmonicity[i];
+        // The melody is not to lose against a rest because its accompaniment is the loudest.
         loudestDb = Math.min(loudestDb, track.loudest[i] - accompanyingDb);
         best = Math.max(best, merits[t]);
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;

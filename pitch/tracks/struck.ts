@@ -17,7 +17,7 @@ const MOST_FALL_DB = 4.5;
 /** A plucked string is loudest as it fills the window, and this much softer from 80 ms on. */
 const PLUCK_FALL_DB = 4;
 
-/** Vibrato in an echo misfits too, so inharmonicity counts less when the pitch moves this much a hop. */
+/** Vibrato in an echo is inharmonic too, so that counts less when the pitch moves this much a hop. */
 const STILL_CENTS = 1;
 
 /** How much the hops look like a stiff string's, in cents of inharmonicity. */
