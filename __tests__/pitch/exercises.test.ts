@@ -4,6 +4,7 @@ import {noise, withEcho} from '../../synth/room';
 import {hzOf, join, mix, silence} from '../../synth/sound';
 import {SAWTOOTH, sineTones} from '../../synth/tones';
 import {playViolin} from '../../synth/violin';
+import {speech} from '../../synth/voice';
 import {
   centsApart,
   expectScored,
@@ -98,6 +99,18 @@ describe('a drone', () => {
   test.each([1, 2])('is not a partial that long notes on violin %d hand on', seed => {
     const played = phrase([76, 69, 62, 55], {ms: 3800});
     expectScored(hearAtHome(playViolin(played, {seed})), played, 2);
+  });
+
+  test.each([
+    [
+      'the next string is tuned to',
+      () => playViolin([{midi: 62, ms: 2000, restMs: 3500}], {seed: 9}),
+    ],
+    ['a teacher talks over', () => speech(5500, -28, 'woman')],
+  ])('is not a long open A that %s', (_, other) => {
+    const {notes} = hearAtHome(playViolin([{midi: 69, ms: 5500}], {seed: 3}), other());
+    expect(notes[0].midi).toBe(69);
+    expect(notes[0].durationMs).toBeGreaterThan(3400);
   });
 
   test('that wavers, as a recorded cello does, is not scored either', () => {

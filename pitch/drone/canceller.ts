@@ -25,6 +25,8 @@ export const createSinusoid = (bin: number, place: number) => ({
   residual: 0,
   /** The mean square of the recent errors of phase, in radians. */
   phaseNoise: 0,
+  /** The lowest `residual` since it has been locked for long. */
+  leastResidual: 1,
 });
 export type Sinusoid = ReturnType<typeof createSinusoid>;
 
@@ -34,8 +36,9 @@ export const ELECTRONIC_HOPS = hopsIn(700);
 export const isLocked = ({lockedHops}: Sinusoid) => lockedHops >= ELECTRONIC_HOPS / 2;
 /** A partial within 10 dB of it sounds in its bin. */
 export const isBeating = ({phaseNoise}: Sinusoid) => phaseNoise > 5 * RESIDUAL_SHARE;
-export const isElectronic = ({lockedHops, benefit}: Sinusoid) =>
-  lockedHops >= ELECTRONIC_HOPS && Math.abs(benefit - 1) < 0.5;
+/** It was once predicted to within −35 dB, and is still there at the same level. */
+export const isElectronic = ({leastResidual, benefit}: Sinusoid) =>
+  leastResidual < RESIDUAL_SHARE / 30 && Math.abs(benefit - 1) < 0.5;
 
 export function createCanceller({writeBins}: Transform) {
   const binsRe = new Float64Array(BINS);
@@ -71,8 +74,12 @@ export function createCanceller({writeBins}: Transform) {
     sinusoid.residual += error < 10 * RESIDUAL_SHARE ? (error - sinusoid.residual) / hops : 0;
     if (error < RESIDUAL_SHARE) {
       sinusoid.lockedHops = Math.min(LONGEST_BOW_HOPS, sinusoid.lockedHops + 1);
+      if (sinusoid.lockedHops >= ELECTRONIC_HOPS && sinusoid.residual < sinusoid.leastResidual) {
+        sinusoid.leastResidual = sinusoid.residual;
+      }
     } else if (sinusoid.benefit < 0 && --sinusoid.lockedHops <= 0) {
       sinusoid.fittedHops = sinusoid.lockedHops = sinusoid.benefit = sinusoid.phaseNoise = 0;
+      sinusoid.leastResidual = 1;
     }
   }
 

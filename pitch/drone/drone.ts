@@ -84,14 +84,20 @@ export function createDrone(
     const old = all.filter(tone => tone.ageHops >= ELECTRONIC_HOPS);
     const loudest = old.reduce((most, tone) => Math.max(most, tone.top), 0);
     // A piano that plays over a long, still note does not make it a drone.
-    const isBesideNote = (tone: SteadyTone) =>
-      !isPianoPlaying() && powerPlayedOver(tone) > RESIDUAL_SHARE * loudest;
+    const leastPower = isPianoPlaying() ? Infinity : RESIDUAL_SHARE * loudest;
+    if (tones.notePower > leastPower) {
+      old.forEach(tone => (tone.playedOverHops += REVIEW_HOPS));
+    }
+    // A tone that wavers may be a string that is being tuned against the next, so one note is no proof.
+    const isProved = (tone: SteadyTone) =>
+      isElectronic(tone.sinusoid)
+        ? powerPlayedOver(tone) > leastPower || tone.beatingHops >= ESTABLISHED_HOPS
+        : outlastsBow(tone) && tone.playedOverHops >= 2 * ESTABLISHED_HOPS;
     return old.find(
       tone =>
         isUndecided(tone) &&
         tone.top > loudest / CLEAR_CHANGE ** 2 &&
-        (isElectronic(tone.sinusoid) || outlastsBow(tone)) &&
-        (isBesideNote(tone) || tone.beatingHops >= ESTABLISHED_HOPS) &&
+        isProved(tone) &&
         !hasLostSibling(tone, old),
     );
   }

@@ -31,6 +31,8 @@ function createTone(spectrum: Float64Array, bin: number) {
     missedHops: 0,
     /** For how long a note in unison has beaten with it. Only an electronic tone can tell. */
     beatingHops: 0,
+    /** For how long new notes have sounded beside it. One note counts for 370 ms at most. */
+    playedOverHops: 0,
     /** When it proved to be a drone's; 0 until then. */
     droneFromMs: 0,
   };
@@ -61,6 +63,8 @@ export function createSteadyTones(spectrogram: Spectrogram) {
     all,
     /** The power of the peaks that have come in the last half second. */
     enteredPower: 0,
+    /** The part of that which keeps its pitch and level, as a note does and a syllable does not. */
+    notePower: 0,
     review,
   };
 
@@ -96,7 +100,9 @@ export function createSteadyTones(spectrogram: Spectrogram) {
 
   function reviewPeaks(spectrum: Float64Array) {
     const last = spectrogram.ago(REVIEW_HOPS);
+    const lastButOne = spectrogram.ago(2 * REVIEW_HOPS);
     const old = spectrogram.ago(2 * ESTABLISHED_HOPS);
+    const older = spectrogram.ago(3 * ESTABLISHED_HOPS);
     // Several partials this weak could pass the level gate together.
     const weakest = fromDb(GATE_DB - 9);
     for (let bin = FIRST_BIN + 1, end = BINS - FIRST_BIN; bin < end; bin++) {
@@ -105,7 +111,13 @@ export function createSteadyTones(spectrogram: Spectrogram) {
         // A partial that has moved by 35 cents belongs to a note that was corrected.
         const reach = 1 + ((bin * SWAY_SHARE + 0.5) | 0);
         const before = highestOf(old, bin - reach, Math.min(BINS, bin + reach + 1));
-        tones.enteredPower += top > 2 * CLEAR_CHANGE * before ? top : 0;
+        if (top > 2 * CLEAR_CHANGE * before) {
+          const change = Math.abs(top - last[bin]) + Math.abs(top - lastButOne[bin]);
+          tones.enteredPower += top;
+          // A partial that two strings share comes and goes as they beat, and is no new note.
+          const isNew = top > CLEAR_CHANGE * older[bin];
+          tones.notePower += isNew && change < 3 * MOST_CHANGE * top ? top : 0;
+        }
         if (isTaken[bin] === 0 && Math.abs(top - last[bin]) < MOST_CHANGE * top) {
           all.push(createTone(spectrum, bin));
         }
@@ -116,12 +128,15 @@ export function createSteadyTones(spectrogram: Spectrogram) {
   function restartSiblingsOf(ended: SteadyTone) {
     all
       .filter(tone => tone.droneFromMs === 0 && hasLostSibling(tone, [ended]))
-      .forEach(tone => (tone.ageHops = tone.sinusoid.lockedHops = 0));
+      .forEach(tone => {
+        tone.ageHops = tone.playedOverHops = tone.sinusoid.lockedHops = 0;
+        tone.sinusoid.leastResidual = 1;
+      });
   }
 
   function review(spectrum: Float64Array) {
     let count = 0;
-    tones.enteredPower = 0;
+    tones.enteredPower = tones.notePower = 0;
     isTaken.fill(0);
     for (let i = 0; i < all.length; i++) {
       const tone = all[i];

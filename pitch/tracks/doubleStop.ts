@@ -1,5 +1,5 @@
 import {hopsIn} from '../units';
-import {MOST_TRACKS, type Track} from './tracks';
+import {hasStayed, MOST_TRACKS, type Track} from './tracks';
 
 /** A string that is bowed stays near the loudest candidate, and near its own peak. */
 export const UNDER_LOUDEST_DB = 14;
@@ -7,6 +7,19 @@ const SAG_DB = 5;
 
 /** Two that do so for this long are a double stop, and not a note beside the last one's echo. */
 export const PAIRED_HOPS = hopsIn(140);
+
+/** A finger's pitch stays within this for a while, and a speaker's does not. */
+const FINGERED_CENTS = 30;
+
+/** The strings of one chord begin close together. A note that begins later makes the held one a pedal. */
+function countPedal(held: Track, moving: Track) {
+  if (
+    held.noteHops - moving.noteHops > 2 * PAIRED_HOPS &&
+    hasStayed(moving, PAIRED_HOPS / 2, FINGERED_CENTS)
+  ) {
+    held.pedalHops++;
+  }
+}
 
 /**
  * Makes a function to call every hop. It writes down the interval between two strings that are
@@ -42,10 +55,8 @@ export function createPairing(tracks: Track[]) {
       const other = tracks[t];
       one.partner[i] = other.pitch[i] - one.pitch[i];
       other.partner[i] = -one.partner[i];
-      // The strings of one chord begin closer together than this.
-      if (Math.abs(one.noteHops - other.noteHops) > 2 * PAIRED_HOPS) {
-        (one.noteHops > other.noteHops ? one : other).pedalHops++;
-      }
+      countPedal(one, other);
+      countPedal(other, one);
       if (Math.min(bowedHops[first], bowedHops[t]) >= PAIRED_HOPS) {
         partner = lead === one ? other : lead === other ? one : partner;
       }

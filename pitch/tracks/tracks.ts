@@ -22,6 +22,9 @@ export const FORGETTING_DB = 0.15;
 /** A sound of which this share is new is an onset. */
 export const ONSET_NOVELTY = 0.7;
 
+/** A pedal that is left alone is the melody again within a second. */
+const PEDAL_KEPT = 0.98;
+
 /** Loudness is a fourth root of power. */
 const loudnessToDb = (loudness: number) => 4 * dbOf(loudness + 1e-4);
 
@@ -34,7 +37,7 @@ export const createTrack = () => ({
   loudestHops: 0,
   /** Since its last onset. */
   noteHops: 0,
-  /** Of those, the hops in which a later note was bowed beside it. */
+  /** Of those, the hops in which a later note was bowed beside it, slowly forgotten. */
   pedalHops: 0,
   /** It is a beep of a metronome that is known to be going. */
   isBeat: false,
@@ -70,7 +73,7 @@ function hear(track: Track, candidate: Candidate, pitch: number) {
   track.level[i] = loudnessToDb(candidate.loudness);
   track.novelty[i] = candidate.novelty;
   track.noteHops = track.ageHops > 1 && track.novelty[i] < ONSET_NOVELTY ? track.noteHops + 1 : 0;
-  track.pedalHops = track.noteHops > 0 ? track.pedalHops : 0;
+  track.pedalHops = track.noteHops > 0 ? track.pedalHops * PEDAL_KEPT : 0;
   track.purity[i] = candidate.purity;
   track.inharmonicity[i] = candidate.inharmonicity;
   track.peakPower = Math.max(track.peakPower - FORGETTING_DB, track.power[i]);
