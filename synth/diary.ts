@@ -1,12 +1,15 @@
 // Days of simulated practice as the app takes them in, and how well it then knows their pieces.
-import {greatest, rollups, sum} from 'd3-array';
+import {greatest, range, rollups, sum} from 'd3-array';
 import type {HeardNote} from '../pitch';
 import {analyseSession} from '../practice/analysis';
 import {recognise, rejoined, type PlayedPiece, type Repertoire} from '../practice/pieces';
+import {placesOf} from '../practice/places';
 import {finish} from '../practice/steps';
 import {PLAIN_TERMS} from './player';
 import {createRandom} from './random';
 import {musicOn, playThrough} from './stand';
+
+const D6 = 86;
 
 /** One session a day, each analysed and recognised in turn. */
 export function diaryOf(
@@ -70,5 +73,27 @@ export function recognitionRates(daysAgo: number[], seed: number, scatterCents: 
     recognised: sum(ofNames) / notes.length,
     confused: (given.length - sum(commonest('id', 'name'))) / notes.length,
     extraPieces: repertoire.length - ofNames.length,
+  };
+}
+
+/** The share of weeks in which the short shift of today's study is named on the last day, and in which anything else is. */
+export function overDaysRates(
+  weeks: number,
+  seed: number,
+  scatterCents: number,
+  hasFault: boolean,
+) {
+  const told = range(seed, seed + weeks).map(week => {
+    const random = createRandom(week);
+    const [tuning, , study] = musicOn(0, week);
+    const music = [tuning, hasFault ? study : {...study, weakPlace: undefined}];
+    const {sessions} = diaryOf(range(7).map(() => playThrough(random, music, {scatterCents})));
+    return finish(placesOf(sessions)).weak.map(
+      ({midis}) => hasFault && midis.some(midi => midi >= D6),
+    );
+  });
+  return {
+    named: told.filter(places => places.includes(true)).length / weeks,
+    extra: told.filter(places => places.includes(false)).length / weeks,
   };
 }

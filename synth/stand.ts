@@ -1,6 +1,7 @@
 // The music on a simulated pupil's stand as the weeks go by, and one session's work on it.
 import {range} from 'd3-array';
 import {randomInt} from 'd3-random';
+import {isOpenString} from '../practice/music/fingerboard';
 import {startSession, type PractisedNote} from './practiser';
 import {between, createRandom, type Random} from './random';
 import {composeStudy, exerciseOn} from './repertoire';
@@ -70,9 +71,12 @@ interface Hand {
   noteCount?: number;
 }
 
+const steadyOpenStrings = (midi: number, errorCents: number) =>
+  errorCents * (isOpenString(midi) ? 0.3 : 1);
+
 /** Each piece once or twice, some studies only in part, and a few bars of them drilled before or after. */
 export function playThrough(random: Random, music: readonly Music[], hand: Hand): PractisedNote[] {
-  const {scatterCents, noteCount, centsOf = (_, errorCents) => errorCents} = hand;
+  const {scatterCents, noteCount, centsOf = steadyOpenStrings} = hand;
   const below = (bound: number) => randomInt.source(random)(bound)();
   const {notes, playTry, rest} = startSession(
     random,

@@ -64,6 +64,7 @@ describe('an exercise names itself', () => {
 
   test.each([
     [`${scale(57)} : ${scale(55)}`, 'A major scale + G major scale'],
+    ['57 59 61 62 64 66 68 69 : 72 74 76 77 79 81 83 84', 'A major scale + C major scale'],
     [`${scale(55)} , ${scale(62)}`, 'G major scale + D major scale'],
     [`${scale(57)} , ${scale(57, true)}`, 'A major scale + A minor scale'],
     [scale(55) + arpeggio(55).slice(2), 'G major scale + G major arpeggio'],

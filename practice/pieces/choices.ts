@@ -111,9 +111,13 @@ export function* splitOff(
   const rest = yield* unlearnt(old.melody, lineOfPhrases([line.pitches.slice(from, to)]));
   // With nothing left and nothing to learn from, the old piece would lose its other sessions too.
   const melody = rest === '' && pins.length === 0 ? old.melody : rest;
+  // If the opening went with the part, a new one is learnt from what is left in this session.
+  const hasLostOpening = !melody.includes(packMidis(old.opening.slice(0, OPENING_STEPS / 2)));
+  const opening =
+    hasLostOpening && pins.some(pin => pin.sessionId === sessionId) ? [] : old.opening;
   const id = freshId(before.repertoire, sessionId, fromMs);
   const split = [
-    ...before.repertoire.map(piece => (piece === old ? {...old, melody, pins} : piece)),
+    ...before.repertoire.map(piece => (piece === old ? {...old, melody, opening, pins} : piece)),
     newPiece({id, apartFrom: [old.id], pins: [taken]}),
   ];
   return {...(yield* recognise(split, sessionId, analysis)), staleIds: [old.id]};

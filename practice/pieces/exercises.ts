@@ -107,7 +107,7 @@ function exerciseIn(line: Line, {from, to}: Span): Exercise | undefined {
 }
 
 /** Cuts a phrase where it is back at the bottom, and at a breath after which it starts elsewhere. */
-function roundsOf({midis, opensPhrase}: Line, phrase: Span): Span[] {
+function roundsOf({midis, opensPhrase, restsMs}: Line, phrase: Span): Span[] {
   let first = midis[phrase.from];
   let [low, high] = [first, first];
   return cutSpan(phrase, step => {
@@ -119,7 +119,11 @@ function roundsOf({midis, opensPhrase}: Line, phrase: Span): Span[] {
     const isAtBottom =
       isWide && last <= low + 2 && (move >= 0 || (opensPhrase[step] && last === first));
     const widest = WIDEST_SEMITONES[isWide && last === high && move < 0 ? 'clean' : 'withLoss'];
-    const isCut = isAtBottom || (opensPhrase[step] && Math.abs(move) > widest);
+    const leavesTop = isWide && last === high && last - midis[step - 2] <= 2 && Math.abs(move) > 2;
+    const isCut =
+      isAtBottom ||
+      (leavesTop && restsMs[step] > 0) ||
+      (opensPhrase[step] && Math.abs(move) > widest);
     if (isCut) {
       first = low = high = opensPhrase[step] ? midis[step] : last;
     }

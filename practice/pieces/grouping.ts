@@ -3,7 +3,7 @@ import {clamp} from '../statistics/clamp';
 import type {Steps} from '../steps';
 import {REST_MS} from '../tries/melodicLine';
 import type {SessionLine} from '../tries/SessionLine';
-import {overlapOf, sizeOf} from '../tries/spans';
+import {cutSpan, overlapOf, sizeOf} from '../tries/spans';
 import {linkDrills} from './drills';
 import {Groups, type Group} from './Groups';
 import {goesOn, LEAST_PIECE_STEPS} from './neighbours';
@@ -39,7 +39,8 @@ const LEAST_COVER = {share: 0.55, bits: 30, shareWithFewerBits: 0.85};
 /** Each quote had this much choice of where to begin and what to quote. */
 const CHOICE_BITS = 10;
 const LEAST_SUPPORT_SHARE = 0.4;
-const MOST_LOOPED_STEPS = 120;
+/** A short phrase may be several tries with hardly a rest between them. */
+const QUICK_TRIES = {mostSteps: 120, leastGapMs: 700};
 
 const stepsOf = (links: Link[]) => sum(links, link => link.stepCount);
 
@@ -47,15 +48,24 @@ const bitsOf = (links: Link[]) =>
   CHOICE_BITS +
   sum(links, ({quote, stepCount}) => ((quote.bits - CHOICE_BITS) * stepCount) / sizeOf(quote.own));
 
-/** Each group with its links, and with how many steps it has that are no further tries at its own music. */
-function linksByGroup(groups: Groups, links: readonly Link[], phraseSizes: Uint32Array) {
+/** For each step, the size below which its music can't be, however much it repeats itself. */
+function leastSizesOf(line: SessionLine): Uint32Array {
+  const whole = {from: 0, to: line.length};
+  const sizes = line.phraseSizesIn([whole]);
+  const mayBeginTry = (step: number) =>
+    line.opensPhrase[step] && line.gapMsBefore(step) >= QUICK_TRIES.leastGapMs;
+  for (const {from, to} of cutSpan(whole, mayBeginTry)) {
+    sizes.fill(sizes[from] > QUICK_TRIES.mostSteps ? sizes[from] : to - from, from, to);
+  }
+  return sizes;
+}
+
+/** Each group with its links, and with its size in steps if every try but the first is left out. */
+function linksByGroup(groups: Groups, links: readonly Link[], leastSizes: Uint32Array) {
   return groupBy(links, link => groups.of(link.segment)).map(([group, own]) => {
     const repeats = own.filter(({source, quote}) => !quote.piece && groups.of(source) === group);
-    const longest = max(group.segments, ({from}) => phraseSizes[from]) ?? 0;
-    // A long phrase that keeps quoting itself is a study, and a short one is a drill with no breaks.
-    const least = longest > MOST_LOOPED_STEPS ? longest : Math.min(longest, group.stepCount / 4);
-    const size = clamp(least, group.stepCount - stepsOf(repeats), group.stepCount);
-    return {group, own, size};
+    const least = max(group.segments, ({from}) => leastSizes[from]) ?? 0;
+    return {group, own, size: clamp(least, group.stepCount - stepsOf(repeats), group.stepCount)};
   });
 }
 
@@ -63,10 +73,10 @@ function linksByGroup(groups: Groups, links: readonly Link[], phraseSizes: Uint3
 function* linkByCover(
   groups: Groups,
   links: readonly Link[],
-  phraseSizes: Uint32Array,
+  leastSizes: Uint32Array,
 ): Steps<void> {
   const chosen: Link[] = [];
-  for (const {group, own, size} of linksByGroup(groups, links, phraseSizes)) {
+  for (const {group, own, size} of linksByGroup(groups, links, leastSizes)) {
     yield;
     const covers = groupBy(own, link => groups.of(link.source)).flatMap(([source, some]) =>
       source === group ? [] : [some],
@@ -85,8 +95,8 @@ function* linkByCover(
 }
 
 /** A few bars that are like a known piece must not draw a whole new one into it. Such a group is new music after all. */
-function dropUnsupported(groups: Groups, links: readonly Link[], phraseSizes: Uint32Array): void {
-  for (const {group, own, size} of linksByGroup(groups, links, phraseSizes)) {
+function dropUnsupported(groups: Groups, links: readonly Link[], leastSizes: Uint32Array): void {
+  for (const {group, own, size} of linksByGroup(groups, links, leastSizes)) {
     const known = own.filter(({source, quote}) => quote.piece && groups.of(source) === group);
     const isSupported =
       known.some(
@@ -105,7 +115,7 @@ export function* groupsOf(
   quotes: readonly Quote[],
 ): Steps<Group[]> {
   const groups = new Groups();
-  const phraseSizes = line.phraseSizesIn([{from: 0, to: line.length}]);
+  const leastSizes = leastSizesOf(line);
   const starts = segments.map(segment => segment.from);
   for (const segment of segments) {
     groups.link(groups.of(segment), groups.of(segment.piece ?? segment));
@@ -136,14 +146,14 @@ export function* groupsOf(
     }
   }
   yield* linkNeighbours(-Infinity, REST_MS);
-  yield* linkByCover(groups, links, phraseSizes);
+  yield* linkByCover(groups, links, leastSizes);
   yield* linkNeighbours(REST_MS, Infinity);
-  yield* linkByCover(groups, links, phraseSizes);
+  yield* linkByCover(groups, links, leastSizes);
   const sizes = new Map(
-    linksByGroup(groups, links, phraseSizes).map(({group, size}) => [group, size]),
+    linksByGroup(groups, links, leastSizes).map(({group, size}) => [group, size]),
   );
   yield* linkDrills(line, groups, segments, sizes);
-  dropUnsupported(groups, links, phraseSizes);
+  dropUnsupported(groups, links, leastSizes);
   return Array.from(new Set(segments.map(segment => groups.of(segment)))).filter(
     ({pieces, stepCount}) => pieces.length > 0 || stepCount >= LEAST_PIECE_STEPS,
   );
