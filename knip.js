@@ -14,6 +14,11 @@ module.exports = ({production}) => ({
   project: ['**/*.{js,mjs,ts,mts,tsx}!', '!{__tests__,bench,e2e,scripts,synth}/**!'],
   // A module may export one of its own steps for a test, and the types of its own signatures.
   ignoreExportsUsedInFile: production || {interface: true, type: true},
-  // Reached by path, or through React Native's ESLint configuration.
-  ignoreDependencies: ['hermes-engine-cli', '@typescript-eslint/parser'],
+  ignoreDependencies: [
+    // Reached by path, or through React Native's ESLint configuration.
+    'hermes-engine-cli',
+    '@typescript-eslint/parser',
+    // The demo uses it through synth/, most of which is for tests.
+    ...(production ? ['d3-random'] : []),
+  ],
 });

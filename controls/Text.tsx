@@ -42,7 +42,6 @@ export const Heading = growingTo(1.7, Strong, 24);
 const HEADER_MOST_SCALE = 1.2;
 
 export const Title = growingTo(1, Large, 30);
-export const HeaderLarge = growingTo(HEADER_MOST_SCALE, Large, 24);
 export const HeaderStrong = growingTo(HEADER_MOST_SCALE, Strong, 17);
 export const HeaderDetail = growingTo(HEADER_MOST_SCALE, Detail, 14);
 

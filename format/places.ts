@@ -37,7 +37,7 @@ export const namesOf = ({midi, spelled, from}: WeakPlace, nameOf: NameOf) => ({
 });
 
 /** The sentences begin in lower case, to follow a piece's name. */
-export const inPiece = (sentence: string, piece: string | undefined, {t}: Words): string =>
+const inPiece = (sentence: string, piece: string | undefined, {t}: Words): string =>
   piece ? t('places.inPiece', {piece, sentence}) : sentence[0].toUpperCase() + sentence.slice(1);
 
 function oftenInWords({over, daysRunning, missCount, count}: WeakPlace, {t}: Words): string {

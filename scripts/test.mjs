@@ -14,7 +14,7 @@ function run(script) {
   });
 }
 
-['test:browser', 'test:phones', 'test:bundles', 'lint'].forEach(run);
+['test:browser', 'test:phones', 'lint'].forEach(run);
 // These can use any number of cores, so they take whatever the others leave.
 setPriority(constants.priority.PRIORITY_LOW);
-run('test:node');
+['test:node', 'test:bundles'].forEach(run);

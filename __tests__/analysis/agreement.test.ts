@@ -4,7 +4,7 @@ import {findingsOf, habitsOf, isOrdinaryTuning} from '../../practice/findings';
 import {fingerOf, isOpenString, stringOf} from '../../practice/music/fingerboard';
 import {KEYS} from '../../practice/music/key';
 import {digestSchema, packDigest} from '../../practice/analysis';
-import {concludeSession} from '../../practice/sessions/conclude';
+import {concludeSession} from '../../synth/concludeSession';
 import {roundedMeanCents, intonationOfNote} from '../../practice/report/sessionFigures';
 import {pythagoreanCents} from '../../practice/music/temperament';
 import {adviceOf} from '../../practice/report/advice';

@@ -2,7 +2,7 @@ import {randomUniform} from 'd3-random';
 import fc from 'fast-check';
 import {habitsOf, isOrdinaryTuning} from '../../practice/findings';
 import {isOpenString} from '../../practice/music/fingerboard';
-import {concludeSession} from '../../practice/sessions/conclude';
+import {concludeSession} from '../../synth/concludeSession';
 import {tagOf} from '../../synth/habits';
 import {asHeard, played} from '../../synth/intentions';
 import {playedSession} from '../../synth/playedSession';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import fc from 'fast-check';
 import {stringOf} from '../../practice/music/fingerboard';
 import {digestSchema, packDigest} from '../../practice/analysis';
-import {concludeSession} from '../../practice/sessions/conclude';
+import {concludeSession} from '../../synth/concludeSession';
 import {sessionAccuracy} from '../../practice/sessions/session';
 import {pythagoreanCents} from '../../practice/music/temperament';
 import {spell} from '../../practice/music/key';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {findingSentences} from '../../format/findings';
 import {changeInWords, subjectInWords, verdictInWords} from '../../format/trends';
 import {digestSchema, packDigest} from '../../practice/analysis';
-import {concludeSession} from '../../practice/sessions/conclude';
+import {concludeSession} from '../../synth/concludeSession';
 import {finish} from '../../practice/steps';
 import {trendsOf} from '../../practice/trends';
 import {gainsSinceLastTime} from '../../practice/trends/lastTime';

@@ -13,8 +13,6 @@ const BASS_HZ = 800;
 
 export const isInRange = ({hz}: Candidate) => hz >= LOWEST_HZ && hz <= HIGHEST_HZ;
 
-export type Candidates = ReturnType<typeof createCandidates>;
-
 /** Sorts the partials into the strongest candidates. */
 export function createCandidates(partials: Partials) {
   const unclaimed = new Float64Array(partials.hz.length);

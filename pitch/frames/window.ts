@@ -9,7 +9,7 @@ export type SoundWindow = ReturnType<typeof createWindow>;
 const DECIMATION = 4;
 export const COARSE_SAMPLES = WINDOW_SAMPLES / DECIMATION;
 export const COARSE_RATE_HZ = SAMPLE_RATE_HZ / DECIMATION;
-export const COARSE_HOP = HOP_SAMPLES / DECIMATION;
+const COARSE_HOP = HOP_SAMPLES / DECIMATION;
 
 /** Two all-pass branches that add up to a half-band low-pass, 36 dB down in its stop band. */
 const NEWER_BRANCH = 0.236471;

@@ -1,6 +1,5 @@
 export {DIGEST_VERSION, digestSchema, packDigest} from './digest';
 export type {Digest, LandingCounts, Subject, Term} from './digest';
-export {figuresOf} from './figures';
 export type {Figures} from './figures';
 export type {LeapTotals} from './leaps';
 export {createFollower} from './follower';

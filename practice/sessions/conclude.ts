@@ -2,7 +2,7 @@ import type {HeardNote} from '../../pitch';
 import {findingsOf, subjectsOf, type Finding} from '../findings';
 import {landingsOf} from '../analysis/landings';
 import {toHundredths} from '../statistics/noteTotals';
-import {finish, type Steps} from '../steps';
+import type {Steps} from '../steps';
 import {termsOf} from '../analysis/storedTerms';
 import {recounted, type Session} from './session';
 import {DIGEST_VERSION, type Digest} from '../analysis/digest';
@@ -59,6 +59,3 @@ export function* conclusionOf(session: Session, notes: readonly HeardNote[]): St
     findings,
   };
 }
-
-export const concludeSession = (session: Session, notes: readonly HeardNote[]) =>
-  finish(conclusionOf(session, notes)).session;
