@@ -1,6 +1,7 @@
 import type {Key} from '../../practice/music/key';
 import {tidyLabel} from '../../practice/sessions/label';
 import type {SessionMeter} from '../../practice/sessions/SessionMeter';
+import {Slicer} from '../inSlices';
 import {changeSettings} from '../settingsActions';
 import {liveChanged} from '../slices/live';
 import type {Thunk} from '../state';
@@ -28,10 +29,12 @@ export const acceptKey = (acceptedKey: Key) => liveChanged({acceptedKey});
 /** Sets the A, and measures the running session again from its first note. */
 export const retuneRunning =
   (a4Hz: number): Thunk<Promise<void>> =>
-  (dispatch, _, {running}) => {
+  async (dispatch, _, {running}) => {
+    const slicer = new Slicer();
     dispatch(changeSettings({a4Hz}));
     if (running?.meter.retune(a4Hz)) {
       dispatch(liveChanged(running.measured));
     }
-    return dispatch(checkpoint());
+    await slicer.pause();
+    await dispatch(checkpoint());
   };
