@@ -20,7 +20,7 @@ export interface PitchReading {
   hint: Hint | null;
 }
 
-export interface NoPitchReading {
+interface NoPitchReading {
   /**
    * silent: nothing above the room's own noise. faint: a pitch under the level gate.
    * outOfRange: a pitch no violin plays. masked: a louder sound hides the playing.

@@ -14,7 +14,7 @@ const LONGEST_MOVE = 2;
 /** A parabola is trusted a little beyond the midpoint between two lags, to save a pass. */
 const TRUSTED_SHIFT = 0.7;
 
-export interface YinResult {
+interface YinResult {
   hz: number;
   /** 1 minus the aperiodic share of the power; 0 when the difference has no dip near the guess. */
   confidence: number;

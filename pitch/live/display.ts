@@ -4,7 +4,7 @@ import {isInRange} from '../frames/candidates';
 import {GATE_CONFIDENCE, GATE_DB, HOP_MS} from '../limits';
 import {medianOf} from '../series';
 import {LEAST_PRIOR, type Priors} from '../tracks/priors';
-import {hasStayed, ONSET_NOVELTY, type Track} from '../tracks/tracks';
+import {hasStayed, ONSET_NOVELTY, REACH_CENTS, type Track} from '../tracks/tracks';
 import type {Reading} from '../types';
 import {fromDb, hopsIn} from '../units';
 import {createHints} from './hints';
@@ -31,10 +31,9 @@ const PROOF_CENTS = 3.2;
 const STILL_HOPS = hopsIn(90);
 const STILL_CENTS = 12;
 const PLACE_HOPS = hopsIn(350);
-const PLACE_CENTS = 120;
 
 const mayBeSpeech = (track: Track) =>
-  !hasStayed(track, STILL_HOPS, STILL_CENTS) && !hasStayed(track, PLACE_HOPS, PLACE_CENTS);
+  !hasStayed(track, STILL_HOPS, STILL_CENTS) && !hasStayed(track, PLACE_HOPS, REACH_CENTS);
 
 const mayBePiano = ({inharmonicity, count, ageHops}: Track) =>
   ageHops < PROOF_HOPS || medianOf(inharmonicity, count - PROOF_HOPS, count) > PROOF_CENTS;

@@ -1,14 +1,11 @@
 import {isTooShort} from '../units';
 
-/** A colour stays this long, which is less than anyone needs to react to it. */
-const COLOUR_STAYS_MS = 100;
+/** A colour stays this long, and so does a number that only trembles by a cent. Nobody reacts sooner. */
+const STAY_MS = 100;
 
 /** A pitch that hovers at the edge of the band must get this far past it, or stay past it. */
 const EDGE_CENTS = 3.2;
 const EDGE_MS = 150;
-
-/** A number that only trembles by a cent changes no more often than this, so that it can be read. */
-const TREMBLE_EVERY_MS = 120;
 
 /**
  * Makes a function that keeps a note's number and its colour from flickering.
@@ -51,7 +48,7 @@ export function createHysteresis(toleranceCents: number) {
       const isHovering =
         (isPassing || Math.abs(cents - nearest) < EDGE_CENTS) && atMs - agreedAtMs < EDGE_MS;
       // What is over too soon to have been a note was the attack of the one that follows.
-      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < COLOUR_STAYS_MS;
+      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < STAY_MS;
       if (wasShown && isKept) {
         next = nearest;
       } else {
@@ -62,7 +59,7 @@ export function createHysteresis(toleranceCents: number) {
       !isNew &&
       sideOf(next) === sideOf(shownCents) &&
       Math.abs(Math.round(next) - Math.round(shownCents)) <= 1 &&
-      atMs - shownSinceMs < TREMBLE_EVERY_MS;
+      atMs - shownSinceMs < STAY_MS;
     if (!isTremble) {
       shownSinceMs = isNew || Math.round(next) !== Math.round(shownCents) ? atMs : shownSinceMs;
       shownCents = next;

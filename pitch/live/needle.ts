@@ -33,12 +33,11 @@ const YIN_AFTER_CALM = 0.8;
 const YIN_AFTER_VIBRATO = 0.95;
 
 /**
- * A new note that YIN is unsure of waits until it holds still; longer after a vibrato, whose ends
+ * A new note that YIN is unsure of waits until it holds still; for over a window after a vibrato, whose ends
  * slip.
  */
 const STILL_CENTS = 5.5;
 const STILL_HOPS = hopsIn(25);
-const STILL_AFTER_VIBRATO_HOPS = hopsIn(60);
 const LEAST_SWING_CENTS = 4;
 
 /** A name is kept until the pitch is 8 cents past the line to the next one. */
@@ -77,7 +76,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
   }
 
   function hasHeldStill(hop: number, track: Track): boolean {
-    const hops = isSwinging(hop) ? STILL_AFTER_VIBRATO_HOPS : STILL_HOPS;
+    const hops = isSwinging(hop) ? WINDOW_HOPS + 1 : STILL_HOPS;
     return hasStayed(track, hops, (hops - 1) * STILL_CENTS);
   }
 

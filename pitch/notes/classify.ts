@@ -6,7 +6,7 @@ import type {Segment} from './segment';
 import {FAR_CENTS, NEAR_CENTS} from './steps';
 
 /** What a segment is, judged alone. */
-export type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'moving' | 'struck';
+type SegmentClass = 'note' | 'gated' | 'short' | 'spoken' | 'moving' | 'struck';
 
 /** A finger holds a string at one length, while a voice wanders by this many cents a hop, at C5. */
 const SPEECH_WANDER_CENTS = 3.5;

@@ -23,7 +23,7 @@ const BEATING_CENTS = 1.5;
 const BEATING_GROWTH = 3;
 const DRAWN_CENTS = 2.5;
 
-export interface Entry {
+interface Entry {
   at: number;
   /** From the contour's pitch up to the note that is bowed. */
   raisedCents: number;

@@ -10,7 +10,7 @@ import {createReporter, type OnNote} from './reporter';
 import {segmentOf, type Segment} from './segment';
 import {speechScore, classify} from './classify';
 
-export interface Transcriber {
+interface Transcriber {
   /** Takes the next hop of the path. */
   add(track: Track | null, index: number): void;
   /** Ends the sound after the hops given so far. */

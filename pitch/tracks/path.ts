@@ -16,7 +16,7 @@ const EAGERNESS = 9;
 const HEAD_START = 13;
 
 /** Takes each hop in turn: the track that was played, or null in a rest, and the hop's index. */
-export type OnHop = (track: Track | null, index: number) => void;
+type OnHop = (track: Track | null, index: number) => void;
 
 export function createPath(
   tracks: Track[],
