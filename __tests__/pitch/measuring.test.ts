@@ -81,3 +81,11 @@ test('a landing near the centre has settled, and a short note has none', () => {
   expect(contour(series(56, vibrato(8))).landing.settleMs).toBe(0);
   expect(contour(series(14, 6400)).landing).toBeUndefined();
 });
+
+test.each([
+  ['falls at once', true, i => -20 - 0.8 * i],
+  ['falls as slowly as a piano', false, i => -20 - 0.3 * i],
+  ['swells and falls, as a syllable does', false, i => -20 - 2 * Math.abs(i - 6)],
+])('a sound that %s is plucked: %s', (_, isPlucked, db) => {
+  expect(segmentOf(contourOf([18, {db}]), 18).isPlucked).toBe(isPlucked);
+});

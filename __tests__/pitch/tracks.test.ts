@@ -8,7 +8,11 @@ import {series, trackOf} from './made';
 describe('following candidates', () => {
   /** `hear` takes each candidate as a pitch, or as a pitch with changes. The first is the loudest. */
   function following() {
-    const frame = createFrame(0, () => {});
+    const frame = createFrame(
+      0,
+      () => {},
+      () => false,
+    );
     const tracks = createTracks(440);
     function hear(hops: number, ...heard) {
       heard.forEach((each, i) => {
@@ -37,11 +41,11 @@ describe('following candidates', () => {
     expect(pitches()).toEqual(expected);
   });
 
-  test('of two tracks in reach, the nearer goes on', () => {
+  test('of two tracks in reach, the louder goes on, and not its nearer echo', () => {
     const {hear, pitches} = following();
-    hear(3, 6400, 6560);
+    hear(3, 6400, {pitch: 6560, loudness: 0.3});
     hear(1, 6490);
-    expect(pitches()).toEqual([6400, 6490]);
+    expect(pitches()).toEqual([6490, 6560]);
   });
 
   test.each([
