@@ -32,6 +32,7 @@ const HIGHEST_PROOF_HZ = 1400;
 
 const isUndecided = ({droneFromMs, missedHops}: SteadyTone) =>
   droneFromMs === 0 && missedHops === 0;
+const isSubtracted = ({isPredictable, sinusoid}: SteadyTone) => isPredictable && isLocked(sinusoid);
 const outlastsBow = ({sinusoid, ageHops, steadyHops}: SteadyTone) =>
   sinusoid.place * BIN_HZ < HIGHEST_PROOF_HZ &&
   ageHops >= LONGEST_BOW_HOPS &&
@@ -109,9 +110,12 @@ export function createDrone(
       // The tones that began with it are its other partials.
       all
         .filter(tone => isUndecided(tone) && tone.ageHops >= playedOver.ageHops - ESTABLISHED_HOPS)
-        .forEach(tone => (tone.droneFromMs = lastFoundMs));
+        .forEach(tone => {
+          tone.droneFromMs = lastFoundMs;
+          tone.isPredictable = isElectronic(playedOver.sinusoid);
+        });
     }
-    if (!all.some(tone => tone.droneFromMs > 0 && !isLocked(tone.sinusoid))) {
+    if (!all.some(tone => tone.droneFromMs > 0 && !isSubtracted(tone))) {
       floor.drone = null;
     } else if (playedOver || floor.drone === null) {
       floor.drone = spectrogram.median();
@@ -142,7 +146,7 @@ export function createDrone(
       const tone = all[i];
       canceller.follow(tone.sinusoid);
       // To subtract a drone that has just been switched off would add a tone.
-      if (tone.droneFromMs > 0 && isLocked(tone.sinusoid) && isSounding(tone, spectrum)) {
+      if (isSubtracted(tone) && isSounding(tone, spectrum)) {
         cancelled.push(tone.sinusoid);
         drone.cancelledPower += tone.below + tone.top + tone.above;
         if (isReview) {

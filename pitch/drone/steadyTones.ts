@@ -35,6 +35,8 @@ function createTone(spectrum: Float64Array, bin: number) {
     playedOverHops: 0,
     /** When it proved to be a drone's; 0 until then. */
     droneFromMs: 0,
+    /** That drone is electronic. */
+    isPredictable: false,
   };
 }
 export type SteadyTone = ReturnType<typeof createTone>;
