@@ -1,14 +1,14 @@
-// Makes the README's picture from the running app, with the demo passage and a simulated history.
+// Makes the docs' pictures from the running app, with the demo passage and a simulated history.
 import sharp from 'sharp';
 import {openBrowser} from '../e2e/support/browser';
 import {startServer} from '../cli/serve';
 
-const VIEWPORT = {width: 360, height: 760};
-const PIXEL_RATIO = 1.5;
+const VIEWPORT = {width: 390, height: 844};
+const PIXEL_RATIO = 1.25;
 const GAP_PX = 18;
 const SETTLE_MS = 1000;
 
-async function takeScreenshots(address: string): Promise<Buffer[]> {
+async function takeScreenshots(address: string) {
   const {page, close} = await openBrowser(address, {
     query: '?demo&history=120',
     viewport: VIEWPORT,
@@ -21,15 +21,20 @@ async function takeScreenshots(address: string): Promise<Buffer[]> {
     return page.screenshot();
   };
 
+  await page.getByText('Play what you like').waitFor({state: 'hidden'});
+  const task = await settled();
   await press('Menu');
   await press('History');
   const history = await settled();
-  await press(/^Kreutzer 2/);
+  await press(/^(?!Delete).*scale/);
   const summary = await settled();
+  await press(/^Piece in/);
+  await page.getByLabel('Name', {exact: true}).fill('Minuet');
+  const naming = await settled();
+  await press('Save');
   await press('Back');
   await press('Menu');
   await press('Trends');
-  await page.getByLabel('Piece').selectOption({label: 'Kreutzer 2'});
   await page.getByRole('radio', {name: '90 days'}).click();
   const trends = await settled();
 
@@ -42,18 +47,25 @@ async function takeScreenshots(address: string): Promise<Buffer[]> {
   }`);
   const live = await page.screenshot();
   await close();
-  return [live, summary, history, trends];
+  return {
+    screens: [live, summary, history, trends],
+    live: [task, live],
+    summary: [summary, naming],
+    trends: [history, trends],
+  };
 }
 
 async function draw() {
   const {address, close} = await startServer(0);
-  const screenshots = await takeScreenshots(address);
+  const pictures = await takeScreenshots(address);
   await close();
-  await sharp(screenshots, {
-    join: {across: screenshots.length, shim: GAP_PX, background: '#555555'},
-  })
-    .png({palette: true})
-    .toFile('docs/screens.png');
+  for (const [name, screenshots] of Object.entries(pictures)) {
+    await sharp(screenshots, {
+      join: {across: screenshots.length, shim: GAP_PX, background: '#555555'},
+    })
+      .png({palette: true})
+      .toFile(`docs/${name}.png`);
+  }
 }
 
 draw();
