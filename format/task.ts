@@ -2,6 +2,7 @@ import {stoppedStringOf} from '../practice/music/fingerboard';
 import {midisOf} from '../practice/findings/finding';
 import type {Task, TaskReport} from '../practice/task';
 import {findingSentences} from './findings';
+import {fingerInWords} from './fingers';
 import {formOf, namesOf} from './places';
 import type {Words} from './words';
 
@@ -27,7 +28,7 @@ export function taskSentences(task: Task, words: Words, nameOfPiece: PieceNamer)
 }
 
 function subjectOf({fault}: Task, words: Words, nameOfPiece: PieceNamer): string {
-  const {t, noteName, pitchName, fingerName, list} = words;
+  const {t, noteName, pitchName, list} = words;
   if (fault.kind === 'handPosition') {
     return t('task.subject.hand');
   }
@@ -40,7 +41,7 @@ function subjectOf({fault}: Task, words: Words, nameOfPiece: PieceNamer): string
   }
   const strings = new Set(midisOf(fault).map(midi => pitchName(stoppedStringOf(midi))));
   return t('task.subject.finger', {
-    finger: fault.finger && fingerName(fault.finger),
+    finger: fault.finger && fingerInWords(fault.finger, midisOf(fault), words),
     strings: list([...strings]),
   });
 }

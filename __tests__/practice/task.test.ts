@@ -111,12 +111,19 @@ describe('the task', () => {
 
 describe('the next Summary', () => {
   const week = days(4, leaning([C5, G5], 26));
+  const swinging = factor => ({
+    ...plan(),
+    habit: ({midi, errorCents}) => ([C5, G5].includes(midi) ? factor * errorCents : errorCents),
+    noteCount: 600,
+  });
   const flatTop = midi => (midi >= 69 ? -24 : 0);
 
   test.each([
     ['In tune now!', 'it is mended', plan()],
     ['In tune now!', 'it is mended, on a violin at 443', plan(undefined, {pegOf: () => 12})],
     ['Closer than before.', 'it is half mended', leaning([C5, G5], 13)],
+    ['Not steady yet.', 'it misses as far, to both sides', swinging(4.5)],
+    ['Closer than before.', 'it misses by less, to both sides', swinging(2.5)],
     ['Still sharp.', 'nothing changed', week[0]],
     ['Still sharp.', 'it got worse', leaning([C5, G5], 38)],
     ['Too far: now it is flat.', 'it was overdone', leaning([C5, G5], -18)],
@@ -126,7 +133,7 @@ describe('the next Summary', () => {
       plan(undefined, {midis: A_MAJOR}),
     ],
   ])('says "%s" when %s', (result, _, today) => {
-    expect(lineOn(played([...week, today]))).toBe(`Task: 2nd finger on A and E. ${result}`);
+    expect(lineOn(played([...week, today]))).toBe(`Task: low 2nd finger on A and E. ${result}`);
   });
 
   test.each([

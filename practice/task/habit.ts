@@ -1,10 +1,11 @@
 import {mean} from 'd3-array';
-import {midisOf, subjectsOf, type Finding} from '../findings/finding';
+import {LEAST_PLACINGS, midisOf, subjectsOf, type Finding} from '../findings/finding';
 import {tableOf} from '../findings/shownTable';
 import type {Estimate} from '../analysis';
 import type {Session} from '../sessions/session';
+import {sumTotals} from '../statistics/noteTotals';
 import {dailyLeans, followUp, leanIn} from '../trends/followUp';
-import {isGoodNews, NOTICEABLE_SHARE} from '../trends/outcome';
+import {isGoodNews, LEAST_MOVE_CENTS, NOTICEABLE_SHARE} from '../trends/outcome';
 import type {Habit, TaskResult} from './task';
 
 export const isHabit = (finding: Finding): finding is Habit =>
@@ -20,13 +21,24 @@ const isMiss = (habit: Habit, lean: Estimate | null, toleranceCents: number) =>
 export const missedDaysOf = (habit: Habit, sessions: readonly Session[], toleranceCents: number) =>
   dailyLeans(subjectOf(habit), sessions).map(lean => isMiss(habit, lean, toleranceCents));
 
-/** The Summary's table has half of the habit's notes, or more, off to the side of `cents`. */
-function isShownOff(habit: Habit, cents: number, {digest, toleranceCents}: Session): boolean {
+/** The habit's notes, as the Summary's table shows them. */
+function shownIn({digest, toleranceCents}: Session, habit: Habit) {
   const rows = (digest?.rows ?? []).filter(
     row => habit.kind === 'handPosition' || midisOf(habit).includes(row.midi),
   );
-  const table = tableOf(rows, toleranceCents);
-  return (mean(rows, row => Number(table.agrees(row.midi, cents))) ?? 0) >= 1 / 2;
+  const {agrees, ratingOf} = tableOf(rows, toleranceCents);
+  const halfAre = (isSo: (midi: number) => boolean) =>
+    (mean(rows, row => Number(isSo(row.midi))) ?? 0) >= 1 / 2;
+  const totals = sumTotals(rows);
+  return {
+    isStillOff: halfAre(midi => agrees(midi, habit.cents)),
+    isOffOtherWay: halfAre(midi => agrees(midi, -habit.cents)),
+    isUnsteady:
+      totals.count >= LEAST_PLACINGS &&
+      halfAre(midi => ['unsteady', 'between'].includes(ratingOf(midi))),
+    isCloser:
+      Math.sqrt(totals.sumSquaredCents / totals.count) <= Math.abs(habit.cents) - LEAST_MOVE_CENTS,
+  };
 }
 
 /** How a habit went in a session, beside earlier ones. It never contradicts that session's table. */
@@ -36,18 +48,22 @@ export function resultOfHabit(
   session: Session,
 ): TaskResult {
   const followed = followUp(subjectOf(habit), earlier, session);
+  const {isStillOff, isOffOtherWay, isUnsteady, isCloser} = shownIn(session, habit);
   if (!followed) {
-    return habit.kind === 'handPosition' ? 'noStrings' : 'unheard';
+    return habit.kind === 'handPosition' ? 'noStrings' : isUnsteady ? 'unsteady' : 'unheard';
   }
   const {outcome, now} = followed;
-  const isStillOff = isShownOff(habit, habit.cents, session);
-  if (outcome && now.cents * habit.cents < 0 && isShownOff(habit, now.cents, session)) {
+  if (outcome && now.cents * habit.cents < 0 && isOffOtherWay) {
     return 'overshot';
   }
-  if (isGoodNews(outcome)) {
-    return isStillOff ? 'better' : outcome;
+  // Misses to both sides cancel in the mean, which is no gain unless they are smaller too.
+  if (isGoodNews(outcome) && (isCloser || !isUnsteady)) {
+    return isStillOff || isUnsteady ? 'better' : outcome;
   }
-  return isStillOff && isMiss(habit, now, session.toleranceCents) ? 'persists' : 'unclear';
+  if (isStillOff && isMiss(habit, now, session.toleranceCents)) {
+    return 'persists';
+  }
+  return isUnsteady ? 'unsteady' : 'unclear';
 }
 
 /** A session has found it fixed or overdone, and it has not shown since. */

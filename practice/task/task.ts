@@ -21,6 +21,8 @@ export type TaskResult =
   | 'persists'
   /** It is now off to the other side. */
   | 'overshot'
+  /** Its notes miss to both sides, or by too much to tell to which. */
+  | 'unsteady'
   /** It was played, but chance could explain what was heard. */
   | 'unclear'
   /** Too few of its notes were played. */
