@@ -106,7 +106,7 @@ test('any session and its notes come back exactly', async () => {
         expect(await database.notes.read(session)).toEqual({notes, damaged: false});
       },
     ),
-    {seed: 1, numRuns: 25},
+    {seed: 1, numRuns: 25, endOnFailure: true},
   );
 });
 
