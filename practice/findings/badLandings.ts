@@ -175,7 +175,8 @@ export function landedSumsOf(
   const sumsOf = (arrivals: Arrival[]): LandedSums => [
     arrivals.length,
     hitsIn(arrivals),
-    Math.round(sum(arrivals, ({landedCents}) => landedCents)),
+    // Adding zero turns −0, which JSON does not keep, into 0.
+    Math.round(sum(arrivals, ({landedCents}) => landedCents)) + 0,
     Math.round(sum(arrivals, ({landedCents}) => Math.abs(landedCents))),
     Math.round(sum(arrivals, ({landedCents}) => landedCents ** 2)),
   ];
