@@ -11,7 +11,7 @@ import {takeOfPiece, takeOfSession, takeOfTrace, type PlayedSession} from './tak
 export type {Places, WeakPlace};
 
 /** A piece is judged by the last so many days on which it was played, within four weeks. */
-const COMPARED_DAYS = 7;
+const COMPARED_DAYS = 10;
 export const LOOK_BACK_DAYS = 28;
 /** Without a session to look at, these are the pieces that are being played. */
 const CURRENT = {days: 7, mostPieces: 6};
@@ -47,10 +47,14 @@ const tracesBefore = ({session, piece}: Occasion, occasions: Occasion[]) =>
     .map(earlier => earlier.piece.trace)
     .reverse();
 
+/** So much of a miss is hardly heard. A few notes far off thus come before many that are a little off. */
+const UNHEARD_CENTS = 10;
+const severityOf = ({cost, cents}: WeakPlace) => cost * (1 - UNHEARD_CENTS / Math.abs(cents)) ** 2;
+
 /** Of places that would be told in the same words, as in a repeat, only the worst is kept. */
 const worst = (places: WeakPlace[]): WeakPlace[] =>
   groups(
-    sort(places, place => -place.cost),
+    sort(places, place => -severityOf(place)),
     ({pieceId, from, midi}) => `${pieceId} ${from?.midi} ${midi}`,
   )
     .slice(0, MOST_PLACES)

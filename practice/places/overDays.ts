@@ -1,10 +1,12 @@
 import {bisectRight, mean, range, sort} from 'd3-array';
 import type {Estimate} from '../analysis/types';
+import {coverOf} from '../pieces/drills';
+import {packMidis} from '../pieces/repertoire';
 import {unpackTrace} from '../pieces/trace';
 import {eachInSteps, type Steps} from '../steps';
 import {outcomeOf} from '../trends/outcome';
 import {likenessesOf} from '../tries/likenesses';
-import {overlapOf, sizeOf} from '../tries/spans';
+import {overlapOf, sizeOf, type Span} from '../tries/spans';
 import {describeRun, type JudgedTake} from './describe';
 import {Evidence} from './Evidence';
 import type {FollowedPlace, Places, WeakPlace} from './place';
@@ -12,9 +14,25 @@ import {weakRunsOf, type SameNotes, type WeakRun} from './weakRuns';
 
 export type PiecePlaces = Omit<Places, 'fixed'>;
 
-const MISSED_DAYS = {leastMisses: 3, leastMissedShare: 0.6, falseAlarmShare: 0.1};
+const MISSED_DAYS = {leastMisses: 3, leastMissedShare: 0.5, falseAlarmShare: 0.006};
 /** Both takes are of one piece, so it takes little to tell where in it a stretch belongs. */
 const LEAST_BITS = 24;
+const DRILL = {mostSteps: 40, leastCover: 0.85};
+
+/** The longest first, and without the drills that only repeat a few bars of them. */
+function* phrasesPlayedThrough({line, midis}: JudgedTake): Steps<Span[]> {
+  const kept: Span[] = [];
+  let keptText = '';
+  for (const phrase of sort(line.phrasesIn([{from: 0, to: line.length}]), span => -sizeOf(span))) {
+    const text = packMidis(midis.slice(phrase.from, phrase.to));
+    if (text.length > DRILL.mostSteps || coverOf(text, keptText) < DRILL.leastCover) {
+      kept.push(phrase);
+      keptText += ` ${text}`;
+    }
+    yield;
+  }
+  return kept;
+}
 
 /** Adds the traces to the evidence, and pairs each step of the take with one step of each. */
 function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
@@ -33,13 +51,10 @@ function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
       }
     }
   }
-  // A note that the take has several times is judged in the longest phrase: played through, not drilled.
-  const phrases = sort(
-    take.line.phrasesIn([{from: 0, to: paired.length}]),
-    phrase => -sizeOf(phrase),
-  );
+  // A note that the take has several times is judged once: as it was played through, not as it was drilled.
+  const phrases = yield* phrasesPlayedThrough(take);
   const isUsed = new Uint8Array(evidence.midis.length);
-  const sameNotes: number[][] = [];
+  const sameNotes = new Array<number[]>(paired.length).fill([]);
   yield* eachInSteps(
     phrases.flatMap(({from, to}) => range(from, to)),
     step => {

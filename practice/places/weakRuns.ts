@@ -9,6 +9,8 @@ import {NO_SUMS, scatterOf, withSteps, type Sums} from './scatter';
 
 /** In the playings that missed. A teacher would let less pass. */
 const LEAST_MISS_CENTS = 14;
+/** Two may be only a written repeat, which a soloist colours alike on purpose. */
+const LEAST_PLAYINGS = 3;
 /** A shift that falls short takes the notes in that position with it. */
 const LONGEST_RUN = 24;
 /** A run ends before so many notes in a row that add nothing to it. */
@@ -187,7 +189,9 @@ export function* weakRunsOf(
     });
     const misses = playings.filter(playing => playing.isMiss);
     const cents = mean(misses, playing => playing.cents) ?? 0;
-    const isOften = misses.length >= Math.max(leastMisses, leastMissedShare * playings.length);
+    const isOften =
+      playings.length >= LEAST_PLAYINGS &&
+      misses.length >= Math.max(leastMisses, leastMissedShare * playings.length);
     if (isOften && Math.abs(cents) >= LEAST_MISS_CENTS) {
       yield;
       const {pValue, standardError} = testOf(playings, run.sign, evidence, sums);

@@ -68,7 +68,11 @@ function bestIn({lines, seeds}: Source, first: number, lastFirm: Likeness | unde
   const lastOffset = last ? last.source.to - last.own.to : 0;
   const triedOffsets: number[] = [];
   let best: Likeness | undefined;
-  for (let step = first; step <= first + (best ? RIVAL_STEPS : 0); step += SEED_STEPS) {
+  for (
+    let step = first;
+    step <= first + (best && best.bits >= FIRM_BITS / 2 ? RIVAL_STEPS : 0);
+    step += SEED_STEPS
+  ) {
     for (const place of nearestOf(seeds.placesOf(lines.own.seedAt(step)), step + lastOffset)) {
       const offset = place - step;
       const isTried =
