@@ -71,6 +71,7 @@ describe('a place that goes wrong once a day', () => {
   });
 
   test.each([
+    ['in a piece that is played twice', times(4, `${SHORT} | ${SHORT}`), '4 days running'],
     ['with one good day', [SHORT, SHORT, SHORT, CLEAN, SHORT], 'on 4 of 5 days'],
     [
       'with notes lost in it',

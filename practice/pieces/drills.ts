@@ -25,7 +25,7 @@ const textOf = ({midis}: SessionLine, spans: Span[]) =>
     .join('');
 
 /** The share of the steps of `part` that lie in a seed that `whole` has too. */
-export function coverOf(part: string, whole: string): number {
+function coverOf(part: string, whole: string): number {
   let covered = 0;
   for (let at = 0, coveredTo = 0; at < part.length; at++) {
     const seed = part.slice(at, at + SEED_STEPS);

@@ -1,31 +1,33 @@
 import {sum} from 'd3-array';
 import type {Steps} from '../steps';
 import {likenessesOf} from '../tries/likenesses';
+import type {Line} from '../tries/melodicLine';
 import {sizeOf} from '../tries/spans';
 import {candidatesFor} from './knownMusic';
 import {isInOtherKey, quoteOf} from './quotes';
 import {lineOfMelody, type KnownPiece, type Repertoire} from './repertoire';
 
-/** Two melodies are the same music if they share this much of the shorter: surely, or nearly all in one stretch. */
-const SAME_SHARE = {sure: 0.5, inOneStretch: 0.8};
+/** Two melodies are the same music if so much of either lies in sure quotes, or in quotes of nearly a whole phrase. */
+const SAME_SHARE = 0.5;
+const NEARLY_WHOLE = 0.8;
 const MOST_COMPARED = 6;
+
+function* isMostlyIn(part: Line, whole: Line): Steps<boolean> {
+  const sizes = part.phraseSizesIn([{from: 0, to: part.length}]);
+  const shared = (yield* likenessesOf(part, [whole]))
+    .filter(likeness => !isInOtherKey(part, likeness))
+    .map(likeness => quoteOf(part, likeness, null))
+    .filter(({own, isSure}) => isSure || sizeOf(own) >= NEARLY_WHOLE * sizes[own.from]);
+  return sum(shared, ({own}) => sizeOf(own)) >= SAME_SHARE * part.length;
+}
 
 /** Those of `others` that are a part of this piece, or else the one that it is a part of. */
 export function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<KnownPiece[]> {
   const line = lineOfMelody(piece.melody);
   const same: KnownPiece[] = [];
   for (const other of (yield* candidatesFor(line, others)).slice(0, MOST_COMPARED)) {
-    const [shorter, longer] = [line, lineOfMelody(other.melody)].sort(
-      (a, b) => a.length - b.length,
-    );
-    const quotes = (yield* likenessesOf(shorter, [longer]))
-      .filter(likeness => !isInOtherKey(shorter, likeness))
-      .map(likeness => quoteOf(shorter, likeness, null));
-    const sureSteps = sum(quotes, ({own, isSure}) => (isSure ? sizeOf(own) : 0));
-    if (
-      sureSteps >= SAME_SHARE.sure * shorter.length ||
-      quotes.some(({own}) => sizeOf(own) >= SAME_SHARE.inOneStretch * shorter.length)
-    ) {
+    const otherLine = lineOfMelody(other.melody);
+    if ((yield* isMostlyIn(line, otherLine)) || (yield* isMostlyIn(otherLine, line))) {
       same.push(other);
     }
   }

@@ -1,7 +1,7 @@
 import {mode} from 'd3-array';
 import type {Take} from '../pieces/trace';
 import {clamp} from '../statistics/clamp';
-import {eachInSteps, type Steps} from '../steps';
+import type {Steps} from '../steps';
 
 /** The hand's own level is judged from so many steps, too many for one bad place to move. */
 const LEVEL_STEPS = 64;
@@ -18,7 +18,9 @@ export class Evidence {
   /** NaN for an open string, and for a note whose name is in doubt. */
   readonly cents: number[] = [];
   /** The cents from the hand's level around the step. */
-  residuals: number[] = [];
+  readonly residuals: number[] = [];
+  /** Whether the step counts towards the player's usual scatter and habits. */
+  readonly isBackground: boolean[] = [];
   /** From the step before. NaN at the start of a phrase. */
   readonly semitones: number[] = [];
   private readonly heardCents: number[] = [];
@@ -37,6 +39,7 @@ export class Evidence {
         const index = first + from;
         this.midis[index] = midis[from];
         this.heardCents[index] = cents[from];
+        this.isBackground[index] = true;
         this.levelsCents[index] = levelCents;
         this.cents[index] = isSure[from] ? cents[from] : NaN;
         this.residuals[index] = this.cents[index] - levelCents;
@@ -46,15 +49,6 @@ export class Evidence {
       yield;
     }
     return first;
-  }
-
-  /** Leaves all other steps out of the scatter and the habits. Drills of a weak place would make it look usual. */
-  *keepOnly(kept: readonly (readonly number[])[]): Steps<void> {
-    const residuals = new Array<number>(this.midis.length).fill(NaN);
-    yield* eachInSteps(kept, steps =>
-      steps.forEach(step => (residuals[step] = this.residuals[step])),
-    );
-    this.residuals = residuals;
   }
 
   /**

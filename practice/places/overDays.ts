@@ -1,12 +1,11 @@
 import {bisectRight, mean, range, sort} from 'd3-array';
 import type {Estimate} from '../analysis/types';
-import {coverOf} from '../pieces/drills';
 import {packMidis} from '../pieces/repertoire';
 import {unpackTrace} from '../pieces/trace';
 import {eachInSteps, type Steps} from '../steps';
 import {outcomeOf} from '../trends/outcome';
 import {likenessesOf} from '../tries/likenesses';
-import {overlapOf, sizeOf, type Span} from '../tries/spans';
+import {overlapOf, sizeOf} from '../tries/spans';
 import {describeRun, type JudgedTake} from './describe';
 import {Evidence} from './Evidence';
 import type {FollowedPlace, Places, WeakPlace} from './place';
@@ -17,21 +16,21 @@ export type PiecePlaces = Omit<Places, 'fixed'>;
 const MISSED_DAYS = {leastMisses: 3, leastMissedShare: 0.5, falseAlarmShare: 0.006};
 /** Both takes are of one piece, so it takes little to tell where in it a stretch belongs. */
 const LEAST_BITS = 24;
-const DRILL = {mostSteps: 40, leastCover: 0.85};
+const REPEAT_STEPS = 6;
 
-/** The longest first, and without the drills that only repeat a few bars of them. */
-function* phrasesPlayedThrough({line, midis}: JudgedTake): Steps<Span[]> {
-  const kept: Span[] = [];
-  let keptText = '';
-  for (const phrase of sort(line.phrasesIn([{from: 0, to: line.length}]), span => -sizeOf(span))) {
-    const text = packMidis(midis.slice(phrase.from, phrase.to));
-    if (text.length > DRILL.mostSteps || coverOf(text, keptText) < DRILL.leastCover) {
-      kept.push(phrase);
-      keptText += ` ${text}`;
+/** Marks the steps that lie in a few bars that the take has had before. */
+function* repeatsIn({midis}: JudgedTake): Steps<Uint8Array> {
+  const text = packMidis(midis);
+  const seen = new Set<string>();
+  const isRepeat = new Uint8Array(midis.length);
+  yield* eachInSteps(midis, (_, step) => {
+    const bars = text.slice(step, step + REPEAT_STEPS);
+    if (seen.has(bars)) {
+      isRepeat.fill(1, step, step + REPEAT_STEPS);
     }
-    yield;
-  }
-  return kept;
+    seen.add(bars);
+  });
+  return isRepeat;
 }
 
 /** Adds the traces to the evidence, and pairs each step of the take with one step of each. */
@@ -52,19 +51,17 @@ function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
     }
   }
   // A note that the take has several times is judged once: as it was played through, not as it was drilled.
-  const phrases = yield* phrasesPlayedThrough(take);
+  const phrases = take.line.phrasesIn([{from: 0, to: paired.length}]);
+  const order = sort(phrases, phrase => -sizeOf(phrase)).flatMap(({from, to}) => range(from, to));
   const isUsed = new Uint8Array(evidence.midis.length);
   const sameNotes = new Array<number[]>(paired.length).fill([]);
-  yield* eachInSteps(
-    phrases.flatMap(({from, to}) => range(from, to)),
-    step => {
-      const steps = paired[step];
-      const isFirst = steps.filter(other => !isUsed[other]).length >= MISSED_DAYS.leastMisses;
-      const same = isFirst ? evidence.atUsualNote(steps) : [];
-      sameNotes[step] = same[0] === step ? same : [];
-      sameNotes[step].forEach(other => (isUsed[other] = 1));
-    },
-  );
+  yield* eachInSteps(order, step => {
+    const steps = paired[step];
+    const isFirst = steps.filter(other => !isUsed[other]).length >= MISSED_DAYS.leastMisses;
+    const same = isFirst ? evidence.atUsualNote(steps) : [];
+    sameNotes[step] = same[0] === step ? same : [];
+    sameNotes[step].forEach(other => (isUsed[other] = 1));
+  });
   return {sameNotes, dayOf: (step: number) => bisectRight(dayStarts, step)};
 }
 
@@ -92,10 +89,15 @@ export function* placesOverDays(take: JudgedTake, traces: string[]): Steps<Piece
   const evidence = new Evidence();
   yield* evidence.add(take);
   const {sameNotes, dayOf} = yield* alignDays(take, traces, evidence);
+  const isRepeat = yield* repeatsIn(take);
 
   /** Each with one playing a day, newest first. */
   function* runsAmong(notes: SameNotes): Steps<WeakRun[]> {
-    yield* evidence.keepOnly(notes);
+    // Further tries at a weak place would make it look like a habit of its notes.
+    evidence.isBackground.fill(false);
+    yield* eachInSteps(notes, (steps, step) =>
+      steps.forEach(other => (evidence.isBackground[other] ||= !isRepeat[step])),
+    );
     return (yield* weakRunsOf(evidence, notes, {...MISSED_DAYS, toleranceCents})).map(run => ({
       ...run,
       playings: run.playings.filter(

@@ -37,12 +37,12 @@ export const NO_SUMS: Sums = {
 
 /** The sums with the steps of these spans added, or with a `weight` of −1 taken away. */
 export function withSteps(sums: Sums, evidence: Evidence, spans: Span[], weight: 1 | -1): Sums {
-  const {midis, residuals, semitones} = evidence;
+  const {midis, residuals, semitones, isBackground} = evidence;
   const next = {...sums, byMidi: sums.byMidi.slice(), countsByMidi: sums.countsByMidi.slice()};
   for (const {from, to} of spans) {
     for (let index = from; index < to; index++) {
       const residual = residuals[index];
-      if (Number.isFinite(residual)) {
+      if (isBackground[index] && Number.isFinite(residual)) {
         next.byMidi[midis[index]] += weight * residual;
         next.countsByMidi[midis[index]] += weight;
         next.count += weight;

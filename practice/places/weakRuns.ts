@@ -67,11 +67,15 @@ interface Criteria {
 }
 
 /** The summed residuals of one note of the music, less the lean that its pitch has elsewhere. */
-function excessOf(steps: readonly number[], {midis, residuals}: Evidence, sums: Sums): number {
+function excessOf(steps: readonly number[], evidence: Evidence, sums: Sums): number {
+  const {midis, residuals, isBackground} = evidence;
+  const totalOf = (some: readonly number[]) =>
+    some.reduce((soFar, step) => soFar + residuals[step], 0);
   const midi = midis[steps[0]];
-  const total = steps.reduce((soFar, step) => soFar + residuals[step], 0);
-  const otherCount = sums.countsByMidi[midi] - steps.length;
-  const lean = (sums.byMidi[midi] - total) / otherCount;
+  const total = totalOf(steps);
+  const counted = steps.filter(step => isBackground[step]);
+  const otherCount = sums.countsByMidi[midi] - counted.length;
+  const lean = (sums.byMidi[midi] - totalOf(counted)) / otherCount;
   const isHabit = otherCount >= LEAST_OTHER_PLACES * steps.length && lean * total > 0;
   return isHabit ? total - steps.length * lean : total;
 }
