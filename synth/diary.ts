@@ -76,7 +76,10 @@ export function recognitionRates(daysAgo: number[], seed: number, scatterCents: 
   };
 }
 
-/** The share of weeks in which the short shift of today's study is named on the last day, and in which anything else is. */
+/**
+ * The share of weeks in which the short shift of today's study is named on the last day, and in
+ * which anything else is.
+ */
 export function overDaysRates(
   weeks: number,
   seed: number,

@@ -83,7 +83,10 @@ const FIGURES = [
 /** B5, under the fourth finger. */
 const HIGHEST_IN_FIRST_POSITION = 83;
 
-/** A study in first position, from tonic to tonic: one figure on changing chords, between bars of tune. */
+/**
+ * A study in first position, from tonic to tonic: one figure on changing chords, between bars of
+ * tune.
+ */
 export function composeStudy(random: Random, tonic: number, isMinor: boolean, length: number) {
   const upToInt = randomInt.source(random);
   const figure = FIGURES[upToInt(FIGURES.length)()];

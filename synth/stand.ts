@@ -67,14 +67,20 @@ const PART_CHANCE = 0.25;
 interface Hand {
   scatterCents: number;
   centsOf?: (midi: number, errorCents: number) => number;
-  /** The pupil goes round the music, with short rests, until there are so many. Once round, if it is not given. */
+  /**
+   * The pupil goes round the music, with short rests, until there are so many. Once round, if it
+   * is not given.
+   */
   noteCount?: number;
 }
 
 const steadyOpenStrings = (midi: number, errorCents: number) =>
   errorCents * (isOpenString(midi) ? 0.3 : 1);
 
-/** Each piece once or twice, some studies only in part, and a few bars of them drilled before or after. */
+/**
+ * Each piece once or twice, some studies only in part, and a few bars of them drilled before or
+ * after.
+ */
 export function playThrough(random: Random, music: readonly Music[], hand: Hand): PractisedNote[] {
   const {scatterCents, noteCount, centsOf = steadyOpenStrings} = hand;
   const below = (bound: number) => randomInt.source(random)(bound)();

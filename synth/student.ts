@@ -14,7 +14,10 @@ const LEANS_CENTS: Record<number, number> = {78: 18, 73: -15, 61: -11};
 const SCATTERED_MIDI = 71;
 /** A5 was flat, until a lesson so many sessions ago. */
 const FORMER_HABIT = {midi: 81, cents: -17, sessionsAgo: 24};
-/** A finger that is given this long comes down further off, by this share of the scatter, and corrects. */
+/**
+ * A finger that is given this long comes down further off, by this share of the scatter, and
+ * corrects.
+ */
 const LANDING = {leastMs: 250, slip: 0.8};
 /** The ear pulls the worst misses back towards the note. */
 const FURTHEST_CENTS = 46;

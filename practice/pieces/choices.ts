@@ -1,3 +1,4 @@
+// The player's corrections: naming a piece, and splitting a part off. Joining is in repertoire.ts.
 import {bisector, pairs, range, sort} from 'd3-array';
 import type {Analysis, MeantNote} from '../analysis/types';
 import {tidyLabel} from '../sessions/label';

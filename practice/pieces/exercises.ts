@@ -131,7 +131,10 @@ function roundsOf({midis, opensPhrase, restsMs}: Line, phrase: Span): Span[] {
   });
 }
 
-/** Music is full of runs. Exercises fill their phrase, or are whole and begin or end it, with a breath before the rest. */
+/**
+ * Music is full of runs. Exercises fill their phrase, or are whole and begin or end it, with a
+ * breath before the rest.
+ */
 function standAlone({opensPhrase}: Line, series: Exercise[], phrase: Span): boolean {
   const [{from}, {to}] = [series[0], series[series.length - 1]];
   const [begins, ends] = [

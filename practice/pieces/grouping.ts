@@ -1,3 +1,4 @@
+// Sorts a session's segments into pieces, by linking each to the music that it quotes or goes on from.
 import {bisectRight, greatest, groups as groupBy, max, pairs, sort, sum} from 'd3-array';
 import {clamp} from '../statistics/clamp';
 import type {Steps} from '../steps';
@@ -94,7 +95,10 @@ function* linkByCover(
   }
 }
 
-/** A few bars that are like a known piece must not draw a whole new one into it. Such a group is new music after all. */
+/**
+ * A few bars that are like a known piece must not draw a whole new one into it. Such a group is
+ * new music after all.
+ */
 function dropUnsupported(groups: Groups, links: readonly Link[], leastSizes: Uint32Array): void {
   for (const {group, own, size} of linksByGroup(groups, links, leastSizes)) {
     const known = own.filter(({source, quote}) => quote.piece && groups.of(source) === group);
@@ -108,7 +112,7 @@ function dropUnsupported(groups: Groups, links: readonly Link[], leastSizes: Uin
   }
 }
 
-/** Sorts a session's segments into pieces: by what is sure first, and by guesses last. */
+/** Links by what is sure first, and by guesses last. */
 export function* groupsOf(
   line: SessionLine,
   segments: readonly Segment[],

@@ -1,3 +1,5 @@
+// Chooses the few known pieces that a session may hold, by the short runs of pitches (words) that
+// they share with it, so that the matcher never has to search the whole repertoire.
 import {bisectRight, sort, sum} from 'd3-array';
 import type {Steps} from '../steps';
 import {Line} from '../tries/melodicLine';

@@ -1,3 +1,4 @@
+// Adds what a session played to a piece's stored melody, and gives the piece its opening and key.
 import {greatest, max, median, sort} from 'd3-array';
 import type {Line} from '../tries/melodicLine';
 import {cutSpan, sizeOf, type Span} from '../tries/spans';
@@ -20,7 +21,10 @@ const CONTEXT_STEPS = 12;
 /** A new piece with no stretch of that many new steps is known by so many of its phrases. */
 const FIRST_PHRASES = 4;
 
-/** What need not be learnt. Of music that two phrases share, that is the later copy, or the one in a drill. */
+/**
+ * What need not be learnt. Of music that two phrases share, that is the later copy, or the one in
+ * a drill.
+ */
 function knownSteps(line: Line, phrases: Span[], quotes: readonly Quote[]): Uint8Array {
   const phraseSizes = line.phraseSizesIn(phrases);
   const isKnown = new Uint8Array(line.length);
@@ -64,7 +68,10 @@ function outlineOf({midis}: Line, {from, to}: Span): number[] {
   return steps.filter((_, at) => at % Math.ceil(steps.length / OPENING_STEPS) === 0);
 }
 
-/** The piece with what these spans add to it, or the same object. `quotes` are those of the piece itself. */
+/**
+ * The piece with what these spans add to it, or the same object. `quotes` are those of the piece
+ * itself.
+ */
 export function learnt(
   piece: KnownPiece,
   line: Line,

@@ -26,6 +26,9 @@ export interface PlayedPiece {
   figures: Figures;
   /** How many times most of it was played. */
   tries: number;
-  /** Its notes in brief, as `packTrace` wrote them, so that places are followed without loading notes. */
+  /**
+   * Its notes in brief, as `packTrace` wrote them, so that places are followed without loading
+   * notes.
+   */
   trace: string;
 }

@@ -15,13 +15,19 @@ export interface Quote extends Likeness {
 
 /** Different études share up to about 60 bits, in runs and broken chords. */
 export const SURE_BITS = 95;
-/** A likeness by chance ends where the two go different ways. A true one ends where one of them stops. */
+/**
+ * A likeness by chance ends where the two go different ways. A true one ends where one of them
+ * stops.
+ */
 const EDGE_BITS = 25;
 
 /** Fewer changes of one note are slips. */
 const LEAST_ALTERED_STEPS = 3;
 
-/** Whether a note of the source is always played a semitone away, as in the same exercise in the minor. */
+/**
+ * Whether a note of the source is always played a semitone away, as in the same exercise in the
+ * minor.
+ */
 export function isInOtherKey(line: Line, {own, source, sourceLine, alignment}: Likeness): boolean {
   if (alignment.faults < LEAST_ALTERED_STEPS) {
     return false;

@@ -119,7 +119,7 @@ export function* recognise(
   return {played: rejoined(played, known), repertoire: known, staleIds: []};
 }
 
-/** A drill that was heard before the rest of its piece was taken for a piece, not long ago. */
+/** A part that was heard before its whole, and taken for a piece, is among the last so many. */
 const RECENT_PIECES = 24;
 
 /** Joins a piece that has grown to those that now turn out to be the same music. */

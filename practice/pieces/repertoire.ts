@@ -88,7 +88,10 @@ export function findPiece(repertoire: Repertoire, id: string): KnownPiece | unde
   return byId.get(id);
 }
 
-/** An id from where a piece was first heard, so that no two devices give the same one to different music. */
+/**
+ * An id from where a piece was first heard, so that no two devices give the same one to different
+ * music.
+ */
 export function freshId(repertoire: Repertoire, sessionId: string, fromMs: number): string {
   let id = `${sessionId}@${Math.round(fromMs)}`;
   while (findPiece(repertoire, id)) {

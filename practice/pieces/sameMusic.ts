@@ -7,7 +7,10 @@ import {candidatesFor} from './knownMusic';
 import {isInOtherKey, quoteOf} from './quotes';
 import {lineOfMelody, type KnownPiece, type Repertoire} from './repertoire';
 
-/** Two melodies are the same music if so much of either lies in sure quotes, or in quotes of nearly a whole phrase. */
+/**
+ * Two melodies are the same music if so much of either lies in sure quotes, or in quotes of nearly
+ * a whole phrase.
+ */
 const SAME_SHARE = 0.5;
 const NEARLY_WHOLE = 0.8;
 const MOST_COMPARED = 6;

@@ -23,7 +23,10 @@ export function styleOf(stretches: readonly (readonly number[])[]): Style {
 const squaredHellinger = (a: number[], b: number[]) =>
   1 - sum(a, (count, at) => Math.sqrt(count * b[at])) / Math.sqrt(sum(a) * sum(b));
 
-/** From 0 for two parts of the same music. What their few notes differ by through chance is taken off. */
+/**
+ * From 0 for two parts of the same music. What their few notes differ by through chance is taken
+ * off.
+ */
 export const styleDistance = (a: Style, b: Style): number =>
   squaredHellinger(a.pitchClasses, b.pitchClasses) +
   squaredHellinger(a.intervals, b.intervals) -
@@ -35,7 +38,10 @@ const DEGREE_PERCENTS = {
   major: [18, 1, 14, 1, 16, 10, 2, 18, 1, 9, 1, 9],
   minor: [18, 1, 13, 15, 1.5, 11, 1.5, 18, 7, 3, 5, 6],
 };
-/** In log odds. Long music wanders, so only this many of its notes count against its first. */
+/**
+ * In log odds. Long music changes key, so its notes weigh as only this many beside the evidence of
+ * its first note.
+ */
 const TELLING_NOTES = 40;
 const FIRST_NOTE_GAINS: Partial<Record<number, number>> = {0: 1.5, 7: 0.7};
 const COST_AN_ACCIDENTAL = 0.1;

@@ -6,7 +6,8 @@ import type {SessionLine} from '../tries/SessionLine';
 import {sizeOf, type Span} from '../tries/spans';
 
 // A trace is phrases between spaces. A step is two printable characters: its MIDI number, and its
-// finger's cents, counted from one code if the note's name is sure and from another if it is not.
+// finger's cents. The second is `CODES.sure` or `CODES.unsure`, as the note's name is, plus the cents
+// in units of `CENTS_A_CODE`. An open string has no cents.
 const CENTS_A_CODE = 3;
 const MOST_CODES = 22;
 const CODES = {openString: 33, sure: 57, unsure: 102};

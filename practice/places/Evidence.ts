@@ -5,7 +5,10 @@ import type {Steps} from '../steps';
 
 /** The hand's own level is judged from so many steps, too many for one bad place to move. */
 const LEVEL_STEPS = 64;
-/** In a drill, a weak run may be most of the notes. So the level is the value nearest to zero between these quantiles. */
+/**
+ * In a drill, a weak run may be most of the notes. So the level is the value nearest to zero
+ * between these quantiles.
+ */
 const LEVEL_QUANTILE = 0.35;
 /** A finger that misses by more has played another note. */
 const FURTHEST_MISS_CENTS = 65;

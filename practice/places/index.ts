@@ -47,7 +47,10 @@ const tracesBefore = ({session, piece}: Occasion, occasions: Occasion[]) =>
     .map(earlier => earlier.piece.trace)
     .reverse();
 
-/** So much of a miss is hardly heard. A few notes far off thus come before many that are a little off. */
+/**
+ * So much of a miss is hardly heard. A few notes far off thus come before many that are a little
+ * off.
+ */
 const UNHEARD_CENTS = 10;
 const severityOf = ({cost, cents}: WeakPlace) => cost * (1 - UNHEARD_CENTS / Math.abs(cents)) ** 2;
 

@@ -65,7 +65,10 @@ function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
   return {sameNotes, dayOf: (step: number) => bisectRight(dayStarts, step)};
 }
 
-/** How a run that was weak before today has gone since its last miss. Nothing if it was fixed already. */
+/**
+ * How a run that was weak before today has gone since its last miss. Nothing if it was fixed
+ * already.
+ */
 function follow(run: WeakRun, todayCents: number, toleranceCents: number) {
   const estimateOf = (cents: number[]): Estimate => ({
     cents: mean(cents) ?? NaN,

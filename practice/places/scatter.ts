@@ -6,7 +6,10 @@ import type {Evidence} from './Evidence';
 
 /** Nobody's notes repeat more closely than this, and the listener's don't either. */
 const LEAST_SCATTER_CENTS = 3;
-/** A note's mean elsewhere, and the scatter of leaps, are trusted as if so many usual notes joined them. */
+/**
+ * A note's mean elsewhere, and the scatter of leaps, are trusted as if so many usual notes joined
+ * them.
+ */
 const PRIOR_NOTES = 3;
 
 /** Sums over residuals, from which a place's own can be taken away again. */
@@ -83,8 +86,12 @@ export function scatterOf(sums: Sums) {
     ofRun(length: number, semitonesToFirst: number) {
       const isLeap = Math.abs(semitonesToFirst) >= LEAP_SEMITONES;
       const extra = isLeap ? Math.max(0, leapVariance - variance) : 0;
-      const overlaps = sum(range(1, length), lag => (length - lag) * correlation ** Math.sqrt(lag));
-      return Math.sqrt(variance * (length + 2 * overlaps) + extra) / length;
+      // The correlation fades with distance, but more slowly than in a first-order autoregression.
+      const covariances = sum(
+        range(1, length),
+        lag => (length - lag) * correlation ** Math.sqrt(lag),
+      );
+      return Math.sqrt(variance * (length + 2 * covariances) + extra) / length;
     },
   };
 }

@@ -103,7 +103,10 @@ function runFrom(from: number, sameNotes: SameNotes, excesses: number[], {semito
   return run;
 }
 
-/** A playing may lack any of the run's notes. The next begins where the notes start over, jump or rest. */
+/**
+ * A playing may lack any of the run's notes. The next begins where the notes start over, jump or
+ * rest.
+ */
 function playingsOf({from, to}: Run, sameNotes: SameNotes, {semitones}: Evidence): Span[] {
   const played = sameNotes
     .slice(from, to)

@@ -75,7 +75,10 @@ export class EarlierMusic {
     return start < step && 2 * alike > SEED_STEPS;
   }
 
-  /** Newest first. `stepsIn` counts from the last rest or try. Plain loops, as this runs for every note. */
+  /**
+   * Newest first. `stepsIn` counts from the last rest or try. Plain loops, as this runs for every
+   * note.
+   */
   candidatesFor(step: number, stepsIn: number): readonly number[] {
     const {line} = this;
     const places = this.placesOf(line.seedAt(step));

@@ -1,6 +1,6 @@
 import {alignBackward, extendForward, type Alignment} from './alignment';
 import {BREAK_MS, Line, pairOf, REST_MS, SEED_STEPS, type TrackedNote} from './melodicLine';
-import {matchOf, NEEDED_BITS, type Match} from './evidence';
+import {matchOf, NEEDED_BITS, type Match} from './match';
 import {Passages} from './passages';
 import {FRESH_STEPS, EarlierMusic} from './EarlierMusic';
 

@@ -1,3 +1,5 @@
+// Aligns a whole line at once, with stored music or with itself. `Matcher` does the same note by
+// note for tries, with the same seeds and the same extension.
 import type {Steps} from '../steps';
 import {alignBackward, extendForward, type Alignment} from './alignment';
 import {EarlierMusic} from './EarlierMusic';
@@ -23,7 +25,10 @@ const LEAST_BITS = 16;
 const FAULT_BITS = 2;
 /** A weaker likeness may be chance, and gives way to a better one that reaches back over it. */
 const FIRM_BITS = 60;
-/** Music with a repeat has several sources. The true one begins where both set out, or goes on from within so many steps of the last. */
+/**
+ * Music with a repeat has several sources. The true one begins where both set out, or goes on from
+ * within so many steps of the last.
+ */
 const GOING_ON_STEPS = 24;
 /** A lost note spoils the true source's seed, so a likeness has rivals from the seeds this far on. */
 const RIVAL_STEPS = 12;

@@ -1,4 +1,4 @@
-import type {Match} from './evidence';
+import type {Match} from './match';
 import type {Span} from './spans';
 import {keepLatest} from './EarlierMusic';
 

@@ -1,3 +1,5 @@
+// Decides whether an alignment within a session is a further try, or a likeness by chance. Its own
+// bits are added to those for beginning and ending where the player rests.
 import {isOpenString} from '../music/fingerboard';
 import type {Alignment} from './alignment';
 import {BREAK_MS, type Line} from './melodicLine';
