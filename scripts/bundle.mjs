@@ -18,7 +18,7 @@ const run = (file, args) => execFileSync(file, args, {stdio: ['ignore', 'ignore'
 mkdirSync('build', {recursive: true});
 for (const platform of ['android', 'ios']) {
   const bundle = `build/${platform}.bundle`;
-  const options = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle}`;
+  const options = `--platform ${platform} --dev false --minify false --max-workers 2 --entry-file index.js --bundle-output ${bundle}`;
   run(process.execPath, [
     join(folderOf('react-native'), 'cli.js'),
     'bundle',

@@ -1,20 +1,30 @@
 // Runs the parts of `npm test` side by side, and prints each one's output when it ends.
 import {exec} from 'node:child_process';
-import {constants, setPriority} from 'node:os';
 
-function run(script) {
+/** Each lane runs its scripts in turn, and the lanes take about equally long. */
+const LANES = [['test:browser'], ['test:phones'], ['test:bundles'], ['lint', 'test:node']];
+
+const results = [];
+
+async function run(script) {
   const startMs = Date.now();
   console.log(`${script}: started`);
-  exec(`npm run --silent ${script} 2>&1`, {maxBuffer: Infinity}, (error, output) => {
-    const seconds = Math.round((Date.now() - startMs) / 1000);
-    const result = `${script}: ${error ? 'FAILED' : 'passed'} in ${seconds} s`;
-    console.log(`\n${result}\n${output}`);
-    process.once('exit', () => console.log(result));
-    process.exitCode ||= error ? 1 : 0;
-  });
+  const [error, output] = await new Promise(resolve =>
+    exec(`npm run --silent ${script} 2>&1`, {maxBuffer: Infinity}, (...ended) => resolve(ended)),
+  );
+  const seconds = Math.round((Date.now() - startMs) / 1000);
+  results.push(`${script}: ${error ? 'FAILED' : 'passed'} in ${seconds} s`);
+  console.log(`\n${results.at(-1)}\n${output}`);
+  if (error) {
+    process.exitCode = 1;
+  }
 }
 
-['test:browser', 'test:phones', 'lint'].forEach(run);
-// These can use any number of cores, so they take whatever the others leave.
-setPriority(constants.priority.PRIORITY_LOW);
-['test:node', 'test:bundles'].forEach(run);
+await Promise.all(
+  LANES.map(async scripts => {
+    for (const script of scripts) {
+      await run(script);
+    }
+  }),
+);
+console.log(results.join('\n'));
