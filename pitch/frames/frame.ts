@@ -32,9 +32,10 @@ export function createFrame(gainDb: number, onHop: () => void, isPianoPlaying: (
 
   function update() {
     partials.update();
-    candidates.update();
     if (partials.totalPower < ABOVE_FLOOR_SHARE * floor.broadbandPower) {
       candidates.count = 0;
+    } else {
+      candidates.update();
     }
     frame.isTooHigh =
       partials.windowPower + drone.cancelledPower < ALIAS_SHARE * window.hopPower &&
