@@ -13,7 +13,11 @@ import {WINDOW_HOPS} from './units';
 
 const DEFAULT_TOLERANCE_CENTS = 10;
 
-/** Turns samples into one reading a hop, and into notes. docs/pitch.md explains the method. */
+/**
+ * Turns samples into one reading a hop, and into notes. Each hop's spectrum gives pitch candidates,
+ * which are followed through time as tracks. A path through the tracks picks the player's. Its
+ * newest end (the lead) is shown live, and its settled part is cut into notes.
+ */
 export function createListener(options: ListenerOptions): Listener {
   const {a4Hz, toleranceCents = DEFAULT_TOLERANCE_CENTS, onReading, onNote} = options;
   if (!Number.isFinite(a4Hz) || a4Hz <= 0) {
@@ -47,8 +51,9 @@ export function createListener(options: ListenerOptions): Listener {
     const lead = path.update();
     const second = partnerOf(lead);
     // A beep's abrupt edges splatter over the spectrum, which starts short-lived tracks.
-    const isOfBeat = lead !== null && (lead.isBeat || (isBeeping && lead.ageHops <= WINDOW_HOPS));
-    const reading = display.read(hop, isOfBeat ? null : lead, second);
+    const isMetronome =
+      lead !== null && (lead.isBeat || (isBeeping && lead.ageHops <= WINDOW_HOPS));
+    const reading = display.read(hop, isMetronome ? null : lead, second);
     const isPlayed = lead !== null && lead.peakPower >= GATE_DB && reading.kind === 'pitch';
     frame.floor.learn(
       frame.partials.spectrum,

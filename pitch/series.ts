@@ -2,7 +2,7 @@
 
 export type Series = Float64Array;
 
-/** No stretch is longer than a track's memory. */
+/** The longest stretch, and so the most hops that any history keeps: 3 s. */
 export const MOST_HOPS = 256;
 
 const sorted = new Float64Array(MOST_HOPS);

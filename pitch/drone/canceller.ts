@@ -6,7 +6,7 @@ import {BINS, FIRST_BIN, type Transform} from '../frames/spectrum';
 /** A sinusoid is locked in a hop if subtracting it leaves less than this. A larger error is another sound. */
 export const RESIDUAL_SHARE = fromDb(-20);
 
-/** The benefit and the phase noise are averaged over a slow beat. */
+/** `benefit` and `phaseNoise` are averaged over one slow beat between two nearly equal pitches. */
 const BEAT_HOPS = hopsIn(400);
 
 /** `place` is its frequency, in bins. */
@@ -63,7 +63,7 @@ export function createCanceller({writeBins}: Transform) {
     const gainError = (binsRe[bin] * re + binsIm[bin] * im) / power - 1;
     const phaseError = (binsIm[bin] * re - binsRe[bin] * im) / power;
     const error = gainError * gainError + phaseError * phaseError;
-    // The fit outlasts a bow, so that a note beside the sinusoid hardly moves it.
+    // The fit remembers more than a bow stroke, so that a note beside the sinusoid hardly moves it.
     const hops = Math.min(LONGEST_BOW_HOPS, sinusoid.fittedHops + 3);
     const step = (error < RESIDUAL_SHARE ? 4 : (4 * RESIDUAL_SHARE) / error) / hops;
     sinusoid.re = re + step * (binsRe[bin] - re);

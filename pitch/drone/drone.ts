@@ -27,7 +27,7 @@ import {
 /** A tone is a pitch's harmonic within 8 cents. */
 const HARMONIC_SLACK = 0.0046;
 
-/** Higher partials are shared by so many notes that one can be handed on from note to note. */
+/** A higher partial that lasts proves no drone: many notes share it, so a melody can keep it going. */
 const HIGHEST_PROOF_HZ = 1400;
 
 const isUndecided = ({droneFromMs, missedHops}: SteadyTone) =>

@@ -2,7 +2,7 @@ import {BINS} from '../frames/spectrum';
 import {medianOf} from '../series';
 import {LONGEST_BOW_HOPS} from '../units';
 
-/** The search for a drone looks at one spectrum in this many. */
+/** The search for a drone looks at one spectrum in this many. Each such look is a review. */
 export const REVIEW_HOPS = 8;
 
 export type Spectrogram = ReturnType<typeof createSpectrogram>;

@@ -9,7 +9,7 @@ import {REVIEW_HOPS, type Spectrogram} from './spectrogram';
 /** From one review to the next, a steady peak's three bins change by less than this share. */
 const MOST_CHANGE = 0.2;
 
-/** A tone that was steady for this long outlives being disturbed by another, and as long a gap. */
+/** A tone that was steady for this long stays listed when disturbed, and through a gap of this length. */
 export const ESTABLISHED_HOPS = hopsIn(280);
 
 /** A partial has come, or gone, when its power has changed by this factor. */

@@ -1,12 +1,13 @@
 import type {Partials} from './partials';
 import {BIN_HZ, BINS, SWAY_SHARE} from './spectrum';
 
+// A comb filter on the spectrum, with a tooth at each of a pitch's first harmonics.
 const TEETH = 10;
 
 /** A tooth is as wide as a partial, and wider for vibrato and its echo. */
 const PARTIAL_BINS = 1.5;
 
-/** The shares are those of the harmonics that the octave and the twelfth have too. */
+/** The shares of the loudness in every second and third harmonic: those of the octave and the twelfth. */
 export const createComb = () => ({loudness: 0, evenShare: 0, thirdShare: 0});
 type Comb = ReturnType<typeof createComb>;
 

@@ -9,7 +9,7 @@ import {createWindow} from './window';
 
 const GATE_POWER = fromDb(GATE_DB);
 
-/** Steady noise leaves less than this above its own floor. */
+/** Peaks that add up to less than this share of the noise floor are the noise's own. */
 const ABOVE_FLOOR_SHARE = 0.5;
 
 /** When the coarse signal holds under 1 % of the power, it is the alias of a sound above 6 kHz. */
@@ -41,6 +41,7 @@ export function createFrame(gainDb: number, onHop: () => void, isPianoPlaying: (
       partials.windowPower + drone.cancelledPower < ALIAS_SHARE * window.hopPower &&
       window.hopPower > GATE_POWER;
     if (frame.isTooHigh && candidates.count > 0) {
+      // The alias must not pass for a note, so it is given a pitch that is out of range.
       candidates.count = 1;
       candidates.loudest = candidates.all[0];
       candidates.loudest.hz = 2 * HIGHEST_HZ;

@@ -1,7 +1,7 @@
 import {fromDb, WINDOW_HOPS} from '../units';
 import {BIN_HZ, BINS, FIRST_BIN, SWAY_SHARE} from './spectrum';
 
-/** A steady sound enters far under its level and climbs with each new window: it is learnt in 0.7 s. */
+/** Under a new steady sound the floor starts far down, and climbs to its level in 0.7 s. */
 const ENTRY_SHARE = fromDb(-25);
 const CLIMB = fromDb(1.75);
 

@@ -7,12 +7,14 @@ const WEAKEST_SHARE = fromDb(-35);
 /** The rounding noise of 16-bit samples. */
 const WEAKEST_POWER = fromDb(-100);
 
-/** Noise reaches this far above its own floor. */
+/** Noise reaches this many times the power of its own floor. */
 const FLOOR_MARGIN = 2.5;
 
-/** A room returns a partial 6 dB softer, and then less of it. What is left never counts as none. */
+/** The shares of a partial's power 4 and 8 hops ago that the room is taken to echo now. */
 const ECHO_AFTER_4_HOPS = 0.25;
 const ECHO_AFTER_8_HOPS = 0.15;
+
+/** However loud the echo, this share of a partial still counts as played now. */
 const LEAST_FRESH_SHARE = 0.05;
 const KEPT_SPECTRA = 9;
 
@@ -72,7 +74,7 @@ export function createPartials(
     const {sqrt} = Math;
     const ago4 = spectrumAgo(4);
     const ago8 = spectrumAgo(8);
-    // A peak then enters gradually, and not with a jump.
+    // Taken off every peak, so that one that rises past `weakest` fades in and does not jump in.
     const leastLoudness = sqrt(sqrt(weakest)) / 2;
     let totalPower = 0;
     let novelPower = 0;

@@ -25,13 +25,12 @@ const MOST_PROMINENCE = 3.2;
 
 /**
  * Two strings have a common period, but nothing sounds at its first, fifth or seventh harmonic. A G
- * string with no fundamental still has the other two.
+ * string with no fundamental still has the other two. A fundamental with none of them scores less.
  */
 const ROOTLESS_FAVOUR = 0.6;
 
 /**
- * In doubt the candidate is the one that was sounding. If that has most of the loudness, no other is
- * tried.
+ * The last hop's fundamental wins a near tie. If it explains most of the loudness, no other is tried.
  */
 const HELD_FAVOUR = 1.1;
 const ENOUGH_SHARE = 0.9;
@@ -48,7 +47,7 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
   const free = new Float64Array(MOST_HARMONICS + 2);
   let bestHz = 0;
   let bestScore = 0;
-  /** The last score, with high harmonics counted in full. */
+  /** The loudness that the fundamental tried last explains, with high harmonics counted in full. */
   let fittedLoudness = 0;
 
   function scoreUpTo(highest: number): number {
@@ -71,6 +70,7 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
     return score;
   }
 
+  /** Scores `tryHz` as a fundamental, times `favour`, and keeps it if it is the best so far. */
   function consider(tryHz: number, favour: number) {
     const {hz, loudness, count} = partials;
     const all = sounding.fill(0);
@@ -105,7 +105,7 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
     }
   }
 
-  /** The best fundamental: `heldHz`, or one that has a harmonic at `topHz`. */
+  /** The best fundamental: the last hop's (`heldHz`), or one that has a harmonic at `topHz`. */
   return function findFundamentalHz(topHz: number, heldHz: number): number {
     const mostCycles = Math.max(
       1,

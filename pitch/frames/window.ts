@@ -11,7 +11,10 @@ export const COARSE_SAMPLES = WINDOW_SAMPLES / DECIMATION;
 export const COARSE_RATE_HZ = SAMPLE_RATE_HZ / DECIMATION;
 const COARSE_HOP = HOP_SAMPLES / DECIMATION;
 
-/** Two all-pass branches that add up to a half-band low-pass, 36 dB down in its stop band. */
+/**
+ * Coefficients of two all-pass branches, fed the newer and the older sample of each pair. They add up
+ * to a half-band low-pass, 36 dB down in its stop band.
+ */
 const NEWER_BRANCH = 0.236471;
 const OLDER_BRANCH = 0.714542;
 

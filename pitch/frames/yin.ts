@@ -74,7 +74,10 @@ export function measurePeriod(
 const divided: YinResult = {hz: 0, confidence: 0};
 const DIVISORS = [3, 2];
 
-/** A low string can be nearly all second harmonic, but never all third. */
+/**
+ * By divisor, the confidence that the shorter period may lack. A low string can be nearly all second
+ * harmonic, so a half gets no allowance, but it is never all third.
+ */
 const SLACKS = [0.1, 0];
 
 /** Step 4: a half or a third of the period is the true one if the sound repeats there as well. */

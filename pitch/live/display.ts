@@ -27,7 +27,7 @@ const DYING_DB = 6;
 const PROOF_HOPS = hopsIn(35);
 const PROOF_CENTS = 3.2;
 
-/** Amid talk it holds still for a moment, or keeps its place for longer, as a vibrato does. */
+/** Amid talk, a sound must first hold still for a moment, or stay in a vibrato's reach for longer. */
 const STILL_HOPS = hopsIn(90);
 const STILL_CENTS = 12;
 const PLACE_HOPS = hopsIn(350);

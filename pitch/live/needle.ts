@@ -25,19 +25,21 @@ const MOST_VIBRATO_MOTION_CENTS = 32;
 const ATTACK_HOPS = hopsIn(25);
 
 /**
- * YIN is trusted from this confidence. Less will do for a step from a still note, but not from a
- * vibrato.
+ * YIN is trusted from this confidence. Less will do just after a still note, and more is needed
+ * during a vibrato.
  */
 const YIN_TRUSTED = 0.9;
 const YIN_AFTER_CALM = 0.8;
 const YIN_AFTER_VIBRATO = 0.95;
 
 /**
- * A new note that YIN is unsure of waits until it holds still; for over a window after a vibrato, whose ends
- * slip.
+ * A new note that YIN is unsure of is shown once it moves less than this a hop. After a vibrato it
+ * must do so for over a window, since the end of a swing is also still for a moment.
  */
 const STILL_CENTS = 5.5;
 const STILL_HOPS = hopsIn(25);
+
+/** A pitch that goes up and down by less than this has no vibrato. */
 const LEAST_SWING_CENTS = 4;
 
 /** A name is kept until the pitch is 8 cents past the line to the next one. */
@@ -50,8 +52,8 @@ const NAMING_REACH_CENTS = 52;
 export const HOLD_HOPS = hopsIn(100);
 
 /**
- * Follows the lead's pitch, as promptly as the sound allows. Until a note fills the window, YIN reads
- * it on the newest samples, and it is shown as it comes.
+ * The needle is the pitch on show. It follows the track being played (the lead) as promptly as the
+ * sound allows: until a note fills the window, YIN reads it on the newest samples, unsmoothed.
  */
 export function createNeedle(window: SoundWindow, a4Hz: number) {
   const centre = createRunningCentre();
@@ -59,6 +61,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
   const needle = {midi: 0, pitch: 0, rawPitch: 0, ageHops: 0, movedAtHop: -Infinity, isUp, follow};
   let swingCents = 0;
 
+  /** Whether a pitch is on show. */
   function isUp(hop: number): boolean {
     return hop - needle.movedAtHop < HOLD_HOPS;
   }

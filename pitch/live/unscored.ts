@@ -30,7 +30,7 @@ export function createUnscoredTone() {
   const tone = {
     /** Why it is not shown; null when there is no such tone. */
     kind: null as Kind | null,
-    /** What the room's floor must not learn yet; or 0. */
+    /** Its frequency, which the noise floor must not learn while the tone may be a bow stroke; or 0. */
     hz: 0,
     hear,
   };

@@ -28,7 +28,8 @@ export function sourceOf(segment: Segment, machines: Machines, nowMs: number): S
   if (segment.isBeep && endMs - startMs < 2 * LONGEST_BEEP_MS && metronome.hasBeepedAt(centre)) {
     return metronome.isGoing() ? 'metronome' : playerAfter(2 * SLOWEST_BEAT_MS);
   }
-  // A cough can end a drone's segment long before the playing begins. A short one is likelier a note.
+  // A cough can end a drone's segment long before the playing proves it a drone. A short segment is
+  // likelier a note, so the wait grows with the length.
   return drone.mayBeAt(hz)
     ? playerAfter(Math.min(LONGEST_WAIT_MS, 10 * (endMs - startMs)))
     : 'player';

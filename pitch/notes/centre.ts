@@ -1,4 +1,5 @@
 // A finished note's pitches, one for each hop, give its centre, its landing and its steadiness.
+// Its centre line (`middles`) is those pitches with the vibrato removed.
 import {meanOf, medianOf, quantileOf, type Series} from '../series';
 import {hopsIn} from '../units';
 import {glideCentsOf, LONGEST_SWING_HOPS} from './glide';
@@ -7,20 +8,23 @@ import {landingOf} from './landing';
 /** Half a cycle of the fastest vibrato, 8.6 Hz. */
 const SHORTEST_SWING_HOPS = hopsIn(60);
 
-/** Fewer pairs than this can look steady by chance. */
+/** Vibrato is removed by averaging pairs of pitches. Fewer pairs than this can look steady by chance. */
 const LEAST_PAIRS = 5;
 
 /** It is vibrato when pairing takes away a fifth of the motion. */
 const MOST_MOTION_LEFT = 0.8;
 
 /**
- * In a shorter note than this, the centre line counts only if the vibrato is so even that little
- * is left.
+ * In a shorter note than this, the centre line counts only if the vibrato is so even that
+ * pairing leaves under a quarter of the motion.
  */
 const LONG_HOPS = hopsIn(570);
 const EVEN_MOTION_LEFT = 0.25;
 
-/** A room prolongs one side of a wide vibrato, but leaves its turning points where they are. */
+/**
+ * A room prolongs one side of a wide vibrato, but leaves its turning points where they are. So its
+ * centre is midway between them, if both halves of the note agree on that.
+ */
 const WIDE_CENTS = 47;
 const TURN_SHARE = 0.02;
 const SAME_TURNS_CENTS = 7;

@@ -3,8 +3,8 @@ import {meanOf, medianOf, rangeOf, spreadOf, type Series} from '../series';
 import {hopsIn} from '../units';
 
 /**
- * The ear takes over 100 ms to move a finger, so a landing is read before that, in a note that
- * outlasts it.
+ * The landing is where the finger came down. A player takes over 100 ms to correct it, so it is read
+ * before that, and only in a note that is long enough to be corrected.
  */
 const LANDING_HOPS = hopsIn(70);
 const LEAST_HOPS = hopsIn(200);
@@ -15,7 +15,7 @@ const SHIFT_CENTS = 4;
 /** A note has settled once it is this near to where it ends. */
 export const SETTLED_CENTS = 6;
 
-/** The median of the last stretch, which outvotes the bow's release. */
+/** Where the note ended: a median, so that the few hops of the bow's release don't move it. */
 function endOf(middles: Series, centre: number, swingCents: number): number {
   const {length} = middles;
   const end = medianOf(middles, Math.max(length >> 1, length - LEAST_HOPS), length);

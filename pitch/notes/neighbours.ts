@@ -12,7 +12,7 @@ const PAIRED_SHARE = 0.4;
 /** A spread chord goes up by a third or more. */
 const SPREAD_CENTS = 250;
 
-/** A sound that came to light without growing, and is this much softer, was there before. */
+/** A sound with less onset than this, and this much softer than the last note, only rings on after it. */
 const LEAST_ONSET = 0.33;
 const LEFT_OVER_DB = 7;
 
@@ -21,11 +21,12 @@ const ROUGH_DB = 2.5;
 
 /**
  * A short sound is an attack or an echo if it weighs this much less than its neighbour, and more
- * after a gap. On the same pitch it may be an upbeat, and off its harmonics a grace note.
+ * after a gap. The margin is wider on the same pitch, where it may be an upbeat, and widest off the
+ * neighbour's harmonics, where it may be a grace note.
  */
 const OVERTONE_DB = 7;
 const UNISON_DB = 12;
-const STRANGER_DB = 24;
+const OTHER_PITCH_DB = 24;
 const GAP_DB_PER_MS = 0.05;
 
 const OVERTONES_CENTS = [2, 3, 4].map(harmonic => 1200 * Math.log2(harmonic));
@@ -38,9 +39,9 @@ const isNear = (a: number, b: number) => Math.abs(a - b) < 50;
 const weightDbOf = (segment: Segment) =>
   segment.power + 20 * Math.log10(lengthOf(segment)) - ROUGH_DB * segment.stiffness;
 
-function leastLeadDbAcross(cents: number): number {
+function neededMarginDb(cents: number): number {
   const isOvertone = OVERTONES_CENTS.some(overtone => isNear(overtone, Math.abs(cents)));
-  return isOvertone ? OVERTONE_DB : isNear(cents, 0) ? UNISON_DB : STRANGER_DB;
+  return isOvertone ? OVERTONE_DB : isNear(cents, 0) ? UNISON_DB : OTHER_PITCH_DB;
 }
 
 const isLeftOver = (later: Segment, earlier: Segment) =>
@@ -63,7 +64,7 @@ export function soleNoteOf(earlier: Segment, later: Segment): Segment | null {
       isPaired(earlier) && isNear(cents, earlier.interval) && later.onset < ONSET_NOVELTY;
     const isAttackOrEcho =
       isShort(light) &&
-      weightDbOf(heavy) - weightDbOf(light) > leastLeadDbAcross(cents) + GAP_DB_PER_MS * gapMs;
+      weightDbOf(heavy) - weightDbOf(light) > neededMarginDb(cents) + GAP_DB_PER_MS * gapMs;
     if (isOtherString || isAttackOrEcho) {
       return heavy;
     }

@@ -13,7 +13,7 @@ import {HINDSIGHT_HOPS} from '../tracks/path';
 /** A contour that still sounds is searched for cuts this often. */
 export const CUTTING_HOPS = hopsIn(185);
 
-/** A note that is about to outlast the memory is measured in parts of this length. */
+/** A note that is about to fill the contour is measured in parts of this length. */
 const PART_HOPS = hopsIn(2000);
 
 /** `isPart` is true when the note goes on in the next segment. One too short to measure is null. */
@@ -34,6 +34,7 @@ function take(contour: Contour, to: number, onSegment: OnSegment, isPart = false
   skip(contour, to);
 }
 
+/** Takes the hops before `to` as one segment, or as two if a note was bowed over an open string. */
 function takeStretch(contour: Contour, to: number, onSegment: OnSegment) {
   const entry = entryOverOpenString(contour, to);
   if (entry !== null) {

@@ -7,8 +7,8 @@ import {FORGETTING_DB} from '../tracks/tracks';
 import {hopsIn, WINDOW_HOPS} from '../units';
 import {msAt, type Contour} from './contour';
 
-/** The straight line that best fits that passage takes this long. */
-const PASSAGE_MS = 30;
+/** That rise from none to all is taken as a straight line of this length. */
+const RISE_MS = 30;
 
 /** By then a bowed note has spoken, and fills the window. */
 const SPEAKING_HOPS = hopsIn(70);
@@ -16,7 +16,8 @@ const SPEAKING_HOPS = hopsIn(70);
 /** A sound has not begun, or is over, this far under its peak. */
 const OVER_DB = 20;
 
-const overhangMs = (underDb: number) => (10 ** (-underDb / 20) - 0.5) * PASSAGE_MS;
+/** How far the sound reaches past the middle of a window that is `underDb` short of its full level. */
+const overhangMs = (underDb: number) => (10 ** (-underDb / 20) - 0.5) * RISE_MS;
 
 /** The last hop, going from `from` towards `to`, that is not `overDb` under the peak before it. */
 function edgeOf(power: Series, from: number, to: number, overDb: number): number {

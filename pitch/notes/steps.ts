@@ -3,7 +3,10 @@ import {medianOf, MOST_HOPS, rangeOf} from '../series';
 import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 
-/** No correction goes this far. A smaller move makes a new note if it clearly changes the name. */
+/**
+ * A step is a change of note within one bow stroke. A far move always is one, as no correction goes
+ * so far. A near one is if it goes from clearly one note's name to clearly another's.
+ */
 export const FAR_CENTS = 56;
 export const NEAR_CENTS = 22;
 const CLEAR_NAME_CENTS = 44;

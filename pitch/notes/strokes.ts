@@ -4,14 +4,14 @@ import {highestOf, lowestOf, medianOf, MOST_HOPS, sumOf} from '../series';
 import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
 
-/** A dip is the lowest point within a window on each side, and is measured against the level this far. */
+/** A dip is the lowest point within a window on each side, and is measured against the level over this long. */
 const SIDE_HOPS = hopsIn(395);
 
 /** The room fills a dip, so the level without its echo has a share in the curve. */
 const FRESH_SHARE = 0.16;
 const MOST_ECHO_DB = 20;
 
-/** A click can scratch with hardly a dip. */
+/** A shallower dip is no stroke, however the partials scatter: a click scatters them too. */
 const LEAST_DEPTH_DB = 3;
 
 /** The evidence for a stroke is its depth, and this much for each cent of inharmonicity at the scratch. */
@@ -28,6 +28,7 @@ const INHARMONICITY_DB = 2.3;
 /** Zeros for no longer than this are a buffer that the phone dropped. */
 const MOST_DROPPED_HOPS = hopsIn(35);
 
+/** For each hop, the level in dB in which dips are looked for. */
 const curve = new Float64Array(MOST_HOPS);
 
 function drawCurve({comb, level, loudest, count}: Contour) {

@@ -1,4 +1,5 @@
-// What the path pays. The unit is a hop spent on a candidate that is plainly not the player's.
+// The costs that the Viterbi search in path.ts minimises to find which track is the player. A cost
+// of 1 is one hop spent on a track that plainly is not.
 import {PAIRED_HOPS, UNDER_LOUDEST_DB} from './doubleStop';
 import type {Priors} from './priors';
 import {MOST_TRACKS, type Track} from './tracks';
@@ -16,9 +17,9 @@ const REST_DB = 9;
 /** A hop costs in full this far under the best merit. */
 const FULL_COST_DB = 10;
 
-/** A note has a price, which is higher without an onset, and higher in the echo of a louder one. */
+/** Going to another track costs this, more without an onset, and more in the echo of a louder sound. */
 const NOTE_COST = 2;
-const UNANNOUNCED_COST = 12;
+const NO_ONSET_COST = 12;
 const COST_PER_SOFTER_DB = 0.16;
 
 /** A room's echo begins 6 dB down, and falls by 35 dB a second. */
@@ -61,7 +62,7 @@ export function createCosts(tracks: Track[], priors: Priors) {
         const level = track.level[i];
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
-        ofEntry[t] = NOTE_COST + UNANNOUNCED_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
+        ofEntry[t] = NOTE_COST + NO_ONSET_COST * (1 - novelty) + COST_PER_SOFTER_DB * softerDb;
         const accompanyingDb = accompanyingDbOf(track, priors);
         merits[t] =
           level - accompanyingDb + NOVEL_DB * novelty - inharmonicityDb * track.inharmonicity[i];

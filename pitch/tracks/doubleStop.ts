@@ -11,7 +11,10 @@ export const PAIRED_HOPS = hopsIn(140);
 /** A finger's pitch stays within this for a while, and a speaker's does not. */
 const FINGERED_CENTS = 30;
 
-/** The strings of one chord begin close together. A note that begins later makes the held one a pedal. */
+/**
+ * A pedal is a note held while a melody moves on the next string. The strings of one chord begin
+ * close together, so only a note that begins well after the held one makes that a pedal.
+ */
 function countPedal(held: Track, moving: Track) {
   if (
     held.noteHops - moving.noteHops > 2 * PAIRED_HOPS &&
@@ -30,14 +33,14 @@ export function createPairing(tracks: Track[]) {
 
   function isBowed(t: number, i: number): boolean {
     const track = tracks[t];
-    const isUp =
+    const isStrong =
       track.ageHops > 0 &&
       track.level[i] > track.loudest[i] - UNDER_LOUDEST_DB &&
       track.power[i] > track.peakPower - SAG_DB;
-    // A hop without it is forgiven, at a price.
-    const hops = bowedHops[t] + (isUp ? 1 : -2);
+    // A hop in which it is not bowed takes two off the count, and does not reset it.
+    const hops = bowedHops[t] + (isStrong ? 1 : -2);
     bowedHops[t] = hops < 0 ? 0 : hops > 2 * PAIRED_HOPS ? 2 * PAIRED_HOPS : hops;
-    return isUp;
+    return isStrong;
   }
 
   return function partnerOf(lead: Track | null): Track | null {

@@ -16,11 +16,14 @@ export function createHistory() {
     loudest: column(),
     /** The loudness of all that sounds at its harmonics. */
     comb: column(),
+    /** These two are explained in frames/comb.ts. */
     evenShare: column(),
     thirdShare: column(),
+    /** These three are explained in frames/candidate.ts. */
     novelty: column(),
     purity: column(),
     inharmonicity: column(),
+    /** The share of that hop's whole sound that is periodic. */
     confidence: column(),
     /** 1 if the microphone gave zeros. */
     blank: column(),

@@ -24,7 +24,7 @@ interface Beep {
   atMs: number;
 }
 
-/** The track as a beep, in the hop in which that ends. */
+/** The beep that the track has just finished, or null if it has not, or was no beep. */
 function beepEndedIn(track: Track, nowMs: number): Beep | null {
   const {count, ageHops, power, peakPower} = track;
   const overDb = peakPower - BEEP_OVER_DB;

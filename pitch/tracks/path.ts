@@ -7,13 +7,18 @@ import type {Track} from './tracks';
 
 const STATES = REST + 1;
 
-/** A hop is settled once this much later sound is known, over a cycle of vibrato. They are settled a few at a time. */
+/** A hop's track is final (settled) once this much later sound is known: over a cycle of vibrato. */
 export const HINDSIGHT_HOPS = hopsIn(280);
+
+/** Hops are settled this many at a time, to trace the path less often. */
 const BATCH_HOPS = 8;
 
-/** Live can't wait for a note to earn its price. For it the newest hop and an onset count extra. */
-const EAGERNESS = 9;
-const HEAD_START = 13;
+/**
+ * The path changes track only once the gain outweighs the cost of changing, which is too late for a
+ * live reading. So in choosing the lead, the newest hop's cost and an onset count extra.
+ */
+const NEWEST_HOP_WEIGHT = 9;
+const ONSET_BONUS = 13;
 
 /** Takes each hop in turn: the track that was played, or null in a rest, and the hop's index. */
 type OnHop = (track: Track | null, index: number) => void;
@@ -58,7 +63,7 @@ export function createPath(
     best = REST;
     let isSilent = true;
     let lead = null;
-    let leadCost = (1 + EAGERNESS) * ofHop[REST];
+    let leadCost = (1 + NEWEST_HOP_WEIGHT) * ofHop[REST];
     for (let t = 0; t < REST; t++) {
       const track = tracks[t];
       if (track.ageHops > 0) {
@@ -68,7 +73,8 @@ export function createPath(
         origins[row + t] = isEntered ? from : t;
         totals[t] = (isEntered ? ofEntry[t] : staying) + ofHop[t];
         best = totals[t] < totals[best] ? t : best;
-        const cost = totals[t] + EAGERNESS * ofHop[t] - HEAD_START * track.novelty[track.count - 1];
+        const cost =
+          totals[t] + NEWEST_HOP_WEIGHT * ofHop[t] - ONSET_BONUS * track.novelty[track.count - 1];
         if (cost < leadCost && track.missedHops === 0) {
           leadCost = cost;
           lead = track;

@@ -8,6 +8,8 @@ import type {Track} from './tracks';
 
 /** A track is tested once, at this age, on the hops since it filled the window. */
 const STRIKE_HOPS = hopsIn(185);
+
+/** A track is a struck string's from this stiffness on. */
 const STRIKE_CENTS = 4.8;
 
 /** From the first half of those hops to the second, a piano's string falls within these limits. */

@@ -12,7 +12,7 @@ export const MOST_TRACKS = 6;
 /** A wide vibrato and its echo can lie a semitone apart, so a track reaches further than that. */
 export const REACH_CENTS = 135;
 
-/** A track waits for its candidate for as long as it has been the loudest, within these limits. */
+/** A track that is not heard lives on for as long as it had been the loudest, within these limits. */
 const LEAST_PATIENCE_HOPS = hopsIn(25);
 const MOST_PATIENCE_HOPS = hopsIn(230);
 
@@ -22,7 +22,7 @@ export const FORGETTING_DB = 0.15;
 /** A sound of which this share is new is an onset. */
 export const ONSET_NOVELTY = 0.7;
 
-/** A pedal that is left alone is the melody again within a second. */
+/** The share of `pedalHops` kept each hop: a held note left alone is the melody again in a second. */
 const PEDAL_KEPT = 0.98;
 
 /** Loudness is a fourth root of power. */
