@@ -34,6 +34,7 @@ const PATTERNS = [
 /** An octave with a note lost at one end. */
 const LEAST_SEMITONES = 10;
 const LEAST_STEPS = 7;
+const LEAST_STEPS_A_TURN = 4;
 /** Four chromatic octaves, there and back, with stumbles. */
 const MOST_STEPS = 128;
 /** An arpeggio leaps a fourth, or a sixth if a note is lost. */
@@ -69,7 +70,11 @@ function exerciseIn(line: Line, {from, to}: Span): Exercise | undefined {
   const midis =
     to - from > MOST_STEPS ? [] : line.midis.slice(line.opensPhrase[from] ? from : from - 1, to);
   const [low, high] = [Math.min(...midis), Math.max(...midis)];
-  if (midis.length < LEAST_STEPS || high - low < LEAST_SEMITONES) {
+  const turns = midis.filter((midi, at) => (midi - midis[at - 1]) * (midis[at + 1] - midi) < 0);
+  if (
+    midis.length < Math.max(LEAST_STEPS, LEAST_STEPS_A_TURN * turns.length) ||
+    high - low < LEAST_SEMITONES
+  ) {
     return undefined;
   }
   const fits = PATTERNS.flatMap(pattern =>

@@ -1,7 +1,6 @@
 import {sum} from 'd3-array';
 import type {Steps} from '../steps';
 import {likenessesOf} from '../tries/likenesses';
-import type {Line} from '../tries/melodicLine';
 import {sizeOf} from '../tries/spans';
 import {candidatesFor} from './knownMusic';
 import {isInOtherKey, quoteOf} from './quotes';
@@ -14,8 +13,17 @@ import {lineOfMelody, type KnownPiece, type Repertoire} from './repertoire';
 const SAME_SHARE = 0.5;
 const NEARLY_WHOLE = 0.8;
 const MOST_COMPARED = 6;
+/** A melody that shares fewer of its runs of six steps is not worth aligning. */
+const LEAST_WORD_SHARE = 0.2;
+const WORD = /[^ ]{6}/g;
 
-function* isMostlyIn(part: Line, whole: Line): Steps<boolean> {
+function* isMostlyIn(melody: string, other: string): Steps<boolean> {
+  const words: string[] = melody.match(WORD) ?? [];
+  if (words.filter(word => other.includes(word)).length < LEAST_WORD_SHARE * words.length) {
+    return false;
+  }
+  yield;
+  const [part, whole] = [lineOfMelody(melody), lineOfMelody(other)];
   const sizes = part.phraseSizesIn([{from: 0, to: part.length}]);
   const shared = (yield* likenessesOf(part, [whole]))
     .filter(likeness => !isInOtherKey(part, likeness))
@@ -29,8 +37,11 @@ export function* sameMusicAs(piece: KnownPiece, others: Repertoire): Steps<Known
   const line = lineOfMelody(piece.melody);
   const same: KnownPiece[] = [];
   for (const other of (yield* candidatesFor(line, others)).slice(0, MOST_COMPARED)) {
-    const otherLine = lineOfMelody(other.melody);
-    if ((yield* isMostlyIn(line, otherLine)) || (yield* isMostlyIn(otherLine, line))) {
+    yield;
+    if (
+      (yield* isMostlyIn(piece.melody, other.melody)) ||
+      (yield* isMostlyIn(other.melody, piece.melody))
+    ) {
       same.push(other);
     }
   }

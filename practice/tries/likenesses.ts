@@ -33,7 +33,7 @@ const GOING_ON_STEPS = 24;
 /** A lost note spoils the true source's seed, so a likeness has rivals from the seeds this far on. */
 const RIVAL_STEPS = 12;
 /** Of the places that have a seed, so many are remembered and so many tried. */
-const PLACES_A_SEED = {kept: 24, tried: 6};
+const PLACES_A_SEED = {kept: 24, tried: 4};
 /** A later source line must give this many times the bits of an earlier one. */
 const LATER_SOURCE_RATIO = 1.5;
 const STEPS_A_PAUSE = 128;
@@ -53,6 +53,8 @@ const nearestOf = (steps: readonly number[], to: number) =>
     .slice()
     .sort((a, b) => Math.abs(a - to) - Math.abs(b - to))
     .slice(0, PLACES_A_SEED.tried);
+
+const isWholeTry = ({restsMs}: Line, {from, to}: Span) => restsMs[from] !== 0 && restsMs[to] !== 0;
 
 interface Source {
   lines: LinePair;
@@ -78,11 +80,14 @@ function bestIn({lines, seeds}: Source, first: number, lastFirm: Likeness | unde
     step <= first + (best && best.bits >= FIRM_BITS / 2 ? RIVAL_STEPS : 0);
     step += SEED_STEPS
   ) {
-    for (const place of nearestOf(seeds.placesOf(lines.own.seedAt(step)), step + lastOffset)) {
+    const places = seeds
+      .placesOf(lines.own.seedAt(step))
+      .filter(place => hasTellingRun(lines, step, place));
+    for (const place of nearestOf(places, step + lastOffset)) {
       const offset = place - step;
       const isTried =
         step > first && triedOffsets.some(tried => Math.abs(offset - tried) < SEED_STEPS);
-      if (!isTried && hasTellingRun(lines, step, place)) {
+      if (!isTried) {
         triedOffsets.push(offset);
         const likeness = likenessAt(lines, step, place, lastFirm?.own.to ?? 0);
         const {own, source, bits} = likeness;
@@ -90,7 +95,8 @@ function bestIn({lines, seeds}: Source, first: number, lastFirm: Likeness | unde
           (last && Math.abs(offset - lastOffset) <= GOING_ON_STEPS) ||
           (lines.own.isNearRest(own.from) && lines.source.isNearRest(source.from));
         const isHere = own.from < first + SEED_STEPS && own.to > step;
-        if (isHere && isExpected && bits >= FIRM_BITS / 2) {
+        const isPerfect = likeness.alignment.faults === 0 && isWholeTry(lines.own, own);
+        if (isHere && ((isExpected && bits >= FIRM_BITS / 2) || (isPerfect && bits > LEAST_BITS))) {
           return likeness;
         }
         best = isHere && bits > (best?.bits ?? LEAST_BITS) ? likeness : best;
@@ -141,6 +147,10 @@ export function* likenessesOf(line: Line, sourceLines: readonly Line[]): Steps<L
     }
     if (best && best.bits >= FIRM_BITS) {
       lastFirm = best;
+      step = best.own.to;
+    }
+    // Further copies of a drill would crowd the sources, and add nothing.
+    if (best && best.alignment.faults === 0 && isWholeTry(line, best.own)) {
       step = best.own.to;
     }
     for (const end = best ? best.own.to : step + 1; step < end; step++) {

@@ -92,7 +92,11 @@ export class Line {
 
   /** Whether a rest, or the line's end, lies within two steps. */
   isNearRest(step: number): boolean {
-    return [-2, -1, 0, 1, 2].some(ahead => this.restsMs[step + ahead] !== 0);
+    let at = step - 2;
+    while (at <= step + 2 && this.restsMs[at] === 0) {
+      at += 1;
+    }
+    return at <= step + 2;
   }
 
   /** These spans, cut at their breaks. */
