@@ -123,7 +123,7 @@ function presentHabitsOf({dated}: Period, {changes, toleranceCents}: Evidence): 
 /** Nobody works on more at once. */
 const MOST_ADVISED = 3;
 
-/** The worst place and the worst habit first. Whatever is new or worse is always advised on. */
+/** The worst place, then the habits, which spoil far more notes. What is new or worse is always added. */
 export function* adviceOver(
   period: Period,
   evidence: Evidence,
@@ -132,12 +132,7 @@ export function* adviceOver(
   // Habits are stored for a whole session, so one piece goes by its own changes.
   const habits = period.pieceId === null ? presentHabitsOf(period, evidence) : [];
   yield;
-  const advice = [
-    ...places.slice(0, 1),
-    ...habits.slice(0, 1),
-    ...places.slice(1),
-    ...habits.slice(1),
-  ].slice(0, MOST_ADVISED);
+  const advice = [...places.slice(0, 1), ...habits, ...places.slice(1)].slice(0, MOST_ADVISED);
   const isOld = ({outcome}: SubjectChange) => outcome === 'persists';
   for (const change of sort(evidence.changes, isOld, ({now}) => -now.count * now.cents ** 2)) {
     const isAdvised = advice.some(given =>
