@@ -139,6 +139,11 @@ test('two stray notes on one string bring no advice to retune', () => {
   expect(tags(asHeard(times(2, [{midi: 55, offCents: 23}])))).toEqual([]);
 });
 
+test('notes that are sharp and flat by turns are no tuning', () => {
+  const notes = times(4, [69, 71, 73, 74]).map((midi, i) => ({midi, offCents: i % 2 ? -25 : 25}));
+  expect(read(asHeard(notes)).tuning.differs).toBe(false);
+});
+
 test('half of the notes sharp is no tuning', () => {
   const passage = [74, 78, 81, 83, 86, 85, 86, 88].map(midi => ({
     midi,

@@ -13,8 +13,12 @@ export function tuningOf(fit: Fit, {a4Hz, temperament}: Conditions): Omit<Tuning
   const {tuning, hand, open, stopped} = fit;
   const showsHand = stopped.length >= LEAST_NAMES_FOR_HAND;
   const source = showsHand ? (hand ? 'strings' : 'notes') : open.length > 0 ? 'strings' : 'setting';
+  // The fit settles on one half of notes that are half sharp and half flat.
+  const agreeing = stopped.filter(({cents}) => cents * tuning.cents > 0);
   const differs =
-    sum([...open, ...stopped], ({count}) => count) >= LEAST_NOTES && passes('tuning', tuning);
+    (source !== 'notes' || 3 * agreeing.length >= 2 * stopped.length) &&
+    sum([...open, ...stopped], ({count}) => count) >= LEAST_NOTES &&
+    passes('tuning', tuning);
   return {
     source,
     cents: tuning.cents,
