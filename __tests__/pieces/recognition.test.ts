@@ -5,6 +5,9 @@ import {pieceNamer} from '../../format/pieces';
 import {createWords} from '../../format/words';
 import {findPiece, knownPieceSchema} from '../../practice/pieces';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
+import {finish} from '../../practice/steps';
+import {likenessesOf} from '../../practice/tries/likenesses';
+import {lineOfPhrases} from '../../practice/tries/melodicLine';
 import {diaryOf, recognitionRates} from '../../synth/diary';
 import {createRandom} from '../../synth/random';
 import {composeStudy, exerciseOn} from '../../synth/repertoire';
@@ -117,6 +120,21 @@ describe('a piece is known again', () => {
     ]);
   });
 
+  test('with a drill that is too plain to align', () => {
+    const bars = '66 67 69 71 73 74 73 71';
+    const piece = `${inD(0, 80)} ${bars} ${inD(80)}`;
+    expect(namesIn(`${bars} | ${bars} | ${bars} ${PAUSE} ${piece}`)).toEqual([D]);
+  });
+
+  test('and a repeat is aligned with its own copy, though that lost a note', () => {
+    const [theme, middle] = [inD(0, 60), inD(60)].map(text => text.split(' ').map(Number));
+    const source = lineOfPhrases([[...theme, ...middle], theme.filter((_, at) => at !== 2)]);
+    const likenesses = finish(
+      likenessesOf(lineOfPhrases([[...theme, ...middle, ...theme]]), [source]),
+    );
+    expect(likenesses.map(likeness => likeness.source.to)).toEqual([160, 219]);
+  });
+
   test('and playing it again teaches nothing', () => {
     const {repertoire} = diaryOf([played(`${inD(30, 60)} | ${inD(30, 60)} | ${inD()} | ${inD()}`)]);
     expect(repertoire[0].melody.length).toBeLessThanOrEqual(160);
@@ -141,6 +159,10 @@ describe('other music is another piece', () => {
     const thirds = exerciseOn(57, 'scale').flatMap((midi, at, all) => [midi, all[at + 2] ?? 57]);
     const texts = [thirds, thirds.map(midi => altered[midi] ?? midi)].map(midis => midis.join(' '));
     expect(new Set(namesIn(...texts)).size).toBe(2);
+  });
+
+  test('though a few bars of a known piece lead into it', () => {
+    expect(namesIn(inD(), `${inD(30, 60)} : ${otherInD()}`, otherInD())[2]).toBe(D2);
   });
 
   test('in one session, each with its own notes', () => {
