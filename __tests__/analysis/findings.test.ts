@@ -175,7 +175,7 @@ test('a trifle is no finding, however many notes show it', () => {
 });
 
 test('a wild note does not hide a biased one', () => {
-  const lean = (midi, index) => ({71: [30, -30, 15, -15][index % 4], 78: 12})[midi] ?? 0;
+  const lean = (midi, index) => ({71: index % 2 ? 30 : -30, 78: 12})[midi] ?? 0;
   expect(tags(play(lean, times(12, [64, 66, 67, 71, 72, 78, 79])))).toEqual([
     'scatteredNote 71',
     'biasedNote 78',

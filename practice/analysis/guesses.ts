@@ -82,15 +82,24 @@ const offsetAt = (pitches: Float64Array, {midis, model}: Explanation, i: number)
 
 const LEAST_FAR_NOTES = 3;
 
+/** Those under a name that leans their way. A name that misses to both sides is only unsteady. */
+function farNotes(pitches: Float64Array, explanation: Explanation): number[] {
+  const {midis, model} = explanation;
+  return range(pitches.length).filter(i => {
+    const cents = offsetAt(pitches, explanation, i);
+    return (
+      Math.abs(cents) >= FAR_CENTS &&
+      (centreOf(model, midis[i]) - model.tuningCents) / cents > 1 / 5
+    );
+  });
+}
+
 /** One finger is in the wrong place on every string, wherever enough far-off notes could be its. */
 export function fingerGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
-  const suspects = range(pitches.length).flatMap(i => {
-    const cents = offsetAt(pitches, explanation, i);
-    const side = Math.sign(cents);
+  const suspects = farNotes(pitches, explanation).map(i => {
+    const side = Math.sign(offsetAt(pitches, explanation, i));
     // A finger and its side, as one signed number.
-    return Math.abs(cents) < FAR_CENTS
-      ? []
-      : -side * FINGER_BY_MIDI[clampMidi(explanation.midis[i] + side)];
+    return -side * FINGER_BY_MIDI[clampMidi(explanation.midis[i] + side)];
   });
   return rollups(
     suspects,
@@ -121,7 +130,7 @@ const LEAST_FAR_SHARE = 1 / 3;
 export function noteGuesses(pitches: Float64Array, explanation: Explanation): Uint8Array[] {
   const {midis, model} = explanation;
   const offsetOf = (i: number) => offsetAt(pitches, explanation, i);
-  const far = range(pitches.length).filter(i => Math.abs(offsetOf(i)) >= FAR_CENTS);
+  const far = farNotes(pitches, explanation);
   const isHabit = (same: number[]) =>
     same.length >=
     Math.max(
