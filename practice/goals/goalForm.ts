@@ -35,7 +35,7 @@ export const takesScope = (metric: GoalMetric): boolean => metric !== 'weeklyMin
 /** At most two decimals, so that "1,000" is never read as one. */
 const TYPED_NUMBER = /^(\d+[.,。、]?|\d*[.,。、]\d{1,2})$/;
 
-/** What may stand around a number and mean nothing new. "2 h" is no such thing, and is refused. */
+/** Units and thousands separators, which are dropped. Another unit, as in "2 h", is refused. */
 const DECORATION: Record<GoalMetric, RegExp> = {
   accuracy: /\s*%$/,
   meanAbsCents: /^±\s*|\s*(¢|cents?)$/gi,

@@ -1,3 +1,4 @@
+// Decides when a goal is met or missed, and reopens it if the session that met it goes.
 import {least} from 'd3-array';
 import {weekStartOf, type LocalDay} from '../calendar/localDay';
 import type {Stamp} from '../calendar/timestamp';

@@ -27,7 +27,7 @@ export function historyItems(sessions: readonly Session[], order: SortOrder): Hi
     ]);
   }
   return byDate
-    .map((session, place) => ({session, place, rank: RANKINGS[order](session)}))
-    .sort((a, b) => a.rank - b.rank || a.place - b.place)
+    .map((session, index) => ({session, index, rank: RANKINGS[order](session)}))
+    .sort((a, b) => a.rank - b.rank || a.index - b.index)
     .map(({session}) => toItem(session));
 }

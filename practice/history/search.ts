@@ -1,3 +1,4 @@
+// Searches sessions' labels and pieces' names word by word, forgiving typos.
 import Fuse from 'fuse.js';
 import type {Piece, PlayedPiece} from '../pieces/piece';
 import {labelKey} from '../sessions/label';
@@ -17,7 +18,7 @@ const wordsOf = (key: string) => (key.match(WORD) ?? []).map(word => word.replac
 const beginningWith = (word: string, known: string[]) =>
   known.filter(other => other.startsWith(word));
 
-const withSlip = (word: string, known: string[]) =>
+const withTypo = (word: string, known: string[]) =>
   new Fuse(known, {threshold: TYPO_THRESHOLD, ignoreLocation: true})
     .search(word)
     .map(hit => hit.item);
@@ -31,7 +32,7 @@ function meaningsOf(word: string, known: string[]): string[] {
     return word.length === 1 || known.includes(word) ? [word] : beginningWith(word, known);
   }
   const holding = known.filter(other => other.includes(word));
-  return holding.length > 0 ? holding : withSlip(word, known);
+  return holding.length > 0 ? holding : withTypo(word, known);
 }
 
 function indexOf(names: readonly string[]) {

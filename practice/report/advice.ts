@@ -1,3 +1,4 @@
+// The Summary's advice: a session's findings, its weak places and how its task went.
 import {usualA4Of} from '../analysis/tuningOffer';
 import type {Analysis} from '../analysis/types';
 import {findingsOf, isOrdinaryTuning, type Finding} from '../findings';

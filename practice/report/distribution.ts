@@ -47,7 +47,7 @@ export interface TimeSlice {
 
 /** So many notes fix a slice's quantiles to about a cent, and keep zooming quick in any session. */
 const MOST_SAMPLED = 100;
-/** Its multiples spread evenly over a slice, and fall in step with no drill. */
+/** Sampling at its multiples covers a slice evenly, and can't alias with a repeated passage. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 const byStart = bisector((note: TimedCents) => note.startMs);

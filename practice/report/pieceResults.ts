@@ -39,7 +39,7 @@ function lastTimeOf(
     return {localDay, accuracy: null, change: beside.change};
   }
   const accuracy = accuracyOf(then);
-  // The change is judged by the stopped notes' cents. It is not told against the figures beside it.
+  // The change is judged by the stopped notes' cents, so it is withheld if the accuracies disagree.
   const gain = accuracyOf(played) - accuracy;
   const agrees = beside.change === 'closer' ? gain > 0 : gain < 0;
   return {localDay, accuracy, change: agrees ? beside.change : 'unclear'};

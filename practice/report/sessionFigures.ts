@@ -1,3 +1,4 @@
+// Figures and ratings for the Summary that need only a session's stored totals.
 import {isOpenString} from '../music/fingerboard';
 import {intonationOf, wholeCents, type Intonation} from '../music/intonation';
 import {
@@ -42,8 +43,9 @@ export function doubtOf(session: Session): 'masked' | 'faint' | null {
 /** `unsteady` is in tune on average, but seldom on any one try. `between` has no direction. */
 export type NoteIntonation = Intonation | 'unsteady' | 'between';
 
-/** In tune this often, a note is fine whatever its misses were; this often, unless they lie to one side. */
+/** A note in tune this often is fine, unless its mean is outside the tolerance. */
 const FINE_SHARE = 0.8;
+/** A note with a centred mean is unsteady if it is in tune less often than this. */
 const STEADY_SHARE = 0.6;
 
 export const isMostlyInTune = ({inTuneCount, count}: Totals): boolean =>

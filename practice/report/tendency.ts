@@ -31,7 +31,9 @@ export function leanOf(rows: readonly Totals[]): Lean {
   return cents > 0 ? 'sharp' : 'flat';
 }
 
-/** The advice puts the violin or the whole hand on the other side, or else all that it names. */
+/**
+ * Whether the advice points the other way: for the tuning or the whole hand, or in every finding.
+ */
 function isContradicted(cents: number, advice: readonly Finding[]): boolean {
   const directed = advice.filter(finding => 'cents' in finding);
   const against = directed.filter(finding => finding.cents * cents < 0);

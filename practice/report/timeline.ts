@@ -25,6 +25,7 @@ export interface TimelineData {
   highCents: number;
 }
 
+/** The ends that the cents axis may have. Each side takes the first that holds its notes. */
 const REACHES_CENTS = [25, 50, 75];
 const FURTHEST_CENTS = 100;
 /** So many wild notes may sit at the edge, so that they don't flatten all the others. */

@@ -6,11 +6,11 @@ export const MIN_RANKED_COUNT = 5;
 
 export const isRare = ({count}: Pick<NoteTotals, 'count'>): boolean => count < MIN_RANKED_COUNT;
 
-const DOUBT = 0.025;
+const TAIL_PROBABILITY = 0.025;
 
 /** The share of misses that the note has at the least: the lower end of Clopper and Pearson's 95 % interval. */
 const sureShareOfMisses = ({count, inTuneCount}: NoteTotals) =>
-  inTuneCount === count ? 0 : beta.inv(DOUBT, count - inTuneCount, inTuneCount + 1);
+  inTuneCount === count ? 0 : beta.inv(TAIL_PROBABILITY, count - inTuneCount, inTuneCount + 1);
 
 /** By how sure it is that the note is weak, so 0 of 4 comes before 9 of 10; then the furthest off. */
 export const worstFirst = <Row extends NoteTotals>(rows: readonly Row[]): Row[] =>

@@ -1,3 +1,4 @@
+// Judges a task that is a habit: on which days it showed, and how it went in a session.
 import {mean} from 'd3-array';
 import {LEAST_PLACINGS, midisOf, subjectsOf, type Finding} from '../findings/finding';
 import {tableOf} from '../findings/shownTable';

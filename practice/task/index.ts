@@ -18,7 +18,7 @@ export type {Task, TaskResult};
 const LOOK_BACK_DAYS = 21;
 /** It bounds the work for a player who stops and starts all day. */
 const MOST_SESSIONS = 60;
-/** Habits are read from a week of practice days. One too new to show there, from the last three. */
+/** Habits are sought in the last seven practice days or, if none shows there, in the last three. */
 const PRACTICE_DAYS = [7, 3];
 /** One day's form is no habit. */
 const LEAST_MISSED_DAYS = 2;
@@ -56,7 +56,7 @@ function* habitTasks(sessions: readonly Session[], toleranceCents: number): Step
   });
 }
 
-/** Places take each day's fullest playing of a piece, but the task must heed the last one too. */
+/** Keeps only each day's last playing of a piece. `placesOf` would otherwise take the longest. */
 const withLastPlayings = (sessions: readonly Session[]): Session[] =>
   sessions.map((session, index) => {
     const playedLater = sessions

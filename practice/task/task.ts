@@ -27,5 +27,5 @@ export type TaskResult =
   | 'unclear'
   /** Too few of its notes were played. */
   | 'unheard'
-  /** Without open strings, the hand can't be told from the pegs. */
+  /** Without open strings, an offset of the hand can't be told from the violin's tuning. */
   | 'noStrings';

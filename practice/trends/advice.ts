@@ -1,3 +1,4 @@
+// Chooses what Trends advises: from a period's weak places, present habits and bad changes.
 import {sort} from 'd3-array';
 import type {MeantTotals, Subject} from '../analysis';
 import {pooled} from '../analysis/storedTerms';
@@ -19,7 +20,7 @@ interface Evidence {
   toleranceCents: number;
 }
 
-/** Bad news of What changed as a finding, which has a remedy. */
+/** A row of "What changed" as a finding, so that it gets a remedy. Null for good news. */
 export function findingOfChange(
   {subject, outcome, now}: SubjectChange,
   {dated, pieceId}: Period,
@@ -90,7 +91,7 @@ export function findingOfChange(
 
 /** One day's form is no habit. */
 const LEAST_DAYS = 3;
-/** More add nothing but time. */
+/** More sessions would take longer and find the same habits. */
 const MOST_SESSIONS = 42;
 /** A lean has faded when the last days show less than this share of it. */
 const FADED_SHARE = 0.5;

@@ -1,3 +1,4 @@
+// Compares a subject's lean (its mean signed cents) in one session with that in earlier ones.
 import {groups, mean, variance} from 'd3-array';
 import type {Subject} from '../analysis/digest';
 import {pooled} from '../analysis/storedTerms';
@@ -44,7 +45,8 @@ function fromHandIn(subject: Subject, session: Session): Estimate | null {
   return terms.length > 0 ? pooled(terms) : null;
 }
 
-const knowsTheHand = ({digest}: Session) => Boolean(digest?.hand);
+/** The hand's offset is how far all stopped notes lie from the open strings. */
+const hasHandOffset = ({digest}: Session) => Boolean(digest?.hand);
 
 /**
  * Where a subject lay in a session, or null if that does not determine it. It is counted from the
@@ -88,7 +90,10 @@ function asPlayedIn(session: Session, subject: Subject): Subject | null {
 const isOtherMusic = ({pieces: one}: Session, {pieces: other}: Session) =>
   one?.length && other?.length && !one.some(a => other.some(b => a.pieceId === b.pieceId));
 
-/** The Summary's table, which allows for no style or string, has most of its notes off to that side. */
+/**
+ * Whether the Summary's table, which corrects for no style or string, shows most of the subject's
+ * notes off to the side of `cents`.
+ */
 function isOffInTable(subject: Subject, cents: number, {digest, toleranceCents}: Session): boolean {
   const rows = digest?.rows.filter(({midi}) => midisOf(subject).includes(midi)) ?? [];
   const table = tableOf(rows, toleranceCents);
@@ -103,8 +108,8 @@ export function followUp(
 ): FollowUp | null {
   const subject = asPlayedIn(session, named);
   // A lean from the strings is never compared with one from the hand's centre.
-  const fromStrings = knowsTheHand(session) && earlier.some(knowsTheHand);
-  const compared = fromStrings ? earlier.filter(knowsTheHand) : earlier;
+  const fromStrings = hasHandOffset(session) && earlier.some(hasHandOffset);
+  const compared = fromStrings ? earlier.filter(hasHandOffset) : earlier;
   const days = subject ? dailyLeans(subject, compared, fromStrings) : [];
   const today = subject && leanIn(subject, session, fromStrings);
   if (!today || days.length === 0) {

@@ -10,8 +10,8 @@ import type {DatedTotals} from './runs';
 import {faultOf, overlap} from './subjects';
 
 /**
- * Where those notes came down. `inTuneCount` is how many needed no slide. For a subject that missed
- * to either side, every miss counts as above zero.
+ * The cents at which a subject's notes began. `inTuneCount` is how many needed no slide. If it
+ * missed to either side, the sum is of absolute cents.
  */
 export function landedTotalsIn({digest}: Session, {on, side}: LandingSubject): Totals | undefined {
   const sums = digest?.landedSums[String(on)];

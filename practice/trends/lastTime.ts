@@ -1,3 +1,4 @@
+// Compares a session with the last time: each piece's mean error, and the faults named then.
 import {mean, pairs} from 'd3-array';
 import type {Subject} from '../analysis/digest';
 import type {Figures} from '../analysis/figures';
@@ -11,7 +12,7 @@ import {isGoodNews} from './outcome';
 import {isCounted} from './period';
 import {overlap} from './subjects';
 
-/** That is a year or more. A piece that was last played before them is as good as new. */
+/** A year or more of practice. A piece last played before that counts as new. */
 const SESSIONS_SEARCHED = 1000;
 
 /** So many of the counted sessions before this one that pass a test, newest first. */

@@ -36,8 +36,8 @@ export function* followedPlayingsOf(playings: readonly Playing[]): Steps<Playing
   const days = practiceDaysOf(playings);
   const step = Math.max(1, Math.ceil((days.length - first - last) / between));
   const followed: Playing[] = [];
-  yield* eachInSteps(days, (day, place) => {
-    if (place < first || place >= days.length - last || place % step === 0) {
+  yield* eachInSteps(days, (day, index) => {
+    if (index < first || index >= days.length - last || index % step === 0) {
       followed.push(...during(playings, day, day));
     }
   });
@@ -58,8 +58,8 @@ const LEAST_NOTES = 8;
 /** Every outcome begins or ends with a noticeable lean. Most notes never have one, and need no fit. */
 function everLeans(points: readonly TrendPoint[], toleranceCents: number): boolean {
   const days = practiceDaysOf(points);
-  return days.slice(LEAST_DAYS - 1).some((lastDay, place) => {
-    const totals = sumTotals(during(points, days[place], lastDay).map(point => point.totals));
+  return days.slice(LEAST_DAYS - 1).some((lastDay, index) => {
+    const totals = sumTotals(during(points, days[index], lastDay).map(point => point.totals));
     return Math.abs(meanCents(totals)) >= NOTICEABLE_SHARE * toleranceCents;
   });
 }
@@ -78,7 +78,7 @@ function sidesOf(points: readonly TrendPoint[], moves: readonly Move[]): TrendPo
   ];
 }
 
-/** Some thirty leans are tested at once. */
+/** More than the usual two, since some thirty leans are tested at once. */
 const ACROSS_MUSIC_STANDARD_ERRORS = 2.6;
 
 /**

@@ -15,7 +15,7 @@ export interface Days {
   lastDay: LocalDay;
 }
 
-/** A session's place on a calendar axis. */
+/** A session's position on a calendar axis. */
 export interface Dated {
   session: Session;
   /** The local day, plus a fraction: the sessions of a day share its width, in order. */
@@ -41,7 +41,7 @@ export interface Filter {
 export interface Period extends Filter {
   dated: Dated[];
   playings: Playing[];
-  /** Those of `dated` and of the weeks before, by which a place is judged however short the range. */
+  /** The sessions of `dated` and of the weeks before, which weak places need in a short range. */
   withLeadUp: Session[];
 }
 
@@ -76,11 +76,11 @@ function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
   yield* eachInSteps(sessions, session => {
     const earlier = perDay.get(session.localDay) ?? 0;
     perDay.set(session.localDay, earlier + 1);
-    let place = dated.length;
-    while (place > 0 && dated[place - 1].session.localDay > session.localDay) {
-      place--;
+    let index = dated.length;
+    while (index > 0 && dated[index - 1].session.localDay > session.localDay) {
+      index--;
     }
-    dated.splice(place, 0, {session, time: earlier + 0.5});
+    dated.splice(index, 0, {session, time: earlier + 0.5});
   });
   yield* eachInSteps(dated, each => {
     const day = each.session.localDay;
@@ -91,7 +91,7 @@ function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
 
 /** How long a piece has been known is read from so many days before a period. */
 const LOOK_BACK_DAYS = 90;
-/** What is played on the first days of a history was most likely on the stand before. */
+/** A piece played on the first days of a history was most likely practised before it began. */
 const ALREADY_KNOWN = {firstDays: 3, daysKnown: 10};
 
 /** Takes the history oldest first. */
@@ -155,15 +155,15 @@ export const daysOf = (dated: readonly Dated[]): Days => ({
   lastDay: dated[dated.length - 1].session.localDay,
 });
 
-const placeOfTime = bisector(({time}: Dated) => time).left;
+const indexOfTime = bisector(({time}: Dated) => time).left;
 
 export const during = <Each extends Dated>(
   dated: readonly Each[],
   firstDay: LocalDay,
   lastDay = Infinity,
-): Each[] => dated.slice(placeOfTime(dated, firstDay), placeOfTime(dated, lastDay + 1));
+): Each[] => dated.slice(indexOfTime(dated, firstDay), indexOfTime(dated, lastDay + 1));
 
-/** The first and the last third of the days, or two weeks of practice. One day gives one group. */
+/** The first and the last third of the practice days, 14 at most each. One day gives one group. */
 export function endsOf<Each extends Dated>(dated: readonly Each[]): Each[][] {
   const days = practiceDaysOf(dated);
   const length = Math.min(RECENT_DAYS, Math.ceil(days.length / 3));
@@ -174,7 +174,7 @@ export function endsOf<Each extends Dated>(dated: readonly Each[]): Each[][] {
 
 const FIRST_POSITION_SHARE = 0.8;
 
-/** Fingers can be named only then. */
+/** Whether most sessions were in first position. Only then does a note tell its finger. */
 export const isInFirstPosition = (dated: readonly Dated[]): boolean =>
   sum(dated, ({session}) => Number(session.digest?.inFirstPosition)) >=
   FIRST_POSITION_SHARE * dated.length;

@@ -8,7 +8,7 @@ import {daysOf, endsOf, practiceDaysOf, RECENT_DAYS, type Days, type Playing} fr
 export interface PieceProgress extends Days {
   pieceId: string;
   noteCount: number;
-  /** The times that it was on the stand, in order. */
+  /** The stretches of days in which it was being practised, in order. */
   stints: Days[];
   /** The percentage in tune on its first and its last days that were scored alike, or on its one day. */
   accuracies: number[];
@@ -18,8 +18,8 @@ export interface PieceProgress extends Days {
 export const ON_THE_STAND_DAYS = 7;
 
 /**
- * Whether two sessions' accuracies can be compared. Where the hand can't be told from the pegs, its
- * offset passes for the tuning and costs nothing, so that is no match for a day when it was clearly off.
+ * Whether two sessions' accuracies can be compared. Without open strings, an offset of the whole
+ * hand passes for the tuning, so such a session can't be compared with one that measured an offset.
  */
 export function areScoredAlike(one: Session, other: Session): boolean {
   const [hand, otherHand] = [one.digest?.hand, other.digest?.hand];

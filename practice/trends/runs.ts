@@ -8,7 +8,7 @@ export interface DatedTotals extends Dated {
   totals: Totals;
 }
 
-/** One for each session that has some. */
+/** A point for each session for which `totalsOf` gives totals. */
 export function* totalsOfSessions(
   dated: readonly Dated[],
   totalsOf: (session: Session) => Totals | undefined,
@@ -30,7 +30,7 @@ export interface TrendPoint extends DatedTotals {
   daysKnown: number;
 }
 
-/** By their ids. Sessions of one day share that day's form, so they are merged. */
+/** The points' days, by `runId`. Sessions of one day are not independent, so they are merged. */
 export function* runsOf(points: readonly TrendPoint[]): Steps<Map<string, PieceDay[]>> {
   const runs = new Map<string, PieceDay[]>();
   yield* eachInSteps(points, ({runId, session: {localDay: day}, daysKnown, totals}) => {

@@ -39,10 +39,10 @@ export interface Series {
   marks: Sample[];
 }
 
-/** With more, the player is switching to and fro, as between an orchestra's A and their own. */
+/** With more changes of setting, the player is switching to and fro, as between two usual As. */
 export const MOST_BREAKS = 4;
 
-/** Sessions with the same one can be compared by that measure. */
+/** The settings that affect a measure, as a key. */
 const settingOf = ({a4Hz, temperament, toleranceCents}: Session, measure: ScoredMeasure) =>
   `${a4Hz} ${temperament} ${measure === 'accuracy' && toleranceCents}`;
 

@@ -10,7 +10,7 @@ import type {TrendPoint} from './runs';
 export const midisOf = (subject: Subject): number[] =>
   subject.kind === 'finger' ? subject.midis : subject.kind === 'note' ? [subject.midi] : [];
 
-/** No two subjects share one. */
+/** A key that no other subject has. */
 export function subjectKey(subject: Subject): string {
   const {kind} = subject;
   const notes = kind === 'leap' ? [subject.fromMidi, subject.midi] : midisOf(subject);
@@ -38,7 +38,7 @@ const MOST_UNSURE_SHARE = 1 / 3;
 const showsItsLean = (row: MeantTotals) =>
   !isOpenString(row.midi) && row.unsureCount <= MOST_UNSURE_SHARE * row.count;
 
-/** The signed sums of the same notes, each so many cents higher. The others can't be worked out. */
+/** The totals of the same notes, each so many cents higher. Unsigned sums are unknown: NaN. */
 const raised = ({count, sumCents, sumSquaredCents}: Totals, cents: number): Totals => ({
   count,
   inTuneCount: NaN,
@@ -54,8 +54,8 @@ export type Origin = 'strings' | 'hand';
 const FROM_STRINGS_SHARE = 0.75;
 
 export function originOf(playings: readonly Playing[]): Origin {
-  const telling = playings.filter(({session}) => session.digest?.hand);
-  return telling.length >= FROM_STRINGS_SHARE * playings.length ? 'strings' : 'hand';
+  const withHandOffset = playings.filter(({session}) => session.digest?.hand);
+  return withHandOffset.length >= FROM_STRINGS_SHARE * playings.length ? 'strings' : 'hand';
 }
 
 /** Null if the playing does not determine it. The hand itself is always counted from the strings. */

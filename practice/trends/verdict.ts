@@ -73,7 +73,7 @@ export function* verdictOf(points: readonly TrendPoint[]): Steps<Verdict> {
     return {kind: 'tooEarly', series: yield* meantSeriesOf('distance', [], [], [])};
   }
 
-  const levels = new Map(ids.map((id, place) => [id, course.levels[place]]));
+  const levels = new Map(ids.map((id, index) => [id, course.levels[index]]));
   const lastDay = course.line[course.line.length - 1].day;
   const latest = during(points, lastDay - RECENT_DAYS).filter(({runId}) => levels.has(runId));
   const latestLevel =

@@ -1,3 +1,4 @@
+// The "What changed" list of Trends: what became of each lean and bad landing over a period.
 import {groups, rollups, sort, sum} from 'd3-array';
 import type {MeantTotals, Subject} from '../analysis';
 import {fingerOf, stringOf} from '../music/fingerboard';
@@ -46,7 +47,10 @@ export const isFixed = (changes: readonly SubjectChange[], wanted: Subject): boo
 const sizeOf = ({before, now}: SubjectChange) =>
   Math.max(Math.abs(before.cents), Math.abs(now.cents));
 
-/** The notes of which the same became, where one finger stops them at one place on its strings. */
+/**
+ * Makes one finger subject of notes that share a finger, its spot on the string, an outcome and a
+ * side.
+ */
 function fingersAmong(changes: readonly SubjectChange[], rows: readonly MeantTotals[]): Subject[] {
   const ofNotes = rows.flatMap(({midi, spelled}) => {
     const change = changes.find(({midis}) => midis.includes(midi));
@@ -76,7 +80,7 @@ const withoutLeapsThatFollowTheirNote = (changes: readonly SubjectChange[]) =>
     ),
   );
 
-/** The hand stands for all that only went with it. */
+/** Changes that only moved with the whole hand are folded into the hand's own. */
 function withoutWhatFollowsTheHand(changes: SubjectChange[], toleranceCents: number) {
   const hand = changes.find(({subject}) => subject.kind === 'hand');
   if (!hand) {

@@ -4,7 +4,7 @@
  * the work that they have in common.
  */
 export class Gram {
-  /** How much the effects that were swept out widen what the model could have predicted. */
+  /** What the swept effects add to the log determinant of the values' covariance. */
   logDeterminant = 0;
   /** The matrix is symmetric, so only its lower triangle is kept up. */
   private readonly products: Float64Array;

@@ -1,23 +1,24 @@
+// Fits every possible course (flat, or up to three ramps) and gives each its posterior probability.
 import {range, sum} from 'd3-array';
 import type {Steps} from '../../steps';
 import {columnsOf, type Design} from './design';
 import type {Gram} from './Gram';
 import {DISTANCE, type CentsMeasure, type Pace} from './measures';
 
-/** Level until one knot, then rising evenly by 1 until a later one, then level again. */
+/** Flat until one knot, then rising evenly by 1 until a later one, then flat again. */
 export interface Ramp {
   from: number;
   to: number;
 }
 
-/** Good and bad days may come in spells. The mean form of a slot then has so many times the variance. */
+/** Good and bad days may come in spells, which multiplies the variance of a slot's day effect. */
 const SPELLS = [
   {prior: 0.75, spellFactor: 1},
   {prior: 0.25, spellFactor: 8},
 ];
 
 /** The prior probability of no change, and of an even one over the whole period. */
-const PRIOR = {level: 0.5, line: 0.25};
+const PRIOR = {flat: 0.5, line: 0.25};
 /** For courses of one, two and three ramps: their prior probability, and the ramps' widths in knots. */
 const FAMILIES = [
   {prior: 0.16, widths: range(1, DISTANCE.mostKnots)},
@@ -139,7 +140,7 @@ function* coursesOf(design: Design, nuisance: Nuisance, measure: CentsMeasure): 
 
   const logLikelihood = logLikelihoodOf(design, start.at(value, value), start.logDeterminant);
   let courses: Candidate[] = [
-    {ramps: [], sizes: [], standardError: 0, nuisance, logLikelihood, probability: PRIOR.level},
+    {ramps: [], sizes: [], standardError: 0, nuisance, logLikelihood, probability: PRIOR.flat},
     {...fit(start, [], {from: 0, to: last}), probability: PRIOR.line},
   ];
   for (let length = 1; length <= FAMILIES.length; length++) {

@@ -7,11 +7,11 @@ import type {Candidate, Ramp} from './candidates';
 /** Neighbouring ramps that are told as one move. */
 type Leg = Ramp & {size: number};
 
-/** The last two. Ramps that go the same way are one leg, and small ones are none. */
+/** A candidate's last two legs. Ramps that go the same way merge, and small legs are dropped. */
 function legsOf({ramps, sizes}: Candidate, leastMove: number): Leg[] {
   const legs: Leg[] = [];
-  ramps.forEach(({from, to}, place) => {
-    const size = sizes[place];
+  ramps.forEach(({from, to}, index) => {
+    const size = sizes[index];
     const last = legs[legs.length - 1];
     const isSmall = Math.abs(size) < leastMove;
     if (last && (last.size * size > 0 || isSmall)) {
@@ -24,26 +24,29 @@ function legsOf({ramps, sizes}: Candidate, leastMove: number): Leg[] {
   return legs.filter(({size}) => Math.abs(size) >= leastMove).slice(-2);
 }
 
-interface Telling {
+interface WithLegs {
   candidate: Candidate;
   legs: Leg[];
 }
 
-const probabilityOf = (some: readonly Telling[]) => sum(some, each => each.candidate.probability);
-const lastLegOf = ({legs}: Telling) => legs[legs.length - 1];
+const probabilityOf = (some: readonly WithLegs[]) => sum(some, each => each.candidate.probability);
+const lastLegOf = ({legs}: WithLegs) => legs[legs.length - 1];
 
 /** A turn, or a level that is held, is told from this share of the move's probability. */
 const DETAIL_SHARE = 0.75;
 
-/** Whether a detail is told, and the tellings that agree with that. */
-function decideDetail(among: Telling[], hasIt: (each: Telling) => boolean): [boolean, Telling[]] {
+/** Whether a detail is told, and the candidates that agree with that. */
+function decideDetail(
+  among: WithLegs[],
+  hasIt: (each: WithLegs) => boolean,
+): [boolean, WithLegs[]] {
   const isTold = probabilityOf(among.filter(hasIt)) >= DETAIL_SHARE * probabilityOf(among);
   return [isTold, among.filter(each => hasIt(each) === isTold)];
 }
 
 interface Criteria {
   leastMove: number;
-  /** Of a last move to one side. It is over a half. */
+  /** The probability needed to report a last move up, or down. Over a half, so only one can be. */
   leastProbability: number;
   /** A move that ends at this knot or before has been held. */
   heldFromKnot: number;
@@ -53,12 +56,12 @@ interface Criteria {
 export function choose(
   candidates: readonly Candidate[],
   criteria: Criteria,
-): Telling & {isHeld: boolean} {
+): WithLegs & {isHeld: boolean} {
   const all = candidates.map(candidate => ({
     candidate,
     legs: legsOf(candidate, criteria.leastMove),
   }));
-  const likeliestOf = (some: Telling[]) =>
+  const likeliestOf = (some: WithLegs[]) =>
     greatest(some, each => each.candidate.probability) ?? all[0];
   const moved = [-1, 1]
     .map(side => all.filter(each => side * lastLegOf(each)?.size > 0))

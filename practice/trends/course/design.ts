@@ -2,6 +2,7 @@
 //
 //     a piece on a day = intercept + the piece's level + its newness + the day's form + the course
 //
+// Level and form are random effects: of a piece, and of a good or bad day on all its pieces.
 // The days are pooled round a few knots, between which the course is straight.
 import {range} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
@@ -21,7 +22,7 @@ const NEWNESS_HALF_LIFE = {quick: 2, slow: 7};
 export const newnessOf = (daysKnown: number, pace: Pace): number =>
   2 ** (-daysKnown / NEWNESS_HALF_LIFE[pace]);
 
-/** Places among the days of practice. Idle days take no room, so a break is a step and no slope. */
+/** Indexes into the days of practice. Idle days are skipped, so a change over a break is a jump. */
 function knotsOf(dayCount: number, mostKnots: number): number[] {
   const knots = [dayCount - 1];
   for (let gaps = Math.min(mostKnots, dayCount) - 1; gaps > 0; gaps--) {
@@ -100,8 +101,8 @@ export function* designOf(
   const positionAt = scaleLinear(knots, range(knots.length));
   const positions = new Map<LocalDay, number>();
   const slots = knots.map(() => ({dayCount: 0, sumOfPositions: 0}));
-  yield* eachInSteps(days, (day, place) => {
-    const position = positionAt(place);
+  yield* eachInSteps(days, (day, index) => {
+    const position = positionAt(index);
     positions.set(day, position);
     slots[Math.round(position)].dayCount += 1;
     slots[Math.round(position)].sumOfPositions += position;
@@ -134,7 +135,7 @@ export function* designOf(
   gram.sweepColumn(columns.intercept, measure.interceptVariance);
   return {
     gram,
-    knotDays: knots.map(place => days[place]),
+    knotDays: knots.map(index => days[index]),
     positions,
     formVariances: slots.map(({dayCount}) => formVariance / dayCount),
     degreesOfFreedom,

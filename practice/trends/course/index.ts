@@ -46,8 +46,8 @@ function* fitOf(design: Design, {ramps, nuisance}: Candidate, measure: CentsMeas
   const newnessAfter = (daysKnown: number) => newness * newnessOf(daysKnown, nuisance.pace);
   const valueAt = (position: number) =>
     ramps.reduce(
-      (total, {from, to}, place) =>
-        total + sizes[place] * clamp((position - from) / (to - from), 0, 1),
+      (total, {from, to}, index) =>
+        total + sizes[index] * clamp((position - from) / (to - from), 0, 1),
       0,
     );
 
@@ -66,6 +66,7 @@ function* fitOf(design: Design, {ramps, nuisance}: Candidate, measure: CentsMeas
 
 /** About so many days often line up by chance, so a course of few more must be surer. */
 const FEW_DAYS = 4;
+/** A move is ruled out at this posterior probability or less. */
 const RULED_OUT_PROBABILITY = 0.15;
 /** The thousands of candidates below this add up to next to nothing. */
 const NEGLIGIBLE_PROBABILITY = 1e-6;
@@ -87,7 +88,7 @@ export function* courseOf(runs: readonly Run[], measure: CentsMeasure): Steps<Co
   );
   yield;
 
-  // A level is held once it has lasted a third of the days, at least five, and past three weeks a sixth.
+  // A value is held once it has lasted a third of the days (5 to 21), or a sixth if that is more.
   const heldDays = Math.max(MIN_PRACTICE_DAYS, days.length / 6, Math.min(21, days.length / 3));
   const heldFrom = days[Math.floor(days.length - 1 - heldDays)];
   const doubt = (1 - measure.leastProbability) * (1 - (FEW_DAYS / days.length) ** 2);

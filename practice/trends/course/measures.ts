@@ -40,6 +40,7 @@ export const DISTANCE: CentsMeasure = {
   valueOf: (totals, samplingVariance) => Math.log(audibleCents(totals)) + samplingVariance / 2,
   squaresOf: totals =>
     (totals.sumSquaredCents - totals.sumAbsCents ** 2 / totals.count) / audibleCents(totals) ** 2,
+  // The squared coefficient of variation of a half-normal variable.
   typicalNoteVariance: Math.PI / 2 - 1,
   leastDayVariance: 0.03 ** 2,
   interceptVariance: 10 ** 2,

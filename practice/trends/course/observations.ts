@@ -56,8 +56,8 @@ function excessVarianceOf(contrasts: readonly Contrast[]): number {
 const PRIOR_DAYS = 4;
 
 /**
- * A piece varies from one day to the next by the day's form, which all pieces share, and by some of
- * its own, which shows where two pieces differ in how they moved between the same two days.
+ * Splits the day-to-day variance into the day's form, which all pieces share, and each piece's own.
+ * The latter shows where two pieces move differently between the same two days.
  */
 function noiseOf(runs: readonly Observation[][], {leastDayVariance}: CentsMeasure) {
   const byDays = new Map<string, Contrast[]>();
@@ -85,12 +85,12 @@ function noiseOf(runs: readonly Observation[][], {leastDayVariance}: CentsMeasur
   return {ownVariance: own, formVariance: Math.max(leastDayVariance, whole - own)};
 }
 
-const WINDOW = 5;
+const MEDIAN_WINDOW = 5;
 
-/** The median of the five values round a place, or of the first or the last five. */
-function medianAround(values: Float64Array, place: number): number {
-  const start = clamp(place - (WINDOW - 1) / 2, 0, values.length - WINDOW);
-  return values.slice(start, start + WINDOW).sort()[(WINDOW - 1) / 2];
+/** The median of the five values round an index, or of the first or the last five. */
+function medianAround(values: Float64Array, index: number): number {
+  const start = clamp(index - (MEDIAN_WINDOW - 1) / 2, 0, values.length - MEDIAN_WINDOW);
+  return values.slice(start, start + MEDIAN_WINDOW).sort()[(MEDIAN_WINDOW - 1) / 2];
 }
 
 /** Each piece's days as values with variances. One or two freak days count for little. */
@@ -119,9 +119,9 @@ export function* observationsOf(
   for (const run of runs) {
     const piece: Observation[] = [];
     const values = new Float64Array(run.length);
-    yield* eachInSteps(run, (day, place) => (values[place] = (piece[place] = observe(day)).value));
-    yield* eachInSteps(piece, (each, place) => {
-      const usual = run.length < WINDOW ? each.value : medianAround(values, place);
+    yield* eachInSteps(run, (day, index) => (values[index] = (piece[index] = observe(day)).value));
+    yield* eachInSteps(piece, (each, index) => {
+      const usual = run.length < MEDIAN_WINDOW ? each.value : medianAround(values, index);
       const expected = each.variance + ownVariance + formVariance;
       const excess = (each.value - usual) ** 2 / (OUTLIER_DEVIATIONS ** 2 * expected);
       // The further out an outlier lies, the less it pulls.
