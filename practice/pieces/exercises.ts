@@ -18,7 +18,12 @@ export interface Exercise extends Span, Pick<Piece, 'id' | 'kind' | 'key'> {
 /** `degrees` has the degree of each semitone from the tonic up, or a dot if it has none. */
 function patternOf(kind: Piece['kind'], mode: Key['mode'] | null, degrees: string) {
   const ofSemitone = Array.from(degrees, digit => parseInt(digit, 12));
-  return {kind, mode, ofSemitone, anOctave: 1 + Math.max(...ofSemitone.filter(Number.isFinite))};
+  return {
+    kind,
+    mode,
+    ofSemitone,
+    degreesPerOctave: 1 + Math.max(...ofSemitone.filter(Number.isFinite)),
+  };
 }
 type Pattern = ReturnType<typeof patternOf>;
 
@@ -40,14 +45,19 @@ const MOST_STEPS = 128;
 /** An arpeggio leaps a fourth, or a sixth if a note is lost. */
 const WIDEST_SEMITONES = {clean: 5, withLoss: 9};
 const FIT = {poor: 0.65, clear: 0.8};
+/** An end that is not on the tonic costs as much as so many wrong moves. */
 const LOOSE_END_MOVES = 2;
 /** One octave of a scale, or two of an arpeggio, there and back. */
 const WHOLE_STEPS = 13;
 
 /** The share of the moves that go on to the next degree. A degree that is left out costs half a move. */
-function fitOf(midis: number[], tonic: number, {ofSemitone, anOctave, mode}: Pattern): number {
+function fitOf(
+  midis: number[],
+  tonic: number,
+  {ofSemitone, degreesPerOctave, mode}: Pattern,
+): number {
   const degreeAt = (midi: number) =>
-    anOctave * Math.floor((midi - tonic) / 12) + ofSemitone[(midi - tonic) % 12];
+    degreesPerOctave * Math.floor((midi - tonic) / 12) + ofSemitone[(midi - tonic) % 12];
   const ends = [Math.min(...midis), Math.max(...midis)];
   let points = 0;
   for (let at = 1; at < midis.length; at++) {
@@ -60,7 +70,7 @@ function fitOf(midis: number[], tonic: number, {ofSemitone, anOctave, mode}: Pat
     points += turnsEarly || isDorian ? 0 : degrees <= 1 ? 1 : degrees === 2 ? 0.5 : 0;
   }
   for (const degree of ends.map(degreeAt)) {
-    points -= Math.abs(degree - anOctave * Math.round(degree / anOctave)) / 2 || 0;
+    points -= Math.abs(degree - degreesPerOctave * Math.round(degree / degreesPerOctave)) / 2 || 0;
   }
   return points / (midis.length - 1);
 }

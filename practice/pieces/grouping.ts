@@ -37,8 +37,9 @@ function linksOf(segments: readonly Segment[], starts: number[], quote: Quote): 
 
 /** Unsure quotes count when together they cover this much of new music, with so many bits. */
 const LEAST_COVER = {share: 0.55, bits: 30, shareWithFewerBits: 0.85};
-/** Each quote had this much choice of where to begin and what to quote. */
+/** Each further quote costs this much, since it was free to choose its start and its source. */
 const CHOICE_BITS = 10;
+/** Without a sure quote, a group is a known piece only if this share of it quotes that piece. */
 const LEAST_SUPPORT_SHARE = 0.4;
 /** A short phrase may be several tries with hardly a rest between them. */
 const QUICK_TRIES = {mostSteps: 120, leastGapMs: 700};
@@ -49,7 +50,7 @@ const bitsOf = (links: Link[]) =>
   CHOICE_BITS +
   sum(links, ({quote, stepCount}) => ((quote.bits - CHOICE_BITS) * stepCount) / sizeOf(quote.own));
 
-/** For each step, the size below which its music can't be, however much it repeats itself. */
+/** For each step, the length of its phrase or quick try: a floor on the size of its piece. */
 function leastSizesOf(line: SessionLine): Uint32Array {
   const whole = {from: 0, to: line.length};
   const sizes = line.phraseSizesIn([whole]);

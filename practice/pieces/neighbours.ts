@@ -21,12 +21,13 @@ const SILENCES = [
   {mostMs: REST_MS, mostDistance: 0.35},
   {mostMs: 2500, mostDistance: 0.15},
 ];
-/** A few notes belong to the music within this time of them. */
+/** A fragment too short to be a piece joins its neighbour across a silence up to this long. */
 const SCRAP_MS = 8000;
 /** After a halt, a player goes back by a few notes, or by a few bars. */
 const RESTART_STEPS = {least: 5, most: 24};
 /** A style is judged by so many steps. */
 const STYLE_STEPS = 400;
+/** A final note lasts at least this many times as long as the shorter notes before it. */
 const FINAL_LENGTHENING = 1.7;
 
 function styleOfGroup({midis}: SessionLine, {segments}: Group) {

@@ -15,7 +15,7 @@ export interface Segment extends Span {
 
 /** Alignments end a few steps before or after the place where two pieces meet. */
 const SEAM_STEPS = 8;
-/** Twinkle begins on open strings too, but not for so long. */
+/** Open strings for this long are tuning. A tune like "Twinkle" leaves them sooner. */
 const LEAST_TUNING_MS = 5000;
 
 const byEnd = bisector((quote: Quote) => quote.own.to);
@@ -46,7 +46,7 @@ function* trueExercises(
     }
     yield;
   }
-  // A poor try counts beside a good one.
+  // A poor try counts only if the session has a good one of the same exercise.
   return exercises.filter(({id}) => provenIds.has(id));
 }
 

@@ -24,8 +24,7 @@ const squaredHellinger = (a: number[], b: number[]) =>
   1 - sum(a, (count, at) => Math.sqrt(count * b[at])) / Math.sqrt(sum(a) * sum(b));
 
 /**
- * From 0 for two parts of the same music. What their few notes differ by through chance is taken
- * off.
+ * About 0 for two parts of the same music. Each 2 / n takes off the bias of a sample of n notes.
  */
 export const styleDistance = (a: Style, b: Style): number =>
   squaredHellinger(a.pitchClasses, b.pitchClasses) +
@@ -38,17 +37,19 @@ const DEGREE_PERCENTS = {
   major: [18, 1, 14, 1, 16, 10, 2, 18, 1, 9, 1, 9],
   minor: [18, 1, 13, 15, 1.5, 11, 1.5, 18, 7, 3, 5, 6],
 };
-/**
- * In log odds. Long music changes key, so its notes weigh as only this many beside the evidence of
- * its first note.
- */
+/** Long music changes key, so all its notes weigh as only this many. */
 const TELLING_NOTES = 40;
+/**
+ * Log odds for beginning on the tonic or the fifth, and against each accidental away from one
+ * sharp.
+ */
 const FIRST_NOTE_GAINS: Partial<Record<number, number>> = {0: 1.5, 7: 0.7};
 const COST_AN_ACCIDENTAL = 0.1;
 
 /** The likeliest key of music that begins on this note. Null if it uses all twelve notes alike. */
 export function keyOf({pitchClasses}: Style, firstMidi: number): Key | null {
   const weight = Math.min(1, TELLING_NOTES / sum(pitchClasses));
+  // 0.12 is 12 / 100: a degree's percentage over that of twelve equally likely notes.
   const logOddsOf = (key: Key) =>
     weight *
       sum(

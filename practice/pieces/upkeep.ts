@@ -1,3 +1,4 @@
+// Keeps the repertoire in order: merges in a backup, drops unused pieces, names pieces from labels.
 import {greatest, rollups, sum} from 'd3-array';
 import {labelKey} from '../sessions/label';
 import type {Session} from '../sessions/session';
@@ -46,7 +47,7 @@ export function* mergeRepertoires(own: Repertoire, restored: Repertoire): Steps<
   return added.length > 0 ? [...merged, ...added] : merged;
 }
 
-/** A label fits a piece that has this much of the notes under it, and the other way round. */
+/** A label fits a piece that has this share of the notes under it, scales and arpeggios aside. */
 const LABEL_SHARE = 0.7;
 const SESSIONS_A_PAUSE = 256;
 

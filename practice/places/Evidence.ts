@@ -3,11 +3,14 @@ import type {Take} from '../pieces/trace';
 import {clamp} from '../statistics/clamp';
 import type {Steps} from '../steps';
 
-/** The hand's own level is judged from so many steps, too many for one bad place to move. */
+/**
+ * The hand's level (its overall offset) is judged from so many steps, too many for one bad place to
+ * move.
+ */
 const LEVEL_STEPS = 64;
 /**
- * In a drill, a weak run may be most of the notes. So the level is the value nearest to zero
- * between these quantiles.
+ * In a drill, weak notes may be the majority and move the median. So the level is the value nearest
+ * to zero from this quantile to its mirror (35 % to 65 %).
  */
 const LEVEL_QUANTILE = 0.35;
 /** A finger that misses by more has played another note. */
@@ -55,8 +58,8 @@ export class Evidence {
   }
 
   /**
-   * Of the steps that play one note of the music, those that aimed at its usual pitch: a wrong note is no try at the right one. A
-   * wide miss that was in doubt, or was taken for the neighbour, gets its name from the others.
+   * Of the steps that play one note of the music, those that aimed at its usual pitch. A wide miss
+   * that was in doubt, or was taken for the neighbour, is renamed to that pitch in the evidence.
    */
   atUsualNote(playings: number[]): number[] {
     const {midis, cents, residuals, heardCents} = this;

@@ -16,6 +16,7 @@ export const LOOK_BACK_DAYS = 28;
 /** Without a session to look at, these are the pieces that are being played. */
 const CURRENT = {days: 7, mostPieces: 6};
 
+/** One piece in one session. */
 interface Occasion {
   session: PlayedSession;
   piece: PlayedPiece;

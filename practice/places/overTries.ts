@@ -6,7 +6,7 @@ import {Evidence} from './Evidence';
 import type {WeakPlace} from './place';
 import {weakRunsOf} from './weakRuns';
 
-/** Less than over days, since a drill mends the place as it goes. */
+/** Fewer misses are asked for than over days, since a drill mends the place as it goes. */
 const MISSED_TRIES = {leastMisses: 2, leastMissedShare: 0.4, falseAlarmShare: 0.008};
 
 /** The places that go wrong in the tries of one session. `take` is the whole of it. */

@@ -46,5 +46,5 @@ export interface Places {
   fixed: WeakPlace[];
 }
 
-/** Nobody works on more at once. */
+/** Nobody works on more places at once. */
 export const MOST_PLACES = 3;

@@ -4,11 +4,10 @@ import {clamp} from '../statistics/clamp';
 import type {Span} from '../tries/spans';
 import type {Evidence} from './Evidence';
 
-/** Nobody's notes repeat more closely than this, and the listener's don't either. */
+/** A floor on the standard deviation: neither a player nor the pitch detector is steadier. */
 const LEAST_SCATTER_CENTS = 3;
 /**
- * A note's mean elsewhere, and the scatter of leaps, are trusted as if so many usual notes joined
- * them.
+ * A note's mean and the variance of leaps are shrunk to the overall ones, with this prior weight.
  */
 const PRIOR_NOTES = 3;
 

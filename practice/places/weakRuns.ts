@@ -7,7 +7,7 @@ import type {Span} from '../tries/spans';
 import type {Evidence} from './Evidence';
 import {NO_SUMS, scatterOf, withSteps, type Sums} from './scatter';
 
-/** In the playings that missed. A teacher would let less pass. */
+/** The least mean error of the playings that missed. A teacher would let less pass. */
 const LEAST_MISS_CENTS = 14;
 /** Two may be only a written repeat, which a soloist colours alike on purpose. */
 const LEAST_PLAYINGS = 3;
@@ -15,7 +15,7 @@ const LEAST_PLAYINGS = 3;
 const LONGEST_RUN = 24;
 /** A run ends before so many notes in a row that add nothing to it. */
 const MOST_IDLE_STEPS = 3;
-/** A slip is wilder than a normal law allows: Student's t with this freedom for each note of a run. */
+/** Errors have heavy tails: Student's t, with so many degrees of freedom for each note of a run. */
 const TAIL_FREEDOM = 6;
 /** From a third on, a note is found by a reach or a shift. */
 export const LEAST_MOVE_SEMITONES = 3;

@@ -5,7 +5,7 @@ export const FRESH_STEPS = 64;
 /** Both bound the work for a note. */
 const PLACES_A_SEED = 6;
 const RECENT_STARTS = 10;
-/** Further into a stretch of playing a match must be long, so it has a telling exact run in it. */
+/** Past so many steps from a rest or a try, a candidate needs an exact run of `INNER_RUN_BITS`. */
 const OPENING_STEPS = 8;
 const INNER_RUN_BITS = {fresh: 11, old: 18};
 
@@ -17,7 +17,10 @@ export function keepLatest<Item>(list: Item[], item: Item, most: number): void {
   }
 }
 
-/** Remembers where music was played, and says where a step may have been played before. */
+/**
+ * An index of a line's seeds (`SEED_STEPS` pitches in a row): where a step may have been played
+ * before.
+ */
 export class EarlierMusic {
   private readonly placesBySeed = new Map<number, number[]>();
   private readonly starts: number[] = [];
@@ -61,7 +64,10 @@ export class EarlierMusic {
     return false;
   }
 
-  /** Whether most of the first few steps have their like at about the same step of the other. */
+  /**
+   * Whether most of the first few steps from `step` agree with those from `start`, give or take
+   * one.
+   */
   private opensAlike(step: number, start: number): boolean {
     const {line} = this;
     let alike = 0;

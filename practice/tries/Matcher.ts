@@ -4,9 +4,9 @@ import {matchOf, NEEDED_BITS, type Match} from './match';
 import {Passages} from './passages';
 import {FRESH_STEPS, EarlierMusic} from './EarlierMusic';
 
-/** Playing with no rest is read in lots of this many steps, so that no one note pays for it all. */
-const LOT_STEPS = 128;
-/** The end of a lot waits for the next, since a match is judged by what follows its start. */
+/** Playing with no rest is read in batches of this many steps, so that no one note pays for it all. */
+const BATCH_STEPS = 128;
+/** The end of a batch waits for the next, since a match is judged by what follows its start. */
 const UNREAD_STEPS = 64;
 /** A try with more faults than this differs enough from its source to be a source itself. */
 const CLEAN_FAULT_SHARE = 0.08;
@@ -26,6 +26,7 @@ export class Matcher {
   private readonly tryEdges = new Set<number>();
   /** For a step that begins a try, where the try before it at that passage began. */
   private readonly earlierStarts = new Map<number, number>();
+  /** Where the last try ended. No match reaches back before it. */
   private floor = 0;
   private readTo = 0;
   private rememberedTo = 0;
@@ -35,7 +36,7 @@ export class Matcher {
   add(note: TrackedNote): void {
     const {line} = this;
     const isResting = line.silenceMsBefore(note) >= REST_MS;
-    if (isResting || line.length - this.readTo >= LOT_STEPS) {
+    if (isResting || line.length - this.readTo >= BATCH_STEPS) {
       this.read(isResting);
     }
     line.add(note);

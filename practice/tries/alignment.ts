@@ -6,7 +6,7 @@ import {BREAK_MS, type LinePair} from './melodicLine';
  * sequence: a pair that agrees earns its surprise in bits, and a fault costs some.
  */
 export interface Alignment {
-  /** Both rise. A step that was played again after a restart has no pair. */
+  /** The paired steps, both ascending. A step played again after a restart has no pair. */
   own: number[];
   source: number[];
   bits: number;
@@ -33,6 +33,7 @@ const SHORT_SLIPS = [...SINGLE_SLIPS, ...SLIPS.filter(move => move.run === 2)];
 /** The ways in which a new try may begin: cleanly, or with a slip in its first notes. */
 const OPENINGS = [0, 1, 2].map(skip => ({own: skip, source: skip})).concat(SINGLE_SLIPS);
 const JUMP_BITS = 4;
+/** So many agreeing steps confirm a jump, a restart, or going on after a rest. */
 const SURE_RUN = 3;
 /** A player who stumbles goes back a bar or two, or else to the start. */
 const LONGEST_JUMP = 12;

@@ -26,8 +26,8 @@ const FAULT_BITS = 2;
 /** A weaker likeness may be chance, and gives way to a better one that reaches back over it. */
 const FIRM_BITS = 60;
 /**
- * Music with a repeat has several sources. The true one begins where both set out, or goes on from
- * within so many steps of the last.
+ * Music with a repeat has several sources. Preferred is one that begins at a rest on both sides, or
+ * continues the last likeness to within so many steps.
  */
 const GOING_ON_STEPS = 24;
 /** A lost note spoils the true source's seed, so a likeness has rivals from the seeds this far on. */

@@ -12,7 +12,7 @@ const BREATH_MS = 350;
 const OVER_USUAL_GAP = 1.5;
 /** A beginner's tries at one note lie up to this far apart, and a wrong note further. */
 const SAME_NOTE_SEMITONES = 0.7;
-/** So many steps in a row find an earlier playing, however long ago it was. */
+/** A seed is so many pitches in a row. Earlier playings are looked up by their seeds. */
 export const SEED_STEPS = 4;
 
 const {abs} = Math;
@@ -33,6 +33,7 @@ function surpriseOf(semitones: number, semitonesBefore: number): number {
 export class Line {
   readonly pitches: number[] = [];
   readonly midis: number[] = [];
+  /** The surprise of the interval into each step. */
   readonly bits: number[] = [];
   /** The length of the rest before each step, or 0 where there is none. */
   readonly restsMs: number[] = [];

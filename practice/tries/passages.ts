@@ -3,7 +3,7 @@ import type {Span} from './spans';
 import {keepLatest} from './EarlierMusic';
 
 export interface Passage {
-  /** How many places its last try had. */
+  /** How many places the source of its last try had. */
   size: number;
   /** Oldest first. Those of a part of a longer passage begin with its last few tries at that part. */
   tries: Span[];
