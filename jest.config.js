@@ -53,4 +53,6 @@ module.exports = {
     phone('android', [ON_BOTH_PHONES]),
   ],
   testTimeout: 120_000,
+  // Each launch of the whole app leaves memory behind.
+  workerIdleMemoryLimit: '1200MB',
 };
