@@ -121,6 +121,7 @@ export function* groupsOf(
 ): Steps<Group[]> {
   const groups = new Groups();
   const leastSizes = leastSizesOf(line);
+  yield;
   const starts = segments.map(segment => segment.from);
   for (const segment of segments) {
     groups.link(groups.of(segment), groups.of(segment.piece ?? segment));
@@ -154,11 +155,15 @@ export function* groupsOf(
   yield* linkByCover(groups, links, leastSizes);
   yield* linkNeighbours(REST_MS, Infinity);
   yield* linkByCover(groups, links, leastSizes);
+  yield;
   const sizes = new Map(
     linksByGroup(groups, links, leastSizes).map(({group, size}) => [group, size]),
   );
+  yield;
   yield* linkDrills(line, groups, segments, sizes);
+  yield;
   dropUnsupported(groups, links, leastSizes);
+  yield;
   return Array.from(new Set(segments.map(segment => groups.of(segment)))).filter(
     ({pieces, stepCount}) => pieces.length > 0 || stepCount >= LEAST_PIECE_STEPS,
   );

@@ -105,6 +105,7 @@ export function* recognise(
     const trace = packTrace(line, spans, (MOST_TRACE_CHARACTERS * sum(spans, sizeOf)) / stepCount);
     yield;
     const notes = spans.flatMap(span => line.notesIn(span));
+    yield;
     played.push({
       pieceId: piece.id,
       spans: times,
