@@ -1,13 +1,13 @@
 // Chooses what Trends advises: from a period's weak places, present habits and bad changes.
-import {sort} from 'd3-array';
+import {sort, groups} from 'd3-array';
 import type {MeantTotals, Subject} from '../analysis';
 import {pooled} from '../analysis/storedTerms';
 import {habitsOf, subjectsOf, type Finding} from '../findings';
 import {fingerOf} from '../music/fingerboard';
 import type {WeakPlace} from '../places';
-import {sumTotals} from '../statistics/noteTotals';
+import {meanCents, sumTotals} from '../statistics/noteTotals';
 import type {Steps} from '../steps';
-import {dailyLeans} from './followUp';
+import {dailyLeans, leapTotalsIn} from './followUp';
 import {landedTotalsIn} from './landingChanges';
 import {isGoodNews} from './outcome';
 import {during, firstRecentDay, isInFirstPosition, practiceDaysOf, type Period} from './period';
@@ -56,8 +56,10 @@ export function findingOfChange(
       return {kind: 'biasedNote', ...note, finger, touches: null, ...facts};
     }
     case 'leap': {
-      const days = dailyLeans(subject, sessions);
-      const missed = days.filter(day => Math.sign(cents) * day.cents > toleranceCents);
+      const days = groups(sessions, session => session.localDay)
+        .map(([, ofDay]) => sumTotals(ofDay.map(session => leapTotalsIn(session, subject))))
+        .filter(totals => totals.count > 0);
+      const missed = days.filter(day => Math.sign(cents) * meanCents(day) > toleranceCents);
       return {
         kind: 'place',
         ...noteOf(subject.midi),

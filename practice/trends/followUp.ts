@@ -36,10 +36,14 @@ function meanOf(totals: Totals | undefined): Estimate | null {
 const noteTermsOf = (subject: Subject, {digest}: Session) =>
   (digest?.terms ?? []).filter(term => midisOf(subject).includes(term.midi));
 
+export function leapTotalsIn({pieces}: Session, subject: Subject): Totals {
+  const leaps = (pieces ?? []).flatMap(({figures}) => figures.leaps);
+  return sumTotals(leaps.filter(leap => overlap({kind: 'leap', ...leap}, subject)));
+}
+
 function fromHandIn(subject: Subject, session: Session): Estimate | null {
   if (subject.kind === 'leap') {
-    const leaps = (session.pieces ?? []).flatMap(({figures}) => figures.leaps);
-    return meanOf(sumTotals(leaps.filter(leap => overlap({kind: 'leap', ...leap}, subject))));
+    return meanOf(leapTotalsIn(session, subject));
   }
   const terms = noteTermsOf(subject, session);
   return terms.length > 0 ? pooled(terms) : null;

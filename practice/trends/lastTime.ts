@@ -59,7 +59,7 @@ function changeOf(times: readonly Figures[]): 'closer' | 'further' | 'unclear' {
   if (!all.slice(0, 2).every(isEnough)) {
     return 'unclear';
   }
-  const noteVariance = noteVarianceOf(all, DISTANCE);
+  const noteVariance = noteVarianceOf(all.filter(isEnough), DISTANCE);
   const [now, ...earlier] = all.filter(isEnough).map(totals => ({
     value: DISTANCE.valueOf(totals, noteVariance / totals.count),
     variance: (TOTALS_DEPENDENCE * noteVariance) / totals.count,

@@ -60,7 +60,10 @@ export function narrowedTo(pieceId: string | null, session: Session): Session | 
   return (
     piece && {
       ...session,
-      activeMs: sum(piece.spans, ({fromMs, toMs}) => toMs - fromMs),
+      activeMs: Math.min(
+        session.activeMs,
+        sum(piece.spans, ({fromMs, toMs}) => toMs - fromMs),
+      ),
       noteCount: piece.figures.all.count,
       inTuneCount: piece.figures.all.inTuneCount,
       meanAbsCents: meanAbsCents(piece.figures.all),

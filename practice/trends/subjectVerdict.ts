@@ -49,7 +49,7 @@ export function* verdictOfSubject(
   const followed = yield* followedPlayingsOf(playings);
   const origin = originOf(followed);
   const change = yield* leanChangeOf(yield* pointsOf(followed, subject, origin), toleranceCents);
-  if (change) {
+  if (change || subject.kind === 'hand') {
     return yield* verdictOfLean(subject, yield* pointsOf(playings, subject, origin), change);
   }
   const verdict = yield* verdictOf(yield* pointsOf(playings, subject, 'hand'));
