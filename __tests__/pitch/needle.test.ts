@@ -1,4 +1,4 @@
-import {WINDOW_SAMPLES} from '../../pitch/frames/window';
+import {HOP_SAMPLES} from '../../pitch/limits';
 import {createRunningCentre} from '../../pitch/live/runningCentre';
 import {createNeedle} from '../../pitch/live/needle';
 import {hzOf, mix} from '../../synth/sound';
@@ -35,7 +35,7 @@ describe('the centre', () => {
 
 /** Until `sound` puts tones in the window, YIN is of no help and the track decides alone. */
 function following() {
-  const window = {samples: new Float64Array(WINDOW_SAMPLES), offset: 0};
+  const window = {samples: new Float64Array(2 * HOP_SAMPLES), offset: 0};
   const needle = createNeedle(window, 440);
   let hop = 0;
 
@@ -43,7 +43,7 @@ function following() {
     const each = tones.map(([pitch, levelDb]) =>
       sineTones([{hz: hzOf(0, pitch), ms: 100, levelDb}]),
     );
-    window.samples.set(mix(...each).subarray(0, WINDOW_SAMPLES));
+    window.samples.set(mix(...each).subarray(0, 2 * HOP_SAMPLES));
   }
 
   /** Follows a track that has had the `earlier` pitches, and gives the name on show at each hop. */

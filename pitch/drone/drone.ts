@@ -1,8 +1,9 @@
 // A steady tone on its own is a note. One that goes on while a note is played over it is a drone,
 // and is taken out of the spectrum. An electronic one keeps its phase, and is subtracted. One that
 // wavers, such as a recorded cello, becomes part of the noise floor.
+import type {Spectrum} from '../frames/fftRows';
 import type {NoiseFloor} from '../frames/noiseFloor';
-import {BIN_HZ, BINS, FIRST_BIN, type Spectrum, type Transform} from '../frames/spectrum';
+import {BIN_HZ, BINS, FIRST_BIN, type Transform} from '../frames/spectrum';
 import {HOP_MS} from '../limits';
 import {highestOf, lowestOf, quantileOf} from '../series';
 import {LONGEST_BOW_HOPS} from '../units';

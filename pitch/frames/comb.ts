@@ -23,7 +23,7 @@ export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
   let loudness = 1e-9;
   let even = 0;
   let third = 0;
-  for (let tooth = 1; tooth <= TEETH; tooth++) {
+  for (let tooth = 1, nextThird = 3; tooth <= TEETH; tooth++) {
     const middle = tooth * spacing;
     const widest = PARTIAL_BINS + sway * middle;
     const reach = widest < spacing / 2 ? widest : spacing / 2;
@@ -37,8 +37,11 @@ export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
     }
     const own = sqrt(sqrt(power > 0 ? power : 0));
     loudness += own;
-    even += tooth % 2 === 0 ? own : 0;
-    third += tooth % 3 === 0 ? own : 0;
+    even += tooth & 1 ? 0 : own;
+    if (tooth >= nextThird) {
+      third += own;
+      nextThird += 3;
+    }
   }
   comb.loudness = loudness;
   comb.evenShare = even / loudness;

@@ -31,7 +31,7 @@ export function createNoiseFloor() {
     const spacing = hz / BIN_HZ;
     for (let bin = spacing; spacing > 0 && bin < BINS; bin += spacing) {
       const reach = PARTIAL_BINS + SWAY_SHARE * bin;
-      spared.fill(1, Math.max(0, Math.ceil(bin - reach)), Math.ceil(bin + reach));
+      spared.fill(1, bin > reach ? ((bin - reach) | 0) + 1 : 0, ((bin + reach) | 0) + 1);
     }
   }
 
@@ -46,18 +46,19 @@ export function createNoiseFloor() {
     const {powers, drone} = floor;
     let sum = 0;
     let broadband = 0;
-    for (let bin = FIRST_BIN, end = BINS; bin < end; bin++) {
+    const first = FIRST_BIN;
+    for (let bin = first, end = BINS; bin < end; bin++) {
       const heard = spectrum[bin];
       let power = powers[bin];
       if (heard < power) {
-        power += (heard - power) * FALL_SHARE;
-      } else if (spared[bin] === 0) {
-        power = power > heard * ENTRY_SHARE ? power * CLIMB : heard * ENTRY_SHARE * CLIMB;
-        power = power < heard ? power : heard;
+        powers[bin] = power += (heard - power) * FALL_SHARE;
+      } else if (!spared[bin]) {
+        const entry = heard * ENTRY_SHARE;
+        const climbed = (power > entry ? power : entry) * CLIMB;
+        powers[bin] = power = climbed < heard ? climbed : heard;
       }
-      const least = drone === null ? 0 : drone[bin];
-      sum += powers[bin] = power > least ? power : least;
-      const beside = 2 * powers[bin - FIRST_BIN];
+      sum += drone && drone[bin] > power ? (powers[bin] = drone[bin]) : power;
+      const beside = 2 * powers[bin - first];
       broadband += power < beside ? power : beside;
     }
     floor.power = sum;

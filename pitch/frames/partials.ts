@@ -1,5 +1,6 @@
 import {fromDb} from '../units';
-import {BIN_HZ, BINS, FIRST_BIN, shiftOf, type Spectrum} from './spectrum';
+import type {Spectrum} from './fftRows';
+import {BIN_HZ, BINS, FIRST_BIN, shiftOf} from './spectrum';
 
 /** Peaks this far under the strongest are mostly bow noise. */
 const WEAKEST_SHARE = fromDb(-35);
@@ -56,8 +57,12 @@ export function createPartials(
   function findPeaks(spectrum: Float64Array, weakest: number): number {
     let count = 0;
     for (let bin = FIRST_BIN, end = LAST_PEAK_BIN; bin < end; bin++) {
+      // Most bins are weak, and are passed in the tightest loop.
+      while (spectrum[bin] < weakest && bin < end) {
+        bin++;
+      }
       const top = spectrum[bin];
-      if (top >= weakest && top >= spectrum[bin + 1]) {
+      if (bin < end && top >= spectrum[bin + 1]) {
         if (top > spectrum[bin - 1] && top > FLOOR_MARGIN * floorPowers[bin]) {
           peakBins[count++] = bin;
         }

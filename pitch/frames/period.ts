@@ -87,8 +87,12 @@ export function createPeriodSearch(partials: Partials, unclaimed: Float64Array) 
       const harmonic = (partialHz / tryHz + 0.5) | 0;
       const miss = (partialHz - harmonic * tryHz) / (SLACK_HZ + SLACK_SHARE * partialHz);
       const fit = 1 - miss * miss;
-      if (fit > 0 && loudness[i] * fit > all[harmonic]) {
-        all[harmonic] = loudness[i] * fit;
+      if (fit <= 0) {
+        continue;
+      }
+      const fitted = loudness[i] * fit;
+      if (fitted > all[harmonic]) {
+        all[harmonic] = fitted;
         const weight = (own[harmonic] = unclaimed[i] * fit);
         sumHz += weight * partialHz;
         sumHarmonics += weight * harmonic;

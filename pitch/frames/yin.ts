@@ -1,5 +1,5 @@
 import {HIGHEST_HZ, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../limits';
-import {WINDOW_SAMPLES, type SoundWindow} from './window';
+import type {SoundWindow} from './window';
 
 /**
  * The lag is the whole number of periods nearest to 7 ms. A sample of error is then 6 cents at any
@@ -31,7 +31,7 @@ export function measurePeriod(
   periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ)),
   passes = MOST_PASSES,
 ) {
-  const from = WINDOW_SAMPLES - HOP_SAMPLES;
+  const from = samples.length - HOP_SAMPLES;
   let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
   result.hz = guessHz;
   result.confidence = 0;
@@ -43,7 +43,7 @@ export function measurePeriod(
     let longer = 0;
     let products = 0;
     let earlier = samples[from - lag - 1];
-    for (let i = from, back = lag - 1, end = WINDOW_SAMPLES; i < end; i += 2) {
+    for (let i = from, back = lag - 1, end = samples.length; i < end; i += 2) {
       const sample = samples[i];
       let difference = sample - earlier;
       longer += difference * difference;
