@@ -46,6 +46,13 @@ test.each([
   expect(steady(500 + afterMs, midi, 0, 1, true)).toBe(cents);
 });
 
+test('a colour that came late in one note is not carried into the next', () => {
+  const steady = createHysteresis(10);
+  steady(0, 69, 9, 1, false);
+  steady(100, 69, 12, 9, true);
+  expect([steady(200, 69, 12, 18, true), steady(230, 71, 0, 1, true)]).toEqual([12, 0]);
+});
+
 test('"between" names the lower note from either side, and never flashes', () => {
   const settled = {midi: 78, cents: -12};
   expect(

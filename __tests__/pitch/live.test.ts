@@ -77,14 +77,14 @@ describe('the first reading within 5 cents', () => {
     ['after a rest', {ms: 203, restMs: 150}],
     ['at a change of bow', {ms: 203}],
     ['in a slur', {ms: 203, slurred: true}],
-  ])('comes within 40 ms %s, 17 times in 20', (_, manner) => {
+  ])('comes within 40 ms %s, nine times in ten', (_, manner) => {
     const played = offTune(phrase(MIDIS, manner));
     const heard = hearInRoom(playViolin(played, {seed: 3}));
     const isPrompt = note =>
       pitchesBetween(heard, note.startMs, note.startMs + 40).some(
         shown => centsApart(shown, note) <= 5,
       );
-    expect(shareOf(withStartTimes(played), isPrompt)).toBeGreaterThanOrEqual(0.85);
+    expect(shareOf(withStartTimes(played), isPrompt)).toBeGreaterThanOrEqual(0.9);
   });
 });
 

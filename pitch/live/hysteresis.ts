@@ -18,6 +18,8 @@ export function createHysteresis(toleranceCents: number) {
   let agreedAtMs = 0;
   let shownMidi = 0;
   let lastCents = 0;
+  /** The colour on show came only after a long wait at the edge of the band, and so is no attack's. */
+  let isColourLate = false;
 
   const sideOf = (cents: number) => (Math.abs(cents) <= toleranceCents ? 0 : Math.sign(cents));
 
@@ -45,13 +47,15 @@ export function createHysteresis(toleranceCents: number) {
       agreedAtMs = atMs;
     } else {
       const nearest = inShownColour(cents);
-      const isHovering =
-        (isPassing || Math.abs(cents - nearest) < EDGE_CENTS) && atMs - agreedAtMs < EDGE_MS;
+      const hasWaited = atMs - agreedAtMs >= EDGE_MS;
+      const isHovering = (isPassing || Math.abs(cents - nearest) < EDGE_CENTS) && !hasWaited;
       // What is over too soon to have been a note was the attack of the one that follows.
-      const isKept = isNew ? isTooShort(colourMs) : isHovering || colourMs < STAY_MS;
+      const wasAttack = isTooShort(colourMs) && !isColourLate;
+      const isKept = isNew ? wasAttack : isHovering || colourMs < STAY_MS;
       if (wasShown && isKept) {
         next = nearest;
       } else {
+        isColourLate = wasShown && !isNew && hasWaited;
         colourSinceMs = agreedAtMs = atMs;
       }
     }
