@@ -43,7 +43,7 @@ function following() {
     const each = tones.map(([pitch, levelDb]) =>
       sineTones([{hz: hzOf(0, pitch), ms: 100, levelDb}]),
     );
-    window.samples.set(mix(...each).subarray(0, 2 * HOP_SAMPLES));
+    window.samples.set(mix(...each).subarray(2 * HOP_SAMPLES, 4 * HOP_SAMPLES));
   }
 
   /** Follows a track that has had the `earlier` pitches, and gives the name on show at each hop. */

@@ -11,7 +11,7 @@ function valueAt(signal: Float64Array, bin: number): number[] {
   signal.forEach((sample, i) => {
     const windowed = (sample / FULL_SCALE) * sin((PI * (i + 0.5)) / SAMPLES) ** 2;
     re += windowed * cos((2 * PI * bin * i) / SAMPLES);
-    im += windowed * sin((2 * PI * bin * i) / SAMPLES);
+    im -= windowed * sin((2 * PI * bin * i) / SAMPLES);
   });
   return [re, im].map(part => (Math.sqrt(16 / 3) * part) / SAMPLES);
 }
