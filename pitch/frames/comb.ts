@@ -32,9 +32,10 @@ export function measureComb({spectrum}: Partials, hz: number, comb: Comb) {
       break;
     }
     let power = 0;
-    for (let bin = ((middle - reach) | 0) + 1; bin <= last; bin++) {
-      power += spectrum[bin];
-    }
+    let bin = (middle - reach) | 0;
+    do {
+      power += spectrum[++bin];
+    } while (bin < last);
     const own = sqrt(sqrt(power > 0 ? power : 0));
     loudness += own;
     even += tooth & 1 ? 0 : own;

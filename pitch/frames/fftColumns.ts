@@ -2,8 +2,10 @@
 // read as 32 rows of 16, and each column is transformed. Its steps are written out, since on Hermes
 // an array access costs as much as five sums, and a call as much as ten.
 
-/** Of 0 to 7 32nds of a turn. Read backwards, they are the sines. */
-const COSINES = Array.from({length: 8}, (_, step) => Math.cos((2 * Math.PI * step) / 32));
+/** Of a quarter turn, in 512ths of a turn. Read backwards, they are the sines. */
+export const COSINES = Float64Array.from({length: 129}, (_, step) =>
+  Math.cos((Math.PI * step) / 256),
+);
 
 /**
  * Writes bins 0 to 16 of each column of the windowed signal; a real signal's other bins mirror them.
@@ -11,7 +13,7 @@ const COSINES = Array.from({length: 8}, (_, step) => Math.cos((2 * Math.PI * ste
  * `aeIm3` is the imaginary part of bin 3, in the transform of groups a and e.
  */
 export function transformColumns(signal: Float64Array, hann: Float64Array, grid: Float64Array) {
-  const {1: cos1, 2: cos2, 3: cos3, 4: cos4, 5: cos5, 6: cos6, 7: cos7} = COSINES;
+  const {16: cos1, 32: cos2, 48: cos3, 64: cos4, 80: cos5, 96: cos6, 112: cos7} = COSINES;
   // The weights (w) of two samples half a window apart add up to the window's peak.
   const peak = hann[0] + hann[256];
   for (let column = 0; column < 16; column++) {

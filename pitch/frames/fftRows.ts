@@ -1,5 +1,6 @@
 // The second of the two passes of a 512-point Fourier transform: a 16-point transform of each row
 // that fftColumns.ts wrote. Its steps are written out, since array accesses and calls are slow on Hermes.
+import {COSINES} from './fftColumns';
 
 /** A power spectrum, with the sum and the largest of its bins, less a few at each end. */
 export interface Spectrum {
@@ -19,17 +20,17 @@ export function transformRows(
   keepsOutputs: boolean,
 ) {
   const {powers} = spectrum;
-  const {max, PI, SQRT1_2} = Math;
-  const cos = Math.cos(PI / 8);
-  const sin = Math.sin(PI / 8);
+  const {max, SQRT1_2} = Math;
+  const cos = COSINES[32];
+  const sin = COSINES[96];
   let sum = 0;
   let strongest = 0;
   for (let row = 0; row <= 16; row++) {
     const at = 32 * row;
     let x, y;
     // Each column is turned by its twiddle factor, which Chebyshev's recurrence gives.
-    const cos1 = Math.cos((PI * row) / 256);
-    const sin1 = Math.sin((PI * row) / 256);
+    const cos1 = COSINES[row];
+    const sin1 = COSINES[128 - row];
     const twice = 2 * cos1;
     const re0 = grid[at];
     const im0 = grid[at + 1];

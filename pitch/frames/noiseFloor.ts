@@ -29,7 +29,7 @@ export function createNoiseFloor() {
 
   function spare(hz: number) {
     const spacing = hz / BIN_HZ;
-    for (let bin = spacing; spacing > 0 && bin < BINS; bin += spacing) {
+    for (let bin = spacing, end = hz > 0 ? BINS : 0; bin < end; bin += spacing) {
       const reach = PARTIAL_BINS + SWAY_SHARE * bin;
       spared.fill(1, bin > reach ? ((bin - reach) | 0) + 1 : 0, ((bin + reach) | 0) + 1);
     }
@@ -47,7 +47,9 @@ export function createNoiseFloor() {
     let sum = 0;
     let broadband = 0;
     const first = FIRST_BIN;
-    for (let bin = first, end = BINS; bin < end; bin++) {
+    const end = BINS;
+    let bin = first;
+    do {
       const heard = spectrum[bin];
       let power = powers[bin];
       if (heard < power) {
@@ -60,7 +62,7 @@ export function createNoiseFloor() {
       sum += drone && drone[bin] > power ? (powers[bin] = drone[bin]) : power;
       const beside = 2 * powers[bin - first];
       broadband += power < beside ? power : beside;
-    }
+    } while (++bin < end);
     floor.power = sum;
     floor.broadbandPower = broadband;
   }

@@ -56,21 +56,23 @@ export function createPartials(
   /** Fills `peakBins`, and gives their number. Hermes runs this loop far quicker on its own. */
   function findPeaks(spectrum: Float64Array, weakest: number): number {
     let count = 0;
-    for (let bin = FIRST_BIN, end = LAST_PEAK_BIN; bin < end; bin++) {
-      // Most bins are weak, and are passed in the tightest loop.
-      while (spectrum[bin] < weakest && bin < end) {
-        bin++;
+    for (let bin = FIRST_BIN - 1; ;) {
+      // Most bins are weak, and are passed in the tightest loop. It ends past the last bin too.
+      let top;
+      do {
+        top = spectrum[++bin];
+      } while (top < weakest);
+      if (bin >= LAST_PEAK_BIN) {
+        return count;
       }
-      const top = spectrum[bin];
-      if (bin < end && top >= spectrum[bin + 1]) {
-        if (top > spectrum[bin - 1] && top > FLOOR_MARGIN * floorPowers[bin]) {
+      if (top >= spectrum[bin + 1]) {
+        if (top > FLOOR_MARGIN * floorPowers[bin] && top > spectrum[bin - 1]) {
           peakBins[count++] = bin;
         }
         // The next bin is lower, and so no peak.
         bin++;
       }
     }
-    return count;
   }
 
   function measurePeaks(spectrum: Float64Array, weakest: number) {

@@ -31,7 +31,8 @@ export function measurePeriod(
   periods = Math.max(1, Math.round((AIMED_LAG * guessHz) / SAMPLE_RATE_HZ)),
   passes = MOST_PASSES,
 ) {
-  const from = samples.length - HOP_SAMPLES;
+  const end = samples.length;
+  const from = end - HOP_SAMPLES;
   let lag = Math.round((periods * SAMPLE_RATE_HZ) / guessHz);
   result.hz = guessHz;
   result.confidence = 0;
@@ -43,7 +44,9 @@ export function measurePeriod(
     let longer = 0;
     let products = 0;
     let earlier = samples[from - lag - 1];
-    for (let i = from, back = lag - 1, end = samples.length; i < end; i += 2) {
+    let i = from;
+    const back = lag - 1;
+    do {
       const sample = samples[i];
       let difference = sample - earlier;
       longer += difference * difference;
@@ -54,7 +57,7 @@ export function measurePeriod(
       earlier = samples[i - back];
       difference = sample - earlier;
       shorter += difference * difference;
-    }
+    } while ((i += 2) < end);
     // Step 3 divides by the mean difference, which is the energy of both stretches.
     const energy = middle + 2 * (products - (HOP_SAMPLES / 2) * offset * offset);
     // Step 5, parabolic interpolation.

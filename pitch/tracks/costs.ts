@@ -56,9 +56,10 @@ export function createCosts(tracks: Track[], priors: Priors) {
     echoDb -= ECHO_FALL_DB;
     for (let t = 0; t < REST; t++) {
       const track = tracks[t];
-      merits[t] = -Infinity;
-      ofEntry[t] = Infinity;
-      if (track.ageHops > 0 && track.missedHops === 0) {
+      if (track.ageHops === 0 || track.missedHops > 0) {
+        merits[t] = -Infinity;
+        ofEntry[t] = Infinity;
+      } else {
         const level = track.level[i];
         const novelty = track.novelty[i];
         const softerDb = echoDb > level ? echoDb - level : 0;
