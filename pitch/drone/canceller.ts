@@ -65,7 +65,7 @@ export function createCanceller({writeBins}: Transform) {
     const error = gainError * gainError + phaseError * phaseError;
     // The fit remembers more than a bow stroke, so that a note beside the sinusoid hardly moves it.
     const hops = Math.min(LONGEST_BOW_HOPS, sinusoid.fittedHops + 3);
-    const step = (error < RESIDUAL_SHARE ? 4 : (4 * RESIDUAL_SHARE) / error) / hops;
+    const step = (4 / hops) * (error < RESIDUAL_SHARE ? 1 : RESIDUAL_SHARE / error);
     sinusoid.re = re + step * (binsRe[bin] - re);
     sinusoid.im = im + step * (binsIm[bin] - im);
     sinusoid.place += (step * phaseError) / hops;

@@ -55,13 +55,14 @@ export function createMasking({partials, floor, candidates}: Frame) {
       return;
     }
     const playingPower = fromDb(playingDb ?? USUAL_PLAYING_DB);
+    const quietPower = playingPower / 4;
     const power =
       partials.windowPower -
       rumbleOf(partials.spectrum) -
       (floor.drone ? sumOf(floor.drone, 0, BINS) - rumbleOf(floor.drone) : 0);
     otherPower += (power - otherPower) / AVERAGING_HOPS;
-    loudHops = power < playingPower / 4 ? 0 : loudHops + 1;
-    if (loudHops === 0 && otherPower < playingPower / 4) {
+    loudHops = power < quietPower ? 0 : loudHops + 1;
+    if (loudHops === 0 && otherPower < quietPower) {
       // A violin would have been heard now, so the player is resting.
       hopsSinceNote = Infinity;
     }

@@ -33,11 +33,10 @@ const YIN_AFTER_CALM = 0.8;
 const YIN_AFTER_VIBRATO = 0.95;
 
 /**
- * A new note that YIN is unsure of is shown once it moves less than this a hop. After a vibrato it
- * must do so for over a window, since the end of a swing is also still for a moment.
+ * A new note that YIN is unsure of is shown once it has moved less than this a hop, for as long as
+ * an attack lasts. After a vibrato it takes over a window, since the end of a swing is still too.
  */
 const STILL_CENTS = 5.5;
-const STILL_HOPS = hopsIn(25);
 
 /** A pitch that goes up and down by less than this has no vibrato. */
 const LEAST_SWING_CENTS = 4;
@@ -79,7 +78,7 @@ export function createNeedle(window: SoundWindow, a4Hz: number) {
   }
 
   function hasHeldStill(hop: number, track: Track): boolean {
-    const hops = isSwinging(hop) ? WINDOW_HOPS + 1 : STILL_HOPS;
+    const hops = isSwinging(hop) ? WINDOW_HOPS + 1 : ATTACK_HOPS;
     return hasStayed(track, hops, (hops - 1) * STILL_CENTS);
   }
 

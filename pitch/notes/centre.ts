@@ -1,17 +1,15 @@
 // A finished note's pitches, one for each hop, give its centre, its landing and its steadiness.
 // Its centre line (`middles`) is those pitches with the vibrato removed.
 import {meanOf, medianOf, quantileOf, type Series} from '../series';
-import {hopsIn} from '../units';
+import {hopsIn, WINDOW_HOPS} from '../units';
 import {glideCentsOf, LONGEST_SWING_HOPS} from './glide';
-import {landingOf} from './landing';
+import {landingOf, SETTLED_CENTS} from './landing';
+import {FAR_CENTS} from './steps';
 
 /** Half a cycle of the fastest vibrato, 8.6 Hz. */
 const SHORTEST_SWING_HOPS = hopsIn(60);
 
-/** Vibrato is removed by averaging pairs of pitches. Fewer pairs than this can look steady by chance. */
-const LEAST_PAIRS = 5;
-
-/** It is vibrato when pairing takes away a fifth of the motion. */
+/** It is vibrato when averaging pairs of pitches takes away a fifth of the motion. */
 const MOST_MOTION_LEFT = 0.8;
 
 /**
@@ -27,13 +25,9 @@ const EVEN_MOTION_LEFT = 0.25;
  */
 const WIDE_CENTS = 47;
 const TURN_SHARE = 0.02;
-const SAME_TURNS_CENTS = 7;
 
 /** The median of a few hops jumps about, so this share is cut from each end and the rest averaged. */
 const TRIMMED_SHARE = 0.35;
-
-/** Pitches at the start that lie this far from the rest are a shift on its way to the note. */
-const SHIFTED_CENTS = 90;
 
 const median = (values: Series) => medianOf(values, 0, values.length);
 
@@ -52,7 +46,8 @@ function motionOf(pitches: Series, apart: number): number {
 
 /** In hops; 0 without vibrato. */
 function halfCycleOf(pitches: Series): number {
-  const longest = Math.min(LONGEST_SWING_HOPS, pitches.length - LEAST_PAIRS);
+  // Pairs that all lie within one window share their sound, and can look steady by chance.
+  const longest = Math.min(LONGEST_SWING_HOPS, pitches.length - WINDOW_HOPS);
   let leastMotion = MOST_MOTION_LEFT * motionOf(pitches, 0);
   let halfCycle = 0;
   for (let apart = SHORTEST_SWING_HOPS; apart <= longest; apart++) {
@@ -87,7 +82,7 @@ function centreOf(pitches: Series, middles: Series): number {
     const early = betweenTurns(pitches, 0, length >> 1);
     const late = betweenTurns(pitches, length >> 1, length);
     // A correction also leaves two extremes, but not in both halves.
-    if (Math.abs(early - late) < SAME_TURNS_CENTS) {
+    if (Math.abs(early - late) < SETTLED_CENTS) {
       return (early + late) / 2;
     }
   }
@@ -103,7 +98,8 @@ export function measurePitches(pitches: Series) {
   const isEven =
     pitches.length >= LONG_HOPS || motionOf(middles, 0) < EVEN_MOTION_LEFT * motionOf(pitches, 0);
   const usual = median(pitches);
-  const shiftHops = pitches.findIndex(pitch => Math.abs(pitch - usual) < SHIFTED_CENTS);
+  // Pitches at the start that lie further off than any correction are a shift on its way to the note.
+  const shiftHops = pitches.findIndex(pitch => Math.abs(pitch - usual) < FAR_CENTS);
   const from = Math.max(0, Math.min(shiftHops, middles.length - 1));
   const centre = centreOf(pitches.subarray(from), (isEven ? middles : pitches).subarray(from));
   return {

@@ -1,7 +1,9 @@
 import {midiOf} from '../cents';
+import {AMBIGUOUS_CENTS} from '../limits';
 import {medianOf, MOST_HOPS, rangeOf} from '../series';
 import {hopsIn, WINDOW_HOPS} from '../units';
 import type {Contour} from './contour';
+import {LONGEST_SWING_HOPS} from './glide';
 
 /**
  * A step is a change of note within one bow stroke. A far move always is one, as no correction goes
@@ -9,7 +11,6 @@ import type {Contour} from './contour';
  */
 export const FAR_CENTS = 56;
 export const NEAR_CENTS = 22;
-const CLEAR_NAME_CENTS = 44;
 
 /** A step is looked for between stretches as long as a trill's note, a quick note, a cycle of vibrato, and two cycles. */
 const WIDTHS_HOPS = [45, 70, 160, 370].map(hopsIn);
@@ -19,9 +20,8 @@ const WIDTHS_HOPS = [45, 70, 160, 370].map(hopsIn);
  * of w hops up to about 50 m / w cents apart, and twice that in an echo. A step is more.
  */
 const CHANCE_HOPS = 105;
-const MOTION_HOPS = hopsIn(210);
 
-const hasClearName = (pitch: number) => Math.abs(pitch - 100 * midiOf(pitch)) < CLEAR_NAME_CENTS;
+const hasClearName = (pitch: number) => Math.abs(pitch - 100 * midiOf(pitch)) < AMBIGUOUS_CENTS;
 
 export function areTwoNotes(a: number, b: number): boolean {
   const areRenamed = midiOf(a) !== midiOf(b) && hasClearName(a) && hasClearName(b);
@@ -41,7 +41,8 @@ function stepAt(at: number, to: number, width: number): number {
 }
 
 function isStep({pitch, motion}: Contour, at: number, to: number, width: number, size: number) {
-  const reach = Math.max(MOTION_HOPS, width);
+  // The motion is judged over at least a cycle of vibrato.
+  const reach = Math.max(2 * LONGEST_SWING_HOPS, width);
   const restless = Math.max(
     medianOf(motion, Math.max(1, at - reach), at - 1),
     medianOf(motion, at + 2, Math.min(to, at + 2 + reach)),

@@ -11,11 +11,11 @@ export const REST = MOST_TRACKS;
 const NOVEL_DB = 10;
 const INHARMONICITY_DB = 0.4;
 
-/** A rest has the merit of a candidate this far under the loudest, which may be no violin at all. */
-const REST_DB = 9;
-
-/** A hop costs in full this far under the best merit. */
-const FULL_COST_DB = 10;
+/**
+ * A sound this far under another plainly is not the player's. So a hop costs in full this far under the
+ * best merit, and a rest has the merit of a candidate this far under the loudest.
+ */
+const OUTWEIGHED_DB = 9;
 
 /** Going to another track costs this, more without an onset, and more in the echo of a louder sound. */
 const NOTE_COST = 2;
@@ -73,11 +73,11 @@ export function createCosts(tracks: Track[], priors: Priors) {
         echoDb = level - ECHO_DB > echoDb ? level - ECHO_DB : echoDb;
       }
     }
-    merits[REST] = loudestDb < Infinity ? loudestDb - REST_DB : SILENCE_DB;
+    merits[REST] = loudestDb < Infinity ? loudestDb - OUTWEIGHED_DB : SILENCE_DB;
     best = Math.max(best, merits[REST]);
     for (let state = 0; state <= REST; state++) {
       const underDb = best - merits[state];
-      ofHop[state] = underDb < FULL_COST_DB ? underDb / FULL_COST_DB : 1;
+      ofHop[state] = underDb < OUTWEIGHED_DB ? underDb / OUTWEIGHED_DB : 1;
     }
   }
 

@@ -12,12 +12,11 @@ const STRIKE_HOPS = hopsIn(185);
 /** A track is a struck string's from this stiffness on. */
 const STRIKE_CENTS = 4.8;
 
-/** From the first half of those hops to the second, a piano's string falls within these limits. */
+/** From the first half of those hops to the second, a piano's string falls by at least this. */
 const LEAST_FALL_DB = 0.3;
-const MOST_FALL_DB = 4.5;
 
-/** A plucked string is loudest as it fills the window, and this much softer from 80 ms on. */
-const PLUCK_FALL_DB = 4;
+/** It falls by less than a plucked string, which is this far under its start from 80 ms on. */
+const PLUCK_FALL_DB = 4.5;
 
 /** Vibrato in an echo is inharmonic too, so that counts less when the pitch moves this much a hop. */
 const STILL_CENTS = 1;
@@ -46,7 +45,7 @@ export function isStrike(track: Track): boolean {
   const fallDb = medianOf(comb, from, middle) - medianOf(comb, middle, count);
   return (
     fallDb > LEAST_FALL_DB &&
-    fallDb < MOST_FALL_DB &&
+    fallDb < PLUCK_FALL_DB &&
     !isPlucked(track, count - STRIKE_HOPS, count) &&
     stiffnessOf(track, from, count) > STRIKE_CENTS
   );
