@@ -93,6 +93,19 @@ describe('a place that goes wrong once a day', () => {
       ),
       '5 days running',
     ],
+    [
+      'in one copy of a repeat, though on other days a halt went back over the copy before it',
+      range(5).map(day => {
+        const copy = (cents: number) => `74 71 67 73 ${shift(cents)} 76 72 66 71`;
+        return inStudy(`${copy(0)} ${day < 4 ? `| ${copy(0)} ` : ''}${copy(-30)} ${copy(0)}`);
+      }),
+      '5 days running',
+    ],
+    [
+      'though a wrong note in it errs the other way',
+      [...times(4, SHORT), SHORT.replace('90-30', '88+35')],
+      '5 days running',
+    ],
   ])('is named %s', (_, days, often) => {
     expect(told(sessionsOf(days))).toBe(`Study: the shift up to D6 falls short, ${often}.`);
   });

@@ -60,6 +60,7 @@ export class Evidence {
   /**
    * Of the steps that play one note of the music, those that aimed at its usual pitch. A wide miss
    * that was in doubt, or was taken for the neighbour, is renamed to that pitch in the evidence.
+   * Another note loses its cents, which would count towards the run around it.
    */
   atUsualNote(playings: number[]): number[] {
     const {midis, cents, residuals, heardCents} = this;
@@ -73,6 +74,7 @@ export class Evidence {
     return playings.filter(index => {
       const usualCents = heardCents[index] + 100 * (midis[index] - usual);
       if (!(Math.abs(usualCents) < FURTHEST_MISS_CENTS)) {
+        cents[index] = residuals[index] = NaN;
         return false;
       }
       midis[index] = usual;

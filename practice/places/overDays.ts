@@ -4,18 +4,16 @@ import {packMidis} from '../pieces/repertoire';
 import {unpackTrace} from '../pieces/trace';
 import {eachInSteps, type Steps} from '../steps';
 import {outcomeOf} from '../trends/outcome';
-import {likenessesOf} from '../tries/likenesses';
 import {overlapOf, sizeOf} from '../tries/spans';
 import {describeRun, type JudgedTake} from './describe';
 import {Evidence} from './Evidence';
+import {pairedSteps} from './pairedSteps';
 import type {FollowedPlace, Places, WeakPlace} from './place';
 import {weakRunsOf, type SameNotes, type WeakRun} from './weakRuns';
 
 export type PiecePlaces = Omit<Places, 'fixed'>;
 
 const MISSED_DAYS = {leastMisses: 3, leastMissedShare: 0.5, falseAlarmShare: 0.006};
-/** Both takes are of one piece, so it takes little to tell where in it a stretch belongs. */
-const LEAST_BITS = 24;
 const REPEAT_STEPS = 6;
 
 /** Marks the steps that lie in a few bars that the take has had before. */
@@ -41,13 +39,8 @@ function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
     const earlier = unpackTrace(trace);
     const first = yield* evidence.add(earlier);
     dayStarts.push(first);
-    for (const {alignment, bits} of yield* likenessesOf(take.line, [earlier.line])) {
-      for (let pair = 0; bits >= LEAST_BITS && pair < alignment.own.length; pair++) {
-        const steps = paired[alignment.own[pair]];
-        // Where two likenesses overlap, the later one has reached back over a worse one.
-        const isPaired = steps[steps.length - 1] >= first;
-        steps[steps.length - (isPaired ? 1 : 0)] = first + alignment.source[pair];
-      }
+    for (const {own, source} of yield* pairedSteps(take.line, earlier.line)) {
+      paired[own].push(first + source);
     }
   }
   // A note that the take has several times is judged once: as it was played through, not as it was drilled.
