@@ -70,6 +70,20 @@ describe('a place that goes wrong once a day', () => {
     expect(finish(placesOf(sessions)).weak).toMatchObject([place]);
   });
 
+  test('is not hidden by one that errs the other way on the same notes', () => {
+    const sentence = told(sessionsOf(times(5, `${SHORT} ${shift(30)} 74 71 67`)));
+    expect(sentence).toMatch('D6 falls short');
+    expect(sentence).toMatch('D6 goes too far');
+  });
+
+  test('is shown first in its own copy of a repeat, though today the others miss too', () => {
+    const thrice = (cents: number) =>
+      inStudy([cents, cents, -30].map(by => `74 71 67 73 ${shift(by)} 76 72 66 71`).join(' '));
+    const [{over, spans}] = placesIn(sessionsOf([...times(4, thrice(0)), thrice(-25)])).weak;
+    const fromMs = played(thrice(-25)).find(({cents}) => cents === -30).startMs;
+    expect([over, spans.length, spans[0].fromMs]).toEqual(['days', 3, fromMs]);
+  });
+
   test.each([
     ['in a piece that is played twice', times(4, `${SHORT} | ${SHORT}`), '4 days running'],
     ['with one good day', [SHORT, SHORT, SHORT, CLEAN, SHORT], 'on 4 of 5 days'],

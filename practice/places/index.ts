@@ -1,6 +1,6 @@
 import {greatest, groups, sort} from 'd3-array';
 import type {Analysis} from '../analysis/types';
-import type {PlayedPiece} from '../pieces/piece';
+import type {PlayedPiece, TimeSpan} from '../pieces/piece';
 import type {Steps} from '../steps';
 import {SessionLine} from '../tries/SessionLine';
 import {placesOverDays, type PiecePlaces} from './overDays';
@@ -59,13 +59,13 @@ const severityOf = ({cost, cents}: WeakPlace) => cost * (1 - UNHEARD_CENTS / Mat
 const worst = (places: WeakPlace[]): WeakPlace[] =>
   groups(
     sort(places, place => -severityOf(place)),
-    ({pieceId, from, midi}) => `${pieceId} ${from?.midi} ${midi}`,
+    ({pieceId, from, midi, cents}) => `${pieceId} ${from?.midi} ${midi} ${Math.sign(cents)}`,
   )
     .slice(0, MOST_PLACES)
     .map(([, [place]]) => place);
 
-const overlap = (a: WeakPlace, b: WeakPlace) =>
-  a.spans.some(one => b.spans.some(other => one.fromMs <= other.toMs && other.fromMs <= one.toMs));
+const touches = ({spans}: WeakPlace, {fromMs, toMs}: TimeSpan) =>
+  spans.some(span => span.fromMs <= toMs && fromMs <= span.toMs);
 
 function* placesOfSession(
   analysis: Analysis,
@@ -83,9 +83,11 @@ function* placesOfSession(
   const lasting = overDays.flatMap(places => places.weak);
   const weak: WeakPlace[] = [];
   for (const place of yield* placesOverTries(whole, analysis)) {
-    const same = lasting.find(other => overlap(place, other));
+    const same = lasting.find(other => place.spans.some(span => touches(other, span)));
     if (same) {
-      Object.assign(same, {spans: place.spans, cost: Math.max(same.cost, place.cost)});
+      // The tries may be other copies of a repeat, so the one that goes wrong daily stays first.
+      same.spans = same.spans.concat(place.spans.filter(span => !touches(same, span)));
+      same.cost = Math.max(same.cost, place.cost);
     } else {
       weak.push(place);
     }
