@@ -35,10 +35,12 @@ test('one session is too few for a trend', async ({openApp}) => {
 
 test('the range and the piece choose the sessions', async ({openApp}) => {
   const page = await openTrends(openApp, 200);
-  const counts = [];
-  for (const name of ['7 days', '30 days', '90 days', 'All']) {
+  await page.getByRole('radio', {name: '7 days'}).click();
+  await expect.poll(async () => (await sessionsDrawn(page)) || Infinity).toBeLessThan(30);
+  const counts = [await sessionsDrawn(page)];
+  for (const name of ['30 days', '90 days', 'All']) {
     await page.getByRole('radio', {name}).click();
-    await expect.poll(() => sessionsDrawn(page)).toBeGreaterThan(counts.at(-1) ?? 0);
+    await expect.poll(() => sessionsDrawn(page)).toBeGreaterThan(counts.at(-1));
     counts.push(await sessionsDrawn(page));
   }
   expect(counts.at(-1)).toBe(200);

@@ -40,10 +40,18 @@ export const takeOfSession = (
   timesOf: span => [line.timesOf(span)],
 });
 
+/** Several times through a long étude. Each step is aligned with nine earlier days, so more is slow. */
+const MOST_COMPARED_STEPS = 2500;
+
 /** The part of a session's take that is of one piece. */
 export function takeOfPiece(whole: JudgedTake, line: SessionLine, piece: PlayedPiece): JudgedTake {
   const spans = piece.spans.map(({fromMs, toMs}) => line.stepsBetween(fromMs, toMs));
-  const phrases = line.phrasesIn(spans);
+  let stepsLeft = MOST_COMPARED_STEPS;
+  const phrases = line.phrasesIn(spans).flatMap(({from, to}) => {
+    const count = Math.min(to - from, stepsLeft);
+    stepsLeft -= count;
+    return count > 0 ? {from, to: from + count} : [];
+  });
   const steps = phrases.flatMap(({from, to}) => range(from, to));
   return {
     ...whole,

@@ -17,7 +17,7 @@ export function BeginnerTip({session, tuning}: {session: Session; tuning: Tuning
   const applies =
     isNewcomer &&
     !doubtOf(session) &&
-    Math.max(sessionAccuracy(session), tuning.accuracy) < LOW_PERCENT &&
+    Math.max(sessionAccuracy(session), tuning.differs ? tuning.accuracy : 0) < LOW_PERCENT &&
     session.toleranceCents < BEGINNER_TOLERANCE_CENTS;
   return applies && <Detail>{t('summary.beginner')}</Detail>;
 }
