@@ -5,7 +5,7 @@ const MAY_IMPORT = {
   synth: ['pitch', 'practice'],
   locales: ['practice'],
   format: ['pitch', 'practice', 'locales'],
-  device: ['pitch', 'synth'],
+  device: ['pitch'],
   store: ['pitch', 'practice', 'device'],
   theme: [],
   controls: ['theme'],
@@ -21,10 +21,10 @@ const MAY_IMPORT = {
     'controls',
     'charts',
   ],
-  web: ['pitch', 'practice', 'synth', 'locales', 'device', 'store', 'screens'],
+  web: ['locales', 'device', 'store', 'screens'],
   cli: ['pitch', 'practice', 'format', 'device', 'store'],
 };
-const TOOLS = ['bench', 'e2e', 'scripts', '__tests__'];
+const TOOLS = ['bench', 'dev', 'e2e', 'scripts', '__tests__'];
 const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 const FREE_OF_REACT = ['pitch', 'practice', 'synth', 'cli'];
 
@@ -78,7 +78,7 @@ module.exports = {
       parserOptions: {sourceType: 'module', ecmaVersion: 'latest'},
     },
     {
-      files: ['web/**', 'device/browser/**', '*.web.*', 'e2e/**', 'bench/**'],
+      files: ['web/**', 'dev/**', 'device/browser/**', '*.web.*', 'e2e/**', 'bench/**'],
       env: {browser: true, node: true},
     },
     {

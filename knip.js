@@ -9,16 +9,15 @@ module.exports = ({production}) => ({
     '**/*.web.{ts,tsx}!',
     '**/*.d.ts!',
     'bench/*.{bench,hermes,node}.ts',
+    'dev/{microphoneSource,storage}.ts',
     'scripts/*.{js,mjs,ts}',
   ],
-  project: ['**/*.{js,mjs,ts,mts,tsx}!', '!{__tests__,bench,e2e,scripts,synth}/**!'],
+  project: ['**/*.{js,mjs,ts,mts,tsx}!', '!{__tests__,bench,dev,e2e,scripts,synth}/**!'],
   // A module may export one of its own steps for a test, and the types of its own signatures.
   ignoreExportsUsedInFile: production || {interface: true, type: true},
   ignoreDependencies: [
     // Reached by path, or through React Native's ESLint configuration.
     'hermes-engine-cli',
     '@typescript-eslint/parser',
-    // The demo uses it through synth/, most of which is for tests.
-    ...(production ? ['d3-random'] : []),
   ],
 });

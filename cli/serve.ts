@@ -51,5 +51,5 @@ export async function serve(args: string[]): Promise<void> {
   }
   const {address} = await startServer(port);
   process.once('SIGINT', () => process.exit());
-  console.log(`Violin Intonation: ${address}\nWithout a violin:  ${address}?demo`);
+  console.log(`Violin Intonation: ${address}`);
 }

@@ -1,54 +1,69 @@
-import {NativeEventEmitter, NativeModules} from 'react-native';
-import LiveAudioStream from 'react-native-live-audio-stream';
+import {AudioManager, AudioRecorder} from 'react-native-audio-api';
 import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../pitch/limits';
-import {decodePcm} from './pcm';
-import type {Interruption, OpenAudioStream} from './types';
+import {reportCrash} from './crashReports';
+import {toSixteenBit} from './pcm';
+import type {OpenAudioStream} from './types';
 
-/** The Android source that every phone must deliver without noise reduction or gain control. */
-const VOICE_RECOGNITION_SOURCE = 6;
+const CHUNKS = {sampleRate: SAMPLE_RATE_HZ, bufferLength: HOP_SAMPLES, channelCount: 1};
 
 /** The quietest room still moves a real microphone, so three seconds of zeros mean it is cut off. */
 const MUTED_AFTER_SAMPLES = 3 * SAMPLE_RATE_HZ;
 
-/** That source puts soft playing a metre away at about −50 dBFS, which is the engine's gate. */
+/**
+ * Android records from its voice-recognition source, which has no gain control. That puts soft
+ * playing a metre away at about −50 dBFS, which is the engine's gate.
+ */
 export const MAKE_UP_GAIN_DB = 12;
 
-/** A phone's microphone, through the library as patches/ leaves it. */
+const recorder = new AudioRecorder();
+
+/** The latest start or stop. Each runs on another thread, so the next one waits for it. */
+let switching = Promise.resolve();
+
+async function stop(): Promise<void> {
+  recorder.clearOnAudioReady();
+  recorder.clearOnError();
+  AudioManager.observeAudioInterruptions(false);
+  await recorder.stop();
+  await AudioManager.setAudioSessionActivity(false);
+}
+
+/** A phone's microphone. */
 export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterrupted}) => {
   let zerosInARow = 0;
 
-  // The library's own `on` refuses the event that the patch adds.
-  const events = new NativeEventEmitter(NativeModules.RNLiveAudioStream);
-  const subscriptions = [
-    events.addListener('data', base64 => {
-      const samples = decodePcm(base64 as string);
-      zerosInARow = samples.some(sample => sample !== 0) ? 0 : zerosInARow + samples.length;
-      if (zerosInARow >= MUTED_AFTER_SAMPLES) {
-        onInterrupted('muted');
-      } else if (samples.length > 0) {
-        onSamples(samples);
-      }
-    }),
-    events.addListener('audioStreamInterrupted', reason => onInterrupted(reason as Interruption)),
-  ];
+  function passOn(floats: Float32Array) {
+    zerosInARow = floats.some(sample => sample !== 0) ? 0 : zerosInARow + floats.length;
+    if (zerosInARow >= MUTED_AFTER_SAMPLES) {
+      onInterrupted('muted');
+    } else {
+      onSamples(toSixteenBit(floats));
+    }
+  }
 
-  LiveAudioStream.init({
-    sampleRate: SAMPLE_RATE_HZ,
-    channels: 1,
-    bitsPerSample: 16,
-    audioSource: VOICE_RECOGNITION_SOURCE,
-    bufferSize: HOP_SAMPLES * Int16Array.BYTES_PER_ELEMENT,
-    // The library's types demand this, but it never writes a file.
-    wavFile: '',
+  async function start() {
+    // Measurement mode turns off iOS's speech filtering and gain control.
+    AudioManager.setAudioSessionOptions({iosCategory: 'record', iosMode: 'measurement'});
+    // Android tells of a call by taking the audio focus. This kind lets a drone app play on.
+    AudioManager.observeAudioInterruptions('gainTransientMayDuck');
+    await AudioManager.setAudioSessionActivity(true);
+    recorder.onError(() => onInterrupted('failed'));
+    recorder.onAudioReady(CHUNKS, ({buffer}) => passOn(buffer.getChannelData(0)));
+    const {status} = await recorder.start();
+    return status === 'success' ? onOpened() : onInterrupted('failed');
+  }
+
+  const interruptions = AudioManager.addSystemEventListener('interruption', ({type}) => {
+    if (type === 'began') {
+      onInterrupted('otherApp');
+    }
   });
-  LiveAudioStream.start();
-  onOpened();
+  switching = switching.then(start).catch(() => onInterrupted('failed'));
 
   return {
     close() {
-      // In this order: iOS warns of every chunk that finds no listener.
-      LiveAudioStream.stop();
-      subscriptions.forEach(subscription => subscription.remove());
+      interruptions.remove();
+      switching = switching.then(stop).catch(reportCrash);
     },
   };
 };

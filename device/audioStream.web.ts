@@ -1,13 +1,12 @@
 import {FULL_SCALE, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../pitch/limits';
 import workletUrl from './browser/chunkWorklet.js?url&no-inline';
-import {IS_DEMO, openDemoSource} from './browser/demoSource';
 import {interruptionFor, openMicrophoneSource} from './browser/microphoneSource';
 import type {OpenAudioStream} from './types';
 
 /** A computer's microphone has a level control of its own. */
 export const MAKE_UP_GAIN_DB = 0;
 
-/** A browser's microphone, or the demo passage, cut into chunks on the audio thread. */
+/** A browser's microphone, cut into chunks on the audio thread. */
 export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterrupted}) => {
   const closing = new AbortController();
 
@@ -28,9 +27,7 @@ export const openAudioStream: OpenAudioStream = ({onOpened, onSamples, onInterru
     // Its output is silent, but a browser may skip a node that leads nowhere.
     chunker.connect(context.destination);
 
-    const source = IS_DEMO
-      ? await openDemoSource(context)
-      : await openMicrophoneSource(context, closing.signal, onInterrupted);
+    const source = await openMicrophoneSource(context, closing.signal, onInterrupted);
     source.connect(chunker);
     onOpened();
   }

@@ -1,8 +1,7 @@
 import type {IncomingFile, OutgoingFile} from './backupFileTypes';
-import {IS_DEMO} from './browser/demoSource';
 
 /** In the origin's private file system, so that a backup of any size never lies in memory. */
-const WORKING_FILE = IS_DEMO ? 'demo-backup' : 'backup';
+const WORKING_FILE = 'backup';
 
 /** The browser reads a download later, so its file is removed only by the next need. */
 export async function removeWorkingFiles(): Promise<void> {

@@ -1,4 +1,3 @@
-import {IS_DEMO} from './browser/demoSource';
 import {
   interruptionFor,
   microphonePermission,
@@ -10,7 +9,7 @@ import type {MicrophoneAccess} from './types';
 export const HAS_SYSTEM_SETTINGS: boolean = false;
 
 export async function checkMicrophoneAccess(): Promise<MicrophoneAccess> {
-  const state = IS_DEMO ? 'granted' : await microphonePermission();
+  const state = await microphonePermission();
   return state === 'prompt' ? 'undetermined' : state;
 }
 

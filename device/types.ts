@@ -1,5 +1,5 @@
-/** Why the microphone stopped by itself. `muted` means that it gives only zeros. */
-export type Interruption = 'call' | 'otherApp' | 'revoked' | 'stalled' | 'muted' | 'failed';
+/** Why the microphone stopped by itself. `otherApp` covers a call. `muted` gives only zeros. */
+export type Interruption = 'otherApp' | 'revoked' | 'stalled' | 'muted' | 'failed';
 
 export interface MicrophoneHandlers {
   /** Mono 44.1 kHz samples, in order, about 12 ms at a time. */

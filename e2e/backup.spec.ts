@@ -11,6 +11,7 @@ import {
   tonesOffBy,
 } from './support/app';
 import {replaceStored} from './support/replaceStored';
+import {storedStudent} from './support/storedStudent';
 import {storedValues} from './support/storedValues';
 
 async function pickFile(page: Page, buffer: Buffer) {
@@ -56,7 +57,7 @@ test('a backup moves to another browser, under any name, and a cut one is refuse
 
 // A session that is played clears the search by itself, so here the sessions come from a backup.
 test('History’s search and period do not survive "Delete all data"', async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=3'});
+  const page = await openApp({stored: await storedStudent(3)});
   await openScreen(page, 'History');
   await page.getByLabel('Search').fill('paganini');
   await page.getByRole('radio', {name: '7 days'}).click();
@@ -83,7 +84,7 @@ test('History’s search and period do not survive "Delete all data"', async ({o
 test('after a month, a line leads to the backup, and what is said of it does not go stale', async ({
   openApp,
 }) => {
-  const page = await openApp({query: '?demo&history=70'});
+  const page = await openApp({stored: await storedStudent(70)});
   const reminder = page.getByRole('button', {name: /^No backup for over a month/});
   // The second time, Settings is already mounted and has been scrolled away.
   for (let visit = 0; visit < 2; visit++) {

@@ -10,6 +10,8 @@ import {
   test,
   tonesOffBy,
 } from './support/app';
+import {replaceStored} from './support/replaceStored';
+import {storedStudent} from './support/storedStudent';
 import {storedValues} from './support/storedValues';
 import {doubleTap, dragBy, PHONE} from './support/touch';
 
@@ -209,9 +211,10 @@ test('a double tap counts once: on New goal, on a bin, and on Back', async ({ope
 });
 
 test('left open over Sunday midnight, Goals starts the new week', async ({openApp}) => {
-  const page = await openApp({query: '?demo'});
-  await page.clock.install({time: new Date(2027, 2, 14, 23, 50)});
-  await page.goto(`${process.env.APP_ADDRESS}?demo&history=12`);
+  const now = new Date(2027, 2, 14, 23, 50);
+  const page = await openApp();
+  await page.clock.install({time: now});
+  await replaceStored(page, await storedStudent(12, {now}));
   await openForm(page);
   await fillIn(page, 'Minutes', '5000');
   await save(page);

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {storedStudent} from './support/storedStudent';
 import {doubleTap, dragBy, PHONE} from './support/touch';
 
 const rows = page => page.getByTestId('history-row');
@@ -12,7 +13,7 @@ const names = page =>
   );
 
 async function openHistory(openApp, sessionCount, options = {}) {
-  const page = await openApp({query: `?demo&history=${sessionCount}`, ...options});
+  const page = await openApp({stored: await storedStudent(sessionCount), ...options});
   await openScreen(page, 'History');
   await expect(rows(page).first()).toBeVisible();
   return page;
@@ -43,15 +44,6 @@ test('an empty History leads to Live', async ({openApp}) => {
   await expect(shown(page, 'No sessions yet')).toBeVisible();
   await button(page, 'Go to Live').click();
   await expect(button(page, 'Start')).toBeVisible();
-});
-
-test("a simulated history never enters the player's own", async ({openApp}) => {
-  const page = await openApp({query: '?history=3'});
-  await openScreen(page, 'History');
-  await expect(rows(page)).toHaveCount(3);
-  await page.goto(new URL('/', page.url()).href);
-  await openScreen(page, 'History');
-  await expect(shown(page, 'No sessions yet')).toBeVisible();
 });
 
 test('a tap opens the Summary of that session', async ({openApp}) => {
@@ -193,7 +185,7 @@ test('search, sort and ranges', async ({openApp}) => {
 });
 
 test('a double tap deletes one session, and one Undo restores several', async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=4'});
+  const page = await openApp({stored: await storedStudent(4)});
   await openScreen(page, 'History');
   const bins = page.getByRole('button', {name: /^Delete /});
   await doubleTap(bins.first());
@@ -235,7 +227,7 @@ test('an old search does not hide the session just played', async ({openApp}) =>
 });
 
 test("the browser's Back closes a Summary", async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=2'});
+  const page = await openApp({stored: await storedStudent(2)});
   await openScreen(page, 'History');
   await page.getByTestId('history-row').first().click();
   await expect(page.getByTestId('summary-accuracy')).toBeVisible();

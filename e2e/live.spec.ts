@@ -243,19 +243,6 @@ test('a session that is killed comes back paused', async ({openApp}) => {
   await expect(page.getByTestId('summary-notes')).toHaveText('2');
 });
 
-test('the demo plays through the same interface, and keeps its sessions apart', async ({
-  openApp,
-}) => {
-  const page = await openApp({query: '?demo', microphone: 'denied'});
-  await button(page, 'Start').click();
-  await expect(page.getByTestId('live-count')).toHaveText(/^([3-9]|\d\d)$/);
-  await button(page, 'Stop').click();
-  await expect(page.getByTestId('summary-accuracy')).toBeVisible();
-  await page.goto(process.env.APP_ADDRESS);
-  await openScreen(page, 'History');
-  await expect(shown(page, 'No sessions yet')).toBeVisible();
-});
-
 test('a second tab waits for the first to close, so that neither overwrites the other', async ({
   openApp,
 }) => {

@@ -2,13 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {subDays} from 'date-fns/subDays';
 import {createMemoryStorage} from '../__tests__/support/memoryStorage';
-import {writeHistory} from '../store/storage/writeHistory';
+import {writeHistory} from '../dev/writeHistory';
 import {asHeard} from '../synth/intentions';
 import {playedSession} from '../synth/playedSession';
 import {createRandom} from '../synth/random';
 import {composeStudy} from '../synth/repertoire';
 import {button, expect, openScreen, pauseBetweenTaps, shown, test} from './support/app';
 import {replaceStored} from './support/replaceStored';
+import {storedStudent} from './support/storedStudent';
 
 /** The simulated student's present study, in which a shift falls short every day. */
 const STUDY = 'Piece in D major';
@@ -18,7 +19,10 @@ const sessions = (page: Page) => page.getByTestId('history-row');
 const violations = async (page: Page) => (await new AxeBuilder({page}).analyze()).violations;
 
 async function openNewest(openApp): Promise<Page> {
-  const page = await openApp({query: '?demo&history=12', viewport: {width: 390, height: 844}});
+  const page = await openApp({
+    stored: await storedStudent(12),
+    viewport: {width: 390, height: 844},
+  });
   await openScreen(page, 'History');
   await sessions(page).first().click();
   await expect(pieces(page)).toHaveCount(3);

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {button, expect, openScreen, playSession, shown, test, tonesOffBy} from './support/app';
+import {storedStudent} from './support/storedStudent';
 
 const SEVEN_OF_TEN = [0, 5, 25, -4, 3, -22, 7, -6, 30, 1];
 
@@ -34,7 +35,7 @@ test('acceptance 8: Deletion', async ({openApp}) => {
 });
 
 test('a label is typed or picked, and kept', async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=6'});
+  const page = await openApp({stored: await storedStudent(6)});
   await openNewest(page);
   const title = page.getByTestId('summary-label');
   const field = page.getByRole('textbox', {name: 'Label', exact: true});
@@ -64,7 +65,7 @@ test('a label is typed or picked, and kept', async ({openApp}) => {
 test('the shared text has the figures and the pieces, and cancelling is no error', async ({
   openApp,
 }) => {
-  const page = await openApp({query: '?demo&history=2&notes=600'});
+  const page = await openApp({stored: await storedStudent(2, {lastNoteCount: 600})});
   await openNewest(page);
   await page.evaluate(() => {
     navigator.share = async ({text}) => {
@@ -87,7 +88,7 @@ test('the shared text has the figures and the pieces, and cancelling is no error
 });
 
 test('20,000 notes give findings, light charts and rows that expand', async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=2&notes=20000'});
+  const page = await openApp({stored: await storedStudent(2, {lastNoteCount: 20000})});
   await openNewest(page);
   await expect(page.getByTestId('summary-accuracy')).toBeInViewport();
   await expect(page.getByTestId('finding')).toHaveCount(3);

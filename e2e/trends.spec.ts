@@ -9,6 +9,7 @@ import {
   test,
   tonesOffBy,
 } from './support/app';
+import {storedStudent} from './support/storedStudent';
 import {dragBy, PHONE} from './support/touch';
 
 const chart = page => page.getByRole('button', {name: /^In tune, %/});
@@ -21,7 +22,7 @@ const sessionsDrawn = async page =>
   );
 
 async function openTrends(openApp, sessionCount, options = {}) {
-  const page = await openApp({query: `?demo&history=${sessionCount}`, ...options});
+  const page = await openApp({stored: await storedStudent(sessionCount), ...options});
   await openScreen(page, 'Trends');
   return page;
 }
@@ -264,7 +265,7 @@ test('a long history draws no more nodes than a short one', async ({openApp}) =>
 });
 
 test('History and Trends read no notes from storage, and a Summary does', async ({openApp}) => {
-  const page = await openApp({query: '?demo&history=60'});
+  const page = await openApp({stored: await storedStudent(60)});
   await page.addInitScript(() => {
     const {get} = IDBObjectStore.prototype;
     window.notesRead = [];

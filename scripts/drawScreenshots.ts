@@ -1,7 +1,10 @@
 // Makes the docs' pictures from the running app, with the demo passage and a simulated history.
 import sharp from 'sharp';
-import {openBrowser} from '../e2e/support/browser';
 import {startServer} from '../cli/serve';
+import {openBrowser} from '../e2e/support/browser';
+import {storedStudent} from '../e2e/support/storedStudent';
+import {FULL_SCALE} from '../pitch/limits';
+import {demoPassage} from '../synth/passages';
 
 const VIEWPORT = {width: 390, height: 844};
 const PIXEL_RATIO = 1.25;
@@ -10,7 +13,8 @@ const SETTLE_MS = 1000;
 
 async function takeScreenshots(address: string) {
   const {page, close} = await openBrowser(address, {
-    query: '?demo&history=120',
+    stored: await storedStudent(120),
+    sound: Float32Array.from(demoPassage(), sample => sample / FULL_SCALE),
     viewport: VIEWPORT,
     deviceScaleFactor: PIXEL_RATIO,
   });

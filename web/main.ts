@@ -20,12 +20,6 @@ await becomeOnlyTab(() => {
   });
 });
 
-const address = new URLSearchParams(location.search);
-if (address.has('history')) {
-  const {fillWithSimulatedHistory} = await import('./simulatedHistory');
-  await fillWithSimulatedHistory(address);
-}
-
 // Storage opens while the fonts load.
 const store = createAppStore();
 store.dispatch(openApp());

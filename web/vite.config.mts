@@ -16,7 +16,7 @@ const worklets: Plugin = {
         filename,
         babelrc: false,
         configFile: false,
-        parserOpts: {plugins: ['jsx']},
+        parserOpts: {plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx']},
         plugins: [require.resolve('react-native-worklets/plugin')],
       });
       return {code: result?.code ?? code, map: null};
@@ -24,21 +24,27 @@ const worklets: Plugin = {
   },
 };
 
+const extensions = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS];
+// React Native libraries ship JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+/** A dev server bundles the libraries apart from the app, and needs the same rules for that. */
+export const COMPILING_LIBRARIES = {plugins: [worklets], resolve: {extensions}, moduleTypes};
+
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [worklets],
   define: {global: 'globalThis', __DEV__: 'false', 'process.env': '{}'},
   resolve: {
     alias: {'react-native': dirname(require.resolve('react-native-web/package.json'))},
-    extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS],
+    extensions,
   },
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
-    // React Native libraries ship JSX in .js files.
     rolldownOptions: {
-      moduleTypes: {'.js': 'jsx'},
+      moduleTypes,
       checks: {bundlerTimings: false, moduleLevelDirective: false},
     },
   },

@@ -52,9 +52,8 @@ test('with "keep awake" off, the screen may sleep while listening', async () => 
 test('each interruption pauses with its own banner, and Resume carries on', async () => {
   const {phone, screen, tap, after, play, textOf} = await launchAndPlay();
   const interruptions: [RegExp, () => Promise<void>][] = [
-    [/for a call/, () => after(() => phone.microphone.interrupt('call'))],
-    [/another app took/, () => after(() => phone.microphone.interrupt('otherApp'))],
-    [/isn.t available/, () => after(() => phone.microphone.interrupt('failed'))],
+    [/for a call or another app/, () => after(() => phone.microphone.interrupt())],
+    [/isn.t available/, () => after(() => phone.microphone.fail())],
     [/gives no signal/, () => play(silence(3200))],
     [/stopped sending sound/, () => after(() => jest.advanceTimersByTime(2000))],
   ];
@@ -73,9 +72,9 @@ test('each interruption pauses with its own banner, and Resume carries on', asyn
 test('Resume during a call pauses again, and says why', async () => {
   const {phone, screen, tap} = await launchAndPlay();
   await tap('Pause');
-  phone.microphone.heldBy = 'call';
+  phone.microphone.isBusy = true;
   await tap('Resume');
-  expect(screen().queryByText(/for a call/)).not.toBeNull();
+  expect(screen().queryByText(/isn.t available/)).not.toBeNull();
   expectListening(phone, false);
 });
 

@@ -32,8 +32,8 @@ test('the tarball holds every file that the commands reach', () => {
   ).toEqual([]);
 });
 
-test('of the simulations, it holds only the demo’s', () => {
-  expect(packed.filter(path => path.startsWith('synth/') && !reached.includes(path))).toEqual([]);
+test('it holds no stand-in or simulation', () => {
+  expect(packed.filter(path => /^(dev|synth)\//.test(path))).toEqual([]);
 });
 
 test('every package that they import is in `dependencies`', () => {

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
-import {Buffer} from 'node:buffer';
-import {HOP_SAMPLES, SAMPLE_RATE_HZ} from '../../pitch/limits';
-import {quietRoom} from '../support/fakeAudioStream';
+import {FULL_SCALE, HOP_SAMPLES, SAMPLE_RATE_HZ} from '../../pitch/limits';
+import {quietRoom} from '../support/fakeRecorder';
 import {bootPhone, type PhoneOptions} from '../support/nativeFakes';
 
 const zeros = (ms: number) => new Int16Array((ms * SAMPLE_RATE_HZ) / 1000);
 
+const settle = () => jest.advanceTimersByTimeAsync(0);
+
 function boot(options?: PhoneOptions) {
-  const {microphone, os} = bootPhone(options);
+  const {microphone} = bootPhone(options);
   const {openMicrophone} = require('../../device/microphone');
-  function open() {
+  function begin() {
     const heard: number[] = [];
     const reasons: string[] = [];
     const {close} = openMicrophone({
@@ -18,35 +19,46 @@ function boot(options?: PhoneOptions) {
     });
     return {heard, reasons, close};
   }
-  return {microphone, os, open};
+  async function open() {
+    const opened = begin();
+    await settle();
+    return opened;
+  }
+  return {microphone, begin, open};
 }
 
-function expectOff(microphone) {
-  expect(microphone).toMatchObject({isOn: false, listenerCount: 0});
+async function expectOff(microphone) {
+  await settle();
+  expect(microphone).toMatchObject({isOn: false, options: {focus: false, isSessionActive: false}});
+  expect(microphone.listeners.size).toBe(0);
   expect(jest.getTimerCount()).toBe(0);
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-test('asks for unfiltered mono 44.1 kHz, one hop a chunk', () => {
+test('asks for unfiltered mono 44.1 kHz, one hop a chunk', async () => {
   const {microphone, open} = boot();
-  open();
+  await open();
   expect(microphone.options).toMatchObject({
     sampleRate: 44100,
-    channels: 1,
-    bitsPerSample: 16,
-    audioSource: 6,
-    bufferSize: 2 * HOP_SAMPLES,
+    channelCount: 1,
+    bufferLength: HOP_SAMPLES,
+    iosCategory: 'record',
+    iosMode: 'measurement',
+    // No Bluetooth headset's microphone.
+    iosOptions: [],
   });
 });
 
-test('passes on every sample, whatever the lengths of the chunks', () => {
+test('passes on every sample, whatever the lengths of the chunks', async () => {
   const {microphone, open} = boot();
-  fc.assert(
-    fc.property(fc.array(fc.int16Array({maxLength: 600, size: 'max'})), chunks => {
-      const {heard, close} = open();
-      chunks.forEach(chunk => microphone.deliver(Buffer.from(chunk.buffer)));
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.int16Array({maxLength: 600, size: 'max'})), async chunks => {
+      const {heard, close} = await open();
+      chunks.forEach(chunk =>
+        microphone.deliver(Float32Array.from(chunk, sample => sample / FULL_SCALE)),
+      );
       close();
       expect(heard).toEqual(chunks.flatMap(chunk => [...chunk]));
     }),
@@ -54,98 +66,117 @@ test('passes on every sample, whatever the lengths of the chunks', () => {
   );
 });
 
-test('after close, even twice, the microphone is off and late events are dropped', () => {
+test('after close, even twice, the microphone is off and late events are dropped', async () => {
   const {microphone, open} = boot();
-  const {heard, reasons, close} = open();
+  const {heard, reasons, close} = await open();
   close();
   close();
-  expectOff(microphone);
-  microphone.deliver(Buffer.from([1, 2]));
-  microphone.interrupt('call');
+  microphone.deliver(Float32Array.of(0.5));
+  microphone.interrupt();
+  await expectOff(microphone);
   expect({heard, reasons}).toEqual({heard: [], reasons: []});
 });
 
-test('closing an old handle again leaves a newer one listening', () => {
+test('a sample past full scale is clipped', async () => {
   const {microphone, open} = boot();
-  const first = open();
+  const {heard} = await open();
+  microphone.deliver(Float32Array.of(1, 1.2, -1, -1.2));
+  expect(heard).toEqual([32767, 32767, -32768, -32768]);
+});
+
+test('however quickly it is opened and closed, the last call decides', async () => {
+  const {microphone, begin, open} = boot();
+  begin().close();
+  await expectOff(microphone);
+  begin().close();
+  const {heard, reasons} = await open();
+  microphone.hear(quietRoom(100));
+  expect(reasons).toEqual([]);
+  expect(heard.length).toBeGreaterThan(0);
+});
+
+test('closing an old handle again leaves a newer one listening', async () => {
+  const {microphone, open} = boot();
+  const first = await open();
   first.close();
-  const second = open();
+  const second = await open();
   first.close();
   microphone.hear(quietRoom(100));
   expect(first.heard).toEqual([]);
   expect(second.heard.length).toBeGreaterThan(0);
 });
 
-test.each(['call', 'otherApp', 'muted', 'failed'])('reports "%s" once, and turns off', reason => {
+test.each([
+  ['otherApp', 'interrupt'],
+  ['failed', 'fail'],
+])('reports "%s" once, and turns off', async (reason, event) => {
   const {microphone, open} = boot();
-  const {reasons} = open();
-  microphone.interrupt(reason);
-  microphone.interrupt('failed');
-  expect(reasons).toEqual([reason]);
-  expectOff(microphone);
-});
-
-test('a microphone that cannot open says why, after openMicrophone has returned', async () => {
-  const {microphone, open} = boot();
-  microphone.heldBy = 'call';
-  const {reasons} = open();
+  const {reasons} = await open();
+  microphone.interrupt('ended');
   expect(reasons).toEqual([]);
-  await jest.advanceTimersByTimeAsync(0);
-  expect(reasons).toEqual(['call']);
-  expectOff(microphone);
+  microphone[event]();
+  microphone.fail();
+  expect(reasons).toEqual([reason]);
+  await expectOff(microphone);
 });
 
-test('opening without permission ends in an interruption, not a crash', async () => {
-  const {microphone, os, open} = boot({access: 'denied'});
-  const {reasons} = open();
-  await jest.advanceTimersByTimeAsync(0);
-  microphone.hear(quietRoom(3200));
-  expect(reasons).toEqual([os === 'ios' ? 'muted' : 'failed']);
-});
+test.each([
+  ['is busy', 'granted', true],
+  ['is not allowed', 'denied', false],
+] as const)(
+  'a microphone that %s fails, after openMicrophone has returned',
+  async (_, access, isBusy) => {
+    const {microphone, begin} = boot({access});
+    microphone.isBusy = isBusy;
+    const {reasons} = begin();
+    expect(reasons).toEqual([]);
+    await expectOff(microphone);
+    expect(reasons).toEqual(['failed']);
+  },
+);
 
 describe('zeros', () => {
-  test('for three seconds are a muted microphone', () => {
+  test('for three seconds are a muted microphone', async () => {
     const {microphone, open} = boot();
-    const {reasons} = open();
+    const {reasons} = await open();
     microphone.hear(zeros(2900));
     expect(reasons).toEqual([]);
     microphone.hear(zeros(200));
     expect(reasons).toEqual(['muted']);
-    expectOff(microphone);
+    await expectOff(microphone);
   });
 
-  test('do not add up across the faintest sound, so a silent room goes on', () => {
+  test('do not add up across the faintest sound, so a silent room goes on', async () => {
     const {microphone, open} = boot();
-    const {reasons} = open();
+    const {reasons} = await open();
     [zeros(2500), quietRoom(20), zeros(2500), quietRoom(10_000)].forEach(microphone.hear);
     expect(reasons).toEqual([]);
   });
 });
 
 describe('a stall', () => {
-  test('is reported two seconds after the last chunk; empty chunks do not count', () => {
+  test('is reported two seconds after the last chunk', async () => {
     const {microphone, open} = boot();
-    const {reasons} = open();
+    const {reasons} = await open();
     microphone.hear(quietRoom(100));
     jest.advanceTimersByTime(1900);
-    microphone.deliver(Buffer.alloc(0));
     expect(reasons).toEqual([]);
     jest.advanceTimersByTime(100);
     expect(reasons).toEqual(['stalled']);
-    expectOff(microphone);
+    await expectOff(microphone);
   });
 
-  test('is given five seconds before the first chunk', () => {
-    const {reasons} = boot().open();
+  test('is given five seconds before the first chunk', async () => {
+    const {reasons} = await boot().open();
     jest.advanceTimersByTime(4900);
     expect(reasons).toEqual([]);
     jest.advanceTimersByTime(100);
     expect(reasons).toEqual(['stalled']);
   });
 
-  test('is not seen in a blocked thread, whose timer runs before its queued chunks', () => {
+  test('is not seen in a blocked thread, whose timer runs before its queued chunks', async () => {
     const {microphone, open} = boot();
-    const {reasons} = open();
+    const {reasons} = await open();
     for (let block = 0; block < 10; block++) {
       microphone.hear(quietRoom(100));
       jest.setSystemTime(Date.now() + 60_000);

@@ -46,8 +46,8 @@ test('a screen reader is told of a pause, and of its cause', async () => {
   await tap('Start');
   await tap('Pause');
   await tap('Resume');
-  await after(() => phone.microphone.interrupt('call'));
-  expect(announced()).toEqual(['paused', 'Paused for a call.']);
+  await after(() => phone.microphone.interrupt());
+  expect(announced()).toEqual(['paused', 'Paused for a call or another app.']);
 });
 
 test('five inputs show the reading, and a screen reader meets them as one line', async () => {

@@ -22,7 +22,7 @@ test('autolinking finds both projects, and links every library that has native c
     android: {packageName: 'app.violinintonation'},
     ios: {xcodeProject: {name: 'ViolinIntonation.xcodeproj'}},
   });
-  expect(nativeLibraries).toContain('react-native-live-audio-stream');
+  expect(nativeLibraries).toContain('react-native-audio-api');
   expect(Object.keys(config.dependencies).sort()).toEqual(nativeLibraries.sort());
   for (const name of nativeLibraries) {
     expect(config.dependencies[name].platforms).toMatchObject({

@@ -3,7 +3,7 @@ import {createMemoryStorage} from '../support/memoryStorage';
 import {shortHistory} from '../support/storedSessions';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';
 import {addGoal, changeSettings, loadNotes} from '../../store';
-import {writeHistory} from '../../store/storage/writeHistory';
+import {writeHistory} from '../../dev/writeHistory';
 
 /** One session, `s0`, and one goal, with the first entry under `key` changed. */
 async function launchWithChanged(key: string, change) {

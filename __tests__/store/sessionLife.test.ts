@@ -58,20 +58,17 @@ test('Stop straight after Resume leaves the microphone off', async () => {
   expect(phone.microphones).toEqual([]);
 });
 
-test.each(['call', 'otherApp', 'stalled', 'muted', 'failed'])(
-  '%s pauses, and says why',
-  async reason => {
-    const app = await listening();
-    await interrupt(reason);
-    expect(app.getState().live).toMatchObject({
-      session: {state: 'paused'},
-      pauseReason: reason,
-      phase: 'paused',
-    });
-    await app.dispatch(startSession());
-    expect(app.getState().live).toMatchObject({session: {state: 'recording'}, pauseReason: null});
-  },
-);
+test.each(['otherApp', 'stalled', 'muted', 'failed'])('%s pauses, and says why', async reason => {
+  const app = await listening();
+  await interrupt(reason);
+  expect(app.getState().live).toMatchObject({
+    session: {state: 'paused'},
+    pauseReason: reason,
+    phase: 'paused',
+  });
+  await app.dispatch(startSession());
+  expect(app.getState().live).toMatchObject({session: {state: 'recording'}, pauseReason: null});
+});
 
 test('the background pauses, and the control centre does not', async () => {
   const app = await listening();

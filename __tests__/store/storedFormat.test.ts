@@ -16,7 +16,7 @@ import {deleteSession, labelSession, loadNotes, startSession, undoDelete} from '
 import {MOST_LINE_BYTES} from '../../store/backup/backupFormat';
 import {Database} from '../../store/storage/Database';
 import {sessionFormat} from '../../store/storage/sessionFormat';
-import {writeHistory} from '../../store/storage/writeHistory';
+import {writeHistory} from '../../dev/writeHistory';
 
 const exampleStorage = (values: object = example) =>
   createMemoryStorage(

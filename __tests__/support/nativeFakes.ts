@@ -1,4 +1,4 @@
-import {createFakeAudioStream} from './fakeAudioStream';
+import {createFakeRecorder} from './fakeRecorder';
 import {createFakeFiles} from './fakeFiles';
 
 export interface PhoneOptions {
@@ -20,12 +20,8 @@ export function bootPhone({
   languageTags = ['en-GB'],
 }: PhoneOptions = {}) {
   jest.resetModules();
-  const {AppState, DeviceEventEmitter, Linking, NativeModules, Platform} = require('react-native');
-  const audio = createFakeAudioStream({
-    os: Platform.OS,
-    emit: (event, body) => DeviceEventEmitter.emit(event, body),
-    isAllowed: () => phone.access === 'granted',
-  });
+  const {AppState, Linking, NativeModules, Platform} = require('react-native');
+  const audio = createFakeRecorder(Platform.OS, () => phone.access === 'granted');
   const stateListeners = new Set<(state: string) => void>();
   const {files, nativeModules: fileModules} = createFakeFiles(Platform.OS);
   let refusals = 0;
@@ -80,7 +76,7 @@ export function bootPhone({
 
   Object.assign(NativeModules, {
     ...fileModules,
-    RNLiveAudioStream: audio.nativeModule,
+    AudioAPIModule: audio.nativeModule,
     RNPermissions: {
       check: async () => IOS_STATUS[phone.access],
       request: () => prompt().then(() => IOS_STATUS[phone.access]),

@@ -1,7 +1,7 @@
 import {HOP_MS, HOP_SAMPLES} from '../../pitch/limits';
 import {hzOf, join, silence, toPcm, type Sound} from '../../synth/sound';
 import {sineTones} from '../../synth/tones';
-import {quietRoom} from './fakeAudioStream';
+import {quietRoom} from './fakeRecorder';
 import {bootPhone, type PhoneOptions} from './nativeFakes';
 
 /** Long enough for a screen change. */

@@ -1,4 +1,4 @@
-import {writeHistory} from '../../store/storage/writeHistory';
+import {writeHistory} from '../../dev/writeHistory';
 import {createMemoryStorage} from './memoryStorage';
 import {newSession, withNotes} from '../../practice/sessions/session';
 import {DEFAULT_SETTINGS} from '../../practice/sessions/settings';

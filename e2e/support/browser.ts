@@ -6,6 +6,7 @@ import {WaveFile} from 'wavefile';
 import {SAMPLE_RATE_HZ} from '../../pitch';
 import {join, silence, toPcm, type Sound} from '../../synth/sound';
 import {launchChromium} from './chromium';
+import {replaceStored} from './replaceStored';
 
 /** Chromium starts its file as soon as the microphone opens, a moment before the app listens. */
 export const LEAD_IN_MS = 1500;
@@ -16,8 +17,8 @@ export interface AppOptions extends BrowserContextOptions {
   sampleRateHz?: number;
   /** 'prompt' leaves access undetermined. */
   microphone?: 'granted' | 'denied' | 'prompt';
-  /** Such as '?demo&history=60'. */
-  query?: string;
+  /** What the app has stored, by key. */
+  stored?: Iterable<[string, string]>;
   textScale?: number;
 }
 
@@ -36,7 +37,7 @@ export async function launchBrowser(textScale = 1) {
       sound = silence(0),
       sampleRateHz = SAMPLE_RATE_HZ,
       microphone = 'granted',
-      query = '',
+      stored,
       ...contextOptions
     } = options;
     const wave = new WaveFile();
@@ -55,7 +56,7 @@ export async function launchBrowser(textScale = 1) {
     const errors: string[] = [];
     context.on('weberror', thrown => errors.push(String(thrown.error().stack)));
     context.on('console', message => message.type() === 'error' && errors.push(message.text()));
-    await page.goto(address + query);
+    await (stored ? replaceStored(page, stored, address) : page.goto(address));
     await page.getByTestId('live-state').waitFor({timeout: 90_000});
     return {page, errors, close: () => context.close()};
   }

@@ -2,7 +2,7 @@ import {subDays} from 'date-fns';
 import {createMemoryStorage} from '../../__tests__/support/memoryStorage';
 import {fingerOf} from '../../practice/music/fingerboard';
 import {concludeSession} from '../../synth/concludeSession';
-import {writeHistory} from '../../store/storage/writeHistory';
+import {writeHistory} from '../../dev/writeHistory';
 import {playedSession} from '../../synth/playedSession';
 import {G_MAJOR_MIDIS, simulateNotes} from '../../synth/player';
 import {createRandom} from '../../synth/random';

@@ -1,4 +1,4 @@
-import {smooth as loess} from 'commons-math-interpolation/Loess.js';
+import {createLoessInterpolator} from 'commons-math-interpolation';
 import {extent, sum} from 'd3-array';
 import {clamp} from '../statistics/clamp';
 
@@ -51,18 +51,21 @@ export function smooth(samples: readonly CountedSample[]): Sample[] {
   }
   const [start, end] = [samples[0].time, samples[samples.length - 1].time];
   const slices = pool(samples);
-  const values = loess({
+  const valueAt = createLoessInterpolator({
     xVals: slices.map(slice => slice.time - start),
     yVals: slices.map(slice => slice.value),
     weights: slices.map(slice => slice.count),
     bandwidthFraction: Math.max(NEIGHBOURHOOD.share, NEIGHBOURHOOD.least / slices.length),
     // It would take the days after a step for outliers.
     robustnessIters: 0,
+    interpolationMethod: 'linear',
+    // Every slice is a knot, unless it shares its time with the one before.
+    minXDistance: Number.MIN_VALUE,
   });
   const [lowest = 0, highest = 0] = extent(slices, slice => slice.value);
-  const line = slices.map(({time}, index) => ({
+  const line = slices.map(({time}) => ({
     time,
-    value: clamp(values[index], lowest, highest),
+    value: clamp(valueAt(time - start), lowest, highest),
   }));
   return [
     {...line[0], time: start},

@@ -32,9 +32,6 @@ const UNANCHORED = {disabled: true};
 /** How far beyond the screen rows are drawn. Until the list scrolls, only Tab needs one: the next. */
 const AHEAD_DP = {atRest: 50, scrolled: 250};
 
-/** FlashList lays out the whole list again for each batch of its first rows. */
-const IN_FEW_BATCHES = {initialDrawBatchSize: 12};
-
 interface SessionListProps {
   items: HistoryItem[];
   today: LocalDay;
@@ -72,7 +69,6 @@ const Rows = memo(function List({
         setHasScrolled(true);
       }}
       drawDistance={textScale * (hasScrolled ? AHEAD_DP.scrolled : AHEAD_DP.atRest)}
-      overrideProps={IN_FEW_BATCHES}
       testID="history-list"
       data={items}
       renderItem={renderItem}

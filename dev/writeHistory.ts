@@ -1,9 +1,9 @@
-import type {HeardNote} from '../../pitch';
-import type {Repertoire} from '../../practice/pieces';
-import {withCurrentPieces} from '../../practice/sessions/recogniseSession';
-import type {Session} from '../../practice/sessions/session';
-import {Database} from './Database';
-import type {KeyValueStorage} from './WriteQueue';
+import type {HeardNote} from '../pitch';
+import type {Repertoire} from '../practice/pieces';
+import {withCurrentPieces} from '../practice/sessions/recogniseSession';
+import type {Session} from '../practice/sessions/session';
+import {Database} from '../store/storage/Database';
+import type {KeyValueStorage} from '../store/storage/WriteQueue';
 
 const SESSIONS_PER_TRANSACTION = 100;
 
