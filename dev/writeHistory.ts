@@ -23,7 +23,6 @@ export async function writeHistory(
   let sessions = [...records[list]];
   let {pieces} = records;
   const commit = async () => {
-    sessions = sessions.map(session => withCurrentPieces(session, pieces));
     database.follow({...records, pieces, [list]: [...sessions]});
     if (!(await database.flush())) {
       throw new Error(
@@ -38,5 +37,6 @@ export async function writeHistory(
       await commit();
     }
   }
+  sessions = sessions.map(session => withCurrentPieces(session, pieces));
   await commit();
 }

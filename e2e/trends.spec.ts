@@ -1,4 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
+import {range} from 'd3-array';
+import {subDays} from 'date-fns';
+import {noteOf, sessionOf, storageWith} from '../__tests__/support/storedSessions';
 import {
   button,
   expect,
@@ -287,4 +290,32 @@ test('History and Trends read no notes from storage, and a Summary does', async 
 
   await page.getByTestId('history-row').first().click();
   await expect.poll(() => page.evaluate('notesRead')).not.toEqual([]);
+});
+
+test('90 days are shown while older years still load, and All waits for them', async ({
+  openApp,
+}) => {
+  const notes = [noteOf(69, 3)];
+  const {values} = await storageWith(
+    range(700, 0, -1).map(age => ({
+      session: sessionOf(`s${age}`, subDays(new Date(), age), notes),
+      notes,
+    })),
+  );
+  const page = await openApp({stored: values});
+  await page.addInitScript(oldestPage => {
+    const {get} = IDBObjectStore.prototype;
+    const held = new Promise(resolve => (window.release = () => resolve(oldestPage)));
+    IDBObjectStore.prototype.get = function (key) {
+      return key === 'sessions' ? held : get.call(this, key);
+    };
+  }, values.get('sessions'));
+  await page.reload();
+  await openScreen(page, 'Trends');
+  await expect.poll(() => sessionsDrawn(page)).toBe(89);
+  await page.getByRole('radio', {name: 'All'}).click();
+  await expect(chart(page)).toHaveCount(0);
+  await expect(button(page, 'Share this period')).toHaveCount(0);
+  await page.evaluate('release()');
+  await expect.poll(() => sessionsDrawn(page)).toBe(700);
 });

@@ -4,7 +4,7 @@ import {findPiece, tidyRepertoire} from '../practice/pieces';
 import {conclusionOf} from '../practice/sessions/conclude';
 import {awaitsAnalysis, recogniseSession} from '../practice/sessions/recogniseSession';
 import type {Session} from '../practice/sessions/session';
-import {Slicer} from './inSlices';
+import {Slicer, whenIdle} from './inSlices';
 import {commitRepertoire} from './repertoire';
 import {analysisFailed} from './slices/analysis';
 import {selectUndoable} from './slices/history';
@@ -50,7 +50,7 @@ function nextRound(state: RootState): Session[] {
 const analyseRound =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, {database}) => {
-    const slicer = new Slicer();
+    const slicer = new Slicer(whenIdle);
     const endMs = Date.now() + ROUND_MS;
     const {
       pieces: base,
@@ -97,7 +97,7 @@ const analyseRound =
 
 /** Names pieces from labels, drops those that nothing holds, and gives whether it got that far. */
 const tidy = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
-  const slicer = new Slicer();
+  const slicer = new Slicer(whenIdle);
   const {pieces, history} = getState();
   const repertoire = await slicer.run(
     tidyRepertoire(pieces, selectUndoable(getState()).concat(history.sessions)),

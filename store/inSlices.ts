@@ -13,11 +13,27 @@ export function setOnScreen(isOn: boolean): void {
   waiting.clear();
 }
 
+type Schedule = (task: () => void) => unknown;
+
+const CHECK_HOLDS_EVERY_MS = 50;
+let holdCount = 0;
+
+/** Holds all work that is scheduled `whenIdle`, until the returned function is called. */
+export function holdBackgroundWork(): () => void {
+  holdCount += 1;
+  return () => {
+    holdCount -= 1;
+  };
+}
+
+export const whenIdle = (task: () => void, waitMs = 0): unknown =>
+  setTimeout(() => (holdCount > 0 ? whenIdle(task, CHECK_HOLDS_EVERY_MS) : task()), waitMs);
+
 /** Ends the present task, so that sound, touches and drawing have their turn. */
-function nextTask(): Promise<void> {
+function nextTask(schedule: Schedule): Promise<void> {
   return new Promise(resume => {
     waiting.add(resume);
-    setTimeout(() => {
+    schedule(() => {
       waiting.delete(resume);
       resume();
     });
@@ -28,6 +44,8 @@ function nextTask(): Promise<void> {
 export class Slicer {
   private startMs = Date.now();
 
+  constructor(private readonly schedule: Schedule = task => setTimeout(task)) {}
+
   get isDue(): boolean {
     // The clock may be set back meanwhile.
     return isOnScreen && Math.abs(Date.now() - this.startMs) >= SLICE_MS;
@@ -36,7 +54,7 @@ export class Slicer {
   /** Takes a break if this slice is used up. */
   async pause(): Promise<void> {
     if (this.isDue) {
-      await nextTask();
+      await nextTask(this.schedule);
       this.startMs = Date.now();
     }
   }

@@ -25,5 +25,6 @@ export {changeSettings} from './settingsActions';
 export {analyseFirst} from './slices/analysis';
 export {dismissStorageNotice, selectStorageNotice} from './slices/app';
 export {dismissBackupOutcome} from './slices/backup';
+export {isLoadedFrom} from './slices/history';
 export {RECENT_NOTE_COUNT, selectIsAsking, selectLiveKey} from './slices/live';
 export {selectPieces} from './slices/pieces';

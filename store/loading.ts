@@ -3,7 +3,7 @@ import {save} from './saving';
 import {completeUnfinishedSessions, resumeUnfinishedSession} from './session/unfinishedSessions';
 import {failuresForgotten} from './slices/analysis';
 import {appChanged} from './slices/app';
-import {historyLoaded, sessionsDeleted} from './slices/history';
+import {batchLoaded, historyLoaded, sessionsDeleted} from './slices/history';
 import {recordsLoaded} from './slices/shared';
 import type {Thunk} from './state';
 
@@ -33,7 +33,10 @@ export const load =
       dispatch(appChanged({ready: true}));
     }
 
-    await database.loadHistory(() => dispatch(recordsLoaded(database.takeLoaded())));
+    await database.loadHistory(() => {
+      dispatch(recordsLoaded(database.takeLoaded()));
+      dispatch(batchLoaded(database.lastUnreadDay));
+    });
     dispatch(takeLoaded());
     dispatch(historyLoaded());
     await dispatch(settleGoalsOnHistory());

@@ -1,4 +1,4 @@
-import {inSlices, setOnScreen} from '../../store/inSlices';
+import {holdBackgroundWork, inSlices, setOnScreen, Slicer, whenIdle} from '../../store/inSlices';
 
 let stepCount: number;
 
@@ -59,4 +59,17 @@ test('off the screen it needs no timer, since Android stops them there', async (
   await endOfTask();
   setOnScreen(false);
   expect(await result).toBe('done');
+});
+
+test('background work waits for the last hold to end, and other work does not', async () => {
+  const releases = [holdBackgroundWork(), holdBackgroundWork()];
+  new Slicer(whenIdle).run(work(10));
+  inSlices(work(100));
+  for (const release of releases) {
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(stepCount).toBe(103);
+    release();
+  }
+  await jest.runAllTimersAsync();
+  expect(stepCount).toBe(110);
 });

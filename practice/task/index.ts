@@ -15,7 +15,7 @@ import type {Task, TaskResult} from './task';
 export type {Task, TaskResult};
 
 /** Older playing says little about today's. A weekly player still has three days in it. */
-const LOOK_BACK_DAYS = 21;
+export const LOOK_BACK_DAYS = 21;
 /** It bounds the work for a player who stops and starts all day. */
 const MOST_SESSIONS = 60;
 /** Habits are sought in the last seven practice days or, if none shows there, in the last three. */

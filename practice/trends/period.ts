@@ -94,6 +94,11 @@ function* onCalendar(sessions: readonly Session[]): Steps<Dated[]> {
 
 /** How long a piece has been known is read from so many days before a period. */
 const LOOK_BACK_DAYS = 90;
+
+/** No earlier session changes the trends of that range. */
+export const firstNeededDay = (range: Range, today: LocalDay): LocalDay =>
+  firstDayOf(range, today) - LOOK_BACK_DAYS;
+
 /** A piece played on the first days of a history was most likely practised before it began. */
 const ALREADY_KNOWN = {firstDays: 3, daysKnown: 10};
 
@@ -104,9 +109,10 @@ export function* periodOf(
   filter: Filter,
 ): Steps<Period> {
   const firstDay = firstDayOf(filter.range, filter.today);
+  const neededFrom = firstNeededDay(filter.range, filter.today);
   const sessions: Session[] = [];
   yield* eachInSteps(history, session => {
-    const isNeeded = session.localDay >= firstDay - LOOK_BACK_DAYS;
+    const isNeeded = session.localDay >= neededFrom;
     if (isNeeded && isCounted(session) && !isMisdated(session, filter.today)) {
       sessions.push(session);
     }

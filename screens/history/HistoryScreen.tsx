@@ -3,7 +3,8 @@ import styled from 'styled-components/native';
 import {Button, Dropdown, EmptyState, Loading, Row, ScrollColumn, TextField} from '../../controls';
 import {useWords} from '../../format/useWords';
 import {SORT_ORDERS, type SortOrder} from '../../practice/history/historyList';
-import type {Range} from '../../practice/history/range';
+import {firstDayOf, type Range} from '../../practice/history/range';
+import {isLoadedFrom} from '../../store';
 import {textDp} from '../../theme';
 import {BackupReminder} from '../settings/BackupReminder';
 import {openScreen} from '../shell/routes';
@@ -21,7 +22,8 @@ const Sort = styled.View`
   max-width: 100%;
 `;
 
-const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
+const History = memo(function Page(history: HistoryInView) {
+  const {sessions, today} = history;
   const {t} = useWords();
   const [range, setRange] = useState<Range>('all');
   const [order, setOrder] = useState<SortOrder>('newest');
@@ -69,7 +71,7 @@ const History = memo(function Page({loaded, sessions, today}: HistoryInView) {
   return (
     <Screen title={t('screens.History')} tools={tools}>
       <BackupReminder />
-      {!loaded && !showsLatest ? (
+      {!isLoadedFrom(firstDayOf(range, today), history) && !showsLatest ? (
         <Loading />
       ) : sessions.length > 0 ? (
         <ChosenSessions {...{sessions, today, query, range, order}} onShowAll={showAll} />

@@ -11,8 +11,8 @@ export function useHistoryInView() {
     state => state.history,
     (shown, latest) => shown === latest || !inView,
   );
-  const {loaded, sessions} = history;
-  return {loaded, sessions, today: useAppSelector(state => state.app.today)};
+  const {loaded, lastUnreadDay, sessions} = history;
+  return {loaded, lastUnreadDay, sessions, today: useAppSelector(state => state.app.today)};
 }
 
 export type HistoryInView = ReturnType<typeof useHistoryInView>;

@@ -3,8 +3,8 @@ import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {taskSentences} from '../../format/task';
 import {useWords} from '../../format/useWords';
-import {recentOf, taskFor} from '../../practice/task';
-import {useAppSelector} from '../../store';
+import {LOOK_BACK_DAYS, recentOf, taskFor} from '../../practice/task';
+import {isLoadedFrom, useAppSelector} from '../../store';
 import type {RootState} from '../../store/state';
 import {usePieceNamer} from '../pieces/usePieceNamer';
 import {useInSlices} from '../shell/useInSlices';
@@ -21,7 +21,9 @@ export type ShownTask = ReturnType<typeof taskSentences> | null | undefined;
 export function useTask(isWanted: boolean): ShownTask {
   const words = useWords();
   const nameOfPiece = usePieceNamer();
-  const loaded = useAppSelector(({history}) => history.loaded);
+  const loaded = useAppSelector(({app, history}) =>
+    isLoadedFrom(app.today - LOOK_BACK_DAYS, history),
+  );
   const recent = useAppSelector(selectRecent, shallowEqual);
   const localDay = useAppSelector(({app}) => app.today);
   const toleranceCents = useAppSelector(({settings}) => settings.toleranceCents);

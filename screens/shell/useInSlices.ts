@@ -1,20 +1,25 @@
 import {startTransition, useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import type {Steps} from '../../practice/steps';
-import {inSlices} from '../../store/inSlices';
+import {holdBackgroundWork, inSlices} from '../../store/inSlices';
+
+/** While the player waits for a screen, loading and analysing older sessions leave it the thread. */
+export const usePrecedence = (isAwaited: boolean): void =>
+  useEffect(() => (isAwaited ? holdBackgroundWork() : undefined), [isAwaited]);
 
 /**
  * The result of long work, which blocks the thread neither while it runs nor while it is drawn.
  * It runs again whenever `work` changes. Until it ends, the last result stands, or null at first.
  */
 export function useInSlices<Result>(work: (() => Steps<Result>) | null): Result | null {
-  const [result, setResult] = useState<Result | null>(null);
+  const [done, setDone] = useState<{work: typeof work; result: Result | null}>();
   const {showBoundary} = useErrorBoundary();
+  usePrecedence(work !== null && work !== done?.work);
   useEffect(() => {
     let isWanted = true;
     if (work) {
       inSlices(work(), () => isWanted).then(
-        made => isWanted && startTransition(() => setResult(made)),
+        result => isWanted && startTransition(() => setDone({work, result})),
         showBoundary,
       );
     }
@@ -22,5 +27,5 @@ export function useInSlices<Result>(work: (() => Steps<Result>) | null): Result 
       isWanted = false;
     };
   }, [work, showBoundary]);
-  return result;
+  return done?.result ?? null;
 }

@@ -12,6 +12,7 @@ import type {NoteReport} from '../../practice/trends/noteReport';
 import {selectPieces, useAppSelector} from '../../store';
 import {usePieceNamer} from '../pieces/usePieceNamer';
 import {openSummary} from '../shell/routes';
+import {usePrecedence} from '../shell/useInSlices';
 import {NoteSections} from './NoteSections';
 import {Pieces} from './Pieces';
 import {SubjectDialog} from './SubjectTrend';
@@ -102,6 +103,7 @@ export const TrendsReport = memo(function Report(props: ReportProps<NoteReport |
   const FirstChart = trends.verdict.kind === 'tooEarly' ? AccuracyChart : VerdictChart;
   // What lies below the first screenful follows a moment later.
   const lower = useDeferredValue(props, {...props, report: null});
+  usePrecedence(lower.report !== report);
   return (
     <>
       <MessageBox testID="verdict">

@@ -1,12 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
+import {lruMemoize} from '@reduxjs/toolkit';
 import React, {memo, useMemo, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Detail, Dropdown, IconButton, Loading, ScrollColumn} from '../../controls';
 import {useWords} from '../../format/useWords';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import type {Range} from '../../practice/history/range';
 import type {Piece} from '../../practice/pieces/piece';
+import type {Session} from '../../practice/sessions/session';
 import {latestDaysOf, MIN_TREND_SESSIONS, rangeWithATrend} from '../../practice/trends';
-import {isMisdated} from '../../practice/trends/period';
-import {selectPendingDigests, selectPieces, useAppSelector} from '../../store';
+import {firstNeededDay, isMisdated} from '../../practice/trends/period';
+import {isLoadedFrom, selectPendingDigests, selectPieces, useAppSelector} from '../../store';
 import {Filters} from '../history/Filters';
 import {useHistoryInView, type HistoryInView} from '../history/useHistoryInView';
 import {useOnNotice} from '../history/useOnNotice';
@@ -28,9 +32,14 @@ function StillAnalysing() {
   return pending > 0 && <Detail>{t('trends.reading', {sessions: number(pending)})}</Detail>;
 }
 
-type PageProps = Pick<HistoryInView, 'loaded' | 'sessions' | 'today'> & {pieces: readonly Piece[]};
+/** It stays the same list while older sessions load, so that nothing is worked out twice. */
+const sessionsFrom = lruMemoize(
+  (day: LocalDay, history: readonly Session[]) => history.filter(each => each.localDay >= day),
+  {resultEqualityCheck: shallowEqual},
+);
 
-const Trends = memo(function Page({loaded, sessions: history, pieces, today}: PageProps) {
+const Trends = memo(function Page(props: HistoryInView & {pieces: readonly Piece[]}) {
+  const {sessions: history, pieces, today} = props;
   const {t} = useWords();
   const nameOf = usePieceNamer();
   const [chosenRange, setRange] = useState<Range | null>(null);
@@ -50,20 +59,25 @@ const Trends = memo(function Page({loaded, sessions: history, pieces, today}: Pa
   // Until the player chooses a period, it reaches back as far as it must.
   const leastRange = rangeWithATrend(latestDays, chosenRange ?? USUAL_RANGE, today);
   const range = chosenRange ?? leastRange ?? USUAL_RANGE;
+  const neededFrom = firstNeededDay(range, today);
+  const loaded = isLoadedFrom(neededFrom, props);
+  const needed = sessionsFrom(neededFrom, history);
   const hasTrend = loaded && range === leastRange;
   const filter = useMemo(
     () => (hasTrend ? {range, pieceId, today} : null),
     [hasTrend, range, pieceId, today],
   );
-  const {shown, isCurrent} = useTrends(history, pieces, filter);
+  const {shown, isCurrent} = useTrends(needed, pieces, filter);
 
-  const options = useMemo(
-    () => [
+  // Years of practice leave hundreds of pieces. Those long put aside are listed under All.
+  const options = useMemo(() => {
+    const listed = new Set([pieceId]);
+    needed.forEach(session => session.pieces?.forEach(piece => listed.add(piece.pieceId)));
+    return [
       {value: ALL_PIECES, label: t('trends.piece.all')},
-      ...pieces.map(({id}) => ({value: id, label: nameOf(id)})).reverse(),
-    ],
-    [pieces, nameOf, t],
-  );
+      ...pieces.flatMap(({id}) => (listed.has(id) ? {value: id, label: nameOf(id)} : [])).reverse(),
+    ];
+  }, [needed, pieceId, pieces, nameOf, t]);
   const hasEnough = latestDaysOf(history, {pieceId: null, today}).length >= MIN_TREND_SESSIONS;
   const tools = hasEnough && (
     <Filters range={range} onRange={setRange}>

@@ -1,5 +1,6 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
 import {bisector} from 'd3-array';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import {oldestFirst, type Session} from '../../practice/sessions/session';
 import type {Deletion} from '../storage/DeletedNotes';
 import {allDeleted, recordsLoaded, repertoireChanged, withNewIds} from './shared';
@@ -7,6 +8,8 @@ import {allDeleted, recordsLoaded, repertoireChanged, withNewIds} from './shared
 interface HistoryState {
   /** Until then, `sessions` may be only a part of the history. */
   loaded: boolean;
+  /** No session of a later day is still to be loaded. */
+  lastUnreadDay: LocalDay;
   /** Completed sessions, oldest first. */
   sessions: Session[];
   /** Sessions that are not completed, as they stood at their last checkpoint. */
@@ -16,11 +19,13 @@ interface HistoryState {
 
 const initialState: HistoryState = {
   loaded: false,
+  lastUnreadDay: Infinity,
   sessions: [],
   checkpoints: [],
   deletions: [],
 };
 
+export const batchLoaded = createAction<LocalDay>('history/batchLoaded');
 export const historyLoaded = createAction('history/historyLoaded');
 export const sessionsAdded = createAction<Session[]>('history/sessionsAdded');
 export const sessionsChanged = createAction<Session[]>('history/sessionsChanged');
@@ -28,6 +33,12 @@ export const sessionsDeleted = createAction<Deletion[]>('history/sessionsDeleted
 export const deletionsFinished = createAction<Deletion[]>('history/deletionsFinished');
 export const checkpointTaken = createAction<Session>('history/checkpointTaken');
 export const checkpointDropped = createAction<string>('history/checkpointDropped');
+
+/** Whether `sessions` has all from that day on. */
+export const isLoadedFrom = (
+  day: LocalDay,
+  {loaded, lastUnreadDay}: Pick<HistoryState, 'loaded' | 'lastUnreadDay'>,
+) => loaded || lastUnreadDay < day;
 
 /** The deleted sessions that Undo would bring back. */
 export const selectUndoable = (state: {history: HistoryState}): Session[] =>
@@ -62,6 +73,9 @@ export function history(state = initialState, action: Action): HistoryState {
       checkpoints: withNewIds(checkpoints, action.payload.checkpoints),
       deletions: withNewIds(deletions, action.payload.deletions),
     };
+  }
+  if (batchLoaded.match(action)) {
+    return {...state, lastUnreadDay: action.payload};
   }
   if (historyLoaded.match(action)) {
     return {...state, loaded: true};

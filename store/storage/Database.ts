@@ -1,3 +1,5 @@
+import {max} from 'd3-array';
+import type {LocalDay} from '../../practice/calendar/localDay';
 import type {Goal} from '../../practice/goals/goal';
 import type {KnownPiece, Repertoire} from '../../practice/pieces';
 import type {Session} from '../../practice/sessions/session';
@@ -5,6 +7,7 @@ import {DEFAULT_SETTINGS, type Settings} from '../../practice/sessions/settings'
 import {DeletedNotes, type Deletion} from './DeletedNotes';
 import {JsonStore} from './JsonStore';
 import {isNotesKey, NoteStore} from './NoteStore';
+import {PageDays} from './PageDays';
 import {PagedList} from './PagedList';
 import {deletionFormat, goalFormat, pieceFormat} from './recordFormat';
 import {sessionFormat} from './sessionFormat';
@@ -47,6 +50,7 @@ export class Database {
   private readonly settings: SettingsRecord;
   private readonly goals: PagedList<Goal>;
   private readonly sessions: PagedList<Session>;
+  private readonly pageDays: PageDays;
   private readonly pieces: PagedList<KnownPiece>;
   private readonly checkpoints: PagedList<Session>;
   private readonly deletions: PagedList<Deletion>;
@@ -63,6 +67,7 @@ export class Database {
     this.settings = new SettingsRecord(store);
     this.goals = new PagedList(store, 'goals', goalFormat);
     this.sessions = new PagedList(store, 'sessions', sessionFormat, LARGE_RECORDS_PER_PAGE);
+    this.pageDays = new PageDays(store, this.sessions);
     this.pieces = new PagedList(store, 'pieces', pieceFormat, LARGE_RECORDS_PER_PAGE);
     this.checkpoints = new PagedList(store, 'running', sessionFormat);
     this.deletions = new PagedList<Deletion>(store, 'deleted', deletionFormat);
@@ -77,6 +82,11 @@ export class Database {
   /** Music that is learnt meanwhile could take the id of an unread piece, and overwrite its name. */
   get hasUnreadPieces(): boolean {
     return this.pieces.hasUnread;
+  }
+
+  /** Every session of a later day has been read. */
+  get lastUnreadDay(): LocalDay {
+    return max(this.sessions.unread, this.pageDays.lastDayOf) ?? -Infinity;
   }
 
   /** Reads what Live needs: all but the history and the notes. It skips what it has read before. */
@@ -94,10 +104,10 @@ export class Database {
     this.queue.readOnly = !this.isListed || this.settings.fromNewerVersion;
   }
 
-  /** Reads the pieces, and then the sessions. `onBatch` is told when to call `takeLoaded`. */
+  /** Reads the pieces, then the sessions from the latest. `onBatch` is told when to call `takeLoaded`. */
   async loadHistory(onBatch?: () => void): Promise<void> {
-    await this.pieces.load();
-    await this.sessions.load(onBatch);
+    await Promise.all([this.pieces.load(), this.pageDays.load()]);
+    await this.sessions.load(onBatch, this.pageDays.lastDayOf);
     this.hasTriedHistory = true;
   }
 
@@ -126,6 +136,7 @@ export class Database {
       this.deletions.follow(records.deletions);
       if (!this.queue.isEmpty) {
         this.settings.ensureVersionStored();
+        this.pageDays.follow();
       }
     }
   }
@@ -165,6 +176,7 @@ export class Database {
 
   private reset(keys: readonly string[]) {
     this.parts().forEach(part => part.reset(keys));
+    this.pageDays.reset();
     this.isListed = true;
   }
 

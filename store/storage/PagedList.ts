@@ -1,5 +1,6 @@
+import {descending} from 'd3-array';
 import type {Steps} from '../../practice/steps';
-import {Slicer} from '../inSlices';
+import {Slicer, whenIdle} from '../inSlices';
 import {numberedKey, numbersOf, parseJson, UNREAD, type JsonStore} from './JsonStore';
 import type {RecordFormat} from './recordFormat';
 
@@ -33,10 +34,12 @@ function differingParts<T>(a: readonly T[], b: readonly T[]): [T[], T[]] {
 export class PagedList<T extends {id: string}> {
   /** Some stored value is not what it should be. */
   damaged = false;
-
   /** Pages that exist and have not been read. They are never written. */
-  private unread = new Set<number>();
-  private lastNumber = -1;
+  unread = new Set<number>();
+  /** Those that have been read or begun. */
+  pages: Page<T>[] = [];
+  lastNumber = -1;
+
   private lastPage: Page<T> | null = null;
   /** More than one only if a record was restored while its own page could not be read. */
   private pagesOf = new Map<string, Page<T>[]>();
@@ -59,17 +62,18 @@ export class PagedList<T extends {id: string}> {
     this.unread = new Set(numbersOf(this.name, keys));
     this.lastNumber = Math.max(-1, ...this.unread);
     this.lastPage = null;
+    this.pages = [];
     this.pagesOf = new Map();
     this.loaded = [];
     this.followed = [];
     this.damaged = false;
   }
 
-  /** Reads the unread pages in slices, the latest first. `onBatch` is told when to call `takeLoaded`. */
-  async load(onBatch?: () => void): Promise<void> {
+  /** Reads the unread pages in slices, the highest ranked first. `onBatch` is told when to call `takeLoaded`. */
+  async load(onBatch?: () => void, rankOf = (number: number) => number): Promise<void> {
     const {unread} = this;
-    const slicer = new Slicer();
-    const numbers = [...unread].reverse();
+    const slicer = new Slicer(onBatch && whenIdle);
+    const numbers = [...unread].sort((a, b) => descending(rankOf(a), rankOf(b)) || b - a);
     let batchLength = BATCH_RECORDS.first;
     const read = (number: number) => this.store.readText(numberedKey(this.name, number));
     const reads = numbers.slice(0, PAGES_READ_AHEAD).map(read);
@@ -147,6 +151,7 @@ export class PagedList<T extends {id: string}> {
   private place(id: string): Page<T>[] {
     if (!this.lastPage || this.lastPage.records.size >= this.recordsPerPage) {
       this.lastPage = {number: ++this.lastNumber, records: new Map(), damaged: []};
+      this.pages.push(this.lastPage);
     }
     const pages = [this.lastPage];
     this.pagesOf.set(id, pages);
@@ -173,11 +178,16 @@ export class PagedList<T extends {id: string}> {
   }
 
   private add(page: Page<T> | null) {
-    page?.records.forEach(record => {
+    if (!page) {
+      this.damaged = true;
+      return;
+    }
+    this.pages.push(page);
+    page.records.forEach(record => {
       this.pagesOf.set(record.id, (this.pagesOf.get(record.id) ?? []).concat(page));
     });
-    this.loaded = Array.from(page?.records.values() ?? []).concat(this.loaded);
-    if (!page || page.damaged.length > 0) {
+    this.loaded = Array.from(page.records.values()).concat(this.loaded);
+    if (page.damaged.length > 0) {
       this.damaged = true;
     } else if (page.number === this.lastNumber) {
       this.lastPage = page;
