@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {HOP_MS} from '../../pitch';
 import {createTape, STROKE_DP} from '../../screens/live/tape';
+import {pathsOf} from '../../screens/live/tilePaths';
 
 const WIDTH_DP = 400;
 const [A4, B4, C5] = [69, 71, 72];
@@ -27,7 +28,7 @@ function record() {
     points: (intonation: string) =>
       tape.tiles
         .flatMap(tile =>
-          [...tile.paths[intonation].matchAll(/([ML])(\S+) ([^ML]+)/g)].map(([, pen, x, y]) => ({
+          [...pathsOf(tile)[intonation].matchAll(/([ML])(\S+) ([^ML]+)/g)].map(([, pen, x, y]) => ({
             pen,
             leftDp: tape.leftOf(tile) + Number(x),
             cents: -Number(y),
@@ -91,7 +92,7 @@ test('whatever is played, the tape stays the same size', () => {
       const {tape, play} = record();
       notes.forEach(({midi, ms}) => play(ms, midi ? steady(midi) : undefined));
       for (const tile of tape.tiles) {
-        expect(tile.paths.inTune.length).toBeLessThan(2000);
+        expect(pathsOf(tile).inTune.length).toBeLessThan(2000);
       }
     }),
     {seed: 1, numRuns: 40},

@@ -7,6 +7,7 @@ import {INTONATIONS} from '../../practice/music/intonation';
 import type {Feed, Following} from './direct/feed';
 import {DirectView, useSharedLook} from './direct/views';
 import {STROKE_DP, type Tape} from './tape';
+import {pathsOf} from './tilePaths';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -43,7 +44,7 @@ function TileView({feed, slot}: {feed: Feed<Tape>; slot: number}) {
             <TapePath
               key={intonation}
               feed={feed}
-              look={({tiles}) => tiles[slot].paths[intonation]}
+              look={({tiles}) => pathsOf(tiles[slot])[intonation]}
               colour={theme[intonation]}
             />
           ))}

@@ -1,18 +1,27 @@
 import React, {useLayoutEffect, useRef} from 'react';
 import {useTheme} from 'styled-components/native';
-import {INTONATIONS} from '../../practice/music/intonation';
 import type {Theme} from '../../theme';
 import type {Feed} from './direct/feed';
-import {STROKE_DP, type Tape, type Tile} from './tape';
+import {STROKE_DP, type Segment, type Tape, type Tile} from './tape';
 
 /** Each call slides the picture to the left by whole pixels, and adds only what the tape has gained. */
 function createPainter(pen: CanvasRenderingContext2D, tape: Tape, theme: Theme, density: number) {
-  const drawn = new WeakMap<Tile, Tile['paths']>();
+  const drawnCounts = new WeakMap<Tile, number>();
   const leftPxOf = (tile: Tile) => Math.round(density * tape.leftOf(tile));
   const [landmark] = tape.tiles;
   let landmarkPx = leftPxOf(landmark);
   pen.reset();
-  Object.assign(pen, {lineWidth: STROKE_DP, lineCap: 'round', lineJoin: 'round'});
+  Object.assign(pen, {lineWidth: STROKE_DP, lineCap: 'round'});
+
+  function drawSegment(segment: Segment, index: number, segments: Segment[]) {
+    pen.moveTo(segment.fromX, segment.fromY);
+    pen.lineTo(segment.toX, segment.toY);
+    if (segments[index + 1]?.intonation !== segment.intonation) {
+      pen.strokeStyle = theme[segment.intonation];
+      pen.stroke();
+      pen.beginPath();
+    }
+  }
 
   return () => {
     pen.resetTransform();
@@ -22,18 +31,12 @@ function createPainter(pen: CanvasRenderingContext2D, tape: Tape, theme: Theme, 
     landmarkPx = leftPxOf(landmark);
 
     for (const tile of tape.tiles) {
-      for (const intonation of INTONATIONS) {
-        const path = tile.paths[intonation];
-        const drawnLength = drawn.get(tile)?.[intonation].length ?? 0;
-        if (path.length > drawnLength) {
-          // The pen starts again from the last point that was drawn.
-          const from = Math.max(0, path.lastIndexOf('L', drawnLength - 1));
-          pen.setTransform(density, 0, 0, density, leftPxOf(tile), 0);
-          pen.strokeStyle = theme[intonation];
-          pen.stroke(new Path2D(`M${path.slice(from + 1)}`));
-        }
+      const drawnCount = drawnCounts.get(tile) ?? 0;
+      if (tile.segments.length > drawnCount) {
+        pen.setTransform(density, 0, 0, density, leftPxOf(tile), 0);
+        tile.segments.slice(drawnCount).forEach(drawSegment);
+        drawnCounts.set(tile, tile.segments.length);
       }
-      drawn.set(tile, {...tile.paths});
     }
   };
 }
@@ -47,7 +50,8 @@ export function TapeView({feed}: {feed: Feed<Tape>}) {
   const [width, height] = [Math.ceil(density * viewDp), Math.ceil(density * heightDp)];
 
   useLayoutEffect(() => {
-    const pen = canvas.current?.getContext('2d');
+    // Its picture then goes straight to the screen, without a commit of the page's layers.
+    const pen = canvas.current?.getContext('2d', {desynchronized: true});
     if (pen) {
       const paint = createPainter(pen, feed.current(), theme, density);
       paint();

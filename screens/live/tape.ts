@@ -1,7 +1,6 @@
 // The trace is a tape of tiles that slides to the left. Only the newest tile is drawn on, so a
 // reading costs the same however much is on the screen.
 import {range} from 'd3-array';
-import {toTenths} from '../../pitch';
 import {clamp} from '../../practice/statistics/clamp';
 import type {Intonation} from '../../practice/music/intonation';
 
@@ -31,11 +30,19 @@ interface TracePoint {
   intonation: Intonation;
 }
 
+/** The line from one reading to the next, in dp from its tile's top left. A note's first is a dot. */
+export interface Segment {
+  fromX: number;
+  fromY: number;
+  toX: number;
+  toY: number;
+  intonation: Intonation;
+}
+
 export interface Tile {
   /** Counts from the tape's start. */
   ordinal: number;
-  /** An SVG path for each colour, in dp from the tile's left edge. */
-  paths: Record<Intonation, string>;
+  segments: Segment[];
 }
 
 interface TapeSize {
@@ -44,10 +51,7 @@ interface TapeSize {
   yOf: (cents: number) => number;
 }
 
-const blankTile = (ordinal: number): Tile => ({
-  ordinal,
-  paths: {flat: '', inTune: '', sharp: ''},
-});
+const blankTile = (ordinal: number): Tile => ({ordinal, segments: []});
 
 export type Tape = ReturnType<typeof createTape>;
 
@@ -59,7 +63,8 @@ export function createTape({viewDp, heightDp, yOf}: TapeSize) {
 
   let nowMs = 0;
   let lastReadingMs = 0;
-  let last: (TracePoint & {atMs: number; tile: Tile}) | null = null;
+  let lastMidi: number | null = null;
+  let lastY = 0;
   let lastPitchMs = -Infinity;
   let shownMs = 0;
 
@@ -73,18 +78,16 @@ export function createTape({viewDp, heightDp, yOf}: TapeSize) {
   }
 
   const leftIn = (tile: Tile, atMs: number) => (atMs - tile.ordinal * TILE_MS) * dpPerMs;
-  const placeIn = (tile: Tile, atMs: number, cents: number) =>
-    `${toTenths(leftIn(tile, atMs))} ${toTenths(yOf(cents))}`;
 
-  function draw(point: TracePoint) {
+  function draw({midi, cents, intonation}: TracePoint) {
     const tile = tileAt(nowMs);
-    const from = last?.midi === point.midi && nowMs - last.atMs <= LONGEST_STEP_MS ? last : null;
-    if (from?.tile !== tile || from.intonation !== point.intonation) {
-      tile.paths[point.intonation] +=
-        `M${placeIn(tile, from?.atMs ?? nowMs, (from ?? point).cents)}`;
-    }
-    tile.paths[point.intonation] += `L${placeIn(tile, nowMs, point.cents)}`;
-    last = {...point, atMs: nowMs, tile};
+    const goesOn = midi === lastMidi && nowMs - lastPitchMs <= LONGEST_STEP_MS;
+    const toX = leftIn(tile, nowMs);
+    const toY = yOf(cents);
+    const fromX = goesOn ? leftIn(tile, lastPitchMs) : toX;
+    tile.segments.push({fromX, fromY: goesOn ? lastY : toY, toX, toY, intonation});
+    lastMidi = midi;
+    lastY = toY;
     lastPitchMs = nowMs;
   }
 
@@ -110,7 +113,7 @@ export function createTape({viewDp, heightDp, yOf}: TapeSize) {
       if (point) {
         draw(point);
       } else {
-        last = null;
+        lastMidi = null;
       }
       const isDue = nowMs - shownMs >= SHOW_EVERY_MS;
       shownMs = isDue ? nowMs : shownMs;
