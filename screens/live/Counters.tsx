@@ -24,7 +24,10 @@ interface CounterProps {
   testID: string;
 }
 
-function Counter({feed, box, figureOf, captionOf, testID}: CounterProps) {
+function Counter({feed, box, testID, ...wordings}: CounterProps) {
+  // Each is both shown and spoken.
+  const figureOf = lruMemoize(wordings.figureOf);
+  const captionOf = lruMemoize(wordings.captionOf);
   const theme = useTheme();
   const textScale = useTextScale();
   const [upper, lower] = rowsOf(inside(box), [
@@ -34,6 +37,11 @@ function Counter({feed, box, figureOf, captionOf, testID}: CounterProps) {
   // Sized for the widest value of all three, so that none changes size as it runs.
   const valueDp = fitLine(useWords().percent(100), upper, VALUE_DP * textScale);
   const captionDp = Math.min(CAPTION_DP * textScale, valueDp - 2);
+  const captionLook = lruMemoize((text: string) => ({
+    text,
+    colour: theme.detail,
+    sizeDp: fitLine(text, lower, captionDp),
+  }));
   return (
     <DirectLabel
       feed={feed}
@@ -50,10 +58,7 @@ function Counter({feed, box, figureOf, captionOf, testID}: CounterProps) {
       <DirectLine
         feed={feed}
         font={FONTS.regular}
-        look={({session}) => {
-          const text = captionOf(session);
-          return {text, colour: theme.detail, sizeDp: fitLine(text, lower, captionDp)};
-        }}
+        look={({session}) => captionLook(captionOf(session))}
         box={lower}
       />
     </DirectLabel>
@@ -67,9 +72,13 @@ export const Counters = memo(function SessionCounters({
   feed: Feed<LiveState>;
   box: Box;
 }) {
-  const {t, clock, number, percent} = useWords();
+  const {t, language, clock, number, percent} = useWords();
   const [time, count, accuracy] = columnsOf(box, 3, 4);
-  const notesCaption = lruMemoize((notes: number) => t('live.notes', {count: notes}));
+  // The count changes with each note, but its word only with the plural form.
+  const plurals = new Intl.PluralRules(language);
+  const captions: Record<string, string> = {};
+  const notesCaption = (notes: number) =>
+    (captions[plurals.select(notes)] ??= t('live.notes', {count: notes}));
   return (
     <>
       <Counter

@@ -8,14 +8,25 @@ export interface Feed<Value> {
   subscribe(onChange: () => void): () => void;
 }
 
+/** The feeds that have changed share one frame. */
+const due = new Set<() => void>();
+let isFrameAsked = false;
+
+function runFrame() {
+  try {
+    due.forEach(tellViews => {
+      due.delete(tellViews);
+      tellViews();
+    });
+  } finally {
+    isFrameAsked = false;
+  }
+}
+
 /** Views hear of the newest value at most once a frame, so a late thread skips to the present. */
 export function createFeed<Value>(value: Value) {
   const views = mitt<{change: void}>();
-  let frame: number | null = null;
-  function tellViews() {
-    frame = null;
-    views.emit('change');
-  }
+  const tellViews = () => views.emit('change');
   return {
     current: () => value,
     subscribe(onChange: () => void) {
@@ -24,7 +35,11 @@ export function createFeed<Value>(value: Value) {
     },
     show(next: Value) {
       value = next;
-      frame ??= requestAnimationFrame(tellViews);
+      due.add(tellViews);
+      if (!isFrameAsked) {
+        isFrameAsked = true;
+        requestAnimationFrame(runFrame);
+      }
     },
   };
 }
