@@ -13,6 +13,7 @@ export {NumberSlider} from './NumberSlider';
 export {Section} from './Section';
 export * from './Text';
 export {Field, TextField} from './TextField';
+export {ProgressBar, ThinBar} from './ThinBar';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useSize, useWidth} from './useSize';

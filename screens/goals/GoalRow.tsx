@@ -1,7 +1,7 @@
 import React, {memo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import styled from 'styled-components/native';
-import {Body, ConfirmDialog, Detail, IconButton, Row, Stack} from '../../controls';
+import {Body, ConfirmDialog, Detail, IconButton, ProgressBar, Row, Stack} from '../../controls';
 import {useWords} from '../../format/useWords';
 import type {LocalDay} from '../../practice/calendar/localDay';
 import {isOpen, type Goal} from '../../practice/goals/goal';
@@ -16,17 +16,6 @@ import {
   useAppSelector,
 } from '../../store';
 import {aimInWords, outcomeInWords, progressInWords, scopeInWords} from './goalWords';
-
-const Track = styled.View`
-  height: 6px;
-  margin-top: 6px;
-  background-color: ${({theme}) => theme.line};
-`;
-
-const Bar = styled.View`
-  height: 100%;
-  background-color: ${({theme}) => theme.accent};
-`;
 
 const Standing = styled(Detail)`
   padding-top: 4px;
@@ -77,18 +66,7 @@ function GoalWithActions({goal, progress, metOn, onEdit}: GoalRowProps) {
     <Stack $gap={2} role="listitem">
       <Body>{aim.goal}</Body>
       {limits.length > 0 && <Detail>{limits.join(' · ')}</Detail>}
-      {isActive && (
-        <Track
-          accessible
-          role="progressbar"
-          aria-label={t('goals.progress.label', aim)}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-        >
-          <Bar style={{width: `${percent}%`}} />
-        </Track>
-      )}
+      {isActive && <ProgressBar percent={percent} label={t('goals.progress.label', aim)} />}
       <Row $wrap $gap={0}>
         <Standing $tone={goal.status === 'met' ? 'inTune' : 'detail'}>
           {isActive

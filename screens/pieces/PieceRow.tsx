@@ -2,7 +2,7 @@ import React from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {Opening} from '../../charts/Opening';
-import {Body, Detail, Icon, Row, Touchable, type Glyph} from '../../controls';
+import {Body, Detail, Icon, Row, ThinBar, Touchable, type Glyph} from '../../controls';
 import {useHasLargeText} from '../history/useHasLargeText';
 
 const Line = styled(Touchable)`
@@ -22,17 +22,6 @@ const Name = styled(Row)`
 
 const Value = styled(Body)`
   flex-shrink: 0;
-`;
-
-const Track = styled.View`
-  height: 3px;
-  margin-top: 4px;
-  background-color: ${({theme}) => theme.line};
-`;
-
-const InTune = styled.View`
-  height: 100%;
-  background-color: ${({theme}) => theme.inTune};
 `;
 
 interface PieceRowProps {
@@ -74,9 +63,7 @@ export function PieceRow(props: PieceRowProps) {
           {remark && ' · '}
           {remark && <Detail $tone={isGoodNews ? 'inTune' : 'detail'}>{remark}</Detail>}
         </Detail>
-        <Track>
-          <InTune style={{width: `${100 * inTuneShare}%`}} />
-        </Track>
+        <ThinBar share={inTuneShare} tone="inTune" />
       </Words>
     </Line>
   );

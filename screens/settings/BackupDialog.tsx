@@ -1,37 +1,17 @@
 import React from 'react';
-import styled from 'styled-components/native';
-import {Body, Button, Detail, Dialog, Row, Stack} from '../../controls';
+import {Body, Button, Detail, Dialog, ProgressBar, Row, Stack} from '../../controls';
 import {Overlay} from '../../device/Overlay';
 import {useWords} from '../../format/useWords';
 import {localDayOf} from '../../practice/calendar/localDay';
 import {cancelBackup, restoreBackup, useAppDispatch, useAppSelector} from '../../store';
 import type {PickedBackup} from '../../store/slices/backup';
 
-const Track = styled.View`
-  height: 6px;
-  background-color: ${({theme}) => theme.line};
-`;
-
-const Bar = styled.View`
-  height: 100%;
-  background-color: ${({theme}) => theme.accent};
-`;
-
 function Progress({label}: {label: string}) {
   const {t, percent: inWords} = useWords();
   const percent = useAppSelector(({backup}) => backup.percent);
   return (
     <Stack>
-      <Track
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-      >
-        <Bar style={{width: `${percent}%`}} />
-      </Track>
+      <ProgressBar percent={percent} label={label} />
       <Body>{inWords(percent, 0)}</Body>
       <Detail>{t('backup.keepOpen')}</Detail>
     </Stack>
