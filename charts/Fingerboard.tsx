@@ -10,7 +10,7 @@ import {OPEN_STRING_MIDIS} from '../pitch';
 import {ChartFrame, ChartLabel} from './ChartFrame';
 import {COLUMNS, placeOf, ROW_DP, rowCountFor, STRING_DP} from './fingerboardLayout';
 import {FingerboardNotes, NAME_ABOVE_DP} from './FingerboardNotes';
-import {describeNote, toneOfIntonation, type NamedTotals} from './noteLook';
+import {describeNote, legendOf, toneOfIntonation, type NamedTotals} from './noteLook';
 
 const STRINGS = OPEN_STRING_MIDIS.length;
 const STRING_WIDTHS_DP = [3.5, 2.75, 2, 1.25];
@@ -88,11 +88,11 @@ const Key = styled(Row)`
   max-width: 100%;
 `;
 
-function Legend() {
+function Legend({rows, toleranceCents}: Pick<FingerboardProps, 'rows' | 'toleranceCents'>) {
   const words = useWords();
   return (
     <Keys $wrap aria-hidden>
-      {(['flat', 'inTune', 'sharp', 'unsteady'] as const).map(intonation => (
+      {legendOf(rows, toleranceCents).map(intonation => (
         <Key key={intonation}>
           <Swatch $tone={toneOfIntonation(intonation)} />
           <Detail>{intonationInWords(intonation, words)}</Detail>
@@ -166,7 +166,7 @@ export const Fingerboard = memo(function FingerboardMap({
             />
           ))}
       </View>
-      <Legend />
+      <Legend {...{rows, toleranceCents}} />
     </Stack>
   );
 });

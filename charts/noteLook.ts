@@ -16,6 +16,13 @@ export type NamedTotals = NoteTotals & {spelled?: Spelled | null};
 export const toneOfIntonation = (intonation: NoteIntonation): Tone =>
   INTONATIONS.find(coloured => coloured === intonation) ?? 'detail';
 
+/** What the fingerboard's colours mean. Grey has a second meaning, which is given only where it applies. */
+export function legendOf(rows: readonly NamedTotals[], toleranceCents: number): NoteIntonation[] {
+  const usual: NoteIntonation[] = ['flat', 'inTune', 'sharp', 'unsteady'];
+  const hasBetween = rows.some(row => intonationOfNote(row, toleranceCents) === 'between');
+  return hasBetween ? [...usual, 'between'] : usual;
+}
+
 /** All that the fingerboard and the table show of a note, for screen readers. */
 export const describeNote = (row: NamedTotals, toleranceCents: number, words: Words): string =>
   words.t('charts.note', {

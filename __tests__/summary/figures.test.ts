@@ -1,6 +1,7 @@
 import {sum} from 'd3-array';
 import fc from 'fast-check';
 import {placeOf, rowCountFor} from '../../charts/fingerboardLayout';
+import {legendOf} from '../../charts/noteLook';
 import {histogramOf, timeSlicesOf} from '../../practice/report/distribution';
 import {
   fingeredAccuracy,
@@ -89,6 +90,12 @@ test('each note has a place of its own on the fingerboard, at its lowest positio
   const places = Array.from({length: 46}, (_, i) => JSON.stringify(placeOf(55 + i)));
   expect(new Set(places).size).toBe(46);
   expect([[], [55], [83], [100]].map(rowCountFor)).toEqual([4, 4, 5, 7]);
+});
+
+test('the fingerboard’s legend names “between two notes” when a note is grey for that reason', () => {
+  const [row] = totalsOf(notesAt(times(6, [-48])));
+  expect(legendOf([row], 10)).not.toContain('between');
+  expect(legendOf([{...row, unsureCount: 6}], 10)).toContain('between');
 });
 
 const anyCents = fc.array(
