@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {sideBySide} from '../../charts/time/labels';
+import {keptInside, labelWidthDp, sideBySide} from '../../charts/time/labels';
 
 test('figures above a chart never overlap, nor leave it', () => {
   const anyLabel = fc.record({x: fc.nat(288), sizeDp: fc.integer({min: 20, max: 60})});
@@ -18,4 +18,9 @@ test('figures above a chart never overlap, nor leave it', () => {
 
 test('a figure with room stays above its day', () => {
   expect(sideBySide([{x: 100, sizeDp: 30}], 288)).toEqual([100]);
+});
+
+test('the last date of an axis is not cut, though it is mostly digits', () => {
+  const drawnDp = 4 * 7.8 + 2 * 12;
+  expect(keptInside(288, labelWidthDp('12月12日'), 288) + drawnDp / 2).toBeLessThanOrEqual(288);
 });

@@ -4,9 +4,12 @@ import {clamp} from '../../practice/statistics/clamp';
 export const labelWidthDp = (text: string): number =>
   Array.from(text).reduce((width, character) => width + (character >= '⺀' ? 12 : 7), 0);
 
+/** Digits are a little wider than that, and a Japanese date is mostly digits. */
+const EDGE_DP = 3;
+
 /** The centre nearest `x` at which something this wide stays inside the chart. */
 export const keptInside = (x: number, sizeDp: number, widthDp: number): number =>
-  clamp(x, sizeDp / 2, widthDp - sizeDp / 2);
+  clamp(x, sizeDp / 2 + EDGE_DP, widthDp - sizeDp / 2 - EDGE_DP);
 
 /** The centres of some labels, given from left to right, pushed apart and kept inside the chart. */
 export function sideBySide(
