@@ -1,17 +1,19 @@
 import React, {memo} from 'react';
 import styled from 'styled-components/native';
+import {textDp} from '../theme';
 import {Detail, Large, type Tone} from './Text';
 
 /** Figures side by side. With large text they wrap instead of colliding. */
 export const Figures = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  gap: 8px;
+  row-gap: 8px;
+  column-gap: ${textDp(12)}px;
 `;
 
 const Cell = styled.View`
   flex-grow: 1;
-  min-width: 30%;
+  min-width: 25%;
   max-width: 100%;
 `;
 

@@ -1,3 +1,4 @@
+import {max} from 'd3-array';
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type Glyph} from '../../controls';
@@ -17,18 +18,21 @@ interface FittedButtonProps {
   box: Box;
   label: string;
   icon?: Glyph;
+  /** The labels of the buttons in its row, which all keep their icons or all lose them. */
+  rowLabels?: readonly string[];
   onPress: () => void;
 }
 
 /** A button that fills a fixed box. Its icon goes before its label has to shrink. */
-export function FittedButton({box, label, icon, onPress}: FittedButtonProps) {
+export function FittedButton({box, label, icon, rowLabels = [label], onPress}: FittedButtonProps) {
   const height = box.height - 2 * BORDER_DP;
   const room = {left: PADDING_DP, top: 0, width: box.width - 2 * (BORDER_DP + PADDING_DP), height};
   const wantedDp = Math.min(LABEL_DP * useTextScale(), box.height / 2);
   const labelDp = fitLine(label, room, wantedDp);
   const iconDp = ICON_EM * labelDp;
   const spareDp = room.width - labelDp * (widthEm(label) + ICON_AND_GAP_EM);
-  const indentDp = icon && spareDp >= 0 ? ICON_AND_GAP_EM * labelDp : 0;
+  const widestDp = wantedDp * ((max(rowLabels, widthEm) ?? 0) + ICON_AND_GAP_EM);
+  const indentDp = icon && widestDp <= room.width ? ICON_AND_GAP_EM * labelDp : 0;
   return (
     <Outline aria-label={label} onPress={onPress} style={[styles.placed, box]}>
       {icon && indentDp > 0 && (

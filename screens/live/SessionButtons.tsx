@@ -23,6 +23,8 @@ export const SessionButtons = memo(function Buttons({box}: {box: Box}) {
     }
   }, [isJustTapped]);
 
+  const firstName = state === 'recording' ? 'pause' : state ? 'resume' : 'start';
+  const rowLabels = state && [t(`live.${firstName}`), t('live.stop')];
   const button = (
     place: Box,
     name: 'start' | 'pause' | 'resume' | 'stop',
@@ -33,6 +35,7 @@ export const SessionButtons = memo(function Buttons({box}: {box: Box}) {
       box={place}
       label={t(`live.${name}`)}
       icon={icon}
+      rowLabels={rowLabels}
       onPress={() => {
         setJustTapped(true);
         onPress();
@@ -43,8 +46,8 @@ export const SessionButtons = memo(function Buttons({box}: {box: Box}) {
   return (
     <View style={[styles.placed, box]}>
       {state === 'recording'
-        ? button(first, 'pause', 'pause', () => dispatch(pauseSession()))
-        : button(first, state ? 'resume' : 'start', 'play', () => dispatch(startSession()))}
+        ? button(first, firstName, 'pause', () => dispatch(pauseSession()))
+        : button(first, firstName, 'play', () => dispatch(startSession()))}
       {state && button(second, 'stop', 'stop', () => dispatch(stopSession()))}
       {isJustTapped && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>

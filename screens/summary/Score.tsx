@@ -1,13 +1,14 @@
 import React from 'react';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
-import {Body, Detail, Fill, MessageBox, Row, Stack, Strong} from '../../controls';
+import {Body, Detail, MessageBox, Row, Stack, Strong} from '../../controls';
 import {atA} from '../../format/tuning';
 import {useWords} from '../../format/useWords';
 import type {Analysis} from '../../practice/analysis';
 import {ownTuningOf} from '../../practice/report/advice';
 import {doubtOf} from '../../practice/report/sessionFigures';
 import {sessionAccuracy, type Session} from '../../practice/sessions/session';
+import {useHasLargeText} from '../history/useHasLargeText';
 import {TuningLine} from './TuningLine';
 
 const SCORE_DP = 60;
@@ -18,24 +19,30 @@ const Scores = styled(Row)`
   align-items: flex-start;
 `;
 
+const Cell = styled.View<{$fillsRow: boolean}>`
+  flex: 1 1 ${({$fillsRow}) => ($fillsRow ? '100%' : '0%')};
+`;
+
 interface AccuracyProps {
   percent: number;
   caption: string;
-  sizeDp: number;
+  /** Otherwise it shares the row with the other score. */
+  fillsRow: boolean;
   isDimmed: boolean;
   testID: string;
 }
 
 /** Large enough as it is: the figure does not grow with the user's text size. */
-function Accuracy({percent, caption, sizeDp, isDimmed, testID}: AccuracyProps) {
+function Accuracy({percent, caption, fillsRow, isDimmed, testID}: AccuracyProps) {
+  const pairedDp = Math.floor(PAIRED_SCORE_SHARE * useWindowDimensions().width);
   const tone = isDimmed ? 'detail' : 'text';
   return (
-    <Fill accessible>
+    <Cell accessible $fillsRow={fillsRow}>
       <Body
         $centred
         $tone={tone}
         allowFontScaling={false}
-        style={{fontSize: sizeDp}}
+        style={{fontSize: fillsRow ? SCORE_DP : Math.min(SCORE_DP, pairedDp)}}
         testID={testID}
       >
         {useWords().percent(percent)}
@@ -43,7 +50,7 @@ function Accuracy({percent, caption, sizeDp, isDimmed, testID}: AccuracyProps) {
       <Detail $centred $tone={tone}>
         {caption}
       </Detail>
-    </Fill>
+    </Cell>
   );
 }
 
@@ -51,11 +58,13 @@ function Accuracy({percent, caption, sizeDp, isDimmed, testID}: AccuracyProps) {
 export function Score({session, analysis}: {session: Session; analysis: Analysis | null}) {
   const words = useWords();
   const {t} = words;
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  // Upright, half a row would put each word of a large caption on a line of its own.
+  const isCramped = useHasLargeText() && width < height;
   const doubt = doubtOf(session);
   const own = analysis && ownTuningOf(analysis);
   const accuracy = sessionAccuracy(session);
-  const sizeDp = own ? Math.min(SCORE_DP, Math.floor(PAIRED_SCORE_SHARE * width)) : SCORE_DP;
+  const fillsRow = !own || isCramped;
   return (
     <Stack>
       {doubt && (
@@ -64,13 +73,13 @@ export function Score({session, analysis}: {session: Session; analysis: Analysis
           <Detail $tone="text">{t(`summary.${doubt}.advice`)}</Detail>
         </MessageBox>
       )}
-      <Scores>
+      <Scores $wrap={fillsRow}>
         {own && (
           <Accuracy
             testID="summary-own-accuracy"
             percent={own.accuracy}
             caption={t(`summary.tuning.caption.${own.source}`)}
-            sizeDp={sizeDp}
+            fillsRow={fillsRow}
             isDimmed={doubt !== null}
           />
         )}
@@ -78,7 +87,7 @@ export function Score({session, analysis}: {session: Session; analysis: Analysis
           testID="summary-accuracy"
           percent={accuracy}
           caption={own ? t('summary.inTuneAt', atA(session.a4Hz, words)) : t('intonation.inTune')}
-          sizeDp={sizeDp}
+          fillsRow={fillsRow}
           isDimmed={doubt !== null || !analysis || accuracy < (own?.accuracy ?? 0)}
         />
       </Scores>
