@@ -16,10 +16,6 @@ const Words = styled.View`
   flex: 1;
 `;
 
-const Name = styled(Row)`
-  flex-shrink: 1;
-`;
-
 const Value = styled(Body)`
   flex-shrink: 0;
 `;
@@ -52,10 +48,11 @@ export function PieceRow(props: PieceRowProps) {
       </View>
       <Words>
         <Row $spread $wrap={hasLargeText}>
-          <Name $gap={6}>
-            <Body numberOfLines={3}>{name}</Body>
+          <Body numberOfLines={3}>
+            {name}
+            {glyph && '\u00a0'}
             {glyph && <Icon glyph={glyph} sizeDp={18} tone="accent" />}
-          </Name>
+          </Body>
           <Value>{figure}</Value>
         </Row>
         <Detail>
