@@ -38,12 +38,13 @@ const growingTo = (mostScale: number, Text: typeof Large, sizeDp: number) => sty
 /** Any larger, and a long word would break on a small phone. */
 export const Heading = growingTo(1.7, Strong, 24);
 
-/** The header has one row to fit in. */
+/** The header has one row to fit in, and a toast must leave Live's counters in view. */
 const HEADER_MOST_SCALE = 1.2;
 
 export const Title = growingTo(1, Large, 30);
 export const HeaderStrong = growingTo(HEADER_MOST_SCALE, Strong, 17);
 export const HeaderDetail = growingTo(HEADER_MOST_SCALE, Detail, 14);
+export const ToastText = growingTo(HEADER_MOST_SCALE, Body, 20);
 
 /** Running text, with the leading that paragraphs need. */
 export const Prose = styled(textOf(FONTS.light, 20))`

@@ -239,8 +239,10 @@ for (const [width, height] of [
   [320, 568],
   [568, 320],
 ]) {
-  test(`no toast covers Live's counters or Start at ${width} × ${height}`, async ({openApp}) => {
-    const page = await openHistory(openApp, 2, {viewport: {width, height}});
+  test(`no toast covers Live's counters or Start at ${width} × ${height} and 200 % text`, async ({
+    openApp,
+  }) => {
+    const page = await openHistory(openApp, 2, {viewport: {width, height}, textScale: 2});
     await page
       .getByRole('button', {name: /^Delete /})
       .first()

@@ -6,7 +6,8 @@ import Toast, {
   type ToastShowParams,
 } from 'react-native-toast-message';
 import styled from 'styled-components/native';
-import {Button, Column, MessageBox, Prose} from '../../controls';
+import {Column, HeaderStrong, MessageBox, ToastText} from '../../controls';
+import {Outline} from '../../controls/Button';
 import {GUTTER_DP, TOUCH_DP} from '../../theme';
 import {announce} from './announce';
 import {navigation} from './routes';
@@ -89,15 +90,17 @@ function Message({
         <Box role="alert" aria-live="polite">
           {/* Rows have their bins on the right, where a tap that came too late would delete. */}
           {action && (
-            <Button
-              label={action.label}
+            <Outline
+              aria-label={action.label}
               onPress={() => {
                 action.onPress();
                 hide();
               }}
-            />
+            >
+              <HeaderStrong>{action.label}</HeaderStrong>
+            </Outline>
           )}
-          <Prose>{text1}</Prose>
+          <ToastText>{text1}</ToastText>
         </Box>
       </Column>
     )
