@@ -264,7 +264,8 @@ test('playing draws the trace, the dots and the counters with no React render', 
   await page.reload();
   const hear = await start(page);
   await hear(holding(69, 0));
-  await pauseBetweenTaps(page);
+  // A trial click waits until the buttons' guard against a second tap has gone.
+  await button(page, 'Stop').click({trial: true});
   const commits = await page.evaluate(() => window.commits);
   expect(commits).toBeGreaterThan(0);
 
