@@ -101,6 +101,7 @@ test.each([
   [strings(-35, -2, 0, 2), {kind: 'string', midi: 55, cents: -35}],
   [strings(-23, 10, 12, 14), {kind: 'string', midi: 55, cents: expect.closeTo(-35, 0)}],
   [strings(-22, -20, -20, -19), {kind: 'violin', cents: expect.closeTo(-20, 0)}],
+  [strings(-40, -20, -20, -19), {kind: 'violin', cents: expect.closeTo(-20, 0)}],
   [strings(-4, -2, 0, 2), null],
   [[{midi: 69, offCents: 12}], null],
 ])('open strings, case %#', (intended, offer) => {

@@ -32,6 +32,10 @@ export function tuningOfferOf({tuning, notes, referenceCents}: Analysis): Tuning
   if (strings.length < 2 || tuning.source !== 'strings') {
     return null;
   }
+  // No string should be tuned to others that are off themselves.
+  if (differs && !isUsual(tuning.a4Hz) && Math.abs(cents) >= RETUNE_CENTS) {
+    return {kind: 'violin', cents};
+  }
   const fromOthers = (string: OpenString) => string.cents - (differs ? 0 : cents);
   // The fit lags behind a peg just turned, so the string's last note must still be half as far off.
   function isStillOff(string: OpenString) {
@@ -42,14 +46,9 @@ export function tuningOfferOf({tuning, notes, referenceCents}: Analysis): Tuning
     string => string.isOff && Math.abs(fromOthers(string)) >= RETUNE_CENTS && isStillOff(string),
   );
   const worst = greatest(off, (string: OpenString) => Math.abs(string.cents));
-  const a4Hz = usualA4Of(tuning);
   if (worst) {
     return {kind: 'string', midi: worst.midi, cents: worst.cents};
   }
-  if (a4Hz !== null) {
-    return {kind: 'a4', a4Hz};
-  }
-  return differs && !isUsual(tuning.a4Hz) && Math.abs(cents) >= RETUNE_CENTS
-    ? {kind: 'violin', cents}
-    : null;
+  const a4Hz = usualA4Of(tuning);
+  return a4Hz === null ? null : {kind: 'a4', a4Hz};
 }
