@@ -1,6 +1,6 @@
 import type {BadLanding} from '../practice/findings/badLandings';
 import type {NamedNote} from '../practice/findings/namedNote';
-import type {WeakPlace} from '../practice/places';
+import {COMPARED_DAYS, type WeakPlace} from '../practice/places';
 import type {Words} from './words';
 
 type NameOf = Words['spokenNote'];
@@ -41,7 +41,8 @@ const inPiece = (sentence: string, piece: string | undefined, {t}: Words): strin
   piece ? t('places.inPiece', {piece, sentence}) : sentence[0].toUpperCase() + sentence.slice(1);
 
 function oftenInWords({over, daysRunning, missCount, count}: WeakPlace, {t}: Words): string {
-  return daysRunning >= LEAST_DAYS_RUNNING
+  // A run that fills the compared days may have begun before them.
+  return daysRunning >= LEAST_DAYS_RUNNING && daysRunning < COMPARED_DAYS
     ? t('places.daysRunning', {count: daysRunning})
     : t(over === 'days' ? 'places.onDays' : 'passages.inTries', {misses: missCount, count});
 }

@@ -86,6 +86,7 @@ describe('a place that goes wrong once a day', () => {
 
   test.each([
     ['in a piece that is played twice', times(4, `${SHORT} | ${SHORT}`), '4 days running'],
+    ['on more days than are compared', times(12, SHORT), 'on 10 of 10 days'],
     ['with one good day', [SHORT, SHORT, SHORT, CLEAN, SHORT], 'on 4 of 5 days'],
     [
       'with notes lost in it',

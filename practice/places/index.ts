@@ -11,7 +11,7 @@ import {takeOfPiece, takeOfSession, takeOfTrace, type PlayedSession} from './tak
 export type {Places, WeakPlace};
 
 /** A piece is judged by the last so many days on which it was played, within four weeks. */
-const COMPARED_DAYS = 10;
+export const COMPARED_DAYS = 10;
 export const LOOK_BACK_DAYS = 28;
 /** Without a session to look at, these are the pieces that are being played. */
 const CURRENT = {days: 7, mostPieces: 6};
