@@ -19,6 +19,9 @@
         color: #fff;
         font-family: system-ui, sans-serif;
       }
+      :lang(ja) {
+        line-break: strict;
+      }
       :lang(ko) {
         word-break: keep-all;
       }

@@ -71,6 +71,7 @@ const LowerSections = memo(function Lower({trends, report, onPiece}: ReportProps
         <WhatChanged report={report} onPress={setTapped} />
       )}
       {trends.pieces.length > 0 && <Pieces trends={trends} onPress={onPiece} />}
+      {hasVerdict && !trends.pieceId && <Detail>{t('trends.followsMusic')}</Detail>}
       {hasVerdict && <AccuracyChart trends={trends} />}
       <Section title={centsTitle} help={t('trends.centsOff.help')}>
         <SeriesChart title={centsTitle} series={trends.meanAbsCents} onOpenSession={openSummary} />
