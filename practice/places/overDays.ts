@@ -4,10 +4,10 @@ import {packMidis} from '../pieces/repertoire';
 import {unpackTrace} from '../pieces/trace';
 import {eachInSteps, type Steps} from '../steps';
 import {outcomeOf} from '../trends/outcome';
+import {sourceStepsOf} from '../tries/sourceSteps';
 import {overlapOf, sizeOf} from '../tries/spans';
 import {describeRun, type JudgedTake} from './describe';
 import {Evidence} from './Evidence';
-import {pairedSteps} from './pairedSteps';
 import type {FollowedPlace, Places, WeakPlace} from './place';
 import {weakRunsOf, type SameNotes, type WeakRun} from './weakRuns';
 
@@ -39,9 +39,8 @@ function* alignDays(take: JudgedTake, traces: string[], evidence: Evidence) {
     const earlier = unpackTrace(trace);
     const first = yield* evidence.add(earlier);
     dayStarts.push(first);
-    for (const {own, source} of yield* pairedSteps(take.line, earlier.line)) {
-      paired[own].push(first + source);
-    }
+    const sourceSteps = yield* sourceStepsOf(take.line, earlier.line);
+    sourceSteps.forEach((source, own) => paired[own].push(first + source));
   }
   // A note that the take has several times is judged once: as it was played through, not as it was drilled.
   const phrases = take.line.phrasesIn([{from: 0, to: paired.length}]);

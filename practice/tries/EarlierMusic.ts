@@ -1,3 +1,5 @@
+import {bisectLeft} from 'd3-array';
+import {clamp} from '../statistics/clamp';
 import {SEED_STEPS, type Line} from './melodicLine';
 
 /** What lies this near is likely to be played again, or to have a part of it drilled. */
@@ -50,6 +52,16 @@ export class EarlierMusic {
   /** Where these few notes were played, oldest first. */
   placesOf(seed: number): readonly number[] {
     return this.placesBySeed.get(seed) ?? NONE;
+  }
+
+  /** At most `count` of those places, from both sides of a step. */
+  placesAround(seed: number, step: number, count: number): readonly number[] {
+    const places = this.placesOf(seed);
+    if (places.length <= count) {
+      return places;
+    }
+    const first = clamp(bisectLeft(places, step) - Math.floor(count / 2), 0, places.length - count);
+    return places.slice(first, first + count);
   }
 
   private hasTellingRun(step: number, place: number): boolean {

@@ -57,7 +57,7 @@ export class Matcher {
 
   private extend(alignment: Alignment, own: number, source: number, isResting: boolean) {
     const {line, floor, isTryEdge, isFresh} = this;
-    extendForward(this.lines, alignment, own, source, this.isLoopEnd);
+    extendForward(this.lines, alignment, own, source, {isLoopEnd: this.isLoopEnd});
     return alignment.own.length > 0
       ? matchOf(alignment, {line, floor, isResting, isTryEdge, isFresh})
       : undefined;

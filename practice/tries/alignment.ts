@@ -21,25 +21,31 @@ interface Move {
   run: number;
 }
 
+/** The cost of passing over so many steps, on both sides together. */
+export const slipBitsOf = (steps: number): number => 1 + steps;
+
 /** From a wrong, an extra or a missing note up to four together, which need a longer run after them. */
-const SLIPS = cross(range(5), range(5), (own, source): Move => {
-  const most = Math.max(own, source);
-  return {own, source, costBits: 1 + most + Math.min(own, source), run: most};
-})
+const SLIPS = cross(range(5), range(5), (own, source): Move => ({
+  own,
+  source,
+  costBits: slipBitsOf(own + source),
+  run: Math.max(own, source),
+}))
   .slice(1)
   .sort((a, b) => a.costBits - b.costBits);
 const SINGLE_SLIPS = SLIPS.filter(move => move.run === 1).reverse();
 const SHORT_SLIPS = [...SINGLE_SLIPS, ...SLIPS.filter(move => move.run === 2)];
 /** The ways in which a new try may begin: cleanly, or with a slip in its first notes. */
 const OPENINGS = [0, 1, 2].map(skip => ({own: skip, source: skip})).concat(SINGLE_SLIPS);
-const JUMP_BITS = 4;
+export const JUMP_BITS = 4;
 /** So many agreeing steps confirm a jump, a restart, or going on after a rest. */
 const SURE_RUN = 3;
 /** A player who stumbles goes back a bar or two, or else to the start. */
 const LONGEST_JUMP = 12;
 /** Moves are compared by how well this many steps after them agree. */
 const LOOKAHEAD = 8;
-const RUN_STEP_BITS = 1.5;
+/** What an agreeing step is worth when ways through the same music are compared. */
+export const RUN_STEP_BITS = 1.5;
 /** The search ends once it has lost this much since its best. */
 const GIVE_UP_BITS = 14;
 /** Playing on to a rest makes up for a fault just before it. */
@@ -112,16 +118,20 @@ function endsAtRest(lines: LinePair, own: number, source: number, {origin, end}:
   return OPENINGS.some(skip => runFrom(lines, own + skip.own, origin + skip.source, end) >= needed);
 }
 
-/**
- * Pairs steps from `own` and `source` on, for as long as that pays. `isLoopEnd` says where the
- * source only goes on to repeat itself.
- */
+interface Limits {
+  /** No step of the line is paired from this one on. */
+  ownEnd?: number;
+  /** Says where the source only goes on to repeat itself. */
+  isLoopEnd?: (origin: number, step: number) => boolean;
+}
+
+/** Pairs steps from `own` and `source` on, for as long as that pays. */
 export function extendForward(
   lines: LinePair,
   alignment: Alignment,
   own: number,
   source: number,
-  isLoopEnd?: (origin: number, step: number) => boolean,
+  {ownEnd = lines.own.length, isLoopEnd}: Limits = {},
 ): void {
   const end = lines.source === lines.own ? (alignment.own[0] ?? own) : lines.source.length;
   const reach = {origin: alignment.source[0] ?? source, end};
@@ -134,7 +144,7 @@ export function extendForward(
     alignment.own.push(own);
     alignment.source.push((furthest = source));
   };
-  while (own < lines.own.length && bits > keptWorth - GIVE_UP_BITS) {
+  while (own < ownEnd && bits > keptWorth - GIVE_UP_BITS) {
     while (scouted < reach.end && scouted <= source + LONGEST_JUMP) {
       scouted += 1;
       if (lines.source.restsMs[scouted] >= BREAK_MS || isLoopEnd?.(reach.origin, scouted)) {
