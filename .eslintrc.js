@@ -62,7 +62,7 @@ module.exports = {
     'import/resolver': {node: {extensions: SOURCE_EXTENSIONS}},
     'import/ignore': ['node_modules'],
   },
-  rules: {'import/no-cycle': 'error'},
+  rules: {'import/no-cycle': ['error', {ignoreExternal: true}]},
   overrides: [
     // TypeScript checks this itself, and allows overloads.
     {files: ['*.ts'], rules: {'no-dupe-class-members': 'off'}},

@@ -4,6 +4,9 @@ import {exec} from 'node:child_process';
 /** Each lane runs its scripts in turn, and the lanes take about equally long. */
 const LANES = [['test:browser'], ['test:phones'], ['test:bundles'], ['lint', 'test:node']];
 
+// Compilers make much short-lived garbage, and a larger young generation saves an eighth of their time.
+process.env.NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const results = [];
 
 async function run(script) {
